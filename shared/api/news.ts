@@ -1,0 +1,50 @@
+export const ACTIVITY_KINDS = ["member_joined", "item_added", "child_added"] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/** A system notification for one of these must name neither the gift nor the person. */
+export const CLAIM_NOTICE_KINDS = [
+  "claimed_item_removed",
+  "claimed_item_changed",
+  "claimed_item_received",
+  "claimed_item_restored",
+  "claim_released",
+] as const;
+export type ClaimNoticeKind = (typeof CLAIM_NOTICE_KINDS)[number];
+
+export const NOTICE_KINDS = [...CLAIM_NOTICE_KINDS, ...ACTIVITY_KINDS, "nudged"] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export interface ActivityEntry {
+  id: string;
+  kind: ActivityKind;
+  actorName: string;
+  /** The wish's title, or the name of the member or child. */
+  subjectName: string;
+  /** Whose list the entry leads to. */
+  listOwner: { id: string; name: string };
+  createdAt: string;
+}
+
+export interface ActivityPage {
+  entries: ActivityEntry[];
+  nextCursor: string | null;
+}
+
+export interface Notice {
+  id: string;
+  kind: NoticeKind;
+  /** A whole sentence. For the claim kinds it names neither the gift nor the person. */
+  message: string;
+  itemTitle: string | null;
+  recipientName: string | null;
+  /** The list that the notice leads to, while the viewer can open it. */
+  listOwnerId: string | null;
+  read: boolean;
+  createdAt: string;
+}
+
+export interface NoticePage {
+  notices: Notice[];
+  nextCursor: string | null;
+  unreadCount: number;
+}

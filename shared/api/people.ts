@@ -1,0 +1,48 @@
+/** Anyone who has a wish list: an account, or a child's profile. */
+export interface Person {
+  id: string;
+  type: "user" | "child";
+  name: string;
+  /** A path on the server; it needs the session. */
+  avatarUrl: string | null;
+}
+
+/** A person as the viewer sees them. The last two counts are never on the viewer's own row. */
+export interface Summary extends Person {
+  itemCount: number;
+  availableCount?: number;
+  /** The viewer's gifts for this person that are not given yet, ideas included. */
+  myClaimCount?: number;
+}
+
+export interface Recipient extends Summary {
+  /** The groups that the viewer shares with this person. */
+  groupIds: string[];
+}
+
+export interface PeopleReply {
+  people: Recipient[];
+}
+
+export interface Child {
+  id: string;
+  name: string;
+  birthday: string | null;
+  /** Longest-standing first. Only the first may remove another. */
+  parentIds: string[];
+  /** The same parents in the same order, with names. */
+  parents: Person[];
+  /** Only those of the child's groups that the viewer is in. */
+  groupIds: string[];
+}
+
+export interface ChildrenReply {
+  children: Child[];
+}
+
+export interface ChildInput {
+  name: string;
+  birthday?: string | null;
+  /** Left out on creation: all of the parent's groups. */
+  groupIds?: string[];
+}

@@ -1,0 +1,26 @@
+/** Text limits count what a person sees as one character. */
+export const LIMITS = {
+  personName: 50,
+  groupName: 50,
+  title: 120,
+  note: 500,
+  priceText: 30,
+  link: 4096,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 200,
+  membersPerGroup: 2000,
+  eventsPerGroup: 5000,
+  wishesPerList: 1000,
+  ideasPerList: 1000,
+  childrenPerParent: 50,
+  jsonBytes: 100 * 1024,
+  photoBytes: 20 * 1024 * 1024,
+  photoPixels: 100_000_000,
+  pageSize: 30,
+  /** A list with fewer wishes than this can be nudged. */
+  sparseList: 3,
+  nudgeDays: 7,
+  signInLinkMinutes: 30,
+  signInCodeTries: 5,
+} as const;
