@@ -1,0 +1,34 @@
+import { sql } from "drizzle-orm";
+import { boolean, check, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { CLAIM_STATUSES } from "@shared/api";
+import { cascade, stamp } from "./columns";
+import { items } from "./items";
+import { accounts } from "./people";
+
+export const claimStatus = pgEnum("claim_status", CLAIM_STATUSES);
+
+/** Only `server/sight` may touch this table, which is why the schema's index does not export it. */
+export const claims = pgTable(
+  "claims",
+  {
+    /** The primary key, so one wish has at most one claim. */
+    itemId: uuid()
+      .primaryKey()
+      .references(() => items.id, cascade),
+    claimerId: uuid()
+      .notNull()
+      .references(() => accounts.id, cascade),
+    anonymous: boolean().notNull(),
+    status: claimStatus().notNull().default("claimed"),
+    /** The wish was edited after it was claimed. */
+    changed: boolean().notNull().default(false),
+    /** Set while a purchase outlives its claimer's sight of the wish: the words as they last saw them. */
+    keptTitle: text(),
+    keptRecipient: text(),
+    createdAt: stamp(),
+  },
+  (table) => [
+    index().on(table.claimerId),
+    check("kept_together", sql`(${table.keptTitle} is null) = (${table.keptRecipient} is null)`),
+  ],
+);

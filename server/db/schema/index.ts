@@ -1,0 +1,7 @@
+export * from "./groups";
+export * from "./items";
+export * from "./news";
+export * from "./occasions";
+export * from "./people";
+export * from "./requests";
+export * from "./sessions";

@@ -1,0 +1,87 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { bytes, cascade, instant, randomId, setNull, stamp } from "./columns";
+import { memberships } from "./groups";
+import { accounts, people } from "./people";
+
+/** Wishes, and the ideas that givers add to a list behind its owner's back. */
+export const items = pgTable(
+  "items",
+  {
+    id: randomId(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => people.id, cascade),
+    isIdea: boolean().notNull().default(false),
+    /** Who added an idea. */
+    authorId: uuid().references(() => accounts.id, setNull),
+    title: text().notNull(),
+    url: text(),
+    note: text(),
+    priceText: text(),
+    photoVersion: uuid(),
+    /** Sorts the list. Replies carry a position counted per viewer, because gaps here would tell of hidden wishes. */
+    rank: integer().notNull(),
+    /** Shown only in the groups of `item_groups`, and so private when there are none. */
+    limited: boolean().notNull().default(false),
+    receivedAt: instant(),
+    createdAt: stamp(),
+    updatedAt: stamp(),
+  },
+  (table) => [
+    index().on(table.ownerId, table.isIdea, table.rank),
+    index()
+      .on(table.authorId)
+      .where(sql`${table.authorId} is not null`),
+    check("only_ideas_have_authors", sql`${table.isIdea} or ${table.authorId} is null`),
+    check("only_wishes_are_limited", sql`not (${table.isIdea} and ${table.limited})`),
+  ],
+);
+
+/** The audience of a limited wish. A row goes with the owner's membership, so rejoining reveals nothing. */
+export const itemGroups = pgTable(
+  "item_groups",
+  {
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, cascade),
+    groupId: uuid().notNull(),
+    ownerId: uuid().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.itemId, table.groupId] }),
+    foreignKey({
+      name: "item_groups_membership_fk",
+      columns: [table.groupId, table.ownerId],
+      foreignColumns: [memberships.groupId, memberships.personId],
+    }).onDelete("cascade"),
+    index().on(table.groupId, table.ownerId),
+  ],
+);
+
+/** A wish's photo or a person's avatar, as JPEG. */
+export const photos = pgTable(
+  "photos",
+  {
+    id: randomId(),
+    itemId: uuid()
+      .unique("photos_item_id_unique")
+      .references(() => items.id, cascade),
+    personId: uuid()
+      .unique("photos_person_id_unique")
+      .references(() => people.id, cascade),
+    large: bytes().notNull(),
+    thumb: bytes().notNull(),
+  },
+  (table) => [check("one_subject", sql`num_nonnulls(${table.itemId}, ${table.personId}) = 1`)],
+);

@@ -1,0 +1,61 @@
+import { boolean, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
+import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
+import { memberships } from "./groups";
+import { items } from "./items";
+import { accounts, people } from "./people";
+
+export const activityKind = pgEnum("activity_kind", ACTIVITY_KINDS);
+
+/** A group's feed. It holds references and no names, so an entry goes with its wish or its person's membership. */
+export const activities = pgTable(
+  "activities",
+  {
+    id: randomId(),
+    groupId: uuid().notNull(),
+    /** The member who joined, the child who was added, or the owner of the wish. */
+    personId: uuid().notNull(),
+    actorId: uuid().references(() => accounts.id, setNull),
+    kind: activityKind().notNull(),
+    itemId: uuid().references(() => items.id, cascade),
+    createdAt: stamp(),
+    seq: arrivalOrder(),
+  },
+  (table) => [
+    foreignKey({
+      name: "activities_membership_fk",
+      columns: [table.groupId, table.personId],
+      foreignColumns: [memberships.groupId, memberships.personId],
+    }).onDelete("cascade"),
+    index().on(table.groupId, table.createdAt, table.seq),
+    index().on(table.groupId, table.personId),
+    index().on(table.itemId),
+    index().on(table.actorId),
+  ],
+);
+
+export const notices = pgTable(
+  "notices",
+  {
+    id: randomId(),
+    userId: uuid()
+      .notNull()
+      .references(() => accounts.id, cascade),
+    kind: text().$type<NoticeKind>().notNull(),
+    message: text().notNull(),
+    itemTitle: text(),
+    recipientName: text(),
+    /** The list concerned. A notice about a claim outlives it; the other kinds show only while it is in sight. */
+    listOwnerId: uuid().references(() => people.id, setNull),
+    /** Set on `item_added`, which shows only while that wish is in sight. */
+    itemId: uuid().references(() => items.id, cascade),
+    read: boolean().notNull().default(false),
+    createdAt: stamp(),
+    seq: arrivalOrder(),
+  },
+  (table) => [
+    index().on(table.userId, table.createdAt, table.seq),
+    index().on(table.listOwnerId),
+    index().on(table.itemId),
+  ],
+);

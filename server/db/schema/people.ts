@@ -1,0 +1,52 @@
+import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { Background } from "@shared/api";
+import { arrivalOrder, cascade, randomId, stamp } from "./columns";
+
+export const personType = pgEnum("person_type", ["user", "child"]);
+
+/** Everyone who has a list. Deleting a row here deletes the account or child with all that it owns. */
+export const people = pgTable("people", {
+  id: randomId(),
+  type: personType().notNull(),
+  name: text().notNull(),
+  /** Changes with the avatar, and so does its address. */
+  photoVersion: uuid(),
+  createdAt: stamp(),
+});
+
+export const accounts = pgTable("users", {
+  id: uuid()
+    .primaryKey()
+    .references(() => people.id, cascade),
+  email: text().notNull().unique(),
+  /** True once a mailed link or code has been redeemed. */
+  emailProven: boolean().notNull().default(false),
+  passwordHash: text(),
+  nameLocked: boolean().notNull().default(false),
+  background: text().$type<Background>().notNull().default("default"),
+  christmasMode: boolean().notNull().default(false),
+  notifyEvents: boolean().notNull().default(true),
+  notifyActivity: boolean().notNull().default(true),
+});
+
+export const children = pgTable("children", {
+  id: uuid()
+    .primaryKey()
+    .references(() => people.id, cascade),
+  birthday: date(),
+  seq: arrivalOrder(),
+});
+
+export const childParents = pgTable(
+  "child_parents",
+  {
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, cascade),
+    userId: uuid()
+      .notNull()
+      .references(() => accounts.id, cascade),
+    seq: arrivalOrder(),
+  },
+  (table) => [primaryKey({ columns: [table.childId, table.userId] }), index().on(table.userId)],
+);

@@ -1,0 +1,32 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { cascade, instant, randomId } from "./columns";
+import { accounts } from "./people";
+
+/** One row per signed-in device. */
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: randomId(),
+    userId: uuid()
+      .notNull()
+      .references(() => accounts.id, cascade),
+    tokenHash: text().notNull().unique(),
+    pushToken: text(),
+    /** When this device last redeemed a mailed link, which stands in for a forgotten password. */
+    provenAt: instant(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInLinks = pgTable(
+  "sign_in_links",
+  {
+    tokenHash: text().primaryKey(),
+    email: text().notNull(),
+    codeHash: text().notNull(),
+    codeTries: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);

@@ -1,0 +1,77 @@
+import { resolve } from "node:path";
+import envPaths from "env-paths";
+import { z } from "zod";
+import { LOG_LEVELS, type LogLevel } from "./lib/log";
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  /** Unset: the embedded database in `dataDir`. */
+  databaseUrl?: string;
+  /** Unset: the listening address. */
+  publicUrl?: string;
+  /** Unset: mail is written to the outbox in `dataDir`. */
+  smtpUrl?: string;
+  mailFrom: string;
+  trustedProxyHops: number;
+  rateLimitScale: number;
+  logLevel: LogLevel;
+}
+
+/** Something that the person running the server can put right. Its message is printed without a stack. */
+export class SetupProblem extends Error {}
+
+const wholeNumber = (error: string, max: number): z.ZodType<number> =>
+  z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });
+
+const PUBLIC_URL_FORM = "must be an http(s) address without a path, such as https://gifts.example.com";
+
+const environment = z
+  .object({
+    PORT: wholeNumber("must be a number from 0 to 65535", 65535).default(3000),
+    HOST: z.string().default("127.0.0.1"),
+    DATA_DIR: z.string().default(envPaths("gift-list", { suffix: "" }).data),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
+      .optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: PUBLIC_URL_FORM })
+      .transform((address) => new URL(address))
+      .refine(({ href, origin }) => href === `${origin}/`, PUBLIC_URL_FORM)
+      .optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must look like smtps://user:password@host" }).optional(),
+    MAIL_FROM: z.string().includes("@", { error: "must be a mail address" }).optional(),
+    TRUST_PROXY: z
+      .preprocess(
+        (hops) => (hops === "off" || hops === "false" ? 0 : hops),
+        wholeNumber("must be the number of proxies in front of the server, such as 1", 32),
+      )
+      .default(0),
+    RATE_LIMIT_SCALE: z.coerce
+      .number("must be a number above 0")
+      .positive("must be a number above 0")
+      .default(1),
+    LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
+  })
+  .refine((set) => !set.SMTP_URL || set.MAIL_FROM, { path: ["MAIL_FROM"], error: "is needed with SMTP_URL" });
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const filled = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = environment.safeParse(Object.fromEntries(filled));
+  if (error)
+    throw new SetupProblem(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL?.origin,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM ?? "Gift List <gift-list@localhost>",
+    trustedProxyHops: data.TRUST_PROXY,
+    rateLimitScale: data.RATE_LIMIT_SCALE,
+    logLevel: data.LOG_LEVEL,
+  };
+}
