@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Gift List</title>
+    <meta
+      name="description"
+      content="Shared wish lists. Nobody buys the same thing twice, and nobody finds out what they are getting."
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FAFAFA" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#121212" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <style id="expo-reset">
+      /* react-native-web scrolls inside its own views, so the page fills the window and stays still. */
+      html,
+      body {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        flex: 1;
+      }
+      /* The page's own colour, so that nothing flashes before the app has drawn. */
+      html {
+        background: #fafafa;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #121212;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Gift List needs JavaScript. Switch it on for this site and reload the page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
