@@ -1,0 +1,43 @@
+import type { BrowserContext } from "@playwright/test";
+
+/** A failure that a test brings about on purpose: a status, or requests that get no answer at all. */
+export type ExpectedFailure = number | "network";
+
+function isReportOf(failure: ExpectedFailure, consoleText: string): boolean {
+  return failure === "network"
+    ? /^Failed to load resource: net::ERR_|^WebSocket connection to .* failed/.test(consoleText)
+    : consoleText.startsWith(`Failed to load resource: the server responded with a status of ${failure}`);
+}
+
+/** Collects what no page may ever do: log an error, throw, or contact another host. */
+export class PageWatch {
+  private readonly seen: string[] = [];
+  private readonly expected: { failure: ExpectedFailure; path: string }[] = [];
+
+  constructor(private readonly serverUrl: string) {}
+
+  observe(context: BrowserContext): void {
+    context.on("console", (message) => {
+      if (message.type() === "error") this.seen.push(`${message.text()} (${message.location().url})`);
+    });
+    context.on("weberror", (thrown) => this.seen.push(`Uncaught ${thrown.error().stack}`));
+    context.on("request", (request) => this.checkHost(request.url()));
+    context.on("page", (page) => page.on("websocket", (socket) => this.checkHost(socket.url())));
+  }
+
+  expectFailure(failure: ExpectedFailure, path = ""): void {
+    this.expected.push({ failure, path });
+  }
+
+  get problems(): string[] {
+    return this.seen.filter(
+      (text) => !this.expected.some(({ failure, path }) => isReportOf(failure, text) && text.includes(path)),
+    );
+  }
+
+  private checkHost(url: string): void {
+    // data: and blob: addresses have no host.
+    const { host } = new URL(url);
+    if (host && host !== new URL(this.serverUrl).host) this.seen.push(`Contacted another host: ${url}`);
+  }
+}

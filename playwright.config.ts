@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { QUIET_BROWSER_FLAGS, findBrowser } from "./scripts/lib/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.ts",
+  // Tests make their own people, so they can share a worker's server in any order.
+  fullyParallel: true,
+  // Each worker runs a browser and a server.
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 15_000,
+    locale: "en-GB",
+    launchOptions: { executablePath: findBrowser(), args: QUIET_BROWSER_FLAGS },
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,3 @@
+import { installDependencies } from "./lib/dependencies.mjs";
+
+installDependencies();
