@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
+import { useEffect, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { preloadLongList } from "@/components/ui/LongList";
+import { PageEdges } from "@/components/ui/Page";
+import { useIsWide } from "@/components/ui/useIsWide";
+import { SPACE, WIDTH } from "@/constants/metrics";
+import { TYPE } from "@/constants/typography";
+import { usePalette } from "@/context/appearance";
+import { useArrival } from "@/hooks/useArrival";
+
+const BAR_HEIGHT = 58;
+
+const tabOptions = (title: string, icon: GlyphName, chosenIcon: GlyphName): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ focused, color }) => <Glyph name={focused ? chosenIcon : icon} size={24} color={color} />,
+});
+
+export default function MainTabs(): ReactNode {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  useArrival();
+  useEffect(preloadLongList, []);
+
+  const placement: BottomTabNavigationOptions = wide
+    ? {
+        tabBarPosition: "left",
+        tabBarVariant: "material",
+        tabBarActiveBackgroundColor: palette.tint.accent,
+        tabBarStyle: {
+          width: WIDTH.rail + insets.left,
+          paddingTop: insets.top + SPACE.md,
+          paddingStart: insets.left + SPACE.sm,
+          paddingEnd: SPACE.sm,
+        },
+      }
+    : { tabBarStyle: { height: BAR_HEIGHT + insets.bottom } };
+
+  return (
+    <PageEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: palette.accent,
+          tabBarInactiveTintColor: palette.muted,
+          tabBarLabelPosition: "below-icon",
+          tabBarLabelStyle: TYPE.tab,
+          ...placement,
+        }}
+      >
+        <Tabs.Screen
+          name="(home)"
+          options={tabOptions("Groups", "people-outline", "people")}
+          listeners={({ navigation }) => ({
+            // A group opened by link has no Groups screen beneath it to pop back to.
+            tabPress: (event) => {
+              if (!navigation.isFocused()) return;
+              event.preventDefault();
+              router.dismissTo("/");
+            },
+          })}
+        />
+        <Tabs.Screen name="my-list" options={tabOptions("My list", "gift-outline", "gift")} />
+        <Tabs.Screen name="claims" options={tabOptions("My claims", "bag-check-outline", "bag-check")} />
+        <Tabs.Screen name="events" options={tabOptions("Events", "calendar-outline", "calendar")} />
+        <Tabs.Screen name="settings" options={tabOptions("Settings", "settings-outline", "settings")} />
+      </Tabs>
+    </PageEdges>
+  );
+}

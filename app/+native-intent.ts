@@ -1,0 +1,12 @@
+import type { NativeIntent } from "expo-router";
+import { noteOpenedLink } from "@/lib/arrival";
+
+/** Sees every link that opens the phone app, before the guards can turn it away. */
+const intent: Required<Pick<NativeIntent, "redirectSystemPath">> = {
+  redirectSystemPath: ({ path }) => {
+    noteOpenedLink(path);
+    return path;
+  },
+};
+
+export const { redirectSystemPath } = intent;

@@ -1,0 +1,28 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
+import { PlatformRoot } from "@/components/shell/PlatformRoot";
+import { RootNavigator } from "@/components/shell/RootNavigator";
+import { AppearanceProvider } from "@/context/appearance";
+import { SessionProvider } from "@/context/session";
+import { watchConnectivity } from "@/lib/connectivity";
+import { serverCache } from "@/lib/queryCache";
+
+export { CrashScreen as ErrorBoundary } from "@/components/shell/Interruption";
+
+void preventAutoHideAsync();
+
+export default function GiftListApp(): ReactNode {
+  useEffect(() => watchConnectivity(), []);
+  return (
+    <PlatformRoot>
+      <QueryClientProvider client={serverCache}>
+        <SessionProvider>
+          <AppearanceProvider>
+            <RootNavigator />
+          </AppearanceProvider>
+        </SessionProvider>
+      </QueryClientProvider>
+    </PlatformRoot>
+  );
+}

@@ -1,0 +1,51 @@
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { EntranceFrame } from "@/components/entrance/EntranceFrame";
+import { FormEnd } from "@/components/entrance/FormEnd";
+import { HOME_ADDRESS } from "@/components/shell/homeAddress";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { useSessionState } from "@/context/session";
+import { useRedeemSignInLink } from "@/hooks/account";
+import { useTypedForm } from "@/hooks/useTypedForm";
+
+/** Mail scanners open links and run their scripts, so only a tap spends the token. */
+export default function MailedLinkRoute(): ReactNode {
+  const { "#": token } = useLocalSearchParams<{ "#"?: string }>();
+  const { status, me } = useSessionState();
+  const redeem = useRedeemSignInLink();
+  const form = useTypedForm({ readers: {}, onSubmit: () => redeem.send({ token: token ?? "" }) });
+
+  if (form.isSaved) return <Redirect href={HOME_ADDRESS[status]} />;
+
+  const otherWay = (
+    <ActionButton
+      title={me ? "Stay signed in as I am" : "Sign in another way"}
+      look={token ? "quiet" : "filled"}
+      compact={Boolean(token)}
+      onPress={() => router.replace(HOME_ADDRESS[status])}
+    />
+  );
+  if (!token)
+    return (
+      <EntranceFrame
+        title="This link is incomplete"
+        message="Open it from the email again, or type the email's six-digit code."
+      >
+        {otherWay}
+      </EntranceFrame>
+    );
+  return (
+    <EntranceFrame
+      title="Finish signing in"
+      message={
+        me
+          ? `You're signed in as ${me.email}. Continue to use the account this link was sent to.`
+          : "Continue to sign in on this device."
+      }
+    >
+      <FormEnd form={form} submitTitle="Continue">
+        {otherWay}
+      </FormEnd>
+    </EntranceFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { LoadFailure } from "@/components/ui/LoadFailure";
+import { Spinner } from "@/components/ui/Spinner";
+import { AppearanceProvider, usePalette } from "@/context/appearance";
+import { signOutHere } from "@/hooks/account";
+import { refetchChanged } from "@/lib/queryCache";
+import { restartApp } from "@/lib/restartApp";
+
+/** A ground for what is shown in place of the navigator, where `Page` cannot be used. */
+function BareGround({ children }: { children: ReactNode }): ReactNode {
+  return <View style={{ flex: 1, backgroundColor: usePalette().page[0] }}>{children}</View>;
+}
+
+/** Shown while there is a session and nothing is known yet about its owner. */
+export function StartingUp({ error }: { error: Error | null }): ReactNode {
+  return (
+    <BareGround>
+      {error ? (
+        <LoadFailure error={error} onRetry={() => refetchChanged(["me"])}>
+          <ActionButton title="Sign out" look="quiet" onPress={() => void signOutHere()} />
+        </LoadFailure>
+      ) : (
+        <Spinner />
+      )}
+    </BareGround>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(hideSplash, []);
+  return (
+    <AppearanceProvider>
+      <BareGround>
+        <Blank
+          icon="alert-circle-outline"
+          title="Something went wrong"
+          message="Everything you saved is safe."
+        >
+          <ActionButton title="Try again" onPress={() => void retry()} />
+          <ActionButton title="Back to the start" look="quiet" onPress={restartApp} />
+        </Blank>
+      </BareGround>
+    </AppearanceProvider>
+  );
+}

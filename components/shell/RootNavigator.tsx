@@ -1,0 +1,65 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+import { RootOverlays } from "@/components/ui/Overlays";
+import { usePalette } from "@/context/appearance";
+import { useSessionState } from "@/context/session";
+import { useLiveUpdates } from "@/hooks/useLiveUpdates";
+import { activeAccount } from "@/lib/activeAccount";
+import { useCell } from "@/lib/cell";
+import { StartingUp } from "./Interruption";
+import { useAppFonts } from "./useAppFonts";
+
+const FORMS = ["new-group", "join/index", "join/[code]", "wish", "event", "child", "password"];
+
+/** Which screens exist follows from the session alone, so no screen redirects to another. */
+export function RootNavigator(): ReactNode {
+  const session = useSessionState();
+  const palette = usePalette();
+  const fontsReady = useAppFonts();
+  const storageRead = useCell(activeAccount) !== undefined;
+  const canDraw = fontsReady && storageRead;
+  useLiveUpdates();
+
+  useEffect(() => {
+    if (canDraw) hideSplash();
+  }, [canDraw]);
+
+  if (!canDraw) return null;
+  if (session.status === "loading") return <StartingUp error={session.error} />;
+
+  const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    primary: palette.accent,
+    background: palette.page[0],
+    card: palette.card,
+    text: palette.text,
+    border: palette.hairline,
+  };
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <StatusBar style={session.status === "ready" ? "auto" : "light"} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={session.status === "ready"}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="children" />
+          <Stack.Screen name="received/[ownerId]" />
+          {FORMS.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ presentation: "modal" }} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === "needsName"}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === "signedOut"}>
+          <Stack.Screen name="sign-in/index" />
+        </Stack.Protected>
+        <Stack.Screen name="sign-in/link" />
+        <Stack.Screen name="+not-found" />
+      </Stack>
+      <RootOverlays />
+    </ThemeProvider>
+  );
+}

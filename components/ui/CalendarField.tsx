@@ -1,0 +1,47 @@
+import { readDate } from "@shared/input/date";
+import { lazy, Suspense, useState, type ReactNode } from "react";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { GlyphButton } from "./GlyphButton";
+import { Sheet } from "./Sheet";
+import { Spinner } from "./Spinner";
+import { TextField, type TextFieldProps } from "./TextField";
+
+const MonthGrid = lazy(() => import("./MonthGrid"));
+
+type CalendarFieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
+
+/** A date that is typed or picked. Its form reads it with `readDate` or `readOptionalDate`. */
+export function CalendarField(props: CalendarFieldProps): ReactNode {
+  const [picking, setPicking] = useState(false);
+  const typed = readDate(props.value);
+  return (
+    <>
+      <TextField
+        placeholder="YYYY-MM-DD"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        trailing={
+          // On the web the calendar is a download.
+          <GlyphButton
+            icon="calendar-outline"
+            label="Open the calendar"
+            ink="accent"
+            onPress={() => setPicking(!refuseIfOffline())}
+          />
+        }
+        {...props}
+      />
+      <Sheet visible={picking} title={props.label} onClose={() => setPicking(false)}>
+        <Suspense fallback={<Spinner />}>
+          <MonthGrid
+            date={typed.ok ? typed.value : undefined}
+            onPick={(date) => {
+              props.onChangeText(date);
+              setPicking(false);
+            }}
+          />
+        </Suspense>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
+import { RAISED_SHADOW } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { column } from "./column";
+import { GlyphButton } from "./GlyphButton";
+import { Txt } from "./Txt";
+import { useIsWide } from "./useIsWide";
+
+export interface DialogFrameProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** At the bottom of a phone, and in the middle of anything wider. Screens use `Sheet`. */
+export function DialogFrame({
+  title,
+  onClose,
+  children,
+  above,
+}: DialogFrameProps & { above?: ReactNode }): ReactNode {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      animationType="fade"
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, wide && styles.centred, { backgroundColor: palette.scrim }]}
+      >
+        <View
+          style={[
+            styles.surface,
+            wide ? styles.dialog : { paddingBottom: insets.bottom },
+            { backgroundColor: palette.card },
+          ]}
+        >
+          <View style={styles.header}>
+            <Txt kind="heading" level={2} style={column.fill}>
+              {title}
+            </Txt>
+            <GlyphButton icon="close" label="Close" ink="muted" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+        {/* After the surface, so that the web's focus trap starts inside it. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  centred: { justifyContent: "center" },
+  surface: {
+    zIndex: 1,
+    width: "100%",
+    maxWidth: WIDTH.form,
+    maxHeight: "88%",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: RAISED_SHADOW,
+  },
+  dialog: { maxWidth: WIDTH.dialog, borderRadius: RADIUS.sheet },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACE.md,
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.sm,
+  },
+  content: { gap: SPACE.md, padding: SPACE.gutter, paddingTop: SPACE.sm },
+});

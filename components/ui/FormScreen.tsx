@@ -1,0 +1,86 @@
+import { useIsFocused, useNavigation, type Href } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/metrics";
+import type { FormStatus } from "@/hooks/useTypedForm";
+import { askToConfirm } from "@/lib/confirmation";
+import { leaveScreen } from "@/lib/navigation";
+import { ActionButton } from "./ActionButton";
+import { Callout } from "./Callout";
+import { column } from "./column";
+import { GlyphButton } from "./GlyphButton";
+import { KeyboardScroll } from "./KeyboardScroll";
+import { OverlayLayer } from "./Overlays";
+import { Page } from "./Page";
+import { Txt } from "./Txt";
+
+interface ModalScreenProps {
+  title: string;
+  /** Where Close leads when the screen was opened by link. */
+  backTo?: Href;
+  children?: ReactNode;
+}
+
+interface FormScreenProps extends ModalScreenProps {
+  form: FormStatus;
+  submitTitle: string;
+  /** Whether something that is not one of the form's text fields has changed, such as a photo. */
+  changed?: boolean;
+  /** Below the button, such as Delete. */
+  footer?: ReactNode;
+}
+
+/** The frame of a modal route. By itself it holds a form's spinner or error while its data loads. */
+export function ModalScreen({ title, backTo, children }: ModalScreenProps): ReactNode {
+  const focused = useIsFocused();
+  return (
+    <Page title={title}>
+      <View style={[column.form, styles.header]}>
+        <Txt kind="heading" level={1} style={column.fill}>
+          {title}
+        </Txt>
+        <GlyphButton icon="close" label="Close" onPress={() => leaveScreen(backTo)} />
+      </View>
+      <KeyboardScroll contentContainerStyle={[column.form, styles.fields]}>{children}</KeyboardScroll>
+      {focused && <OverlayLayer />}
+    </Page>
+  );
+}
+
+/** A modal form with one full-width button. It asks before discarding, except while its own action leaves. */
+export function FormScreen({
+  form,
+  submitTitle,
+  changed = false,
+  footer,
+  children,
+  ...frame
+}: FormScreenProps): ReactNode {
+  const navigation = useNavigation();
+
+  usePreventRemove((form.isDirty || changed) && !form.isBusy && !form.isSaved, ({ data }) => {
+    void askToConfirm({
+      title: "Discard your changes?",
+      message: "What you entered here has not been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      destructive: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  return (
+    <ModalScreen {...frame}>
+      {children}
+      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
+      <ActionButton title={submitTitle} busy={form.isBusy} onPress={form.submit} style={styles.submit} />
+      {footer}
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.md, paddingRight: SPACE.sm },
+  fields: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
+  submit: { marginTop: SPACE.sm },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/metrics";
+import { usePalette } from "@/context/appearance";
+import { useIsOffline } from "@/lib/connectivity";
+import { Glyph } from "./Glyph";
+import { Txt } from "./Txt";
+
+export function OfflineBanner(): ReactNode {
+  const palette = usePalette();
+  if (!useIsOffline()) return null;
+  return (
+    <View role="status" style={[styles.banner, { backgroundColor: palette.tint.warning }]}>
+      <Glyph name="cloud-offline-outline" size={16} ink="warning" />
+      <Txt kind="label" ink="warning">
+        Offline
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.sm, padding: 6 },
+});

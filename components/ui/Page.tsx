@@ -1,0 +1,31 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useIsFocused } from "expo-router";
+import { createContext, use, useEffect, type ReactNode } from "react";
+import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { usePalette } from "@/context/appearance";
+import { setWindowTitle } from "@/lib/windowTitle";
+import { column } from "./column";
+import { OfflineBanner } from "./OfflineBanner";
+
+/** The edges that a screen must keep clear itself. Inside the tabs, the bar or the rail covers one. */
+export const PageEdges = createContext<Edge[]>(["top", "right", "bottom", "left"]);
+
+/** The ground of every screen: the chosen background, the safe area and the Offline banner. */
+export function Page({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const palette = usePalette();
+  const edges = use(PageEdges);
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (focused) setWindowTitle(title);
+  }, [focused, title]);
+
+  return (
+    <LinearGradient colors={palette.page} style={column.fill}>
+      <SafeAreaView role="main" edges={edges} style={column.fill}>
+        {focused && <OfflineBanner />}
+        {children}
+      </SafeAreaView>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,121 @@
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import { SWITCH_THUMB, type Ink } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { Glyph, type GlyphName } from "./Glyph";
+import { Hairline, Panel } from "./Panel";
+import { CheckMark } from "./RoundCheck";
+import { Tappable, type TappableProps } from "./Tappable";
+import { Txt } from "./Txt";
+
+interface RowContent {
+  title: string;
+  detail?: string;
+  icon?: GlyphName;
+  /** In place of an icon, such as a `Portrait`. */
+  leading?: ReactNode;
+  disabled?: boolean;
+}
+
+type RowShellProps = RowContent &
+  Pick<TappableProps, "role" | "checked" | "onPress" | "children"> & { ink?: Ink };
+type ToggleRowProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void };
+
+function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowShellProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Tappable label={detail ? `${title}, ${detail}` : title} style={styles.row} {...rest}>
+      {leading}
+      {icon && (
+        <View style={[styles.iconTile, { backgroundColor: palette.tint[ink ?? "accent"] }]}>
+          <Glyph name={icon} size={20} ink={ink ?? "accent"} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Txt kind="strong" ink={ink}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt kind="detail" ink="muted">
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+      {children}
+    </Tappable>
+  );
+}
+
+/** A row that leads somewhere, or with `chevron={false}` does something. */
+export function LinkRow(
+  props: RowContent & { onPress: () => void; destructive?: boolean; chevron?: boolean },
+): ReactNode {
+  const { destructive, chevron = !destructive, ...rest } = props;
+  return (
+    <RowShell ink={destructive ? "danger" : undefined} {...rest}>
+      {chevron && <Glyph name="chevron-forward" size={18} ink="muted" />}
+    </RowShell>
+  );
+}
+
+export function CheckRow({
+  onChange,
+  role = "checkbox",
+  ...rest
+}: ToggleRowProps & { role?: "checkbox" | "radio" }): ReactNode {
+  return (
+    <RowShell role={role} onPress={() => onChange(role === "radio" || !rest.checked)} {...rest}>
+      <CheckMark checked={rest.checked} />
+    </RowShell>
+  );
+}
+
+/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
+export function SwitchRow({ onChange, ...rest }: ToggleRowProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <RowShell role="switch" onPress={() => onChange(!rest.checked)} {...rest}>
+      <View
+        style={[
+          styles.track,
+          rest.checked && styles.trackOn,
+          { backgroundColor: rest.checked ? palette.fill : palette.outline },
+        ]}
+      >
+        <View style={styles.thumb} />
+      </View>
+    </RowShell>
+  );
+}
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Panel flush>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <Hairline />}
+          {row}
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+  },
+  iconTile: { width: 36, height: 36, borderRadius: 10, alignItems: "center", justifyContent: "center" },
+  words: { flex: 1 },
+  track: { width: 48, padding: 3, borderRadius: RADIUS.round },
+  trackOn: { alignItems: "flex-end" },
+  thumb: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: SWITCH_THUMB },
+});

@@ -1,0 +1,64 @@
+import type { Href } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/metrics";
+import { leaveScreen } from "@/lib/navigation";
+import { column } from "./column";
+import { GlyphButton } from "./GlyphButton";
+import { Txt } from "./Txt";
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Before the title, such as a `Portrait`. */
+  leading?: ReactNode;
+  /** Buttons after the title. */
+  actions?: ReactNode;
+  /** Adds a back button, which leads here when the screen was opened by link. */
+  backTo?: Href;
+  large?: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+  backTo,
+  large,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={[column.content, styles.header, large && styles.large]}>
+      {backTo !== undefined && (
+        <View style={styles.back}>
+          <GlyphButton icon="chevron-back" label="Back" onPress={() => leaveScreen(backTo)} />
+        </View>
+      )}
+      {leading}
+      <View style={column.fill}>
+        <Txt kind={large ? "title" : "heading"} level={1} numberOfLines={2}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt kind={large ? "body" : "detail"} ink="muted" numberOfLines={2}>
+            {subtitle}
+          </Txt>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: 68,
+    paddingVertical: SPACE.md,
+  },
+  large: { minHeight: 80, paddingTop: SPACE.section },
+  // Lines the chevron, not its target, up with the gutter.
+  back: { marginLeft: -14, marginRight: -SPACE.xs },
+});

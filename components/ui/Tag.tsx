@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import type { Ink } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { Glyph, type GlyphName } from "./Glyph";
+import { Txt } from "./Txt";
+
+interface TagProps {
+  text: string;
+  ink?: Ink;
+  icon?: GlyphName;
+}
+
+/** A badge: a few words in a colour, on a tint of it. */
+export function Tag({ text, ink = "muted", icon }: TagProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={[styles.tag, { backgroundColor: palette.tint[ink] }]}>
+      {icon && <Glyph name={icon} size={13} ink={ink} />}
+      <Txt kind="badge" ink={ink} numberOfLines={1} style={styles.text}>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "flex-start",
+    flexShrink: 1,
+    maxWidth: "100%",
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.badge,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
+import { RAISED_SHADOW } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { useCell } from "@/lib/cell";
+import { currentToast, dismissToast } from "@/lib/toast";
+import { Tappable } from "./Tappable";
+import { Txt } from "./Txt";
+
+const CLEAR_OF_TAB_BAR = 72;
+
+/** Draws what `showToast` was last given. Only its action takes touches, so it blocks nothing beneath. */
+export function ToastBar(): ReactNode {
+  const { toast: colours } = usePalette();
+  const toast = useCell(currentToast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <View style={[styles.dock, { bottom: insets.bottom + CLEAR_OF_TAB_BAR }]}>
+      <View role="alert" style={[styles.toast, { backgroundColor: colours.ground }]}>
+        <View style={styles.message}>
+          <Txt kind="label" style={{ color: colours.text }}>
+            {message}
+          </Txt>
+        </View>
+        {action && (
+          <Tappable
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          >
+            <Txt kind="label" style={{ color: colours.action }}>
+              {action.label}
+            </Txt>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: "absolute",
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    width: "100%",
+    maxWidth: WIDTH.dialog,
+    borderRadius: RADIUS.control,
+    boxShadow: RAISED_SHADOW,
+    pointerEvents: "box-none",
+  },
+  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: 14, pointerEvents: "none" },
+  action: { justifyContent: "center", paddingHorizontal: SPACE.lg, pointerEvents: "auto" },
+});

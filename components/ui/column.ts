@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { SPACE, WIDTH } from "@/constants/metrics";
+
+export const column = StyleSheet.create({
+  /** Centred, with gutters and a maximum width. */
+  content: { width: "100%", maxWidth: WIDTH.content, alignSelf: "center", paddingHorizontal: SPACE.gutter },
+  form: { width: "100%", maxWidth: WIDTH.form, alignSelf: "center", paddingHorizontal: SPACE.gutter },
+  fill: { flex: 1 },
+});

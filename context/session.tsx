@@ -1,0 +1,58 @@
+import type { Me } from "@shared/api";
+import { useQuery } from "@tanstack/react-query";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { activeAccount } from "@/lib/activeAccount";
+import { keepDestination, openedLink, restoreDestination } from "@/lib/arrival";
+import { useCell } from "@/lib/cell";
+import { meQuery } from "@/lib/meQuery";
+import { watchSession } from "@/lib/sessionLifecycle";
+
+export type SessionState =
+  | { status: "loading"; me: null; error: Error | null }
+  | { status: "signedOut"; me: null }
+  | { status: "needsName" | "ready"; me: Me };
+
+const SessionScope = createContext<SessionState>({ status: "loading", me: null, error: null });
+
+function deriveSession(signedOut: boolean, me: Me | undefined, error: Error | null): SessionState {
+  if (signedOut) return { status: "signedOut", me: null };
+  if (!me) return { status: "loading", me: null, error };
+  return { status: me.displayName ? "ready" : "needsName", me };
+}
+
+export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
+  const account = useCell(activeAccount);
+  const link = useCell(openedLink);
+  const { data, error, isFetchedAfterMount } = useQuery(meQuery(account?.userId));
+  const session = deriveSession(account === null, data, error);
+  const { status } = session;
+  const confirmed = status === "ready" && isFetchedAfterMount && !error;
+
+  useEffect(() => {
+    void restoreDestination();
+    return watchSession();
+  }, []);
+
+  // A link waits for sign-in, also when a stored session turns out to have ended.
+  useEffect(() => {
+    const mustWait = status === "signedOut" || status === "needsName";
+    if (link && mustWait) keepDestination(link);
+    if (link && (mustWait || confirmed)) openedLink.set(null);
+  }, [link, status, confirmed]);
+
+  return <SessionScope value={session}>{children}</SessionScope>;
+}
+
+export function useSessionState(): SessionState {
+  return use(SessionScope);
+}
+
+/** The signed-in person, for screens behind the guard. It holds through a screen's last render at sign-out. */
+export function useMe(): Me {
+  const { me } = useSessionState();
+  const [lastKnown, setLastKnown] = useState(me);
+  if (me && me !== lastKnown) setLastKnown(me);
+  const known = me ?? lastKnown;
+  if (!known) throw new Error("useMe was called on a screen that does not require sign-in.");
+  return known;
+}

@@ -1,0 +1,79 @@
+import type { Credentials, Health, LinkProof, Me, MeChanges, PasswordChange, SignedIn } from "@shared/api";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { activeAccount } from "@/lib/activeAccount";
+import { dropDestination, openedLink, passwordOffer } from "@/lib/arrival";
+import { http } from "@/lib/http";
+import { storeMe } from "@/lib/meQuery";
+import { photoForm } from "@/lib/photoForm";
+import { beginSession, endSession } from "@/lib/sessionLifecycle";
+import { useWrite, type Write } from "./useWrite";
+
+export function useHealth(): UseQueryResult<Health> {
+  return useQuery({ queryKey: ["health"], queryFn: ({ signal }) => http.get<Health>("/health", { signal }) });
+}
+
+export function useSignUp(): Write<Credentials, SignedIn> {
+  return useWrite({
+    request: (credentials: Credentials, key) => http.create<SignedIn>("/auth/sign-up", credentials, key),
+    onDone: beginSession,
+  });
+}
+
+export function useSignIn(): Write<Credentials, SignedIn> {
+  return useWrite({
+    request: (credentials: Credentials) => http.post<SignedIn>("/auth/sign-in", credentials),
+    onDone: beginSession,
+  });
+}
+
+export function useMailSignInLink(): Write<string> {
+  return useWrite({ request: (email: string) => http.post("/auth/magic-link", { email }) });
+}
+
+export function useRedeemSignInLink(): Write<LinkProof, SignedIn> {
+  return useWrite({
+    request: (proof: LinkProof) => http.post<SignedIn>("/auth/magic-link/redeem", proof),
+    onDone: async (signedIn) => {
+      await beginSession(signedIn);
+      passwordOffer.set(!signedIn.user.hasPassword);
+    },
+  });
+}
+
+function leaveForGood(): Promise<void> {
+  openedLink.set(null);
+  dropDestination();
+  passwordOffer.set(false);
+  return endSession();
+}
+
+/** The device forgets the account at once. The server is told if it can be reached. */
+export function signOutHere(): Promise<void> {
+  if (activeAccount.get()) http.post("/auth/sign-out").catch(() => undefined);
+  return leaveForGood();
+}
+
+export function useDeleteAccount(): Write<void> {
+  return useWrite({ request: () => http.delete("/me"), onDone: leaveForGood });
+}
+
+export function useChangeMe(): Write<MeChanges, Me> {
+  return useWrite({
+    request: (changes: MeChanges) => http.patch<Me>("/me", changes),
+    onDone: storeMe,
+    changes: ({ displayName }) => (displayName ? ["groups", "lists", "children", "events", "activity"] : []),
+  });
+}
+
+export function useChangePassword(): Write<PasswordChange> {
+  return useWrite({ request: (change: PasswordChange) => http.put("/me/password", change), changes: ["me"] });
+}
+
+/** Takes the `uri` from `choosePhoto`, or null to remove the avatar. */
+export function useChangeAvatar(): Write<string | null, Me> {
+  return useWrite({
+    request: async (uri: string | null) =>
+      uri ? http.upload<Me>("/me/avatar", await photoForm(uri)) : http.delete<Me>("/me/avatar"),
+    changes: ["me", "groups", "lists", "children"],
+  });
+}

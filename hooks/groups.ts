@@ -1,0 +1,99 @@
+import type {
+  ChangeKey,
+  Group,
+  GroupOverview,
+  GroupsReply,
+  Invitation,
+  JoinRequest,
+  NewGroup,
+  Role,
+} from "@shared/api";
+import { skipToken, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import { http } from "@/lib/http";
+import { serverCache } from "@/lib/queryCache";
+import { localToday } from "./useToday";
+import { useWrite, type Write } from "./useWrite";
+
+const groupKey = (groupId: string | undefined): QueryKey => ["groups", "one", groupId];
+
+/** Who is in which group decides nearly everything that a person sees. */
+export const MEMBERSHIP_CHANGES: ChangeKey[] = [
+  "groups",
+  "people",
+  "children",
+  "lists",
+  "claims",
+  "events",
+  "activity",
+  "notices",
+];
+
+function storeGroup(group: Group): void {
+  serverCache.setQueryData(groupKey(group.id), group);
+}
+
+export function useGroups(): UseQueryResult<GroupOverview[]> {
+  return useQuery({
+    // Today is not in the key, or yesterday's copy would be no use offline.
+    queryKey: ["groups", "overview"],
+    queryFn: async ({ signal }) =>
+      (await http.get<GroupsReply>("/groups", { params: { today: localToday() }, signal })).groups,
+  });
+}
+
+export function useGroup(groupId: string | undefined): UseQueryResult<Group> {
+  return useQuery({
+    queryKey: groupKey(groupId),
+    queryFn: groupId ? ({ signal }) => http.get<Group>(`/groups/${groupId}`, { signal }) : skipToken,
+  });
+}
+
+export function useCreateGroup(): Write<NewGroup, Group> {
+  return useWrite({
+    request: (group: NewGroup, key) => http.create<Group>("/groups", group, key),
+    onDone: storeGroup,
+    changes: ["groups", "people", "children"],
+  });
+}
+
+export function useJoinGroup(): Write<JoinRequest, Group> {
+  return useWrite({
+    request: (join: JoinRequest, key) => http.create<Group>("/groups/join", join, key),
+    onDone: storeGroup,
+    changes: MEMBERSHIP_CHANGES,
+  });
+}
+
+export function useRenameGroup(groupId: string): Write<string, Group> {
+  return useWrite({
+    request: (name: string) => http.patch<Group>(`/groups/${groupId}`, { name }),
+    onDone: storeGroup,
+    changes: ["groups", "events"],
+  });
+}
+
+export function useDeleteGroup(groupId: string): Write<void> {
+  return useWrite({ request: () => http.delete(`/groups/${groupId}`), changes: MEMBERSHIP_CHANGES });
+}
+
+export function useRegenerateInvite(groupId: string): Write<void, Invitation> {
+  return useWrite<void, Invitation>({
+    request: (_, key) => http.create(`/groups/${groupId}/invite-code`, {}, key),
+    changes: ["groups"],
+  });
+}
+
+export function useChangeRole(groupId: string): Write<{ userId: string; role: Role }> {
+  return useWrite({
+    request: ({ userId, role }) => http.patch(`/groups/${groupId}/members/${userId}`, { role }),
+    changes: ["groups", "events"],
+  });
+}
+
+/** Takes a user's id. Removing oneself is leaving. */
+export function useRemoveMember(groupId: string): Write<string> {
+  return useWrite({
+    request: (userId: string) => http.delete(`/groups/${groupId}/members/${userId}`),
+    changes: MEMBERSHIP_CHANGES,
+  });
+}

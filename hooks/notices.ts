@@ -1,0 +1,32 @@
+import type { Notice, NoticePage } from "@shared/api";
+import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { http } from "@/lib/http";
+import { useWrite, type Write } from "./useWrite";
+
+export interface NoticeFeed {
+  /** Of all the pages fetched so far, newest first. */
+  notices: Notice[];
+  unreadCount: number;
+}
+
+export function useNotices(): UseInfiniteQueryResult<NoticeFeed> {
+  return useInfiniteQuery({
+    queryKey: ["notices"],
+    queryFn: ({ pageParam, signal }) =>
+      http.get<NoticePage>("/notices", { params: { cursor: pageParam }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => ({
+      notices: pages.flatMap((page) => page.notices),
+      unreadCount: pages[0]?.unreadCount ?? 0,
+    }),
+  });
+}
+
+/** Takes the id of the newest notice that was shown. */
+export function useMarkNoticesRead(): Write<string> {
+  return useWrite({
+    request: (upToId: string) => http.put("/notices/read", { upToId }),
+    changes: ["notices"],
+  });
+}

@@ -1,0 +1,11 @@
+import type { PeopleReply, Recipient } from "@shared/api";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { http } from "@/lib/http";
+
+/** Everyone else whose list the viewer can see, once each. */
+export function usePeople(): UseQueryResult<Recipient[]> {
+  return useQuery({
+    queryKey: ["people"],
+    queryFn: async ({ signal }) => (await http.get<PeopleReply>("/people", { signal })).people,
+  });
+}

@@ -1,0 +1,1 @@
+export const launchAddress = (): string | null => window.location.pathname + window.location.search;

@@ -1,0 +1,7 @@
+import { router, type Href } from "expo-router";
+
+/** Goes back, or to `fallback` from a screen that was opened by link and has nothing behind it. */
+export function leaveScreen(fallback: Href = "/"): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}

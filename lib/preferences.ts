@@ -1,0 +1,32 @@
+import { currentAccountStorage, type AccountStorage } from "./accountStorage";
+import { createCell, useCell } from "./cell";
+
+/** Small choices that one account made on this device. */
+export interface Preferences {
+  /** Unset until the first claim has asked. */
+  claimAnonymously?: boolean;
+  /** The children whose lists are shown as the child would see them. */
+  surprisesHiddenFor?: string[];
+}
+
+const ENTRY = "preferences";
+const preferences = createCell<Preferences>({});
+
+export async function restorePreferences(storage: AccountStorage): Promise<void> {
+  preferences.set(JSON.parse((await storage.getItem(ENTRY)) ?? "{}") as Preferences);
+}
+
+export const forgetPreferences = (): void => preferences.set({});
+
+export const currentPreferences = preferences.get;
+
+export function usePreferences(): Preferences {
+  return useCell(preferences);
+}
+
+export function changePreferences(changes: Preferences): void {
+  const storage = currentAccountStorage();
+  if (!storage) return;
+  preferences.set({ ...preferences.get(), ...changes });
+  void storage.setItem(ENTRY, JSON.stringify(preferences.get()));
+}

@@ -1,0 +1,75 @@
+import type { Me, SignedIn } from "@shared/api";
+import { eraseAccountStorage, openAccountStorage } from "./accountStorage";
+import { activeAccount, refusedToken, type Account } from "./activeAccount";
+import { forgetAccount } from "./forgetAccount";
+import { storeMe } from "./meQuery";
+import { restorePreferences } from "./preferences";
+import { keepCacheIn } from "./storedCache";
+import { showToast } from "./toast";
+import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./tokenStore";
+
+let stopStoringCache: (() => void) | undefined;
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes of account run one at a time, so that one person's erasure never meets the next one's data. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const done = lastChange.then(change);
+  lastChange = done.catch(() => undefined);
+  return done;
+}
+
+async function leaveAccount(): Promise<void> {
+  stopStoringCache?.();
+  await forgetAccount();
+}
+
+/** Makes an account the active one. A new token for the same person keeps their data. */
+async function enterAccount(account: Account, me?: Me): Promise<void> {
+  const previous = activeAccount.get();
+  if (previous?.userId !== account.userId) {
+    if (previous) await leaveAccount();
+    // A sign-out that was cut short may have left something behind.
+    await eraseAccountStorage(account.userId);
+    const storage = openAccountStorage(account.userId);
+    [stopStoringCache] = await Promise.all([keepCacheIn(storage), restorePreferences(storage)]);
+  }
+  if (me) storeMe(me);
+  activeAccount.set(account);
+}
+
+const followStoredAccount = (): Promise<void> =>
+  inTurn(async () => {
+    // A keystore that cannot be read means signing in again.
+    const stored = await loadAccount().catch(() => null);
+    await (stored ? enterAccount(stored) : leaveAccount());
+  });
+
+export const beginSession = ({ token, user }: SignedIn): Promise<void> =>
+  inTurn(async () => {
+    const account = { userId: user.id, token };
+    await saveAccount(account);
+    await enterAccount(account, user);
+  });
+
+/** Forgets the account on this device, in every open tab. It needs no network. */
+export const endSession = (): Promise<void> =>
+  inTurn(async () => {
+    await Promise.all([eraseAccount(), leaveAccount()]);
+  });
+
+async function endRefusedSession(): Promise<void> {
+  // Another tab may have signed in afresh since the refused request left.
+  if ((await loadAccount())?.token !== refusedToken.get()) return followStoredAccount();
+  await endSession();
+  showToast("You've been signed out. Sign in again to carry on.");
+}
+
+/** Restores the stored session, and then follows other tabs and the server's refusals. */
+export function watchSession(): () => void {
+  void followStoredAccount();
+  const stops = [
+    watchStoredAccount(() => void followStoredAccount()),
+    refusedToken.watch(() => void endRefusedSession()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

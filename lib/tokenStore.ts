@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+import type { Account } from "./activeAccount";
+
+const TOKEN_KEY = "gift-list.token";
+// The iOS keychain outlives a reinstall and AsyncStorage does not, so a token counts only beside its user id.
+const USER_KEY = "gift-list.user";
+// Background fetches run while the phone is locked.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export async function loadAccount(): Promise<Account | null> {
+  const [userId, token] = await Promise.all([
+    AsyncStorage.getItem(USER_KEY),
+    SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN),
+  ]);
+  if (userId && token) return { userId, token };
+  await eraseAccount();
+  return null;
+}
+
+export async function saveAccount({ userId, token }: Account): Promise<void> {
+  await SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN);
+  await AsyncStorage.setItem(USER_KEY, userId);
+}
+
+export async function eraseAccount(): Promise<void> {
+  await AsyncStorage.removeItem(USER_KEY);
+  await SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN);
+}
+
+/** On a phone nothing else changes the stored account. */
+export function watchStoredAccount(_onChange: () => void): () => void {
+  return () => undefined;
+}
