@@ -1,0 +1,66 @@
+import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import { Actor } from "@/scripts/lib/actor";
+import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
+import { deviceOf, type DeviceOptions } from "./device";
+import { waitForMail, type Mail } from "./outbox";
+import { forkServer } from "./server";
+import { PageWatch, type ExpectedFailure } from "./watch";
+
+export { expect };
+export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
+export { expectAccessible } from "./accessibility";
+export { SCREENS } from "./screens";
+
+interface JourneyFixtures {
+  /** Signs someone up through the API. With an empty name, the app will ask for one. */
+  person: (name: string) => Promise<Actor>;
+  /** Opens an address on a device of the person's own, signed in; with null, signed out. */
+  open: (person: Actor | null, path?: string, options?: DeviceOptions) => Promise<Page>;
+  /** Declares a failed request, perhaps to a certain path, as part of this test. */
+  expectFailure: (failure: ExpectedFailure, path?: string) => void;
+  mailTo: (address: string, nth?: number) => Promise<Mail>;
+  watch: PageWatch;
+}
+
+// Playwright calls a fixture's second parameter `use`, which lint would take for React's hook.
+export const test = base.extend<JourneyFixtures, { server: ThrowawayServer }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await forkServer();
+      await provide(server);
+      await server.close();
+    },
+    { scope: "worker" },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  watch: async ({ server }, provide) => {
+    const watch = new PageWatch(server.url);
+    await provide(watch);
+    expect(watch.problems, "console errors, uncaught errors and requests to other hosts").toEqual([]);
+  },
+
+  context: async ({ context, watch }, provide) => {
+    watch.observe(context);
+    await provide(context);
+  },
+
+  open: async ({ browser, watch }, provide) => {
+    const devices: BrowserContext[] = [];
+    await provide(async (person, path = "/", options) => {
+      const device = await browser.newContext(await deviceOf(person, options));
+      devices.push(device);
+      watch.observe(device);
+      const page = await device.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+  },
+
+  person: ({ server }, provide) => provide((name) => Actor.signUp(server.url, name)),
+  expectFailure: ({ watch }, provide) => provide((failure, path) => watch.expectFailure(failure, path)),
+  mailTo: ({ server }, provide) => provide((address, nth) => waitForMail(server.outbox, address, nth)),
+});

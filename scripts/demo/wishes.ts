@@ -1,0 +1,89 @@
+import type { WishText } from "@shared/api";
+import type { PictureName } from "./pictures";
+
+export type Giver = "maya" | "tom" | "rose" | "jack" | "priya" | "daniel";
+export type ListOwner = Giver | "lily" | "ben";
+
+export interface SampleWish extends WishText {
+  picture?: PictureName;
+  claim?: { by: Giver; anonymous?: true; purchased?: true };
+}
+
+const shop = (page: string): string => `https://shop.example.test/${page}`;
+
+export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
+  maya: [
+    {
+      title: "Wireless headphones",
+      priceText: "about £80",
+      url: shop("over-ear-headphones"),
+      note: "Over-ear, for the train.",
+      picture: "headphones",
+      claim: { by: "tom", purchased: true },
+    },
+    { title: "A pottery class", priceText: "£45", note: "Any Saturday. Even better if you come too." },
+    { title: "Linen apron", priceText: "£28", url: shop("linen-apron"), claim: { by: "rose" } },
+    { title: "Dark chocolate with sea salt", claim: { by: "priya", anonymous: true } },
+    { title: "Wool walking socks", priceText: "£15", note: "Size 6, any colour but grey." },
+  ],
+  tom: [
+    { title: "Cast-iron frying pan", priceText: "£40", url: shop("skillet-28"), claim: { by: "maya" } },
+    { title: "Bike lights", priceText: "£25", note: "Rechargeable.", claim: { by: "jack", anonymous: true } },
+    { title: "Tickets to any jazz night", note: "I'll sort out the babysitter." },
+    { title: "Coffee beans", priceText: "£10 to £15", note: "Whole, medium roast." },
+  ],
+  rose: [
+    {
+      title: "Stoneware teapot",
+      priceText: "£34",
+      url: shop("stoneware-teapot"),
+      note: "The green one. Mine has lost its lid.",
+      picture: "teapot",
+      claim: { by: "jack" },
+    },
+    { title: "A plant for the kitchen window", priceText: "under £20", picture: "plant" },
+    { title: "Photo book of the grandchildren", priceText: "£30", claim: { by: "maya", purchased: true } },
+    { title: "Gardening gloves", priceText: "£12", note: "Medium.", claim: { by: "tom", anonymous: true } },
+    { title: "1,000-piece jigsaw", priceText: "£16", url: shop("harbour-jigsaw"), note: "Not too much sky." },
+    { title: "Lavender hand cream", priceText: "£8" },
+  ],
+  // Short enough to be nudged.
+  jack: [{ title: "Climbing chalk bag", priceText: "£18", url: shop("chalk-bag") }],
+  lily: [
+    {
+      title: "A red bicycle",
+      priceText: "£140",
+      note: "20-inch wheels. Second-hand is fine.",
+      picture: "bicycle",
+      claim: { by: "rose", purchased: true },
+    },
+    {
+      title: "Watercolour set",
+      priceText: "£14",
+      url: shop("watercolours"),
+      claim: { by: "jack", anonymous: true },
+    },
+    { title: "A big book about sharks", priceText: "£12", claim: { by: "maya" } },
+    { title: "Roller skates", priceText: "£35", note: "Size 1, adjustable." },
+  ],
+  ben: [
+    { title: "Wooden rocket", priceText: "£22", url: shop("wooden-rocket"), picture: "rocket" },
+    { title: "Dinosaur pyjamas", priceText: "£15", note: "Age 5 to 6.", claim: { by: "rose" } },
+    { title: "Magnetic building tiles", priceText: "£30" },
+  ],
+  priya: [
+    {
+      title: "Fountain pen ink",
+      priceText: "£9",
+      note: "Teal, please.",
+      claim: { by: "maya", anonymous: true },
+    },
+    { title: "Loose-leaf jasmine tea", priceText: "£7", url: shop("jasmine-tea") },
+    { title: "Dotted notebook, A5", priceText: "£14" },
+  ],
+  daniel: [
+    { title: "Hot sauce sampler", priceText: "£15", claim: { by: "priya" } },
+    { title: "A card game for two", priceText: "£12" },
+    { title: "Insulated mug", priceText: "£18", url: shop("insulated-mug") },
+  ],
+};
