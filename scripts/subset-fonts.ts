@@ -1,11 +1,16 @@
-// Cuts Ionicons (MIT licence) down to the glyphs that the app names, since the whole font is 390 KB.
+// Cuts Ionicons (MIT licence) down to the glyphs that the app names, and Inter (SIL Open Font License) down
+// to European scripts for the web. Whole, the four files are 1.4 MB that sign-in would wait for.
 // To add icons: npx tsx scripts/subset-fonts.ts rocket rocket-outline
 import { readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { resolve } from "node:path";
 
 type Glyphs = Record<string, number>;
-type Subset = (font: Buffer, text: string, options: { targetFormat: "truetype" }) => Promise<Buffer>;
+type Subset = (
+  font: Buffer,
+  text: string,
+  options: { targetFormat: "truetype" | "woff2" },
+) => Promise<Buffer>;
 
 const VENDOR = "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons";
 const GLYPHS_IN_USE = "constants/iconGlyphs.json";
@@ -32,4 +37,22 @@ async function writeIconFont(added: string[]): Promise<void> {
   await writeFile(GLYPHS_IN_USE, `${JSON.stringify(kept, null, 2)}\n`);
 }
 
+/** First and last code points: Latin, Greek and Cyrillic, Vietnamese, punctuation and currency signs. */
+const WEB_RANGES = [
+  [0x20, 0x24f],
+  [0x300, 0x4ff],
+  [0x1e9e, 0x1ef9],
+  [0x2000, 0x2122],
+] as const;
+
+async function writeWebFont(weight: string): Promise<void> {
+  const whole = await readFile(`node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+  const codePoints = WEB_RANGES.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, at) => first + at),
+  );
+  const subset = await subsetFont(whole, String.fromCodePoint(...codePoints), { targetFormat: "woff2" });
+  await writeFile(`assets/fonts/Inter_${weight}.woff2`, subset);
+}
+
+void Promise.all(["400Regular", "600SemiBold", "700Bold"].map(writeWebFont));
 void writeIconFont(process.argv.slice(2));
