@@ -9,10 +9,12 @@ export const BEGIN_SCHEMA_CHANGE = "begin; select pg_advisory_xact_lock(hashtext
 
 // The ledger is Drizzle's own, so drizzle-kit reads it too. Drizzle's runner is not used because it
 // takes no lock and cannot stop half-way, which restoring an older backup needs.
-const CREATE_LEDGER = `
-  create schema if not exists drizzle;
-  create table if not exists drizzle.__drizzle_migrations
-    (id serial primary key, hash text not null, created_at bigint)`;
+export async function createLedger(client: ClientBase): Promise<void> {
+  await client.query(`
+    create schema if not exists drizzle;
+    create table if not exists drizzle.__drizzle_migrations
+      (id serial primary key, hash text not null, created_at bigint)`);
+}
 
 export const knownMigrations = (): MigrationMeta[] =>
   readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
@@ -30,7 +32,7 @@ export const leadsUpTo = (applied: number[], migrations: MigrationMeta[]): boole
 
 /** Applies those of `migrations` that are missing, inside the caller's BEGIN_SCHEMA_CHANGE. */
 export async function applyMigrations(client: ClientBase, migrations: MigrationMeta[]): Promise<void> {
-  await client.query(CREATE_LEDGER);
+  await createLedger(client);
   const applied = await appliedMigrations(client);
   if (!leadsUpTo(applied, migrations))
     throw new SetupProblem(

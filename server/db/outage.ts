@@ -1,5 +1,15 @@
 export type Outage = "database" | "storage";
 
+/** The embedded database has stopped or cannot start. `code` is the SQLSTATE that it gave. */
+export class EngineStopped extends Error {
+  constructor(
+    message: string,
+    readonly code?: string,
+  ) {
+    super(message);
+  }
+}
+
 /** disk_full, and the same from the file system. */
 const NO_ROOM = /^(53100|ENOSPC|EDQUOT)$/;
 /** Connection exceptions, shutdowns and restarts, too many connections, and a demoted primary. */
@@ -15,6 +25,7 @@ export function outageOf(error: unknown): Outage | null {
   if (!(error instanceof Error)) return null;
   const code = "code" in error ? String(error.code) : "";
   if (NO_ROOM.test(code)) return "storage";
+  if (error instanceof EngineStopped) return "database";
   if (SERVER_AWAY.test(code) || NETWORK_DOWN.test(code) || DRIVER_GAVE_UP.test(error.message))
     return "database";
   return outageOf(error.cause);

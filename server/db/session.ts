@@ -6,6 +6,3 @@ export const SESSION_SETTINGS = {
   TimeZone: "UTC",
   DateStyle: "ISO",
 };
-
-export const asArguments = (settings: Record<string, string>): string[] =>
-  Object.entries(settings).flatMap(([name, value]) => ["-c", `${name}=${value}`]);

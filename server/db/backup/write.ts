@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import { rename, rm } from "node:fs/promises";
+import { pipeline } from "node:stream/promises";
+import { createGzip } from "node:zlib";
+import { escapeIdentifier, type ClientBase } from "pg";
+import type { Log } from "../../lib/log";
+import { SetupProblem } from "../../settings";
+import { holdsDatabase } from "../embedded/folder";
+import { appliedMigrations } from "../migrate";
+import { connectTo, type DatabaseLocation } from "../open";
+import { withTransaction } from "../transaction";
+import { listTables, listUsedSequences, qualified, type Table } from "./catalogue";
+import { FORMAT, FORMAT_VERSION, type Entry, type Header, type Row } from "./format";
+import { asSetupProblem } from "../problem";
+
+const BEGIN_SNAPSHOT = "begin isolation level repeatable read, read only";
+
+const asLines = (values: (Header | Entry)[]): string =>
+  values.map((value) => `${JSON.stringify(value)}\n`).join("");
+
+const nothingAt = (place: string): SetupProblem =>
+  new SetupProblem(`There is no Gift List database in ${place}, so nothing was backed up.`);
+
+async function* tableLines(client: ClientBase, { name, columns }: Table): AsyncGenerator<string> {
+  yield asLines([{ table: name, columns: columns.map((column) => column.name) }]);
+  const values = columns.map((column) => `${escapeIdentifier(column.name)}::text`);
+  const rowsAtOnce = columns.some(({ type }) => type === "bytea") ? 8 : 1000;
+  await client.query(
+    `declare backup_rows no scroll cursor for select ${values.join()} from ${qualified(name)}`,
+  );
+  for (;;) {
+    const { rows } = await client.query<Row>({
+      text: `fetch ${rowsAtOnce} from backup_rows`,
+      rowMode: "array",
+    });
+    if (rows.length === 0) break;
+    yield asLines(rows);
+  }
+  await client.query("close backup_rows");
+}
+
+async function* backupLines(client: ClientBase): AsyncGenerator<string> {
+  const tables = await listTables(client);
+  if (tables.length === 0) throw nothingAt("the PostgreSQL that DATABASE_URL names");
+  const migrations = await appliedMigrations(client);
+  const createdAt = new Date().toISOString();
+  yield asLines([{ format: FORMAT, version: FORMAT_VERSION, createdAt, migrations }]);
+  for (const table of tables) yield* tableLines(client, table);
+  yield asLines([...(await listUsedSequences(client)), { end: true }]);
+}
+
+/** Writes one snapshot of the database as it is, without migrating it. `file` is replaced only by a whole backup. */
+export async function writeBackup(location: DatabaseLocation, file: string, log: Log): Promise<void> {
+  // Otherwise a mistyped DATA_DIR would put an empty backup in the place of a good one.
+  if (location.kind === "embedded" && !holdsDatabase(location.folder)) throw nothingAt(location.folder);
+  const { pool, close } = await connectTo(location, log);
+  const unfinished = `${file}.${randomUUID().slice(0, 8)}.unfinished`;
+  try {
+    await withTransaction(pool, BEGIN_SNAPSHOT, (client) =>
+      pipeline(
+        backupLines(client),
+        createGzip(),
+        createWriteStream(unfinished, { mode: 0o600, flush: true }),
+      ),
+    );
+    await rename(unfinished, file);
+  } catch (error) {
+    await rm(unfinished, { force: true });
+    throw asSetupProblem(error, `Cannot back up to ${file}`);
+  } finally {
+    await close();
+  }
+}

@@ -1,0 +1,51 @@
+import { Duplex } from "node:stream";
+import { endsBatch, isStartup, joinBytes, WELCOME } from "./protocol";
+import type { EngineThread, Listener } from "./thread";
+
+/** Stands where node-postgres expects a socket, and carries what it writes to the engine a batch at a time. */
+export class EngineSocket extends Duplex implements Listener {
+  private line?: { thread: EngineThread; connection: number };
+  private readonly batch: Uint8Array[] = [];
+
+  constructor(private readonly runningThread: () => Promise<EngineThread>) {
+    super();
+  }
+
+  connect(): void {
+    this.runningThread().then(
+      (thread) => {
+        if (this.destroyed) return;
+        this.line = { thread, connection: thread.attach(this) };
+        this.emit("connect");
+      },
+      (error: Error) => this.destroy(error),
+    );
+  }
+
+  receive(bytes: Uint8Array): void {
+    this.push(bytes);
+  }
+
+  // node-postgres writes one whole message at a time.
+  override _write(message: Buffer, _encoding: string, done: () => void): void {
+    if (isStartup(message)) process.nextTick(() => this.receive(WELCOME));
+    else this.batch.push(message);
+    if (endsBatch(message)) this.line?.thread.send(this.line.connection, joinBytes(this.batch.splice(0)));
+    done();
+  }
+
+  override _final(done: () => void): void {
+    done();
+    this.destroy();
+  }
+
+  override _destroy(error: Error | null, done: (error: Error | null) => void): void {
+    this.line?.thread.detach(this.line.connection);
+    done(error);
+  }
+
+  override _read(): void {}
+  setNoDelay(): void {}
+  ref(): void {}
+  unref(): void {}
+}
