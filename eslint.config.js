@@ -62,6 +62,11 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  {
+    // Metro inlines variables by name; code that Node runs reads them as it likes.
+    files: within(["server", "scripts", "e2e"]),
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+  },
   { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.ts", "**/*.tsx"],

@@ -1,0 +1,57 @@
+import { afterEach, expect, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, cleanup, configure, userEvent } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
+import { endSession } from "@/lib/sessionLifecycle";
+import { saveAccount } from "@/lib/tokenStore";
+import { Actor } from "@/scripts/lib/actor";
+import { SCREENS, type ScreenName } from "../../support/screens";
+
+export { expect };
+export { test } from "@jest/globals";
+export { screen, waitFor, within } from "@testing-library/react-native";
+export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
+
+// The router's testing library swaps in a mock of Reanimated that lacks what the app's libraries use.
+jest.doMock("react-native-reanimated", () => jest.requireActual("react-native-reanimated"));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Presses and types as a person does. */
+export const user = userEvent.setup();
+
+/** Signs someone up through the API. With an empty name, the app will ask for one. */
+export const person = (name: string): Promise<Actor> => Actor.signUp(process.env.EXPO_PUBLIC_API_URL!, name);
+
+/** Rotates or resizes the device. */
+export async function resizeTo(size: ScreenName): Promise<void> {
+  const metrics = { ...SCREENS[size], scale: 2, fontScale: 1 };
+  await act(async () => Dimensions.set({ window: metrics, screen: metrics }));
+}
+
+/** Starts the app at an address, signed in as the person; with null, signed out. Once in a test. */
+export async function launch(
+  who: Actor | null,
+  path = "/",
+  { size = "phone" }: { size?: ScreenName } = {},
+): Promise<ReturnType<typeof renderRouter>> {
+  if (who) await saveAccount({ userId: who.id, token: (await who.newSession()).token });
+  await resizeTo(size);
+  const app = renderRouter("./app", { initialUrl: path });
+  // renderRouter stops the clock, but a real server answers in its own time, and so outside act().
+  jest.useRealTimers();
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  return app;
+}
+
+const consoleError = jest.spyOn(console, "error");
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  await AsyncStorage.clear();
+  const logged = consoleError.mock.calls.map(([message]) => String(message));
+  consoleError.mockClear();
+  expect(logged).toEqual([]);
+});
