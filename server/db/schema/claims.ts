@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { CLAIM_STATUSES } from "@shared/api";
-import { cascade, stamp } from "./columns";
+import { arrivalOrder, cascade, stamp } from "./columns";
 import { items } from "./items";
 import { accounts } from "./people";
 
@@ -26,6 +26,7 @@ export const claims = pgTable(
     keptTitle: text(),
     keptRecipient: text(),
     createdAt: stamp(),
+    seq: arrivalOrder(),
   },
   (table) => [
     index().on(table.claimerId),

@@ -1,5 +1,6 @@
 export * from "./groups";
 export * from "./items";
+export * from "./live";
 export * from "./news";
 export * from "./occasions";
 export * from "./people";

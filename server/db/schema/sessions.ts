@@ -10,7 +10,7 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => accounts.id, cascade),
-    tokenHash: text().notNull().unique(),
+    tokenHash: text().notNull().unique("sessions_token_hash_unique"),
     pushToken: text(),
     /** When this device last redeemed a mailed link, which stands in for a forgotten password. */
     provenAt: instant(),

@@ -1,0 +1,69 @@
+import assert from "node:assert/strict";
+import { ERROR_STATUS, type ErrorCode } from "@shared/api";
+import { ROUTE_TABLE } from "../../routes";
+import { errorReply } from "../../routes/schemas/replies";
+
+export interface Sender {
+  serverUrl: string;
+  token?: string;
+}
+
+export interface Reply {
+  status: number;
+  headers: Headers;
+  /** Parsed JSON, the bytes of an image, or undefined. */
+  body: any;
+}
+
+const patterns = ROUTE_TABLE.map((route) => ({
+  route,
+  pattern: new RegExp(`^${route.name.replace(/:\w+/g, "[^/?]+")}(\\?|$)`),
+}));
+
+export const routeOf = (line: string) => patterns.find(({ pattern }) => pattern.test(line))?.route;
+
+/**
+ * Sends a line such as `POST /items/<id>/claim`, and gives the reply whatever its status. Every reply is held to
+ * its route's schema, so that no test can pass on an undocumented field.
+ */
+export async function send(who: Sender, line: string, body?: unknown, headers = {}): Promise<Reply> {
+  const [, method, path] = /^(\w+) (.*)$/s.exec(line)!;
+  const isRaw = body instanceof FormData || body instanceof Uint8Array;
+  const response = await fetch(`${who.serverUrl}/api${path}`, {
+    method,
+    headers: {
+      ...(who.token && { Authorization: `Bearer ${who.token}` }),
+      ...(body !== undefined && !(body instanceof FormData) && { "Content-Type": "application/json" }),
+      ...headers,
+    },
+    body: isRaw ? body : JSON.stringify(body),
+  });
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const isJson = response.headers.get("Content-Type")?.includes("json");
+  const parsed = isJson ? JSON.parse(bytes.toString()) : bytes.length > 0 ? bytes : undefined;
+
+  const schema = parsed?.error ? errorReply : routeOf(line)?.reply;
+  const problem = isJson && schema?.safeParse(parsed).error;
+  assert.ok(!problem, `${line} does not match its schema: ${problem}`);
+  return { status: response.status, headers: response.headers, body: parsed };
+}
+
+/** The body of a request that must succeed. */
+export async function ok(who: Sender, line: string, body?: unknown, headers = {}) {
+  const reply = await send(who, line, body, headers);
+  assert.ok(reply.status < 300, `${line} gave ${reply.status} ${JSON.stringify(reply.body)}`);
+  return reply.body;
+}
+
+/** The error of a request that must be refused with this code. */
+export async function refused(code: ErrorCode, who: Sender, line: string, body?: unknown, headers = {}) {
+  const reply = await send(who, line, body, headers);
+  assert.deepEqual([reply.status, reply.body?.error?.code], [ERROR_STATUS[code], code], line);
+  return reply.body.error;
+}
+
+export function photoForm(bytes: Uint8Array, name = "photo.jpg") {
+  const form = new FormData();
+  form.append("photo", new Blob([new Uint8Array(bytes)]), name);
+  return form;
+}

@@ -1,0 +1,40 @@
+import express, { Router, type Express } from "express";
+import type { Backend } from "./backend";
+import { WEB_APP_FOLDER } from "./lib/paths";
+import { notFound } from "./lib/refusal";
+import { readJson, readPhotoUpload } from "./middleware/bodies";
+import { dispatch } from "./middleware/dispatch";
+import { answerErrors } from "./middleware/errors";
+import { limitGuesses, limitRequests } from "./middleware/request-limits";
+import { noStore, securityHeaders } from "./middleware/security-headers";
+import { identifyCaller, requireSession } from "./middleware/session";
+import { serveWebApp } from "./middleware/web-app";
+import { ROUTE_TABLE } from "./routes";
+import type { Method } from "./routes/route";
+import type { Settings } from "./settings";
+
+function apiRouter(backend: Backend, rateLimitScale: number): Router {
+  const router = Router().use(noStore);
+  const limitAll = limitRequests(rateLimitScale);
+  for (const route of ROUTE_TABLE) {
+    router[route.method.toLowerCase() as Lowercase<Method>](
+      route.path,
+      ...(route.needsSession ? [identifyCaller(backend.db), limitAll, requireSession] : [limitAll]),
+      ...(route.body ? [readJson] : []),
+      ...(route.takesPhoto ? readPhotoUpload : []),
+      ...(route.limit ? limitGuesses(route.limit, backend.db, rateLimitScale) : []),
+      dispatch(route, backend),
+    );
+  }
+  return router.use((_request, _response, next) => next(notFound()));
+}
+
+export const assembleApp = (backend: Backend, { trustedProxyHops, rateLimitScale }: Settings): Express =>
+  express()
+    .set("trust proxy", trustedProxyHops)
+    .disable("etag")
+    .disable("x-powered-by")
+    .use(securityHeaders(backend.publicUrl))
+    .use("/api", apiRouter(backend, rateLimitScale))
+    .use(serveWebApp(WEB_APP_FOLDER))
+    .use(answerErrors(backend));

@@ -1,0 +1,36 @@
+import type { Pool } from "pg";
+import type { Db } from "./db/statement";
+import type { Live } from "./lib/live";
+import type { Log } from "./lib/log";
+import type { Mailer } from "./lib/mail";
+
+/** What a running server gives its services. */
+export interface Backend {
+  pool: Pool;
+  db: Db;
+  live: Live;
+  mailer: Mailer;
+  log: Log;
+  /** The base of links in mail and invitations. */
+  publicUrl: string;
+  /** Set when a write found the disk full, until the health check can write again. */
+  storage: { full: boolean };
+}
+
+/** A request's `Idempotency-Key`, with a digest of what was asked. */
+export interface Retry {
+  key: string;
+  fingerprint: string;
+}
+
+/** Someone who need not be signed in. */
+export interface Visitor extends Backend {
+  retry?: Retry;
+  /** The bearer token as sent, not yet checked. */
+  token?: string;
+}
+
+export interface Caller extends Visitor {
+  userId: string;
+  sessionId: string;
+}

@@ -1,0 +1,83 @@
+import type { PoolClient } from "pg";
+import type { ChangeKey } from "@shared/api";
+import type { Backend, Caller } from "../backend";
+import { digest } from "../lib/secrets";
+import { recallResult, rememberResult } from "./retries";
+import { dbOn, type Db } from "./statement";
+
+/**
+ * The scope of a change to who sees what. It runs alone, while every other write waits, so no claim can
+ * slip in between a loss of sight and the release that follows. Such changes are rare and short.
+ */
+export const ALL_SIGHT = Symbol("all sight");
+
+/** Writes that name the same scope, such as a wish's id, run one after another on every server. */
+export type Scope = string | typeof ALL_SIGHT;
+
+export interface Transaction {
+  db: Db;
+  /** Tells these users what to fetch again, once the transaction has committed. */
+  signal: (userIds: Iterable<string>, keys: ChangeKey[]) => void;
+}
+
+export interface Change extends Transaction {
+  actorId: string;
+}
+
+const SIGHT_LOCK = 0;
+
+function beginSql(scope: Scope): string {
+  if (scope === ALL_SIGHT) return `begin; select pg_advisory_xact_lock(${SIGHT_LOCK})`;
+  const key = 1 + parseInt(digest(scope).slice(0, 12), 16);
+  return `begin; select pg_advisory_xact_lock_shared(${SIGHT_LOCK}), pg_advisory_xact_lock(${key})`;
+}
+
+const dbByConnection = new WeakMap<PoolClient, Db>();
+
+function dbOf(connection: PoolClient): Db {
+  const db = dbByConnection.get(connection) ?? dbOn(connection);
+  dbByConnection.set(connection, db);
+  return db;
+}
+
+export async function transact<Result>(
+  { pool, live }: Backend,
+  scope: Scope,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const keysByUser = new Map<string, Set<ChangeKey>>();
+  const signal: Transaction["signal"] = (userIds, keys) => {
+    for (const userId of userIds)
+      keysByUser.set(userId, new Set([...(keysByUser.get(userId) ?? []), ...keys]));
+  };
+
+  const connection = await pool.connect();
+  let result: Result;
+  try {
+    await connection.query(beginSql(scope));
+    result = await work({ db: dbOf(connection), signal });
+    await connection.query("commit");
+    connection.release();
+  } catch (error) {
+    // A connection that cannot roll back is broken, and releasing it with its error discards it.
+    await connection.query("rollback").then(() => connection.release(), connection.release);
+    throw error;
+  }
+  live.announce(keysByUser);
+  return result;
+}
+
+/** A signed-in person's write. A retry with the same `Idempotency-Key` gets the first result again. */
+export const change = <Result>(
+  caller: Caller,
+  scope: Scope,
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> =>
+  transact(caller, scope, async (transaction) => {
+    const { userId, retry } = caller;
+    const earlier = retry && (await recallResult<Result>(transaction.db, userId, retry));
+    if (earlier) return earlier.result;
+    const result = await work({ ...transaction, actorId: userId });
+    if (retry) await rememberResult(transaction.db, userId, retry, result);
+    return result;
+  });

@@ -1,0 +1,78 @@
+import type { Server as HttpServer } from "node:http";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool } from "pg";
+import { Server } from "socket.io";
+import type { ChangeKey, ErrorCode, LiveMessages } from "@shared/api";
+import type { Log } from "./log";
+
+export interface Live {
+  attach: (httpServer: HttpServer) => void;
+  /** Sends each user one bare `changed` signal. */
+  announce: (keysByUser: Map<string, Set<ChangeKey>>) => void;
+  closeSessions: (sessionIds: string[]) => void;
+  /** Closes the sockets, and then the HTTP server once its requests are answered. */
+  close: () => Promise<void>;
+}
+
+interface LiveOptions {
+  identify: (token: string) => Promise<{ userId: string; sessionId: string } | undefined>;
+  /** Set on PostgreSQL, where other servers may hold some of the sockets. */
+  sharedPool?: Pool;
+  log: Log;
+}
+
+const refusal = (code: ErrorCode): Error => new Error(code);
+
+export function openLive({ identify, sharedPool, log }: LiveOptions): Live {
+  const io = new Server<Record<string, never>, LiveMessages>({
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+  });
+  if (sharedPool) {
+    io.adapter(
+      createAdapter(sharedPool, { errorHandler: (error) => log.warn({ error }, "A signal was not relayed") }),
+    );
+  }
+
+  io.use((socket, next) => {
+    const { token } = socket.handshake.auth;
+    if (typeof token !== "string") return next(refusal("UNAUTHENTICATED"));
+    identify(token).then(
+      (session) => {
+        if (!session) return next(refusal("UNAUTHENTICATED"));
+        // Rooms are named by user id and by session id; both are random, so they cannot collide.
+        void socket.join([session.userId, session.sessionId]);
+        next();
+      },
+      () => next(refusal("UNAVAILABLE")),
+    );
+  });
+
+  // A session that ended during the handshake was closed before this socket could be found.
+  io.on("connection", (socket) => {
+    identify(socket.handshake.auth.token).then(
+      (session) => session ?? socket.disconnect(true),
+      () => socket.conn.close(),
+    );
+  });
+
+  return {
+    attach: (httpServer) => void io.attach(httpServer),
+    announce(keysByUser) {
+      const audiences = new Map<string, { keys: ChangeKey[]; userIds: string[] }>();
+      for (const [userId, keySet] of keysByUser) {
+        // Sorted, so that their order does not tell which step added which.
+        const keys = [...keySet].sort();
+        const audience = audiences.get(keys.join()) ?? { keys, userIds: [] };
+        audience.userIds.push(userId);
+        audiences.set(keys.join(), audience);
+      }
+      for (const { keys, userIds } of audiences.values()) io.to(userIds).emit("changed", { keys });
+    },
+    closeSessions(sessionIds) {
+      // To Socket.IO, no rooms means everyone.
+      if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
+    },
+    close: () => io.close(),
+  };
+}

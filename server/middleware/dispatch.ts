@@ -1,0 +1,67 @@
+import type { Request, RequestHandler, Response } from "express";
+import type { z } from "zod";
+import type { Backend, Retry } from "../backend";
+import { invalidField, notFound, Refusal } from "../lib/refusal";
+import { digest } from "../lib/secrets";
+import { usualStatus, WithStatus, type Route } from "../routes/route";
+import { anyId } from "../routes/schemas/requests";
+import { bearerOf } from "./session";
+
+const NO_PHOTO = Buffer.alloc(0);
+const LONGEST_RETRY_KEY = 255;
+
+function parse(schema: z.ZodType, input: unknown): unknown {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const details: Record<string, string> = {};
+  for (const { path, message } of error.issues) details[String(path[0] ?? "body")] ??= message;
+  throw new Refusal("INVALID_INPUT", Object.values(details).join(" "), details);
+}
+
+function idsIn(request: Request): Record<string, string> {
+  const ids: Record<string, string> = {};
+  for (const [name, value] of Object.entries(request.params)) {
+    const { data } = anyId.safeParse(value);
+    if (!data) throw notFound();
+    ids[name] = data;
+  }
+  return ids;
+}
+
+function retryOf(request: Request, asked: unknown[]): Retry | undefined {
+  const key = request.method === "POST" && request.get("Idempotency-Key");
+  if (!key) return undefined;
+  if (key.length > LONGEST_RETRY_KEY) {
+    throw invalidField(
+      "Idempotency-Key",
+      `Keep the Idempotency-Key to ${LONGEST_RETRY_KEY} characters or fewer.`,
+    );
+  }
+  return { key, fingerprint: digest(JSON.stringify(asked)) };
+}
+
+function send(response: Response, status: number, body: unknown): void {
+  response.statusCode = status;
+  if (status === 204) return void response.end();
+  if (Buffer.isBuffer(body)) return void response.setHeader("Content-Type", "image/jpeg").end(body);
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.end(typeof body === "string" ? body : JSON.stringify(body));
+}
+
+/** Parses a request by its route's schemas, calls the handler, and sends what it gives. */
+export const dispatch =
+  (route: Route, backend: Backend): RequestHandler =>
+  async (request, response) => {
+    const params = idsIn(request);
+    const body = route.body && parse(route.body, request.body ?? {});
+    const query = route.query && parse(route.query, request.query);
+    const who = {
+      ...backend,
+      ...response.locals.session,
+      token: bearerOf(request),
+      retry: retryOf(request, [route.name, params, body]),
+    };
+    const result = await route.handle(who, { params, body, query, photo: request.file?.buffer ?? NO_PHOTO });
+    if (result instanceof WithStatus) send(response, result.status, result.body);
+    else send(response, usualStatus(route), result);
+  };

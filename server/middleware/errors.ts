@@ -1,0 +1,39 @@
+import type { ErrorRequestHandler } from "express";
+import { ERROR_STATUS, type ErrorReply } from "@shared/api";
+import type { Backend } from "../backend";
+import { outageOf } from "../db/outage";
+import { notFound, Refusal } from "../lib/refusal";
+
+const FOREIGN_KEY_VIOLATION = "23503";
+
+const refersToDeletedRow = (error: unknown): boolean =>
+  error instanceof Error &&
+  (("code" in error && error.code === FOREIGN_KEY_VIOLATION) || refersToDeletedRow(error.cause));
+
+/** Express marks an address that it cannot decode, or a file that it will not serve, with a 4xx status. */
+const isBadAddress = (error: unknown): boolean =>
+  error instanceof Error && "status" in error && Number(error.status) < 500;
+
+function asRefusal(error: unknown, { log, storage }: Backend, route?: string): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isBadAddress(error) || refersToDeletedRow(error)) return notFound();
+
+  log.error({ error, route }, "A request failed");
+  const outage = outageOf(error);
+  storage.full ||= outage === "storage";
+  if (outage === "storage")
+    return new Refusal("UNAVAILABLE", "The server's disk is full, so nothing was saved.");
+  if (outage)
+    return new Refusal("UNAVAILABLE", "The server cannot reach its database. Try again in a moment.");
+  return new Refusal("INTERNAL", "Something went wrong on the server. Try again.");
+}
+
+export const answerErrors =
+  (backend: Backend): ErrorRequestHandler =>
+  // Express knows an error handler by its four parameters.
+  (error: unknown, request, response, _next) => {
+    const { code, message, details } = asRefusal(error, backend, request.route?.path);
+    if (response.headersSent) return void response.destroy();
+    const reply: ErrorReply = { error: { code, message, details } };
+    response.status(ERROR_STATUS[code]).json(reply);
+  };

@@ -1,0 +1,25 @@
+import type { Request, RequestHandler } from "express";
+import type { Db } from "../db/statement";
+import { notSignedIn } from "../lib/refusal";
+import { findSession, type SessionHolder } from "../services/sessions";
+
+declare module "express-serve-static-core" {
+  interface Locals {
+    session?: SessionHolder;
+  }
+}
+
+export const bearerOf = (request: Request): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+
+/** Notes who is calling. Refusing comes after the rate limit, so that bad tokens are counted too. */
+export const identifyCaller =
+  (db: Db): RequestHandler =>
+  async (request, response, next) => {
+    const token = bearerOf(request);
+    if (token) response.locals.session = await findSession(db, token);
+    next();
+  };
+
+export const requireSession: RequestHandler = (_request, response, next) =>
+  next(response.locals.session ? undefined : notSignedIn());

@@ -1,0 +1,79 @@
+import { closeAccount } from "../services/account-closing";
+import { checkHealth } from "../services/health";
+import { setPassword, signInWithPassword, signUpWithPassword } from "../services/passwords";
+import { setAvatar } from "../services/photos";
+import { editMe, readMe } from "../services/profile";
+import { endOwnSession, renewSession } from "../services/sessions";
+import { mailSignInLink, redeemSignInLink } from "../services/sign-in-links";
+import { openRoute, route, WithStatus } from "./route";
+import { healthReply, meReply, signedInReply } from "./schemas/replies";
+import {
+  linkProofBody,
+  linkRequestBody,
+  meBody,
+  passwordBody,
+  signInBody,
+  signUpBody,
+} from "./schemas/requests";
+
+export const accountRoutes = [
+  openRoute(
+    "GET /health",
+    { summary: "Check the server; 503 while it cannot read or write", reply: healthReply },
+    async (visitor) => {
+      const health = await checkHealth(visitor);
+      return health.problems.some((problem) => problem !== "mail") ? new WithStatus(503, health) : health;
+    },
+  ),
+  openRoute(
+    "POST /auth/sign-up",
+    { summary: "Create an account", body: signUpBody, reply: signedInReply, status: 201, limit: "signUps" },
+    (visitor, { body }) => signUpWithPassword(visitor, body),
+  ),
+  openRoute(
+    "POST /auth/sign-in",
+    { summary: "Sign in with a password", body: signInBody, reply: signedInReply, limit: "passwords" },
+    (visitor, { body }) => signInWithPassword(visitor, body),
+  ),
+  openRoute(
+    "POST /auth/magic-link",
+    { summary: "Mail a sign-in link and code", body: linkRequestBody, limit: "mail" },
+    (visitor, { body }) => mailSignInLink(visitor, body.email),
+  ),
+  openRoute(
+    "POST /auth/magic-link/redeem",
+    {
+      summary: "Sign in with a mailed link or code",
+      body: linkProofBody,
+      reply: signedInReply,
+      limit: "signInCodes",
+    },
+    (visitor, { body }) => redeemSignInLink(visitor, body),
+  ),
+  route("POST /auth/sign-out", { summary: "End this device's session" }, endOwnSession),
+
+  route("GET /me", { summary: "Read my account, and renew this session", reply: meReply }, async (caller) => {
+    // Reading must go on working while the disk is full.
+    await renewSession(caller).catch((error) => caller.log.warn({ error }, "A session was not renewed"));
+    return readMe(caller.db, caller.userId);
+  }),
+  route(
+    "PATCH /me",
+    { summary: "Change my name or preferences", body: meBody, reply: meReply },
+    (caller, { body }) => editMe(caller, body),
+  ),
+  route("DELETE /me", { summary: "Delete my account" }, closeAccount),
+  route(
+    "PUT /me/password",
+    { summary: "Set my password, and end my other sessions", body: passwordBody, limit: "passwords" },
+    (caller, { body }) => setPassword(caller, body),
+  ),
+  route(
+    "PUT /me/avatar",
+    { summary: "Set my avatar", takesPhoto: true, reply: meReply },
+    (caller, { photo }) => setAvatar(caller, photo),
+  ),
+  route("DELETE /me/avatar", { summary: "Remove my avatar", reply: meReply }, (caller) =>
+    setAvatar(caller, null),
+  ),
+];

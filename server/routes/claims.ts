@@ -1,0 +1,35 @@
+import { claimItem, editClaim, unclaimItem } from "../services/claims";
+import { readMyClaims } from "../sight";
+import { route, WithStatus } from "./route";
+import { claimReply, claimsReply } from "./schemas/replies";
+import { claimBody, claimChangesBody } from "./schemas/requests";
+
+export const claimRoutes = [
+  route(
+    "GET /claims",
+    { summary: "List my claims across all groups", reply: claimsReply },
+    ({ db, userId }) => readMyClaims(db, userId),
+  ),
+  route(
+    "POST /items/:id/claim",
+    { summary: "Claim an item; 200 if it is mine already", body: claimBody, reply: claimReply, status: 201 },
+    async (caller, { params, body }) => {
+      const { claim, isNew } = await claimItem(caller, params.id, body.anonymous);
+      return isNew ? claim : new WithStatus(200, claim);
+    },
+  ),
+  route(
+    "PATCH /items/:id/claim",
+    {
+      summary: "Mark my claim purchased or not, named or anonymous",
+      body: claimChangesBody,
+      reply: claimReply,
+    },
+    (caller, { params, body }) => editClaim(caller, params.id, body),
+  ),
+  route(
+    "DELETE /items/:id/claim",
+    { summary: "Unclaim an item that is not purchased" },
+    (caller, { params }) => unclaimItem(caller, params.id),
+  ),
+];

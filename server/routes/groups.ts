@@ -1,0 +1,53 @@
+import { calendarDate } from "@shared/occurrences";
+import { listGroups, readGroup } from "../services/group-views";
+import { dissolveGroup, foundGroup, renameGroup, renewInviteCode } from "../services/groups";
+import { assignRole, endMembership, joinByCode } from "../services/members";
+import { route } from "./route";
+import { groupReply, groupsReply, invitationReply } from "./schemas/replies";
+import { groupChangesBody, joinBody, newGroupBody, roleBody, todayQuery } from "./schemas/requests";
+
+export const groupRoutes = [
+  route(
+    "GET /groups",
+    { summary: "List my groups", query: todayQuery, reply: groupsReply },
+    (caller, { query }) => listGroups(caller, query.today ?? calendarDate(new Date())),
+  ),
+  route(
+    "POST /groups",
+    { summary: "Create a group", body: newGroupBody, reply: groupReply, status: 201 },
+    (caller, { body }) => foundGroup(caller, body),
+  ),
+  route(
+    "POST /groups/join",
+    { summary: "Join a group by its code", body: joinBody, reply: groupReply, limit: "inviteCodes" },
+    (caller, { body }) => joinByCode(caller, body),
+  ),
+  route(
+    "GET /groups/:id",
+    { summary: "Read a group with its people", reply: groupReply },
+    (caller, { params }) => readGroup(caller, caller.db, params.id),
+  ),
+  route(
+    "PATCH /groups/:id",
+    { summary: "Rename a group (admin)", body: groupChangesBody, reply: groupReply },
+    (caller, { params, body }) => renameGroup(caller, params.id, body.name),
+  ),
+  route("DELETE /groups/:id", { summary: "Delete a group (admin)" }, (caller, { params }) =>
+    dissolveGroup(caller, params.id),
+  ),
+  route(
+    "POST /groups/:id/invite-code",
+    { summary: "Replace the invite code (admin)", reply: invitationReply },
+    (caller, { params }) => renewInviteCode(caller, params.id),
+  ),
+  route(
+    "PATCH /groups/:id/members/:userId",
+    { summary: "Promote or demote a member (admin)", body: roleBody },
+    (caller, { params, body }) => assignRole(caller, params.id, params.userId, body.role),
+  ),
+  route(
+    "DELETE /groups/:id/members/:userId",
+    { summary: "Remove a member (admin), or leave" },
+    (caller, { params }) => endMembership(caller, params.id, params.userId),
+  ),
+];

@@ -1,0 +1,44 @@
+import { discardItem, editItem } from "../services/items";
+import { setItemPhoto } from "../services/photos";
+import { markReceived, restoreReceived } from "../services/received";
+import { readPhoto } from "../sight";
+import { route } from "./route";
+import { wishReply } from "./schemas/replies";
+import { sizeQuery, wishBody } from "./schemas/requests";
+
+export const itemRoutes = [
+  route(
+    "PATCH /items/:id",
+    { summary: "Edit a wish or an idea", body: wishBody.partial(), reply: wishReply },
+    (caller, { params, body }) => editItem(caller, params.id, body),
+  ),
+  route("DELETE /items/:id", { summary: "Delete a wish or an idea" }, (caller, { params }) =>
+    discardItem(caller, params.id),
+  ),
+  route(
+    "GET /items/:id/photo",
+    { summary: "Fetch an item's photo", query: sizeQuery, givesPhoto: true },
+    ({ db, userId }, { params, query }) =>
+      readPhoto(db, userId, { itemId: params.id }, query.size === "thumb"),
+  ),
+  route(
+    "PUT /items/:id/photo",
+    { summary: "Set an item's photo", takesPhoto: true, reply: wishReply },
+    (caller, { params, photo }) => setItemPhoto(caller, params.id, photo),
+  ),
+  route(
+    "DELETE /items/:id/photo",
+    { summary: "Remove an item's photo", reply: wishReply },
+    (caller, { params }) => setItemPhoto(caller, params.id, null),
+  ),
+  route(
+    "PUT /items/:id/received",
+    { summary: "Mark a wish as received (owner or parent), or an idea as given (its claimer)" },
+    (caller, { params }) => markReceived(caller, params.id),
+  ),
+  route(
+    "DELETE /items/:id/received",
+    { summary: "Put it back on the list, with its claim" },
+    (caller, { params }) => restoreReceived(caller, params.id),
+  ),
+];

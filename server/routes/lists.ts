@@ -1,0 +1,50 @@
+import { addIdea } from "../services/ideas";
+import { addWish, readList, reorderWishes } from "../services/lists";
+import { nudgeOwner } from "../services/nudges";
+import { markManyReceived } from "../services/received";
+import { readReceived } from "../sight";
+import { route } from "./route";
+import { listReply, receivedReply, wishReply } from "./schemas/replies";
+import { ideaBody, itemIdsBody, nudgeBody, viewQuery, wishBody } from "./schemas/requests";
+
+export const listRoutes = [
+  route(
+    "GET /lists/:ownerId",
+    {
+      summary: "Read a list: my own without claims, another's with them",
+      query: viewQuery,
+      reply: listReply,
+    },
+    (caller, { params, query }) => readList(caller, params.ownerId, query.view === "owner"),
+  ),
+  route(
+    "POST /lists/:ownerId/items",
+    { summary: "Add a wish (owner or parent)", body: wishBody, reply: wishReply, status: 201 },
+    (caller, { params, body }) => addWish(caller, params.ownerId, body),
+  ),
+  route(
+    "POST /lists/:ownerId/ideas",
+    { summary: "Add an idea that the owner never sees", body: ideaBody, reply: wishReply, status: 201 },
+    (caller, { params, body }) => addIdea(caller, params.ownerId, body),
+  ),
+  route(
+    "PUT /lists/:ownerId/order",
+    { summary: "Reorder wishes; unknown ids are ignored, and wishes left out follow", body: itemIdsBody },
+    (caller, { params, body }) => reorderWishes(caller, params.ownerId, body.itemIds),
+  ),
+  route(
+    "GET /lists/:ownerId/received",
+    { summary: "List received wishes (owner or parent)", reply: receivedReply },
+    ({ db, userId }, { params }) => readReceived(db, userId, params.ownerId),
+  ),
+  route(
+    "PUT /lists/:ownerId/received",
+    { summary: "Mark several wishes as received; unknown ids are ignored", body: itemIdsBody },
+    (caller, { params, body }) => markManyReceived(caller, params.ownerId, body.itemIds),
+  ),
+  route(
+    "POST /lists/:ownerId/nudge",
+    { summary: "Ask for more wishes on a sparse list", body: nudgeBody },
+    (caller, { params, body }) => nudgeOwner(caller, params.ownerId, body.groupId),
+  ),
+];

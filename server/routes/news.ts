@@ -1,0 +1,23 @@
+import { readActivity } from "../services/activity";
+import { markNoticesRead, readNotices } from "../services/notices";
+import { route } from "./route";
+import { activityReply, noticesReply } from "./schemas/replies";
+import { cursorQuery, noticesReadBody } from "./schemas/requests";
+
+export const newsRoutes = [
+  route(
+    "GET /groups/:id/activity",
+    { summary: "Read a group's feed, newest first", query: cursorQuery, reply: activityReply },
+    (caller, { params, query }) => readActivity(caller, params.id, query.cursor),
+  ),
+  route(
+    "GET /notices",
+    { summary: "Read my notices, newest first", query: cursorQuery, reply: noticesReply },
+    (caller, { query }) => readNotices(caller, query.cursor),
+  ),
+  route(
+    "PUT /notices/read",
+    { summary: "Mark a notice and all older ones as read", body: noticesReadBody },
+    (caller, { body }) => markNoticesRead(caller, body.upToId),
+  ),
+];

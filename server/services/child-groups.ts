@@ -1,0 +1,40 @@
+import { and, eq, inArray } from "drizzle-orm";
+import type { Change } from "../db/change";
+import { memberships } from "../db/schema";
+import { reportArrival } from "./activity";
+import { childrenOf } from "./parents";
+import { chosenAmong, groupsOf, settleRosters } from "./rosters";
+
+async function linkChild(change: Change, childId: string, groupIds: string[]): Promise<string[]> {
+  if (groupIds.length === 0) return [];
+  const linked = await change.db
+    .insert(memberships)
+    .values(groupIds.map((groupId) => ({ groupId, personId: childId, role: "child" as const })))
+    .onConflictDoNothing()
+    .returning({ id: memberships.groupId });
+  const newGroupIds = linked.map(({ id }) => id);
+  await reportArrival(change, "child_added", childId, newGroupIds);
+  return newGroupIds;
+}
+
+/** Links the actor's chosen children (by default, all) to a group that the actor has just entered. */
+export async function bringChildren(change: Change, groupId: string, chosen?: string[]): Promise<string[]> {
+  const childIds = chosenAmong(await childrenOf(change.db, change.actorId), chosen);
+  for (const childId of childIds) await linkChild(change, childId, [groupId]);
+  return childIds;
+}
+
+/** Sets which of the actor's groups (by default, all) show the child. Other parents' groups stay as they are. */
+export async function setChildGroups(change: Change, childId: string, chosen?: string[]): Promise<void> {
+  const { db, actorId } = change;
+  const ownGroupIds = await groupsOf(db, actorId);
+  const wanted = new Set(chosenAmong(ownGroupIds, chosen));
+  const unwanted = ownGroupIds.filter((id) => !wanted.has(id));
+
+  const unlinked = await db
+    .delete(memberships)
+    .where(and(eq(memberships.personId, childId), inArray(memberships.groupId, unwanted)))
+    .returning({ id: memberships.groupId });
+  const linked = await linkChild(change, childId, [...wanted]);
+  await settleRosters(change, { groupIds: [...linked, ...unlinked.map(({ id }) => id)], people: [childId] });
+}

@@ -1,0 +1,13 @@
+import type { Claim, ClaimChanges } from "@shared/api";
+import type { Caller } from "../backend";
+import { change } from "../db/change";
+import { placeClaim, reviseClaim, withdrawClaim, type ClaimOutcome } from "../sight";
+
+export const claimItem = (caller: Caller, itemId: string, anonymous: boolean): Promise<ClaimOutcome> =>
+  change(caller, itemId, (claiming) => placeClaim(claiming, itemId, { anonymous, status: "claimed" }));
+
+export const editClaim = (caller: Caller, itemId: string, changes: ClaimChanges): Promise<Claim> =>
+  change(caller, itemId, (edit) => reviseClaim(edit, itemId, changes));
+
+export const unclaimItem = (caller: Caller, itemId: string): Promise<void> =>
+  change(caller, itemId, (removal) => withdrawClaim(removal, itemId));

@@ -1,0 +1,52 @@
+import { and, eq } from "drizzle-orm";
+import type { Caller } from "../backend";
+import { ALL_SIGHT, change, type Change } from "../db/change";
+import { accounts, childParents } from "../db/schema";
+import { forbidden, notFound, Refusal } from "../lib/refusal";
+import { openList } from "../sight";
+import { makeParent, requireParent } from "./parents";
+import { commonGroups, ROSTER_KEYS, settleRosters } from "./rosters";
+
+async function settleParenthood(
+  edit: Change,
+  childId: string,
+  userId: string,
+  parentIds: string[],
+): Promise<void> {
+  // The child stands under that parent in just the groups that hold them both.
+  await settleRosters(edit, { groupIds: await commonGroups(edit.db, userId, childId), people: [childId] });
+  edit.signal(parentIds, ["children"]);
+  edit.signal([userId], ROSTER_KEYS);
+}
+
+export const addCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>
+  change(caller, ALL_SIGHT, async (edit) => {
+    const { db, actorId } = edit;
+    const parentIds = await requireParent(db, actorId, childId);
+    if (parentIds.includes(userId)) return;
+    // One sees another account's list exactly when the two share a group.
+    await openList(db, actorId, userId);
+    if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) throw notFound();
+    await makeParent(db, userId, childId);
+    await settleParenthood(edit, childId, userId, parentIds);
+  });
+
+export const removeCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>
+  change(caller, ALL_SIGHT, async (edit) => {
+    const { db, actorId } = edit;
+    const parentIds = await requireParent(db, actorId, childId);
+    if (!parentIds.includes(userId)) throw notFound();
+    if (parentIds.length === 1) {
+      throw new Refusal(
+        "LAST_PARENT",
+        "A child needs a parent. Add another parent first, or delete the child.",
+      );
+    }
+    if (userId !== actorId && parentIds[0] !== actorId) {
+      throw forbidden("Only the longest-standing parent can remove another.");
+    }
+    await db
+      .delete(childParents)
+      .where(and(eq(childParents.childId, childId), eq(childParents.userId, userId)));
+    await settleParenthood(edit, childId, userId, parentIds);
+  });

@@ -1,0 +1,57 @@
+import { eq } from "drizzle-orm";
+import type { Group, Invitation, NewGroup } from "@shared/api";
+import { INVITE_ALPHABET, INVITE_LENGTH } from "@shared/input/invite";
+import type { Caller } from "../backend";
+import { ALL_SIGHT, change } from "../db/change";
+import { groups, memberships } from "../db/schema";
+import { onlyRow, type Db } from "../db/statement";
+import { randomCode } from "../lib/secrets";
+import { bringChildren } from "./child-groups";
+import { invitationOf, readGroup } from "./group-views";
+import { membersOf, requireAdmin, ROSTER_KEYS, settleRosters } from "./rosters";
+
+async function unusedCode(db: Db): Promise<string> {
+  const code = randomCode(INVITE_ALPHABET, INVITE_LENGTH);
+  return (await db.$count(groups, eq(groups.inviteCode, code))) === 0 ? code : unusedCode(db);
+}
+
+export const foundGroup = (caller: Caller, { name, childIds }: NewGroup): Promise<Group> =>
+  change(caller, ALL_SIGHT, async (founding) => {
+    const { db, actorId } = founding;
+    const values = { name, inviteCode: await unusedCode(db), createdBy: actorId };
+    const { id } = onlyRow(await db.insert(groups).values(values).returning({ id: groups.id }));
+    await db.insert(memberships).values({ groupId: id, personId: actorId, role: "admin" });
+    await bringChildren(founding, id, childIds);
+    founding.signal([actorId], ROSTER_KEYS);
+    return readGroup(caller, db, id);
+  });
+
+export const renameGroup = (caller: Caller, groupId: string, name: string | undefined): Promise<Group> =>
+  change(caller, groupId, async (edit) => {
+    await requireAdmin(edit, groupId);
+    if (name !== undefined) {
+      await edit.db.update(groups).set({ name }).where(eq(groups.id, groupId));
+      edit.signal(await membersOf(edit.db, [groupId]), ["events", "groups"]);
+    }
+    return readGroup(caller, edit.db, groupId);
+  });
+
+export const renewInviteCode = (caller: Caller, groupId: string): Promise<Invitation> =>
+  change(caller, groupId, async (edit) => {
+    await requireAdmin(edit, groupId);
+    const inviteCode = await unusedCode(edit.db);
+    await edit.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
+    edit.signal(await membersOf(edit.db, [groupId], "admin"), ["groups"]);
+    return invitationOf(caller.publicUrl, inviteCode);
+  });
+
+export const dissolveGroup = (caller: Caller, groupId: string): Promise<void> =>
+  change(caller, ALL_SIGHT, async (removal) => {
+    const { db } = removal;
+    await requireAdmin(removal, groupId);
+    // Only members claim or add ideas, so settling theirs settles the children's lists too.
+    const members = await membersOf(db, [groupId]);
+    await db.delete(groups).where(eq(groups.id, groupId));
+    await settleRosters(removal, { groupIds: [], people: members });
+    removal.signal(members, ROSTER_KEYS);
+  });

@@ -1,0 +1,70 @@
+import { sql } from "drizzle-orm";
+import { listKey, type Wish, type WishInput, type WishList } from "@shared/api";
+import { LIMITS } from "@shared/limits";
+import type { Caller } from "../backend";
+import { change } from "../db/change";
+import type { JsonText } from "../db/json";
+import { prepared } from "../db/statement";
+import { limitReached, type Refusal } from "../lib/refusal";
+import {
+  isOpenWish,
+  openManagedList,
+  orderViews,
+  readGiverList,
+  readOwnerList,
+  readWish,
+  whoNotices,
+} from "../sight";
+import { reportWish } from "./activity";
+import { setAudience } from "./audiences";
+import { appendItem, signalWatchers } from "./items";
+
+export const listIsFull = (): Refusal => limitReached("A list", LIMITS.wishesPerList, "wishes");
+
+/** An owner gets the owner's shape whatever they ask for. A parent gets it on request. */
+export async function readList(
+  { db, userId }: Caller,
+  ownerId: string,
+  asOwner: boolean,
+): Promise<JsonText<WishList>> {
+  if (ownerId === userId) return readOwnerList(db, userId, ownerId);
+  if (!asOwner) return readGiverList(db, userId, ownerId);
+  await openManagedList(db, userId, ownerId);
+  return readOwnerList(db, userId, ownerId);
+}
+
+export const addWish = (caller: Caller, ownerId: string, { groupIds, ...text }: WishInput): Promise<Wish> =>
+  change(caller, ownerId, async (addition) => {
+    const { db, actorId } = addition;
+    const { wishCount } = await openManagedList(db, actorId, ownerId);
+    if (wishCount >= LIMITS.wishesPerList) throw listIsFull();
+
+    const wish = await appendItem(addition, ownerId, null, text);
+    if (groupIds) await setAudience(addition, wish, groupIds);
+    await reportWish(addition, wish.id, await signalWatchers(addition, wish));
+    return readWish(db, actorId, wish.id);
+  });
+
+// The open wishes trade ranks among themselves, so a received one comes back where it was.
+const updateRanks = prepared(
+  { owner: "uuid", itemIds: "uuid[]" },
+  ({ owner, itemIds }) => sql<never>`
+    with ordered as (
+      select wish.id, row_number() over (order by array_position(${itemIds}, wish.id), wish.rank) as place
+      from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)}
+    ), slots as (
+      select wish.rank, row_number() over (order by wish.rank) as place
+      from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)}
+    )
+    update items set rank = slots.rank from ordered join slots using (place)
+    where items.id = ordered.id and items.owner_id = ${owner} and items.rank <> slots.rank`,
+);
+
+/** Unknown ids are ignored, and wishes left out follow in their order. */
+export const reorderWishes = (caller: Caller, owner: string, itemIds: string[]): Promise<void> =>
+  change(caller, owner, async ({ db, actorId, signal }) => {
+    await openManagedList(db, actorId, owner);
+    signal(await whoNotices(orderViews(db, owner), () => updateRanks(db, { owner, itemIds })), [
+      listKey(owner),
+    ]);
+  });

@@ -1,0 +1,64 @@
+import { and, eq, type SQL } from "drizzle-orm";
+import type { Group, JoinRequest, Role } from "@shared/api";
+import { LIMITS } from "@shared/limits";
+import type { Caller } from "../backend";
+import { ALL_SIGHT, change } from "../db/change";
+import { groups, memberships } from "../db/schema";
+import type { Db } from "../db/statement";
+import { limitReached, Refusal } from "../lib/refusal";
+import { reportArrival } from "./activity";
+import { bringChildren } from "./child-groups";
+import { readGroup } from "./group-views";
+import { membersOf, requireAdmin, roleIn, ROSTER_KEYS, settleRosters } from "./rosters";
+
+const isPlace = (groupId: string, personId: string): SQL | undefined =>
+  and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
+
+export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Promise<Group> =>
+  change(caller, ALL_SIGHT, async (joining) => {
+    const { db, actorId } = joining;
+    const [group] = await db.select({ id: groups.id }).from(groups).where(eq(groups.inviteCode, code));
+    if (!group) throw new Refusal("CODE_NOT_FOUND", "Code not found");
+
+    const groupId = group.id;
+    const members = await membersOf(db, [groupId]);
+    if (members.includes(actorId)) throw new Refusal("ALREADY_MEMBER", "Already a member", { groupId });
+    if (members.length >= LIMITS.membersPerGroup)
+      throw limitReached("A group", LIMITS.membersPerGroup, "members");
+
+    await db.insert(memberships).values({ groupId, personId: actorId, role: "member" });
+    await reportArrival(joining, "member_joined", actorId, [groupId]);
+    const brought = await bringChildren(joining, groupId, childIds);
+    await settleRosters(joining, { groupIds: [groupId], people: [actorId, ...brought] });
+    return readGroup(caller, db, groupId);
+  });
+
+async function requireAnotherAdmin(db: Db, groupId: string, userId: string): Promise<void> {
+  const admins = await membersOf(db, [groupId], "admin");
+  if (admins.every((id) => id === userId)) {
+    throw new Refusal("LAST_ADMIN", "A group needs an admin. Make someone else an admin first.");
+  }
+}
+
+export const assignRole = (caller: Caller, groupId: string, userId: string, role: Role): Promise<void> =>
+  change(caller, groupId, async (edit) => {
+    const { db } = edit;
+    await requireAdmin(edit, groupId);
+    if ((await roleIn(db, groupId, userId)) === role) return;
+    if (role === "member") await requireAnotherAdmin(db, groupId, userId);
+    await db.update(memberships).set({ role }).where(isPlace(groupId, userId));
+    edit.signal(await membersOf(db, [groupId]), ["groups"]);
+    edit.signal([userId], ["events"]);
+  });
+
+/** Removes a member. Removing oneself is leaving. */
+export const endMembership = (caller: Caller, groupId: string, userId: string): Promise<void> =>
+  change(caller, ALL_SIGHT, async (removal) => {
+    const { db } = removal;
+    if (userId !== removal.actorId) await requireAdmin(removal, groupId);
+    await roleIn(db, groupId, userId);
+    await requireAnotherAdmin(db, groupId, userId);
+    await db.delete(memberships).where(isPlace(groupId, userId));
+    await settleRosters(removal, { groupIds: [groupId], people: [userId], departure: { userId, groupId } });
+    removal.signal([userId], ROSTER_KEYS);
+  });

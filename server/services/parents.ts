@@ -1,0 +1,51 @@
+import { eq, sql } from "drizzle-orm";
+import { LIMITS } from "@shared/limits";
+import { childParents } from "../db/schema";
+import { prepared, type Db } from "../db/statement";
+import { forbidden, limitReached } from "../lib/refusal";
+import { openList } from "../sight";
+
+export async function childrenOf(db: Db, userId: string): Promise<string[]> {
+  const links = await db
+    .select()
+    .from(childParents)
+    .where(eq(childParents.userId, userId))
+    .orderBy(childParents.seq);
+  return links.map(({ childId }) => childId);
+}
+
+/** Longest-standing first. */
+export async function parentsOf(db: Db, childId: string): Promise<string[]> {
+  const links = await db
+    .select()
+    .from(childParents)
+    .where(eq(childParents.childId, childId))
+    .orderBy(childParents.seq);
+  return links.map(({ userId }) => userId);
+}
+
+const selectCoParents = prepared(
+  { person: "uuid" },
+  ({ person }) => sql<{ id: string }>`
+    select distinct user_id as id from child_parents
+    where child_id = any(array(select child_id from child_parents where user_id = ${person}) || ${person})`,
+);
+
+/** The parents of a child, or all who have a child with a user. */
+export const coParentsOf = async (db: Db, person: string): Promise<string[]> =>
+  (await selectCoParents(db, { person })).map(({ id }) => id);
+
+/** Gives the child's parents, of whom the user must be one. */
+export async function requireParent(db: Db, userId: string, childId: string): Promise<string[]> {
+  await openList(db, userId, childId);
+  const parentIds = await parentsOf(db, childId);
+  if (!parentIds.includes(userId)) throw forbidden("Only a child's parent can do that.");
+  return parentIds;
+}
+
+export async function makeParent(db: Db, userId: string, childId: string): Promise<void> {
+  if ((await childrenOf(db, userId)).length >= LIMITS.childrenPerParent) {
+    throw limitReached("A parent", LIMITS.childrenPerParent, "children");
+  }
+  await db.insert(childParents).values({ childId, userId });
+}

@@ -1,0 +1,56 @@
+import { eq } from "drizzle-orm";
+import type { Me, Wish } from "@shared/api";
+import type { Caller } from "../backend";
+import { change } from "../db/change";
+import { people, photos } from "../db/schema";
+import { onlyRow, type Db } from "../db/statement";
+import { reencode, type Jpegs } from "../lib/images";
+import { openEditableItem, readWish, type PhotoSubject } from "../sight";
+import { reviseItem } from "./items";
+import { readMe, signalPersonChanged } from "./profile";
+
+/** Gives the new version, or nothing when there was no photo before and is none now. */
+async function replacePhoto(
+  db: Db,
+  subject: PhotoSubject,
+  jpegs: Jpegs | null,
+): Promise<{ photoVersion: string | null } | undefined> {
+  const { rowCount } = await db
+    .delete(photos)
+    .where("itemId" in subject ? eq(photos.itemId, subject.itemId) : eq(photos.personId, subject.personId));
+  if (!jpegs) return rowCount ? { photoVersion: null } : undefined;
+  return onlyRow(
+    await db
+      .insert(photos)
+      .values({ ...subject, ...jpegs })
+      .returning({ photoVersion: photos.id }),
+  );
+}
+
+/** Null removes the photo. */
+export async function setItemPhoto(caller: Caller, itemId: string, file: Buffer | null): Promise<Wish> {
+  // Checked before the costly decoding, and again under the lock.
+  await openEditableItem(caller.db, caller.userId, itemId);
+  const jpegs = file && (await reencode(file));
+  return change(caller, itemId, async (edit) => {
+    const item = await openEditableItem(edit.db, edit.actorId, itemId);
+    const replaced = await replacePhoto(edit.db, { itemId }, jpegs);
+    if (replaced) await reviseItem(edit, item, replaced);
+    return readWish(edit.db, edit.actorId, itemId);
+  });
+}
+
+/** Null removes the avatar. */
+export async function setAvatar(caller: Caller, file: Buffer | null): Promise<Me> {
+  const jpegs = file && (await reencode(file));
+  return change(caller, caller.userId, async (edit) => {
+    const { db, actorId } = edit;
+    const replaced = await replacePhoto(db, { personId: actorId }, jpegs);
+    if (replaced) {
+      await db.update(people).set(replaced).where(eq(people.id, actorId));
+      await signalPersonChanged(edit, actorId);
+      edit.signal([actorId], ["me"]);
+    }
+    return readMe(db, actorId);
+  });
+}

@@ -1,0 +1,72 @@
+import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
+import { LIMITS } from "@shared/limits";
+import type { Caller } from "../backend";
+import { ALL_SIGHT, change, type Change } from "../db/change";
+import { items } from "../db/schema";
+import {
+  claimKeys,
+  openItem,
+  openManagedList,
+  requireOwnClaim,
+  tellClaimers,
+  watchersOfItems,
+  wishKeys,
+  type OpenItem,
+} from "../sight";
+import { requireRoomForIdea } from "./ideas";
+import { signalWatchers } from "./items";
+import { listIsFull } from "./lists";
+
+/** A wish is marked by its owner or a parent; an idea by its claimer. */
+async function openToMark(marking: Change, itemId: string): Promise<OpenItem> {
+  const item = await openItem(marking.db, marking.actorId, itemId);
+  if (item.isIdea) await requireOwnClaim(marking, itemId);
+  else await openManagedList(marking.db, marking.actorId, item.ownerId);
+  return item;
+}
+
+async function receive(
+  marking: Change,
+  { ownerId, isIdea }: Omit<OpenItem, "id" | "canEdit">,
+  which?: SQL,
+): Promise<void> {
+  const { db } = marking;
+  const open = await db
+    .select({ id: items.id })
+    .from(items)
+    .where(and(which, isNull(items.receivedAt)));
+  const itemIds = open.map(({ id }) => id);
+  marking.signal(await watchersOfItems(db, itemIds), isIdea ? claimKeys(ownerId) : wishKeys(ownerId));
+  await db
+    .update(items)
+    .set({ receivedAt: sql`statement_timestamp()` })
+    .where(inArray(items.id, itemIds));
+  await tellClaimers(marking, "claimed_item_received", { itemIds });
+}
+
+export const markReceived = (caller: Caller, itemId: string): Promise<void> =>
+  change(caller, itemId, async (marking) =>
+    receive(marking, await openToMark(marking, itemId), eq(items.id, itemId)),
+  );
+
+/** Ids that are not open wishes of this list are ignored. */
+export const markManyReceived = (caller: Caller, ownerId: string, itemIds: string[]): Promise<void> =>
+  change(caller, ALL_SIGHT, async (marking) => {
+    await openManagedList(marking.db, marking.actorId, ownerId);
+    const chosenWishes = and(eq(items.ownerId, ownerId), not(items.isIdea), inArray(items.id, itemIds));
+    await receive(marking, { ownerId, isIdea: false }, chosenWishes);
+  });
+
+export const restoreReceived = (caller: Caller, itemId: string): Promise<void> =>
+  change(caller, ALL_SIGHT, async (restoring) => {
+    const { db, actorId } = restoring;
+    const item = await openToMark(restoring, itemId);
+    if ((await db.$count(items, and(eq(items.id, itemId), isNotNull(items.receivedAt)))) === 0) return;
+
+    if (item.isIdea) await requireRoomForIdea(db, item.ownerId);
+    else if ((await openManagedList(db, actorId, item.ownerId)).wishCount >= LIMITS.wishesPerList)
+      throw listIsFull();
+    await db.update(items).set({ receivedAt: null }).where(eq(items.id, itemId));
+    await tellClaimers(restoring, "claimed_item_restored", { itemIds: [itemId] });
+    await signalWatchers(restoring, item);
+  });

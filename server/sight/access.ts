@@ -1,0 +1,87 @@
+/** What one viewer may do with one list or item. Whatever they may not see is not found. */
+import { sql } from "drizzle-orm";
+import type { Wish } from "@shared/api";
+import { prepared, type Db } from "../db/statement";
+import { forbidden, found } from "../lib/refusal";
+import { editsItem, isListedFor, knowsItem, managesList, seesList } from "./rules";
+import { positionFor, wishColumns } from "./shapes";
+
+const item = sql`item`;
+
+export interface OpenList {
+  ownerName: string;
+  manages: boolean;
+  /** How many wishes the viewer finds on it. */
+  wishCount: number;
+}
+
+const selectList = prepared(
+  { viewer: "uuid", owner: "uuid" },
+  ({ viewer, owner }) => sql<OpenList>`
+    select person.name as "ownerName", ${managesList(viewer, owner)} as manages,
+      (select count(*)::int from items item where item.owner_id = ${owner} and ${isListedFor(viewer, item)}) as "wishCount"
+    from people person where person.id = ${owner} and ${seesList(viewer, owner)}`,
+);
+
+export const openList = async (db: Db, viewer: string, owner: string): Promise<OpenList> =>
+  found(await selectList(db, { viewer, owner }));
+
+export async function openManagedList(db: Db, viewer: string, owner: string): Promise<OpenList> {
+  const list = await openList(db, viewer, owner);
+  if (!list.manages) throw forbidden("Only the list's owner, or a child's parent, can do that.");
+  return list;
+}
+
+export interface OpenItem {
+  id: string;
+  ownerId: string;
+  isIdea: boolean;
+  canEdit: boolean;
+}
+
+const selectItem = prepared(
+  { viewer: "uuid", itemId: "uuid" },
+  ({ viewer, itemId }) => sql<OpenItem>`
+    select item.id, item.owner_id as "ownerId", item.is_idea as "isIdea", ${editsItem(viewer, item)} as "canEdit"
+    from items item where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
+);
+
+export const openItem = async (db: Db, viewer: string, itemId: string): Promise<OpenItem> =>
+  found(await selectItem(db, { viewer, itemId }));
+
+export async function openEditableItem(db: Db, viewer: string, itemId: string): Promise<OpenItem> {
+  const opened = await openItem(db, viewer, itemId);
+  if (opened.canEdit) return opened;
+  throw forbidden(
+    opened.isIdea ? "This idea is someone else's to change." : "Only the list's owner can change a wish.",
+  );
+}
+
+const selectWish = prepared(
+  { viewer: "uuid", itemId: "uuid" },
+  ({ viewer, itemId }) => sql<Wish>`
+    select ${wishColumns(item, positionFor(viewer, item))} from items item
+    where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
+);
+
+export const readWish = async (db: Db, viewer: string, itemId: string): Promise<Wish> =>
+  found(await selectWish(db, { viewer, itemId }));
+
+const selectPhoto = prepared(
+  { viewer: "uuid", itemId: "uuid", personId: "uuid", thumb: "boolean" },
+  ({ viewer, itemId, personId, thumb }) => sql<{ jpeg: Buffer }>`
+    select case when ${thumb} then photo.thumb else photo.large end as jpeg from photos photo
+    where (photo.person_id = ${personId} and ${seesList(viewer, personId)})
+      or (photo.item_id = ${itemId} and exists (
+        select from items item where item.id = ${itemId} and ${knowsItem(viewer, item)}))`,
+);
+
+export type PhotoSubject = { itemId: string } | { personId: string };
+
+export const readPhoto = async (
+  db: Db,
+  viewer: string,
+  subject: PhotoSubject,
+  thumb: boolean,
+): Promise<Buffer> =>
+  found(await selectPhoto(db, { viewer, itemId: null, personId: null, ...subject, thumb })).jpeg;
