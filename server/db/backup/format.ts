@@ -15,12 +15,12 @@ export const header = z.object({
 });
 export type Header = z.infer<typeof header>;
 
-/** Values in PostgreSQL's text form, which every version reads back exactly. */
-const row = z.array(z.string().nullable());
-export type Row = z.infer<typeof row>;
+/** One row: its values in PostgreSQL's text form, which every version reads back exactly. */
+const cells = z.array(z.string().nullable());
+export type Cells = z.infer<typeof cells>;
 
 export const entry = z.union([
-  row,
+  cells,
   z.object({ table: z.string(), columns: z.array(z.string()) }),
   z.object({ sequence: z.string(), lastValue: z.string() }),
   z.object({ end: z.literal(true) }),

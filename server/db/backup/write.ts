@@ -11,7 +11,7 @@ import { appliedMigrations } from "../migrate";
 import { connectTo, type DatabaseLocation } from "../open";
 import { withTransaction } from "../transaction";
 import { listTables, listUsedSequences, qualified, type Table } from "./catalogue";
-import { FORMAT, FORMAT_VERSION, type Entry, type Header, type Row } from "./format";
+import { FORMAT, FORMAT_VERSION, type Entry, type Header, type Cells } from "./format";
 import { asSetupProblem } from "../problem";
 
 const BEGIN_SNAPSHOT = "begin isolation level repeatable read, read only";
@@ -30,7 +30,7 @@ async function* tableLines(client: ClientBase, { name, columns }: Table): AsyncG
     `declare backup_rows no scroll cursor for select ${values.join()} from ${qualified(name)}`,
   );
   for (;;) {
-    const { rows } = await client.query<Row>({
+    const { rows } = await client.query<Cells>({
       text: `fetch ${rowsAtOnce} from backup_rows`,
       rowMode: "array",
     });
