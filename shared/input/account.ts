@@ -8,7 +8,11 @@ const ADDRESS = /^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\]./]+\.)+[^\s@<>(),;:
 export const readEmail: Reader<string> = (typed) => {
   const text = asOneLine(typed.normalize("NFKC")).toLowerCase();
   if (!text) return reject("Enter your email address.");
-  const address = (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:|[.,;]$/g, "").trim();
+  const address = (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text)
+    .replace(/^mailto:|[.,;]$/g, "")
+    // Phone keyboards add a space after a full stop or a suggested word.
+    .replace(/ ?([.@]) ?/g, "$1")
+    .trim();
   return address.length <= LIMITS.email && ADDRESS.test(address)
     ? accept(address)
     : reject("Enter an email address, such as name@example.com.");

@@ -2,21 +2,22 @@ import { LIMITS } from "../limits";
 import { accept, reject, type Reader } from "./reading";
 import { asOneLine, characterCount, firstCharacters } from "./text";
 
-const MARKED_LINK = /(?:\bhttps?:\/\/|(?<![\w@.:/-])www\.)[^\s<>"“”«»「」【】，。！]+/i;
-const BARE_LINK = /^(?:[^\s/:@.?#]{1,63}\.)+[^\s/:@.?#\d]{2,63}(?::\d+)?(?:[/?#]\S*)?$/;
+// A scheme, "www." or a path marks a link among other words. Without one, "Node.js" would be a link.
+const LINK_START = /\bhttps?:\/\/|(?:^|[\s(<[])(?=www\.|(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,24}\/)/i;
+const LINK_BODY = /^[^\s<>"“”«»「」【】，。！\u2600-\u27bf\ud83c-\ud83e]*/;
+const BARE_HOST = /^(?:[^\s/:@.?#]{1,63}\.)+[^\s/:@.?#\d]{2,63}(?::\d+)?(?:[/?#]\S*)?$/;
 const OTHER_SCHEME = /^(?:javascript|data|vbscript|file|blob):/i;
-const CLOSERS: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
+const OPENER_OF: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
 const NOT_A_LINK = "Enter a web link, such as https://shop.example/mug.";
 
+const countOf = (text: string, mark: string): number => text.split(mark).length - 1;
+
 /** Drops the punctuation of the sentence around a link, but not a bracket that the link opened. */
-function withoutSentenceEnd(link: string): string {
-  let end = link.length;
-  for (; end > 0; end -= 1) {
-    const last = link.charAt(end - 1);
-    const opener = CLOSERS[last];
-    if (opener ? link.includes(opener) : !".,;:!?'’…".includes(last)) break;
-  }
-  return link.slice(0, end);
+function withoutSentenceEnd(link: string, marksLeft = 8): string {
+  const last = link.slice(-1);
+  const opener = OPENER_OF[last];
+  const isOutside = opener ? countOf(link, last) > countOf(link, opener) : /[.,;:!?'’…*]/.test(last);
+  return isOutside && marksLeft > 0 ? withoutSentenceEnd(link.slice(0, -1), marksLeft - 1) : link;
 }
 
 interface FoundLink {
@@ -26,12 +27,14 @@ interface FoundLink {
 }
 
 function findLink(text: string): FoundLink | null {
-  const marked = MARKED_LINK.exec(text);
-  if (!marked) return BARE_LINK.test(text) ? { link: withoutSentenceEnd(text), before: "", after: "" } : null;
+  const marker = LINK_START.exec(text);
+  if (!marker) return null;
+  const start = marker.index + (marker[0].endsWith("/") ? 0 : marker[0].length);
+  const [whole = ""] = LINK_BODY.exec(text.slice(start)) ?? [];
   return {
-    link: withoutSentenceEnd(marked[0]),
-    before: text.slice(0, marked.index),
-    after: text.slice(marked.index + marked[0].length),
+    link: withoutSentenceEnd(whole),
+    before: text.slice(0, start),
+    after: text.slice(start + whole.length),
   };
 }
 
@@ -47,12 +50,13 @@ function parseAddress(link: string): URL | null {
 export const readLink: Reader<string | null> = (typed) => {
   const text = asOneLine(typed);
   if (!text) return accept(null);
-  const found = OTHER_SCHEME.test(text) ? null : findLink(text);
-  if (!found) return reject(NOT_A_LINK);
+  const found = findLink(text)?.link ?? BARE_HOST.exec(text)?.[0];
+  if (!found || OTHER_SCHEME.test(text)) return reject(NOT_A_LINK);
 
-  const link = /^https?:\/\//i.test(found.link)
-    ? found.link.replace(/^https?/i, (scheme) => scheme.toLowerCase())
-    : `https://${found.link.replace(/^www\./i, "www.")}`;
+  // Phone keyboards capitalise the first letter.
+  const link = /^https?:\/\//i.test(found)
+    ? found.replace(/^https?/i, (scheme) => scheme.toLowerCase())
+    : `https://${found.replace(/^[^/?#]+/, (host) => host.toLowerCase())}`;
   if (link.length > LIMITS.link) return reject(`Keep the link to ${LIMITS.link} characters or fewer.`);
   return parseAddress(link)?.hostname ? accept(link) : reject(NOT_A_LINK);
 };
@@ -70,8 +74,7 @@ export interface QuickWish {
 /** Splits one line of the quick-add bar, typed or pasted from a shop, into a title and a link. */
 export function splitQuickWish(typed: string): QuickWish {
   const text = asOneLine(typed);
-  // Without a scheme, "www." or a path, "Node.js" is a title.
-  const found = MARKED_LINK.test(text) || text.includes("/") ? findLink(text) : null;
+  const found = findLink(text);
   const reading = found && readLink(found.link);
   const url = reading?.ok ? reading.value : null;
   if (!found || !url) return { title: text, url: null, note: null };

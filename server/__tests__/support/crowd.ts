@@ -1,0 +1,20 @@
+import type { Pool } from "pg";
+
+/** Fills a group with members, straight in the database: two thousand sign-ups would take minutes. */
+export async function addCrowd(pool: Pool, groupId: string, size: number): Promise<string[]> {
+  const { rows } = await pool.query(
+    `with persons as (insert into people (type, name) select 'user', 'Member ' || n from generate_series(1, $2) n returning id),
+      accounts as (insert into users (id, email) select id, id || '@example.test' from persons)
+    insert into memberships (group_id, person_id, role) select $1, id, 'member' from persons returning person_id`,
+    [groupId, size],
+  );
+  return rows.map((row) => row.person_id);
+}
+
+export async function addItems(pool: Pool, ownerId: string, count: number, authorId: string | null = null) {
+  await pool.query(
+    `insert into items (owner_id, author_id, is_idea, title, rank)
+    select $1, $3::uuid, $3::uuid is not null, 'Item ' || n, -n from generate_series(1, $2) n`,
+    [ownerId, count, authorId],
+  );
+}
