@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomInt, randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { it } from "node:test";
 import type { GiverList, Wish } from "@shared/api";
@@ -76,7 +76,9 @@ it("a write has reached fsync by the time it is acknowledged", async (t) => {
 it("a first start that is killed half-way leaves a folder that opens", async (t) => {
   const place = newPlace();
   const first = new Command(t, place);
-  await eventually(() => assert.ok(existsSync(join(place.DATA_DIR, "database/cluster.unfinished/base"))));
+  const files = (): string[] =>
+    readdirSync(join(place.DATA_DIR, "database"), { recursive: true, encoding: "utf8" });
+  await eventually(() => assert.ok(files().some((path) => path.endsWith("PG_VERSION"))));
   await first.stop("SIGKILL");
 
   const { url } = await serve(t, place);

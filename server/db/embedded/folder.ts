@@ -1,9 +1,11 @@
 import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from "node:fs";
-import { chmod, mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
+import { chmod, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { SetupProblem } from "../../settings";
-import { EngineThread } from "./thread";
+import { runInitdb } from "./blank-cluster";
 import { POSTGRES_MAJOR } from "./tuning";
+
+const UNFINISHED = "unfinished-";
 
 /**
  * Two engines on one folder silently lose rows. The lock is the operating system's, so it ends with the
@@ -31,18 +33,17 @@ async function makePrivateAndDurable(path: string): Promise<void> {
 
 /** Builds beside the final place and renames, so a first start that is cut short leaves nothing half made. */
 async function createCluster(cluster: string): Promise<void> {
-  const unfinished = `${cluster}.unfinished`;
-  await rm(unfinished, { recursive: true, force: true });
-  await mkdir(unfinished, { mode: 0o700 });
-  // A thread of its own also gives back the memory that initdb takes.
-  const thread = new EngineThread({ cluster: unfinished });
-  await thread.ready;
-  await thread.close();
+  const folder = dirname(cluster);
+  // The initdb of a killed start may still be writing, so its folder is neither reused nor sure to go.
+  for (const name of await readdir(folder))
+    if (name.startsWith(UNFINISHED)) await rm(join(folder, name), { recursive: true }).catch(() => {});
+  const unfinished = await mkdtemp(join(folder, UNFINISHED));
+  await runInitdb("folder", unfinished);
   const entries = ["", ...(await readdir(unfinished, { recursive: true }))];
   while (entries.length > 0)
     await Promise.all(entries.splice(0, 64).map((entry) => makePrivateAndDurable(join(unfinished, entry))));
   await rename(unfinished, cluster);
-  await makePrivateAndDurable(dirname(cluster));
+  await makePrivateAndDurable(folder);
 }
 
 const clusterPath = (folder: string): string => join(folder, "cluster");

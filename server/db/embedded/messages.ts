@@ -1,4 +1,5 @@
 // What the server's thread and the engine's thread say to each other.
+import type { Failure } from "./failure";
 
 export interface EngineSetup {
   /** Where the PostgreSQL files lie. Null keeps them in memory. */
@@ -13,4 +14,4 @@ export type ToEngine =
 export type FromEngine =
   | { kind: "ready" }
   | { kind: "reply"; connection: number; bytes: Uint8Array }
-  | { kind: "failed"; code: string; message: string };
+  | ({ kind: "failed" } & Failure);

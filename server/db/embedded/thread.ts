@@ -1,20 +1,11 @@
-import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import { EngineStopped } from "../outage";
+import { entryPoint } from "./entry";
 import type { EngineSetup, FromEngine, ToEngine } from "./messages";
 
 export interface Listener {
   receive(bytes: Uint8Array): void;
   destroy(error: Error): void;
-}
-
-function spawn(workerData: EngineSetup): Worker {
-  const here = import.meta.url;
-  if (!here.endsWith(".ts"))
-    return new Worker(new URL("engine.worker.mjs", here), { workerData, execArgv: [] });
-  // Run from source, the thread needs its own TypeScript loader.
-  const execArgv = ["--require", createRequire(here).resolve("tsx/cjs")];
-  return new Worker(new URL("engine.worker.ts", here), { workerData, execArgv });
 }
 
 /** One run of the engine, from its start until it is closed or fails, as the server's thread sees it. */
@@ -28,7 +19,8 @@ export class EngineThread {
   private reason = new EngineStopped("The embedded database is closed.");
 
   constructor(setup: EngineSetup) {
-    this.worker = spawn(setup);
+    const { file, execArgv } = entryPoint("engine");
+    this.worker = new Worker(file, { workerData: setup, execArgv });
     this.worker.on("error", (error: Error) => (this.reason = new EngineStopped(error.message)));
     this.ended = new Promise((resolve) => this.worker.once("exit", () => resolve(this.reason)));
     this.ready = new Promise((resolve, reject) => {
