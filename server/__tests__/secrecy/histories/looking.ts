@@ -1,0 +1,29 @@
+import { everyone, type Label, type State, type Step } from "../model/state";
+import type { Dice } from "./dice";
+import { drawStep, parametersOf, READS } from "./moves";
+import type { Setting } from "./turns";
+
+function labelsOf(kind: string, state: State): Label[] {
+  if (kind === "lists" || kind === "people") return everyone(state);
+  if (kind === "children") return Object.keys(state.parents);
+  return state[kind].map(({ id }) => id);
+}
+
+/** The observer reads every route with every id that there is, whether or not they should see it. */
+export const lookEverywhere = ({ state, number, observer: actor }: Setting): Step[] =>
+  READS.flatMap((route) =>
+    parametersOf(route)
+      .reduce<Step["params"][]>(
+        (all, { kind, parameter }) =>
+          all.flatMap((params) => labelsOf(kind, state).map((label) => ({ ...params, [parameter]: label }))),
+        [{}],
+      )
+      .map((params) => ({ number, actor, route, params })),
+  );
+
+/** The observer reads every route once: the list in focus, and elsewhere any id. */
+export const glance = (setting: Setting, dice: Dice): Step[] =>
+  READS.map((route) => {
+    const step = drawStep(route, { ...setting, dice, actor: setting.observer });
+    return step.params.ownerId ? { ...step, params: { ownerId: setting.focus } } : step;
+  });

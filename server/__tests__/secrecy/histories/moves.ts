@@ -1,0 +1,191 @@
+/** How to make up a request to each route. The routes themselves come from the server's table. */
+import { ROUTE_TABLE } from "../../../routes";
+import { CODE } from "../model/people-rules";
+import { everyone, groupsWith, isParent, type Label, type State, type Step } from "../model/state";
+import type { Dice } from "./dice";
+
+export interface Scene {
+  state: State;
+  dice: Dice;
+  number: number;
+  actor: Label;
+  /** The list that most steps are about. */
+  focus: Label;
+}
+
+const NOBODY = "@unknown";
+const PASSWORD = "correct horse battery";
+
+const anyOf = ({ dice }: Scene, labels: Label[]) => dice.pick(labels) ?? NOBODY;
+const ids = (rows: { id: Label }[]) => rows.map(({ id }) => id);
+
+const aPerson = (scene: Scene) =>
+  anyOf(
+    scene,
+    scene.dice.favour(everyone(scene.state), (person) => person === scene.focus, 0.6),
+  );
+const aGroup = (scene: Scene) => anyOf(scene, ids(scene.state.groups));
+
+function anItem(scene: Scene) {
+  const { dice, state, focus } = scene;
+  const onList = dice.favour(state.items, ({ owner }) => owner === focus);
+  return anyOf(scene, ids(dice.favour(onList, ({ claim, author }) => claim || author, 0.5)));
+}
+
+/** By what stands before the id in a path. */
+const PARAMETERS: Record<string, (scene: Scene) => Label> = {
+  lists: aPerson,
+  people: aPerson,
+  groups: aGroup,
+  items: anItem,
+  members: (scene) => anyOf(scene, scene.state.users),
+  parents: (scene) => anyOf(scene, scene.state.users),
+  children: (scene) => anyOf(scene, Object.keys(scene.state.parents)),
+  events: (scene) => anyOf(scene, ids(scene.state.events)),
+};
+
+const title = ({ number }: Scene) => ({ title: `Title ${number}` });
+const name = ({ number }: Scene) => ({ name: `Name ${number}` });
+const email = ({ actor }: Scene) => ({ email: `${actor}.email` });
+const someGroups = ({ dice, state, actor }: Scene) =>
+  dice.some(dice.chance(0.9) ? groupsWith(state, actor) : ids(state.groups));
+const someItems = ({ dice, state }: Scene, odds: number) => dice.shuffle(dice.some(ids(state.items), odds));
+const aStatus = ({ dice }: Scene) => dice.pick(["purchased", "purchased", "claimed"]);
+
+function childIds({ dice, state, actor }: Scene) {
+  const own = Object.keys(state.parents).filter((child) => isParent(state, actor, child) || dice.chance(0.1));
+  return dice.chance(0.4) ? { childIds: dice.some(own) } : {};
+}
+
+interface Move {
+  /** How often a history draws it. Zero: only the tour of every route makes it. */
+  weight: number;
+  body?: (scene: Scene) => unknown;
+  /** The stem of the label of what it creates. */
+  creates?: string;
+}
+
+const WRITES: Record<string, Move> = {
+  "POST /lists/:ownerId/items": {
+    weight: 5,
+    creates: "wish",
+    body: (scene) => ({ ...title(scene), groupIds: scene.dice.chance(0.35) ? someGroups(scene) : undefined }),
+  },
+  "POST /lists/:ownerId/ideas": {
+    weight: 2,
+    creates: "idea",
+    body(scene) {
+      const claim = { anonymous: scene.dice.chance(0.6), status: aStatus(scene) };
+      return { ...title(scene), claim: scene.dice.chance(0.6) ? claim : undefined };
+    },
+  },
+  "PUT /lists/:ownerId/order": { weight: 3, body: (scene) => ({ itemIds: someItems(scene, 0.7) }) },
+  "PUT /lists/:ownerId/received": { weight: 2, body: (scene) => ({ itemIds: someItems(scene, 0.3) }) },
+  "POST /lists/:ownerId/nudge": { weight: 2, body: (scene) => ({ groupId: aGroup(scene) }) },
+
+  "POST /items/:id/claim": { weight: 4, body: ({ dice }) => ({ anonymous: dice.chance(0.6) }) },
+  "PATCH /items/:id/claim": {
+    weight: 3,
+    body(scene) {
+      const status = aStatus(scene);
+      return scene.dice.pick([
+        { status },
+        { status },
+        { anonymous: scene.dice.chance(0.5) },
+        { changeSeen: true },
+      ]);
+    },
+  },
+  "DELETE /items/:id/claim": { weight: 2 },
+
+  "PATCH /items/:id": {
+    weight: 9,
+    body(scene) {
+      const groupIds = scene.dice.chance(0.25) ? null : someGroups(scene);
+      return scene.dice.pick([title(scene), { groupIds }, { ...title(scene), groupIds }]);
+    },
+  },
+  "DELETE /items/:id": { weight: 3 },
+  "PUT /items/:id/photo": { weight: 1 },
+  "DELETE /items/:id/photo": { weight: 1 },
+  "PUT /items/:id/received": { weight: 3 },
+  "DELETE /items/:id/received": { weight: 3 },
+
+  "POST /groups": { weight: 1, creates: "group", body: (scene) => ({ ...name(scene), ...childIds(scene) }) },
+  "POST /groups/join": { weight: 3, body: (scene) => ({ code: aGroup(scene) + CODE, ...childIds(scene) }) },
+  "PATCH /groups/:id": { weight: 1, body: name },
+  "DELETE /groups/:id": { weight: 0.7 },
+  "POST /groups/:id/invite-code": { weight: 0.5 },
+  "PATCH /groups/:id/members/:userId": {
+    weight: 1.5,
+    body: ({ dice }) => ({ role: dice.pick(["admin", "member"]) }),
+  },
+  "DELETE /groups/:id/members/:userId": { weight: 4 },
+
+  "POST /children": {
+    weight: 1,
+    creates: "child",
+    body: (scene) => ({ ...name(scene), groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined }),
+  },
+  "PATCH /children/:id": {
+    weight: 2,
+    body: (scene) => (scene.dice.chance(0.7) ? { groupIds: someGroups(scene) } : name(scene)),
+  },
+  "DELETE /children/:id": { weight: 0.4 },
+  "PUT /children/:id/parents/:userId": { weight: 1.5 },
+  "DELETE /children/:id/parents/:userId": { weight: 1.5 },
+
+  "POST /events": {
+    weight: 1,
+    creates: "event",
+    body: (scene) => ({
+      ...title(scene),
+      ...{ groupId: aGroup(scene), personId: aPerson(scene) },
+      ...{ date: "2030-12-24", type: "birthday", yearly: true },
+    }),
+  },
+  "PATCH /events/:id": { weight: 0.4, body: title },
+  "DELETE /events/:id": { weight: 0.3 },
+  "PUT /notices/read": { weight: 0.5, body: ({ actor }) => ({ upToId: `${actor}.notice` }) },
+
+  "PATCH /me": {
+    weight: 2,
+    body: ({ dice, number }) =>
+      dice.chance(0.75) ? { displayName: `Name ${number}` } : { notifyActivity: dice.chance(0.5) },
+  },
+  "DELETE /me": { weight: 0.7 },
+  "PUT /me/avatar": { weight: 0.2 },
+  "DELETE /me/avatar": { weight: 0.2 },
+  "POST /auth/sign-out": { weight: 0.2 },
+  "POST /auth/magic-link": { weight: 0.2, body: email },
+  "POST /auth/magic-link/redeem": { weight: 0.2, body: ({ actor }) => ({ token: `${actor}.link` }) },
+  // Hashing a password takes as long as a whole history.
+  "POST /auth/sign-up": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
+  "POST /auth/sign-in": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
+  "PUT /me/password": { weight: 0, body: () => ({ password: PASSWORD, currentPassword: PASSWORD }) },
+};
+
+/** Routes that no history sends, each with the reason why it cannot tell a secret. */
+export const EXEMPT_ROUTES: Record<string, string> = {};
+
+/** What a curious person might add to an address. */
+const QUERIES = ["", "", "view=owner", "view=giver&filter=claimed&sort=claimed", "size=thumb"];
+
+export const READS = ROUTE_TABLE.filter(({ method }) => method === "GET").map(({ name }) => name);
+export const DRAWN_ROUTES = [...READS, ...Object.keys(WRITES)];
+export const WEIGHTS = Object.fromEntries(DRAWN_ROUTES.map((route) => [route, WRITES[route]?.weight ?? 0.5]));
+
+/** The ids in a route's path, each with the segment before it. */
+export const parametersOf = (route: string) =>
+  [...route.matchAll(/(\w+)\/:(\w+)/g)].map(([, kind, parameter]) => ({ kind, parameter }));
+
+export function drawStep(route: string, scene: Scene): Step {
+  const { actor, number, dice } = scene;
+  const params = Object.fromEntries(
+    parametersOf(route).map(({ kind, parameter }) => [parameter, PARAMETERS[kind](scene)]),
+  );
+  const move = WRITES[route];
+  if (!move) return { number, actor, route, params, query: dice.pick(QUERIES) };
+  const creates = move.creates && `@${move.creates}${number}`;
+  return { number, actor, route, params, body: move.body?.(scene), creates };
+}

@@ -1,0 +1,105 @@
+import { allAmong, without, type Rule } from "./rule";
+import {
+  groupsWith,
+  itemOf,
+  knowsOf,
+  manages,
+  mayEdit,
+  seesList,
+  wishesListed,
+  type ModelItem,
+  type State,
+  type Step,
+} from "./state";
+
+/** A rule about the item in the path, for an actor who passes `may`. */
+const onItem =
+  (
+    may: (state: State, step: Step, item: ModelItem) => unknown,
+    effect: (item: ModelItem, step: Step, state: State) => unknown,
+  ): Rule =>
+  (state, step) => {
+    const item = itemOf(state, step.params.id);
+    return item && Boolean(may(state, step, item)) && (() => effect(item, step, state));
+  };
+
+const edits = (state: State, { actor }: Step, item: ModelItem) => mayEdit(state, actor, item);
+const holdsClaim = (_: State, { actor }: Step, item: ModelItem) => item.claim?.by === actor;
+const marks = (state: State, { actor }: Step, item: ModelItem) =>
+  knowsOf(state, actor, item) && (item.author ? item.claim?.by === actor : manages(state, actor, item.owner));
+
+export const LIST_RULES: Record<string, Rule> = {
+  "POST /lists/:ownerId/items": (state, { actor, params: { ownerId: owner }, body, creates }) =>
+    manages(state, actor, owner) &&
+    allAmong(groupsWith(state, actor, owner), body.groupIds) &&
+    (() => state.items.push({ id: creates!, owner, title: body.title, audience: body.groupIds ?? null })),
+
+  "POST /lists/:ownerId/ideas": (state, { actor, params: { ownerId: owner }, body, creates }) =>
+    actor !== owner &&
+    seesList(state, actor, owner) &&
+    (() => {
+      const claim = body.claim && { by: actor, ...body.claim };
+      state.items.push({ id: creates!, owner, title: body.title, author: actor, audience: null, claim });
+    }),
+
+  "PUT /lists/:ownerId/order": (state, { actor, params: { ownerId }, body: { itemIds } }) =>
+    manages(state, actor, ownerId) &&
+    (() => {
+      const open = wishesListed(state, actor, ownerId);
+      const place = ({ id }: ModelItem) => (itemIds.includes(id) ? itemIds.indexOf(id) : itemIds.length);
+      const ordered = open.toSorted((a, b) => place(a) - place(b));
+      state.items = state.items.map((item) => (open.includes(item) ? ordered.shift()! : item));
+    }),
+
+  "PUT /lists/:ownerId/received": (state, { actor, params: { ownerId }, body }) =>
+    manages(state, actor, ownerId) &&
+    (() => {
+      for (const wish of wishesListed(state, actor, ownerId)) wish.received = body.itemIds.includes(wish.id);
+    }),
+
+  "POST /lists/:ownerId/nudge": (state, { actor, params: { ownerId }, body }) =>
+    actor !== ownerId &&
+    groupsWith(state, actor, ownerId).includes(body.groupId) &&
+    wishesListed(state, actor, ownerId).length < 3 &&
+    !state.nudges.includes(actor + ownerId) &&
+    (() => state.nudges.push(actor + ownerId)),
+
+  "PATCH /items/:id": onItem(
+    (state, { actor, body }, item) =>
+      mayEdit(state, actor, item) &&
+      (item.author ? !body.groupIds : allAmong(groupsWith(state, actor, item.owner), body.groupIds)),
+    (item, { actor, body: { title, groupIds }, number }, state) => {
+      if (title) Object.assign(item, { title, edition: number });
+      if (groupIds === undefined) return;
+      // A parent leaves alone the groups that only the other parent is in.
+      const others = (item.audience ?? []).filter((group) => !groupsWith(state, actor).includes(group));
+      item.audience = groupIds && [...others, ...groupIds];
+    },
+  ),
+  "DELETE /items/:id": onItem(edits, (item, _, state) => (state.items = without(state.items, item))),
+  "PUT /items/:id/photo": onItem(edits, (item, { number }) =>
+    Object.assign(item, { hasPhoto: true, edition: number }),
+  ),
+  "DELETE /items/:id/photo": onItem(
+    edits,
+    (item, { number }) => item.hasPhoto && Object.assign(item, { hasPhoto: false, edition: number }),
+  ),
+  "PUT /items/:id/received": onItem(marks, (item) => (item.received = true)),
+  "DELETE /items/:id/received": onItem(marks, (item) => (item.received = false)),
+
+  "POST /items/:id/claim": onItem(
+    (state, { actor }, item) =>
+      item.claim
+        ? item.claim.by === actor
+        : actor !== item.owner && !item.received && knowsOf(state, actor, item),
+    (item, { actor, body }) => (item.claim ??= { by: actor, anonymous: body.anonymous, status: "claimed" }),
+  ),
+  "PATCH /items/:id/claim": onItem(holdsClaim, ({ claim }, { body }) => {
+    claim!.status = body.status ?? claim!.status;
+    claim!.anonymous = body.anonymous ?? claim!.anonymous;
+  }),
+  "DELETE /items/:id/claim": onItem(
+    (state, step, item) => holdsClaim(state, step, item) && item.claim!.status === "claimed",
+    (item) => delete item.claim,
+  ),
+};

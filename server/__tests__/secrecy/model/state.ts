@@ -1,0 +1,103 @@
+/**
+ * A small model of who sees what, written from the product's rules. It shares no code with the server, so
+ * where the two agree, both follow the rules. Everything in it is named by a label such as `@ann` or `@wish7`.
+ */
+export type Label = string;
+
+export interface ModelClaim {
+  by: Label;
+  anonymous: boolean;
+  status: "claimed" | "purchased";
+  /** Set while a purchase outlives its claimer's sight of the item. */
+  keptTitle?: string;
+}
+
+export interface ModelItem {
+  id: Label;
+  owner: Label;
+  title: string;
+  /** Only an idea has one. */
+  author?: Label;
+  /** Null: all of the owner's groups. */
+  audience: Label[] | null;
+  hasPhoto?: boolean;
+  received?: boolean;
+  /** The step that last changed its words or photo. */
+  edition?: number;
+  claim?: ModelClaim;
+}
+
+export interface ModelGroup {
+  id: Label;
+  founder: Label;
+  /** Longest-standing first. */
+  members: Label[];
+  admins: Label[];
+  children: Label[];
+}
+
+export interface State {
+  users: Label[];
+  /** Each child's parents, longest-standing first. */
+  parents: Record<Label, Label[]>;
+  groups: ModelGroup[];
+  /** In the order of their lists. */
+  items: ModelItem[];
+  events: { id: Label; group: Label; creator: Label }[];
+  nudges: string[];
+  /** One entry for each notice of a released claim. */
+  toldOfRelease: Label[];
+}
+
+/** One request, with labels wherever an id, a code or an address goes. */
+export interface Step {
+  number: number;
+  actor: Label;
+  /** A name from the route table. */
+  route: string;
+  params: Record<string, Label>;
+  query?: string;
+  body?: any;
+  /** The label of what it creates. */
+  creates?: Label;
+}
+
+export const itemOf = (state: State, id?: Label) => state.items.find((item) => item.id === id);
+export const groupOf = (state: State, id?: Label) => state.groups.find((group) => group.id === id);
+export const everyone = (state: State) => [...state.users, ...Object.keys(state.parents)];
+
+export const groupsWith = (state: State, ...people: Label[]) =>
+  state.groups
+    .filter(({ members, children }) => people.every((who) => members.includes(who) || children.includes(who)))
+    .map(({ id }) => id);
+
+export const isParent = (state: State, user: Label, child: Label) =>
+  state.parents[child]?.includes(user) ?? false;
+
+export const manages = (state: State, user: Label, owner: Label) =>
+  user === owner || isParent(state, user, owner);
+
+export const seesList = (state: State, viewer: Label, owner: Label) =>
+  manages(state, viewer, owner) || groupsWith(state, viewer, owner).length > 0;
+
+export function hasSightOf(state: State, viewer: Label, { owner, author, audience }: ModelItem) {
+  if (author) return viewer !== owner && seesList(state, viewer, owner);
+  if (manages(state, viewer, owner)) return true;
+  return groupsWith(state, viewer, owner).some((group) => audience?.includes(group) ?? true);
+}
+
+/** A received item has left the list. It still exists for those who manage the list, and for its claimer. */
+export const knowsOf = (state: State, viewer: Label, item: ModelItem) =>
+  hasSightOf(state, viewer, item) &&
+  (!item.received || manages(state, viewer, item.owner) || item.claim?.by === viewer);
+
+export function mayEdit(state: State, user: Label, item: ModelItem) {
+  if (!knowsOf(state, user, item)) return false;
+  if (!item.author) return manages(state, user, item.owner);
+  return isParent(state, user, item.owner) || user === (item.claim?.by ?? item.author);
+}
+
+export const wishesListed = (state: State, viewer: Label, owner: Label) =>
+  state.items.filter(
+    (item) => item.owner === owner && !item.author && !item.received && hasSightOf(state, viewer, item),
+  );

@@ -1,0 +1,65 @@
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+import { io } from "socket.io-client";
+import type { Label } from "../model/state";
+import type { World } from "./world";
+
+/** Sent through the server after its own signals, so when it arrives none is still on its way. */
+const MARKER = "list:marker";
+
+async function connect({ server, names }: World, user: Label) {
+  const auth = { token: names.of(`${user}.token`) };
+  const socket = io(server.serverUrl, {
+    auth,
+    transports: ["websocket"],
+    reconnection: false,
+    forceNew: true,
+  });
+  const connected = await new Promise((resolve) =>
+    socket.on("connect", () => resolve(true)).on("connect_error", () => resolve(false)),
+  );
+  return connected ? socket : void socket.close();
+}
+
+/** On PostgreSQL signals pass through the database, where a later one could overtake. One connection listens. */
+async function relaysDone({ server }: World) {
+  const { pool } = server.backend;
+  while (process.env.TEST_DATABASE_URL && pool.totalCount - pool.idleCount > 1) await sleep(1);
+}
+
+/** Listens as the app does, keeping whole messages of any name, and connects again when it is cut off. */
+export async function listenAs(world: World, user: Label) {
+  const arrivals = new EventTarget();
+  const messages: string[] = [];
+  let markers = 0;
+
+  const open = async () =>
+    (await connect(world, user))
+      ?.on("disconnect", () => {
+        messages.push("the socket was closed");
+        arrivals.dispatchEvent(new Event("caught up"));
+      })
+      .onAny((...message) => {
+        const key = message[1]?.keys?.[0];
+        if (key === `${MARKER} ${markers}`) arrivals.dispatchEvent(new Event("caught up"));
+        else if (!key?.startsWith(MARKER)) messages.push(JSON.stringify(message));
+      });
+  let socket = await open();
+
+  return {
+    /** The messages since the last call. */
+    async heard() {
+      await relaysDone(world);
+      if (socket?.connected) {
+        const caughtUp = once(arrivals, "caught up");
+        world.server.backend.live.announce(
+          new Map([[world.names.of(user), new Set([`${MARKER} ${++markers}`])]]),
+        );
+        await caughtUp;
+      }
+      if (socket && !socket.connected) socket = await open();
+      return messages.splice(0);
+    },
+    close: () => socket?.close(),
+  };
+}

@@ -1,0 +1,57 @@
+import { LIMITS } from "@shared/limits";
+import * as tables from "../../../db/schema";
+import type { Db } from "../../../db/statement";
+import { digest } from "../../../lib/secrets";
+import { CODE } from "../model/people-rules";
+import { everyone, type Label, type State } from "../model/state";
+import type { Names } from "./names";
+
+/** Writes a cast straight into the tables. Signing everyone up would cost more than the history that follows. */
+export async function populate(db: Db, cast: State, { of }: Names) {
+  const { users, parents, groups, items } = cast;
+  const nextYear = new Date(Date.now() + 400 * 86_400_000);
+  const rows = {
+    people: everyone(cast).map((who) => ({
+      id: of(who),
+      type: who in parents ? "child" : "user",
+      name: who.slice(1),
+    })),
+    accounts: users.map((user) => ({ id: of(user), email: of(`${user}.email`) })),
+    sessions: users.map((user) => ({
+      userId: of(user),
+      tokenHash: digest(of(`${user}.token`)),
+      expiresAt: nextYear,
+    })),
+    children: Object.keys(parents).map((child) => ({ id: of(child) })),
+    childParents: Object.keys(parents).flatMap((child) =>
+      parents[child].map((parent) => ({ childId: of(child), userId: of(parent) })),
+    ),
+    groups: groups.map(({ id }) => ({ id: of(id), name: id.slice(1), inviteCode: of(id + CODE) })),
+    memberships: groups.flatMap(({ id, members, admins, children }) =>
+      [...members, ...children].map((who) => ({
+        groupId: of(id),
+        personId: of(who),
+        role: who in parents ? "child" : admins.includes(who) ? "admin" : "member",
+      })),
+    ),
+    items: items.map(({ id, owner, title, audience }, rank) => ({
+      id: of(id),
+      ownerId: of(owner),
+      title,
+      rank,
+      limited: audience !== null,
+    })),
+    itemGroups: items.flatMap(({ id, owner, audience }) =>
+      (audience ?? []).map((group) => ({ itemId: of(id), groupId: of(group), ownerId: of(owner) })),
+    ),
+  };
+  for (const [table, values] of Object.entries(rows)) {
+    if (values.length > 0) await db.insert(tables[table]).values(values);
+  }
+}
+
+/** More than a page of old notices, so that the user is given cursors. */
+export async function addOldNotices(db: Db, user: Label, { of }: Names) {
+  const notice = { userId: of(user), kind: "claim_released", message: "Long ago.", read: true } as const;
+  await db.insert(tables.notices).values(Array(LIMITS.pageSize + 1).fill(notice));
+}

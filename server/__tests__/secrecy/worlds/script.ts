@@ -1,0 +1,95 @@
+/** Turns a generated history into the requests of two worlds that one person must not be able to tell apart. */
+import { isDeepStrictEqual } from "node:util";
+import { drawCast } from "../histories/cast";
+import { diceFrom } from "../histories/dice";
+import { glance, lookEverywhere } from "../histories/looking";
+import { candidatesFor, type History, type Setting } from "../histories/turns";
+import { advance, isAllowed } from "../model/advance";
+import type { Label, State, Step } from "../model/state";
+import { viewOf } from "../model/view";
+
+export interface Experiment {
+  observer: Label;
+  /** The list that most steps are about. */
+  focus: Label;
+  /** What the second world may do in the place of a step, best first. Null is nothing at all. */
+  counterparts: (step: Step, before: State, after: State) => (Step | null)[];
+  /**
+   * Set where the rules themselves let the observer tell some worlds apart, as when a claim goes with its
+   * claimer. A step is then made only if, by the model, both worlds still look the same to the observer.
+   */
+  onlyWhileAlike?: boolean;
+}
+
+export interface Entry {
+  step: Step;
+  counterpart: Step | null;
+  /** The first world's state before the step. */
+  before: State;
+}
+
+export interface Script {
+  cast: State;
+  entries: Entry[];
+}
+
+const differs = ({ step, counterpart }: Entry) => counterpart !== step;
+
+/** The steps that succeed and are not the same in both worlds. */
+export const differencesIn = ({ entries }: Script) =>
+  entries.filter((entry) => differs(entry) && isAllowed(entry.before, entry.step));
+
+function firstFitting(experiment: Experiment, candidates: Iterable<Step>, [first, second]: State[]) {
+  const { observer, counterparts, onlyWhileAlike } = experiment;
+  for (const step of candidates) {
+    const after = advance(first, step);
+    for (const counterpart of counterparts(step, first, after)) {
+      if (!onlyWhileAlike) return { step, counterpart, states: [after] };
+      if (counterpart && isAllowed(first, step) !== isAllowed(second, counterpart)) continue;
+      const states = [after, counterpart ? advance(second, counterpart) : second];
+      if (isDeepStrictEqual(viewOf(after, observer), viewOf(states[1], observer)))
+        return { step, counterpart, states };
+    }
+  }
+}
+
+const secretsOn = ({ items }: State, focus: Label) =>
+  items.filter(({ owner, claim, author }) => owner === focus && (claim || author)).length;
+
+/** The observer looks around when the list holds the most secrets, and again at the end. */
+export function writeScript(experiment: Experiment, { castSeed, turns }: History, thorough: boolean): Script {
+  const { observer, focus } = experiment;
+  const dice = diceFrom(castSeed);
+  const cast = drawCast(dice, focus);
+  const entries: Entry[] = [];
+  let states = [cast, cast];
+
+  for (const [index, turn] of turns.entries()) {
+    const [before] = states;
+    if (!before.users.includes(observer)) break;
+    const setting = { state: before, number: index + 1, observer, focus };
+    const fitting = firstFitting(experiment, candidatesFor(turn, setting), states);
+    if (!fitting) continue;
+    entries.push({ step: fitting.step, counterpart: fitting.counterpart, before });
+    ({ states } = fitting);
+  }
+
+  const look = (state: State, number: number): Entry[] => {
+    const setting: Setting = { state, number, observer, focus };
+    const steps = thorough ? lookEverywhere(setting) : glance(setting, dice);
+    return steps.map((step) => ({ step, counterpart: step, before: state }));
+  };
+  const counts = entries.map(({ before }) => secretsOn(before, focus));
+  const peak = counts.lastIndexOf(Math.max(secretsOn(states[0], focus) + 1, ...counts));
+  const stops = entries.filter((_, index) => index === peak || (thorough && index % 25 === 24));
+  return {
+    cast,
+    entries: [
+      ...entries.flatMap((entry) => [
+        ...(stops.includes(entry) ? look(entry.before, entry.step.number) : []),
+        entry,
+      ]),
+      ...look(states[0], turns.length + 1),
+    ],
+  };
+}
