@@ -1,0 +1,33 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
+
+/** Further off than this, a date says more than a count of days. */
+const COUNTED_DAYS = 30;
+
+// Formatters are slow to make. Pinned to UTC, they give a calendar date the same name in every time zone.
+function namer(part: Intl.DateTimeFormatOptions): (date: string) => string {
+  const formatter = new Intl.DateTimeFormat("en", { ...part, timeZone: "UTC" });
+  return (date) => formatter.format(new Date(`${date}T12:00:00Z`));
+}
+
+const monthOf = namer({ month: "long" });
+export const shortMonthOf = namer({ month: "short" });
+export const weekdayOf = namer({ weekday: "long" });
+export const dayOf = (date: string): number => Number(date.slice(8));
+
+export const daysUntil = (date: string, today: string): number =>
+  differenceInCalendarDays(parseISO(date), parseISO(today));
+
+/** "9 December", with the year when it is not this one. */
+export function dateInWords(date: string, today: string): string {
+  const year = date.slice(0, 4);
+  return `${dayOf(date)} ${monthOf(date)}${today.startsWith(year) ? "" : ` ${year}`}`;
+}
+
+/** To follow an event's title: "today", "tomorrow", "in 12 days" or "on 9 December". */
+export function whenInWords(date: string, today: string): string {
+  const days = daysUntil(date, today);
+  if (days === 0) return "today";
+  if (days === 1) return "tomorrow";
+  return days > 0 && days <= COUNTED_DAYS ? `in ${days} days` : `on ${dateInWords(date, today)}`;
+}
