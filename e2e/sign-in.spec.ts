@@ -50,3 +50,19 @@ test("a session outlasts a reload", async ({ person, open }) => {
   await page.reload();
   await expect(page.getByText(ann.email)).toBeVisible();
 });
+
+test("a mailed link signs its owner in, after one tap", async ({ person, open, mailTo }) => {
+  const ann = await person("Ann");
+  const page = await open(null);
+  await page.getByRole("button", { name: "Email me a link" }).click();
+  await page.getByRole("textbox", { name: "Email" }).fill(ann.email);
+  await page.getByRole("button", { name: "Send the link" }).click();
+
+  const { link, code } = await mailTo(ann.email);
+  expect(code).toMatch(/^\d{6}$/);
+  const otherDevice = await open(null, link);
+  await otherDevice.getByRole("button", { name: "Continue" }).click();
+  await expect(otherDevice.getByText("Finish signing in")).toBeHidden();
+  await otherDevice.goto("/settings");
+  await expect(otherDevice.getByText(ann.email)).toBeVisible();
+});

@@ -12,7 +12,9 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 
-jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual<Crypto>("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
 
 jest.mock("expo-secure-store", () => {
   const keychain = new Map<string, string>();

@@ -1,7 +1,8 @@
 import { afterEach, expect, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, configure, userEvent } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { act, cleanup, configure, render, userEvent } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 import { endSession } from "@/lib/sessionLifecycle";
 import { saveAccount } from "@/lib/tokenStore";
@@ -14,7 +15,7 @@ export { screen, waitFor, within } from "@testing-library/react-native";
 export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
 
 // The router's testing library swaps in a mock of Reanimated that lacks what the app's libraries use.
-jest.doMock("react-native-reanimated", () => jest.requireActual("react-native-reanimated"));
+jest.dontMock("react-native-reanimated");
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -35,14 +36,12 @@ export async function launch(
   who: Actor | null,
   path = "/",
   { size = "phone" }: { size?: ScreenName } = {},
-): Promise<ReturnType<typeof renderRouter>> {
+): Promise<void> {
   if (who) await saveAccount({ userId: who.id, token: (await who.newSession()).token });
   await resizeTo(size);
-  const app = renderRouter("./app", { initialUrl: path });
-  // renderRouter stops the clock, but a real server answers in its own time, and so outside act().
-  jest.useRealTimers();
+  // Not renderRouter: it stops the clock. A real server answers in its own time, and so outside act().
+  render(<ExpoRoot context={getMockContext("./app")} location={path} />);
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  return app;
 }
 
 const consoleError = jest.spyOn(console, "error");

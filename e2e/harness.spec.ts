@@ -1,0 +1,30 @@
+import { expect, test } from "./support";
+import { PageWatch } from "./support/watch";
+
+test("the watch on every page reports errors and other hosts, but not what was declared", async ({
+  browser,
+  server,
+}) => {
+  const watch = new PageWatch(server.url);
+  watch.expectFailure(404, "/declared.png");
+  const device = await browser.newContext();
+  watch.observe(device);
+  // Answered here, so that nothing leaves the browser.
+  await device.route("http://elsewhere.test/", (route) => route.fulfill({ body: "" }));
+  const page = await device.newPage();
+
+  await page.goto(server.url);
+  await page.evaluate(`Promise.all([fetch("/declared.png"), fetch("/surprise.png")])`);
+  await page.evaluate(`console.error("logged"); void Promise.reject(new Error("thrown"))`);
+  await (await device.newPage()).goto("http://elsewhere.test/");
+
+  await expect
+    .poll(() => watch.problems.toSorted())
+    .toEqual([
+      "Contacted another host: http://elsewhere.test/",
+      expect.stringMatching(/404.*surprise\.png/),
+      expect.stringMatching(/^Uncaught Error: thrown/),
+      expect.stringMatching(/^logged/),
+    ]);
+  await device.close();
+});
