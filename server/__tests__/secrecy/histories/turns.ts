@@ -8,9 +8,9 @@ import { DRAWN_ROUTES, drawStep, WEIGHTS } from "./moves";
 export interface Turn {
   /**
    * A giver works on the list in focus. The observer, and anyone, may do anything. Prying is the observer
-   * trying any route on a claimed wish or an idea of that list.
+   * trying any route on a claimed wish or an idea of that list. Shifting is anyone changing who sees what.
    */
-  role: "giver" | "observer" | "prying" | "anyone";
+  role: "giver" | "observer" | "prying" | "shifting" | "anyone";
   seed: number;
   /** Drawn by weight when it is left out. */
   route?: string;
@@ -64,7 +64,24 @@ const GIVING = {
 const PRYING = Object.fromEntries(
   DRAWN_ROUTES.filter((route) => route.includes("/items/:id")).map((route) => [route, 1]),
 );
-const ROUTE_WEIGHTS = { giver: GIVING, prying: PRYING, observer: WEIGHTS, anyone: WEIGHTS };
+const SHIFTING = {
+  "PATCH /items/:id": 5,
+  "DELETE /groups/:id/members/:userId": 5,
+  "POST /groups/join": 5,
+  "PATCH /children/:id": 3,
+  "PUT /children/:id/parents/:userId": 1.5,
+  "DELETE /children/:id/parents/:userId": 1.5,
+  "DELETE /groups/:id": 1,
+  "POST /groups": 1,
+  "DELETE /me": 0.7,
+};
+const ROUTE_WEIGHTS = {
+  giver: GIVING,
+  prying: PRYING,
+  shifting: SHIFTING,
+  observer: WEIGHTS,
+  anyone: WEIGHTS,
+};
 
 /** Whether a step is one of those that the list's owner must never learn of, whoever makes it. */
 export function isGivingOn(owner: Label, state: State, { route, params, actor }: Step) {
@@ -72,26 +89,38 @@ export function isGivingOn(owner: Label, state: State, { route, params, actor }:
   if (route === "POST /lists/:ownerId/ideas" || route === "GET /lists/:ownerId")
     return params.ownerId === owner;
   const item = route.includes("/items/:id") ? itemOf(state, params.id) : undefined;
-  return item?.owner === owner && (Boolean(item.author) || route.endsWith("/claim"));
+  return item !== undefined && item.owner === owner && (Boolean(item.author) || route.endsWith("/claim"));
 }
 
 export interface Setting {
   state: State;
   number: number;
   observer: Label;
+  /** The list that most steps are about. */
   focus: Label;
+  /** Those who do most of the giving. Default: all but the owner. */
+  givers?: Label[];
 }
 
 const ROUTES_TRIED = 6;
 const DRAWS_PER_ROUTE = 12;
-const PROBING_ODDS = { giver: 0.05, anyone: 0.1, observer: 0.25, prying: 1 };
+const PROBING_ODDS = { giver: 0.05, anyone: 0.1, shifting: 0.1, observer: 0.25, prying: 1 };
 
-function drawActor(role: Turn["role"], route: string, { state, observer, focus }: Setting, dice: Dice) {
+function drawActor(
+  role: Turn["role"],
+  route: string,
+  { state, observer, focus, givers }: Setting,
+  dice: Dice,
+) {
   if (role === "observer" || role === "prying") return observer;
   // Nobody else ends the observer's or the owner's part in a history.
   const spared = route === "DELETE /me" ? [observer, focus] : role === "giver" ? [focus] : [];
-  return dice.pick(state.users.filter((user) => !spared.includes(user)));
+  const users = state.users.filter((user) => !spared.includes(user));
+  return dice.pick(dice.favour(users, (user) => givers?.includes(user), role === "giver" ? 0.75 : 0.4));
 }
+
+const isWorthwhile = (state: State, step: Step) =>
+  isAllowed(state, step) && !(step.route === "POST /items/:id/claim" && itemOf(state, step.params.id)!.claim);
 
 function fitsRole(role: Turn["role"], step: Step, { state, focus }: Setting) {
   if (role === "giver") return isGivingOn(focus, state, step);
@@ -109,7 +138,7 @@ export function* candidatesFor({ role, seed, route: given }: Turn, setting: Sett
       const actor = drawActor(role, route, setting, dice);
       if (!actor) break;
       const step = drawStep(route, { ...setting, dice, actor });
-      if (fitsRole(role, step, setting) && (probes || isAllowed(setting.state, step))) yield step;
+      if (fitsRole(role, step, setting) && (probes || isWorthwhile(setting.state, step))) yield step;
     }
   }
 }

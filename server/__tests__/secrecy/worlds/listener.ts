@@ -27,6 +27,13 @@ async function relaysDone({ server }: World) {
   while (process.env.TEST_DATABASE_URL && pool.totalCount - pool.idleCount > 1) await sleep(1);
 }
 
+/** Keys come sorted, and so by random ids. Any other order could say something, and is left as it is. */
+function withKeysByLabel({ names }: World, [event, signal, ...rest]: any[]) {
+  const isSorted = signal?.keys?.every((key, index, keys) => index === 0 || keys[index - 1] < key);
+  const keys = isSorted && signal.keys.map((key) => names.blank(key)).sort();
+  return JSON.stringify([event, keys ? { ...signal, keys } : signal, ...rest]);
+}
+
 /** Listens as the app does, keeping whole messages of any name, and connects again when it is cut off. */
 export async function listenAs(world: World, user: Label) {
   const arrivals = new EventTarget();
@@ -42,7 +49,7 @@ export async function listenAs(world: World, user: Label) {
       .onAny((...message) => {
         const key = message[1]?.keys?.[0];
         if (key === `${MARKER} ${markers}`) arrivals.dispatchEvent(new Event("caught up"));
-        else if (!key?.startsWith(MARKER)) messages.push(JSON.stringify(message));
+        else if (!key?.startsWith(MARKER)) messages.push(withKeysByLabel(world, message));
       });
   let socket = await open();
 

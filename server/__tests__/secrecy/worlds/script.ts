@@ -8,10 +8,7 @@ import { advance, isAllowed } from "../model/advance";
 import type { Label, State, Step } from "../model/state";
 import { viewOf } from "../model/view";
 
-export interface Experiment {
-  observer: Label;
-  /** The list that most steps are about. */
-  focus: Label;
+export interface Experiment extends Pick<Setting, "observer" | "focus" | "givers"> {
   /** What the second world may do in the place of a step, best first. Null is nothing at all. */
   counterparts: (step: Step, before: State, after: State) => (Step | null)[];
   /**
@@ -58,7 +55,7 @@ const secretsOn = ({ items }: State, focus: Label) =>
 
 /** The observer looks around when the list holds the most secrets, and again at the end. */
 export function writeScript(experiment: Experiment, { castSeed, turns }: History, thorough: boolean): Script {
-  const { observer, focus } = experiment;
+  const { observer, focus, givers } = experiment;
   const dice = diceFrom(castSeed);
   const cast = drawCast(dice, focus);
   const entries: Entry[] = [];
@@ -67,7 +64,7 @@ export function writeScript(experiment: Experiment, { castSeed, turns }: History
   for (const [index, turn] of turns.entries()) {
     const [before] = states;
     if (!before.users.includes(observer)) break;
-    const setting = { state: before, number: index + 1, observer, focus };
+    const setting = { state: before, number: index + 1, observer, focus, givers };
     const fitting = firstFitting(experiment, candidatesFor(turn, setting), states);
     if (!fitting) continue;
     entries.push({ step: fitting.step, counterpart: fitting.counterpart, before });

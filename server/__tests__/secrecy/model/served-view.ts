@@ -1,0 +1,94 @@
+/** A person's view in one form from two sources: as the server's replies give it, and as the model expects it. */
+import type { World } from "../worlds/world";
+import type { Label, State } from "./state";
+import { viewOf } from "./view";
+
+const keyedBy = <Row>(rows: Row[], entry: (row: Row) => [string, unknown]) =>
+  Object.fromEntries(rows.map(entry));
+
+export function expectedView(state: State, viewer: Label) {
+  const { groups, lists, claims } = viewOf(state, viewer);
+  const open = (items, ideas: boolean) => items.filter((item) => !item.received && item.isIdea === ideas);
+  const row = ({ id, title, hasPhoto, claim, audience, isIdea, canEdit }, position: number) => {
+    return { id, title, position, hasPhoto, claim, audience, canEdit: isIdea ? canEdit : undefined };
+  };
+  return {
+    groups: keyedBy(groups, ({ id, ...roster }) => [id, roster]),
+    people: keyedBy(
+      lists.filter(({ owner }) => owner !== viewer),
+      ({ owner, items }) => [
+        owner,
+        {
+          itemCount: open(items, false).length,
+          availableCount: open(items, false).filter(({ claim }) => !claim).length,
+          myClaimCount: claims.filter((claim) => claim.owner === owner && !claim.received).length,
+        },
+      ],
+    ),
+    lists: keyedBy(lists, ({ owner, items }) => [
+      owner,
+      { wishes: open(items, false).map(row), ideas: open(items, true).map(row) },
+    ]),
+    claims: keyedBy(claims, ({ id, ...claim }) => [id, claim]),
+    releaseNotices: state.toldOfRelease.filter((user) => user === viewer).length,
+  };
+}
+
+export async function servedView(world: World, viewer: Label) {
+  const read = async (route: string, params = {}, query?: string) => {
+    const { text } = await world.perform({ number: 0, actor: viewer, route, params, query });
+    return { ...JSON.parse(world.names.blank(text)), nextCursor: JSON.parse(text).nextCursor };
+  };
+  const row = ({ id, title, position, photoUrl, claim, groupIds, canEdit }) => ({
+    ...{ id, title, position, hasPhoto: photoUrl !== null, canEdit },
+    claim: claim && { ...claim, claimer: claim.claimer?.id ?? null },
+    audience: groupIds && groupIds.sort(),
+  });
+
+  async function readList(ownerId: Label) {
+    const { items, ideas = [] } = await read("GET /lists/:ownerId", { ownerId });
+    return [ownerId, { wishes: items.map(row), ideas: ideas.map(row) }];
+  }
+
+  async function readRoster({ id }) {
+    const { members } = await read("GET /groups/:id", { id });
+    const ids = (people) => [...new Set(people.map((person) => person.id))];
+    const admins = ids(members.filter(({ role }) => role === "admin")).sort();
+    return [
+      id,
+      { members: ids(members), admins, children: ids(members.flatMap((member) => member.children)).sort() },
+    ];
+  }
+
+  async function countReleases(cursor?: string) {
+    const { notices, nextCursor } = await read("GET /notices", {}, cursor && `cursor=${cursor}`);
+    const count = notices.filter(({ kind }) => kind === "claim_released").length;
+    return count + (nextCursor ? await countReleases(nextCursor) : 0);
+  }
+
+  const [{ groups }, { people }, { claims }, releaseNotices] = await Promise.all([
+    ...["GET /groups", "GET /people", "GET /claims"].map((route) => read(route)),
+    countReleases(),
+  ]);
+  return {
+    groups: Object.fromEntries(await Promise.all(groups.map(readRoster))),
+    people: keyedBy<any>(people, ({ id, itemCount, availableCount, myClaimCount }) => [
+      id,
+      { itemCount, availableCount, myClaimCount },
+    ]),
+    lists: Object.fromEntries(await Promise.all([viewer, ...people.map(({ id }) => id)].map(readList))),
+    claims: keyedBy<any>(claims, ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded }) => [
+      item.id,
+      {
+        owner: recipient.id,
+        title: item.title,
+        status,
+        anonymous,
+        inSight,
+        given,
+        received: given || noLongerNeeded,
+      },
+    ]),
+    releaseNotices,
+  };
+}
