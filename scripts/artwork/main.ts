@@ -1,6 +1,7 @@
-// Draws every icon of the app. The results are committed; run `npm run artwork` after changing the mark.
+// Draws the app's icons and the demo's photos. The results are committed; `npm run artwork` draws them again.
 import sharp from "sharp";
 import { CANVAS, WHITE, coralGround, giftMark } from "./gift-mark";
+import { SAMPLE_PHOTOS } from "./sample-photos";
 
 const ROUNDED = 228;
 
@@ -10,7 +11,14 @@ const tile = coralGround(ROUNDED) + giftMark({ colour: WHITE, scale: 0.8 });
 const launcherLayer = giftMark({ colour: WHITE, scale: 0.6 });
 const maskable = coralGround() + giftMark({ colour: WHITE, scale: 0.72 });
 
-const ICONS: { file: string; size: number; drawing: string; opaque?: true }[] = [
+interface Picture {
+  file: string;
+  size: number;
+  drawing: string;
+  opaque?: true;
+}
+
+const ICONS: Picture[] = [
   // The App Store refuses an icon with an alpha channel.
   { file: "assets/images/icon.png", size: 1024, drawing: square, opaque: true },
   { file: "assets/images/adaptive-icon.png", size: 1024, drawing: launcherLayer },
@@ -32,8 +40,15 @@ const ICONS: { file: string; size: number; drawing: string; opaque?: true }[] = 
   { file: "public/icons/apple-touch-icon.png", size: 180, drawing: square, opaque: true },
 ];
 
-async function drawIcons(): Promise<void> {
-  for (const { file, size, drawing, opaque } of ICONS) {
+const PHOTOS = Object.entries(SAMPLE_PHOTOS).map(([name, [ground, shapes]]): Picture => ({
+  file: `scripts/demo/photos/${name}.png`,
+  size: 800,
+  drawing: `<g transform="scale(${CANVAS / 400})"><rect width="400" height="400" fill="${ground}"/>${shapes}</g>`,
+  opaque: true,
+}));
+
+async function drawPictures(): Promise<void> {
+  for (const { file, size, drawing, opaque } of [...ICONS, ...PHOTOS]) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${CANVAS} ${CANVAS}">${drawing}</svg>`;
     await sharp(Buffer.from(svg))
       .flatten(opaque ?? false)
@@ -43,4 +58,4 @@ async function drawIcons(): Promise<void> {
   }
 }
 
-void drawIcons();
+void drawPictures();

@@ -1,7 +1,8 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
 import { addDays, format, subYears } from "date-fns";
 import type { Child, Group, OccasionInput } from "@shared/api";
 import { Actor } from "../lib/actor";
-import { drawPicture } from "./pictures";
 import { SAMPLE_WISHES, type Giver, type ListOwner } from "./wishes";
 
 export interface Sample {
@@ -43,9 +44,9 @@ async function gatherPeople(serverUrl: string): Promise<Sample> {
 async function fillList({ people, children }: Sample, owner: ListOwner): Promise<void> {
   const isChild = owner === "lily" || owner === "ben";
   const writer = isChild ? people.maya : people[owner];
-  for (const { picture, claim, ...text } of SAMPLE_WISHES[owner]) {
+  for (const { photo, claim, ...text } of SAMPLE_WISHES[owner]) {
     const wish = await writer.addWish(text, isChild ? children[owner] : writer);
-    if (picture) await writer.setPhoto(wish, await drawPicture(picture));
+    if (photo) await writer.setPhoto(wish, await readFile(join(__dirname, "photos", `${photo}.png`)));
     if (claim) await people[claim.by].claim(wish, claim);
   }
 }

@@ -1,11 +1,11 @@
 import type { WishText } from "@shared/api";
-import type { PictureName } from "./pictures";
+import type { PhotoName } from "../artwork/sample-photos";
 
 export type Giver = "maya" | "tom" | "rose" | "jack" | "priya" | "daniel";
 export type ListOwner = Giver | "lily" | "ben";
 
 export interface SampleWish extends WishText {
-  picture?: PictureName;
+  photo?: PhotoName;
   claim?: { by: Giver; anonymous?: true; purchased?: true };
 }
 
@@ -18,7 +18,7 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       priceText: "about £80",
       url: shop("over-ear-headphones"),
       note: "Over-ear, for the train.",
-      picture: "headphones",
+      photo: "headphones",
       claim: { by: "tom", purchased: true },
     },
     { title: "A pottery class", priceText: "£45", note: "Any Saturday. Even better if you come too." },
@@ -38,10 +38,10 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       priceText: "£34",
       url: shop("stoneware-teapot"),
       note: "The green one. Mine has lost its lid.",
-      picture: "teapot",
+      photo: "teapot",
       claim: { by: "jack" },
     },
-    { title: "A plant for the kitchen window", priceText: "under £20", picture: "plant" },
+    { title: "A plant for the kitchen window", priceText: "under £20", photo: "plant" },
     { title: "Photo book of the grandchildren", priceText: "£30", claim: { by: "maya", purchased: true } },
     { title: "Gardening gloves", priceText: "£12", note: "Medium.", claim: { by: "tom", anonymous: true } },
     { title: "1,000-piece jigsaw", priceText: "£16", url: shop("harbour-jigsaw"), note: "Not too much sky." },
@@ -54,7 +54,7 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       title: "A red bicycle",
       priceText: "£140",
       note: "20-inch wheels. Second-hand is fine.",
-      picture: "bicycle",
+      photo: "bicycle",
       claim: { by: "rose", purchased: true },
     },
     {
@@ -67,7 +67,7 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
     { title: "Roller skates", priceText: "£35", note: "Size 1, adjustable." },
   ],
   ben: [
-    { title: "Wooden rocket", priceText: "£22", url: shop("wooden-rocket"), picture: "rocket" },
+    { title: "Wooden rocket", priceText: "£22", url: shop("wooden-rocket"), photo: "rocket" },
     { title: "Dinosaur pyjamas", priceText: "£15", note: "Age 5 to 6.", claim: { by: "rose" } },
     { title: "Magnetic building tiles", priceText: "£30" },
   ],

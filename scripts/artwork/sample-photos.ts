@@ -1,10 +1,8 @@
-import sharp from "sharp";
-
 const shadow = (radius: number): string =>
   `<ellipse cx="200" cy="328" rx="${radius}" ry="12" opacity="0.1"/>`;
 
-/** Product pictures for the sample wishes: a ground colour, and shapes on a 400 by 400 canvas. */
-const DRAWINGS = {
+/** Product pictures for the demo's wishes: a ground colour, and shapes on a 400 by 400 canvas. */
+export const SAMPLE_PHOTOS = {
   teapot: [
     "#E8F1EC",
     `${shadow(110)}
@@ -54,11 +52,4 @@ const DRAWINGS = {
   ],
 } satisfies Record<string, [ground: string, shapes: string]>;
 
-export type PictureName = keyof typeof DRAWINGS;
-
-export function drawPicture(name: PictureName): Promise<Buffer> {
-  const [ground, shapes] = DRAWINGS[name];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="800" viewBox="0 0 400 400">
-    <rect width="400" height="400" fill="${ground}"/>${shapes}</svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
-}
+export type PhotoName = keyof typeof SAMPLE_PHOTOS;
