@@ -1,12 +1,17 @@
 import { currentAccountStorage, type AccountStorage } from "./accountStorage";
 import { createCell, useCell } from "./cell";
 
-/** Small choices that one account made on this device. */
+/** Small things that this device remembers for one account. */
 export interface Preferences {
   /** Unset until the first claim has asked. */
   claimAnonymously?: boolean;
   /** The children whose lists are shown as the child would see them. */
   surprisesHiddenFor?: string[];
+  /** Whether the system's prompt for notifications has been shown. */
+  askedToNotify?: boolean;
+  /** The `createdAt` of the newest notice that this device has dealt with. */
+  announcedUntil?: string;
+  deviceToken?: string;
 }
 
 const ENTRY = "preferences";

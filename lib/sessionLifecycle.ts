@@ -7,16 +7,12 @@ import { restorePreferences } from "./preferences";
 import { keepCacheIn } from "./storedCache";
 import { showToast } from "./toast";
 import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./tokenStore";
+import { createTurns } from "./turns";
 
 let stopStoringCache: (() => void) | undefined;
-let lastChange: Promise<unknown> = Promise.resolve();
 
 /** Changes of account run one at a time, so that one person's erasure never meets the next one's data. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => undefined);
-  return done;
-}
+const inTurn = createTurns();
 
 async function leaveAccount(): Promise<void> {
   stopStoringCache?.();
@@ -37,7 +33,7 @@ async function enterAccount(account: Account, me?: Me): Promise<void> {
   activeAccount.set(account);
 }
 
-const followStoredAccount = (): Promise<void> =>
+export const followStoredAccount = (): Promise<void> =>
   inTurn(async () => {
     // A keystore that cannot be read means signing in again.
     const stored = await loadAccount().catch(() => null);
@@ -57,7 +53,7 @@ export const endSession = (): Promise<void> =>
     await Promise.all([eraseAccount(), leaveAccount()]);
   });
 
-async function endRefusedSession(): Promise<void> {
+export async function endRefusedSession(): Promise<void> {
   // Another tab may have signed in afresh since the refused request left.
   if ((await loadAccount())?.token !== refusedToken.get()) return followStoredAccount();
   await endSession();

@@ -1,9 +1,5 @@
-import { getRandomValues } from "expo-crypto";
 import { isWorthRetrying, failedWith } from "./failure";
-
-// Not randomUUID: browsers lack it on a plain-http page, such as a server on the home network.
-const randomKey = (): string =>
-  Array.from(getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+import { randomKey } from "./randomKey";
 
 export type KeyedSender = <T>(submission: unknown, send: (key: string) => Promise<T>) => Promise<T>;
 
