@@ -63,9 +63,13 @@ module.exports = defineConfig([
     },
   },
   {
-    // Metro inlines variables by name; code that Node runs reads them as it likes.
+    // Node runs this code, so Metro's limits on variables and React's on names do not hold.
     files: within(["server", "scripts", "e2e"]),
-    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+    rules: {
+      "expo/no-env-var-destructuring": "off",
+      "expo/no-dynamic-env-var": "off",
+      "react-hooks/rules-of-hooks": "off",
+    },
   },
   { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {

@@ -22,7 +22,6 @@ interface JourneyFixtures {
   watch: PageWatch;
 }
 
-// Playwright calls a fixture's second parameter `use`, which lint would take for React's hook.
 export const test = base.extend<JourneyFixtures, { server: ThrowawayServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
