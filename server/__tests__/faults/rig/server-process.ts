@@ -16,7 +16,8 @@ export const locationOf = (place: Place): DatabaseLocation => locateDatabase(rea
 
 const CLI = fileURLToPath(new URL("../../../cli.ts", import.meta.url));
 const SETTING = /^(HOST|DATA_DIR|DATABASE_URL|PUBLIC_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|NODE_TEST_CONTEXT)$/;
-const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => !SETTING.test(name)));
+const inherited = { ...process.env };
+for (const name of Object.keys(inherited)) if (SETTING.test(name)) delete inherited[name];
 
 export interface Outcome {
   exitCode: number | null;
