@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { TabScreen } from "@/components/ui/Screens";
-
-export default function MyClaimsRoute(): ReactNode {
-  return <TabScreen title="My claims" />;
-}
+export { MyClaimsScreen as default } from "@/components/claims/MyClaimsScreen";

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import { usePalette } from "@/context/appearance";
+
+interface CardSliceProps {
+  isFirst?: boolean;
+  isLast?: boolean;
+  children: ReactNode;
+}
+
+/** One line of a card. A virtualised list draws lines one by one, so no single view can be the card. */
+export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactNode {
+  const palette = usePalette();
+  const colours = { backgroundColor: palette.card, borderColor: palette.hairline };
+  return (
+    <View style={[styles.slice, colours, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: { borderWidth: 1, borderTopWidth: 0 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { marginBottom: SPACE.md, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+});

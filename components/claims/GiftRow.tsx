@@ -1,0 +1,108 @@
+import { thumbnailOf, type MyClaim } from "@shared/api";
+import { hostOf } from "@shared/input/link";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { RoundCheck } from "@/components/ui/RoundCheck";
+import { ServerPhoto } from "@/components/ui/ServerPhoto";
+import { Tag } from "@/components/ui/Tag";
+import { Tappable } from "@/components/ui/Tappable";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
+import { openOutside } from "@/lib/outsideLinks";
+import { CardSlice } from "./CardSlice";
+import { flagsOf, priceAndShop } from "./claimWords";
+import { openListOf } from "./openList";
+
+interface GiftRowProps {
+  claim: MyClaim;
+  isLast: boolean;
+  onPurchased: (claim: MyClaim, purchased: boolean) => void;
+  onOpen: (itemId: string) => void;
+}
+
+/** The way to buy it: its shop, or else the list that it is on. */
+function WayToBuy({ claim: { item, recipient, inSight } }: { claim: MyClaim }): ReactNode {
+  const { url, title } = item;
+  if (url) {
+    const label = `Open ${title} at ${hostOf(url)}`;
+    return <GlyphButton icon="open-outline" ink="accent" label={label} onPress={() => openOutside(url)} />;
+  }
+  if (!inSight) return null;
+  const label = `See ${title} on ${recipient.name}'s list`;
+  return (
+    <GlyphButton icon="list-outline" ink="muted" label={label} onPress={() => openListOf(recipient.id)} />
+  );
+}
+
+export function GiftRow({ claim, isLast, onPurchased, onOpen }: GiftRowProps): ReactNode {
+  const { item } = claim;
+  const purchased = claim.status === "purchased";
+  const facts = priceAndShop(claim);
+  const flags = flagsOf(claim);
+  const spoken = [item.title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
+  return (
+    <CardSlice isLast={isLast}>
+      <View style={styles.row}>
+        {claim.given ? (
+          <View style={styles.given}>
+            <Glyph name="gift" ink="success" />
+          </View>
+        ) : (
+          <RoundCheck
+            label={`Purchased: ${item.title}`}
+            checked={purchased}
+            onChange={(checked) => onPurchased(claim, checked)}
+          />
+        )}
+        <Tappable label={`Details of ${spoken}`} onPress={() => onOpen(item.id)} style={styles.gift}>
+          <View style={styles.words}>
+            <Txt
+              kind="strong"
+              ink={purchased || claim.noLongerNeeded ? "muted" : "text"}
+              numberOfLines={2}
+              style={purchased && !claim.given && styles.struck}
+            >
+              {item.title}
+            </Txt>
+            {facts ? (
+              <Txt kind="detail" ink="muted" numberOfLines={1}>
+                {facts}
+              </Txt>
+            ) : null}
+            {flags.length > 0 && (
+              <View style={styles.flags}>
+                {flags.map((flag) => (
+                  <Tag key={flag.text} {...flag} />
+                ))}
+              </View>
+            )}
+          </View>
+          {item.photoUrl ? (
+            <ServerPhoto path={thumbnailOf(item.photoUrl)} label="" style={styles.photo} />
+          ) : null}
+        </Tappable>
+        {!claim.given && !claim.noLongerNeeded && <WayToBuy claim={claim} />}
+      </View>
+    </CardSlice>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: 10, paddingRight: SPACE.xs },
+  given: { width: TARGET, alignItems: "center" },
+  gift: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: 56,
+    padding: 10,
+    paddingRight: SPACE.xs,
+  },
+  words: { flex: 1 },
+  struck: { textDecorationLine: "line-through" },
+  flags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, marginTop: SPACE.xs },
+  photo: { width: 40, height: 40, borderRadius: RADIUS.badge },
+});

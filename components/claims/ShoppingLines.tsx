@@ -1,0 +1,80 @@
+import type { MyClaim } from "@shared/api";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState, type ComponentProps, type ReactNode } from "react";
+import { Blank } from "@/components/ui/Blank";
+import { LongList } from "@/components/ui/LongList";
+import { useOccasions } from "@/hooks/events";
+import { usePeople } from "@/hooks/people";
+import { useToday } from "@/hooks/useToday";
+import { GiftRow } from "./GiftRow";
+import { GiftSheet } from "./GiftSheet";
+import { RecipientHead } from "./RecipientHead";
+import { shoppingLines, type ClaimFilter } from "./shoppingList";
+import { useClaimActions } from "./useClaimActions";
+
+const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {
+  all: { icon: "gift-outline", title: "Everything is given", message: "Your past gifts are under Given." },
+  claimed: { icon: "checkmark-done", title: "All bought", message: "What you claim next waits here." },
+  purchased: {
+    icon: "bag-outline",
+    title: "Nothing purchased yet",
+    message: "Tick the circle beside a gift once you have bought it.",
+  },
+  given: {
+    icon: "gift-outline",
+    title: "Nothing given yet",
+    message: "A purchase moves here once it is marked as received.",
+  },
+};
+
+/** The claims under one filter. Mount it afresh for another, which also lets ticked rows go. */
+export function ShoppingLines({ claims, filter }: { claims: MyClaim[]; filter: ClaimFilter }): ReactNode {
+  const today = useToday();
+  const people = usePeople();
+  const occasions = useOccasions();
+  const claimActions = useClaimActions();
+  const [lingering, setLingering] = useState<string[]>([]);
+  const [openId, setOpenId] = useState<string | null>(null);
+  useFocusEffect(useCallback(() => () => setLingering([]), []));
+
+  const setPurchased = (claim: MyClaim, purchased: boolean): void => {
+    setLingering((ids) => [...ids, claim.item.id]);
+    claimActions.setPurchased(claim, purchased);
+  };
+  const lines = shoppingLines({
+    claims,
+    filter,
+    lingering,
+    today,
+    people: people.data ?? [],
+    occasions: occasions.data ?? [],
+  });
+  const opened = claims.find(({ item }) => item.id === openId);
+  // Once its claim is gone the sheet stays shut, even if Undo brings the claim back.
+  if (openId && !opened) setOpenId(null);
+
+  return (
+    <>
+      <LongList
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        ListEmptyComponent={<Blank {...NONE_MATCH[filter]} />}
+        renderItem={({ item: line }) =>
+          line.kind === "recipient" ? (
+            <RecipientHead line={line} today={today} />
+          ) : (
+            <GiftRow claim={line.claim} isLast={line.isLast} onPurchased={setPurchased} onOpen={setOpenId} />
+          )
+        }
+      />
+      {opened && (
+        <GiftSheet
+          claim={opened}
+          actions={{ ...claimActions, setPurchased }}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </>
+  );
+}

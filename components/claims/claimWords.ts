@@ -1,0 +1,33 @@
+import type { MyClaim } from "@shared/api";
+import { hostOf } from "@shared/input/link";
+import type { GlyphName } from "@/components/ui/Glyph";
+import type { Ink } from "@/constants/palette";
+import { progressOf } from "./shoppingList";
+
+export interface ClaimFlag {
+  text: string;
+  ink: Ink;
+  icon: GlyphName;
+}
+
+/** What is worth knowing about a claim before buying, the most pressing first. */
+export function flagsOf(claim: MyClaim): ClaimFlag[] {
+  const flags: (ClaimFlag | false)[] = [
+    claim.noLongerNeeded && { text: "No longer needed", ink: "warning", icon: "remove-circle-outline" },
+    claim.changed && { text: "Changed", ink: "warning", icon: "alert-circle-outline" },
+    claim.given && { text: "Given", ink: "success", icon: "gift-outline" },
+    !claim.inSight && { text: "No longer shared", ink: "muted", icon: "lock-closed-outline" },
+    claim.isIdea && { text: "Idea", ink: "muted", icon: "bulb-outline" },
+    claim.anonymous && { text: "Anonymous", ink: "muted", icon: "eye-off-outline" },
+  ];
+  return flags.filter((flag) => flag !== false);
+}
+
+/** "£24 · shop.example" */
+export const priceAndShop = ({ item }: MyClaim): string =>
+  [item.priceText, item.url && hostOf(item.url)].filter(Boolean).join(" · ");
+
+export function leftToBuyInWords(claims: MyClaim[]): string {
+  const { purchased, total } = progressOf(claims);
+  return total > purchased ? `${total - purchased} still to buy` : "Nothing left to buy";
+}
