@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ModalScreen } from "@/components/ui/FormScreen";
+import { OccasionScreen } from "@/components/events/OccasionScreen";
 
 export default function EventRoute(): ReactNode {
-  return <ModalScreen title="Event" />;
+  const { eventId, groupId } = useLocalSearchParams<{ eventId?: string; groupId?: string }>();
+  return <OccasionScreen eventId={eventId} groupId={groupId} />;
 }

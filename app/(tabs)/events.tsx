@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { TabScreen } from "@/components/ui/Screens";
-
-export default function EventsRoute(): ReactNode {
-  return <TabScreen title="Events" />;
-}
+export { EventsScreen as default } from "@/components/events/EventsScreen";

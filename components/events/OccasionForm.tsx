@@ -1,0 +1,157 @@
+import {
+  OCCASION_TYPES,
+  type Child,
+  type GroupOverview,
+  type Occasion,
+  type OccasionType,
+} from "@shared/api";
+import { readDate } from "@shared/input/date";
+import { readTitle } from "@shared/input/text";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { CalendarField } from "@/components/ui/CalendarField";
+import { Callout } from "@/components/ui/Callout";
+import { Chips } from "@/components/ui/Chips";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { TextField } from "@/components/ui/TextField";
+import { Txt } from "@/components/ui/Txt";
+import { useChildren } from "@/hooks/children";
+import { useAddOccasion, useDeleteOccasion, useEditOccasion } from "@/hooks/events";
+import { useGroup } from "@/hooks/groups";
+import { useToday } from "@/hooks/useToday";
+import { useTypedForm } from "@/hooks/useTypedForm";
+import { askToConfirm } from "@/lib/confirmation";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { leaveScreen } from "@/lib/navigation";
+import { ChoiceRow } from "./ChoiceRow";
+import {
+  choicesDiffer,
+  openingChoices,
+  peopleIn,
+  repeatsByDefault,
+  type OccasionChoices,
+} from "./occasionChoices";
+import { TYPE_LOOKS } from "./occasionTypes";
+import { dateInWords } from "./occasionWords";
+
+const TYPE_OPTIONS = OCCASION_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
+const WHOLE_GROUP = { id: null, name: "Nobody in particular" };
+
+interface OccasionFormProps {
+  /** Left out for a new event. */
+  occasion?: Occasion;
+  groups: GroupOverview[];
+  firstGroupId: string;
+}
+
+export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormProps): ReactNode {
+  const today = useToday();
+  const add = useAddOccasion();
+  const edit = useEditOccasion();
+  const remove = useDeleteOccasion();
+  const [opening] = useState(() => openingChoices(occasion, firstGroupId));
+  const [choices, setChoices] = useState(opening);
+  const [yearlyWasSet, setYearlyWasSet] = useState(occasion !== undefined);
+  const people = peopleIn(useGroup(choices.groupId).data);
+  const child = useChildren().data?.find(({ id }) => id === choices.personId);
+
+  const form = useTypedForm({
+    readers: { title: readTitle, date: readDate },
+    initial: occasion,
+    onSubmit: async (typed) => {
+      const input = { ...typed, ...choices };
+      await (occasion ? edit.send({ ...input, eventId: occasion.id }) : add.send(input));
+      leaveScreen("/events");
+    },
+  });
+
+  const choose = (changes: Partial<OccasionChoices>): void => setChoices({ ...choices, ...changes });
+  const chooseType = (type: OccasionType): void =>
+    choose({ type, yearly: yearlyWasSet ? choices.yearly : repeatsByDefault(type) });
+  const takeBirthday = ({ name, birthday }: Child): void => {
+    if (!form.texts.title.trim()) form.setText("title", `${name}'s birthday`);
+    form.setText("date", birthday ?? "");
+    choose({ type: "birthday", yearly: true });
+  };
+
+  async function askToDelete({ id, title, groupName }: Occasion): Promise<void> {
+    if (refuseIfOffline()) return;
+    const confirmed = await askToConfirm({
+      title: `Delete ${title}?`,
+      message: `It goes for everyone in ${groupName}, and so do its reminders.`,
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (confirmed) form.run(() => remove.send(id).then(() => leaveScreen("/events")));
+  }
+
+  return (
+    <FormScreen
+      title={occasion ? "Edit event" : "New event"}
+      backTo="/events"
+      form={form}
+      changed={choicesDiffer(choices, opening)}
+      submitTitle="Save event"
+      footer={
+        occasion && (
+          <ActionButton
+            title="Delete event"
+            look="quietDestructive"
+            onPress={() => void askToDelete(occasion)}
+          />
+        )
+      }
+    >
+      <TextField
+        label="Title"
+        placeholder="Grandma's birthday"
+        autoFocus={!occasion}
+        {...form.field("title")}
+      />
+      <CalendarField label="Date" {...form.field("date")} />
+      <View>
+        <Txt kind="label" aria-hidden>
+          Type
+        </Txt>
+        <Chips label="Type" options={TYPE_OPTIONS} value={choices.type} onChange={chooseType} />
+      </View>
+      <RowGroup>
+        <SwitchRow
+          icon="repeat-outline"
+          title="Repeats yearly"
+          checked={choices.yearly}
+          onChange={(yearly) => {
+            setYearlyWasSet(true);
+            choose({ yearly });
+          }}
+        />
+        <ChoiceRow
+          icon="people-outline"
+          title="Group"
+          options={groups}
+          chosenId={choices.groupId}
+          onChoose={(groupId) => groupId !== choices.groupId && choose({ groupId, personId: null })}
+        />
+        <ChoiceRow
+          icon="person-outline"
+          title="Person"
+          options={[WHOLE_GROUP, ...people]}
+          chosenId={choices.personId}
+          onChoose={(personId) => choose({ personId })}
+        />
+      </RowGroup>
+      {child?.birthday && child.birthday !== form.texts.date ? (
+        <Callout
+          ink="child"
+          icon="balloon-outline"
+          text={`${child.name} was born on ${dateInWords(child.birthday, today)}.`}
+          action={
+            <ActionButton title="Use birthday" look="quiet" compact onPress={() => takeBirthday(child)} />
+          }
+        />
+      ) : null}
+    </FormScreen>
+  );
+}
