@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { PushedScreen } from "@/components/ui/Screens";
-
-export default function NoticesRoute(): ReactNode {
-  return <PushedScreen title="Notices" />;
-}
+export { NoticesScreen as default } from "@/components/notices/NoticesScreen";

@@ -1,0 +1,102 @@
+import type { Notice, NoticeKind } from "@shared/api";
+import { calendarDate } from "@shared/occurrences";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { openListOf } from "@/components/claims/openList";
+import { dateInWords, daysUntil } from "@/components/events/occasionWords";
+import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { Panel } from "@/components/ui/Panel";
+import { Tag } from "@/components/ui/Tag";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import type { Ink } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { useMe } from "@/context/session";
+
+type KindLook = { icon: GlyphName; ink: Ink };
+
+const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
+  claimed_item_removed: { icon: "trash-outline", ink: "warning" },
+  claimed_item_changed: { icon: "create-outline", ink: "warning" },
+  claimed_item_received: { icon: "checkmark-done", ink: "success" },
+  claimed_item_restored: { icon: "arrow-undo-outline", ink: "success" },
+  claim_released: { icon: "lock-closed-outline", ink: "warning" },
+  member_joined: { icon: "person-add-outline", ink: "child" },
+  child_added: { icon: "happy-outline", ink: "child" },
+  item_added: { icon: "gift-outline", ink: "accent" },
+  nudged: { icon: "hand-right-outline", ink: "accent" },
+};
+/** For kinds that a newer server sends. */
+const PLAIN_LOOK: KindLook = { icon: "notifications-outline", ink: "muted" };
+
+function dayInWords(createdAt: string, today: string): string {
+  const date = calendarDate(new Date(createdAt));
+  return ["Today", "Yesterday"][daysUntil(today, date)] ?? dateInWords(date, today);
+}
+
+/** A message about a claim is safe for a lock screen, so the gift and the person are added here. */
+function giftInWords({ kind, itemTitle, recipientName }: Notice): string | null {
+  return itemTitle && recipientName && kind !== "item_added"
+    ? `${itemTitle}, for ${recipientName}`
+    : itemTitle;
+}
+
+interface NoticeCardProps {
+  notice: Notice;
+  isNew: boolean;
+  today: string;
+}
+
+export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode {
+  const palette = usePalette();
+  const me = useMe();
+  const { message, listOwnerId } = notice;
+  const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
+  const gift = giftInWords(notice);
+  const day = dayInWords(notice.createdAt, today);
+  const link = listOwnerId
+    ? {
+        label: [isNew && "New:", message, gift && `${gift}.`, day].filter(Boolean).join(" "),
+        onPress: (): void => (listOwnerId === me.id ? router.navigate("/my-list") : openListOf(listOwnerId)),
+      }
+    : {};
+  return (
+    <Panel {...link} style={styles.card}>
+      <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
+        <Glyph name={icon} size={20} ink={ink} />
+      </View>
+      <View style={styles.words}>
+        <Txt kind={isNew ? "strong" : "body"}>{message}</Txt>
+        {gift ? <Txt kind="detail">{gift}</Txt> : null}
+        <View style={styles.foot}>
+          {isNew && <Tag text="New" ink="accent" />}
+          <Txt kind="detail" ink="muted">
+            {day}
+          </Txt>
+        </View>
+      </View>
+      {listOwnerId ? <Glyph name="chevron-forward" size={18} ink="muted" /> : null}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    marginBottom: SPACE.sm,
+    padding: SPACE.md,
+  },
+  disc: {
+    alignSelf: "flex-start",
+    width: 40,
+    height: 40,
+    borderRadius: RADIUS.round,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  words: { flex: 1, gap: 2 },
+  foot: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+});

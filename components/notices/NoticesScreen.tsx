@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { Loaded } from "@/components/ui/Loaded";
+import { LongList } from "@/components/ui/LongList";
+import { PushedScreen } from "@/components/ui/Screens";
+import { useNotices, type NoticeFeed } from "@/hooks/notices";
+import { useToday } from "@/hooks/useToday";
+import { NoticeCard } from "./NoticeCard";
+import { useNewOnThisVisit } from "./useNewOnThisVisit";
+
+interface NoticeCardsProps {
+  feed: NoticeFeed;
+  /** Left out once the oldest notice is in. */
+  older?: { isComing: boolean; fetch: () => void };
+}
+
+function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
+  const today = useToday();
+  const newCount = useNewOnThisVisit(feed);
+  return (
+    <LongList
+      data={feed.notices}
+      keyExtractor={({ id }) => id}
+      // A notice that arrives belongs in view, not above the top edge.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item, index }) => (
+        <NoticeCard notice={item} isNew={!item.read || index < newCount} today={today} />
+      )}
+      onEndReached={older?.fetch}
+      ListFooterComponent={
+        older && <ActionButton title="Show older" look="quiet" busy={older.isComing} onPress={older.fetch} />
+      }
+      ListEmptyComponent={
+        <Blank
+          icon="notifications-outline"
+          title="No notices yet"
+          message="You'll hear here when something you claimed changes, and about news in your groups."
+        />
+      }
+    />
+  );
+}
+
+export function NoticesScreen(): ReactNode {
+  const notices = useNotices();
+  const older = { isComing: notices.isFetchingNextPage, fetch: (): void => void notices.fetchNextPage() };
+  return (
+    <PushedScreen title="Notices" scroll={false}>
+      <Loaded query={notices}>
+        {(feed) => <NoticeCards feed={feed} older={notices.hasNextPage ? older : undefined} />}
+      </Loaded>
+    </PushedScreen>
+  );
+}
