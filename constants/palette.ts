@@ -129,6 +129,12 @@ export const CHRISTMAS: Record<Scheme, Palette> = {
   },
 };
 
+/** Faint enough to lie behind text. */
+export const SNOW: Record<Scheme, { flake: string; drift: string }> = {
+  light: { flake: "rgba(47, 148, 97, 0.2)", drift: "rgba(255, 255, 255, 0.7)" },
+  dark: { flake: "rgba(255, 255, 255, 0.16)", drift: "rgba(255, 255, 255, 0.04)" },
+};
+
 /** Christmas mode overrides the chosen background. */
 export function paletteFor(scheme: Scheme, swatch: SwatchName, christmas: boolean): Palette {
   if (christmas) return CHRISTMAS[scheme];

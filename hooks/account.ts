@@ -3,8 +3,9 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { activeAccount } from "@/lib/activeAccount";
 import { dropDestination, openedLink, passwordOffer } from "@/lib/arrival";
 import { http } from "@/lib/http";
-import { storeMe } from "@/lib/meQuery";
+import { meQuery, storeMe } from "@/lib/meQuery";
 import { photoForm } from "@/lib/photoForm";
+import { serverCache } from "@/lib/queryCache";
 import { beginSession, endSession } from "@/lib/sessionLifecycle";
 import { useWrite, type Write } from "./useWrite";
 
@@ -65,6 +66,28 @@ export function useChangeMe(): Write<MeChanges, Me> {
   });
 }
 
+type Settings = Omit<MeChanges, "displayName" | "pushToken">;
+
+/** Shows settings at once, and returns what puts back those alone. */
+function showSettings(settings: Settings): () => void {
+  const { queryKey } = meQuery(activeAccount.get()?.userId);
+  const apply = (changes: Settings): void =>
+    void serverCache.setQueryData<Me>(queryKey, (me) => me && { ...me, ...changes });
+  const before = Object.entries(serverCache.getQueryData<Me>(queryKey) ?? {});
+  void serverCache.cancelQueries({ queryKey });
+  apply(settings);
+  return () => apply(Object.fromEntries(before.filter(([name]) => name in settings)));
+}
+
+/** Toggles and swatches. */
+export function useChangeSettings(): Write<Settings, Me> {
+  return useWrite({
+    request: (settings: Settings) => http.patch<Me>("/me", settings),
+    optimistic: showSettings,
+    changes: ["me"],
+  });
+}
+
 export function useChangePassword(): Write<PasswordChange> {
   return useWrite({ request: (change: PasswordChange) => http.put("/me/password", change), changes: ["me"] });
 }
@@ -74,6 +97,7 @@ export function useChangeAvatar(): Write<string | null, Me> {
   return useWrite({
     request: async (uri: string | null) =>
       uri ? http.upload<Me>("/me/avatar", await photoForm(uri)) : http.delete<Me>("/me/avatar"),
-    changes: ["me", "groups", "lists", "children"],
+    onDone: storeMe,
+    changes: ["groups", "lists", "children"],
   });
 }

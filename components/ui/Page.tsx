@@ -3,18 +3,22 @@ import { useIsFocused } from "expo-router";
 import { createContext, use, useEffect, type ReactNode } from "react";
 import { SafeAreaView, type Edge } from "react-native-safe-area-context";
 import { usePalette } from "@/context/appearance";
+import { useSessionState } from "@/context/session";
 import { setWindowTitle } from "@/lib/windowTitle";
 import { column } from "./column";
+import { Garland } from "./Garland";
 import { OfflineBanner } from "./OfflineBanner";
+import { Snowscape } from "./Snowscape";
 
 /** The edges that a screen must keep clear itself. Inside the tabs, the bar or the rail covers one. */
 export const PageEdges = createContext<Edge[]>(["top", "right", "bottom", "left"]);
 
-/** The ground of every screen: the chosen background, the safe area and the Offline banner. */
+/** The ground of every screen: the background, Christmas decorations, the safe area and the Offline banner. */
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const palette = usePalette();
   const edges = use(PageEdges);
   const focused = useIsFocused();
+  const festive = useSessionState().me?.christmasMode;
 
   useEffect(() => {
     if (focused) setWindowTitle(title);
@@ -22,8 +26,10 @@ export function Page({ title, children }: { title: string; children: ReactNode }
 
   return (
     <LinearGradient colors={palette.page} style={column.fill}>
+      {festive && <Snowscape />}
       <SafeAreaView role="main" edges={edges} style={column.fill}>
         {focused && <OfflineBanner />}
+        {festive && <Garland twinkling={focused} />}
         {children}
       </SafeAreaView>
     </LinearGradient>

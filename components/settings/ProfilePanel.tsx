@@ -1,0 +1,95 @@
+import { readPersonName } from "@shared/input/text";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { Panel } from "@/components/ui/Panel";
+import { Portrait } from "@/components/ui/Portrait";
+import { TextField } from "@/components/ui/TextField";
+import { SPACE } from "@/constants/metrics";
+import { useMe } from "@/context/session";
+import { useChangeAvatar, useChangeMe } from "@/hooks/account";
+import { useTypedForm } from "@/hooks/useTypedForm";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { choosePhoto } from "@/lib/photoPicker";
+import { showToast } from "@/lib/toast";
+
+function NameForm({ displayName }: { displayName: string }): ReactNode {
+  const changeMe = useChangeMe();
+  const form = useTypedForm({
+    readers: { displayName: readPersonName },
+    initial: { displayName },
+    onSubmit: (changes) => changeMe.send(changes).then(() => showToast("Name saved")),
+  });
+  return (
+    <>
+      <TextField
+        label="Display name"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        trailing={
+          form.isDirty && (
+            <ActionButton
+              title="Save"
+              label="Save name"
+              look="quiet"
+              compact
+              busy={form.isBusy}
+              onPress={form.submit}
+            />
+          )
+        }
+        {...form.field("displayName")}
+      />
+      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
+    </>
+  );
+}
+
+export function ProfilePanel(): ReactNode {
+  const { id, displayName, avatarUrl } = useMe();
+  const avatar = useChangeAvatar();
+
+  async function pickAvatar(): Promise<void> {
+    if (refuseIfOffline()) return;
+    const choice = await choosePhoto();
+    if (choice.outcome === "picked") avatar.attempt(choice.uri);
+    else if (choice.outcome !== "cancelled") showToast(choice.message);
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.avatar}>
+        <Portrait person={{ id, name: displayName, avatarUrl }} size={64} />
+        <View style={styles.buttons}>
+          <ActionButton
+            title={avatarUrl ? "Change photo" : "Add a photo"}
+            look="outline"
+            compact
+            busy={Boolean(avatar.pendingInput)}
+            onPress={() => void pickAvatar()}
+          />
+          {avatarUrl ? (
+            <ActionButton
+              title="Remove"
+              label="Remove photo"
+              look="quiet"
+              compact
+              busy={avatar.pendingInput === null}
+              onPress={() => avatar.attempt(null)}
+            />
+          ) : null}
+        </View>
+      </View>
+      {/* The key makes the field follow a name that was changed on another device. */}
+      <NameForm key={displayName} displayName={displayName} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.md },
+  avatar: { flexDirection: "row", alignItems: "center", gap: SPACE.lg },
+  buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
+});

@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ReminderSettings } from "@/components/reminders/ReminderSettings";
+import { LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { TabScreen } from "@/components/ui/Screens";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useMe } from "@/context/session";
+import { signOutHere, useChangeSettings } from "@/hooks/account";
+import { BackgroundSwatches } from "./BackgroundSwatches";
+import { DeleteAccountRow } from "./DeleteAccountRow";
+import { ProfilePanel } from "./ProfilePanel";
+
+export function SettingsScreen(): ReactNode {
+  const me = useMe();
+  const { attempt: change } = useChangeSettings();
+  return (
+    <TabScreen title="Settings" subtitle={me.email}>
+      <ProfilePanel />
+      <RowGroup>
+        <LinkRow
+          icon="happy-outline"
+          title="Children"
+          detail="Keep a list for each child"
+          onPress={() => router.push("/children")}
+        />
+      </RowGroup>
+
+      <SectionHeading title="Appearance" />
+      <RowGroup>
+        <BackgroundSwatches chosen={me.background} onChoose={(background) => change({ background })} />
+        <SwitchRow
+          icon="snow-outline"
+          title="Christmas mode"
+          detail="Lights and snow, in place of your background"
+          checked={me.christmasMode}
+          onChange={(christmasMode) => change({ christmasMode })}
+        />
+      </RowGroup>
+
+      <SectionHeading title="Notifications" />
+      <RowGroup>
+        <SwitchRow
+          icon="alarm-outline"
+          title="Event reminders"
+          detail="A week before, and on the day"
+          checked={me.notifyEvents}
+          onChange={(notifyEvents) => change({ notifyEvents })}
+        />
+        <SwitchRow
+          icon="pulse-outline"
+          title="Group activity"
+          detail="New members, children and wishes"
+          checked={me.notifyActivity}
+          onChange={(notifyActivity) => change({ notifyActivity })}
+        />
+      </RowGroup>
+      <ReminderSettings />
+
+      <SectionHeading title="Account" />
+      <RowGroup>
+        <LinkRow
+          icon="key-outline"
+          title={me.hasPassword ? "Change password" : "Set a password"}
+          onPress={() => router.push("/password")}
+        />
+        <LinkRow icon="log-out-outline" title="Sign out" chevron={false} onPress={() => void signOutHere()} />
+        <DeleteAccountRow />
+      </RowGroup>
+    </TabScreen>
+  );
+}
