@@ -8,7 +8,13 @@ import type {
   NewGroup,
   Role,
 } from "@shared/api";
-import { skipToken, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import {
+  skipToken,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { http } from "@/lib/http";
 import { serverCache } from "@/lib/queryCache";
 import { localToday } from "./useToday";
@@ -41,11 +47,13 @@ export function useGroups(): UseQueryResult<GroupOverview[]> {
   });
 }
 
+export const groupQuery = (groupId: string | undefined): UseQueryOptions<Group> => ({
+  queryKey: groupKey(groupId),
+  queryFn: groupId ? ({ signal }) => http.get<Group>(`/groups/${groupId}`, { signal }) : skipToken,
+});
+
 export function useGroup(groupId: string | undefined): UseQueryResult<Group> {
-  return useQuery({
-    queryKey: groupKey(groupId),
-    queryFn: groupId ? ({ signal }) => http.get<Group>(`/groups/${groupId}`, { signal }) : skipToken,
-  });
+  return useQuery(groupQuery(groupId));
 }
 
 export function useCreateGroup(): Write<NewGroup, Group> {

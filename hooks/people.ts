@@ -1,11 +1,13 @@
 import type { PeopleReply, Recipient } from "@shared/api";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { http } from "@/lib/http";
 
 /** Everyone else whose list the viewer can see, once each. */
+export const peopleQuery: UseQueryOptions<Recipient[]> = {
+  queryKey: ["people"],
+  queryFn: async ({ signal }) => (await http.get<PeopleReply>("/people", { signal })).people,
+};
+
 export function usePeople(): UseQueryResult<Recipient[]> {
-  return useQuery({
-    queryKey: ["people"],
-    queryFn: async ({ signal }) => (await http.get<PeopleReply>("/people", { signal })).people,
-  });
+  return useQuery(peopleQuery);
 }

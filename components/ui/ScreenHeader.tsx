@@ -1,5 +1,5 @@
 import type { Href } from "expo-router";
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
 import { leaveScreen } from "@/lib/navigation";
@@ -19,6 +19,9 @@ export interface ScreenHeaderProps {
   large?: boolean;
 }
 
+/** Gives the headers below it a back button, for a pane whose way back is not the previous screen. */
+export const BackAction = createContext<(() => void) | null>(null);
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -27,11 +30,12 @@ export function ScreenHeader({
   backTo,
   large,
 }: ScreenHeaderProps): ReactNode {
+  const goBack = use(BackAction) ?? (backTo === undefined ? null : () => leaveScreen(backTo));
   return (
     <View style={[column.content, styles.header, large && styles.large]}>
-      {backTo !== undefined && (
+      {goBack && (
         <View style={styles.back}>
-          <GlyphButton icon="chevron-back" label="Back" onPress={() => leaveScreen(backTo)} />
+          <GlyphButton icon="chevron-back" label="Back" onPress={goBack} />
         </View>
       )}
       {leading}
