@@ -1,9 +1,8 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { Actor } from "@/scripts/lib/actor";
-import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
 import { deviceOf, type DeviceOptions } from "./device";
 import { waitForMail, type Mail } from "./outbox";
-import { forkServer } from "./server";
+import { forkServer, type ForkedServer } from "./server";
 import { PageWatch, type ExpectedFailure } from "./watch";
 
 export { expect };
@@ -22,7 +21,7 @@ interface JourneyFixtures {
   watch: PageWatch;
 }
 
-export const test = base.extend<JourneyFixtures, { server: ThrowawayServer }>({
+export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {

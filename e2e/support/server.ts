@@ -3,8 +3,13 @@ import { once } from "node:events";
 import { join } from "node:path";
 import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
 
+export interface ForkedServer extends ThrowawayServer {
+  /** Adds "Member 1" and so on to a group, without signing them up. */
+  addCrowd(groupId: string, size: number): Promise<void>;
+}
+
 /** Starts the real server, on a database in memory and a free port. */
-export async function forkServer(): Promise<ThrowawayServer> {
+export async function forkServer(): Promise<ForkedServer> {
   const child = fork(join(__dirname, "server-process.ts"), { execArgv: ["--import", "tsx"] });
   const exited = once(child, "exit");
   const [address] = await Promise.race([
@@ -13,6 +18,10 @@ export async function forkServer(): Promise<ThrowawayServer> {
   ]);
   return {
     ...address,
+    addCrowd: async (groupId, size) => {
+      child.send({ groupId, size });
+      await once(child, "message");
+    },
     close: async () => {
       child.disconnect();
       await exited;

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { Pool } from "pg";
 import { readSettings } from "@/server/settings";
 import { startServer } from "@/server/start";
 
@@ -14,7 +15,7 @@ export interface ThrowawayServer {
 /** The real server on a database in memory. It reads no settings but the ones given. */
 export async function startThrowawayServer(
   variables: Record<string, string | undefined> = {},
-): Promise<ThrowawayServer> {
+): Promise<ThrowawayServer & { pool: Pool }> {
   const dataDir = await mkdtemp(join(tmpdir(), "gift-list-"));
   const settings = readSettings({
     PORT: "0",
@@ -26,6 +27,7 @@ export async function startThrowawayServer(
   const server = await startServer(settings, { kind: "memory" });
   return {
     url: server.url,
+    pool: server.backend.pool,
     outbox: join(dataDir, "outbox"),
     close: async () => {
       await server.close();
