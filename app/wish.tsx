@@ -1,6 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ModalScreen } from "@/components/ui/FormScreen";
+import type { EditorParams } from "@/components/lists/addresses";
+import { WishEditor } from "@/components/wishes/WishEditor";
+import { useMe } from "@/context/session";
 
 export default function WishRoute(): ReactNode {
-  return <ModalScreen title="Wish" />;
+  const me = useMe();
+  const { ownerId = me.id, itemId, kind } = useLocalSearchParams<Partial<EditorParams>>();
+  return <WishEditor ownerId={ownerId} itemId={itemId} kind={kind === "idea" ? kind : undefined} />;
 }

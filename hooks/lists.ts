@@ -7,7 +7,9 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { http } from "@/lib/http";
+import { usePreferences } from "@/lib/preferences";
 import { serverCache } from "@/lib/queryCache";
+import { useChildren } from "./children";
 import { useWrite, type Write } from "./useWrite";
 
 /** "owner" is a child's list as the child may see it, for a parent who hands over the phone. */
@@ -30,8 +32,13 @@ export const wishListQuery = (
     : skipToken,
 });
 
-export function useWishList(ownerId: string | undefined, view?: ListView): UseQueryResult<WishList> {
-  return useQuery(wishListQuery(ownerId, view));
+/** A list as this device shows it: the child's own view while a parent has surprises hidden. */
+export function useShownList(ownerId: string): UseQueryResult<WishList> {
+  const hidden = usePreferences().surprisesHiddenFor?.includes(ownerId);
+  const children = useChildren().data;
+  // Someone who is no longer a parent would be refused that view.
+  const mayBeParent = children?.some(({ id }) => id === ownerId) ?? true;
+  return useQuery(wishListQuery(ownerId, hidden && mayBeParent ? "owner" : "default"));
 }
 
 export const cachedList = (ownerId: string): WishList | undefined =>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import { useEffect, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { preloadPersonList } from "@/components/lists/PersonList";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { preloadLongList } from "@/components/ui/LongList";
 import { PageEdges } from "@/components/ui/Page";
@@ -25,6 +26,7 @@ export default function MainTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   useArrival();
   useEffect(preloadLongList, []);
+  useEffect(preloadPersonList, []);
 
   const placement: BottomTabNavigationOptions = wide
     ? {

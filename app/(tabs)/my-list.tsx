@@ -1,6 +1,23 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { TabScreen } from "@/components/ui/Screens";
+import { ListSwitcher } from "@/components/lists/ListSwitcher";
+import { PersonList } from "@/components/lists/PersonList";
+import { Page } from "@/components/ui/Page";
+import { useMe } from "@/context/session";
+import { useChildren } from "@/hooks/children";
 
 export default function MyListRoute(): ReactNode {
-  return <TabScreen title="My list" />;
+  const me = useMe();
+  const { child } = useLocalSearchParams<{ child?: string }>();
+  const children = useChildren().data;
+  const isGone = children?.every(({ id }) => id !== child);
+  const ownerId = child && !isGone ? child : me.id;
+  return (
+    <Page title="My list">
+      <PersonList
+        ownerId={ownerId}
+        switcher={<ListSwitcher ownerId={ownerId} myChildren={children ?? []} />}
+      />
+    </Page>
+  );
 }

@@ -71,21 +71,51 @@ export function CheckRow({
   );
 }
 
-/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
-export function SwitchRow({ onChange, ...rest }: ToggleRowProps): ReactNode {
+function SwitchTrack({ checked }: { checked: boolean }): ReactNode {
   const palette = usePalette();
   return (
+    <View
+      style={[
+        styles.track,
+        checked && styles.trackOn,
+        { backgroundColor: checked ? palette.fill : palette.outline },
+      ]}
+    >
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
+export function SwitchRow({ onChange, ...rest }: ToggleRowProps): ReactNode {
+  return (
     <RowShell role="switch" onPress={() => onChange(!rest.checked)} {...rest}>
-      <View
-        style={[
-          styles.track,
-          rest.checked && styles.trackOn,
-          { backgroundColor: rest.checked ? palette.fill : palette.outline },
-        ]}
-      >
-        <View style={styles.thumb} />
-      </View>
+      <SwitchTrack checked={rest.checked} />
     </RowShell>
+  );
+}
+
+/** A switch on one slim line, for above a list. */
+export function InlineSwitch({
+  title,
+  icon,
+  checked,
+  onChange,
+}: Pick<ToggleRowProps, "title" | "icon" | "checked" | "onChange">): ReactNode {
+  return (
+    <Tappable
+      role="switch"
+      label={title}
+      checked={checked}
+      onPress={() => onChange(!checked)}
+      style={styles.inline}
+    >
+      {icon && <Glyph name={icon} size={18} ink="muted" />}
+      <Txt kind="label" style={styles.words}>
+        {title}
+      </Txt>
+      <SwitchTrack checked={checked} />
+    </Tappable>
   );
 }
 
@@ -113,6 +143,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.card,
   },
+  inline: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   iconTile: { width: 36, height: 36, borderRadius: 10, alignItems: "center", justifyContent: "center" },
   words: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: RADIUS.round },

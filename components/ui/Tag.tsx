@@ -10,13 +10,18 @@ interface TagProps {
   text: string;
   ink?: Ink;
   icon?: GlyphName;
+  /** For screen readers, when the icon adds to the words. */
+  label?: string;
 }
 
 /** A badge: a few words in a colour, on a tint of it. */
-export function Tag({ text, ink = "muted", icon }: TagProps): ReactNode {
+export function Tag({ text, ink = "muted", icon, label }: TagProps): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[styles.tag, { backgroundColor: palette.tint[ink] }]}>
+    <View
+      {...(label && { role: "img", "aria-label": label, accessible: true })}
+      style={[styles.tag, { backgroundColor: palette.tint[ink] }]}
+    >
       {icon && <Glyph name={icon} size={13} ink={ink} />}
       <Txt kind="badge" ink={ink} numberOfLines={1} style={styles.text}>
         {text}

@@ -1,0 +1,22 @@
+import type { ComponentProps, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Chips } from "@/components/ui/Chips";
+import { SPACE } from "@/constants/metrics";
+
+/** Chips on one line that scrolls sideways, however many there are. `children` follow the last chip. */
+export function ChipStrip({
+  children,
+  ...chips
+}: ComponentProps<typeof Chips<string>> & { children?: ReactNode }): ReactNode {
+  return (
+    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.content}>
+      <Chips {...chips} />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: SPACE.gutter },
+});

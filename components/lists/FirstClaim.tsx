@@ -1,0 +1,35 @@
+import type { Person } from "@shared/api";
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { Txt } from "@/components/ui/Txt";
+
+interface FirstClaimProps {
+  owner: Person;
+  onChoose: (anonymous: boolean) => void;
+}
+
+/** Says who will and won't see a claim, the first time that someone makes one. */
+export function FirstClaim({ owner, onChoose }: FirstClaimProps): ReactNode {
+  return (
+    <>
+      <Callout
+        ink="success"
+        icon="eye-off-outline"
+        text={`${owner.name} won't see that it is claimed, or by whom.`}
+      />
+      <Callout
+        icon="people-outline"
+        text="Everyone else who can see this list, in any group, will see that it is claimed. They see your name unless you claim anonymously."
+      />
+      {owner.type === "child" && (
+        <Callout ink="child" icon="happy-outline" text={`${owner.name}'s parents always see your name.`} />
+      )}
+      <ActionButton title="Claim with my name" onPress={() => onChoose(false)} />
+      <ActionButton title="Claim anonymously" look="outline" onPress={() => onChoose(true)} />
+      <Txt kind="detail" ink="muted" centered>
+        Your choice is remembered, and you can switch it at any time.
+      </Txt>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { CheckMark } from "@/components/ui/RoundCheck";
+import { Tappable } from "@/components/ui/Tappable";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE } from "@/constants/metrics";
+import { feelTap } from "@/lib/haptics";
+import { AudienceBadge } from "./AudienceBadge";
+import { ClaimBadges } from "./ClaimBadges";
+import { audienceOf, isIdea, type Gift } from "./gifts";
+import { audienceMark, claimState } from "./listWords";
+import type { ClaimActions } from "./useClaimActions";
+import { WishCard } from "./WishCard";
+
+interface GiftRowProps {
+  gift: Gift;
+  actions: ClaimActions;
+  onOpen: (gift: Gift) => void;
+  onClaim: (gift: Gift) => void;
+}
+
+function PurchasedCheck({ gift, actions }: Pick<GiftRowProps, "gift" | "actions">): ReactNode {
+  const purchased = gift.claim?.status === "purchased";
+  const toggle = (): void => {
+    feelTap();
+    actions.setPurchased(gift, !purchased);
+  };
+  return (
+    <Tappable
+      role="checkbox"
+      label={`${gift.title} purchased`}
+      checked={purchased}
+      onPress={toggle}
+      style={styles.check}
+    >
+      <CheckMark checked={purchased} />
+      <Txt kind="tab" ink={purchased ? "success" : "muted"} maxFontSizeMultiplier={1.5}>
+        {purchased ? "Purchased" : "To buy"}
+      </Txt>
+    </Tappable>
+  );
+}
+
+/** A wish or an idea as a giver sees it. */
+export function GiftRow({ gift, actions, onOpen, onClaim }: GiftRowProps): ReactNode {
+  const { claim } = gift;
+  const audience = audienceOf(gift);
+
+  function action(): ReactNode {
+    if (claim) return claim.mine ? <PurchasedCheck gift={gift} actions={actions} /> : null;
+    return (
+      <ActionButton
+        title="Claim"
+        label={`Claim ${gift.title}`}
+        look="outline"
+        compact
+        busy={actions.isBusy(gift)}
+        onPress={() => onClaim(gift)}
+        style={styles.claim}
+      />
+    );
+  }
+
+  return (
+    <WishCard
+      wish={gift}
+      isIdea={isIdea(gift)}
+      badges={claim ? <ClaimBadges claim={claim} /> : audience && <AudienceBadge groupIds={audience} />}
+      state={[audienceMark(audience), claimState(claim)].filter(Boolean).join(", ")}
+      press={{ onPress: () => onOpen(gift) }}
+      action={action()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  check: { alignItems: "center", justifyContent: "center", gap: 2 },
+  claim: { paddingHorizontal: SPACE.xs },
+});

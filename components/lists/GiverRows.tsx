@@ -1,0 +1,155 @@
+import type { GiverList, Person } from "@shared/api";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Blank } from "@/components/ui/Blank";
+import { Chips } from "@/components/ui/Chips";
+import { Glyph } from "@/components/ui/Glyph";
+import { InlineSwitch } from "@/components/ui/Rows";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Sheet } from "@/components/ui/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE, TARGET } from "@/constants/metrics";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { changePreferences, usePreferences } from "@/lib/preferences";
+import { FirstClaim } from "./FirstClaim";
+import { GiftDetail } from "./GiftDetail";
+import { GiftRow } from "./GiftRow";
+import { giftsOf, isIdea, type Gift } from "./gifts";
+import { secrecyPromise } from "./listWords";
+import { useClaimActions } from "./useClaimActions";
+import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
+import { LONG_LIST, WishScroller, type ListSurround } from "./WishScroller";
+
+const NOTHING_UNDER = {
+  available: (
+    <Blank
+      icon="checkmark-done"
+      ink="success"
+      title="Everything is claimed"
+      message="You can still add an idea of your own."
+    />
+  ),
+  mine: (
+    <Blank
+      icon="bag-outline"
+      title="Nothing of yours here yet"
+      message="Choose Available to see what is still free."
+    />
+  ),
+};
+
+/** One line of one height before and after the first claim, so that the rows beneath stay put. */
+function ClaimStyleLine({ owner }: { owner: Person }): ReactNode {
+  const { claimAnonymously } = usePreferences();
+  if (claimAnonymously !== undefined)
+    return (
+      <InlineSwitch
+        title="Claim anonymously"
+        icon="person-circle-outline"
+        checked={claimAnonymously}
+        onChange={(checked) => changePreferences({ claimAnonymously: checked })}
+      />
+    );
+  return (
+    <View style={styles.promise}>
+      <Glyph name="shield-checkmark-outline" size={18} ink="muted" />
+      <Txt kind="detail" ink="muted" numberOfLines={2} style={styles.promiseText}>
+        {secrecyPromise(owner, "claims")}
+      </Txt>
+    </View>
+  );
+}
+
+/** Wishes and ideas with their claims, for a giver or for a parent. */
+export function GiverRows(props: ListSurround & { list: GiverList; asParent?: boolean }): ReactNode {
+  const { list, asParent = false, header, empty, ...surround } = props;
+  const { owner } = list;
+  const gifts = giftsOf(list);
+  const { filter, chooseFilter, shown } = useGiftFilter(gifts);
+  const actions = useClaimActions(owner.id);
+  const { claimAnonymously } = usePreferences();
+  // One sheet for both steps, because iOS cannot present a second while the first closes.
+  const [sheet, setSheet] = useState<{ giftId: string; step: "detail" | "firstClaim" } | null>(null);
+  const opened = gifts.find(({ id }) => id === sheet?.giftId);
+  const close = (): void => setSheet(null);
+  if (sheet && !opened) close();
+
+  function claim(gift: Gift): void {
+    if (claimAnonymously !== undefined) actions.claim(gift, claimAnonymously);
+    else if (!refuseIfOffline()) setSheet({ giftId: gift.id, step: "firstClaim" });
+  }
+
+  function claimFirst(gift: Gift, anonymous: boolean): void {
+    changePreferences({ claimAnonymously: anonymous });
+    close();
+    actions.claim(gift, anonymous);
+  }
+
+  // A parent has tools of their own above a short list.
+  const offersFilters = filter !== "all" || gifts.length >= (asParent ? LONG_LIST : 1);
+  return (
+    <>
+      <WishScroller
+        {...surround}
+        rows={shown}
+        total={gifts.length}
+        empty={filter === "all" ? empty : NOTHING_UNDER[filter]}
+        header={
+          <>
+            {header}
+            {offersFilters && (
+              <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
+            )}
+            {gifts.length > 0 && (!asParent || claimAnonymously !== undefined) && (
+              <ClaimStyleLine owner={owner} />
+            )}
+          </>
+        }
+        renderRow={(gift, previous) => (
+          <View>
+            {isIdea(gift) && !(previous && isIdea(previous)) && (
+              <View style={styles.ideas}>
+                <SectionHeading title="Ideas from givers" />
+                <Txt kind="detail" ink="muted">
+                  {secrecyPromise(owner, "ideas")}
+                </Txt>
+              </View>
+            )}
+            <GiftRow
+              gift={gift}
+              actions={actions}
+              onClaim={claim}
+              onOpen={({ id }) => setSheet({ giftId: id, step: "detail" })}
+            />
+          </View>
+        )}
+      />
+      {opened && (
+        <Sheet
+          visible
+          title={sheet?.step === "detail" ? opened.title : `Claim “${opened.title}”`}
+          onClose={close}
+        >
+          {sheet?.step === "detail" ? (
+            <GiftDetail
+              gift={opened}
+              owner={owner}
+              asParent={asParent}
+              actions={actions}
+              onClaim={claim}
+              onClose={close}
+            />
+          ) : (
+            <FirstClaim owner={owner} onChoose={(anonymous) => claimFirst(opened, anonymous)} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TARGET },
+  promiseText: { flex: 1 },
+  ideas: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,96 @@
+import { isGiverList, type WishList } from "@shared/api";
+import { router, type Href } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { column } from "@/components/ui/column";
+import { GlyphButton, PlusButton } from "@/components/ui/GlyphButton";
+import { Loaded } from "@/components/ui/Loaded";
+import { Portrait } from "@/components/ui/Portrait";
+import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Spinner } from "@/components/ui/Spinner";
+import { useMe } from "@/context/session";
+import { useChildren } from "@/hooks/children";
+import { useShownList } from "@/hooks/lists";
+import { openEditor } from "./addresses";
+import { GiverFooter } from "./GiverFooter";
+import { GiverRows } from "./GiverRows";
+import { listSummary } from "./listWords";
+import { ManagedList } from "./ManagedList";
+
+interface ListPaneProps {
+  ownerId: string;
+  /** The group that the list was opened from, which a nudge is sent through. */
+  groupId?: string;
+  /** Adds a back button. */
+  backTo?: Href;
+  /** Makes it the My list tab: a large title, with this beneath it. */
+  switcher?: ReactNode;
+}
+
+const gone = (
+  <Blank
+    icon="eye-off-outline"
+    ink="muted"
+    title="This list isn't available"
+    message="It was removed, or you no longer share a group with its owner."
+  >
+    <ActionButton title="Go to Groups" look="outline" onPress={() => router.navigate("/")} />
+  </Blank>
+);
+
+export default function ListPane({ ownerId, groupId, backTo, switcher }: ListPaneProps): ReactNode {
+  const isMine = useMe().id === ownerId;
+  const query = useShownList(ownerId);
+  const children = useChildren();
+  const child = children.data?.find(({ id }) => id === ownerId);
+  const manages = isMine || child !== undefined;
+  const list = query.data;
+  const name = list?.owner.name ?? child?.name ?? "Wish list";
+  const onTab = switcher !== undefined;
+
+  const addButton = manages ? (
+    <PlusButton label="New wish" onPress={() => openEditor({ ownerId })} />
+  ) : (
+    <GlyphButton
+      icon="bulb-outline"
+      ink="accent"
+      label="Add an idea"
+      onPress={() => openEditor({ ownerId, kind: "idea" })}
+    />
+  );
+
+  function body(loaded: WishList): ReactNode {
+    if (manages || !isGiverList(loaded)) return <ManagedList list={loaded} />;
+    if (loaded.owner.type === "child" && children.isLoading) return <Spinner />;
+    return (
+      <GiverRows
+        list={loaded}
+        empty={<Blank icon="gift-outline" title="No wishes yet" message={`${name} hasn't added anything.`} />}
+        footer={<GiverFooter list={loaded} groupId={groupId} />}
+      />
+    );
+  }
+
+  return (
+    <View style={column.fill}>
+      <ScreenHeader
+        large={onTab}
+        title={onTab && isMine ? "My list" : name}
+        subtitle={list && !onTab ? listSummary(list) : undefined}
+        leading={list && !onTab && <Portrait person={list.owner} size={40} />}
+        backTo={backTo}
+        actions={list && addButton}
+      />
+      {switcher}
+      {/* Keyed, so that a filter or a half-typed wish never carries over to another list. */}
+      <ScreenBody key={ownerId} scroll={false}>
+        <Loaded query={query} gone={gone}>
+          {body}
+        </Loaded>
+      </ScreenBody>
+    </View>
+  );
+}

@@ -1,0 +1,130 @@
+import { isGiverList, type Person, type WishList } from "@shared/api";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { preloadable } from "@/components/ui/preloadable";
+import { InlineSwitch, LinkRow, RowGroup } from "@/components/ui/Rows";
+import { SPACE } from "@/constants/metrics";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { changePreferences, usePreferences } from "@/lib/preferences";
+import { dismissToast } from "@/lib/toast";
+import { openReceived } from "./addresses";
+import { IdeaLink } from "./GiverFooter";
+import { GiverRows } from "./GiverRows";
+import { OwnerRows } from "./OwnerRows";
+import { QuickAdd } from "./QuickAdd";
+import { ReceivedPicker } from "./ReceivedPicker";
+import type { ListSurround } from "./WishScroller";
+
+// Dragging needs gesture-handler and reanimated, which are large.
+const { Component: Reordering } = preloadable(() => import("./Reordering"));
+
+type Mode = "browse" | "reorder" | "receive";
+
+function SurprisesSwitch({ child }: { child: Person }): ReactNode {
+  const { surprisesHiddenFor = [] } = usePreferences();
+  function setHidden(hidden: boolean): void {
+    const others = surprisesHiddenFor.filter((id) => id !== child.id);
+    // It may name a gift that was just claimed.
+    dismissToast();
+    changePreferences({ surprisesHiddenFor: hidden ? [...others, child.id] : others });
+  }
+  return (
+    <InlineSwitch
+      title="Hide surprises"
+      icon="eye-off-outline"
+      checked={surprisesHiddenFor.includes(child.id)}
+      onChange={setHidden}
+    />
+  );
+}
+
+function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void }): ReactNode {
+  const enter = (mode: Mode): void => void (refuseIfOffline() || onMode(mode));
+  return (
+    <View style={styles.tools}>
+      <ActionButton
+        title="Mark received"
+        icon="checkmark-done"
+        look="quiet"
+        compact
+        style={styles.tool}
+        onPress={() => enter("receive")}
+      />
+      {count > 1 && (
+        <ActionButton
+          title="Reorder"
+          icon="swap-vertical-outline"
+          look="quiet"
+          compact
+          style={styles.tool}
+          onPress={() => enter("reorder")}
+        />
+      )}
+    </View>
+  );
+}
+
+function Links({ list }: { list: WishList }): ReactNode {
+  const { owner } = list;
+  return (
+    <RowGroup>
+      {isGiverList(list) && <IdeaLink owner={owner} />}
+      <LinkRow icon="archive-outline" title="Received wishes" onPress={() => openReceived(owner.id)} />
+      {owner.type === "user" && (
+        <LinkRow
+          icon="happy-outline"
+          title="Children"
+          detail="Keep a list for a child"
+          onPress={() => router.push("/children")}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+/** The viewer's own list, or their child's. */
+export function ManagedList({ list }: { list: WishList }): ReactNode {
+  const { owner, items } = list;
+  const [mode, setMode] = useState<Mode>("browse");
+  const [addedId, setAddedId] = useState<string>();
+  const browse = (): void => setMode("browse");
+
+  if (mode === "reorder") return <Reordering ownerId={owner.id} wishes={items} onDone={browse} />;
+  if (mode === "receive") return <ReceivedPicker ownerId={owner.id} wishes={items} onDone={browse} />;
+
+  const surround: ListSurround = {
+    revealId: addedId,
+    header: (
+      <>
+        {items.length > 0 && <Tools count={items.length} onMode={setMode} />}
+        {owner.type === "child" && <SurprisesSwitch child={owner} />}
+      </>
+    ),
+    empty: (
+      <Blank
+        icon="gift-outline"
+        title="Add your first wish."
+        message="Type it above, or paste a link from a shop."
+      />
+    ),
+    footer: <Links list={list} />,
+  };
+  return (
+    <>
+      <QuickAdd ownerId={owner.id} onAdded={setAddedId} />
+      {isGiverList(list) ? (
+        <GiverRows list={list} asParent {...surround} />
+      ) : (
+        <OwnerRows list={list} {...surround} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.lg },
+  tool: { paddingHorizontal: 0 },
+});

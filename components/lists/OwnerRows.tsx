@@ -1,0 +1,27 @@
+import type { OwnerList } from "@shared/api";
+import type { ReactNode } from "react";
+import { Glyph } from "@/components/ui/Glyph";
+import { AudienceBadge } from "./AudienceBadge";
+import { openEditor } from "./addresses";
+import { audienceMark } from "./listWords";
+import { WishCard } from "./WishCard";
+import { WishScroller, type ListSurround } from "./WishScroller";
+
+/** A list as its owner sees it. Neither its type nor its rows have a place for a claim. */
+export function OwnerRows({ list, ...surround }: ListSurround & { list: OwnerList }): ReactNode {
+  return (
+    <WishScroller
+      {...surround}
+      rows={list.items}
+      renderRow={(wish) => (
+        <WishCard
+          wish={wish}
+          badges={wish.groupIds && <AudienceBadge groupIds={wish.groupIds} />}
+          state={audienceMark(wish.groupIds)}
+          press={{ onPress: () => openEditor({ ownerId: list.owner.id, itemId: wish.id }) }}
+          mark={<Glyph name="chevron-forward" size={18} ink="muted" />}
+        />
+      )}
+    />
+  );
+}

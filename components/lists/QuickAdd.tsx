@@ -1,0 +1,104 @@
+import { splitQuickWish } from "@shared/input/link";
+import { readTitle } from "@shared/input/text";
+import { useRef, useState, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View, type TextInput } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { InputBox } from "@/components/ui/InputBox";
+import { SPACE } from "@/constants/metrics";
+import { useAddWish } from "@/hooks/wishes";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { failureText } from "@/lib/failure";
+
+interface QuickAddProps {
+  ownerId: string;
+  onAdded: (itemId: string) => void;
+}
+
+interface Unsaved {
+  typed: string;
+  cause: string;
+}
+
+/** A title or a shop's text, then Enter. The bar empties at once for the next wish; a failure brings the text back. */
+export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
+  const addWish = useAddWish();
+  const input = useRef<TextInput>(null);
+  const lastSend = useRef<Promise<void>>(undefined);
+  const [text, setText] = useState("");
+  const [problem, setProblem] = useState<string>();
+  const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
+  const dismiss = (typed: string): void => setUnsaved((all) => all.filter((one) => one.typed !== typed));
+
+  async function save(typed: string): Promise<void> {
+    try {
+      const wish = await addWish.send({ ownerId, ...splitQuickWish(typed) });
+      AccessibilityInfo.announceForAccessibility(`Added ${wish.title}`);
+      onAdded(wish.id);
+    } catch (error) {
+      setText((current) => current || typed);
+      setUnsaved((all) => [
+        ...all.filter((one) => one.typed !== typed),
+        { typed, cause: failureText(error) },
+      ]);
+    }
+  }
+
+  function add(typed: string): void {
+    input.current?.focus();
+    if (typed.trim() === "" || refuseIfOffline()) return;
+    const title = readTitle(splitQuickWish(typed).title);
+    if (!title.ok) return setProblem(title.message);
+    setText((current) => (current === typed ? "" : current));
+    dismiss(typed);
+    // One after another, so that the list keeps the order they were typed in.
+    lastSend.current = Promise.resolve(lastSend.current).then(() => save(typed));
+  }
+
+  return (
+    <View style={styles.bar}>
+      <InputBox
+        ref={input}
+        label="Add a wish"
+        placeholder="Add a wish or paste a link"
+        enterKeyHint="done"
+        value={text}
+        invalid={problem !== undefined}
+        onChangeText={(typed) => {
+          setText(typed);
+          setProblem(undefined);
+        }}
+        onSubmitEditing={() => add(text)}
+        trailing={
+          <ActionButton
+            title="Add"
+            look="quiet"
+            compact
+            busy={addWish.isPending && text === ""}
+            onPress={() => add(text)}
+          />
+        }
+      />
+      {problem && <Callout ink="danger" text={problem} />}
+      {unsaved.map(({ typed, cause }) => (
+        <Callout
+          key={typed}
+          ink="danger"
+          text={`“${splitQuickWish(typed).title}” wasn't added. ${cause}`}
+          action={
+            <View style={styles.choices}>
+              <ActionButton title="Retry" look="quietDestructive" compact onPress={() => add(typed)} />
+              <GlyphButton icon="close" label="Dismiss" ink="muted" onPress={() => dismiss(typed)} />
+            </View>
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  choices: { flexDirection: "row", marginRight: -SPACE.md },
+});

@@ -1,0 +1,64 @@
+import type { Wish } from "@shared/api";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Sortable from "react-native-sortables";
+import { Glyph } from "@/components/ui/Glyph";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { Panel } from "@/components/ui/Panel";
+import { Tappable } from "@/components/ui/Tappable";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE, TARGET } from "@/constants/metrics";
+
+interface ReorderRowProps {
+  wish: Wish;
+  index: number;
+  count: number;
+  onMove: (index: number) => void;
+  /** Asks which position it should have. */
+  onPlace: () => void;
+}
+
+export function ReorderRow({ wish: { title }, index, count, onMove, onPlace }: ReorderRowProps): ReactNode {
+  return (
+    <Panel flush style={styles.row}>
+      <Sortable.Handle>
+        <View testID="drag-handle" style={styles.handle}>
+          <Glyph name="reorder-two" size={24} ink="muted" />
+        </View>
+      </Sortable.Handle>
+      <Tappable
+        label={`${title}, position ${index + 1} of ${count}. Choose a position`}
+        onPress={onPlace}
+        style={styles.words}
+      >
+        <Txt kind="label" ink="muted">
+          {index + 1}
+        </Txt>
+        <Txt kind="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Txt>
+      </Tappable>
+      <GlyphButton
+        icon="arrow-up"
+        ink="accent"
+        label={`Move ${title} up`}
+        disabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <GlyphButton
+        icon="arrow-down"
+        ink="accent"
+        label={`Move ${title} down`}
+        disabled={index === count - 1}
+        onPress={() => onMove(index + 1)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.xs },
+  handle: { width: TARGET, height: 56, alignItems: "center", justifyContent: "center" },
+  words: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  title: { flex: 1 },
+});

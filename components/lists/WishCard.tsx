@@ -1,0 +1,141 @@
+import { thumbnailOf, type Wish } from "@shared/api";
+import { hostOf } from "@shared/input/link";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { Panel } from "@/components/ui/Panel";
+import { ServerPhoto } from "@/components/ui/ServerPhoto";
+import { Tappable, type TappableProps } from "@/components/ui/Tappable";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import { TYPE } from "@/constants/typography";
+import { usePalette } from "@/context/appearance";
+
+interface WishCardProps {
+  wish: Wish;
+  isIdea?: boolean;
+  /** Badges for the last line, and the same in words for screen readers. */
+  badges?: ReactNode;
+  state?: string;
+  /** Makes the card's body a control. */
+  press?: Pick<TappableProps, "onPress" | "role" | "checked">;
+  /** A control of its own at the right edge. Null keeps its place, so that the title wraps the same without it. */
+  action?: ReactNode;
+  /** In place of an action, a drawing that is part of the body. */
+  mark?: ReactNode;
+}
+
+const THUMB = 52;
+const ACTION_WIDTH = 72;
+const PADDING = 10;
+const BADGE_PADDING = 8;
+const ROOMY_SCREEN = 360;
+
+function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): ReactNode {
+  const palette = usePalette();
+  const ink = isIdea ? "warning" : "accent";
+  return (
+    <View aria-hidden style={[styles.thumb, { backgroundColor: palette.tint[ink] }]}>
+      <Glyph name={isIdea ? "bulb-outline" : "gift-outline"} ink={ink} />
+      {wish.photoUrl && (
+        <ServerPhoto path={thumbnailOf(wish.photoUrl)} label="" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+/** One compact row. It knows nothing of claims, and is as tall with badges and an action as without. */
+export function WishCard({ wish, isIdea, badges, state, press, action, mark }: WishCardProps): ReactNode {
+  const { fontScale, width } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), 2);
+  const slot = action === undefined ? 0 : ACTION_WIDTH * Math.min(scale, 1.5);
+  const lastLineHeight = TYPE.badge.lineHeight * scale + BADGE_PADDING;
+  const hasLastLine = Boolean(badges) || wish.note !== null;
+  const host = wish.url && hostOf(wish.url);
+  const note = wish.note?.replace(/\s+/g, " ");
+
+  const content = (
+    <>
+      {(wish.photoUrl !== null || width >= ROOMY_SCREEN) && <Thumbnail wish={wish} isIdea={isIdea} />}
+      <View style={[styles.words, !hasLastLine && { paddingVertical: lastLineHeight / 2 }]}>
+        <View style={{ marginRight: slot }}>
+          <Txt kind="strong" numberOfLines={2}>
+            {wish.title}
+          </Txt>
+          {(wish.priceText || host) && (
+            <Txt kind="detail" ink="muted" numberOfLines={1}>
+              {wish.priceText && <Txt kind="label">{wish.priceText}</Txt>}
+              {wish.priceText && host && " · "}
+              {host}
+            </Txt>
+          )}
+        </View>
+        {hasLastLine && (
+          <View
+            style={[styles.lastLine, { height: lastLineHeight }, action !== null && { marginRight: slot }]}
+          >
+            {badges ? <View style={[styles.badges, { height: lastLineHeight }]}>{badges}</View> : null}
+            {note && (
+              <Txt
+                kind="detail"
+                ink="muted"
+                numberOfLines={1}
+                style={[styles.note, { lineHeight: lastLineHeight / scale }]}
+              >
+                {note}
+              </Txt>
+            )}
+          </View>
+        )}
+      </View>
+      {mark}
+    </>
+  );
+  const label = [wish.title, isIdea && "idea", wish.priceText, host, note, state].filter(Boolean).join(", ");
+  return (
+    <Panel flush style={styles.card}>
+      {press ? (
+        <Tappable label={label} style={styles.body} {...press}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {action && <View style={[styles.action, { width: slot }]}>{action}</View>}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.sm },
+  body: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingVertical: PADDING,
+    paddingLeft: SPACE.md,
+    paddingRight: PADDING + SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
+  thumb: {
+    width: THUMB,
+    height: THUMB,
+    borderRadius: RADIUS.control,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+  words: { flex: 1 },
+  // A note with no room for a few words beside the badges wraps out of sight.
+  lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
+  badges: { flexDirection: "row", gap: SPACE.xs, maxWidth: "100%", paddingTop: 2 },
+  note: { flexGrow: 1, flexBasis: 72 },
+  action: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: PADDING,
+    justifyContent: "center",
+    pointerEvents: "box-none",
+  },
+});

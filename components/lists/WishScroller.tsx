@@ -1,0 +1,78 @@
+import type { Wish } from "@shared/api";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Blank } from "@/components/ui/Blank";
+import { LongList } from "@/components/ui/LongList";
+import { SearchField } from "@/components/ui/SearchField";
+import { SPACE } from "@/constants/metrics";
+import { matchesSearch } from "./listWords";
+
+/** What a screen puts around its rows. All of it scrolls with them, which leaves a small phone its room. */
+export interface ListSurround {
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  /** A wish to scroll to as soon as it is on the list. */
+  revealId?: string;
+}
+
+interface WishScrollerProps<Row> extends ListSurround {
+  rows: Row[];
+  /** The list's length before any filter. */
+  total?: number;
+  renderRow: (row: Row, previous: Row | undefined) => ReactElement;
+}
+
+/** From this many wishes, a list has a search field. */
+export const LONG_LIST = 15;
+
+const noMatches = (
+  <Blank icon="search" ink="muted" title="Nothing matches" message="Try fewer or other words." />
+);
+
+/** Draws only the rows near the screen. */
+export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): ReactNode {
+  const { rows, total = rows.length, renderRow, header, empty, footer, revealId } = props;
+  const list = useRef<FlashListRef<Row>>(null);
+  const revealed = useRef(revealId);
+  const [search, setSearch] = useState("");
+  const found = rows.filter((row) => matchesSearch(row, search));
+  const revealIndex = found.findIndex(({ id }) => id === revealId);
+
+  useEffect(() => {
+    if (revealIndex < 0 || revealed.current === revealId) return;
+    revealed.current = revealId;
+    void list.current?.scrollToIndex({ index: revealIndex, viewPosition: 0.5 });
+  }, [revealId, revealIndex]);
+
+  return (
+    <LongList
+      ref={list}
+      data={found}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => renderRow(item, found[index - 1])}
+      // It would scroll the header away whenever a filter brings rows back.
+      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {(total >= LONG_LIST || search !== "") && (
+            <View style={styles.search}>
+              <SearchField label="Search this list" value={search} onChangeText={setSearch} />
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={<View>{rows.length > 0 ? noMatches : empty}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.xs },
+  search: { paddingVertical: SPACE.xs },
+  footer: { gap: SPACE.md, paddingTop: SPACE.lg },
+});

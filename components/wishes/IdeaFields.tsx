@@ -1,0 +1,58 @@
+import type { Person } from "@shared/api";
+import type { ReactNode } from "react";
+import { Callout } from "@/components/ui/Callout";
+import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { usePreferences } from "@/lib/preferences";
+import type { Draft } from "./useWishSaver";
+
+export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
+  return (
+    <Callout
+      ink="success"
+      icon="eye-off-outline"
+      text={`${owner.name} never sees this. Everyone else who can see the list does, in any group, but not who added it.`}
+    />
+  );
+}
+
+interface IdeaKindFieldProps {
+  owner: Person;
+  claim: Draft["claim"];
+  onChange: (claim: Draft["claim"]) => void;
+  disabled: boolean;
+}
+
+/** A new idea is a suggestion, or is claimed and purchased from the start. */
+export function IdeaKindField({ owner, claim, onChange, disabled }: IdeaKindFieldProps): ReactNode {
+  const { claimAnonymously = false } = usePreferences();
+  const parentsSee = owner.type === "child" ? " Parents always see your name." : "";
+  return (
+    <RowGroup>
+      <CheckRow
+        role="radio"
+        title="A suggestion"
+        detail="Any giver can claim it."
+        checked={!claim}
+        disabled={disabled}
+        onChange={() => onChange(undefined)}
+      />
+      <CheckRow
+        role="radio"
+        title="I already bought this"
+        detail="It shows as purchased, so nobody buys it twice."
+        checked={claim !== undefined}
+        disabled={disabled}
+        onChange={() => onChange(claim ?? { status: "purchased", anonymous: claimAnonymously })}
+      />
+      {claim && (
+        <SwitchRow
+          title="Anonymous"
+          detail={`Other givers ${claim.anonymous ? "don't see" : "see"} that you bought it.${parentsSee}`}
+          checked={claim.anonymous}
+          disabled={disabled}
+          onChange={(anonymous) => onChange({ ...claim, anonymous })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,13 @@
+import type { OwnWish, Person, Wish } from "@shared/api";
+
+export type ItemKind = "wish" | "idea";
+
+/** What the editor is open on, as it was on opening. */
+export interface EditorSubject {
+  owner: Person;
+  kind: ItemKind;
+  /** Left out for a new one. */
+  item?: Wish & Partial<Pick<OwnWish, "groupIds">>;
+}
+
+export const editorTitle = (kind: ItemKind, exists: boolean): string => `${exists ? "Edit" : "New"} ${kind}`;
