@@ -1,7 +1,7 @@
 import type { IdeaInput, WishInput } from "@shared/api";
 import { useRef, useState } from "react";
 import { useAddIdea, useAddWish, useChangeWishPhoto, useEditWish } from "@/hooks/wishes";
-import { failedWith, failureText, RequestFailure } from "@/lib/failure";
+import { failedWith, RequestFailure } from "@/lib/failure";
 import type { EditorSubject } from "./editorSubject";
 
 export interface Draft {
@@ -73,11 +73,8 @@ export function useWishSaver({ owner, kind, item }: EditorSubject): WishSaver {
     stored.current = { id, fields: draft.fields };
     if (draft.photo === undefined) return;
     await changePhoto.send({ ownerId, itemId: id, uri: draft.photo }).catch((error: unknown) => {
-      if (!(error instanceof RequestFailure) || failedWith(error, "OFFLINE", "CANCELLED")) throw error;
-      throw new RequestFailure(
-        error.code,
-        `The ${kind} is saved, but its photo is not. ${failureText(error)}`,
-      );
+      if (!(error instanceof RequestFailure) || ["OFFLINE", "CANCELLED"].includes(error.code)) throw error;
+      throw new RequestFailure(error.code, `The ${kind} is saved, but its photo is not. ${error.message}`);
     });
   }
 
