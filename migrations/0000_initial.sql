@@ -10,7 +10,8 @@ CREATE TABLE "groups" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	CONSTRAINT "groups_invite_code_unique" UNIQUE("invite_code"),
-	CONSTRAINT "invite_code_format" CHECK ("groups"."invite_code" ~ '^[A-HJ-NP-Z2-9]{8}$')
+	CONSTRAINT "invite_code_format" CHECK ("groups"."invite_code" ~ '^[A-HJ-NP-Z2-9]{8}$'),
+	CONSTRAINT "plain_name" CHECK (coalesce("groups"."name", '') !~ '[\x1e\x1f]')
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -42,8 +43,11 @@ CREATE TABLE "items" (
 	"rank" integer NOT NULL,
 	"limited" boolean DEFAULT false NOT NULL,
 	"received_at" timestamp (3) with time zone,
+	"is_common" boolean GENERATED ALWAYS AS (not is_idea and not limited and received_at is null) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "items_as_claimed" UNIQUE("id","owner_id","is_common"),
+	CONSTRAINT "plain_words" CHECK (coalesce("items"."title", '') || coalesce("items"."url", '') || coalesce("items"."note", '') || coalesce("items"."price_text", '') !~ '[\x1e\x1f]'),
 	CONSTRAINT "only_ideas_have_authors" CHECK ("items"."is_idea" or "items"."author_id" is null),
 	CONSTRAINT "only_wishes_are_limited" CHECK (not ("items"."is_idea" and "items"."limited"))
 );
@@ -141,7 +145,8 @@ CREATE TABLE "people" (
 	"type" "person_type" NOT NULL,
 	"name" text NOT NULL,
 	"photo_version" uuid,
-	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "plain_name" CHECK (coalesce("people"."name", '') !~ '[\x1e\x1f]')
 );
 --> statement-breakpoint
 CREATE TABLE "attempts" (
@@ -179,6 +184,8 @@ CREATE TABLE "sign_in_links" (
 --> statement-breakpoint
 CREATE TABLE "claims" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"is_common" boolean NOT NULL,
 	"claimer_id" uuid NOT NULL,
 	"anonymous" boolean NOT NULL,
 	"status" "claim_status" DEFAULT 'claimed' NOT NULL,
@@ -217,18 +224,21 @@ ALTER TABLE "child_parents" ADD CONSTRAINT "child_parents_user_id_users_id_fk" F
 ALTER TABLE "children" ADD CONSTRAINT "children_id_people_id_fk" FOREIGN KEY ("id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retry_keys" ADD CONSTRAINT "retry_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "claims" ADD CONSTRAINT "claims_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_claimer_id_users_id_fk" FOREIGN KEY ("claimer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_item_fk" FOREIGN KEY ("item_id","owner_id","is_common") REFERENCES "public"."items"("id","owner_id","is_common") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 CREATE INDEX "groups_created_by_index" ON "groups" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "memberships_person_id_group_id_index" ON "memberships" USING btree ("person_id","group_id");--> statement-breakpoint
 CREATE INDEX "item_groups_group_id_owner_id_index" ON "item_groups" USING btree ("group_id","owner_id");--> statement-breakpoint
 CREATE INDEX "items_owner_id_is_idea_rank_index" ON "items" USING btree ("owner_id","is_idea","rank");--> statement-breakpoint
+CREATE INDEX "items_common_index" ON "items" USING btree ("owner_id","rank") WHERE "items"."is_common";--> statement-breakpoint
+CREATE INDEX "items_limited_index" ON "items" USING btree ("owner_id","rank") WHERE "items"."limited";--> statement-breakpoint
 CREATE INDEX "items_author_id_index" ON "items" USING btree ("author_id") WHERE "items"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX "activities_group_id_created_at_seq_index" ON "activities" USING btree ("group_id","created_at","seq");--> statement-breakpoint
 CREATE INDEX "activities_group_id_person_id_index" ON "activities" USING btree ("group_id","person_id");--> statement-breakpoint
 CREATE INDEX "activities_item_id_index" ON "activities" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "activities_actor_id_index" ON "activities" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_seq_index" ON "notices" USING btree ("user_id","created_at","seq");--> statement-breakpoint
+CREATE INDEX "notices_unread_index" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
 CREATE INDEX "notices_list_owner_id_index" ON "notices" USING btree ("list_owner_id");--> statement-breakpoint
 CREATE INDEX "notices_item_id_index" ON "notices" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "nudges_from_id_to_id_index" ON "nudges" USING btree ("from_id","to_id");--> statement-breakpoint
@@ -240,4 +250,5 @@ CREATE INDEX "events_created_by_index" ON "events" USING btree ("created_by");--
 CREATE INDEX "child_parents_user_id_index" ON "child_parents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "claims_claimer_id_index" ON "claims" USING btree ("claimer_id");
+CREATE INDEX "claims_claimer_id_index" ON "claims" USING btree ("claimer_id");--> statement-breakpoint
+CREATE INDEX "claims_owner_id_is_common_index" ON "claims" USING btree ("owner_id","is_common");

@@ -15,11 +15,12 @@ import type { Settings } from "./settings";
 
 function apiRouter(backend: Backend, rateLimitScale: number): Router {
   const router = Router().use(noStore);
+  const identify = identifyCaller(backend.db);
   const limitAll = limitRequests(rateLimitScale);
   for (const route of ROUTE_TABLE) {
     router[route.method.toLowerCase() as Lowercase<Method>](
       route.path,
-      ...(route.needsSession ? [identifyCaller(backend.db), limitAll, requireSession] : [limitAll]),
+      ...(route.needsSession ? [identify, limitAll, requireSession] : [limitAll]),
       ...(route.body ? [readJson] : []),
       ...(route.takesPhoto ? readPhotoUpload : []),
       ...(route.limit ? limitGuesses(route.limit, backend.db, rateLimitScale) : []),

@@ -1,10 +1,5 @@
 import { sql, type SQL } from "drizzle-orm";
 
-declare const shape: unique symbol;
-
-/** A reply that the database has already written as JSON, and that is sent without being parsed. */
-export type JsonText<Shape> = string & { [shape]: Shape };
-
 /** The rows of a query as a JSON array, in their order. */
 export const jsonList = (query: SQL): SQL =>
   sql`(select coalesce(json_agg(listed), '[]') from (${query}) listed)`;

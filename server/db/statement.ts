@@ -12,12 +12,18 @@ interface ValueOf {
   uuid: string | null;
   "uuid[]": string[];
   text: string | null;
+  "text[]": string[];
   boolean: boolean | null;
   int: number;
   timestamptz: string | null;
 }
-type Signature = Record<string, keyof ValueOf>;
-type Values<S extends Signature> = { [Name in keyof S]: ValueOf[S[Name]] };
+export type Signature = Record<string, keyof ValueOf>;
+export type Values<S extends Signature> = { [Name in keyof S]: ValueOf[S[Name]] };
+
+export const parametersOf = <S extends Signature>(signature: S): Record<keyof S, SQL> =>
+  Object.fromEntries(
+    Object.entries(signature).map(([name, type], index) => [name, sql.raw(`$${index + 1}::${type}`)]),
+  ) as Record<keyof S, SQL>;
 
 const dialect = new PgDialect();
 let statementCount = 0;
@@ -31,8 +37,7 @@ export function prepared<const S extends Signature, Row extends QueryResultRow>(
   build: (parameters: Record<keyof S, SQL>) => SQL<Row>,
 ): (db: Db, values: Values<S>) => Promise<Row[]> {
   const names = Object.keys(signature);
-  const parameters = names.map((name, index) => [name, sql.raw(`$${index + 1}::${signature[name]}`)]);
-  const { sql: text } = dialect.sqlToQuery(build(Object.fromEntries(parameters)));
+  const { sql: text } = dialect.sqlToQuery(build(parametersOf(signature)));
   const name = `statement_${++statementCount}`;
   return async (db, values) =>
     (await db.$client.query<Row>({ name, text, values: names.map((key) => values[key]) })).rows;

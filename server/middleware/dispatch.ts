@@ -45,7 +45,7 @@ function send(response: Response, status: number, body: unknown): void {
   if (status === 204) return void response.end();
   if (Buffer.isBuffer(body)) return void response.setHeader("Content-Type", "image/jpeg").end(body);
   response.setHeader("Content-Type", "application/json; charset=utf-8");
-  response.end(typeof body === "string" ? body : JSON.stringify(body));
+  response.end(JSON.stringify(body));
 }
 
 /** Parses a request by its route's schemas, calls the handler, and sends what it gives. */

@@ -1,6 +1,5 @@
 import type { z } from "zod";
 import type { Caller, Visitor } from "../backend";
-import type { JsonText } from "../db/json";
 import type { GuessLimit } from "../middleware/request-limits";
 
 type ParamsOf<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
@@ -44,7 +43,7 @@ export interface Input<Params extends string, Body, Query> {
 type Handler<Who, Params extends string, Body, Query, Reply> = (
   who: Who,
   input: Input<Params, Body, Query>,
-) => Promise<Reply | JsonText<Reply> | WithStatus<Reply> | Buffer>;
+) => Promise<Reply | WithStatus<Reply> | Buffer>;
 
 /** A row of the route table, which the server, the API reference and the secrecy tests all read. */
 export interface Route extends Description<unknown, unknown, unknown> {

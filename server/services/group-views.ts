@@ -1,10 +1,9 @@
-import type { Group, GroupMember, GroupsReply, Invitation, Summary, UpcomingOccasion } from "@shared/api";
+import type { Group, GroupsReply, Invitation, UpcomingOccasion } from "@shared/api";
 import { invitePath } from "@shared/input/invite";
 import { upcomingOccasions } from "@shared/occurrences";
 import type { Caller } from "../backend";
 import type { Db } from "../db/statement";
-import { found } from "../lib/refusal";
-import { readGroupTallies, readRoster, type RosterEntry } from "../sight";
+import { readGroupTallies, readRoster } from "../sight";
 import { readOccasions } from "./occasions";
 
 export const invitationOf = (publicUrl: string, inviteCode: string): Invitation => ({
@@ -31,40 +30,9 @@ export async function listGroups({ db, userId }: Caller, today: string): Promise
   };
 }
 
-function summaryOf({
-  id,
-  type,
-  name,
-  avatarUrl,
-  itemCount,
-  availableCount,
-  myClaimCount,
-}: RosterEntry): Summary {
-  return { id, type, name, avatarUrl, itemCount, availableCount, myClaimCount };
-}
-
-/** Members in the order of joining, each with those of their children who are in the group. */
-function nestChildren(entries: RosterEntry[]): GroupMember[] {
-  entries.sort((a, b) => a.seq - b.seq);
-  const members = new Map<string, GroupMember>();
-  for (const entry of entries) {
-    const { role, joinedAt } = entry;
-    if (role !== "child")
-      members.set(entry.id, Object.assign(summaryOf(entry), { role, joinedAt, children: [] }));
-  }
-  for (const entry of entries) {
-    for (const parentId of entry.parentIds ?? []) members.get(parentId)?.children.push(summaryOf(entry));
-  }
-  return [...members.values()];
-}
-
-export async function readGroup({ userId, publicUrl }: Caller, db: Db, groupId: string): Promise<Group> {
-  const { name, inviteCode, own, others } = found(await readRoster(db, userId, groupId));
-  return {
-    id: groupId,
-    name,
-    role: own.role,
-    ...(own.role === "admin" ? invitationOf(publicUrl, inviteCode) : { inviteCode: null, inviteUrl: null }),
-    members: nestChildren([own, ...others]),
-  };
+export async function readGroup({ userId, publicUrl }: Caller, db: Db, id: string): Promise<Group> {
+  const { name, role, inviteCode, members } = await readRoster(db, userId, id);
+  const invitation =
+    role === "admin" ? invitationOf(publicUrl, inviteCode) : { inviteCode: null, inviteUrl: null };
+  return { id, name, role, ...invitation, members };
 }

@@ -3,7 +3,6 @@ import { listKey, type Wish, type WishInput, type WishList } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
-import type { JsonText } from "../db/json";
 import { prepared } from "../db/statement";
 import { limitReached, type Refusal } from "../lib/refusal";
 import {
@@ -22,11 +21,7 @@ import { appendItem, signalWatchers } from "./items";
 export const listIsFull = (): Refusal => limitReached("A list", LIMITS.wishesPerList, "wishes");
 
 /** An owner gets the owner's shape whatever they ask for. A parent gets it on request. */
-export async function readList(
-  { db, userId }: Caller,
-  ownerId: string,
-  asOwner: boolean,
-): Promise<JsonText<WishList>> {
+export async function readList({ db, userId }: Caller, ownerId: string, asOwner: boolean): Promise<WishList> {
   if (ownerId === userId) return readOwnerList(db, userId, ownerId);
   if (!asOwner) return readGiverList(db, userId, ownerId);
   await openManagedList(db, userId, ownerId);

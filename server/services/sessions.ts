@@ -1,3 +1,4 @@
+import DataLoader from "dataloader";
 import { and, eq, lt, ne, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { sessions } from "../db/schema";
@@ -12,14 +13,31 @@ export interface SessionHolder {
   sessionId: string;
 }
 
-const selectSession = prepared(
-  { tokenHash: "text" },
-  ({ tokenHash }) => sql<SessionHolder>`
-    select user_id as "userId", id as "sessionId" from sessions where token_hash = ${tokenHash} and expires_at > now()`,
+const selectSessions = prepared(
+  { tokenHashes: "text[]" },
+  ({ tokenHashes }) => sql<SessionHolder & { tokenHash: string }>`
+    select user_id as "userId", id as "sessionId", token_hash as "tokenHash" from sessions
+    where token_hash = any(${tokenHashes}) and expires_at > now()`,
 );
 
+async function findSessions(db: Db, tokens: readonly string[]): Promise<(SessionHolder | undefined)[]> {
+  const hashes = tokens.map(digest);
+  const rows = await selectSessions(db, { tokenHashes: hashes });
+  const byHash = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
+  return hashes.map((hash) => byHash.get(hash));
+}
+
 export const findSession = async (db: Db, token: string): Promise<SessionHolder | undefined> =>
-  (await selectSession(db, { tokenHash: digest(token) }))[0];
+  (await findSessions(db, [token]))[0];
+
+/** Looks up the requests that arrive together with one query. Nothing is cached, so a sign-out holds at once. */
+export function sessionFinder(db: Db): (token: string) => Promise<SessionHolder | undefined> {
+  const loader = new DataLoader((tokens: readonly string[]) => findSessions(db, tokens), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return (token) => loader.load(token);
+}
 
 /** Gives the new session's token. Only its digest is stored. */
 export async function openSession(db: Db, userId: string): Promise<string> {

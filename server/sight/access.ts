@@ -1,10 +1,12 @@
 /** What one viewer may do with one list or item. Whatever they may not see is not found. */
 import { sql } from "drizzle-orm";
 import type { Wish } from "@shared/api";
-import { prepared, type Db } from "../db/statement";
+import { preparedPacks } from "../db/packed";
+import { onlyRow, prepared, type Db } from "../db/statement";
 import { forbidden, found } from "../lib/refusal";
-import { editsItem, isListedFor, knowsItem, managesList, seesList } from "./rules";
-import { positionFor, wishColumns } from "./shapes";
+import { positionFor, wishCount } from "./counts";
+import { editsItem, knowsItem, managesList, seesList } from "./rules";
+import { WISH_COLUMNS, wishOf } from "./shapes";
 
 const item = sql`item`;
 
@@ -19,7 +21,7 @@ const selectList = prepared(
   { viewer: "uuid", owner: "uuid" },
   ({ viewer, owner }) => sql<OpenList>`
     select person.name as "ownerName", ${managesList(viewer, owner)} as manages,
-      (select count(*)::int from items item where item.owner_id = ${owner} and ${isListedFor(viewer, item)}) as "wishCount"
+      ${wishCount(viewer, owner)} as "wishCount"
     from people person where person.id = ${owner} and ${seesList(viewer, owner)}`,
 );
 
@@ -57,15 +59,19 @@ export async function openEditableItem(db: Db, viewer: string, itemId: string): 
   );
 }
 
-const selectWish = prepared(
-  { viewer: "uuid", itemId: "uuid" },
-  ({ viewer, itemId }) => sql<Wish>`
-    select ${wishColumns(item, positionFor(viewer, item))} from items item
-    where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
-);
+const selectWish = preparedPacks({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) => ({
+  packs: {
+    wishes: {
+      columns: { ...WISH_COLUMNS, position: positionFor(viewer, item) },
+      from: sql`items item where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
+    },
+  },
+}));
 
-export const readWish = async (db: Db, viewer: string, itemId: string): Promise<Wish> =>
-  found(await selectWish(db, { viewer, itemId }));
+export async function readWish(db: Db, viewer: string, itemId: string): Promise<Wish> {
+  const fields = found(onlyRow(await selectWish(db, { viewer, itemId })).wishes);
+  return wishOf(fields, Number(fields.position));
+}
 
 const selectPhoto = prepared(
   { viewer: "uuid", itemId: "uuid", personId: "uuid", thumb: "boolean" },

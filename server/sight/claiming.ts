@@ -1,11 +1,11 @@
 import { sql } from "drizzle-orm";
 import type { Claim, ClaimChanges, ClaimStatus } from "@shared/api";
 import type { Change } from "../db/change";
-import { onlyRow, prepared } from "../db/statement";
+import { jsonRow } from "../db/json";
+import { prepared } from "../db/statement";
 import { forbidden, found, notFound, Refusal } from "../lib/refusal";
 import { dropAbandonedIdeas } from "./release";
-import { giversOf, knowsItem } from "./rules";
-import { claimJson } from "./shapes";
+import { giversOf } from "./rules";
 import { claimKeys } from "./watchers";
 
 const item = sql`item`;
@@ -13,33 +13,42 @@ const item = sql`item`;
 interface Standing {
   ownerId: string;
   isIdea: boolean;
-  known: boolean;
   received: boolean;
-  claim: Claim | null;
+  actorName: string;
   giverIds: string[];
+  claim: { mine: boolean; status: ClaimStatus; anonymous: boolean } | null;
 }
 
 const selectStanding = prepared(
   { viewer: "uuid", itemId: "uuid" },
   ({ viewer, itemId }) => sql<Standing>`
-    select item.owner_id as "ownerId", item.is_idea as "isIdea", ${knowsItem(viewer, item)} as known,
-      item.received_at is not null as received,
-      case when item.owner_id <> ${viewer} then (
-        select ${claimJson(viewer, sql`item.owner_id`, sql`claim`)} from claims claim where claim.item_id = item.id
-      ) end as claim,
-      to_json(case when item.owner_id <> ${viewer} then ${giversOf(item)} end) as "giverIds"
+    select item.owner_id as "ownerId", item.is_idea as "isIdea", item.received_at is not null as received,
+      (select name from people where id = ${viewer}) as "actorName",
+      case when item.owner_id <> ${viewer} then to_json(${giversOf(item)}) else '[]' end as "giverIds",
+      case when item.owner_id <> ${viewer} then ${jsonRow(sql`
+        select claimer_id = ${viewer} as mine, status, anonymous from claims where item_id = item.id`)} end as claim
     from items item where item.id = ${itemId}`,
 );
 
 /** The way into every claim route. For an owner the claim is not even read. */
 async function standingOf({ db, actorId }: Change, itemId: string): Promise<Standing> {
   const standing = found(await selectStanding(db, { viewer: actorId, itemId }));
-  if (!standing.known && !standing.claim?.mine) throw notFound();
-  if (standing.ownerId === actorId) throw new Refusal("OWN_ITEM", "You can't claim your own wish.");
+  if (standing.ownerId === actorId && !standing.isIdea)
+    throw new Refusal("OWN_ITEM", "You can't claim your own wish.");
+  if (!standing.giverIds.includes(actorId) && !standing.claim?.mine) throw notFound();
   return standing;
 }
 
-async function standingOfClaimer(change: Change, itemId: string): Promise<Standing & { claim: Claim }> {
+type Terms = Pick<Claim, "status" | "anonymous">;
+
+const ownClaim = ({ actorId }: Change, { actorName }: Standing, { status, anonymous }: Terms): Claim => ({
+  status,
+  anonymous,
+  mine: true,
+  claimer: { id: actorId, name: actorName },
+});
+
+async function standingOfClaimer(change: Change, itemId: string): Promise<Standing & { claim: Terms }> {
   const { claim, ...standing } = await standingOf(change, itemId);
   if (!claim) throw notFound();
   if (!claim.mine) throw forbidden("Only the person who claimed this can change the claim.");
@@ -52,11 +61,11 @@ function signalGivers({ signal, actorId }: Change, { giverIds, ownerId }: Standi
 }
 
 const insertClaim = prepared(
-  { viewer: "uuid", owner: "uuid", itemId: "uuid", anonymous: "boolean", status: "text" },
-  ({ viewer, owner, itemId, anonymous, status }) => sql<{ claim: Claim }>`
-    insert into claims as claim (item_id, claimer_id, anonymous, status)
-    values (${itemId}, ${viewer}, ${anonymous}, ${status}::claim_status)
-    on conflict do nothing returning ${claimJson(viewer, owner, sql`claim`)} as claim`,
+  { viewer: "uuid", itemId: "uuid", anonymous: "boolean", status: "text" },
+  ({ viewer, itemId, anonymous, status }) => sql<{ placed: true }>`
+    insert into claims (item_id, owner_id, is_common, claimer_id, anonymous, status)
+    select id, owner_id, is_common, ${viewer}, ${anonymous}, ${status}::claim_status from items where id = ${itemId}
+    on conflict do nothing returning true as placed`,
 );
 
 export interface ClaimOutcome {
@@ -65,28 +74,22 @@ export interface ClaimOutcome {
   isNew: boolean;
 }
 
-export async function placeClaim(
-  change: Change,
-  itemId: string,
-  { anonymous, status }: { anonymous: boolean; status: ClaimStatus },
-): Promise<ClaimOutcome> {
+export async function placeClaim(change: Change, itemId: string, terms: Terms): Promise<ClaimOutcome> {
   const standing = await standingOf(change, itemId);
-  if (standing.claim?.mine) return { claim: standing.claim, isNew: false };
+  if (standing.claim?.mine) return { claim: ownClaim(change, standing, standing.claim), isNew: false };
   if (standing.received) throw forbidden("This wish has already been received.");
 
-  const values = { viewer: change.actorId, owner: standing.ownerId, itemId, anonymous, status };
-  const [placed] = await insertClaim(change.db, values);
+  const [placed] = await insertClaim(change.db, { viewer: change.actorId, itemId, ...terms });
   if (!placed) throw new Refusal("ALREADY_CLAIMED", "Already claimed");
   signalGivers(change, standing);
-  return { claim: placed.claim, isNew: true };
+  return { claim: ownClaim(change, standing, terms), isNew: true };
 }
 
 const updateClaim = prepared(
-  { viewer: "uuid", owner: "uuid", itemId: "uuid", anonymous: "boolean", status: "text", seen: "boolean" },
-  ({ viewer, owner, itemId, anonymous, status, seen }) => sql<{ claim: Claim }>`
-    update claims claim
-    set anonymous = ${anonymous}, status = ${status}::claim_status, changed = claim.changed and not ${seen}
-    where claim.item_id = ${itemId} returning ${claimJson(viewer, owner, sql`claim`)} as claim`,
+  { itemId: "uuid", anonymous: "boolean", status: "text", changeSeen: "boolean" },
+  ({ itemId, anonymous, status, changeSeen }) => sql<never>`
+    update claims set anonymous = ${anonymous}, status = ${status}::claim_status, changed = changed and not ${changeSeen}
+    where item_id = ${itemId}`,
 );
 
 export async function reviseClaim(change: Change, itemId: string, changes: ClaimChanges): Promise<Claim> {
@@ -96,20 +99,12 @@ export async function reviseClaim(change: Change, itemId: string, changes: Claim
     anonymous = standing.claim.anonymous,
     changeSeen = false,
   } = changes;
-  const values = {
-    viewer: change.actorId,
-    owner: standing.ownerId,
-    itemId,
-    anonymous,
-    status,
-    seen: changeSeen,
-  };
-  const { claim } = onlyRow(await updateClaim(change.db, values));
+  await updateClaim(change.db, { itemId, anonymous, status, changeSeen });
 
   if (status !== standing.claim.status || anonymous !== standing.claim.anonymous)
     signalGivers(change, standing);
   else if (changeSeen) change.signal([change.actorId], ["claims"]);
-  return claim;
+  return ownClaim(change, standing, { status, anonymous });
 }
 
 const deleteClaim = prepared(

@@ -1,38 +1,78 @@
-import { sql, type SQL } from "drizzle-orm";
-import type { GiverList } from "@shared/api";
-import { jsonList, jsonRow, type JsonText } from "../db/json";
-import { prepared, type Db } from "../db/statement";
+import { sql } from "drizzle-orm";
+import type { Claim, ClaimStatus, GiverList } from "@shared/api";
+import { isTrue, preparedPacks } from "../db/packed";
+import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";
-import { audienceOf, editsItem, isListedFor, isOpenIdea, isParentOf, seesList } from "./rules";
-import { claimJson, personJson, rowPosition, wishColumns } from "./shapes";
+import { groupIdsOf } from "./owner-list";
+import { audienceOf, editsItem, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
+import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const item = sql`item`;
-const signature = { viewer: "uuid", owner: "uuid" } as const;
 
-function giverListQuery(viewer: SQL, owner: SQL, asParent: boolean): SQL<{ reply: JsonText<GiverList> }> {
-  const rows = (which: SQL, moreColumns: SQL): SQL =>
-    jsonList(sql`
-      select ${wishColumns(item, rowPosition(sql`item.rank`))}, ${claimJson(viewer, owner, sql`claim`)} as claim
-        ${moreColumns}
-      from items item left join claims claim on claim.item_id = item.id
-      where item.owner_id = ${owner} and ${which} order by item.rank`);
-  const audience = asParent ? sql`, ${audienceOf(viewer, item)} as "groupIds"` : sql``;
-  const allowed = asParent
-    ? isParentOf(viewer, owner)
-    : sql`${viewer} <> ${owner} and not ${isParentOf(viewer, owner)} and ${seesList(viewer, owner)}`;
-  return sql`
-    select ${jsonRow(sql`
-      select ${personJson(sql`person`)} as owner,
-        ${rows(isListedFor(viewer, item), audience)} as items,
-        ${rows(isOpenIdea(item), sql`, ${editsItem(viewer, item)} as "canEdit"`)} as ideas`)}::text as reply
-    from people person where person.id = ${owner} and ${allowed}`;
-}
+const prepareList = (asParent: boolean) =>
+  preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+    const isParent = sql.raw(String(asParent));
+    return {
+      onlyIf: asParent
+        ? isParentOf(viewer, owner)
+        : sql`${viewer} <> ${owner} and not ${isParentOf(viewer, owner)} and ${seesList(viewer, owner)}`,
+      packs: {
+        owners: { columns: PERSON_COLUMNS, from: sql`people person where person.id = ${owner}` },
+        items: {
+          columns: {
+            ...WISH_COLUMNS,
+            canEditIdea: sql`case when item.is_idea then ${editsItem(viewer, item, isParent)} end`,
+            audience: asParent ? audienceOf(viewer, item) : sql`null`,
+          },
+          from: sql`items item
+            where item.owner_id = ${owner} and item.received_at is null and ${showsTo(viewer, item, isParent)}`,
+        },
+        // A claim reaches the reply only on one of the items above.
+        claims: {
+          columns: {
+            itemId: sql`claim.item_id`,
+            status: sql`claim.status`,
+            anonymous: sql`claim.anonymous`,
+            claimerId: sql`giver.id`,
+            claimerName: sql`giver.name`,
+          },
+          from: sql`claims claim left join people giver
+            on giver.id = case when ${seesClaimer(viewer, sql`claim`, isParent)} then claim.claimer_id end
+            where claim.owner_id = ${owner}`,
+        },
+      },
+    };
+  });
 
-const selectAsGiver = prepared(signature, ({ viewer, owner }) => giverListQuery(viewer, owner, false));
-const selectAsParent = prepared(signature, ({ viewer, owner }) => giverListQuery(viewer, owner, true));
+const selectAsGiver = prepareList(false);
+const selectAsParent = prepareList(true);
 
 /** Someone else's list, with its claims and ideas. */
-export async function readGiverList(db: Db, viewer: string, owner: string): Promise<JsonText<GiverList>> {
+export async function readGiverList(db: Db, viewer: string, owner: string): Promise<GiverList> {
   const [asGiver] = await selectAsGiver(db, { viewer, owner });
-  return (asGiver ?? found(await selectAsParent(db, { viewer, owner }))).reply;
+  const { owners, items, claims } = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
+
+  const claimOn = new Map<string, Claim>();
+  for (const { itemId, status, anonymous, claimerId, claimerName } of claims) {
+    claimOn.set(itemId, {
+      status: status as ClaimStatus,
+      anonymous: isTrue(anonymous),
+      mine: claimerId === viewer,
+      claimer: claimerId ? { id: claimerId, name: claimerName } : null,
+    });
+  }
+
+  const list: GiverList = { owner: personOf(onlyRow(owners)), items: [], ideas: [] };
+  for (const fields of items.sort(byRank)) {
+    const claim = claimOn.get(fields.id) ?? null;
+    if (fields.canEditIdea) {
+      list.ideas.push(
+        Object.assign(wishOf(fields, list.ideas.length), { claim, canEdit: isTrue(fields.canEditIdea) }),
+      );
+    } else {
+      const groupIds = asGiver ? undefined : groupIdsOf(fields);
+      list.items.push(Object.assign(wishOf(fields, list.items.length), { claim, groupIds }));
+    }
+  }
+  return list;
 }

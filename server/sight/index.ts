@@ -23,7 +23,6 @@ export {
 } from "./rules";
 export { avatarUrlOf } from "./shapes";
 export { readGroupTallies, readPeople, readRoster } from "./summaries";
-export type { RosterEntry } from "./summaries";
 export {
   audienceViews,
   claimKeys,

@@ -1,37 +1,80 @@
 import { sql } from "drizzle-orm";
-import type { ClaimsReply } from "@shared/api";
-import { isoTime, jsonList, jsonRow, type JsonText } from "../db/json";
-import { onlyRow, prepared, type Db } from "../db/statement";
-import { personJson, positionFor, wishColumns } from "./shapes";
+import type { ClaimsReply, ClaimStatus, MyClaim } from "@shared/api";
+import { isTrue, preparedPacks } from "../db/packed";
+import { onlyRow, type Db } from "../db/statement";
+import { positionFor } from "./counts";
+import { byName, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const item = sql`item`;
-const claimedAt = isoTime(sql`claim.created_at`);
+const selectMyClaims = preparedPacks({ viewer: "uuid" }, ({ viewer }) => ({
+  packs: {
+    claims: {
+      columns: {
+        ...WISH_COLUMNS,
+        ...PERSON_COLUMNS,
+        position: positionFor(viewer, sql`item`),
+        since: sql`person.created_at`,
+        isIdea: sql`item.is_idea`,
+        received: sql`item.received_at is not null`,
+        status: sql`claim.status`,
+        anonymous: sql`claim.anonymous`,
+        changed: sql`claim.changed`,
+        seq: sql`claim.seq`,
+        keptTitle: sql`claim.kept_title`,
+        keptRecipient: sql`claim.kept_recipient`,
+        keptSince: sql`case when claim.kept_title is not null then claim.created_at end`,
+      },
+      from: sql`claims claim join items item on item.id = claim.item_id join people person on person.id = claim.owner_id
+        where claim.claimer_id = ${viewer}`,
+    },
+  },
+}));
 
-const keptWish = jsonRow(sql`
-  select item.id, claim.kept_title as title, null as url, null as note, null as "priceText", null as "photoUrl",
-    0 as position, ${claimedAt} as "createdAt", ${claimedAt} as "updatedAt"`);
-const keptRecipient = jsonRow(
-  sql`select person.id, person.type, claim.kept_recipient as name, null as "avatarUrl"`,
-);
-const isGiven = sql`(item.received_at is not null and (item.is_idea or claim.status = 'purchased'))`;
+type ClaimFields = Awaited<ReturnType<typeof selectMyClaims>>[number]["claims"][number];
 
-// A claim without kept words is in sight: every loss of sight releases it or keeps them (see release.ts).
-const selectMyClaims = prepared(
-  { viewer: "uuid" },
-  ({ viewer }) => sql<{ reply: JsonText<ClaimsReply> }>`
-    select ${jsonRow(sql`
-      select ${jsonList(sql`
-        select
-          case when claim.kept_title is null then ${jsonRow(sql`select ${wishColumns(item, positionFor(viewer, item))}`)}
-            else ${keptWish} end as item,
-          case when claim.kept_title is null then ${personJson(sql`person`)} else ${keptRecipient} end as recipient,
-          claim.status, claim.anonymous, ${isGiven} as given,
-          item.received_at is not null and not ${isGiven} as "noLongerNeeded",
-          claim.changed, item.is_idea as "isIdea", claim.kept_title is null as "inSight"
-        from claims claim join items item on item.id = claim.item_id join people person on person.id = item.owner_id
-        where claim.claimer_id = ${viewer}
-        order by lower(coalesce(claim.kept_recipient, person.name)), person.created_at, claim.seq`)} as claims`)}::text as reply`,
-);
+/** A claim without kept words is in sight: every loss of sight releases it or keeps them (see release.ts). */
+function asLastSeen(fields: ClaimFields): ClaimFields {
+  if (!fields.keptTitle) return fields;
+  const withheld = {
+    url: "",
+    note: "",
+    priceText: "",
+    photoVersion: "",
+    avatarUrl: "",
+    editedAt: "",
+    position: "0",
+  };
+  return {
+    ...fields,
+    ...withheld,
+    title: fields.keptTitle,
+    name: fields.keptRecipient,
+    createdAt: fields.keptSince,
+  };
+}
 
-export const readMyClaims = async (db: Db, viewer: string): Promise<JsonText<ClaimsReply>> =>
-  onlyRow(await selectMyClaims(db, { viewer })).reply;
+function myClaimOf(fields: ClaimFields): MyClaim {
+  const received = isTrue(fields.received);
+  const given = received && (isTrue(fields.isIdea) || fields.status === "purchased");
+  return {
+    item: wishOf(fields, Number(fields.position)),
+    recipient: personOf(fields),
+    status: fields.status as ClaimStatus,
+    anonymous: isTrue(fields.anonymous),
+    given,
+    noLongerNeeded: received && !given,
+    changed: isTrue(fields.changed),
+    isIdea: isTrue(fields.isIdea),
+    inSight: !fields.keptTitle,
+  };
+}
+
+/** By recipient, and then in the order of claiming. */
+export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply> {
+  const { claims } = onlyRow(await selectMyClaims(db, { viewer }));
+  return {
+    claims: claims
+      .map(asLastSeen)
+      .sort((a, b) => byName(a, b) || Number(a.seq) - Number(b.seq))
+      .map(myClaimOf),
+  };
+}

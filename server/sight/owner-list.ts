@@ -1,39 +1,52 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import { sql } from "drizzle-orm";
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { jsonList, jsonRow, type JsonText } from "../db/json";
-import { prepared, type Db } from "../db/statement";
+import { idsIn, preparedPacks } from "../db/packed";
+import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";
 import { audienceOf, isOpenWish, managesList } from "./rules";
-import { personJson, rowPosition, wishColumns } from "./shapes";
+import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const wish = sql`wish`;
+const item = sql`item`;
 
-const selectOwnerList = prepared(
-  { viewer: "uuid", owner: "uuid" },
-  ({ viewer, owner }) => sql<{ reply: JsonText<OwnerList> }>`
-    select ${jsonRow(sql`
-      select ${personJson(sql`person`)} as owner, ${jsonList(sql`
-        select ${wishColumns(wish, rowPosition(sql`wish.rank`))}, ${audienceOf(viewer, wish)} as "groupIds"
-        from items wish where wish.owner_id = ${owner} and ${isOpenWish(wish)} order by wish.rank`)} as items`)}::text as reply
-    from people person where person.id = ${owner} and ${managesList(viewer, owner)}`,
-);
+export const groupIdsOf = ({ audience }: { audience: string }): string[] | null =>
+  audience ? idsIn(audience) : null;
 
-const newestFirst = sql`wish.received_at desc, wish.rank`;
+const selectOwnerList = preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => ({
+  onlyIf: managesList(viewer, owner),
+  packs: {
+    owners: { columns: PERSON_COLUMNS, from: sql`people person where person.id = ${owner}` },
+    wishes: {
+      columns: { ...WISH_COLUMNS, audience: audienceOf(viewer, item) },
+      from: sql`items item where item.owner_id = ${owner} and ${isOpenWish(item)}`,
+    },
+  },
+}));
 
-const selectReceived = prepared(
-  { viewer: "uuid", owner: "uuid" },
-  ({ viewer, owner }) => sql<{ reply: JsonText<ReceivedReply> }>`
-    select ${jsonRow(sql`
-      select ${jsonList(sql`
-        select ${wishColumns(wish, rowPosition(newestFirst))} from items wish
-        where wish.owner_id = ${owner} and not wish.is_idea and wish.received_at is not null
-        order by ${newestFirst}`)} as items`)}::text as reply
-    where ${managesList(viewer, owner)}`,
-);
+export async function readOwnerList(db: Db, viewer: string, owner: string): Promise<OwnerList> {
+  const { owners, wishes } = found(await selectOwnerList(db, { viewer, owner }));
+  return {
+    owner: personOf(onlyRow(owners)),
+    items: wishes
+      .sort(byRank)
+      .map((fields, position) => Object.assign(wishOf(fields, position), { groupIds: groupIdsOf(fields) })),
+  };
+}
 
-export const readOwnerList = async (db: Db, viewer: string, owner: string): Promise<JsonText<OwnerList>> =>
-  found(await selectOwnerList(db, { viewer, owner })).reply;
+const selectReceived = preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => ({
+  onlyIf: managesList(viewer, owner),
+  packs: {
+    wishes: {
+      columns: { ...WISH_COLUMNS, receivedAt: sql`extract(epoch from item.received_at)` },
+      from: sql`items item where item.owner_id = ${owner} and not item.is_idea and item.received_at is not null`,
+    },
+  },
+}));
 
-export const readReceived = async (db: Db, viewer: string, owner: string): Promise<JsonText<ReceivedReply>> =>
-  found(await selectReceived(db, { viewer, owner })).reply;
+/** The most recently received first. */
+export async function readReceived(db: Db, viewer: string, owner: string): Promise<ReceivedReply> {
+  const { wishes } = found(await selectReceived(db, { viewer, owner }));
+  return {
+    items: wishes.sort((a, b) => Number(b.receivedAt) - Number(a.receivedAt) || byRank(a, b)).map(wishOf),
+  };
+}

@@ -37,8 +37,9 @@ export const sharedGroups = (viewer: SQL, owner: SQL): SQL => sql`array(
 export const isParentOf = (viewer: SQL, owner: SQL): SQL =>
   sql`exists (select from child_parents s_parent where s_parent.child_id = ${owner} and s_parent.user_id = ${viewer})`;
 
-export const managesList = (viewer: SQL, owner: SQL): SQL =>
-  sql`(${viewer} = ${owner} or ${isParentOf(viewer, owner)})`;
+/** Here and below, a query that has settled `isParent` already passes its answer, and saves the lookups. */
+export const managesList = (viewer: SQL, owner: SQL, isParent: SQL = isParentOf(viewer, owner)): SQL =>
+  sql`(${viewer} = ${owner} or ${isParent})`;
 
 /** The groups that a limited wish was chosen for and that the viewer is in. */
 const chosenGroups = (viewer: SQL, item: SQL): SQL => sql`
@@ -55,17 +56,15 @@ export const showsInGroup = (group: SQL, item: SQL): SQL => sql`(not ${item}.lim
   select from item_groups s_shown where s_shown.item_id = ${item}.id and s_shown.group_id = ${group}))`;
 
 /** For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience. */
-export const showsTo = (viewer: SQL, item: SQL): SQL => sql`case
+export const showsTo = (viewer: SQL, item: SQL, isParent?: SQL): SQL => sql`case
   when ${item}.is_idea then ${item}.owner_id <> ${viewer}
-  when ${item}.limited then ${managesList(viewer, sql`${item}.owner_id`)} or exists (${chosenGroups(viewer, item)})
+  when ${item}.limited then ${managesList(viewer, sql`${item}.owner_id`, isParent)} or exists (${chosenGroups(viewer, item)})
   else true end`;
 
 export const seesItem = (viewer: SQL, item: SQL): SQL =>
   sql`(${showsTo(viewer, item)} and ${seesList(viewer, sql`${item}.owner_id`)})`;
 
 export const isOpenWish = (item: SQL): SQL => sql`(not ${item}.is_idea and ${item}.received_at is null)`;
-
-export const isOpenIdea = (item: SQL): SQL => sql`(${item}.is_idea and ${item}.received_at is null)`;
 
 /** For someone who sees the list: the wishes that they find on it, and that count. */
 export const isListedFor = (viewer: SQL, item: SQL): SQL =>
@@ -91,11 +90,17 @@ export const giversOf = (item: SQL): SQL =>
   sql`array(select s_giver.viewer_id from ${watchersOf(item)} s_giver where s_giver.viewer_id <> ${item}.owner_id)`;
 
 /** For a giver who sees the claim. */
-export const seesClaimer = (viewer: SQL, owner: SQL, claim: SQL): SQL =>
-  sql`(not ${claim}.anonymous or ${claim}.claimer_id = ${viewer} or ${isParentOf(viewer, owner)})`;
+export const seesClaimer = (
+  viewer: SQL,
+  claim: SQL,
+  isParent: SQL = isParentOf(viewer, sql`${claim}.owner_id`),
+): SQL => sql`(not ${claim}.anonymous or ${claim}.claimer_id = ${viewer} or ${isParent})`;
 
 /** An idea is its author's until someone claims it, and then its claimer's. Parents may always edit. */
-export const editsItem = (viewer: SQL, item: SQL): SQL => sql`case
-  when ${item}.is_idea then ${isParentOf(viewer, sql`${item}.owner_id`)} or ${viewer} is not distinct from
-    coalesce((select s_held.claimer_id from claims s_held where s_held.item_id = ${item}.id), ${item}.author_id)
-  else ${managesList(viewer, sql`${item}.owner_id`)} end`;
+export const editsItem = (
+  viewer: SQL,
+  item: SQL,
+  isParent: SQL = isParentOf(viewer, sql`${item}.owner_id`),
+): SQL => sql`(
+  ${isParent} or ${viewer} is not distinct from case when not ${item}.is_idea then ${item}.owner_id else coalesce(
+    (select s_held.claimer_id from claims s_held where s_held.item_id = ${item}.id), ${item}.author_id) end)`;

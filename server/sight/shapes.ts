@@ -1,36 +1,58 @@
-/** The API's shapes as SQL, field by field, so that a new column never reaches a reply by itself. */
+/** The API's shapes, built field by field, so that a new column never reaches a reply by itself. */
 import { sql, type SQL } from "drizzle-orm";
-import { isoTime, jsonRow } from "../db/json";
-import { seesClaimer, showsTo } from "./rules";
+import type { Person, Wish } from "@shared/api";
+import { timeIn, type Fields } from "../db/packed";
 
 export const avatarUrlOf = (person: SQL): SQL => sql`case when ${person}.photo_version is not null
   then concat('/api/people/', ${person}.id, '/avatar?v=', ${person}.photo_version) end`;
 
-export const personColumns = (person: SQL): SQL =>
-  sql`${person}.id, ${person}.type, ${person}.name, ${avatarUrlOf(person)} as "avatarUrl"`;
+/** Of a row of `people` that is called `person`. */
+export const PERSON_COLUMNS = {
+  personId: sql`person.id`,
+  type: sql`person.type`,
+  name: sql`person.name`,
+  avatarUrl: avatarUrlOf(sql`person`),
+};
 
-export const personJson = (person: SQL): SQL => jsonRow(sql`select ${personColumns(person)}`);
+export const personOf = ({ personId, type, name, avatarUrl }: Fields<typeof PERSON_COLUMNS>): Person => ({
+  id: personId,
+  type: type as Person["type"],
+  name,
+  avatarUrl: avatarUrl || null,
+});
 
-export const wishColumns = (item: SQL, position: SQL): SQL => sql`
-  ${item}.id, ${item}.title, ${item}.url, ${item}.note, ${item}.price_text as "priceText",
-  case when ${item}.photo_version is not null
-    then concat('/api/items/', ${item}.id, '/photo?v=', ${item}.photo_version) end as "photoUrl",
-  ${position} as position,
-  ${isoTime(sql`${item}.created_at`)} as "createdAt", ${isoTime(sql`${item}.updated_at`)} as "updatedAt"`;
+/** Of a row of `items` that is called `item`. */
+export const WISH_COLUMNS = {
+  id: sql`item.id`,
+  title: sql`item.title`,
+  url: sql`item.url`,
+  note: sql`item.note`,
+  priceText: sql`item.price_text`,
+  photoVersion: sql`item.photo_version`,
+  createdAt: sql`item.created_at`,
+  editedAt: sql`nullif(item.updated_at, item.created_at)`,
+  rank: sql`item.rank`,
+};
 
-/** The position of each row of a whole list. */
-export const rowPosition = (order: SQL): SQL => sql`(row_number() over (order by ${order}))::int - 1`;
+export function wishOf(fields: Fields<typeof WISH_COLUMNS>, position: number): Wish {
+  const createdAt = timeIn(fields.createdAt);
+  return {
+    id: fields.id,
+    title: fields.title,
+    url: fields.url || null,
+    note: fields.note || null,
+    priceText: fields.priceText || null,
+    photoUrl: fields.photoVersion ? `/api/items/${fields.id}/photo?v=${fields.photoVersion}` : null,
+    position,
+    createdAt,
+    updatedAt: fields.editedAt ? timeIn(fields.editedAt) : createdAt,
+  };
+}
 
-/** The position of one item: how many of its kind the viewer finds before it. */
-export const positionFor = (viewer: SQL, item: SQL): SQL => sql`(
-  select count(*)::int from items earlier
-  where earlier.owner_id = ${item}.owner_id and earlier.is_idea = ${item}.is_idea and earlier.rank < ${item}.rank
-    and earlier.received_at is null and ${showsTo(viewer, sql`earlier`)})`;
+export const byRank = (a: { rank: string }, b: { rank: string }): number => Number(a.rank) - Number(b.rank);
 
-/** Null for the owner, whatever the query around it does. */
-export const claimJson = (viewer: SQL, owner: SQL, claim: SQL): SQL => sql`
-  case when ${claim}.item_id is not null and ${owner} <> ${viewer} then ${jsonRow(sql`
-    select ${claim}.status, ${claim}.anonymous, ${claim}.claimer_id = ${viewer} as mine,
-      case when ${seesClaimer(viewer, owner, claim)}
-        then ${jsonRow(sql`select giver.id, giver.name from people giver where giver.id = ${claim}.claimer_id`)}
-      end as claimer`)} end`;
+const collator = new Intl.Collator("en");
+
+/** People of one name keep their order through the time of their creation. */
+export const byName = (a: { name: string; since: string }, b: { name: string; since: string }): number =>
+  collator.compare(a.name, b.name) || Number(a.since > b.since) - Number(a.since < b.since);

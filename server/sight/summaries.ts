@@ -1,79 +1,114 @@
-/** People with the counts that one viewer may know. */
+/** People and groups with the counts that one viewer may know. */
 import { sql, type SQL } from "drizzle-orm";
-import type { PeopleReply, Role, Summary } from "@shared/api";
-import { isoTime, jsonList, jsonRow, type JsonText } from "../db/json";
+import type { GroupMember, PeopleReply, Role, Summary } from "@shared/api";
+import { idsIn, preparedPacks, timeIn, type Fields } from "../db/packed";
 import { onlyRow, prepared, type Db } from "../db/statement";
-import { isInGroup, isListedFor, listsOpenTo, sharedGroups } from "./rules";
-import { personColumns } from "./shapes";
+import { found } from "../lib/refusal";
+import { claimedCount, giftsBy, wishCount } from "./counts";
+import { isInGroup, listsOpenTo, sharedGroups } from "./rules";
+import { byName, PERSON_COLUMNS, personOf } from "./shapes";
 
-const wish = sql`wish`;
-const person = sql`person`;
+const personId = sql`person.id`;
 
-/** A table of `owner_id` and `gifts`: what the viewer has claimed for each person and not yet given. */
-const giftsBy = (viewer: SQL): SQL => sql`(
-  select gift.owner_id, count(*)::int as gifts from claims claim join items gift on gift.id = claim.item_id
-  where claim.claimer_id = ${viewer} and gift.received_at is null group by gift.owner_id)`;
+type SummaryColumns = typeof PERSON_COLUMNS & { wishes: SQL; claimed: SQL };
 
-/** Summaries of the `person` rows in `source`, the viewer's own left out. */
-const summariesOfOthers = (viewer: SQL, source: SQL, moreColumns: SQL): SQL => sql`
-  select ${personColumns(person)}, tally.wishes as "itemCount", tally.wishes - tally.taken as "availableCount",
-    coalesce(mine.gifts, 0) as "myClaimCount", ${moreColumns}
-  from ${source}
-  cross join lateral (
-    select count(*)::int as wishes, count(claim.item_id)::int as taken
-    from items wish left join claims claim on claim.item_id = wish.id
-    where wish.owner_id = person.id and ${isListedFor(viewer, wish)}) tally
-  left join ${giftsBy(viewer)} mine on mine.owner_id = person.id
-  where person.id <> ${viewer}`;
+const summaryColumns = (viewer: SQL): SummaryColumns => ({
+  ...PERSON_COLUMNS,
+  wishes: wishCount(viewer, personId),
+  claimed: claimedCount(viewer, personId),
+});
 
-const selectPeople = prepared(
-  { viewer: "uuid" },
-  ({ viewer }) => sql<{ reply: JsonText<PeopleReply> }>`
-    select ${jsonRow(sql`
-      select ${jsonList(sql`
-        ${summariesOfOthers(
-          viewer,
-          sql`${listsOpenTo(viewer)} seen join people person on person.id = seen.owner_id`,
-          sql`${sharedGroups(viewer, sql`person.id`)} as "groupIds"`,
-        )} order by lower(person.name), person.created_at`)} as people`)}::text as reply`,
-);
+const giftsPack = (viewer: SQL): { columns: { ownerId: SQL }; from: SQL } => ({
+  columns: { ownerId: sql`gift.owner_id` },
+  from: giftsBy(viewer),
+});
 
-export const readPeople = async (db: Db, viewer: string): Promise<JsonText<PeopleReply>> =>
-  onlyRow(await selectPeople(db, { viewer })).reply;
-
-export interface RosterEntry extends Summary {
-  role: Role | "child";
-  joinedAt: string;
-  /** The order of joining. It must not leave the server. */
-  seq: number;
-  parentIds: string[] | null;
+function summariser(
+  viewer: string,
+  gifts: { ownerId: string }[],
+): (fields: Fields<SummaryColumns>) => Summary {
+  const giftCounts = new Map<string, number>();
+  for (const { ownerId } of gifts) giftCounts.set(ownerId, (giftCounts.get(ownerId) ?? 0) + 1);
+  return (fields) => {
+    const itemCount = Number(fields.wishes);
+    if (fields.personId === viewer) return Object.assign(personOf(fields), { itemCount });
+    return Object.assign(personOf(fields), {
+      itemCount,
+      availableCount: itemCount - Number(fields.claimed),
+      myClaimCount: giftCounts.get(fields.personId) ?? 0,
+    });
+  };
 }
+
+const selectPeople = preparedPacks({ viewer: "uuid" }, ({ viewer }) => ({
+  packs: {
+    gifts: giftsPack(viewer),
+    people: {
+      columns: {
+        ...summaryColumns(viewer),
+        since: sql`person.created_at`,
+        groupIds: sharedGroups(viewer, personId),
+      },
+      from: sql`${listsOpenTo(viewer)} seen join people person on person.id = seen.owner_id where person.id <> ${viewer}`,
+    },
+  },
+}));
+
+export async function readPeople(db: Db, viewer: string): Promise<PeopleReply> {
+  const { gifts, people } = onlyRow(await selectPeople(db, { viewer }));
+  const summaryOf = summariser(viewer, gifts);
+  return {
+    people: people
+      .sort(byName)
+      .map((fields) => Object.assign(summaryOf(fields), { groupIds: idsIn(fields.groupIds) })),
+  };
+}
+
+const selectRoster = preparedPacks({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) => ({
+  onlyIf: isInGroup(viewer, group),
+  packs: {
+    groups: {
+      columns: { name: sql`name`, inviteCode: sql`invite_code` },
+      from: sql`groups where id = ${group}`,
+    },
+    gifts: giftsPack(viewer),
+    places: {
+      columns: {
+        ...summaryColumns(viewer),
+        role: sql`place.role`,
+        joinedAt: sql`place.joined_at`,
+        seq: sql`place.seq`,
+        parentIds: sql`case when place.role = 'child'
+          then array(select link.user_id from child_parents link where link.child_id = person.id) end`,
+      },
+      from: sql`memberships place join people person on person.id = place.person_id where place.group_id = ${group}`,
+    },
+  },
+}));
 
 export interface Roster {
   name: string;
   inviteCode: string;
-  own: RosterEntry & { role: Role };
-  others: RosterEntry[];
+  role: Role;
+  members: GroupMember[];
 }
 
-const selectRoster = prepared({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) => {
-  const source = sql`memberships place join people person on person.id = place.person_id and place.group_id = ${group}`;
-  const placeColumns = sql`place.role, ${isoTime(sql`place.joined_at`)} as "joinedAt", place.seq,
-    case when place.role = 'child'
-      then array(select link.user_id from child_parents link where link.child_id = person.id) end as "parentIds"`;
-  return sql<Roster>`
-    select circle.name, circle.invite_code as "inviteCode",
-      ${jsonRow(sql`
-        select ${personColumns(person)}, ${placeColumns}, (select count(*)::int from items wish
-          where wish.owner_id = ${viewer} and ${isListedFor(viewer, wish)}) as "itemCount"
-        from ${source} where person.id = ${viewer}`)} as own,
-      ${jsonList(summariesOfOthers(viewer, source, placeColumns))} as others
-    from groups circle where circle.id = ${group} and ${isInGroup(viewer, group)}`;
-});
+/** Members in the order of joining, each with those of their children who are in the group. */
+export async function readRoster(db: Db, viewer: string, group: string): Promise<Roster> {
+  const { groups, gifts, places } = found(await selectRoster(db, { viewer, group }));
+  const summaryOf = summariser(viewer, gifts);
+  places.sort((a, b) => Number(a.seq) - Number(b.seq));
 
-/** Everyone in a group. The viewer's own entry is counted without touching claims. */
-export const readRoster = (db: Db, viewer: string, group: string): Promise<Roster[]> =>
-  selectRoster(db, { viewer, group });
+  const members = new Map<string, GroupMember>();
+  for (const place of places.filter(({ role }) => role !== "child")) {
+    const standing = { role: place.role as Role, joinedAt: timeIn(place.joinedAt), children: [] };
+    members.set(place.personId, Object.assign(summaryOf(place), standing));
+  }
+  for (const place of places) {
+    for (const parentId of idsIn(place.parentIds)) members.get(parentId)?.children.push(summaryOf(place));
+  }
+  return { ...onlyRow(groups), role: members.get(viewer)?.role ?? "member", members: [...members.values()] };
+}
 
 export interface GroupTally {
   id: string;
@@ -91,7 +126,7 @@ const selectGroupTallies = prepared(
     from memberships own join groups circle on circle.id = own.group_id
     cross join lateral (
       select count(*) filter (where place.role <> 'child')::int as "memberCount", count(*)::int - 1 as total,
-        count(*) filter (where place.person_id in (select owner_id from ${giftsBy(viewer)} mine))::int as covered
+        count(*) filter (where place.person_id in (select gift.owner_id from ${giftsBy(viewer)}))::int as covered
       from memberships place where place.group_id = own.group_id) tally
     where own.person_id = ${viewer} order by own.seq`,
 );

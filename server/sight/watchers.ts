@@ -47,7 +47,7 @@ const selectNameReaders = prepared(
   ({ claimer }) => sql<{ id: string; ownerId: string }>`
     select distinct reader.id, item.owner_id as "ownerId"
     from claims claim join items item on item.id = claim.item_id cross join lateral unnest(${giversOf(item)}) reader (id)
-    where claim.claimer_id = ${claimer} and ${seesClaimer(sql`reader.id`, sql`item.owner_id`, sql`claim`)}`,
+    where claim.claimer_id = ${claimer} and ${seesClaimer(sql`reader.id`, sql`claim`)}`,
 );
 
 /** Signals those who read the actor's name on a claim, whatever their group. */

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { CLAIM_STATUSES } from "@shared/api";
 import { arrivalOrder, cascade, stamp } from "./columns";
 import { items } from "./items";
@@ -12,9 +12,10 @@ export const claims = pgTable(
   "claims",
   {
     /** The primary key, so one wish has at most one claim. */
-    itemId: uuid()
-      .primaryKey()
-      .references(() => items.id, cascade),
+    itemId: uuid().primaryKey(),
+    /** Copies of the item's own, which the foreign key keeps exact. They let a list's claims be counted alone. */
+    ownerId: uuid().notNull(),
+    isCommon: boolean().notNull(),
     claimerId: uuid()
       .notNull()
       .references(() => accounts.id, cascade),
@@ -29,7 +30,15 @@ export const claims = pgTable(
     seq: arrivalOrder(),
   },
   (table) => [
+    foreignKey({
+      name: "claims_item_fk",
+      columns: [table.itemId, table.ownerId, table.isCommon],
+      foreignColumns: [items.id, items.ownerId, items.isCommon],
+    })
+      .onDelete("cascade")
+      .onUpdate("cascade"),
     index().on(table.claimerId),
+    index().on(table.ownerId, table.isCommon),
     check("kept_together", sql`(${table.keptTitle} is null) = (${table.keptRecipient} is null)`),
   ],
 );

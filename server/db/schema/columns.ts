@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { bigint, customType, timestamp, uuid } from "drizzle-orm/pg-core";
+import { bigint, check, customType, timestamp, uuid, type PgColumn } from "drizzle-orm/pg-core";
 
 export const randomId = () => uuid().primaryKey().defaultRandom();
 
@@ -14,6 +14,16 @@ export const stamp = () =>
 export const arrivalOrder = () => bigint({ mode: "number" }).notNull().generatedByDefaultAsIdentity();
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+/** Keeps the separators of `db/packed.ts` out of users' text. */
+export const plainText = (name: string, ...columns: PgColumn[]) =>
+  check(
+    name,
+    sql`${sql.join(
+      columns.map((column) => sql`coalesce(${column}, '')`),
+      sql` || `,
+    )} !~ '[\\x1e\\x1f]'`,
+  );
 
 export const cascade = { onDelete: "cascade" } as const;
 export const setNull = { onDelete: "set null" } as const;

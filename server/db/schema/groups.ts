@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
+import { arrivalOrder, cascade, plainText, randomId, setNull, stamp } from "./columns";
 import { accounts, people } from "./people";
 
 export const groups = pgTable(
@@ -14,6 +14,7 @@ export const groups = pgTable(
   },
   (table) => [
     check("invite_code_format", sql`${table.inviteCode} ~ '^[A-HJ-NP-Z2-9]{8}$'`),
+    plainText("plain_name", table.name),
     index().on(table.createdBy),
   ],
 );

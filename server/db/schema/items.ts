@@ -8,9 +8,10 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from "drizzle-orm/pg-core";
-import { bytes, cascade, instant, randomId, setNull, stamp } from "./columns";
+import { bytes, cascade, instant, plainText, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { accounts, people } from "./people";
 
@@ -35,11 +36,23 @@ export const items = pgTable(
     /** Shown only in the groups of `item_groups`, and so private when there are none. */
     limited: boolean().notNull().default(false),
     receivedAt: instant(),
+    /** An open wish that everyone who sees the list finds on it. These are counted from an index alone. */
+    isCommon: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`not is_idea and not limited and received_at is null`),
     createdAt: stamp(),
     updatedAt: stamp(),
   },
   (table) => [
     index().on(table.ownerId, table.isIdea, table.rank),
+    index("items_common_index")
+      .on(table.ownerId, table.rank)
+      .where(sql`${table.isCommon}`),
+    index("items_limited_index")
+      .on(table.ownerId, table.rank)
+      .where(sql`${table.limited}`),
+    unique("items_as_claimed").on(table.id, table.ownerId, table.isCommon),
+    plainText("plain_words", table.title, table.url, table.note, table.priceText),
     index()
       .on(table.authorId)
       .where(sql`${table.authorId} is not null`),

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { boolean, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
 import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
@@ -55,6 +56,9 @@ export const notices = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.seq),
+    index("notices_unread_index")
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
     index().on(table.listOwnerId),
     index().on(table.itemId),
   ],

@@ -1,18 +1,22 @@
 import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import type { Background } from "@shared/api";
-import { arrivalOrder, cascade, randomId, stamp } from "./columns";
+import { arrivalOrder, cascade, plainText, randomId, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);
 
 /** Everyone who has a list. Deleting a row here deletes the account or child with all that it owns. */
-export const people = pgTable("people", {
-  id: randomId(),
-  type: personType().notNull(),
-  name: text().notNull(),
-  /** Changes with the avatar, and so does its address. */
-  photoVersion: uuid(),
-  createdAt: stamp(),
-});
+export const people = pgTable(
+  "people",
+  {
+    id: randomId(),
+    type: personType().notNull(),
+    name: text().notNull(),
+    /** Changes with the avatar, and so does its address. */
+    photoVersion: uuid(),
+    createdAt: stamp(),
+  },
+  (table) => [plainText("plain_name", table.name)],
+);
 
 export const accounts = pgTable("users", {
   id: uuid()
