@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ModalScreen } from "@/components/ui/FormScreen";
+import { JoinForm } from "@/components/groups/entry/JoinForm";
 
 export default function InviteLinkRoute(): ReactNode {
-  return <ModalScreen title="Join a group" />;
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <JoinForm key={code} linkedCode={code} />;
 }

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { ModalScreen } from "@/components/ui/FormScreen";
-
-export default function JoinRoute(): ReactNode {
-  return <ModalScreen title="Join with code" />;
-}
+export { JoinForm as default } from "@/components/groups/entry/JoinForm";

@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { TabScreen } from "@/components/ui/Screens";
+import { HomeScreen } from "@/components/groups/home/HomeScreen";
 
 export default function GroupsRoute(): ReactNode {
-  return <TabScreen title="Groups" />;
+  const { person } = useLocalSearchParams<{ person?: string }>();
+  return <HomeScreen personId={person || undefined} />;
 }

@@ -1,6 +1,13 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { PushedScreen } from "@/components/ui/Screens";
+import { ActivityFeed } from "@/components/groups/activity/ActivityFeed";
+import { listAddress } from "@/components/groups/addresses";
+import { GroupPage } from "@/components/groups/GroupPage";
 
 export default function ActivityRoute(): ReactNode {
-  return <PushedScreen title="Activity" />;
+  return (
+    <GroupPage title="Activity" scroll={false}>
+      {({ id }) => <ActivityFeed groupId={id} onOpen={(personId) => router.push(listAddress(personId))} />}
+    </GroupPage>
+  );
 }

@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PushedScreen } from "@/components/ui/Screens";
+import { GroupScreen } from "@/components/groups/roster/GroupScreen";
 
 export default function GroupRoute(): ReactNode {
-  return <PushedScreen title="Group" />;
+  const { groupId, person } = useLocalSearchParams<{ groupId: string; person?: string }>();
+  return <GroupScreen groupId={groupId} personId={person} />;
 }

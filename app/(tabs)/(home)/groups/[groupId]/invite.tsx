@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
-import { PushedScreen } from "@/components/ui/Screens";
+import { InviteCard } from "@/components/groups/admin/InviteCard";
+import { GroupPage } from "@/components/groups/GroupPage";
 
 export default function InviteRoute(): ReactNode {
-  return <PushedScreen title="Invite" />;
+  return (
+    <GroupPage title="Invite people" forAdmins>
+      {(group) => <InviteCard group={group} />}
+    </GroupPage>
+  );
 }

@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
-import { PushedScreen } from "@/components/ui/Screens";
+import { GroupSettings } from "@/components/groups/admin/GroupSettings";
+import { GroupPage } from "@/components/groups/GroupPage";
 
 export default function GroupSettingsRoute(): ReactNode {
-  return <PushedScreen title="Group settings" />;
+  return (
+    <GroupPage title="Group settings" forAdmins scroll={false}>
+      {(group) => <GroupSettings group={group} />}
+    </GroupPage>
+  );
 }

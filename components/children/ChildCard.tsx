@@ -1,0 +1,75 @@
+import type { Child } from "@shared/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { listAddress } from "@/components/groups/addresses";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { column } from "@/components/ui/column";
+import { GlyphButton } from "@/components/ui/GlyphButton";
+import { Hairline, Panel } from "@/components/ui/Panel";
+import { Portrait } from "@/components/ui/Portrait";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE } from "@/constants/metrics";
+import { useMe } from "@/context/session";
+import { useDeleteChild } from "@/hooks/children";
+import { useToday } from "@/hooks/useToday";
+import { askToConfirm } from "@/lib/confirmation";
+import { childDeletionQuestion, factsAbout } from "./childWords";
+
+export function ChildCard({ child }: { child: Child }): ReactNode {
+  const { id, name } = child;
+  const facts = factsAbout(child, useMe().id, useToday());
+  const deleteChild = useDeleteChild();
+
+  const askToDelete = async (): Promise<void> => {
+    if (await askToConfirm(childDeletionQuestion(child))) deleteChild.attempt(id);
+  };
+
+  return (
+    <Panel flush>
+      <View style={styles.about}>
+        <Portrait person={child} />
+        <View style={column.fill}>
+          <Txt kind="name" level={2}>
+            {name}
+          </Txt>
+          {facts.map((fact) => (
+            <Txt key={fact} kind="detail" ink="muted">
+              {fact}
+            </Txt>
+          ))}
+        </View>
+      </View>
+      <Hairline />
+      <View style={styles.actions}>
+        <ActionButton
+          title="Open list"
+          label={`Open list of ${name}`}
+          icon="gift-outline"
+          look="quiet"
+          compact
+          onPress={() => router.push(listAddress(id))}
+          style={styles.open}
+        />
+        <GlyphButton
+          icon="create-outline"
+          label={`Edit ${name}`}
+          ink="muted"
+          onPress={() => router.push({ pathname: "/child", params: { childId: id } })}
+        />
+        <GlyphButton
+          icon="trash-outline"
+          label={`Delete ${name}`}
+          ink="muted"
+          onPress={() => void askToDelete()}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.lg },
+  actions: { flexDirection: "row", alignItems: "center", padding: SPACE.xs },
+  open: { marginRight: "auto" },
+});

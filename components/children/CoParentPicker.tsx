@@ -1,0 +1,49 @@
+import type { Child, Recipient } from "@shared/api";
+import type { ReactNode } from "react";
+import { FewOfMany } from "@/components/groups/FewOfMany";
+import { inSeries } from "@/components/groups/groupWords";
+import { Loaded } from "@/components/ui/Loaded";
+import { Portrait } from "@/components/ui/Portrait";
+import { LinkRow } from "@/components/ui/Rows";
+import { Sheet } from "@/components/ui/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { useAddParent } from "@/hooks/children";
+import { useGroups } from "@/hooks/groups";
+import { usePeople } from "@/hooks/people";
+import { askToConfirm } from "@/lib/confirmation";
+import { coParentQuestion } from "./childWords";
+
+export function CoParentPicker({ child, onClose }: { child: Child; onClose: () => void }): ReactNode {
+  const groups = useGroups().data ?? [];
+  const addParent = useAddParent();
+
+  const choose = async (person: Recipient): Promise<void> => {
+    if (await askToConfirm(coParentQuestion(child, person)))
+      addParent.attempt({ childId: child.id, userId: person.id }, onClose);
+  };
+
+  const candidates = (people: Recipient[]): ReactNode => {
+    const adults = people.filter(({ id, type }) => type === "user" && !child.parentIds.includes(id));
+    if (adults.length === 0)
+      return <Txt ink="muted">A co-parent must be in one of your groups. Invite them to one first.</Txt>;
+    return (
+      <FewOfMany searchLabel="Search members" choices={adults}>
+        {(person) => (
+          <LinkRow
+            key={person.id}
+            title={person.name}
+            detail={inSeries(groups.filter(({ id }) => person.groupIds.includes(id)).map(({ name }) => name))}
+            leading={<Portrait person={person} size={36} />}
+            onPress={() => void choose(person)}
+          />
+        )}
+      </FewOfMany>
+    );
+  };
+
+  return (
+    <Sheet visible title="Add a co-parent" onClose={onClose}>
+      <Loaded query={usePeople()}>{candidates}</Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Child, Person } from "@shared/api";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FormSection } from "@/components/groups/FormSection";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { column } from "@/components/ui/column";
+import { Portrait } from "@/components/ui/Portrait";
+import { LinkRow, RowGroup } from "@/components/ui/Rows";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE } from "@/constants/metrics";
+import { useMe } from "@/context/session";
+import { useRemoveParent } from "@/hooks/children";
+import { askToConfirm } from "@/lib/confirmation";
+import { parentRemovalQuestion, steppingDownQuestion } from "./childWords";
+import { CoParentPicker } from "./CoParentPicker";
+
+interface ParentsProps {
+  child: Child;
+  /** Runs the request after which the child is no longer the viewer's, and then leaves. */
+  runAndLeave: (request: () => Promise<unknown>) => void;
+}
+
+export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
+  const me = useMe();
+  const removeParent = useRemoveParent();
+  const [picking, setPicking] = useState(false);
+  const [longestStanding] = child.parents;
+  const mayRemoveOthers = longestStanding?.id === me.id;
+
+  const stepDown = async (): Promise<void> => {
+    if (await askToConfirm(steppingDownQuestion(child)))
+      runAndLeave(() => removeParent.send({ childId: child.id, userId: me.id }));
+  };
+
+  const remove = async (parent: Person): Promise<void> => {
+    if (await askToConfirm(parentRemovalQuestion(child, parent)))
+      removeParent.attempt({ childId: child.id, userId: parent.id });
+  };
+
+  const actionFor = (parent: Person): ReactNode => {
+    const look = { look: "quietDestructive", compact: true } as const;
+    if (parent.id === me.id)
+      return (
+        child.parents.length > 1 && (
+          <ActionButton title="Step down" onPress={() => void stepDown()} {...look} />
+        )
+      );
+    return (
+      mayRemoveOthers && (
+        <ActionButton
+          title="Remove"
+          label={`Remove ${parent.name}`}
+          onPress={() => void remove(parent)}
+          {...look}
+        />
+      )
+    );
+  };
+
+  const whoRemoves = mayRemoveOthers
+    ? ""
+    : ` Only ${longestStanding?.name}, who came first, can remove another parent.`;
+  return (
+    <FormSection title="Parents" explanation={`They edit this list and see every claim on it.${whoRemoves}`}>
+      <RowGroup>
+        {child.parents.map((parent) => (
+          <View key={parent.id} style={styles.parent}>
+            <Portrait person={parent} size={36} />
+            <Txt kind="strong" style={column.fill}>
+              {parent.id === me.id ? `${parent.name} (you)` : parent.name}
+            </Txt>
+            {actionFor(parent)}
+          </View>
+        ))}
+        <LinkRow icon="person-add-outline" title="Add a co-parent" onPress={() => setPicking(true)} />
+      </RowGroup>
+      {picking && <CoParentPicker child={child} onClose={() => setPicking(false)} />}
+    </FormSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  parent: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingLeft: SPACE.lg,
+    paddingVertical: 6,
+  },
+});

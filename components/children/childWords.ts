@@ -1,0 +1,53 @@
+import type { Child, Person } from "@shared/api";
+import { dateInWords } from "@/components/events/occasionWords";
+import { counted, inSeries } from "@/components/groups/groupWords";
+import type { Question } from "@/lib/confirmation";
+
+/** One line for each thing that is known of a child. */
+export function factsAbout(
+  { birthday, groupIds, parents }: Child,
+  viewerId: string,
+  today: string,
+): string[] {
+  const coParents = parents.filter(({ id }) => id !== viewerId).map(({ name }) => name);
+  return [
+    birthday && `Born ${dateInWords(birthday, today)}`,
+    groupIds.length === 0 ? "In none of your groups" : `In ${counted(groupIds.length, "group")}`,
+    coParents.length > 0 && `Managed with ${inSeries(coParents)}`,
+  ].filter((fact) => typeof fact === "string");
+}
+
+export const childDeletionQuestion = ({ name, parents }: Child): Question => ({
+  title: `Delete ${name}'s profile?`,
+  message:
+    `Their list and the claims on it are deleted for good${parents.length > 1 ? ", for the other parents too" : ""}. ` +
+    "Anyone who had claimed a gift is told.",
+  confirmLabel: "Delete",
+  destructive: true,
+});
+
+export const coParentQuestion = (child: Child, { name }: Person): Question => ({
+  title: `Make ${name} a co-parent?`,
+  message:
+    `${name} will see every claim on ${child.name}'s list and who made it, even anonymous ones. ` +
+    "They can edit the list, show it in their own groups, add co-parents and delete the profile.",
+  confirmLabel: "Add co-parent",
+});
+
+export const parentRemovalQuestion = (child: Child, { name }: Person): Question => ({
+  title: `Remove ${name} as a parent?`,
+  message:
+    `${name} will no longer manage ${child.name}'s list or see who claimed anonymously. ` +
+    `${child.name} leaves any group that has none of the remaining parents in it.`,
+  confirmLabel: "Remove",
+  destructive: true,
+});
+
+export const steppingDownQuestion = ({ name }: Child): Question => ({
+  title: "Step down as a parent?",
+  message:
+    `You'll no longer manage ${name}'s list, and only another parent can add you again. ` +
+    `${name} leaves any group that has none of the remaining parents in it.`,
+  confirmLabel: "Step down",
+  destructive: true,
+});

@@ -1,0 +1,24 @@
+import type { GroupOverview } from "@shared/api";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ProgressLine } from "@/components/ui/ProgressLine";
+import { Txt } from "@/components/ui/Txt";
+import { coverageInWords } from "./groupWords";
+
+/** For how many of a group's other people the viewer has a gift. */
+export function Coverage({ coverage }: Pick<GroupOverview, "coverage">): ReactNode {
+  const { covered, total } = coverage;
+  if (total === 0) return null;
+  return (
+    <View style={styles.coverage}>
+      <Txt kind="label" ink={covered === total ? "success" : "text"}>
+        {coverageInWords(coverage)}
+      </Txt>
+      <View aria-hidden>
+        <ProgressLine label="Gifts" done={covered} total={total} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ coverage: { gap: 6 } });

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE } from "@/constants/metrics";
+
+interface FormSectionProps {
+  title: string;
+  explanation: string;
+  children: ReactNode;
+}
+
+export function FormSection({ title, explanation, children }: FormSectionProps): ReactNode {
+  return (
+    <View style={styles.section}>
+      <View>
+        <Txt kind="strong" level={2}>
+          {title}
+        </Txt>
+        <Txt kind="detail" ink="muted">
+          {explanation}
+        </Txt>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACE.sm, marginTop: SPACE.sm } });

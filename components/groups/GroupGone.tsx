@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+
+export const backToGroups = (): void => router.dismissTo("/");
+
+export function GroupGone(): ReactNode {
+  return (
+    <Blank
+      icon="people-outline"
+      ink="muted"
+      title="You're not in this group"
+      message="It was deleted, or you are no longer a member. An admin can invite you again."
+    >
+      <ActionButton title="Back to Groups" onPress={backToGroups} />
+    </Blank>
+  );
+}

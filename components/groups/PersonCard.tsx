@@ -1,0 +1,66 @@
+import type { Summary } from "@shared/api";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { column } from "@/components/ui/column";
+import { Glyph } from "@/components/ui/Glyph";
+import { Panel } from "@/components/ui/Panel";
+import { Portrait } from "@/components/ui/Portrait";
+import { Tag } from "@/components/ui/Tag";
+import { Txt } from "@/components/ui/Txt";
+import { SPACE } from "@/constants/metrics";
+import { useMe } from "@/context/session";
+import { useStanding } from "./useStanding";
+
+interface PersonCardProps {
+  person: Summary;
+  isAdmin?: boolean;
+  selected: boolean;
+  onOpen: (personId: string) => void;
+}
+
+export function PersonCard({ person, isAdmin, selected, onOpen }: PersonCardProps): ReactNode {
+  const isChild = person.type === "child";
+  const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
+  const { wishes, gifts, spoken } = useStanding(person, name);
+  return (
+    <Panel
+      flush
+      label={[spoken, isAdmin && "admin", isChild && "child"].filter(Boolean).join(", ")}
+      selected={selected}
+      onPress={() => onOpen(person.id)}
+      style={styles.card}
+    >
+      <Portrait person={person} size={isChild ? 40 : 48} />
+      <View style={[column.fill, styles.words]}>
+        <View style={styles.title}>
+          <Txt kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>
+            {name}
+          </Txt>
+          {isAdmin && <Label text="Admin" ink="accent" />}
+          {isChild && <Label text="Child" ink="child" />}
+        </View>
+        <Txt kind="detail" ink="muted">
+          {wishes}
+        </Txt>
+        {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
+      </View>
+      <Glyph name="chevron-forward" size={18} ink={selected ? "accent" : "muted"} />
+    </Panel>
+  );
+}
+
+/** Keeps its width, so that a long name gives way. */
+function Label(props: { text: string; ink: "accent" | "child" }): ReactNode {
+  return (
+    <View>
+      <Tag {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
+  words: { gap: 2 },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
+  name: { maxWidth: "100%" },
+});

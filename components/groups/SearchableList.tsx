@@ -1,0 +1,60 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Blank } from "@/components/ui/Blank";
+import { LongList } from "@/components/ui/LongList";
+import { SearchField } from "@/components/ui/SearchField";
+import { SPACE } from "@/constants/metrics";
+import { SEARCH_FROM } from "./nameSearch";
+
+interface SearchableListProps<Row> {
+  searchLabel: string;
+  /** How many names there are to find. A few need no search. */
+  size: number;
+  rowsFor: (search: string) => Row[];
+  renderRow: (row: Row) => ReactNode;
+  /** It gives way to the results of a search. */
+  header?: ReactElement;
+}
+
+/** A long column of cards, under a search field once there are many. */
+export function SearchableList<Row extends { key: string; kind?: string }>(
+  props: SearchableListProps<Row>,
+): ReactNode {
+  const { searchLabel, size, rowsFor, renderRow, header } = props;
+  const list = useRef<FlashListRef<Row>>(null);
+  const [typed, setTyped] = useState("");
+  const search = typed.trim();
+
+  const searchFor = (text: string): void => {
+    setTyped(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  return (
+    <>
+      {(size >= SEARCH_FROM || typed !== "") && (
+        <View style={styles.search}>
+          <SearchField label={searchLabel} value={typed} onChangeText={searchFor} />
+        </View>
+      )}
+      <LongList
+        ref={list}
+        data={rowsFor(search)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={search ? null : header}
+        ListEmptyComponent={
+          <Blank icon="search" ink="muted" title="No matches" message="Check the spelling, or type less." />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter, paddingTop: 2, paddingBottom: SPACE.md },
+  row: { paddingBottom: SPACE.md },
+});

@@ -1,0 +1,62 @@
+import { router, useNavigation } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { PersonList } from "@/components/lists/PersonList";
+import { column } from "@/components/ui/column";
+import { BackAction } from "@/components/ui/ScreenHeader";
+import { useIsWide } from "@/components/ui/useIsWide";
+import { usePalette } from "@/context/appearance";
+
+const SIDE = { least: 320, most: 420, share: 0.35 };
+
+interface TwoPanesProps {
+  /** Whose list is open. It comes from `?person=`, so it outlasts a rotation. */
+  personId: string | undefined;
+  groupId?: string;
+  /** Fills the second pane while no list is open. */
+  resting: ReactNode;
+  /** The first pane. */
+  children: ReactNode;
+}
+
+export const showBeside = (personId: string | undefined): void => router.setParams({ person: personId });
+
+/** People on the left and a list on the right. Where only one fits, an open list covers the people. */
+export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps): ReactNode {
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const wide = useIsWide();
+  const width = Math.min(
+    SIDE.most,
+    Math.max(SIDE.least, Math.round(useWindowDimensions().width * SIDE.share)),
+  );
+
+  // A list opened on a phone was pushed over this same screen. One opened beside it has no such twin.
+  const closeList = (): void => {
+    const [top, beneath] = [...(navigation.getState()?.routes ?? [])].reverse();
+    if (top?.name === beneath?.name) router.back();
+    else showBeside(undefined);
+  };
+
+  return (
+    <View style={styles.panes}>
+      {(wide || !personId) && (
+        <View style={wide ? [styles.side, { width, borderColor: palette.hairline }] : column.fill}>
+          {children}
+        </View>
+      )}
+      {(wide || personId !== undefined) && (
+        <View style={column.fill}>
+          <BackAction value={wide ? null : closeList}>
+            {personId ? <PersonList key={personId} ownerId={personId} groupId={groupId} /> : resting}
+          </BackAction>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  side: { borderRightWidth: 1 },
+});

@@ -1,0 +1,109 @@
+import type { ActivityEntry, ActivityKind } from "@shared/api";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { column } from "@/components/ui/column";
+import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { Loaded } from "@/components/ui/Loaded";
+import { LongList } from "@/components/ui/LongList";
+import { Panel } from "@/components/ui/Panel";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import type { Ink } from "@/constants/palette";
+import { usePalette } from "@/context/appearance";
+import { useActivity } from "@/hooks/activity";
+import { useToday } from "@/hooks/useToday";
+import { timeOfDay } from "../groupWords";
+import { dayInWords, entryInWords } from "./activityWords";
+
+const KIND_LOOKS: Record<ActivityKind, { icon: GlyphName; ink: Ink }> = {
+  member_joined: { icon: "person-add-outline", ink: "success" },
+  item_added: { icon: "gift-outline", ink: "accent" },
+  child_added: { icon: "happy-outline", ink: "child" },
+};
+
+interface EntryCardProps {
+  entry: ActivityEntry;
+  previous: ActivityEntry | undefined;
+  onOpen: (personId: string) => void;
+}
+
+function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
+  const palette = usePalette();
+  const today = useToday();
+  const { icon, ink } = KIND_LOOKS[entry.kind];
+  const [sentence, day, time] = [entryInWords(entry), dayInWords(entry, today), timeOfDay(entry.createdAt)];
+  return (
+    <View style={styles.entry}>
+      {(!previous || dayInWords(previous, today) !== day) && (
+        <Txt kind="label" ink="muted" level={2} style={previous && styles.laterDay}>
+          {day}
+        </Txt>
+      )}
+      <Panel
+        flush
+        label={`${sentence}, ${day} at ${time}`}
+        onPress={() => onOpen(entry.listOwner.id)}
+        style={styles.card}
+      >
+        <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
+          <Glyph name={icon} size={20} ink={ink} />
+        </View>
+        <Txt style={column.fill}>{sentence}</Txt>
+        <Txt kind="detail" ink="muted">
+          {time}
+        </Txt>
+      </Panel>
+    </View>
+  );
+}
+
+/** Newest first, a page at a time. Each entry opens the list that it is about. */
+export function ActivityFeed({
+  groupId,
+  onOpen,
+}: Pick<EntryCardProps, "onOpen"> & { groupId: string }): ReactNode {
+  const query = useActivity(groupId);
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  return (
+    <Loaded query={query}>
+      {(entries) =>
+        entries.length === 0 ? (
+          <Blank
+            icon="pulse-outline"
+            title="Nothing has happened yet"
+            message="New members, children and wishes appear here. Claims never do."
+          />
+        ) : (
+          <LongList
+            data={entries}
+            keyExtractor={(entry) => entry.id}
+            renderItem={({ item, index }) => (
+              <EntryCard entry={item} previous={entries[index - 1]} onOpen={onOpen} />
+            )}
+            // So that a new entry comes into view at the top.
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListFooterComponent={
+              hasNextPage ? (
+                <ActionButton
+                  title="Show older"
+                  look="outline"
+                  busy={isFetchingNextPage}
+                  onPress={() => void fetchNextPage()}
+                />
+              ) : null
+            }
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  laterDay: { marginTop: SPACE.md },
+  card: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
+  disc: { padding: SPACE.sm, borderRadius: RADIUS.round },
+});

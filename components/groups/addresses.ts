@@ -1,0 +1,13 @@
+import type { Href } from "expo-router";
+
+export const groupAddress = (groupId: string, person?: string): Href => ({
+  pathname: "/groups/[groupId]",
+  params: person ? { groupId, person } : { groupId },
+});
+
+export const groupPageAddress = (groupId: string, page: "activity" | "invite" | "settings"): Href => ({
+  pathname: `/groups/[groupId]/${page}`,
+  params: { groupId },
+});
+
+export const listAddress = (ownerId: string): Href => ({ pathname: "/lists/[ownerId]", params: { ownerId } });

@@ -1,0 +1,86 @@
+import type { Group, GroupMember } from "@shared/api";
+import { spacedInviteCode } from "@shared/input/invite";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Portrait } from "@/components/ui/Portrait";
+import { LinkRow, RowGroup } from "@/components/ui/Rows";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { SPACE } from "@/constants/metrics";
+import { useMe } from "@/context/session";
+import { useToday } from "@/hooks/useToday";
+import { nameMatcher } from "../nameSearch";
+import { SearchableList } from "../SearchableList";
+import { LeaveRow } from "./LeaveRow";
+import { MemberSheet } from "./MemberSheet";
+import { memberInWords } from "./questions";
+import { RenameSheet } from "./RenameSheet";
+import { shareInvitation } from "./shareInvitation";
+import { useGroupActions } from "./useGroupActions";
+
+function MemberRow({ member, onPress }: { member: GroupMember; onPress: () => void }): ReactNode {
+  const isViewer = member.id === useMe().id;
+  const details = memberInWords(member, useToday());
+  return (
+    <RowGroup>
+      <LinkRow
+        title={isViewer ? `${member.name} (you)` : member.name}
+        detail={member.role === "admin" ? `Admin · ${details}` : details}
+        leading={<Portrait person={member} size={36} />}
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}
+
+export function GroupSettings({ group }: { group: Group }): ReactNode {
+  const { regenerate, dissolve } = useGroupActions(group);
+  const [renaming, setRenaming] = useState(false);
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = group.members.find(({ id }) => id === chosenId);
+
+  // All of it comes before the members, whose end may be two thousand rows away.
+  const header = (
+    <View style={styles.header}>
+      <RowGroup>
+        <LinkRow icon="pencil-outline" title="Rename" detail={group.name} onPress={() => setRenaming(true)} />
+        <LinkRow
+          icon="share-outline"
+          title="Share invite code"
+          detail={spacedInviteCode(group.inviteCode ?? "")}
+          chevron={false}
+          onPress={() => shareInvitation(group)}
+        />
+        <LinkRow
+          icon="refresh"
+          title="Regenerate code"
+          detail="The old one stops working"
+          chevron={false}
+          onPress={regenerate}
+        />
+      </RowGroup>
+      <RowGroup>
+        {group.members.length > 1 && <LeaveRow group={group} />}
+        <LinkRow destructive icon="trash-outline" title="Delete group" onPress={dissolve} />
+      </RowGroup>
+      <SectionHeading title="Members" />
+    </View>
+  );
+
+  return (
+    <>
+      <SearchableList
+        searchLabel="Search members"
+        size={group.members.length}
+        rowsFor={(search) =>
+          group.members.filter(nameMatcher(search)).map((member) => ({ key: member.id, member }))
+        }
+        renderRow={({ member }) => <MemberRow member={member} onPress={() => setChosenId(member.id)} />}
+        header={header}
+      />
+      {renaming && <RenameSheet group={group} onClose={() => setRenaming(false)} />}
+      {chosen && <MemberSheet group={group} member={chosen} onClose={() => setChosenId(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACE.md, paddingBottom: SPACE.md } });

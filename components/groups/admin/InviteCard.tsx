@@ -1,0 +1,75 @@
+import type { Group } from "@shared/api";
+import { spacedInviteCode } from "@shared/input/invite";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { Panel } from "@/components/ui/Panel";
+import { LinkRow, RowGroup } from "@/components/ui/Rows";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
+import { QR_PLATE } from "@/constants/palette";
+import { copyText } from "@/lib/clipboard";
+import { shareInvitation } from "./shareInvitation";
+
+const ON_THIS_COMPUTER = /^https?:\/\/(?:localhost|127(?:\.\d+){3}|\[::1\])[:/]/;
+
+export function InviteCard({ group }: { group: Group }): ReactNode {
+  const { inviteCode, inviteUrl } = group;
+  if (!inviteCode || !inviteUrl) return null;
+  return (
+    <View style={styles.invitation}>
+      {ON_THIS_COMPUTER.test(inviteUrl) && (
+        <Callout
+          ink="warning"
+          text="This link works only on this computer. To invite others, whoever runs the server must give it an address that they can reach (PUBLIC_URL)."
+        />
+      )}
+      <Panel style={styles.card}>
+        <View>
+          <Txt kind="label" ink="muted" centered>
+            Invite code
+          </Txt>
+          <Txt kind="title" centered selectable style={styles.code}>
+            {spacedInviteCode(inviteCode)}
+          </Txt>
+        </View>
+        <View accessible role="img" aria-label="QR code of the invite link" style={styles.plate}>
+          <QRCode value={inviteUrl} size={168} color={QR_PLATE.ink} backgroundColor={QR_PLATE.ground} />
+        </View>
+        <Txt kind="detail" ink="muted" centered>
+          Anyone with the code or the link can join and see the lists in this group.
+        </Txt>
+        <ActionButton title="Share invitation" icon="share-outline" onPress={() => shareInvitation(group)} />
+      </Panel>
+      <RowGroup>
+        <LinkRow
+          icon="link-outline"
+          title="Copy link"
+          detail={inviteUrl}
+          chevron={false}
+          onPress={() => void copyText(inviteUrl, "Link copied")}
+        />
+        <LinkRow
+          icon="copy-outline"
+          title="Copy code"
+          chevron={false}
+          onPress={() => void copyText(inviteCode, "Code copied")}
+        />
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  invitation: { width: "100%", maxWidth: WIDTH.form, alignSelf: "center", gap: SPACE.md },
+  card: { gap: SPACE.md },
+  code: { letterSpacing: 2 },
+  plate: {
+    alignSelf: "center",
+    padding: SPACE.gutter,
+    borderRadius: RADIUS.card,
+    backgroundColor: QR_PLATE.ground,
+  },
+});

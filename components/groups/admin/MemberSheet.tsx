@@ -1,0 +1,49 @@
+import type { Group, GroupMember } from "@shared/api";
+import type { ReactNode } from "react";
+import { Callout } from "@/components/ui/Callout";
+import { LinkRow, RowGroup } from "@/components/ui/Rows";
+import { Sheet } from "@/components/ui/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { useMe } from "@/context/session";
+import { useToday } from "@/hooks/useToday";
+import { counted } from "../groupWords";
+import { isLastAdmin, memberInWords } from "./questions";
+import { useGroupActions } from "./useGroupActions";
+
+interface MemberSheetProps {
+  group: Group;
+  member: GroupMember;
+  onClose: () => void;
+}
+
+export function MemberSheet({ group, member, onClose }: MemberSheetProps): ReactNode {
+  const isViewer = member.id === useMe().id;
+  const today = useToday();
+  const { switchRole, remove } = useGroupActions(group, onClose);
+  const demotion = isViewer ? "Step down as admin" : "Remove admin rights";
+  return (
+    <Sheet visible title={member.name} onClose={onClose}>
+      <Txt ink="muted">{`${memberInWords(member, today)} · ${counted(member.itemCount, "wish", "wishes")}`}</Txt>
+      {isLastAdmin(group, member.id) ? (
+        <Callout text="You're the only admin. Make someone else an admin before you step down or leave." />
+      ) : (
+        <RowGroup>
+          <LinkRow
+            icon={member.role === "admin" ? "shield-outline" : "shield-checkmark-outline"}
+            title={member.role === "admin" ? demotion : "Make admin"}
+            chevron={false}
+            onPress={() => switchRole(member)}
+          />
+          {!isViewer && (
+            <LinkRow
+              destructive
+              icon="person-remove-outline"
+              title="Remove from group"
+              onPress={() => remove(member)}
+            />
+          )}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

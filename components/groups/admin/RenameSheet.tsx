@@ -1,0 +1,31 @@
+import type { Group } from "@shared/api";
+import { readGroupName } from "@shared/input/text";
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { Sheet } from "@/components/ui/Sheet";
+import { TextField } from "@/components/ui/TextField";
+import { useRenameGroup } from "@/hooks/groups";
+import { useTypedForm } from "@/hooks/useTypedForm";
+
+export function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
+  const renameGroup = useRenameGroup(group.id);
+  const form = useTypedForm({
+    readers: { name: readGroupName },
+    initial: { name: group.name },
+    onSubmit: ({ name }) => renameGroup.send(name).then(onClose),
+  });
+  return (
+    <Sheet visible title="Rename the group" onClose={onClose}>
+      <TextField
+        label="Group name"
+        hint="Everyone in the group sees the new name."
+        enterKeyHint="done"
+        autoFocus
+        {...form.field("name")}
+      />
+      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
+      <ActionButton title="Save" busy={form.isBusy} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
+import { calendarDate } from "@shared/occurrences";
+import { dateInWords } from "@/components/events/occasionWords";
+import type { Question } from "@/lib/confirmation";
+import { inSeries, timeOfDay } from "../groupWords";
+
+/** Enough to tell two members of one name apart. */
+export function memberInWords({ joinedAt, children }: GroupMember, today: string): string {
+  const joined = `Joined ${dateInWords(calendarDate(new Date(joinedAt)), today)} at ${timeOfDay(joinedAt)}`;
+  return children.length === 0
+    ? joined
+    : `${joined} · Parent of ${inSeries(children.map(({ name }) => name))}`;
+}
+
+export const isLastAdmin = ({ members }: Group, userId: string): boolean =>
+  members.every(({ id, role }) => (role === "admin") === (id === userId));
+
+/** The viewer's open claims for people whom they know through this group alone. */
+export function claimsAtStake(
+  groupId: string,
+  claims: MyClaim[],
+  people: Recipient[],
+  ownChildIds: string[],
+): MyClaim[] {
+  const onlyHere = new Set(
+    people.filter(({ groupIds }) => groupIds.length === 1 && groupIds[0] === groupId).map(({ id }) => id),
+  );
+  return claims.filter(
+    ({ recipient: { id }, given }) => !given && onlyHere.has(id) && !ownChildIds.includes(id),
+  );
+}
+
+export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
+  const gifts = inSeries(atStake.map(({ item, recipient }) => `“${item.title}” for ${recipient.name}`));
+  return {
+    title: `Leave ${name}?`,
+    message:
+      "You and its members stop seeing each other's lists, unless you share another group. " +
+      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}. ` +
+      "To come back you'll need an invitation.",
+    confirmLabel: "Leave",
+    destructive: true,
+  };
+}
+
+export const deletionQuestion = ({ name }: Group): Question => ({
+  title: `Delete ${name}?`,
+  message:
+    "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list. " +
+    "Claims between people who share no other group are released, unless already purchased.",
+  confirmLabel: "Delete",
+  destructive: true,
+});
+
+export const SUCCESSOR_QUESTION: Question = {
+  title: "You're the only admin",
+  message: "A group needs an admin. Make someone else an admin first, and then you can leave.",
+  confirmLabel: "Choose an admin",
+};
+
+export const REGENERATION_QUESTION: Question = {
+  title: "Regenerate the invite code?",
+  message: "The old code, link and QR code stop working at once. Everyone who has joined stays.",
+  confirmLabel: "Regenerate",
+};
+
+export const regenerationOffer = ({ name }: GroupMember): Question => ({
+  ...REGENERATION_QUESTION,
+  message: `${name} was removed, but could join again with the current code. Regenerating it stops the old code and link. Everyone else stays.`,
+  cancelLabel: "Keep the code",
+});
+
+export const removalQuestion = (member: GroupMember, today: string): Question => ({
+  title: `Remove ${member.name}?`,
+  message:
+    `${memberInWords(member, today)}.\n\n` +
+    "They lose this group at once, and their claims on wishes that they can no longer see are released." +
+    (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
+  confirmLabel: "Remove",
+  destructive: true,
+});
+
+export const promotionQuestion = ({ name }: GroupMember): Question => ({
+  title: `Make ${name} an admin?`,
+  message:
+    "They'll be able to invite and remove people, change who is an admin, and rename or delete the group. " +
+    "Admins see no more claims than anyone else.",
+  confirmLabel: "Make admin",
+});
+
+export const demotionQuestion = ({ name }: GroupMember, isViewer: boolean): Question => ({
+  title: isViewer ? "Step down as admin?" : `Make ${name} an ordinary member?`,
+  message: `${isViewer ? "You" : "They"} stay in the group, but can no longer invite people or change its settings.`,
+  confirmLabel: isViewer ? "Step down" : "Remove admin rights",
+});

@@ -1,0 +1,81 @@
+import type { Group, GroupMember } from "@shared/api";
+import { router } from "expo-router";
+import { useMe } from "@/context/session";
+import { useChangeRole, useDeleteGroup, useRegenerateInvite, useRemoveMember } from "@/hooks/groups";
+import { localToday } from "@/hooks/useToday";
+import { askToConfirm, type Question } from "@/lib/confirmation";
+import { refuseIfOffline } from "@/lib/connectivity";
+import { leaveScreen } from "@/lib/navigation";
+import { showToast } from "@/lib/toast";
+import { groupAddress, groupPageAddress } from "../addresses";
+import { backToGroups } from "../GroupGone";
+import * as questions from "./questions";
+
+export interface GroupActions {
+  regenerate: () => void;
+  remove: (member: GroupMember) => void;
+  switchRole: (member: GroupMember) => void;
+  dissolve: () => void;
+  leave: (question: Question) => void;
+}
+
+/** Each asks first, and says what will happen. `onAgreed` closes whatever offered the action. */
+export function useGroupActions(group: Group, onAgreed?: () => void): GroupActions {
+  const me = useMe();
+  const regenerateInvite = useRegenerateInvite(group.id);
+  const removeMember = useRemoveMember(group.id);
+  const changeRole = useChangeRole(group.id);
+  const deleteGroup = useDeleteGroup(group.id);
+
+  const askThen = (question: Question, act: () => void): void => {
+    if (refuseIfOffline()) return;
+    void askToConfirm(question).then((agreed) => {
+      if (!agreed) return;
+      onAgreed?.();
+      act();
+    });
+  };
+
+  const goHome = (news: string): void => {
+    backToGroups();
+    showToast(news);
+  };
+
+  const regenerateAfter = (question: Question): void =>
+    askThen(question, () => regenerateInvite.attempt(undefined, () => showToast("The group has a new code")));
+
+  const dissolve = (): void =>
+    askThen(questions.deletionQuestion(group), () =>
+      deleteGroup.attempt(undefined, () => goHome(`${group.name} was deleted`)),
+    );
+
+  return {
+    dissolve,
+    regenerate: () => regenerateAfter(questions.REGENERATION_QUESTION),
+    remove: (member) =>
+      askThen(questions.removalQuestion(member, localToday()), () =>
+        removeMember.attempt(member.id, () => regenerateAfter(questions.regenerationOffer(member))),
+      ),
+    switchRole: (member) => {
+      const userId = member.id;
+      if (member.role === "member")
+        return askThen(questions.promotionQuestion(member), () =>
+          changeRole.attempt({ userId, role: "admin" }),
+        );
+      askThen(questions.demotionQuestion(member, userId === me.id), () =>
+        changeRole.attempt(
+          { userId, role: "member" },
+          () => userId === me.id && leaveScreen(groupAddress(group.id)),
+        ),
+      );
+    },
+    leave: (question) => {
+      if (group.members.length === 1) return dissolve();
+      if (questions.isLastAdmin(group, me.id))
+        return askThen(questions.SUCCESSOR_QUESTION, () =>
+          router.navigate(groupPageAddress(group.id, "settings")),
+        );
+      askThen(question, () => removeMember.attempt(me.id, () => goHome(`You left ${group.name}`)));
+    },
+  };
+}

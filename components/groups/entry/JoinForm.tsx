@@ -1,0 +1,63 @@
+import { readInviteCode, tidyInviteCode } from "@shared/input/invite";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { TextField } from "@/components/ui/TextField";
+import { Txt } from "@/components/ui/Txt";
+import { FONT } from "@/constants/typography";
+import { useChildren } from "@/hooks/children";
+import { useJoinGroup } from "@/hooks/groups";
+import { useTypedForm } from "@/hooks/useTypedForm";
+import { failedWith } from "@/lib/failure";
+import { useTicks } from "../useTicks";
+import { enterGroup } from "./enterGroup";
+import { WhatTheySee } from "./WhatTheySee";
+
+/** A link only fills the code in. Joining shows one's wishes to others, so it always takes a tap. */
+export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
+  const joinGroup = useJoinGroup();
+  const childTicks = useTicks(useChildren().data);
+  const [known, setKnown] = useState<{ code: string; groupId?: string }>();
+  const form = useTypedForm({
+    readers: { code: readInviteCode },
+    initial: { code: tidyInviteCode(linkedCode ?? "") },
+    fieldOfFailure: { CODE_NOT_FOUND: "code", ALREADY_MEMBER: "code" },
+    onSubmit: async ({ code }) => {
+      const group = await joinGroup.send({ code, childIds: childTicks.tickedIds }).catch((error: unknown) => {
+        if (failedWith(error, "ALREADY_MEMBER")) setKnown({ code, groupId: error.details.groupId });
+        throw error;
+      });
+      enterGroup(group.id);
+    },
+  });
+  const ownGroupId = known?.code === form.texts.code ? known.groupId : undefined;
+
+  return (
+    // A code is not worth a question about discarding it.
+    <FormScreen title="Join a group" form={{ ...form, isDirty: false }} submitTitle="Join group">
+      {linkedCode !== undefined && <Txt ink="muted">{"You've been invited to share wish lists."}</Txt>}
+      <TextField
+        label="Invite code"
+        hint={linkedCode === undefined ? "Type its 8 characters, or paste the whole invitation." : undefined}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        spellCheck={false}
+        enterKeyHint="go"
+        autoFocus={linkedCode === undefined}
+        style={styles.code}
+        {...form.field("code")}
+        onChangeText={(typed) => form.setText("code", tidyInviteCode(typed))}
+      />
+      {ownGroupId !== undefined && (
+        <ActionButton title="Open that group" look="outline" onPress={() => enterGroup(ownGroupId)} />
+      )}
+      <WhatTheySee childTicks={childTicks} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONT.bold, fontSize: 26, letterSpacing: 4, textAlign: "center" },
+});

@@ -1,0 +1,88 @@
+import type { GroupOverview } from "@shared/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Txt } from "@/components/ui/Txt";
+import { useIsWide } from "@/components/ui/useIsWide";
+import { SPACE } from "@/constants/metrics";
+import { usePeople } from "@/hooks/people";
+import { groupAddress, listAddress } from "../addresses";
+import { PersonCard } from "../PersonCard";
+import { SearchableList } from "../SearchableList";
+import { showBeside } from "../TwoPanes";
+import { GroupCard } from "./GroupCard";
+import { homeRows, type HomeRow } from "./homeRows";
+import { PeopleRow } from "./PeopleRow";
+
+interface GroupsOverviewProps {
+  groups: GroupOverview[];
+  selectedId: string | undefined;
+}
+
+/** The row of people above the group cards, with a search through both. */
+export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): ReactNode {
+  const wide = useIsWide();
+  const { data: people = [], isLoadingError, refetch } = usePeople();
+
+  const openPerson = (personId: string): void =>
+    wide ? showBeside(personId) : router.push(listAddress(personId));
+
+  const openGroup = (groupId: string): void => {
+    const staysOpen = people.some(({ id, groupIds }) => id === selectedId && groupIds.includes(groupId));
+    router.push(groupAddress(groupId, staysOpen ? selectedId : undefined));
+  };
+
+  const renderRow = (row: HomeRow): ReactNode => {
+    if (row.kind === "heading") return <SectionHeading title={row.title} />;
+    if (row.kind === "group") return <GroupCard group={row.group} onOpen={() => openGroup(row.key)} />;
+    return <PersonCard person={row.person} selected={row.key === selectedId} onOpen={openPerson} />;
+  };
+
+  return (
+    <SearchableList
+      searchLabel="Search groups and people"
+      size={groups.length + people.length}
+      rowsFor={(search) => homeRows(groups, people, search)}
+      renderRow={renderRow}
+      header={
+        <View>
+          {isLoadingError && (
+            <Callout
+              ink="warning"
+              text="The people in your groups couldn't be loaded."
+              action={<ActionButton title="Retry" look="quiet" compact onPress={() => void refetch()} />}
+            />
+          )}
+          {people.length > 0 && <PeopleRow people={people} selectedId={selectedId} onOpen={openPerson} />}
+          <View style={styles.heading}>
+            <Txt kind="heading" level={2}>
+              Your groups
+            </Txt>
+            <ActionButton
+              title="Join with code"
+              look="quiet"
+              compact
+              onPress={() => router.push("/join")}
+              style={styles.join}
+            />
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingBottom: SPACE.xs,
+  },
+  // Lines the words, not their target, up with the cards.
+  join: { marginRight: -14 },
+});

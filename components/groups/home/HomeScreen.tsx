@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { PersonList } from "@/components/lists/PersonList";
+import { NoticeBell } from "@/components/notices/NoticeBell";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Blank } from "@/components/ui/Blank";
+import { PlusButton } from "@/components/ui/GlyphButton";
+import { Loaded } from "@/components/ui/Loaded";
+import { Page } from "@/components/ui/Page";
+import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useMe } from "@/context/session";
+import { useGroups } from "@/hooks/groups";
+import { usePeople } from "@/hooks/people";
+import { TwoPanes } from "../TwoPanes";
+import { GroupsOverview } from "./GroupsOverview";
+
+const startGroup = (): void => router.push("/new-group");
+
+function NoGroups(): ReactNode {
+  return (
+    <Blank
+      icon="people-outline"
+      title="Who do you swap gifts with?"
+      message="Start a group for family, friends or work. You see each other's wishes, and nobody sees what is claimed for them."
+    >
+      <ActionButton title="Create a group" icon="add" onPress={startGroup} />
+      <ActionButton
+        title="Join with code"
+        icon="key-outline"
+        look="outline"
+        onPress={() => router.push("/join")}
+      />
+    </Blank>
+  );
+}
+
+export function HomeScreen({ personId }: { personId: string | undefined }): ReactNode {
+  const me = useMe();
+  const query = useGroups();
+  const people = usePeople().data;
+  const selectedId = people && !people.some(({ id }) => id === personId) ? undefined : personId;
+  const hasGroups = Boolean(query.data?.length);
+  return (
+    <Page title="Groups">
+      {/* One's own list is the only one that can lie open on a shared tablet without spoiling a surprise. */}
+      <TwoPanes personId={selectedId} resting={<PersonList ownerId={me.id} />}>
+        <ScreenHeader
+          large
+          title="Groups"
+          actions={
+            <>
+              <NoticeBell />
+              {hasGroups && <PlusButton label="Create a group" onPress={startGroup} />}
+            </>
+          }
+        />
+        <ScreenBody scroll={!hasGroups}>
+          <Loaded query={query}>
+            {(groups) =>
+              hasGroups ? <GroupsOverview groups={groups} selectedId={selectedId} /> : <NoGroups />
+            }
+          </Loaded>
+        </ScreenBody>
+      </TwoPanes>
+    </Page>
+  );
+}

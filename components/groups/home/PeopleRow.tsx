@@ -1,0 +1,94 @@
+import type { Recipient } from "@shared/api";
+import { upcomingOccasions } from "@shared/occurrences";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { LongList } from "@/components/ui/LongList";
+import { Portrait } from "@/components/ui/Portrait";
+import { Tappable } from "@/components/ui/Tappable";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import { TYPE } from "@/constants/typography";
+import { usePalette } from "@/context/appearance";
+import { useOccasions } from "@/hooks/events";
+import { useToday } from "@/hooks/useToday";
+import { useStanding } from "../useStanding";
+import { inGivingOrder } from "./homeRows";
+
+const PORTRAIT_SIZE = 56;
+const NAME_LINES = 2;
+const MOST_FONT_SCALE = 1.3;
+
+interface Choosing {
+  selectedId: string | undefined;
+  onOpen: (personId: string) => void;
+}
+
+function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
+  const palette = usePalette();
+  const { gifts, spoken } = useStanding(person);
+  const selected = person.id === selectedId;
+  return (
+    <Tappable
+      label={spoken}
+      onPress={() => onOpen(person.id)}
+      {...(selected && { "aria-current": true })}
+      style={styles.face}
+    >
+      <View style={[styles.ring, selected && { borderColor: palette.fill }]}>
+        <Portrait person={person} size={PORTRAIT_SIZE} />
+        {gifts !== null && (
+          <View style={[styles.tick, { backgroundColor: palette.success, borderColor: palette.card }]}>
+            <Glyph name="checkmark" size={14} ink="onFill" />
+          </View>
+        )}
+      </View>
+      <Txt
+        kind="badge"
+        ink={selected ? "accent" : "text"}
+        centered
+        numberOfLines={NAME_LINES}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
+        style={styles.name}
+      >
+        {person.name}
+      </Txt>
+    </Tappable>
+  );
+}
+
+/** Everyone from every group, once each. A tick marks those for whom the viewer has a gift. */
+export function PeopleRow({ people, ...choosing }: Choosing & { people: Recipient[] }): ReactNode {
+  const upcoming = upcomingOccasions(useOccasions().data ?? [], useToday());
+  const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  const height = PORTRAIT_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
+  return (
+    <View role="group" aria-label="People" style={[styles.row, { height }]}>
+      <LongList
+        horizontal
+        data={inGivingOrder(people, upcoming)}
+        keyExtractor={(person) => person.id}
+        renderItem={({ item }) => <Face person={item} {...choosing} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.faces}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It scrolls through the page's gutters.
+  row: { marginHorizontal: -SPACE.gutter },
+  faces: { paddingHorizontal: SPACE.md },
+  face: { width: 78, alignItems: "center", gap: 2, marginTop: 2, paddingHorizontal: 2 },
+  ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: RADIUS.round },
+  tick: {
+    position: "absolute",
+    right: -2,
+    bottom: -2,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
+  },
+  name: { maxWidth: "100%" },
+});

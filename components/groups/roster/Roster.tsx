@@ -1,0 +1,88 @@
+import type { Group } from "@shared/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { UpcomingStrip } from "@/components/events/UpcomingStrip";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Panel } from "@/components/ui/Panel";
+import { Txt } from "@/components/ui/Txt";
+import { useIsWide } from "@/components/ui/useIsWide";
+import { SPACE } from "@/constants/metrics";
+import { usePalette } from "@/context/appearance";
+import { useMe } from "@/context/session";
+import { groupAddress, groupPageAddress } from "../addresses";
+import { Coverage } from "../Coverage";
+import { PersonCard } from "../PersonCard";
+import { SearchableList } from "../SearchableList";
+import { showBeside } from "../TwoPanes";
+import { GroupShortcuts } from "./GroupShortcuts";
+import { coverageOf, everyoneIn, rosterRows, type RosterRow } from "./rosterRows";
+
+function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
+  return (
+    <Panel style={styles.prompt}>
+      <Txt kind="name" level={2}>
+        Only you so far
+      </Txt>
+      <Txt ink="muted">Send a link to the others. It opens in any browser, with nothing to install.</Txt>
+      <ActionButton
+        title="Invite people"
+        icon="person-add-outline"
+        onPress={() => router.push(groupPageAddress(groupId, "invite"))}
+        style={styles.invite}
+      />
+    </Panel>
+  );
+}
+
+export function Roster({ group, selectedId }: { group: Group; selectedId: string | undefined }): ReactNode {
+  const me = useMe();
+  const palette = usePalette();
+  const wide = useIsWide();
+  const everyone = everyoneIn(group);
+
+  // Pushed at the address that two panes use, so that a rotation needs no navigation.
+  const openPerson = (personId: string): void =>
+    wide ? showBeside(personId) : router.push(groupAddress(group.id, personId));
+
+  const renderRow = ({ person, isAdmin, underParent }: RosterRow): ReactNode => (
+    <View style={underParent && styles.underParent}>
+      {underParent && <View style={[styles.branch, { borderColor: palette.decoration.turquoise }]} />}
+      <PersonCard person={person} isAdmin={isAdmin} selected={person.id === selectedId} onOpen={openPerson} />
+    </View>
+  );
+
+  return (
+    <SearchableList
+      searchLabel="Search this group"
+      size={everyone.length}
+      rowsFor={(search) => rosterRows(group, me.id, search)}
+      renderRow={renderRow}
+      header={
+        <View style={styles.header}>
+          <GroupShortcuts group={group} />
+          <UpcomingStrip groupId={group.id} />
+          {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
+          <Coverage coverage={coverageOf(everyone, me.id)} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingBottom: SPACE.lg },
+  prompt: { gap: SPACE.xs },
+  invite: { marginTop: SPACE.sm },
+  underParent: { paddingLeft: SPACE.section },
+  branch: {
+    position: "absolute",
+    left: 10,
+    top: -SPACE.xs,
+    bottom: "50%",
+    width: 14,
+    borderLeftWidth: 2,
+    borderBottomWidth: 2,
+    borderBottomLeftRadius: 10,
+  },
+});

@@ -1,0 +1,28 @@
+import type { Summary } from "@shared/api";
+import { usePreferences } from "@/lib/preferences";
+import { counted } from "./groupWords";
+
+interface Standing {
+  /** "5 wishes · 3 available". */
+  wishes: string;
+  /** "You have a gift", when the viewer has. */
+  gifts: string | null;
+  /** The name and both of those, for a screen reader. */
+  spoken: string;
+}
+
+function wishesInWords(count: number, available: number | undefined): string[] {
+  if (count === 0) return ["No wishes yet"];
+  const wishes = counted(count, "wish", "wishes");
+  if (available === undefined) return [wishes];
+  return [wishes, available === 0 ? "all claimed" : `${available} available`];
+}
+
+/** Where a giver stands with someone. It keeps quiet about a child who may be looking at this device. */
+export function useStanding(person: Summary, name: string = person.name): Standing {
+  const discreet = usePreferences().surprisesHiddenFor?.includes(person.id);
+  const wishes = wishesInWords(person.itemCount, discreet ? undefined : person.availableCount);
+  const mine = discreet ? 0 : (person.myClaimCount ?? 0);
+  const gifts = mine === 0 ? null : `You have ${mine === 1 ? "a gift" : `${mine} gifts`}`;
+  return { wishes: wishes.join(" · "), gifts, spoken: [name, ...wishes, gifts].filter(Boolean).join(", ") };
+}
