@@ -1,0 +1,107 @@
+import assert from "node:assert/strict";
+import { execFile } from "node:child_process";
+import { describe, test } from "node:test";
+import { promisify } from "node:util";
+import eas from "../../eas.json";
+import { EXPO_CLI, EXPO_ENV } from "../lib/expo";
+
+type Variables = Record<string, string>;
+
+const AUTOLINKER = require.resolve("expo/bin/autolinking");
+const FIREBASE = ["@react-native-firebase/app", "@react-native-firebase/crashlytics"];
+
+const RELEASE = { ...eas.build.release.env, EXPO_PUBLIC_API_URL: "https://gifts.example.test" };
+const WITH_FIREBASE = {
+  GOOGLE_SERVICES_JSON: "scripts/__tests__/fixtures/firebase.json",
+  GOOGLE_SERVICE_INFO_PLIST: "scripts/__tests__/fixtures/firebase.plist",
+};
+// Whatever the developer has set up must not count.
+const BARE = { BUILD_PROFILE: "", GOOGLE_SERVICES_JSON: "absent", GOOGLE_SERVICE_INFO_PLIST: "absent" };
+
+async function ask(tool: string, args: string[], variables: Variables) {
+  const env = { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: "1", ...BARE, ...variables };
+  const { stdout } = await promisify(execFile)(process.execPath, [tool, ...args, "--json"], { env });
+  return JSON.parse(stdout);
+}
+
+/** Runs every config plugin, and gives the native files as they would be written. */
+async function generate(variables: Variables) {
+  const { extra, _internal } = await ask(EXPO_CLI, ["config", "--type", "introspect"], variables);
+  const { android, ios } = _internal.modResults;
+  const { manifest } = android.manifest;
+  const declared: { $: Variables }[] = manifest["uses-permission"];
+  const permissions = (removed: boolean) =>
+    declared
+      .filter(({ $ }) => ($["tools:node"] === "remove") === removed)
+      .map(({ $ }) => $["android:name"]!.replace("android.permission.", ""))
+      .sort();
+  return {
+    ...ios,
+    hasFirebase: extra.hasFirebase,
+    plugins: Object.keys(_internal.pluginHistory),
+    application: manifest.application[0],
+    asked: permissions(false),
+    blocked: permissions(true),
+  };
+}
+
+async function linkedFirebase(platform: string, variables: Variables): Promise<string[]> {
+  const { dependencies } = await ask(AUTOLINKER, ["react-native-config", "--platform", platform], variables);
+  assert.ok("react-native-screens" in dependencies);
+  return FIREBASE.filter((name) => name in dependencies);
+}
+
+for (const withFirebase of [false, true])
+  describe(`a release ${withFirebase ? "with" : "without"} Firebase's files`, async () => {
+    const variables = { ...RELEASE, ...(withFirebase && WITH_FIREBASE) };
+    const { infoPlist, entitlements, podfileProperties, application, ...build } = await generate(variables);
+
+    test("has Crashlytics only if it has the files", async () => {
+      assert.equal(build.hasFirebase, withFirebase);
+      assert.equal(build.plugins.includes("@react-native-firebase/crashlytics"), withFirebase);
+      assert.equal(podfileProperties["ios.useFrameworks"], withFirebase ? "dynamic" : undefined);
+      for (const platform of ["android", "ios"])
+        assert.deepEqual(await linkedFirebase(platform, variables), withFirebase ? FIREBASE : []);
+    });
+
+    test("asks for no permission that it does not use", () => {
+      assert.deepEqual(entitlements, {});
+      assert.deepEqual(
+        Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription")),
+        ["NSPhotoLibraryUsageDescription"],
+      );
+      assert.deepEqual(infoPlist.UIBackgroundModes.sort(), ["fetch", "processing"]);
+      // Up to Android 12 the image picker asks for both kinds of storage access.
+      assert.deepEqual(build.asked, [
+        "INTERNET",
+        "READ_EXTERNAL_STORAGE",
+        "SCHEDULE_EXACT_ALARM",
+        "VIBRATE",
+        "WRITE_EXTERNAL_STORAGE",
+      ]);
+      for (const name of ["CAMERA", "RECORD_AUDIO", "SYSTEM_ALERT_WINDOW"])
+        assert.ok(build.blocked.includes(name), name);
+    });
+
+    test("allows no plain HTTP", () => {
+      assert.deepEqual(infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+      assert.notEqual(application.$["android:usesCleartextTraffic"], "true");
+    });
+
+    test("runs on tablets, and rotates", () => {
+      assert.equal(infoPlist.UISupportedInterfaceOrientations.length, 4);
+      assert.equal(infoPlist["UISupportedInterfaceOrientations~ipad"].length, 4);
+      assert.equal(application.activity[0].$["android:screenOrientation"], "unspecified");
+    });
+  });
+
+test("a release is refused unless its server's address is https", async () => {
+  for (const address of ["", "http://gifts.example.test"])
+    await assert.rejects(generate({ ...RELEASE, EXPO_PUBLIC_API_URL: address }), /only to HTTPS/);
+});
+
+test("a development build can find Metro on the local network", async () => {
+  const { infoPlist, entitlements } = await generate({});
+  assert.deepEqual(infoPlist.NSBonjourServices, ["_expo._tcp"]);
+  assert.deepEqual(entitlements, {});
+});
