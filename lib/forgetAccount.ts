@@ -3,6 +3,7 @@ import { closeAccountStorage, eraseAccountStorage } from "./accountStorage";
 import { activeAccount } from "./activeAccount";
 import { answerQuestion } from "./confirmation";
 import { forgetPreferences } from "./preferences";
+import { pushService } from "./push/service";
 import { serverCache } from "./queryCache";
 import { dismissToast } from "./toast";
 
@@ -14,6 +15,11 @@ export async function forgetAccount(): Promise<void> {
   forgetPreferences();
   dismissToast();
   answerQuestion(false);
-  // Whatever else keeps something of an account on the device, such as notifications, belongs in this list.
-  await Promise.allSettled([eraseAccountStorage(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  // Whatever else keeps something of an account on the device belongs in this list.
+  await Promise.allSettled([
+    eraseAccountStorage(),
+    pushService.forget(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }

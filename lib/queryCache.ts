@@ -1,14 +1,17 @@
 import type { ChangeKey } from "@shared/api";
-import { QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { reportError } from "./crashReports";
 import { failedWith } from "./failure";
 
 export const serverCache = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, query) => {
+      reportError(error);
       // What the viewer has lost sight of must not stay readable as stale data.
       if (failedWith(error, "NOT_FOUND", "FORBIDDEN")) query.setState({ data: undefined, dataUpdatedAt: 0 });
     },
   }),
+  mutationCache: new MutationCache({ onError: (error) => reportError(error) }),
   defaultOptions: {
     // "always": offline, a read fails at once and a write is refused. Neither waits in a queue.
     queries: {

@@ -3,6 +3,7 @@ import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import { useEffect, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { preloadPersonList } from "@/components/lists/PersonList";
+import { Errands } from "@/components/shell/Errands";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { preloadLongList } from "@/components/ui/LongList";
 import { PageEdges } from "@/components/ui/Page";
@@ -44,6 +45,7 @@ export default function MainTabs(): ReactNode {
 
   return (
     <PageEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
+      <Errands />
       <Tabs
         screenOptions={{
           headerShown: false,

@@ -8,6 +8,7 @@ import { LoadFailure } from "@/components/ui/LoadFailure";
 import { Spinner } from "@/components/ui/Spinner";
 import { AppearanceProvider, usePalette } from "@/context/appearance";
 import { signOutHere } from "@/hooks/account";
+import { reportError } from "@/lib/crashReports";
 import { refetchChanged } from "@/lib/queryCache";
 import { restartApp } from "@/lib/restartApp";
 
@@ -31,8 +32,9 @@ export function StartingUp({ error }: { error: Error | null }): ReactNode {
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(hideSplash, []);
+  useEffect(() => reportError(error), [error]);
   return (
     <AppearanceProvider>
       <BareGround>

@@ -1,17 +1,18 @@
 import { afterEach, expect, jest } from "@jest/globals";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, configure, render, userEvent } from "@testing-library/react-native";
+import { act, configure, render, screen, userEvent } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
-import { endSession } from "@/lib/sessionLifecycle";
 import { saveAccount } from "@/lib/tokenStore";
 import { Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "../../support/screens";
+import { wipeApp } from "./lifecycle";
+import { requests, setConnected } from "./network";
+import { resetCentre } from "./notifications";
 
-export { expect };
+export { expect, screen };
 export { test } from "@jest/globals";
-export { screen, waitFor, within } from "@testing-library/react-native";
+export { waitFor, within } from "@testing-library/react-native";
 export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
 
 // The router's testing library swaps in a mock of Reanimated that lacks what the app's libraries use.
@@ -22,6 +23,15 @@ configure({ asyncUtilTimeout: 20_000 });
 /** Presses and types as a person does. */
 export const user = userEvent.setup();
 
+export const press = async (name: string | RegExp, role = "button"): Promise<void> =>
+  user.press(await screen.findByRole(role, { name }));
+
+export async function typeInto(label: string | RegExp, text: string): Promise<void> {
+  await user.paste(await screen.findByLabelText(label), text);
+}
+
+export const openTab = async (name: string): Promise<void> => user.press(await screen.findByLabelText(name));
+
 /** Signs someone up through the API. With an empty name, the app will ask for one. */
 export const person = (name: string): Promise<Actor> => Actor.signUp(process.env.EXPO_PUBLIC_API_URL!, name);
 
@@ -31,7 +41,7 @@ export async function resizeTo(size: ScreenName): Promise<void> {
   await act(async () => Dimensions.set({ window: metrics, screen: metrics }));
 }
 
-/** Starts the app at an address, signed in as the person; with null, signed out. Once in a test. */
+/** Starts the app at an address, signed in as the person; with null, as the phone was left. */
 export async function launch(
   who: Actor | null,
   path = "/",
@@ -47,9 +57,10 @@ export async function launch(
 const consoleError = jest.spyOn(console, "error");
 
 afterEach(async () => {
-  cleanup();
-  await endSession();
-  await AsyncStorage.clear();
+  await wipeApp();
+  resetCentre();
+  setConnected(true);
+  requests.length = 0;
   const logged = consoleError.mock.calls.map(([message]) => String(message));
   consoleError.mockClear();
   expect(logged).toEqual([]);

@@ -1,8 +1,6 @@
 // Stands in for the parts of a phone that jest-expo leaves out. Everything else is the real app.
 import { jest } from "@jest/globals";
-import axios from "axios";
-
-Object.assign(axios.defaults, { adapter: "http", proxy: false });
+import "./network";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -14,16 +12,11 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
-
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map<string, string>();
-  return {
-    getItemAsync: async (key: string) => keychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
-    deleteItemAsync: async (key: string) => void keychain.delete(key),
-  };
-});
+jest.mock("expo-network", () => require("./network").expoNetwork);
+jest.mock("expo-secure-store", () => require("./keychain").expoSecureStore);
+jest.mock("expo-notifications", () => require("./notifications").expoNotifications);
+jest.mock("expo-task-manager", () => require("./backgroundTasks").expoTaskManager);
+jest.mock("expo-background-task", () => require("./backgroundTasks").expoBackgroundTask);
 
 // Nothing is laid out, so FlashList is told the sizes, or it would draw no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -1,0 +1,18 @@
+// Stands in for expo-task-manager and expo-background-task.
+const defined = new Map<string, () => Promise<unknown>>();
+
+export const registeredTasks = new Set<string>();
+
+/** Does what the system does now and then while the app is closed. */
+export const runBackgroundTasks = (): Promise<unknown[]> =>
+  Promise.all([...registeredTasks].map((name) => defined.get(name)!()));
+
+export const expoTaskManager = {
+  defineTask: (name: string, task: () => Promise<unknown>) => void defined.set(name, task),
+};
+
+export const expoBackgroundTask = {
+  ...require("expo-background-task/build/BackgroundTask.types"),
+  registerTaskAsync: async (name: string) => void registeredTasks.add(name),
+  unregisterTaskAsync: async (name: string) => void registeredTasks.delete(name),
+};

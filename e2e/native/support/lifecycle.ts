@@ -1,0 +1,49 @@
+import { jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { cleanup } from "@testing-library/react-native";
+import { AppState, type AppStateStatus } from "react-native";
+import { activeAccount } from "@/lib/activeAccount";
+import { destination, openedLink, passwordOffer } from "@/lib/arrival";
+import { endSession } from "@/lib/sessionLifecycle";
+import { registeredTasks } from "./backgroundTasks";
+import { keychain } from "./keychain";
+import { centre } from "./notifications";
+
+/** Puts the app behind another, or back in front. */
+export function moveAppTo(state: AppStateStatus): void {
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    if (event === "change") listener(state);
+}
+
+/** Leaves the app as it is before its first start. Loading its modules afresh would take many seconds. */
+export async function wipeApp(): Promise<void> {
+  cleanup();
+  await endSession();
+  await AsyncStorage.clear();
+  activeAccount.set(undefined);
+  openedLink.set(null);
+  destination.set(null);
+  passwordOffer.set(false);
+  onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
+  jest.mocked(AppState.addEventListener).mockClear();
+}
+
+export const storedEntries = async () =>
+  (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as [string, string][];
+
+/** Ends the app as the system does: what was in memory is gone, and what the phone keeps for it stays. */
+export async function quitApp(): Promise<void> {
+  const kept = {
+    entries: await storedEntries(),
+    secrets: [...keychain],
+    tasks: [...registeredTasks],
+    centre: { ...centre },
+  };
+  await wipeApp();
+  await AsyncStorage.multiSet(kept.entries);
+  kept.secrets.forEach(([key, value]) => keychain.set(key, value));
+  kept.tasks.forEach((name) => registeredTasks.add(name));
+  Object.assign(centre, kept.centre);
+}

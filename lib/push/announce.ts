@@ -1,0 +1,37 @@
+import { CLAIM_NOTICE_KINDS, type Notice } from "@shared/api";
+import { changePreferences, currentPreferences } from "../preferences";
+import { pushService } from "./service";
+import type { PushMessage } from "./types";
+
+/** More than this at once are summed up in one message. */
+const MOST_AT_ONCE = 3;
+
+const isAboutClaim = ({ kind }: Notice): boolean => CLAIM_NOTICE_KINDS.some((other) => other === kind);
+
+/** A lock screen is read by others, so only `message` is shown: about a claim, it names no gift or person. */
+function messageOf(notice: Notice): PushMessage {
+  const { id, message, listOwnerId } = notice;
+  const path = listOwnerId && !isAboutClaim(notice) ? `/lists/${listOwnerId}` : "/notices";
+  return { id, title: "Gift List", body: message, path };
+}
+
+const SUMMARY: PushMessage = {
+  id: "several-notices",
+  title: "Gift List",
+  body: "There are several new notices about your lists and groups.",
+  path: "/notices",
+};
+
+/** Takes the latest notices, newest first, and shows those that came since the last call for this account. */
+export async function announce(notices: Notice[]): Promise<void> {
+  const { announcedUntil } = currentPreferences();
+  const newest = notices[0]?.createdAt ?? "";
+  if (announcedUntil !== undefined && newest <= announcedUntil) return;
+  changePreferences({ announcedUntil: newest });
+  // What was there at sign-in is not news.
+  if (announcedUntil === undefined) return;
+
+  const fresh = notices.filter(({ read, createdAt }) => !read && createdAt > announcedUntil).reverse();
+  const messages = fresh.length > MOST_AT_ONCE ? [SUMMARY] : fresh.map(messageOf);
+  await Promise.all(messages.map(pushService.show));
+}

@@ -1,0 +1,32 @@
+import type { EventsReply, Me, NoticePage } from "@shared/api";
+import { BackgroundTaskResult } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { activeAccount } from "../activeAccount";
+import { reportError } from "../crashReports";
+import { failedWith } from "../failure";
+import { http } from "../http";
+import { endRefusedSession, followStoredAccount } from "../sessionLifecycle";
+import { announce } from "./announce";
+import { remindOf } from "./remind";
+import { pushService, REFRESH_TASK } from "./service";
+
+async function refresh(): Promise<void> {
+  // The system may have started the app for this alone, with no screen.
+  await followStoredAccount();
+  if (!activeAccount.get()) return;
+  const me = await http.get<Me>("/me");
+  if ((await pushService.permission()) !== "granted") return;
+  await remindOf((await http.get<EventsReply>("/events")).events, me);
+  await announce((await http.get<NoticePage>("/notices")).notices);
+}
+
+defineTask(REFRESH_TASK, async () => {
+  try {
+    await refresh();
+    return BackgroundTaskResult.Success;
+  } catch (error) {
+    if (failedWith(error, "UNAUTHENTICATED")) await endRefusedSession();
+    reportError(error);
+    return BackgroundTaskResult.Failed;
+  }
+});
