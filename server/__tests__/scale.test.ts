@@ -19,7 +19,9 @@ test("home, Group, people and My claims cost the same queries in 500 groups and 
       query.mock.resetCalls();
       const reply = await ok(ann, `GET ${path}`);
       // Requests run named statements; upkeep and the socket relay do not.
-      const queries = query.mock.calls.filter((call) => call.arguments[0].name?.startsWith("statement_")).length;
+      const queries = query.mock.calls.filter((call) =>
+        call.arguments[0].name?.startsWith("statement_"),
+      ).length;
       costs.push({ queries, rows: (reply.groups ?? reply.members ?? reply.people ?? reply.claims).length });
     }
     return costs;

@@ -32,7 +32,7 @@ interface Description<Body, Query, Reply> {
   limit?: GuessLimit;
 }
 
-export interface Input<Params extends string, Body, Query> {
+interface RouteInput<Params extends string, Body, Query> {
   /** Every path parameter is an id. */
   params: Record<Params, string>;
   body: Body;
@@ -42,7 +42,7 @@ export interface Input<Params extends string, Body, Query> {
 
 type Handler<Who, Params extends string, Body, Query, Reply> = (
   who: Who,
-  input: Input<Params, Body, Query>,
+  input: RouteInput<Params, Body, Query>,
 ) => Promise<Reply | WithStatus<Reply> | Buffer>;
 
 /** A row of the route table, which the server, the API reference and the secrecy tests all read. */
