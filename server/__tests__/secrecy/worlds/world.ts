@@ -17,6 +17,8 @@ export function describeStep({ number, actor, route, params, query, body }: Step
   return `${number}. ${actor} ${line}${query ? `?${query}` : ""} ${JSON.stringify(body) ?? ""}`.trim();
 }
 
+export const SIGNED_OUT = "@nobody";
+
 const mailboxes = new Map<string, Letter[]>();
 
 /** One cast on the real server. Many worlds share a server, as strangers do. */
@@ -50,7 +52,7 @@ export class World {
         method,
         path:
           path.replace(/:(\w+)/g, (_, name) => of(step.params[name])) + (step.query ? `?${step.query}` : ""),
-        headers: { Authorization: `Bearer ${of(`${step.actor}.token`)}`, ...this.retryKey(step) },
+        headers: { ...this.session(step), ...this.retryKey(step) },
         json: fill(step.body),
         withPhoto: takesPhoto,
       });
@@ -70,6 +72,10 @@ export class World {
       if (token) this.names.bind(`${user}.link`, token);
     }
     return letters.map(({ subject, text }) => `${subject}\n${text.replace(/(?<=: )\d{6}\b/, "a code")}`);
+  }
+
+  private session({ actor }: Step) {
+    return actor === SIGNED_OUT ? {} : { Authorization: `Bearer ${this.names.of(`${actor}.token`)}` };
   }
 
   /** Different people use the same keys, which the server must keep apart. */

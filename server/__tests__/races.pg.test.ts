@@ -1,0 +1,174 @@
+/**
+ * Requests that arrive together must end as if they had come one after another: the answers, and all that
+ * everyone sees afterwards, must match the model for one of their orders. No answer may be a 500.
+ */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+import { stepOf, type Line } from "./secrecy/histories/lines";
+import { advance, isAllowed } from "./secrecy/model/advance";
+import { expectedView, servedView } from "./secrecy/model/served-view";
+import type { State, Step } from "./secrecy/model/state";
+import { World } from "./secrecy/worlds/world";
+import { useTestServer } from "./support/server";
+
+const server = useTestServer();
+const ROUNDS = Number(process.env.ROUNDS ?? 8);
+
+// Each write lingers just before its commit, so that two which are not kept apart by a lock do overlap.
+async function slowDownCommits() {
+  const triggers = ["claims", "items", "groups", "memberships", "child_parents"].map(
+    (table) => `create constraint trigger linger after insert or update or delete on ${table}
+      initially deferred for each row execute function linger()`,
+  );
+  await server.backend.pool.query(`
+    create or replace function linger() returns trigger language plpgsql as $$ begin
+      if current_setting('test.lingered', true) is distinct from 'yes' and exists (select from racing) then
+        perform set_config('test.lingered', 'yes', true), pg_sleep(0.02);
+      end if;
+      return null;
+    end $$;
+    create table racing ();
+    ${triggers.join(";")}`);
+}
+
+const CAST: State = {
+  users: ["@ann", "@bo", "@cy", "@di"],
+  parents: { "@kit": ["@ann", "@cy"] },
+  groups: [
+    {
+      id: "@family",
+      founder: "@ann",
+      members: ["@ann", "@bo", "@cy"],
+      admins: ["@ann", "@cy"],
+      children: ["@kit"],
+    },
+  ],
+  items: [
+    { id: "@boots", owner: "@ann", title: "Boots", audience: null },
+    { id: "@kite", owner: "@kit", title: "Kite", audience: null },
+  ],
+  events: [],
+  nudges: [],
+  toldOfRelease: [],
+};
+
+let slowedDown: Promise<void> | undefined;
+
+/** Sends both at once, with a head start for one or the other that differs from round to round. */
+async function sendTogether<Result>(requests: (() => Promise<Result>)[], round: number) {
+  await (slowedDown ??= slowDownCommits());
+  await server.backend.pool.query("insert into racing default values");
+  const answers = await Promise.all(
+    requests.map(async (send, index) => {
+      if (index === round % 2) await sleep(3 * (Math.floor(round / 2) % 4));
+      return send();
+    }),
+  );
+  await server.backend.pool.query("delete from racing");
+  return answers;
+}
+
+function playedInOrder(start: State, steps: Step[], order: number[]) {
+  const succeeded: boolean[] = [];
+  let state = start;
+  for (const index of order) {
+    succeeded[index] = state.users.includes(steps[index].actor) && isAllowed(state, steps[index]);
+    if (succeeded[index]) state = advance(state, steps[index]);
+  }
+  return { succeeded, views: state.users.map((user) => expectedView(state, user)), state };
+}
+
+function race(name: string, lines: [Line, Line], earlier: Line[] = []) {
+  test(name, async () => {
+    const steps = lines.map(stepOf);
+    const start = earlier.map(stepOf).reduce(advance, CAST);
+    const endings = [playedInOrder(start, steps, [0, 1]), playedInOrder(start, steps, [1, 0])];
+    for (let round = 0; round < ROUNDS; round++) {
+      const world = await World.of(server, CAST);
+      for (const line of earlier) await world.perform(stepOf(line));
+      const requests = steps.map((step) => () => world.perform(step));
+      const succeeded = (await sendTogether(requests, round)).map(({ status }) => status < 300);
+
+      const possible = endings.filter((ending) => isDeepStrictEqual(ending.succeeded, succeeded));
+      assert.ok(possible.length > 0, `No order of the two has these successes: ${succeeded}`);
+      const views = await Promise.all(possible[0].state.users.map((user) => servedView(world, user)));
+      const closest = possible.find((ending) => isDeepStrictEqual(ending.views, views)) ?? possible[0];
+      assert.deepEqual(views, closest.views);
+    }
+  });
+}
+
+const NAMED = { anonymous: false };
+const boClaims: Line = ["@bo", "POST /items/@boots/claim", NAMED];
+const boBuys: Line = ["@bo", "PATCH /items/@boots/claim", { status: "purchased" }];
+const boIsRemoved: Line = ["@ann", "DELETE /groups/@family/members/@bo"];
+const bootsGoPrivate: Line = ["@ann", "PATCH /items/@boots", { groupIds: [] }];
+const annLeaves: Line = ["@ann", "DELETE /groups/@family/members/@ann"];
+const cyLeaves: Line = ["@cy", "DELETE /groups/@family/members/@cy"];
+const cyIsDemoted: Line = ["@ann", "PATCH /groups/@family/members/@cy", { role: "member" }];
+const diJoins: Line = ["@di", "POST /groups/join", { code: "@family.code" }];
+
+race("two claims of one wish", [boClaims, ["@cy", "POST /items/@boots/claim", NAMED]]);
+race("a claim against its claimer's removal", [boClaims, boIsRemoved]);
+race("a claim against the owner's leaving", [boClaims, annLeaves]);
+race("a claim against the wish's deletion", [boClaims, ["@ann", "DELETE /items/@boots"]]);
+race("a claim against the group's deletion", [boClaims, ["@cy", "DELETE /groups/@family"]]);
+race("a claim against a narrowed audience", [boClaims, bootsGoPrivate]);
+race("a claim against the wish being received", [boClaims, ["@ann", "PUT /items/@boots/received"]]);
+race("a claim against the owner's account deletion", [boClaims, ["@ann", "DELETE /me"]]);
+race("a claim against its claimer's account deletion", [boClaims, ["@bo", "DELETE /me"]]);
+race("a claim against a child's unlinking", [
+  ["@bo", "POST /items/@kite/claim", NAMED],
+  ["@ann", "PATCH /children/@kit", { groupIds: [] }],
+]);
+race("a purchase against a narrowed audience", [boBuys, bootsGoPrivate], [boClaims]);
+race("a purchase against an unclaim", [boBuys, ["@bo", "DELETE /items/@boots/claim"]], [boClaims]);
+race("a claimed idea against its author's removal", [
+  ["@bo", "POST /lists/@ann/ideas", { title: "Scarf", claim: { ...NAMED, status: "purchased" } }, "@scarf"],
+  boIsRemoved,
+]);
+
+race("two admins demoting each other", [
+  cyIsDemoted,
+  ["@cy", "PATCH /groups/@family/members/@ann", { role: "member" }],
+]);
+race("two admins removing each other", [
+  ["@ann", "DELETE /groups/@family/members/@cy"],
+  ["@cy", "DELETE /groups/@family/members/@ann"],
+]);
+race("two admins leaving", [annLeaves, cyLeaves]);
+race("an admin leaving while she demotes the other", [annLeaves, cyIsDemoted]);
+race("two admins deleting their accounts", [
+  ["@ann", "DELETE /me"],
+  ["@cy", "DELETE /me"],
+]);
+race("two parents stepping down", [
+  ["@ann", "DELETE /children/@kit/parents/@ann"],
+  ["@cy", "DELETE /children/@kit/parents/@cy"],
+]);
+race("a double join", [diJoins, diJoins]);
+race("a join against the group's deletion", [diJoins, ["@cy", "DELETE /groups/@family"]]);
+race("founding a group against deleting the account", [
+  ["@di", "POST /groups", { name: "Club" }, "@club"],
+  ["@di", "DELETE /me"],
+]);
+
+test("a join against a new invite code: once the code is replaced, nobody else gets in by the old one", async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const world = await World.of(server, CAST);
+    const join = stepOf(["@di", "POST /groups/join", { code: world.names.of("@family.code") }]);
+    const isMember = async () => (await world.perform(stepOf(["@di", "GET /groups/@family"]))).status === 200;
+    const joins = async () => (await world.perform(join)).status === 200;
+    // Asked the moment that the admin has her answer, when a join that slipped past would still be committing.
+    const renews = async () => {
+      assert.equal((await world.perform(stepOf(["@ann", "POST /groups/@family/invite-code"]))).status, 200);
+      return isMember();
+    };
+    const [joined, wasMemberByThen] = await sendTogether([joins, renews], round);
+
+    assert.deepEqual([joined, await isMember()], [wasMemberByThen, wasMemberByThen]);
+    assert.match((await world.perform(join)).text, /CODE_NOT_FOUND/);
+  }
+});

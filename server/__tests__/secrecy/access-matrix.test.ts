@@ -1,0 +1,108 @@
+/** Every route against every kind of person. The expected answers are in access/rows.ts. */
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { ROUTE_TABLE } from "../../routes";
+import { useTestServer } from "../support/server";
+import { ROWS } from "./access/rows";
+import { ADDING_PHOTOS, CAST, SETTING_UP, VIEWERS } from "./access/scene";
+import { stepOf } from "./histories/lines";
+import { advance } from "./model/advance";
+import { CODE } from "./model/people-rules";
+import { everyone, groupsWith, knowsOf, seesList, type Label, type State, type Step } from "./model/state";
+import type { Answer } from "./worlds/wire";
+import { World } from "./worlds/world";
+
+const server = useTestServer();
+
+const STATE = SETTING_UP.map(stepOf).reduce(advance, CAST);
+const TABLES = "people users child_parents groups memberships items item_groups photos claims events notices";
+
+function hiddenFrom(viewer: Label, state: State) {
+  const own = groupsWith(state, viewer);
+  return [
+    ...everyone(state).filter((person) => !seesList(state, viewer, person)),
+    ...state.groups.filter(({ id }) => !own.includes(id)).map(({ id }) => id),
+    ...state.items.filter((item) => !knowsOf(state, viewer, item)).map(({ id }) => id),
+    ...state.events.filter(({ group }) => !own.includes(group)).map(({ id }) => id),
+  ];
+}
+
+async function setScene(route: string) {
+  const world = await World.of(server, CAST);
+  const showsPhoto = ROUTE_TABLE.find(({ name }) => name === route)!.givesPhoto;
+  for (const line of [...SETTING_UP, ...(showsPhoto ? ADDING_PHOTOS : [])]) {
+    const { status, text } = await world.perform(stepOf(line));
+    assert.ok(status < 300, `${line[1]} gave ${text}`);
+  }
+  return world;
+}
+
+async function storedData() {
+  const digests = TABLES.split(" ").map((table) => `(select sum(hashtext(t::text)) from ${table} t)`);
+  return (await server.backend.pool.query(`select concat_ws(' ', ${digests.join()}) as digest`)).rows[0]
+    .digest;
+}
+
+function shorthandOf({ status, text }: Answer) {
+  if (status < 300) return "ok";
+  return JSON.parse(text).error.code === "OWN_ITEM" ? "own" : String(status);
+}
+
+async function assertHiddenIdsActUnknown(world: World, step: Step, answer: Answer) {
+  const sent = JSON.stringify(step);
+  for (const label of hiddenFrom(step.actor, STATE).filter((label) => sent.includes(`"${label}"`))) {
+    const withUnknownId = { ...JSON.parse(sent.replaceAll(`"${label}"`, '"@unknown"')), actor: step.actor };
+    assert.deepEqual(
+      answer,
+      await world.perform(withUnknownId),
+      `${step.actor} can tell that ${label} exists`,
+    );
+  }
+}
+
+function assertNamesNothingHidden(world: World, step: Step, { text }: Answer) {
+  const state = advance(STATE, { ...step, creates: "@new" });
+  const forbidden = [
+    ...hiddenFrom(step.actor, state),
+    ...state.users.filter((user) => user !== step.actor).map((user) => `${user}.email`),
+    ...state.groups.filter(({ admins }) => !admins.includes(step.actor)).map(({ id }) => id + CODE),
+  ];
+  const shown = forbidden.filter((label) => text.includes(world.names.of(label)));
+  assert.deepEqual(shown, [], `${step.actor} was shown these`);
+}
+
+test("every route has a row", () => {
+  const covered = new Set(ROWS.map(([, request]) => stepOf(["", request]).route));
+  const missed = ROUTE_TABLE.map(({ name }) => name).filter((name) => !covered.has(name));
+  assert.deepEqual(missed, [], "Add a row for each of these routes to access/rows.ts.");
+});
+
+/** A scene lasts until a request changes it. */
+let unchanged: { world: World; data: string } | undefined;
+
+for (const [answers, request, body] of ROWS) {
+  test(`${request} ${JSON.stringify(body) ?? ""}`, async () => {
+    const got: Record<Label, string> = {};
+    if (/^GET .*(photo|avatar)/.test(request)) unchanged = undefined;
+
+    for (const viewer of VIEWERS) {
+      const step = stepOf([viewer, request, body]);
+      if (!unchanged) {
+        await server.backend.pool.query("delete from groups; delete from people");
+        unchanged = { world: await setScene(step.route), data: await storedData() };
+      }
+      const { world, data } = unchanged;
+      unchanged = undefined;
+
+      const answer = await world.perform(step);
+      got[viewer] = shorthandOf(answer);
+      await assertHiddenIdsActUnknown(world, step, answer);
+      assertNamesNothingHidden(world, step, answer);
+
+      if ((await storedData()) === data) unchanged = { world, data };
+      else assert.equal(got[viewer], "ok", `A refusal to ${viewer} changed something`);
+    }
+    const expected = answers.trim().split(/ +/);
+    assert.deepEqual(got, Object.fromEntries(VIEWERS.map((viewer, index) => [viewer, expected[index]])));
+  });
+}
