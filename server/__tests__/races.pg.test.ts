@@ -6,6 +6,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { SMALL_FAMILY } from "./secrecy/histories/cast";
 import { stepOf, type Line } from "./secrecy/histories/lines";
 import { advance, isAllowed } from "./secrecy/model/advance";
 import { expectedView, servedView } from "./secrecy/model/served-view";
@@ -32,27 +33,6 @@ async function slowDownCommits() {
     create table racing ();
     ${triggers.join(";")}`);
 }
-
-const CAST: State = {
-  users: ["@ann", "@bo", "@cy", "@di"],
-  parents: { "@kit": ["@ann", "@cy"] },
-  groups: [
-    {
-      id: "@family",
-      founder: "@ann",
-      members: ["@ann", "@bo", "@cy"],
-      admins: ["@ann", "@cy"],
-      children: ["@kit"],
-    },
-  ],
-  items: [
-    { id: "@boots", owner: "@ann", title: "Boots", audience: null },
-    { id: "@kite", owner: "@kit", title: "Kite", audience: null },
-  ],
-  events: [],
-  nudges: [],
-  toldOfRelease: [],
-};
 
 let slowedDown: Promise<void> | undefined;
 
@@ -83,10 +63,10 @@ function playedInOrder(start: State, steps: Step[], order: number[]) {
 function race(name: string, lines: [Line, Line], earlier: Line[] = []) {
   test(name, async () => {
     const steps = lines.map(stepOf);
-    const start = earlier.map(stepOf).reduce(advance, CAST);
+    const start = earlier.map(stepOf).reduce(advance, SMALL_FAMILY);
     const endings = [playedInOrder(start, steps, [0, 1]), playedInOrder(start, steps, [1, 0])];
     for (let round = 0; round < ROUNDS; round++) {
-      const world = await World.of(server, CAST);
+      const world = await World.of(server, SMALL_FAMILY);
       for (const line of earlier) await world.perform(stepOf(line));
       const requests = steps.map((step) => () => world.perform(step));
       const succeeded = (await sendTogether(requests, round)).map(({ status }) => status < 300);
@@ -157,7 +137,7 @@ race("founding a group against deleting the account", [
 
 test("a join against a new invite code: once the code is replaced, nobody else gets in by the old one", async () => {
   for (let round = 0; round < ROUNDS; round++) {
-    const world = await World.of(server, CAST);
+    const world = await World.of(server, SMALL_FAMILY);
     const join = stepOf(["@di", "POST /groups/join", { code: world.names.of("@family.code") }]);
     const isMember = async () => (await world.perform(stepOf(["@di", "GET /groups/@family"]))).status === 200;
     const joins = async () => (await world.perform(join)).status === 200;

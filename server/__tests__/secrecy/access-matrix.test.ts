@@ -96,6 +96,7 @@ for (const [answers, request, body] of ROWS) {
 
       const answer = await world.perform(step);
       got[viewer] = shorthandOf(answer);
+      assert.ok(answer.headers.includes("Cache-Control: no-store"), `The reply to ${viewer} may be cached`);
       await assertHiddenIdsActUnknown(world, step, answer);
       assertNamesNothingHidden(world, step, answer);
 

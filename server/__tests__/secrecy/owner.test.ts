@@ -1,13 +1,17 @@
 /** The owner learns nothing: each history is played twice, once without what others did in secret. */
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import { useTestServer } from "../support/server";
-import { ANN, KIT } from "./histories/cast";
+import { ANN, drawCast, KIT } from "./histories/cast";
+import { diceFrom } from "./histories/dice";
+import { stepOf } from "./histories/lines";
 import { histories, isGivingOn, tours } from "./histories/turns";
 import { isAllowed } from "./model/advance";
 import { itemOf, type Label, type Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
+import { World } from "./worlds/world";
 
 const server = useTestServer();
 
@@ -90,4 +94,15 @@ test("a parent who hides the surprises gets the same list whatever is claimed", 
     return differencesIn(script).map(({ step }) => step.route);
   });
   assertCovered({ "POST /items/:id/claim": 0.5, "POST /lists/:ownerId/ideas": 0.3 });
+});
+
+test("an owner's list is read without the claims table, so its timing cannot depend on a claim", async () => {
+  const world = await World.of(server, drawCast(diceFrom(1), ANN));
+  await server.backend.pool.query("alter table claims rename to claims_out_of_reach");
+  try {
+    for (const request of ["GET /lists/@ann", "GET /lists/@ann/received"])
+      assert.equal((await world.perform(stepOf([ANN, request]))).status, 200);
+  } finally {
+    await server.backend.pool.query("alter table claims_out_of_reach rename to claims");
+  }
 });

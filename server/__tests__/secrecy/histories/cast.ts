@@ -43,3 +43,25 @@ export function drawCast(dice: Dice, focus: Label): State {
   }));
   return state;
 }
+
+/** For histories that a test writes out. Di is in no group. */
+export const SMALL_FAMILY: State = {
+  users: [ANN, BO, CY, DI],
+  parents: { [KIT]: [ANN, CY] },
+  groups: [
+    {
+      id: FAMILY,
+      founder: ANN,
+      members: [ANN, BO, CY],
+      admins: [ANN, CY],
+      children: [KIT],
+    },
+  ],
+  items: [
+    { id: "@boots", owner: ANN, title: "Boots", audience: null },
+    { id: "@kite", owner: KIT, title: "Kite", audience: null },
+  ],
+  events: [],
+  nudges: [],
+  toldOfRelease: [],
+};
