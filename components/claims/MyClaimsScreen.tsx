@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { ChipStrip } from "@/components/lists/ChipStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
-import { Chips } from "@/components/ui/Chips";
 import { Loaded } from "@/components/ui/Loaded";
 import { TabScreen } from "@/components/ui/Screens";
 import { Spinner } from "@/components/ui/Spinner";
@@ -52,14 +52,14 @@ export function MyClaimsScreen(): ReactNode {
             nothingClaimed
           ) : (
             <>
-              <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                style={styles.filterBar}
-                contentContainerStyle={styles.filters}
-              >
-                <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-              </ScrollView>
+              <View style={styles.filters}>
+                <ChipStrip
+                  label="Show"
+                  options={FILTERS}
+                  value={filter}
+                  onChange={(value) => setFilter(value as ClaimFilter)}
+                />
+              </View>
               {orderKnown ? <ShoppingLines key={filter} claims={rows} filter={filter} /> : <Spinner />}
             </>
           )
@@ -69,7 +69,4 @@ export function MyClaimsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  filterBar: { flexGrow: 0, flexShrink: 0 },
-  filters: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
-});
+const styles = StyleSheet.create({ filters: { marginBottom: SPACE.sm } });

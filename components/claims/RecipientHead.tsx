@@ -9,7 +9,20 @@ import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { CardSlice } from "./CardSlice";
 import { openListOf } from "./openList";
-import type { RecipientLine } from "./shoppingList";
+import type { Progress, RecipientLine } from "./shoppingList";
+
+function PurchaseProgress({ name, purchased, total }: Progress & { name: string }): ReactNode {
+  return (
+    <View style={styles.progress}>
+      <View style={column.fill}>
+        <ProgressLine label={`Purchased for ${name}`} done={purchased} total={total} />
+      </View>
+      <Txt kind="badge" ink={purchased === total ? "success" : "muted"} style={styles.count}>
+        {purchased} of {total} purchased
+      </Txt>
+    </View>
+  );
+}
 
 export function RecipientHead({ line, today }: { line: RecipientLine; today: string }): ReactNode {
   const { recipient, hasList, progress, nextOccasion } = line;
@@ -18,7 +31,7 @@ export function RecipientHead({ line, today }: { line: RecipientLine; today: str
       <View style={styles.person}>
         <Portrait person={recipient} size={40} />
         <View style={column.fill}>
-          <Txt kind="name" level={2} numberOfLines={2}>
+          <Txt kind="name" level={2} numberOfLines={1}>
             {recipient.name}
           </Txt>
           {nextOccasion && (
@@ -31,6 +44,7 @@ export function RecipientHead({ line, today }: { line: RecipientLine; today: str
               </Txt>
             </View>
           )}
+          {progress && progress.total > 0 && <PurchaseProgress name={recipient.name} {...progress} />}
         </View>
         {hasList && (
           <GlyphButton
@@ -41,20 +55,6 @@ export function RecipientHead({ line, today }: { line: RecipientLine; today: str
           />
         )}
       </View>
-      {progress && progress.total > 0 && (
-        <View style={styles.progress}>
-          <View style={column.fill}>
-            <ProgressLine
-              label={`Purchased for ${recipient.name}`}
-              done={progress.purchased}
-              total={progress.total}
-            />
-          </View>
-          <Txt kind="badge" ink={progress.purchased === progress.total ? "success" : "muted"}>
-            {progress.purchased} of {progress.total} purchased
-          </Txt>
-        </View>
-      )}
     </CardSlice>
   );
 }
@@ -64,17 +64,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,
-    padding: SPACE.md,
+    paddingVertical: 10,
+    paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
   },
   occasion: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
   occasionTitle: { maxWidth: "100%" },
-  progress: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    marginTop: -SPACE.xs,
-    paddingHorizontal: SPACE.lg,
-    paddingBottom: SPACE.md,
-  },
+  progress: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: 2 },
+  count: { flexShrink: 1 },
 });

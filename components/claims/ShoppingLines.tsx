@@ -6,11 +6,11 @@ import { LongList } from "@/components/ui/LongList";
 import { useOccasions } from "@/hooks/events";
 import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
-import { GiftRow } from "./GiftRow";
-import { GiftSheet } from "./GiftSheet";
+import { ShoppingRow } from "./ShoppingRow";
+import { ClaimSheet } from "./ClaimSheet";
 import { RecipientHead } from "./RecipientHead";
 import { shoppingLines, type ClaimFilter } from "./shoppingList";
-import { useClaimActions } from "./useClaimActions";
+import { useShoppingActions, type ShoppingActions } from "./useShoppingActions";
 
 const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {
   all: { icon: "gift-outline", title: "Everything is given", message: "Your past gifts are under Given." },
@@ -32,14 +32,18 @@ export function ShoppingLines({ claims, filter }: { claims: MyClaim[]; filter: C
   const today = useToday();
   const people = usePeople();
   const occasions = useOccasions();
-  const claimActions = useClaimActions();
+  const actions = useShoppingActions();
   const [lingering, setLingering] = useState<string[]>([]);
   const [openId, setOpenId] = useState<string | null>(null);
   useFocusEffect(useCallback(() => () => setLingering([]), []));
 
   const setPurchased = (claim: MyClaim, purchased: boolean): void => {
     setLingering((ids) => [...ids, claim.item.id]);
-    claimActions.setPurchased(claim, purchased);
+    actions.setPurchased(claim, purchased);
+  };
+  const setGiven: ShoppingActions["setGiven"] = (claim, ...rest) => {
+    setLingering((ids) => ids.filter((id) => id !== claim.item.id));
+    actions.setGiven(claim, ...rest);
   };
   const lines = shoppingLines({
     claims,
@@ -64,14 +68,19 @@ export function ShoppingLines({ claims, filter }: { claims: MyClaim[]; filter: C
           line.kind === "recipient" ? (
             <RecipientHead line={line} today={today} />
           ) : (
-            <GiftRow claim={line.claim} isLast={line.isLast} onPurchased={setPurchased} onOpen={setOpenId} />
+            <ShoppingRow
+              claim={line.claim}
+              isLast={line.isLast}
+              onPurchased={setPurchased}
+              onOpen={setOpenId}
+            />
           )
         }
       />
       {opened && (
-        <GiftSheet
+        <ClaimSheet
           claim={opened}
-          actions={{ ...claimActions, setPurchased }}
+          actions={{ ...actions, setPurchased, setGiven }}
           onClose={() => setOpenId(null)}
         />
       )}

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
 
+/** `from` tells the list, which lives in the Groups tab, where its Back button leads. */
 export const openListOf = (ownerId: string): void =>
-  router.push({ pathname: "/lists/[ownerId]", params: { ownerId } });
+  router.push({ pathname: "/lists/[ownerId]", params: { ownerId, from: "claims" } });

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
+import { nameMatcher, SEARCH_FROM } from "@/components/groups/nameSearch";
 import type { GlyphName } from "@/components/ui/Glyph";
 import { CheckRow, LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 
-const SEARCHABLE_FROM = 9;
 const MOST_SHOWN = 50;
 
 interface ChoiceRowProps<Id> {
@@ -21,7 +21,7 @@ export function ChoiceRow<Id extends string | null>(props: ChoiceRowProps<Id>): 
   const { title, icon, options, chosenId, onChoose } = props;
   const [isOpen, setOpen] = useState(false);
   const [search, setSearch] = useState("");
-  const found = options.filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()));
+  const found = options.filter(nameMatcher(search));
   const close = (): void => {
     setOpen(false);
     setSearch("");
@@ -35,7 +35,7 @@ export function ChoiceRow<Id extends string | null>(props: ChoiceRowProps<Id>): 
         onPress={() => setOpen(true)}
       />
       <Sheet visible={isOpen} title={title} onClose={close}>
-        {options.length >= SEARCHABLE_FROM && (
+        {options.length >= SEARCH_FROM && (
           <SearchField label="Search" value={search} onChangeText={setSearch} />
         )}
         {found.length === 0 ? (

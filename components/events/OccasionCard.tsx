@@ -35,7 +35,7 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
   const { label: typeName, stripe } = TYPE_LOOKS[occasion.type];
 
   const when = `${weekdayOf(date)}, ${whenInWords(date, today).replace(/^on /, "")}`;
-  const about = [occasion.personName ?? (occasion.type !== "other" && typeName), occasion.groupName];
+  const about = [occasion.groupName, occasion.personName ?? (occasion.type !== "other" && typeName)];
   const facts = [...about, occasion.yearly && "Yearly"].filter(Boolean).join(" · ");
   const reminders = notifyEvents ? reminderNotes(occasion, today) : [];
   const label = [occasion.title, when, facts, ...reminders.map(({ text }) => text)].join(". ");

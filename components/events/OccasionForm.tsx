@@ -8,7 +8,6 @@ import {
 import { readDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { Callout } from "@/components/ui/Callout";
@@ -16,7 +15,7 @@ import { Chips } from "@/components/ui/Chips";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
-import { Txt } from "@/components/ui/Txt";
+import { FieldGroup } from "@/components/wishes/FieldGroup";
 import { useChildren } from "@/hooks/children";
 import { useAddOccasion, useDeleteOccasion, useEditOccasion } from "@/hooks/events";
 import { useGroup } from "@/hooks/groups";
@@ -79,7 +78,7 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
   async function askToDelete({ id, title, groupName }: Occasion): Promise<void> {
     if (refuseIfOffline()) return;
     const confirmed = await askToConfirm({
-      title: `Delete ${title}?`,
+      title: `Delete “${title}”?`,
       message: `It goes for everyone in ${groupName}, and so do its reminders.`,
       confirmLabel: "Delete",
       destructive: true,
@@ -111,12 +110,9 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
         {...form.field("title")}
       />
       <CalendarField label="Date" {...form.field("date")} />
-      <View>
-        <Txt kind="label" aria-hidden>
-          Type
-        </Txt>
+      <FieldGroup label="Type">
         <Chips label="Type" options={TYPE_OPTIONS} value={choices.type} onChange={chooseType} />
-      </View>
+      </FieldGroup>
       <RowGroup>
         <SwitchRow
           icon="repeat-outline"

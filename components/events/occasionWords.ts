@@ -1,3 +1,4 @@
+import { calendarDate } from "@shared/occurrences";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
@@ -30,4 +31,10 @@ export function whenInWords(date: string, today: string): string {
   if (days === 0) return "today";
   if (days === 1) return "tomorrow";
   return days > 0 && days <= COUNTED_DAYS ? `in ${days} days` : `on ${dateInWords(date, today)}`;
+}
+
+/** The local day of a moment that has passed: "Today", "Yesterday" or "9 December". */
+export function pastDayInWords(moment: string, today: string): string {
+  const date = calendarDate(new Date(moment));
+  return ["Today", "Yesterday"][daysUntil(today, date)] ?? dateInWords(date, today);
 }

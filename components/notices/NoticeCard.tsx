@@ -1,10 +1,9 @@
 import type { Notice, NoticeKind } from "@shared/api";
-import { calendarDate } from "@shared/occurrences";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { openListOf } from "@/components/claims/openList";
-import { dateInWords, daysUntil } from "@/components/events/occasionWords";
+import { pastDayInWords } from "@/components/events/occasionWords";
+import { listAddress } from "@/components/groups/addresses";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
@@ -30,11 +29,6 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
 /** For kinds that a newer server sends. */
 const PLAIN_LOOK: KindLook = { icon: "notifications-outline", ink: "muted" };
 
-function dayInWords(createdAt: string, today: string): string {
-  const date = calendarDate(new Date(createdAt));
-  return ["Today", "Yesterday"][daysUntil(today, date)] ?? dateInWords(date, today);
-}
-
 /** A message about a claim is safe for a lock screen, so the gift and the person are added here. */
 function giftInWords({ kind, itemTitle, recipientName }: Notice): string | null {
   return itemTitle && recipientName && kind !== "item_added"
@@ -54,11 +48,12 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
   const { message, listOwnerId } = notice;
   const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
   const gift = giftInWords(notice);
-  const day = dayInWords(notice.createdAt, today);
+  const day = pastDayInWords(notice.createdAt, today);
   const link = listOwnerId
     ? {
         label: [isNew && "New:", message, gift && `${gift}.`, day].filter(Boolean).join(" "),
-        onPress: (): void => (listOwnerId === me.id ? router.navigate("/my-list") : openListOf(listOwnerId)),
+        onPress: (): void =>
+          listOwnerId === me.id ? router.navigate("/my-list") : router.push(listAddress(listOwnerId)),
       }
     : {};
   return (

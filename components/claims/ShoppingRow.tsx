@@ -15,7 +15,7 @@ import { CardSlice } from "./CardSlice";
 import { flagsOf, priceAndShop } from "./claimWords";
 import { openListOf } from "./openList";
 
-interface GiftRowProps {
+interface ShoppingRowProps {
   claim: MyClaim;
   isLast: boolean;
   onPurchased: (claim: MyClaim, purchased: boolean) => void;
@@ -36,7 +36,7 @@ function WayToBuy({ claim: { item, recipient, inSight } }: { claim: MyClaim }): 
   );
 }
 
-export function GiftRow({ claim, isLast, onPurchased, onOpen }: GiftRowProps): ReactNode {
+export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowProps): ReactNode {
   const { item } = claim;
   const purchased = claim.status === "purchased";
   const facts = priceAndShop(claim);
@@ -51,7 +51,7 @@ export function GiftRow({ claim, isLast, onPurchased, onOpen }: GiftRowProps): R
           </View>
         ) : (
           <RoundCheck
-            label={`Purchased: ${item.title}`}
+            label={`${item.title} purchased`}
             checked={purchased}
             onChange={(checked) => onPurchased(claim, checked)}
           />

@@ -11,15 +11,15 @@ import { Txt } from "@/components/ui/Txt";
 import { RADIUS } from "@/constants/metrics";
 import { openOutside } from "@/lib/outsideLinks";
 import { openListOf } from "./openList";
-import type { ClaimActions } from "./useClaimActions";
+import type { ShoppingActions } from "./useShoppingActions";
 
-interface GiftSheetProps {
+interface ClaimSheetProps {
   claim: MyClaim;
-  actions: ClaimActions;
+  actions: ShoppingActions;
   onClose: () => void;
 }
 
-function FlagNotes({ claim, actions }: Omit<GiftSheetProps, "onClose">): ReactNode {
+function FlagNotes({ claim, actions }: Omit<ClaimSheetProps, "onClose">): ReactNode {
   return (
     <>
       {claim.noLongerNeeded && (
@@ -50,11 +50,11 @@ function FlagNotes({ claim, actions }: Omit<GiftSheetProps, "onClose">): ReactNo
 
 function whoSeesTheName({ anonymous, recipient }: MyClaim): string {
   if (!anonymous) return "Other givers see your name";
-  return recipient.type === "child" ? "Only the parents see your name" : "Nobody sees your name";
+  return recipient.type === "child" ? "Only the parents see your name" : "Other givers don't see your name";
 }
 
 /** One claim in full, with all that can be done to it. */
-export function GiftSheet({ claim, actions, onClose }: GiftSheetProps): ReactNode {
+export function ClaimSheet({ claim, actions, onClose }: ClaimSheetProps): ReactNode {
   const { item, recipient } = claim;
   const { url } = item;
   const purchased = claim.status === "purchased";
@@ -75,14 +75,18 @@ export function GiftSheet({ claim, actions, onClose }: GiftSheetProps): ReactNod
         />
       ) : null}
       {item.note ? <Txt selectable>{item.note}</Txt> : null}
-      {url ? (
-        <ActionButton title={`Open ${hostOf(url)}`} icon="open-outline" onPress={() => openOutside(url)} />
-      ) : null}
       <RowGroup>
+        {url ? (
+          <LinkRow
+            icon="open-outline"
+            title="Open the shop link"
+            detail={hostOf(url)}
+            onPress={() => openOutside(url)}
+          />
+        ) : null}
         <CheckRow
           icon="bag-check-outline"
           title="Purchased"
-          detail={purchased ? "Untick this if you want to unclaim" : "Tick this once you have bought it"}
           checked={purchased}
           onChange={(checked) => actions.setPurchased(claim, checked)}
         />
@@ -93,9 +97,7 @@ export function GiftSheet({ claim, actions, onClose }: GiftSheetProps): ReactNod
           checked={claim.anonymous}
           onChange={(anonymous) => actions.setAnonymous(claim, anonymous)}
         />
-        {claim.inSight && (
-          <LinkRow icon="list-outline" title={`Open ${recipient.name}'s list`} onPress={openList} />
-        )}
+        {claim.inSight && <LinkRow icon="list-outline" title="Open their list" onPress={openList} />}
       </RowGroup>
       {claim.isIdea && claim.inSight && (
         <ActionButton
@@ -106,13 +108,18 @@ export function GiftSheet({ claim, actions, onClose }: GiftSheetProps): ReactNod
           onPress={() => actions.setGiven(claim, !claim.given, onClose)}
         />
       )}
-      <ActionButton
-        title="Unclaim"
-        look="quietDestructive"
-        disabled={purchased}
-        busy={actions.isUnclaiming}
-        onPress={() => void actions.unclaim(claim)}
-      />
+      {purchased ? (
+        <Txt kind="detail" ink="muted" centered>
+          To unclaim it, untick Purchased first.
+        </Txt>
+      ) : (
+        <ActionButton
+          title="Unclaim"
+          look="quietDestructive"
+          busy={actions.isUnclaiming}
+          onPress={() => void actions.unclaim(claim)}
+        />
+      )}
     </Sheet>
   );
 }

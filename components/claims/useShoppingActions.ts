@@ -5,7 +5,7 @@ import { askToConfirm } from "@/lib/confirmation";
 import { refuseIfOffline } from "@/lib/connectivity";
 import { showToast } from "@/lib/toast";
 
-export interface ClaimActions {
+export interface ShoppingActions {
   setPurchased: (claim: MyClaim, purchased: boolean) => void;
   setAnonymous: (claim: MyClaim, anonymous: boolean) => void;
   clearChanged: (claim: MyClaim) => void;
@@ -18,7 +18,7 @@ export interface ClaimActions {
 const wishOf = ({ item, recipient }: MyClaim): WishRef => ({ ownerId: recipient.id, itemId: item.id });
 
 /** All that can be done to a claim from My claims. */
-export function useClaimActions(): ClaimActions {
+export function useShoppingActions(): ShoppingActions {
   const change = useChangeClaim();
   const release = useUnclaimWish();
   const reclaim = useClaimWish();
@@ -29,7 +29,7 @@ export function useClaimActions(): ClaimActions {
     if (refuseIfOffline()) return;
     const canUndo = claim.inSight && !claim.noLongerNeeded && !claim.given;
     const question = {
-      title: `Unclaim ${claim.item.title}?`,
+      title: `Unclaim “${claim.item.title}”?`,
       message: "It is no longer on a list that you can see, so you won't be able to claim it again.",
       confirmLabel: "Unclaim",
       destructive: true,
@@ -37,7 +37,10 @@ export function useClaimActions(): ClaimActions {
     if (!canUndo && !(await askToConfirm(question))) return;
     const undo = (): void => reclaim.attempt({ ...wishOf(claim), anonymous: claim.anonymous });
     release.attempt(wishOf(claim), () =>
-      showToast(`Unclaimed ${claim.item.title}`, canUndo ? { label: "Undo", onPress: undo } : undefined),
+      showToast(
+        `You unclaimed “${claim.item.title}”`,
+        canUndo ? { label: "Undo", onPress: undo } : undefined,
+      ),
     );
   }
 
