@@ -3,7 +3,7 @@ import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { CheckRow, LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
@@ -61,7 +61,7 @@ function MyClaimControls({
         <SwitchRow
           title="Anonymous"
           detail={
-            owner.type === "child" ? "Only the parents see your name" : "Other givers don't see your name"
+            owner.type === "child" ? "Show your name only to the parents" : "Hide your name from other givers"
           }
           checked={claim.anonymous}
           onChange={(anonymous) => actions.change(gift, { anonymous })}
@@ -117,12 +117,14 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
       </View>
       {gift.note && <Txt selectable>{gift.note}</Txt>}
       {url && (
-        <ActionButton
-          title={`Open ${hostOf(url)}`}
-          icon="open-outline"
-          look="outline"
-          onPress={() => openOutside(url)}
-        />
+        <RowGroup>
+          <LinkRow
+            icon="open-outline"
+            title="Open link"
+            detail={hostOf(url)}
+            onPress={() => openOutside(url)}
+          />
+        </RowGroup>
       )}
       {!claim && <ActionButton title="Claim" busy={actions.isBusy(gift)} onPress={() => onClaim(gift)} />}
       {claim?.mine && <MyClaimControls {...props} claim={claim} />}

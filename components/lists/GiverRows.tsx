@@ -1,6 +1,7 @@
 import type { GiverList, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SEARCH_FROM } from "@/components/groups/nameSearch";
 import { Blank } from "@/components/ui/Blank";
 import { Chips } from "@/components/ui/Chips";
 import { Glyph } from "@/components/ui/Glyph";
@@ -18,7 +19,7 @@ import { giftsOf, isIdea, type Gift } from "./gifts";
 import { secrecyPromise } from "./listWords";
 import { useClaimActions } from "./useClaimActions";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
-import { LONG_LIST, WishScroller, type ListSurround } from "./WishScroller";
+import { WishScroller, type ListSurround } from "./WishScroller";
 
 const NOTHING_UNDER = {
   available: (
@@ -86,7 +87,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
   }
 
   // A parent has tools of their own above a short list.
-  const offersFilters = filter !== "all" || gifts.length >= (asParent ? LONG_LIST : 1);
+  const offersFilters = filter !== "all" || gifts.length >= (asParent ? SEARCH_FROM : 1);
   return (
     <>
       <WishScroller
@@ -100,9 +101,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
             {offersFilters && (
               <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
             )}
-            {gifts.length > 0 && (!asParent || claimAnonymously !== undefined) && (
-              <ClaimStyleLine owner={owner} />
-            )}
+            {gifts.length > 0 && <ClaimStyleLine owner={owner} />}
           </>
         }
         renderRow={(gift, previous) => (

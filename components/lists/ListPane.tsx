@@ -1,5 +1,5 @@
 import { isGiverList, type WishList } from "@shared/api";
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -19,13 +19,12 @@ import { GiverFooter } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
 import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
+import { SurprisesSwitch } from "./SurprisesSwitch";
 
 interface ListPaneProps {
   ownerId: string;
   /** The group that the list was opened from, which a nudge is sent through. */
   groupId?: string;
-  /** Adds a back button. */
-  backTo?: Href;
   /** Makes it the My list tab: a large title, with this beneath it. */
   switcher?: ReactNode;
 }
@@ -41,7 +40,7 @@ const gone = (
   </Blank>
 );
 
-export default function ListPane({ ownerId, groupId, backTo, switcher }: ListPaneProps): ReactNode {
+export default function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNode {
   const isMine = useMe().id === ownerId;
   const query = useShownList(ownerId);
   const children = useChildren();
@@ -81,10 +80,10 @@ export default function ListPane({ ownerId, groupId, backTo, switcher }: ListPan
         title={onTab && isMine ? "My list" : name}
         subtitle={list && !onTab ? listSummary(list) : undefined}
         leading={list && !onTab && <Portrait person={list.owner} size={40} />}
-        backTo={backTo}
         actions={list && addButton}
       />
       {switcher}
+      {child && <SurprisesSwitch childId={child.id} />}
       {/* Keyed, so that a filter or a half-typed wish never carries over to another list. */}
       <ScreenBody key={ownerId} scroll={false}>
         <Loaded query={query} gone={gone}>

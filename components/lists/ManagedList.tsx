@@ -1,15 +1,13 @@
-import { isGiverList, type Person, type WishList } from "@shared/api";
+import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { preloadable } from "@/components/ui/preloadable";
-import { InlineSwitch, LinkRow, RowGroup } from "@/components/ui/Rows";
+import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SPACE } from "@/constants/metrics";
 import { refuseIfOffline } from "@/lib/connectivity";
-import { changePreferences, usePreferences } from "@/lib/preferences";
-import { dismissToast } from "@/lib/toast";
 import { openReceived } from "./addresses";
 import { IdeaLink } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
@@ -22,24 +20,6 @@ import type { ListSurround } from "./WishScroller";
 const { Component: Reordering } = preloadable(() => import("./Reordering"));
 
 type Mode = "browse" | "reorder" | "receive";
-
-function SurprisesSwitch({ child }: { child: Person }): ReactNode {
-  const { surprisesHiddenFor = [] } = usePreferences();
-  function setHidden(hidden: boolean): void {
-    const others = surprisesHiddenFor.filter((id) => id !== child.id);
-    // It may name a gift that was just claimed.
-    dismissToast();
-    changePreferences({ surprisesHiddenFor: hidden ? [...others, child.id] : others });
-  }
-  return (
-    <InlineSwitch
-      title="Hide surprises"
-      icon="eye-off-outline"
-      checked={surprisesHiddenFor.includes(child.id)}
-      onChange={setHidden}
-    />
-  );
-}
 
 function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void }): ReactNode {
   const enter = (mode: Mode): void => void (refuseIfOffline() || onMode(mode));
@@ -97,12 +77,7 @@ export function ManagedList({ list }: { list: WishList }): ReactNode {
 
   const surround: ListSurround = {
     revealId: addedId,
-    header: (
-      <>
-        {items.length > 0 && <Tools count={items.length} onMode={setMode} />}
-        {owner.type === "child" && <SurprisesSwitch child={owner} />}
-      </>
-    ),
+    header: items.length > 0 && <Tools count={items.length} onMode={setMode} />,
     empty: (
       <Blank
         icon="gift-outline"

@@ -27,7 +27,7 @@ interface WishCardProps {
 
 const THUMB = 52;
 const ACTION_WIDTH = 72;
-const PADDING = 10;
+const PADDING = 9;
 const BADGE_PADDING = 8;
 const ROOMY_SCREEN = 360;
 

@@ -2,11 +2,12 @@ import type { Wish } from "@shared/api";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SEARCH_FROM } from "@/components/groups/nameSearch";
 import { Blank } from "@/components/ui/Blank";
 import { LongList } from "@/components/ui/LongList";
 import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/metrics";
-import { matchesSearch } from "./listWords";
+import { wishMatcher } from "./listWords";
 
 /** What a screen puts around its rows. All of it scrolls with them, which leaves a small phone its room. */
 export interface ListSurround {
@@ -24,9 +25,6 @@ interface WishScrollerProps<Row> extends ListSurround {
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
 }
 
-/** From this many wishes, a list has a search field. */
-export const LONG_LIST = 15;
-
 const noMatches = (
   <Blank icon="search" ink="muted" title="Nothing matches" message="Try fewer or other words." />
 );
@@ -37,7 +35,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
   const list = useRef<FlashListRef<Row>>(null);
   const revealed = useRef(revealId);
   const [search, setSearch] = useState("");
-  const found = rows.filter((row) => matchesSearch(row, search));
+  const found = search === "" ? rows : rows.filter(wishMatcher(search));
   const revealIndex = found.findIndex(({ id }) => id === revealId);
 
   useEffect(() => {
@@ -58,7 +56,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {(total >= LONG_LIST || search !== "") && (
+          {(total >= SEARCH_FROM || search !== "") && (
             <View style={styles.search}>
               <SearchField label="Search this list" value={search} onChangeText={setSearch} />
             </View>

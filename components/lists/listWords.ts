@@ -1,7 +1,9 @@
 import { isGiverList, type Claim, type OwnWish, type Person, type Wish, type WishList } from "@shared/api";
+import { hostOf } from "@shared/input/link";
+import { counted } from "@/components/groups/groupWords";
+import { nameMatcher } from "@/components/groups/nameSearch";
 
-export const wishCount = (count: number): string =>
-  count === 1 ? "1 wish" : `${count.toLocaleString("en")} wishes`;
+export const wishCount = (count: number): string => counted(count, "wish", "wishes");
 
 export function listSummary(list: WishList): string {
   if (list.items.length === 0) return "No wishes yet";
@@ -27,23 +29,18 @@ export function claimState(claim: Claim | null): string {
 export function audienceMark(groupIds: OwnWish["groupIds"] | undefined): string | undefined {
   if (!groupIds) return undefined;
   if (groupIds.length === 0) return "Private";
-  return groupIds.length === 1 ? "1 group only" : `${groupIds.length} groups only`;
+  return `${counted(groupIds.length, "group")} only`;
 }
 
 /** Who never learns of a claim or an idea. */
 export const secrecyPromise = ({ name }: Person, secrets: "claims" | "ideas"): string =>
   `${name} never sees ${secrets}.`;
 
-const folded = (text: string): string =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-
-export function matchesSearch({ title, note, url, priceText }: Wish, search: string): boolean {
-  if (search === "") return true;
-  const text = folded([title, note, url, priceText].join(" "));
-  return folded(search)
-    .split(" ")
-    .every((word) => text.includes(word));
+/** A test for whether a wish holds every word typed, in any of its fields. */
+export function wishMatcher(search: string): (wish: Wish) => boolean {
+  const wordMatchers = search.split(" ").map(nameMatcher);
+  return ({ title, note, url, priceText }) =>
+    wordMatchers.every((matches) =>
+      matches({ name: [title, note, priceText, url && hostOf(url)].join(" ") }),
+    );
 }

@@ -1,9 +1,9 @@
 import type { GroupOverview, OwnWish, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
+import { FewOfMany } from "@/components/groups/FewOfMany";
 import { Chips } from "@/components/ui/Chips";
 import { Loaded } from "@/components/ui/Loaded";
-import { CheckRow, RowGroup } from "@/components/ui/Rows";
-import { SearchField } from "@/components/ui/SearchField";
+import { CheckRow } from "@/components/ui/Rows";
 import { Txt } from "@/components/ui/Txt";
 import { useChildren } from "@/hooks/children";
 import { useGroups } from "@/hooks/groups";
@@ -22,26 +22,21 @@ const AUDIENCES = [
 ] as const;
 type Audience = (typeof AUDIENCES)[number]["value"];
 
-/** Beyond this many, groups are found by searching. */
-const GROUPS_LISTED = 12;
-
-function GroupChoices(props: {
-  groups: GroupOverview[];
-  chosenIds: string[];
-  onChange: (ids: string[]) => void;
-}): ReactNode {
-  const { groups, chosenIds, onChange } = props;
-  const [search, setSearch] = useState("");
-  const matches = groups.filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()));
-  const listed = matches.filter(({ id }, index) => index < GROUPS_LISTED || chosenIds.includes(id));
+function GroupChoices({ owner, groupIds, onChange }: AudienceFieldProps): ReactNode {
+  const groups = useGroups();
+  const child = useChildren().data?.find(({ id }) => id === owner.id);
+  const chosenIds = groupIds ?? [];
+  // Those ticked on opening come first, or among many groups they could be out of sight.
+  const [leadingIds] = useState(chosenIds);
+  const choicesAmong = (all: GroupOverview[]): GroupOverview[] =>
+    all
+      .filter(({ id }) => child?.groupIds.includes(id) ?? true)
+      .sort((a, b) => Number(leadingIds.includes(b.id)) - Number(leadingIds.includes(a.id)));
   return (
-    <>
-      {groups.length > GROUPS_LISTED && (
-        <SearchField label="Search groups" value={search} onChangeText={setSearch} />
-      )}
-      {listed.length > 0 && (
-        <RowGroup>
-          {listed.map(({ id, name }) => (
+    <Loaded query={groups}>
+      {(all) => (
+        <FewOfMany searchLabel="Search groups" choices={choicesAmong(all)}>
+          {({ id, name }) => (
             <CheckRow
               key={id}
               title={name}
@@ -50,10 +45,10 @@ function GroupChoices(props: {
                 onChange(checked ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))
               }
             />
-          ))}
-        </RowGroup>
+          )}
+        </FewOfMany>
       )}
-    </>
+    </Loaded>
   );
 }
 
@@ -68,9 +63,7 @@ function explain({ owner, groupIds }: AudienceFieldProps, audience: Audience): s
 
 /** Which groups see a wish. */
 export function AudienceField(props: AudienceFieldProps): ReactNode {
-  const { owner, groupIds, onChange } = props;
-  const groups = useGroups();
-  const child = useChildren().data?.find(({ id }) => id === owner.id);
+  const { groupIds, onChange } = props;
   // With none ticked yet, "chosen" and "private" are the same list.
   const [isChoosing, setChoosing] = useState(Boolean(groupIds?.length));
   const limited: Audience = isChoosing ? "chosen" : "private";
@@ -85,17 +78,7 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
   return (
     <FieldGroup label="Who can see it">
       <Chips label="Who can see it" options={AUDIENCES} value={audience} onChange={choose} />
-      {audience === "chosen" && (
-        <Loaded query={groups}>
-          {(all) => (
-            <GroupChoices
-              groups={all.filter(({ id }) => child?.groupIds.includes(id) ?? true)}
-              chosenIds={groupIds ?? []}
-              onChange={onChange}
-            />
-          )}
-        </Loaded>
-      )}
+      {audience === "chosen" && <GroupChoices {...props} />}
       <Txt kind="detail" ink="muted">
         {explain(props, audience)}
       </Txt>

@@ -41,7 +41,8 @@ export function PhotoField({ savedPath, choice, onChange }: PhotoFieldProps): Re
           <ServerPhoto path={thumbnailOf(keptPath)} label="Current photo" style={styles.preview} />
         )}
         <ActionButton
-          title={hasPhoto ? "Change photo" : "Add a photo"}
+          title={hasPhoto ? "Change" : "Add a photo"}
+          label={hasPhoto ? "Change photo" : undefined}
           icon="image-outline"
           look="outline"
           compact

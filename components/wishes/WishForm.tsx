@@ -65,6 +65,9 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
     >
       {kind === "idea" && <IdeaAudience owner={owner} />}
       <TextField label="Title" placeholder="What is it?" autoFocus={!item} {...form.field("title")} />
+      {kind === "idea" && !item && (
+        <IdeaKindField owner={owner} claim={claim} onChange={setClaim} disabled={mayExist} />
+      )}
       <TextField
         label="Link"
         placeholder="Optional"
@@ -92,9 +95,6 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
       />
       <PhotoField savedPath={item?.photoUrl ?? null} choice={photo} onChange={setPhoto} />
       {kind === "wish" && <AudienceField owner={owner} groupIds={groupIds} onChange={setGroupIds} />}
-      {kind === "idea" && !item && (
-        <IdeaKindField owner={owner} claim={claim} onChange={setClaim} disabled={mayExist} />
-      )}
     </FormScreen>
   );
 }
