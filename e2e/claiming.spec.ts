@@ -1,0 +1,222 @@
+import { expect, expectAccessible } from "./support";
+import { test } from "./support/circle";
+import {
+  addWishes,
+  button,
+  chip,
+  claimFirstTime,
+  goWithoutSignals,
+  holdThenFail,
+  loseNextReply,
+  wishRow,
+} from "./support/lists";
+
+test("acceptance check 1: a claim is hidden from the owner", async ({
+  circle: { ann, bo, annsList },
+  open,
+}) => {
+  await ann.addWish("Blue mug");
+  const giver = await open(bo, annsList);
+  await button(giver, "Claim Blue mug").click();
+  await expect(giver.getByRole("dialog")).toContainText("Ann won't see that it is claimed");
+  await expectAccessible(giver);
+  await button(giver, "Claim with my name").click();
+  await expect(wishRow(giver, "Blue mug")).toContainText("Claimed by you");
+
+  // Her own tab, and the address that givers use, also with a filter added.
+  const owner = await open(ann, "about:blank");
+  for (const path of ["/my-list", annsList, `${annsList}?view=giver&filter=claimed`]) {
+    await owner.goto(path);
+    await expect(wishRow(owner, "Blue mug")).toHaveAccessibleName("Blue mug");
+    expect(await owner.getByRole("main").ariaSnapshot()).not.toMatch(/claim|available|purchased|\bBo\b/i);
+  }
+});
+
+test("acceptance check 2: a named claim is visible to others", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+}) => {
+  await ann.addWish("Blue mug");
+  await claimFirstTime(await open(bo, annsList), "Blue mug");
+  const other = await open(cy, annsList);
+  await expect(other.getByText("Claimed by Bo", { exact: true })).toBeVisible();
+  await expect(button(other, "Claim Blue mug")).toBeHidden();
+  await expectAccessible(other);
+});
+
+test("acceptance check 3: an anonymous claim shows no name", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+}) => {
+  await ann.addWish("Blue mug");
+  await claimFirstTime(await open(cy, annsList), "Blue mug", "anonymous");
+  const other = await open(bo, annsList);
+  await expect(other.getByText("Claimed", { exact: true })).toBeVisible();
+  await expect(wishRow(other, "Blue mug")).toHaveAccessibleName("Blue mug, Claimed anonymously");
+  await wishRow(other, "Blue mug").click();
+  await expect(other.getByRole("dialog").getByRole("img", { name: "Claimed anonymously" })).toBeVisible();
+  await expect(other.getByText(/\bCy\b/)).toHaveCount(0);
+});
+
+test("acceptance check 4: a parent sees who claimed a child's wish", async ({
+  circle: { ann, bo },
+  open,
+}) => {
+  const kit = await ann.addChild("Kit");
+  await ann.addWish("Kite", kit);
+  const giver = await open(bo, `/lists/${kit.id}`);
+  await button(giver, "Claim Kite").click();
+  await expect(giver.getByText("Kit's parents always see your name.")).toBeVisible();
+  await button(giver, "Claim anonymously").click();
+
+  const parent = await open(ann, "/my-list");
+  await chip(parent, "Kit").click();
+  await expect(parent.getByText("Claimed by Bo", { exact: true })).toBeVisible();
+  await expectAccessible(parent);
+});
+
+test("acceptance check 5: a claim from a stale screen is refused", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+  expectFailure,
+}) => {
+  const mug = await ann.addWish("Blue mug");
+  const page = await open(cy, "about:blank");
+  await goWithoutSignals(page, annsList);
+  await expect(button(page, "Claim Blue mug")).toBeVisible();
+  await bo.claim(mug);
+
+  expectFailure(409, "/claim");
+  await claimFirstTime(page, "Blue mug");
+  await expect(page.getByRole("alert")).toHaveText("Already claimed");
+  await expect(wishRow(page, "Blue mug")).toContainText("Claimed by Bo");
+});
+
+test("acceptance check 9: a second nudge is refused", async ({
+  circle: { ann, bo, annsList },
+  open,
+  expectFailure,
+}) => {
+  await ann.addWish("Blue mug");
+  const page = await open(bo, annsList);
+  await button(page, "Nudge").click();
+  await expect(page.getByRole("alert")).toHaveText("You nudged Ann");
+  expectFailure(409, "/nudge");
+  await button(page, "Nudge").click();
+  await expect(page.getByRole("alert")).toHaveText("Already nudged recently.");
+
+  await addWishes(ann, ["Scarf", "Atlas"]);
+  await expect(button(page, "Nudge")).toBeDisabled();
+});
+
+test("rows keep their place and size when claimed, also under Available", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+}) => {
+  const titles = ["Blue mug", "A scarf whose title is long enough to wrap", "Atlas", "Kite"];
+  await ann.addWish({ title: titles[0]!, priceText: "£12", note: "The large one" });
+  await addWishes(ann, titles.slice(1));
+  const { items } = await ann.listOf(ann);
+  const page = await open(bo, annsList);
+  await chip(page, "Available").click();
+  const boxes = () => Promise.all(titles.map((title) => wishRow(page, title).boundingBox()));
+  const before = await boxes();
+
+  await claimFirstTime(page, "Blue mug");
+  await button(page, "Claim Atlas").click();
+  await cy.claim(items[1]!, { purchased: true });
+  await expect(page.getByText("Claimed by you")).toHaveCount(2);
+  await expect(page.getByText("Claimed by Cy")).toBeVisible();
+  expect(await boxes()).toEqual(before);
+
+  await chip(page, "Available").click();
+  await expect(page.getByText(/^Claimed by/)).toHaveCount(0);
+  await expect(wishRow(page, "Kite")).toBeVisible();
+});
+
+test("a claim whose reply is lost turns out to be mine", async ({
+  circle: { ann, bo, annsList },
+  open,
+  expectFailure,
+}) => {
+  await ann.addWish("Blue mug");
+  const page = await open(bo, "about:blank");
+  await goWithoutSignals(page, annsList);
+  await loseNextReply(page, "**/claim");
+  expectFailure("network");
+  await claimFirstTime(page, "Blue mug");
+
+  await expect(button(page, "Retry")).toBeVisible();
+  await expect(page.getByText("Offline", { exact: true })).toBeHidden();
+  await button(page, "Retry").click();
+  await expect(page.getByRole("alert")).toContainText("You claimed “Blue mug”");
+  await expect(wishRow(page, "Blue mug")).toContainText("Claimed by you");
+});
+
+test("purchased shows at once, and rolls back when the server fails", async ({
+  circle: { ann, bo, annsList },
+  open,
+  expectFailure,
+}) => {
+  await bo.claim(await ann.addWish("Blue mug"));
+  const page = await open(bo, annsList);
+  const purchased = page.getByRole("checkbox", { name: "Blue mug purchased" });
+  const fail = await holdThenFail(page, "**/claim");
+  expectFailure(500, "/claim");
+
+  await purchased.press("Space");
+  await expect(purchased).toBeChecked();
+  fail();
+  await expect(purchased).not.toBeChecked();
+  await button(page, "Retry").click();
+  await expect.poll(async () => (await bo.listOf(ann)).items[0]?.claim?.status).toBe("purchased");
+  await expect(purchased).toBeChecked();
+});
+
+test("Hide surprises shows a child's own view, and is remembered", async ({ circle: { ann, bo }, open }) => {
+  const kit = await ann.addChild("Kit");
+  await bo.claim(await ann.addWish("Kite", kit));
+  await ann.addWish("Crayons", kit);
+  await bo.addIdea("Puppet theatre", kit);
+  const page = await open(ann, `/my-list?child=${kit.id}`);
+  const hide = page.getByRole("switch", { name: "Hide surprises" });
+  await claimFirstTime(page, "Crayons");
+  await expect(page.getByRole("alert")).toContainText("You claimed");
+  await expect(wishRow(page, "Puppet theatre")).toBeVisible();
+
+  // With the owner's view unanswered, the old one must already be gone.
+  let answer = (): void => undefined;
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(/view=owner/, (route) => answered.then(() => route.continue()));
+  await hide.click();
+  await expect(page.getByText(/claimed|Puppet/i)).toHaveCount(0);
+  answer();
+  await expect(hide).toBeChecked();
+
+  const asked: string[] = [];
+  page.on(
+    "request",
+    (request) => request.url().includes(`/api/lists/${kit.id}`) && asked.push(request.url()),
+  );
+  await page.reload();
+  await expect(wishRow(page, "Kite")).toHaveAccessibleName("Kite");
+  await expect(hide).toBeChecked();
+  expect(asked.filter((url) => !url.includes("view=owner"))).toEqual([]);
+
+  await hide.click();
+  await expect(wishRow(page, "Kite")).toContainText("Claimed by Bo");
+});
+
+test("a list goes when its viewer is removed from the group", async ({
+  circle: { ann, bo, group, annsList },
+  open,
+  expectFailure,
+}) => {
+  await ann.addWish("Blue mug");
+  const page = await open(bo, annsList);
+  await wishRow(page, "Blue mug").click();
+  expectFailure(404);
+  await ann.call("DELETE", `/groups/${group.id}/members/${bo.id}`);
+  await expect(page.getByText("This list isn't available")).toBeVisible();
+  await expect(page.getByText("Blue mug")).toHaveCount(0);
+});

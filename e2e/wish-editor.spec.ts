@@ -1,0 +1,183 @@
+import type { Page } from "@playwright/test";
+import type { OwnerList } from "@shared/api";
+import sharp from "sharp";
+import { expect, expectAccessible } from "./support";
+import { test } from "./support/circle";
+import { button, chip, failNext, loseNextReply, savedTitles, textbox, wishRow } from "./support/lists";
+import { pickPhoto, sidewaysPhoto } from "./support/photos";
+
+async function startWish(page: Page, title: string): Promise<void> {
+  await button(page, "New wish").click();
+  await textbox(page, "Title").fill(title);
+}
+
+async function save(page: Page): Promise<void> {
+  await button(page, "Save").click();
+  await expect(page).toHaveURL("/my-list");
+}
+
+test("links are tidied or refused, and prices come back as typed", async ({ circle: { ann }, open }) => {
+  const page = await open(ann, "/my-list");
+  await startWish(page, "");
+  await button(page, "Save").click();
+  await expect(textbox(page, "Title")).toHaveAccessibleDescription("Enter a title.");
+  await textbox(page, "Title").fill("Blue mug");
+  for (const typed of ["javascript:alert(1)", "any colour"]) {
+    await textbox(page, "Link").fill(typed);
+    await button(page, "Save").click();
+    await expect(textbox(page, "Link")).toHaveAccessibleDescription(/Enter a web link/);
+  }
+  await expectAccessible(page);
+
+  const longLink = "https://shop.example/".padEnd(2000, "x");
+  const cases = [
+    ["Look at this! Blue mug https://shop.example/d/9xQ", "https://shop.example/d/9xQ", "12,34 €"],
+    ["www.shop.example/mug", "https://www.shop.example/mug", "£20-30"],
+    [longLink, longLink, "0"],
+    [longLink, longLink, ""],
+  ] as const;
+  for (const [typed, url, price] of cases) {
+    await textbox(page, "Link").fill(typed);
+    await textbox(page, "Price").fill(price);
+    await save(page);
+    expect((await ann.listOf(ann)).items).toMatchObject([{ url, priceText: price || null }]);
+    await expect(wishRow(page, "Blue mug")).toHaveAccessibleName(
+      ["Blue mug", price, "shop.example"].filter(Boolean).join(", "),
+    );
+    await wishRow(page, "Blue mug").click();
+  }
+});
+
+test("an edit elsewhere leaves the form alone, and only what changed is sent", async ({
+  circle: { ann },
+  open,
+}) => {
+  const boots = await ann.addWish({ title: "Boots 38", note: "Brown" });
+  const page = await open(ann, "/my-list");
+  await wishRow(page, "Boots 38").click();
+  await textbox(page, "Title").fill("Boots 40");
+
+  const refetched = page.waitForResponse(
+    async (reply) =>
+      reply.url().includes("/api/lists/") && (await reply.text().catch(() => "")).includes("Black"),
+  );
+  await ann.call("PATCH", `/items/${boots.id}`, { note: "Black" });
+  await refetched;
+  await expect(textbox(page, "Title")).toHaveValue("Boots 40");
+
+  const sent = page.waitForRequest((request) => request.method() === "PATCH");
+  await save(page);
+  expect((await sent).postDataJSON()).toEqual({ title: "Boots 40" });
+  await expect(wishRow(page, "Boots 40")).toContainText("Black");
+});
+
+test("a failed save keeps the text, and leaving asks first", async ({
+  circle: { ann },
+  open,
+  expectFailure,
+}) => {
+  const page = await open(ann, "/my-list");
+  await startWish(page, "Blue mug");
+  await failNext(page, "**/items");
+  expectFailure(500, "/items");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("Something went wrong");
+
+  await button(page, "Close").click();
+  await button(page, "Keep editing").click();
+  await save(page);
+  await expect(wishRow(page, "Blue mug")).toBeVisible();
+});
+
+test("saving again after a lost reply makes one wish, even with new words", async ({
+  circle: { ann },
+  open,
+  expectFailure,
+}) => {
+  const page = await open(ann, "/my-list");
+  await startWish(page, "Blue mug");
+  await loseNextReply(page, "**/items");
+  expectFailure("network");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("You're offline.");
+  await expect(page.getByText("Offline", { exact: true })).toBeHidden();
+
+  await textbox(page, "Title").fill("Green mug");
+  await save(page);
+  expect(await savedTitles(ann)).toEqual(["Green mug"]);
+});
+
+test("a bad image names the cause, and a failed upload never makes the wish twice", async ({
+  circle: { ann },
+  open,
+  expectFailure,
+}) => {
+  const page = await open(ann, "/my-list");
+  const photo = await sidewaysPhoto();
+  await startWish(page, "Blue mug");
+  for (const bad of [Buffer.alloc(0), photo.subarray(0, 60), Buffer.from("A letter, misnamed")]) {
+    await pickPhoto(page, bad);
+    await expect(page.getByRole("alert")).toContainText("empty, damaged or not a photo");
+    await expect(textbox(page, "Title")).toHaveValue("Blue mug");
+  }
+
+  await pickPhoto(page, photo);
+  await expect(button(page, "Change photo")).toBeVisible();
+  await failNext(page, "**/photo");
+  expectFailure(500, "/photo");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("The wish is saved, but its photo is not.");
+  await save(page);
+  expect((await ann.listOf(ann)).items).toMatchObject([{ title: "Blue mug", photoUrl: expect.any(String) }]);
+});
+
+test("a sideways phone photo is served upright and bare, and can be removed", async ({
+  circle: { ann },
+  open,
+  request,
+}) => {
+  const page = await open(ann, "/my-list");
+  await startWish(page, "Blue mug");
+  await pickPhoto(page, await sidewaysPhoto());
+  await expect(button(page, "Change photo")).toBeVisible();
+  await save(page);
+
+  const photoUrl = async () => (await ann.listOf(ann)).items[0]!.photoUrl;
+  const served = await request.get((await photoUrl())!, {
+    headers: { Authorization: `Bearer ${ann.token}` },
+  });
+  const { width, height, exif } = await sharp(await served.body()).metadata();
+  expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined });
+
+  await expect(wishRow(page, "Blue mug").locator("img")).toBeVisible();
+  await wishRow(page, "Blue mug").click();
+  await button(page, "Remove photo").click();
+  await save(page);
+  expect(await photoUrl()).toBeNull();
+});
+
+test("a wish is limited to chosen groups or made private, and marked so", async ({
+  circle: { ann, bo, group, annsList },
+  person,
+  open,
+}) => {
+  const colleague = await person("Di");
+  await ann.createGroup("Work", [colleague]);
+  const page = await open(ann, "/my-list");
+  await startWish(page, "Pyjamas");
+  await chip(page, "Chosen groups").click();
+  await page.getByRole("checkbox", { name: "Family" }).click();
+  await expectAccessible(page);
+  await save(page);
+  await expect(wishRow(page, "Pyjamas")).toContainText("1 group only");
+  expect((await ann.listOf<OwnerList>(ann)).items[0]?.groupIds).toEqual([group.id]);
+  expect((await colleague.listOf(ann)).items).toEqual([]);
+
+  const giver = await open(bo, annsList);
+  await expect(wishRow(giver, "Pyjamas")).toHaveAccessibleName("Pyjamas, Available");
+  await wishRow(page, "Pyjamas").click();
+  await chip(page, "Private").click();
+  await save(page);
+  await expect(wishRow(page, "Pyjamas")).toContainText("Private");
+  await expect(wishRow(giver, "Pyjamas")).toBeHidden();
+});
