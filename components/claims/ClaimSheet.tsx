@@ -11,6 +11,7 @@ import { Txt } from "@/components/ui/Txt";
 import { RADIUS } from "@/constants/metrics";
 import { openOutside } from "@/lib/outsideLinks";
 import { openListOf } from "./openList";
+import { UnclaimButton } from "./UnclaimButton";
 import type { ShoppingActions } from "./useShoppingActions";
 
 interface ClaimSheetProps {
@@ -108,18 +109,11 @@ export function ClaimSheet({ claim, actions, onClose }: ClaimSheetProps): ReactN
           onPress={() => actions.setGiven(claim, !claim.given, onClose)}
         />
       )}
-      {purchased ? (
-        <Txt kind="detail" ink="muted" centered>
-          To unclaim it, untick Purchased first.
-        </Txt>
-      ) : (
-        <ActionButton
-          title="Unclaim"
-          look="quietDestructive"
-          busy={actions.isUnclaiming}
-          onPress={() => void actions.unclaim(claim)}
-        />
-      )}
+      <UnclaimButton
+        purchased={purchased}
+        busy={actions.isUnclaiming}
+        onPress={() => void actions.unclaim(claim)}
+      />
     </Sheet>
   );
 }

@@ -13,7 +13,6 @@ import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
 import { openOutside } from "@/lib/outsideLinks";
 import { CardSlice } from "./CardSlice";
 import { flagsOf, priceAndShop } from "./claimWords";
-import { openListOf } from "./openList";
 
 interface ShoppingRowProps {
   claim: MyClaim;
@@ -22,25 +21,12 @@ interface ShoppingRowProps {
   onOpen: (itemId: string) => void;
 }
 
-/** The way to buy it: its shop, or else the list that it is on. */
-function WayToBuy({ claim: { item, recipient, inSight } }: { claim: MyClaim }): ReactNode {
-  const { url, title } = item;
-  if (url) {
-    const label = `Open ${title} at ${hostOf(url)}`;
-    return <GlyphButton icon="open-outline" ink="accent" label={label} onPress={() => openOutside(url)} />;
-  }
-  if (!inSight) return null;
-  const label = `See ${title} on ${recipient.name}'s list`;
-  return (
-    <GlyphButton icon="list-outline" ink="muted" label={label} onPress={() => openListOf(recipient.id)} />
-  );
-}
-
 export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowProps): ReactNode {
   const { item } = claim;
   const purchased = claim.status === "purchased";
   const facts = priceAndShop(claim);
   const flags = flagsOf(claim);
+  const shopLink = claim.given || claim.noLongerNeeded ? null : item.url;
   const spoken = [item.title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
   return (
     <CardSlice isLast={isLast}>
@@ -82,8 +68,20 @@ export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowP
           {item.photoUrl ? (
             <ServerPhoto path={thumbnailOf(item.photoUrl)} label="" style={styles.photo} />
           ) : null}
+          {!shopLink && (
+            <View style={styles.more}>
+              <Glyph name="ellipsis-horizontal" size={20} ink="muted" />
+            </View>
+          )}
         </Tappable>
-        {!claim.given && !claim.noLongerNeeded && <WayToBuy claim={claim} />}
+        {shopLink ? (
+          <GlyphButton
+            icon="open-outline"
+            ink="accent"
+            label={`Open ${item.title} at ${hostOf(shopLink)}`}
+            onPress={() => openOutside(shopLink)}
+          />
+        ) : null}
       </View>
     </CardSlice>
   );
@@ -101,6 +99,7 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: SPACE.xs,
   },
+  more: { width: TARGET - SPACE.sm, alignItems: "center" },
   words: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
   flags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, marginTop: SPACE.xs },

@@ -71,7 +71,7 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: SPACE.md, paddingVertical: 14, paddingHorizontal: SPACE.md },
+  card: { flexDirection: "row", gap: SPACE.md, paddingVertical: 14, paddingHorizontal: SPACE.lg },
   date: { minWidth: 36, alignItems: "center", paddingTop: 2 },
   words: { flex: 1 },
   reminders: {

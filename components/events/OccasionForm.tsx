@@ -8,6 +8,7 @@ import {
 import { readDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
+import { everyoneIn } from "@/components/groups/roster/rosterRows";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { Callout } from "@/components/ui/Callout";
@@ -25,13 +26,7 @@ import { askToConfirm } from "@/lib/confirmation";
 import { refuseIfOffline } from "@/lib/connectivity";
 import { leaveScreen } from "@/lib/navigation";
 import { ChoiceRow } from "./ChoiceRow";
-import {
-  choicesDiffer,
-  openingChoices,
-  peopleIn,
-  repeatsByDefault,
-  type OccasionChoices,
-} from "./occasionChoices";
+import { choicesDiffer, openingChoices, repeatsByDefault, type OccasionChoices } from "./occasionChoices";
 import { TYPE_LOOKS } from "./occasionTypes";
 import { dateInWords } from "./occasionWords";
 
@@ -53,7 +48,7 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
   const [opening] = useState(() => openingChoices(occasion, firstGroupId));
   const [choices, setChoices] = useState(opening);
   const [yearlyWasSet, setYearlyWasSet] = useState(occasion !== undefined);
-  const people = peopleIn(useGroup(choices.groupId).data);
+  const group = useGroup(choices.groupId).data;
   const child = useChildren().data?.find(({ id }) => id === choices.personId);
 
   const form = useTypedForm({
@@ -133,7 +128,7 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
         <ChoiceRow
           icon="person-outline"
           title="Person"
-          options={[WHOLE_GROUP, ...people]}
+          options={[WHOLE_GROUP, ...(group ? everyoneIn(group) : [])]}
           chosenId={choices.personId}
           onChoose={(personId) => choose({ personId })}
         />

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     minHeight: 62,
     maxWidth: 220,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.lg,
     paddingVertical: 10,
   },
   add: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },

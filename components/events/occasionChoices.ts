@@ -1,4 +1,4 @@
-import type { Group, Occasion, OccasionType } from "@shared/api";
+import type { Occasion, OccasionType } from "@shared/api";
 
 /** The parts of an event that are picked and not typed. */
 export type OccasionChoices = Pick<Occasion, "type" | "yearly" | "groupId" | "personId">;
@@ -17,9 +17,3 @@ export function openingChoices(occasion: Occasion | undefined, fallbackGroupId: 
 
 export const choicesDiffer = (a: OccasionChoices, b: OccasionChoices): boolean =>
   (Object.keys(a) as (keyof OccasionChoices)[]).some((name) => a[name] !== b[name]);
-
-/** Members and children. A child with two parents in the group is listed once. */
-export function peopleIn(group: Group | undefined): { id: string; name: string }[] {
-  const everyone = group?.members.flatMap((member) => [member, ...member.children]) ?? [];
-  return [...new Map(everyone.map((person) => [person.id, person])).values()];
-}

@@ -23,13 +23,22 @@ export function Panel({ children, flush, selected, stripe, style, onPress, label
     styles.panel,
     !flush && styles.padded,
     { backgroundColor: palette.card, borderColor: selected ? palette.fill : palette.hairline },
-    stripe !== undefined && { borderLeftWidth: 4, borderLeftColor: stripe },
     style,
   ];
-  if (!onPress) return <View style={look}>{children}</View>;
+  const content = (
+    <>
+      {stripe !== undefined && (
+        <View style={[StyleSheet.absoluteFill, styles.clip]}>
+          <View style={[styles.stripe, { backgroundColor: stripe }]} />
+        </View>
+      )}
+      {children}
+    </>
+  );
+  if (!onPress) return <View style={look}>{content}</View>;
   return (
     <Tappable label={label} onPress={onPress} {...(selected && { "aria-current": true })} style={look}>
-      {children}
+      {content}
     </Tappable>
   );
 }
@@ -40,5 +49,8 @@ export function Hairline(): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, borderWidth: 1, boxShadow: CARD_SHADOW },
+  // The card itself cannot clip, or it would lose its shadow.
+  clip: { borderRadius: RADIUS.card - 1, overflow: "hidden", pointerEvents: "none" },
+  stripe: { flex: 1, width: 4 },
   padded: { padding: SPACE.lg },
 });
