@@ -1,0 +1,168 @@
+import type { Page } from "@playwright/test";
+import type { EventsReply, OccasionInput } from "@shared/api";
+import { expect, test, type Actor } from "./support";
+import { control } from "./support/controls";
+
+const card = (page: Page, title: string) => control(page, "button", new RegExp(`^${title}\\. `));
+const eventsOf = async (person: Actor) => (await person.call<EventsReply>("GET", "/events")).events;
+
+async function showEventsAt(page: Page, moment: string) {
+  await page.clock.install({ time: new Date(moment) });
+  await page.goto("/events");
+}
+
+async function saveEvent(page: Page, title: string, date: string, type = "Birthday") {
+  await control(page, "button", "Add an event").click();
+  await control(page, "textbox", "Title").fill(title);
+  await control(page, "textbox", "Date").fill(date);
+  await control(page, "radio", type).click();
+  await control(page, "button", "Save event").click();
+}
+
+test("acceptance check 8: an event ten days ahead shows its two reminders in Events", async ({
+  person,
+  open,
+}) => {
+  const ann = await person("Ann");
+  await ann.createGroup("Family");
+  const page = await open(ann, "/events", { timezoneId: "Europe/London" });
+  await showEventsAt(page, "2027-05-10T12:00Z");
+  await saveEvent(page, "Housewarming", "2027-05-20", "Other");
+
+  await expect(card(page, "Housewarming")).toContainText("Thursday, in 10 days");
+  await expect(card(page, "Housewarming").getByText(/^Reminder/)).toHaveText([
+    "Reminder 13 May, 09:00",
+    "Reminder 20 May, 09:00",
+  ]);
+});
+
+const DATE_CASES = [
+  {
+    date: "2015-12-09",
+    now: "2027-02-01T23:30Z",
+    zones: ["America/Los_Angeles", "Pacific/Auckland"],
+    days: ["2 December", "9 December"],
+  },
+  {
+    date: "2027-03-15",
+    now: "2027-02-01T12:00Z",
+    zones: ["America/New_York"],
+    days: ["8 March", "15 March"],
+  },
+  {
+    date: "2024-02-29",
+    now: "2027-01-10T12:00Z",
+    zones: ["Asia/Kolkata", "Pacific/Honolulu"],
+    days: ["21 February", "28 February"],
+  },
+  {
+    date: "2024-02-29",
+    now: "2028-01-10T12:00Z",
+    zones: ["Pacific/Kiritimati"],
+    days: ["22 February", "29 February"],
+  },
+];
+
+for (const { date, now, zones, days } of DATE_CASES) {
+  for (const timezoneId of zones) {
+    test(`a yearly ${date} reminds on ${days.join(" and ")} in ${timezoneId}`, async ({ person, open }) => {
+      const ann = await person("Ann");
+      await ann.createGroup("Family");
+      const page = await open(ann, "/events", { timezoneId });
+      await showEventsAt(page, now);
+      await saveEvent(page, "Big day", date);
+
+      await expect(card(page, "Big day").getByText(/^\w+day, /)).toContainText(days[1]!);
+      await expect(card(page, "Big day").getByText(/^Reminder/)).toHaveText(
+        days.map((day) => `Reminder ${day}, 09:00`),
+      );
+      await card(page, "Big day").click();
+      await expect(control(page, "textbox", "Date")).toHaveValue(date);
+    });
+  }
+}
+
+test("events are sorted by next occurrence, and today's reminder stays all day", async ({ person, open }) => {
+  const ann = await person("Ann");
+  const { id: groupId } = await ann.createGroup("Family");
+  const add = (title: string, date: string, yearly: boolean) =>
+    ann.addEvent({ groupId, title, date, yearly, type: "other" });
+  await add("Wedding", "2027-04-01", false);
+  await add("Anniversary", "2001-05-09", true);
+  await add("Midsummer", "2020-06-21", true);
+  await add("Picnic", "2027-05-10", false);
+  const page = await open(ann, "/events", { timezoneId: "Europe/London" });
+  await showEventsAt(page, "2027-05-10T20:00Z");
+
+  await expect(
+    page.getByText(/^(Within a week|Coming up|Past|Wedding|Anniversary|Midsummer|Picnic)$/),
+  ).toHaveText(["Within a week", "Picnic", "Coming up", "Midsummer", "Anniversary", "Past", "Wedding"]);
+  await expect(card(page, "Picnic").getByText(/^Reminder/)).toHaveText(["Reminder today, 09:00"]);
+  await expect(card(page, "Anniversary")).toContainText("9 May 2028");
+  await expect(card(page, "Wedding")).not.toContainText("Reminder");
+});
+
+test("the form checks its fields, offers a child's birthday, edits and deletes", async ({ person, open }) => {
+  const pat = await person("Pat");
+  await pat.createGroup("Family");
+  const work = await pat.createGroup("Work");
+  const kit = await pat.addChild({ name: "Kit", birthday: "2015-12-09" });
+  const page = await open(pat, `/event?groupId=${work.id}`);
+  const yearly = control(page, "switch", "Repeats yearly");
+
+  await control(page, "textbox", "Date").fill("2027-02-30");
+  await control(page, "button", "Save event").click();
+  await expect(page.getByRole("alert")).toHaveText(["Enter a title.", "That day is not in the calendar."]);
+  await control(page, "radio", "Holiday").click();
+  await expect(yearly).toBeChecked();
+  await control(page, "radio", "Other").click();
+  await expect(yearly).not.toBeChecked();
+
+  await control(page, "button", /^Person/).click();
+  await control(page, "radio", "Kit").click();
+  await control(page, "button", "Use birthday").click();
+  await control(page, "button", "Save event").click();
+  await card(page, "Kit's birthday").click();
+  expect(await eventsOf(pat)).toMatchObject([
+    { date: "2015-12-09", type: "birthday", yearly: true, groupId: work.id, personId: kit.id },
+  ]);
+
+  await control(page, "button", "Group, Work").click();
+  await control(page, "radio", "Family").click();
+  await control(page, "button", "Save event").click();
+  await expect(card(page, "Kit's birthday")).toContainText("Family");
+
+  await card(page, "Kit's birthday").click();
+  await control(page, "button", "Delete event").click();
+  await control(page, "button", "Delete").click();
+  await expect(page.getByText("No events yet")).toBeVisible();
+});
+
+test("someone else's event arrives live and is read-only", async ({ person, open }) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const { id: groupId } = await ann.createGroup("Family", [bo]);
+  const page = await open(bo, "/events");
+  await expect(page.getByText("No events yet")).toBeVisible();
+  const christmas: OccasionInput = {
+    groupId,
+    title: "Christmas",
+    date: "2020-12-25",
+    type: "holiday",
+    yearly: true,
+  };
+  const { id } = await ann.addEvent(christmas);
+
+  await card(page, "Christmas").click();
+  await expect(page.getByText("Only the person who added this event")).toBeVisible();
+  await expect(control(page, "button", "Save event")).toBeHidden();
+  await ann.call("DELETE", `/events/${id}`);
+  await expect(page.getByText("This event is gone")).toBeVisible();
+});
+
+test("without a group, Events and its form lead to making one", async ({ person, open }) => {
+  const page = await open(await person("Ann"), "/events");
+  await expect(page.getByText("Events belong to a group")).toBeVisible();
+  await page.goto("/event");
+  await control(page, "button", "Create a group").click();
+  await expect(page).toHaveURL("/new-group");
+});
