@@ -19,7 +19,7 @@ function recordTraffic(page: Page): string[] {
 }
 
 async function addIdea(page: Page, title: string, kind: RegExp): Promise<void> {
-  await button(page, "Add an idea").click();
+  await button(page, "Add idea").click();
   await expect(page.getByText(/^Ann never sees this/)).toBeVisible();
   await textbox(page, "Title").fill(title);
   await page.getByRole("radio", { name: kind }).click();

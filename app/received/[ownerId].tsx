@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReceivedList } from "@/components/lists/ReceivedList";
+import { PersonReceivedList } from "@/components/lists/PersonList";
 import { PushedScreen } from "@/components/ui/Screens";
 import { useChildren } from "@/hooks/children";
 
@@ -14,7 +14,7 @@ export default function ReceivedRoute(): ReactNode {
       backTo="/my-list"
       scroll={false}
     >
-      <ReceivedList ownerId={ownerId} />
+      <PersonReceivedList ownerId={ownerId} />
     </PushedScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
-import { GlyphButton, PlusButton } from "@/components/ui/GlyphButton";
+import { PlusButton } from "@/components/ui/GlyphButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
 import { ScreenBody } from "@/components/ui/ScreenBody";
@@ -20,6 +20,7 @@ import { GiverRows } from "./GiverRows";
 import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
 import { SurprisesSwitch } from "./SurprisesSwitch";
+import { useIsNarrow } from "./useIsNarrow";
 
 interface ListPaneProps {
   ownerId: string;
@@ -40,7 +41,7 @@ const gone = (
   </Blank>
 );
 
-export default function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNode {
+export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNode {
   const isMine = useMe().id === ownerId;
   const query = useShownList(ownerId);
   const children = useChildren();
@@ -48,15 +49,18 @@ export default function ListPane({ ownerId, groupId, switcher }: ListPaneProps):
   const manages = isMine || child !== undefined;
   const list = query.data;
   const name = list?.owner.name ?? child?.name ?? "Wish list";
+  const isNarrow = useIsNarrow();
   const onTab = switcher !== undefined;
 
   const addButton = manages ? (
     <PlusButton label="New wish" onPress={() => openEditor({ ownerId })} />
   ) : (
-    <GlyphButton
+    <ActionButton
+      title="Add idea"
       icon="bulb-outline"
-      ink="accent"
-      label="Add an idea"
+      look="quiet"
+      compact
+      style={styles.addIdea}
       onPress={() => openEditor({ ownerId, kind: "idea" })}
     />
   );
@@ -79,7 +83,7 @@ export default function ListPane({ ownerId, groupId, switcher }: ListPaneProps):
         large={onTab}
         title={onTab && isMine ? "My list" : name}
         subtitle={list && !onTab ? listSummary(list) : undefined}
-        leading={list && !onTab && <Portrait person={list.owner} size={40} />}
+        leading={list && !onTab && !isNarrow && <Portrait person={list.owner} size={40} />}
         actions={list && addButton}
       />
       {switcher}
@@ -93,3 +97,5 @@ export default function ListPane({ ownerId, groupId, switcher }: ListPaneProps):
     </View>
   );
 }
+
+const styles = StyleSheet.create({ addIdea: { paddingHorizontal: 0 } });

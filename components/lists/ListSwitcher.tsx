@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
+import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { ChipStrip } from "./ChipStrip";
 
@@ -39,4 +40,4 @@ export function ListSwitcher({ ownerId, myChildren }: ListSwitcherProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ edgeToEdge: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ edgeToEdge: { paddingHorizontal: 0, marginBottom: SPACE.xs } });

@@ -10,6 +10,7 @@ import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
+import { useIsNarrow } from "./useIsNarrow";
 
 interface WishCardProps {
   wish: Wish;
@@ -29,7 +30,6 @@ const THUMB = 52;
 const ACTION_WIDTH = 72;
 const PADDING = 9;
 const BADGE_PADDING = 8;
-const ROOMY_SCREEN = 360;
 
 function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): ReactNode {
   const palette = usePalette();
@@ -46,7 +46,8 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
 
 /** One compact row. It knows nothing of claims, and is as tall with badges and an action as without. */
 export function WishCard({ wish, isIdea, badges, state, press, action, mark }: WishCardProps): ReactNode {
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const scale = Math.min(Math.max(fontScale, 1), 2);
   const slot = action === undefined ? 0 : ACTION_WIDTH * Math.min(scale, 1.5);
   const lastLineHeight = TYPE.badge.lineHeight * scale + BADGE_PADDING;
@@ -56,7 +57,7 @@ export function WishCard({ wish, isIdea, badges, state, press, action, mark }: W
 
   const content = (
     <>
-      {(wish.photoUrl !== null || width >= ROOMY_SCREEN) && <Thumbnail wish={wish} isIdea={isIdea} />}
+      {(wish.photoUrl !== null || !isNarrow) && <Thumbnail wish={wish} isIdea={isIdea} />}
       <View style={[styles.words, !hasLastLine && { paddingVertical: lastLineHeight / 2 }]}>
         <View style={{ marginRight: slot }}>
           <Txt kind="strong" numberOfLines={2}>
@@ -129,7 +130,7 @@ const styles = StyleSheet.create({
   // A note with no room for a few words beside the badges wraps out of sight.
   lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
   badges: { flexDirection: "row", gap: SPACE.xs, maxWidth: "100%", paddingTop: 2 },
-  note: { flexGrow: 1, flexBasis: 72 },
+  note: { flexGrow: 1, flexBasis: 170 },
   action: {
     position: "absolute",
     top: 0,
