@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { addDays } from "date-fns";
 import type { ClaimsReply } from "@shared/api";
 import { calendarDate } from "@shared/occurrences";
@@ -112,6 +112,29 @@ test("a tick shows at once, rolls back when refused, and is refused offline", as
   await expect(tick(page, "Blue mug")).toBeChecked();
 });
 
+test("a tick and an untick that are both lost leave the gift as it was", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const { bo } = await boGivesToAnn(person, "Blue mug");
+  const page = await open(bo, "/claims");
+  expectFailure("network");
+  await expect(tick(page, "Blue mug")).toBeVisible();
+  const waiting: Route[] = [];
+  await page.route("**/api/items/*/claim", (route) => void waiting.push(route));
+
+  await tick(page, "Blue mug").click();
+  await expect(tick(page, "Blue mug")).toBeChecked();
+  await tick(page, "Blue mug").click();
+  await expect.poll(() => waiting.length).toBe(1);
+  await page.context().setOffline(true);
+  await waiting[0]!.abort();
+  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(control(page, "button", "Retry"), "the second has failed too").toBeHidden();
+  await expect(tick(page, "Blue mug")).not.toBeChecked();
+});
+
 test("a changed wish is flagged until seen, and a received one is given or no longer needed", async ({
   person,
   open,
@@ -126,7 +149,7 @@ test("a changed wish is flagged until seen, and a received one is given or no lo
   await expect(details(page, "Boots 40")).toContainText("Changed");
   await details(page, "Boots 40").click();
   await control(page, "button", "Got it").click();
-  await page.keyboard.press("Escape");
+  await control(page, "button", "Close").click();
   await expect(details(page, "Boots 40")).not.toContainText("Changed");
   await expect.poll(async () => (await claimsOf(bo))[0]?.changed).toBe(false);
 

@@ -42,13 +42,13 @@ for (const christmasMode of [false, true]) {
       await checkOnceShowing("1 of 2 purchased");
       await control(page, "button", /^Details of Boots/).click();
       await checkOnceShowing("Size 40");
-      await page.keyboard.press("Escape");
+      await control(page, "button", "Close").click();
 
       await control(page, "tab", "Settings").click();
       await checkOnceShowing("Appearance");
       await control(page, "button", "Delete account").click();
       await checkOnceShowing("Delete my account");
-      await page.keyboard.press("Escape");
+      await control(page, "button", "Close").click();
 
       await control(page, "tab", "Events").click();
       await checkOnceShowing("Coming up");

@@ -7,6 +7,7 @@ import { meQuery, storeMe } from "@/lib/meQuery";
 import { photoForm } from "@/lib/photoForm";
 import { serverCache } from "@/lib/queryCache";
 import { beginSession, endSession } from "@/lib/sessionLifecycle";
+import { useUndoChain } from "./useUndoChain";
 import { useWrite, type Write } from "./useWrite";
 
 export function useHealth(): UseQueryResult<Health> {
@@ -81,9 +82,10 @@ function showSettings(settings: Settings): () => void {
 
 /** Toggles and swatches. */
 export function useChangeSettings(): Write<Settings, Me> {
+  const chain = useUndoChain();
   return useWrite({
     request: (settings: Settings) => http.patch<Me>("/me", settings),
-    optimistic: showSettings,
+    optimistic: (settings) => chain(Object.keys(settings).join(), showSettings(settings)),
     changes: ["me"],
   });
 }

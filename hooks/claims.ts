@@ -4,6 +4,7 @@ import { feelSuccess } from "@/lib/haptics";
 import { http } from "@/lib/http";
 import { serverCache } from "@/lib/queryCache";
 import { editCachedList, listChanges } from "./lists";
+import { useUndoChain } from "./useUndoChain";
 import { useWrite, type Write } from "./useWrite";
 import type { WishRef } from "./wishes";
 
@@ -70,10 +71,11 @@ export function useClaimWish(): Write<WishRef & { anonymous: boolean }, Claim> {
 
 /** Purchased, revert, the anonymous switch and "I have seen the change". */
 export function useChangeClaim(): Write<WishRef & ClaimChanges, Claim> {
+  const chain = useUndoChain();
   return useWrite({
     request: ({ itemId, status, anonymous, changeSeen }) =>
       http.patch<Claim>(`/items/${itemId}/claim`, { status, anonymous, changeSeen }),
-    optimistic: showClaimChange,
+    optimistic: (change) => chain(change.itemId, showClaimChange(change)),
     changes: ({ ownerId }) => listChanges(ownerId),
   });
 }
