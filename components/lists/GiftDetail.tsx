@@ -2,6 +2,7 @@ import type { Claim, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { UnclaimButton } from "@/components/claims/UnclaimButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { CheckRow, LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
@@ -70,18 +71,11 @@ function MyClaimControls({
       {isIdea(gift) && purchased && (
         <ActionButton title="Mark as given" look="outline" busy={setGiven.isPending} onPress={markGiven} />
       )}
-      {purchased ? (
-        <Txt kind="detail" ink="muted" centered>
-          To unclaim it, untick Purchased first.
-        </Txt>
-      ) : (
-        <ActionButton
-          title="Unclaim"
-          look="quietDestructive"
-          busy={actions.isBusy(gift)}
-          onPress={() => actions.unclaim(gift)}
-        />
-      )}
+      <UnclaimButton
+        purchased={purchased}
+        busy={actions.isBusy(gift)}
+        onPress={() => actions.unclaim(gift)}
+      />
     </>
   );
 }
