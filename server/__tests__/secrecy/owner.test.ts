@@ -5,9 +5,9 @@ import { useTestServer } from "../support/server";
 import { ANN, drawCast, KIT } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
 import { stepOf } from "./histories/lines";
-import { histories, isGivingOn, tours } from "./histories/turns";
+import { histories, isGivingOn, tours, type Setting } from "./histories/turns";
 import { isAllowed } from "./model/advance";
-import { itemOf, type Label, type Step } from "./model/state";
+import { groupOf, groupsWith, itemOf, type Label, type Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
@@ -15,9 +15,17 @@ import { World } from "./worlds/world";
 
 const server = useTestServer();
 
+/** A nudge reaches the owner only while her list is sparse, which must not depend on what is claimed. */
+function nudging({ state, number, focus }: Setting): Step[] {
+  const [groupId] = groupsWith(state, focus);
+  const actor = groupOf(state, groupId)?.members.find((member) => member !== focus);
+  return actor ? [{ ...stepOf([actor, `POST /lists/${focus}/nudge`, { groupId }]), number }] : [];
+}
+
 const withoutSecretsOn = (owner: Label, observer: Label): Experiment => ({
   observer,
   focus: owner,
+  beforeLooking: nudging,
   counterparts: (step, before) => [isGivingOn(owner, before, step) ? null : step],
 });
 

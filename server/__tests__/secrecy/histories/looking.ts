@@ -1,4 +1,4 @@
-import { everyone, type Label, type State, type Step } from "../model/state";
+import { everyone, groupsWith, type Label, type State, type Step } from "../model/state";
 import type { Dice } from "./dice";
 import { drawStep, parametersOf, READS } from "./moves";
 import type { Setting } from "./turns";
@@ -21,9 +21,13 @@ export const lookEverywhere = ({ state, number, observer: actor }: Setting): Ste
       .map((params) => ({ number, actor, route, params })),
   );
 
-/** The observer reads every route once: the list in focus, and elsewhere any id. */
+/** The observer reads every route once: the list in focus, one of their own groups, and elsewhere any id. */
 export const glance = (setting: Setting, dice: Dice): Step[] =>
   READS.map((route) => {
-    const step = drawStep(route, { ...setting, dice, actor: setting.observer });
-    return step.params.ownerId ? { ...step, params: { ownerId: setting.focus } } : step;
+    const { state, observer, focus } = setting;
+    const step = drawStep(route, { ...setting, dice, actor: observer });
+    if (step.params.ownerId) step.params.ownerId = focus;
+    if (route.includes("/groups/:id"))
+      step.params.id = dice.pick(groupsWith(state, observer)) ?? step.params.id;
+    return step;
   });

@@ -69,7 +69,7 @@ const WRITES: Record<string, Move> = {
   "POST /lists/:ownerId/items": {
     weight: 5,
     creates: "wish",
-    body: (scene) => ({ ...title(scene), groupIds: scene.dice.chance(0.35) ? someGroups(scene) : undefined }),
+    body: (scene) => ({ ...title(scene), groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined }),
   },
   "POST /lists/:ownerId/ideas": {
     weight: 2,

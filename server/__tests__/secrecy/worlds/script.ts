@@ -16,6 +16,8 @@ export interface Experiment extends Pick<Setting, "observer" | "focus" | "givers
    * claimer. A step is then made only if, by the model, both worlds still look the same to the observer.
    */
   onlyWhileAlike?: boolean;
+  /** Steps that both worlds make each time that the observer is about to look around. */
+  beforeLooking?: (setting: Setting) => Step[];
 }
 
 export interface Entry {
@@ -73,7 +75,8 @@ export function writeScript(experiment: Experiment, { castSeed, turns }: History
 
   const look = (state: State, number: number): Entry[] => {
     const setting: Setting = { state, number, observer, focus };
-    const steps = thorough ? lookEverywhere(setting) : glance(setting, dice);
+    const reads = thorough ? lookEverywhere(setting) : glance(setting, dice);
+    const steps = [...(experiment.beforeLooking?.(setting) ?? []), ...reads];
     return steps.map((step) => ({ step, counterpart: step, before: state }));
   };
   const counts = entries.map(({ before }) => secretsOn(before, focus));
