@@ -1,20 +1,43 @@
 import type { Child, Recipient } from "@shared/api";
 import type { ReactNode } from "react";
 import { FewOfMany } from "@/components/groups/FewOfMany";
-import { inSeries } from "@/components/groups/groupWords";
+import { inSeries, memberInWords } from "@/components/groups/groupWords";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
 import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useAddParent } from "@/hooks/children";
-import { useGroups } from "@/hooks/groups";
+import { useGroup, useGroups } from "@/hooks/groups";
 import { usePeople } from "@/hooks/people";
+import { useToday } from "@/hooks/useToday";
 import { askToConfirm } from "@/lib/confirmation";
 import { coParentQuestion } from "./childWords";
 
+interface CandidateRowProps {
+  person: Recipient;
+  hasNamesake: boolean;
+  onPress: () => void;
+}
+
+function CandidateRow({ person, hasNamesake, onPress }: CandidateRowProps): ReactNode {
+  const today = useToday();
+  const shared = (useGroups().data ?? []).filter(({ id }) => person.groupIds.includes(id));
+  const member = useGroup(hasNamesake ? person.groupIds[0] : undefined).data?.members.find(
+    ({ id }) => id === person.id,
+  );
+  const groupNames = inSeries(shared.map(({ name }) => name));
+  return (
+    <LinkRow
+      title={person.name}
+      detail={member ? `${groupNames}\n${memberInWords(member, today)}` : groupNames}
+      leading={<Portrait person={person} size={36} />}
+      onPress={onPress}
+    />
+  );
+}
+
 export function CoParentPicker({ child, onClose }: { child: Child; onClose: () => void }): ReactNode {
-  const groups = useGroups().data ?? [];
   const addParent = useAddParent();
 
   const choose = async (person: Recipient): Promise<void> => {
@@ -29,11 +52,10 @@ export function CoParentPicker({ child, onClose }: { child: Child; onClose: () =
     return (
       <FewOfMany searchLabel="Search members" choices={adults}>
         {(person) => (
-          <LinkRow
+          <CandidateRow
             key={person.id}
-            title={person.name}
-            detail={inSeries(groups.filter(({ id }) => person.groupIds.includes(id)).map(({ name }) => name))}
-            leading={<Portrait person={person} size={36} />}
+            person={person}
+            hasNamesake={adults.some(({ id, name }) => name === person.name && id !== person.id)}
             onPress={() => void choose(person)}
           />
         )}

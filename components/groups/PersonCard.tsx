@@ -2,7 +2,6 @@ import type { Summary } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { column } from "@/components/ui/column";
-import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
 import { Portrait } from "@/components/ui/Portrait";
 import { Tag } from "@/components/ui/Tag";
@@ -14,11 +13,13 @@ import { useStanding } from "./useStanding";
 interface PersonCardProps {
   person: Summary;
   isAdmin?: boolean;
+  /** Its place then says that it is a child's. */
+  underParent?: boolean;
   selected: boolean;
   onOpen: (personId: string) => void;
 }
 
-export function PersonCard({ person, isAdmin, selected, onOpen }: PersonCardProps): ReactNode {
+export function PersonCard({ person, isAdmin, underParent, selected, onOpen }: PersonCardProps): ReactNode {
   const isChild = person.type === "child";
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
   const { wishes, gifts, spoken } = useStanding(person, name);
@@ -36,31 +37,21 @@ export function PersonCard({ person, isAdmin, selected, onOpen }: PersonCardProp
           <Txt kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>
             {name}
           </Txt>
-          {isAdmin && <Label text="Admin" ink="accent" />}
-          {isChild && <Label text="Child" ink="child" />}
+          {isAdmin && <Tag text="Admin" ink="accent" />}
+          {isChild && !underParent && <Tag text="Child" ink="child" />}
+          {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
         </View>
         <Txt kind="detail" ink="muted">
           {wishes}
         </Txt>
-        {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
       </View>
-      <Glyph name="chevron-forward" size={18} ink={selected ? "accent" : "muted"} />
     </Panel>
-  );
-}
-
-/** Keeps its width, so that a long name gives way. */
-function Label(props: { text: string; ink: "accent" | "child" }): ReactNode {
-  return (
-    <View>
-      <Tag {...props} />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
   words: { gap: 2 },
-  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm, rowGap: 2 },
   name: { maxWidth: "100%" },
 });

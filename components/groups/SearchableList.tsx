@@ -44,6 +44,7 @@ export function SearchableList<Row extends { key: string; kind?: string }>(
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        automaticallyAdjustKeyboardInsets
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={search ? null : header}
         ListEmptyComponent={

@@ -1,4 +1,6 @@
-import type { GroupOverview } from "@shared/api";
+import type { GroupMember, GroupOverview } from "@shared/api";
+import { calendarDate } from "@shared/occurrences";
+import { dateInWords } from "@/components/events/occasionWords";
 
 export const counted = (count: number, one: string, many: string = `${one}s`): string =>
   `${count.toLocaleString("en")} ${count === 1 ? one : many}`;
@@ -18,3 +20,11 @@ const clock = new Intl.DateTimeFormat("en-GB", { hour: "2-digit", minute: "2-dig
 
 /** The device's time of day at a moment that the server recorded. */
 export const timeOfDay = (moment: string): string => clock.format(new Date(moment));
+
+/** A line or two, enough to tell two members of one name apart. */
+export function memberInWords({ joinedAt, children }: GroupMember, today: string): string {
+  const joined = `Joined ${dateInWords(calendarDate(new Date(joinedAt)), today)} at ${timeOfDay(joinedAt)}`;
+  return children.length === 0
+    ? joined
+    : `${joined}\nParent of ${inSeries(children.map(({ name }) => name))}`;
+}

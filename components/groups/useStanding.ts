@@ -1,6 +1,6 @@
 import type { Summary } from "@shared/api";
+import { wishCount } from "@/components/lists/listWords";
 import { usePreferences } from "@/lib/preferences";
-import { counted } from "./groupWords";
 
 interface Standing {
   /** "5 wishes · 3 available". */
@@ -13,7 +13,7 @@ interface Standing {
 
 function wishesInWords(count: number, available: number | undefined): string[] {
   if (count === 0) return ["No wishes yet"];
-  const wishes = counted(count, "wish", "wishes");
+  const wishes = wishCount(count);
   if (available === undefined) return [wishes];
   return [wishes, available === 0 ? "all claimed" : `${available} available`];
 }

@@ -5,5 +5,6 @@ export const column = StyleSheet.create({
   /** Centred, with gutters and a maximum width. */
   content: { width: "100%", maxWidth: WIDTH.content, alignSelf: "center", paddingHorizontal: SPACE.gutter },
   form: { width: "100%", maxWidth: WIDTH.form, alignSelf: "center", paddingHorizontal: SPACE.gutter },
-  fill: { flex: 1 },
+  // Without a least width, one long word pushes its neighbours off a browser's screen.
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -21,6 +21,13 @@ const asParagraphs = (typed: string): string =>
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n")
     .trim();
 
+/** Without case or accents, so that "zoe" finds "Zoë". */
+export const asSearchable = (text: string): string =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
 export const characterCount = (text: string): number => countGraphemes(text);
 
 export const firstCharacters = (text: string, count: number): string =>

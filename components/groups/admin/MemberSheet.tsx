@@ -1,13 +1,14 @@
 import type { Group, GroupMember } from "@shared/api";
 import type { ReactNode } from "react";
+import { wishCount } from "@/components/lists/listWords";
 import { Callout } from "@/components/ui/Callout";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/context/session";
 import { useToday } from "@/hooks/useToday";
-import { counted } from "../groupWords";
-import { isLastAdmin, memberInWords } from "./questions";
+import { memberInWords } from "../groupWords";
+import { isLastAdmin } from "./questions";
 import { useGroupActions } from "./useGroupActions";
 
 interface MemberSheetProps {
@@ -23,7 +24,7 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   const demotion = isViewer ? "Step down as admin" : "Remove admin rights";
   return (
     <Sheet visible title={member.name} onClose={onClose}>
-      <Txt ink="muted">{`${memberInWords(member, today)} · ${counted(member.itemCount, "wish", "wishes")}`}</Txt>
+      <Txt ink="muted">{`${memberInWords(member, today)}\n${wishCount(member.itemCount)}`}</Txt>
       {isLastAdmin(group, member.id) ? (
         <Callout text="You're the only admin. Make someone else an admin before you step down or leave." />
       ) : (

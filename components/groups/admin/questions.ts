@@ -1,16 +1,6 @@
 import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
-import { calendarDate } from "@shared/occurrences";
-import { dateInWords } from "@/components/events/occasionWords";
 import type { Question } from "@/lib/confirmation";
-import { inSeries, timeOfDay } from "../groupWords";
-
-/** Enough to tell two members of one name apart. */
-export function memberInWords({ joinedAt, children }: GroupMember, today: string): string {
-  const joined = `Joined ${dateInWords(calendarDate(new Date(joinedAt)), today)} at ${timeOfDay(joinedAt)}`;
-  return children.length === 0
-    ? joined
-    : `${joined} · Parent of ${inSeries(children.map(({ name }) => name))}`;
-}
+import { inSeries, memberInWords } from "../groupWords";
 
 export const isLastAdmin = ({ members }: Group, userId: string): boolean =>
   members.every(({ id, role }) => (role === "admin") === (id === userId));
@@ -35,8 +25,8 @@ export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
   return {
     title: `Leave ${name}?`,
     message:
-      "You and its members stop seeing each other's lists, unless you share another group. " +
-      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}. ` +
+      "You and its members stop seeing each other's lists, unless you share another group.\n\n" +
+      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}.\n\n` +
       "To come back you'll need an invitation.",
     confirmLabel: "Leave",
     destructive: true,
@@ -46,7 +36,7 @@ export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
 export const deletionQuestion = ({ name }: Group): Question => ({
   title: `Delete ${name}?`,
   message:
-    "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list. " +
+    "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list.\n\n" +
     "Claims between people who share no other group are released, unless already purchased.",
   confirmLabel: "Delete",
   destructive: true,
@@ -73,7 +63,7 @@ export const regenerationOffer = ({ name }: GroupMember): Question => ({
 export const removalQuestion = (member: GroupMember, today: string): Question => ({
   title: `Remove ${member.name}?`,
   message:
-    `${memberInWords(member, today)}.\n\n` +
+    `${memberInWords(member, today)}\n\n` +
     "They lose this group at once, and their claims on wishes that they can no longer see are released." +
     (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
   confirmLabel: "Remove",

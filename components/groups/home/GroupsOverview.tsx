@@ -5,9 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Spinner } from "@/components/ui/Spinner";
 import { Txt } from "@/components/ui/Txt";
 import { useIsWide } from "@/components/ui/useIsWide";
 import { SPACE } from "@/constants/metrics";
+import { useOccasions } from "@/hooks/events";
 import { usePeople } from "@/hooks/people";
 import { groupAddress, listAddress } from "../addresses";
 import { PersonCard } from "../PersonCard";
@@ -25,7 +27,10 @@ interface GroupsOverviewProps {
 /** The row of people above the group cards, with a search through both. */
 export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): ReactNode {
   const wide = useIsWide();
-  const { data: people = [], isLoadingError, refetch } = usePeople();
+  const { data: people = [], isFetched, isLoadingError, refetch } = usePeople();
+  const occasions = useOccasions();
+  // Events decide the order of the people, and nothing should move once it can be tapped.
+  if (!isFetched || !occasions.isFetched) return <Spinner />;
 
   const openPerson = (personId: string): void =>
     wide ? showBeside(personId) : router.push(listAddress(personId));

@@ -48,7 +48,13 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const renderRow = ({ person, isAdmin, underParent }: RosterRow): ReactNode => (
     <View style={underParent && styles.underParent}>
       {underParent && <View style={[styles.branch, { borderColor: palette.decoration.turquoise }]} />}
-      <PersonCard person={person} isAdmin={isAdmin} selected={person.id === selectedId} onOpen={openPerson} />
+      <PersonCard
+        person={person}
+        isAdmin={isAdmin}
+        underParent={underParent}
+        selected={person.id === selectedId}
+        onOpen={openPerson}
+      />
     </View>
   );
 

@@ -1,0 +1,117 @@
+import type { Group } from "@shared/api";
+import { expect, expectAccessible, test } from "../support";
+import { button, card, dialog, heading, shown } from "./steps";
+
+test("an admin tells two Sams apart, and the removed one's open app loses the group", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const [ann, sam, otherSam] = [await person("Ann"), await person("Sam"), await person("Sam")];
+  await otherSam.addChild("Kit");
+  await ann.addWish("Blue mug");
+  const group = await ann.createGroup("Family", [sam, otherSam]);
+  expectFailure(404);
+  const samPage = await open(otherSam, `/groups/${group.id}?person=${ann.id}`, { size: "tablet" });
+  await expect(shown(samPage, /^Blue mug$/)).toBeVisible();
+
+  const page = await open(ann, `/groups/${group.id}/settings`);
+  await expect(button(page, /^Sam, Joined .* at \d\d:\d\d/)).toHaveCount(2);
+  await expectAccessible(page);
+  await button(page, /^Sam, .*Parent of Kit$/).click();
+  await button(page, "Remove from group").click();
+  await expect(dialog(page, "Remove Sam?")).toContainText("Parent of Kit");
+  await button(page, "Remove").click();
+
+  await expect(heading(samPage, "You're not in this group")).toBeVisible();
+  await expect(samPage.getByText("Blue mug")).toHaveCount(0);
+  await button(samPage, "Back to Groups").click();
+  await expect(button(samPage, "Create a group")).toBeVisible();
+
+  await expect(dialog(page, "Regenerate the invite code?")).toContainText("could join again");
+  await button(page, "Regenerate").click();
+  await expect(page.getByRole("alert")).toHaveText("The group has a new code");
+  const after = await ann.call<Group>("GET", `/groups/${group.id}`);
+  expect(after.members.map(({ id }) => id)).toEqual([ann.id, sam.id]);
+  expect(after.inviteCode).not.toBe(group.inviteCode);
+});
+
+test("the last admin can neither leave nor step down until someone else is an admin", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const group = await ann.createGroup("Family", [bo]);
+  const boPage = await open(bo, `/groups/${group.id}`);
+  const page = await open(ann, `/groups/${group.id}`);
+  await button(page, "More options").click();
+  await button(page, "Leave group").click();
+  await button(dialog(page, "You're the only admin"), "Choose an admin").click();
+
+  await button(page, /^Ann \(you\), Admin/).click();
+  await expect(dialog(page, "Ann")).toContainText("Make someone else an admin");
+  await expect(button(page, "Step down as admin")).toHaveCount(0);
+  await page.keyboard.press("Escape");
+  await button(page, /^Bo, Joined/).click();
+  await button(page, "Make admin").click();
+  await button(dialog(page, "Make Bo an admin?"), "Make admin").click();
+  await expect(button(boPage, "Settings")).toBeVisible();
+
+  await expect(button(page, /^Bo, Admin/)).toBeVisible();
+  await button(page, /^Ann \(you\), Admin/).click();
+  await button(page, "Step down as admin").click();
+  await button(page, "Step down").click();
+  await expect(page).toHaveURL(`/groups/${group.id}`);
+  await expect(button(page, "Settings")).toHaveCount(0);
+
+  expectFailure(404, group.id);
+  await button(page, "More options").click();
+  await button(page, "Leave group").click();
+  await button(page, "Leave").click();
+  await expect(button(page, "Create a group")).toBeVisible();
+  await expect(heading(boPage, "Only you so far")).toBeVisible();
+});
+
+test("leaving names the claims that will go, and no others", async ({ person, open, expectFailure }) => {
+  const [ann, bo, cy] = [await person("Ann"), await person("Bo"), await person("Cy")];
+  const work = await ann.createGroup("Work", [bo, cy]);
+  await cy.createGroup("Family", [bo]);
+  await bo.claim(await ann.addWish("Blue mug"));
+  await bo.claim(await cy.addWish("Scarf"));
+  await cy.claim(await ann.addWish("Kite"));
+
+  expectFailure(404);
+  const page = await open(bo, `/groups/${work.id}`);
+  await button(page, "More options").click();
+  await button(page, "Leave group").click();
+  await expect(dialog(page, "Leave Work?")).toContainText("“Blue mug” for Ann");
+  await expect(dialog(page, "Leave Work?")).not.toContainText(/Scarf|Kite/);
+  await button(page, "Leave").click();
+  await expect(card(page, "Family")).toContainText("You have gifts for 1 of 1");
+  await expect(card(page, "Work")).toHaveCount(0);
+});
+
+test("renaming and deleting a group reach the other members at once", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const group = await ann.createGroup("Family", [bo]);
+  const boPage = await open(bo, `/groups/${group.id}/settings`);
+  await expect(heading(boPage, "For admins only")).toBeVisible();
+  await boPage.getByRole("tab", { name: "Groups" }).click();
+
+  const page = await open(ann, `/groups/${group.id}/settings`);
+  await button(page, /^Rename/).click();
+  await page.getByRole("textbox", { name: "Group name" }).fill("The Bennetts");
+  await page.keyboard.press("Enter");
+  await expect(card(boPage, "The Bennetts")).toBeVisible();
+
+  expectFailure(404, group.id);
+  await button(page, "Delete group").click();
+  await button(dialog(page, "Delete The Bennetts?"), "Delete").click();
+  await expect(heading(page, "Who do you swap gifts with?")).toBeVisible();
+  await expect(heading(boPage, "Who do you swap gifts with?")).toBeVisible();
+});
