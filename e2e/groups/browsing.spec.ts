@@ -122,6 +122,30 @@ test("a child of two parents stands under both and counts once, and my row tells
   await expectAccessible(page);
 });
 
+test("groups that cannot be loaded show an error with Retry, not the empty state", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const ann = await person("Ann");
+  await ann.createGroup("Family");
+  expectFailure(500);
+  const page = await open(ann, "/manifest.webmanifest");
+  await page.route(/api\/(groups|people|events)/, (route) =>
+    route.fulfill({ status: 500, body: "<h1>Oops</h1>" }),
+  );
+  await page.goto("/");
+  await expect(heading(page, "This couldn't be loaded")).toBeVisible();
+  await expect(button(page, "Create a group")).toHaveCount(0);
+
+  await page.unrouteAll();
+  await page.route(/api\/(people|events)/, (route) => route.fulfill({ status: 500, body: "<h1>Oops</h1>" }));
+  await page.reload();
+  await expect(card(page, "Family")).toBeVisible();
+  await expect(shown(page, "The people in your groups couldn't be loaded.")).toBeVisible();
+  await expect(button(page, "Retry")).toBeVisible();
+});
+
 test("the feed comes 30 entries at a time, newest first", async ({ person, open }) => {
   const ann = await person("Ann");
   const group = await ann.createGroup("Family");

@@ -75,6 +75,16 @@ test("co-parents are added with a warning, removed only by the first, and can st
   expect(await pat.call("GET", "/children")).toMatchObject({ children: [{ parentIds: [pat.id] }] });
 });
 
+test("two would-be co-parents named Sam can be told apart", async ({ person, open }) => {
+  const [pat, sam, otherSam] = [await person("Pat"), await person("Sam"), await person("Sam")];
+  await otherSam.addChild("Lou");
+  await pat.createGroup("Family", [sam, otherSam]);
+  const page = await open(pat, `/child?childId=${(await pat.addChild("Kit")).id}`);
+  await button(page, "Add a co-parent").click();
+  await expect(button(page, /^Sam, Family Joined/)).toHaveCount(2);
+  await expect(button(page, /Parent of Lou$/)).toHaveCount(1);
+});
+
 test("a birthday typed in Auckland is the same day in Los Angeles", async ({ person, open }) => {
   const pat = await person("Pat");
   const auckland = await open(pat, "/child", { timezoneId: "Pacific/Auckland" });

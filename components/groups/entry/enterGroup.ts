@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { groupAddress } from "../addresses";
 
-/** Closes the form and shows the group, with Groups beneath it even when the form was opened by link. */
-export const enterGroup = (groupId: string): void =>
-  router.dismissTo(groupAddress(groupId), { withAnchor: true });
+/** Closes the form and shows the group, also when the form was opened by link and has nothing beneath it. */
+export const enterGroup = (groupId: string): void => router.dismissTo(groupAddress(groupId));
