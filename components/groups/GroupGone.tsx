@@ -1,9 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
-
-export const backToGroups = (): void => router.dismissTo("/");
+import { backToGroups } from "./addresses";
 
 export function GroupGone(): ReactNode {
   return (

@@ -1,4 +1,6 @@
-import type { Href } from "expo-router";
+import { router, type Href } from "expo-router";
+
+export const backToGroups = (): void => router.dismissTo("/");
 
 export const groupAddress = (groupId: string, person?: string): Href => ({
   pathname: "/groups/[groupId]",

@@ -1,6 +1,7 @@
 import type { ActivityEntry, ActivityKind } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { pastDayInWords } from "@/components/events/occasionWords";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
@@ -15,7 +16,7 @@ import { usePalette } from "@/context/appearance";
 import { useActivity } from "@/hooks/activity";
 import { useToday } from "@/hooks/useToday";
 import { timeOfDay } from "../groupWords";
-import { dayInWords, entryInWords } from "./activityWords";
+import { entryInWords } from "./activityWords";
 
 const KIND_LOOKS: Record<ActivityKind, { icon: GlyphName; ink: Ink }> = {
   member_joined: { icon: "person-add-outline", ink: "success" },
@@ -33,10 +34,14 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
   const palette = usePalette();
   const today = useToday();
   const { icon, ink } = KIND_LOOKS[entry.kind];
-  const [sentence, day, time] = [entryInWords(entry), dayInWords(entry, today), timeOfDay(entry.createdAt)];
+  const [sentence, day, time] = [
+    entryInWords(entry),
+    pastDayInWords(entry.createdAt, today),
+    timeOfDay(entry.createdAt),
+  ];
   return (
     <View style={styles.entry}>
-      {(!previous || dayInWords(previous, today) !== day) && (
+      {(!previous || pastDayInWords(previous.createdAt, today) !== day) && (
         <Txt kind="label" ink="muted" level={2} style={previous && styles.laterDay}>
           {day}
         </Txt>

@@ -1,6 +1,4 @@
 import type { ActivityEntry } from "@shared/api";
-import { calendarDate } from "@shared/occurrences";
-import { dateInWords, daysUntil } from "@/components/events/occasionWords";
 
 export function entryInWords({ kind, actorName, subjectName, listOwner }: ActivityEntry): string {
   if (kind === "member_joined") return `${subjectName} joined the group`;
@@ -13,9 +11,4 @@ export function entryInWords({ kind, actorName, subjectName, listOwner }: Activi
   return byOwner
     ? `${actorName} added “${subjectName}”`
     : `${actorName} added “${subjectName}” for ${listOwner.name}`;
-}
-
-export function dayInWords({ createdAt }: ActivityEntry, today: string): string {
-  const date = calendarDate(new Date(createdAt));
-  return ["Today", "Yesterday"][-daysUntil(date, today)] ?? dateInWords(date, today);
 }

@@ -35,13 +35,13 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
             {spacedInviteCode(inviteCode)}
           </Txt>
         </View>
+        <ActionButton title="Share invitation" icon="share-outline" onPress={() => shareInvitation(group)} />
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.plate}>
           <QRCode value={inviteUrl} size={168} color={QR_PLATE.ink} backgroundColor={QR_PLATE.ground} />
         </View>
         <Txt kind="detail" ink="muted" centered>
           Anyone with the code or the link can join and see the lists in this group.
         </Txt>
-        <ActionButton title="Share invitation" icon="share-outline" onPress={() => shareInvitation(group)} />
       </Panel>
       <RowGroup>
         <LinkRow

@@ -7,8 +7,7 @@ import { askToConfirm, type Question } from "@/lib/confirmation";
 import { refuseIfOffline } from "@/lib/connectivity";
 import { leaveScreen } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
-import { groupAddress, groupPageAddress } from "../addresses";
-import { backToGroups } from "../GroupGone";
+import { backToGroups, groupAddress, groupPageAddress } from "../addresses";
 import * as questions from "./questions";
 
 export interface GroupActions {

@@ -11,12 +11,13 @@ import { useJoinGroup } from "@/hooks/groups";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { failedWith } from "@/lib/failure";
 import { useTicks } from "../useTicks";
-import { enterGroup } from "./enterGroup";
+import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 
 /** A link only fills the code in. Joining shows one's wishes to others, so it always takes a tap. */
 export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
   const joinGroup = useJoinGroup();
+  const enterGroup = useEnterGroup();
   const childTicks = useTicks(useChildren().data);
   const [known, setKnown] = useState<{ code: string; groupId?: string }>();
   const form = useTypedForm({

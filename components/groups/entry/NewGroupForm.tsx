@@ -6,11 +6,12 @@ import { useChildren } from "@/hooks/children";
 import { useCreateGroup } from "@/hooks/groups";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { useTicks } from "../useTicks";
-import { enterGroup } from "./enterGroup";
+import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 
 export function NewGroupForm(): ReactNode {
   const createGroup = useCreateGroup();
+  const enterGroup = useEnterGroup();
   const childTicks = useTicks(useChildren().data);
   const form = useTypedForm({
     readers: { name: readGroupName },

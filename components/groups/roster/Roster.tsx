@@ -67,8 +67,8 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
       header={
         <View style={styles.header}>
           <GroupShortcuts group={group} />
-          <UpcomingStrip groupId={group.id} />
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
+          <UpcomingStrip groupId={group.id} />
           <Coverage coverage={coverageOf(everyone, me.id)} />
         </View>
       }
