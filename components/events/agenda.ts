@@ -2,7 +2,7 @@ import type { Occasion } from "@shared/api";
 import { calendarDate, nextOccurrence, upcomingOccasions } from "@shared/occurrences";
 import { remindersFor } from "@shared/reminders";
 import { parseISO } from "date-fns/parseISO";
-import { dateInWords, daysUntil } from "./occasionWords";
+import { dateInWords, daysAway } from "./occasionWords";
 
 const WEEK = 7;
 
@@ -23,7 +23,7 @@ function under(heading: string, occasions: Occasion[]): AgendaLine[] {
 /** Soonest first, and then the one-offs that have passed, latest first. */
 export function agendaLines(occasions: Occasion[], today: string): AgendaLine[] {
   const upcoming = upcomingOccasions(occasions, today);
-  const soon = upcoming.filter(({ nextDate }) => daysUntil(nextDate, today) <= WEEK);
+  const soon = upcoming.filter(({ nextDate }) => daysAway(nextDate, today) <= WEEK);
   const past = occasions.filter((occasion) => nextOccurrence(occasion, today) === null);
   return [
     ...under("Within a week", soon),
@@ -44,7 +44,7 @@ export function reminderNotes(occasion: Occasion, today: string): ReminderNote[]
     .filter((reminder) => reminder.occasion.nextDate === nextDate)
     .map(({ at }) => {
       const date = calendarDate(at);
-      const days = daysUntil(date, today);
+      const days = daysAway(date, today);
       const day = ["today", "tomorrow"][days] ?? dateInWords(date, today);
       const time = `${twoDigits(at.getHours())}:${twoDigits(at.getMinutes())}`;
       return { text: `Reminder ${day}, ${time}`, isDue: days <= WEEK };

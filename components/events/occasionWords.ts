@@ -16,7 +16,7 @@ export const shortMonthOf = namer({ month: "short" });
 export const weekdayOf = namer({ weekday: "long" });
 export const dayOf = (date: string): number => Number(date.slice(8));
 
-export const daysUntil = (date: string, today: string): number =>
+export const daysAway = (date: string, today: string): number =>
   differenceInCalendarDays(parseISO(date), parseISO(today));
 
 /** "9 December", with the year when it is not this one. */
@@ -27,7 +27,7 @@ export function dateInWords(date: string, today: string): string {
 
 /** To follow an event's title: "today", "tomorrow", "in 12 days" or "on 9 December". */
 export function whenInWords(date: string, today: string): string {
-  const days = daysUntil(date, today);
+  const days = daysAway(date, today);
   if (days === 0) return "today";
   if (days === 1) return "tomorrow";
   return days > 0 && days <= COUNTED_DAYS ? `in ${days} days` : `on ${dateInWords(date, today)}`;
@@ -36,5 +36,5 @@ export function whenInWords(date: string, today: string): string {
 /** The local day of a moment that has passed: "Today", "Yesterday" or "9 December". */
 export function pastDayInWords(moment: string, today: string): string {
   const date = calendarDate(new Date(moment));
-  return ["Today", "Yesterday"][daysUntil(today, date)] ?? dateInWords(date, today);
+  return ["Today", "Yesterday"][daysAway(today, date)] ?? dateInWords(date, today);
 }
