@@ -1,8 +1,9 @@
-import type { LiveMessages } from "@shared/api";
+import type { ChangeKey, LiveMessages } from "@shared/api";
 import { focusManager } from "@tanstack/react-query";
 import { io, type Socket } from "socket.io-client";
 import { probeServer } from "./connectivity";
-import { refetchChanged, serverCache } from "./queryCache";
+import { createPacer } from "./pacer";
+import { queryKeyOf, refetchChanged, serverCache } from "./queryCache";
 import { serverAddress } from "./serverAddress";
 
 const REDIAL_MS = 5000;
@@ -23,7 +24,13 @@ export function listenForChanges(token: string): () => void {
     redial = setTimeout(() => socket.connect(), REDIAL_MS);
   };
 
-  socket.on("changed", ({ keys }) => refetchChanged(keys));
+  // Each refetch cancels the one before, so in a busy group none would finish.
+  const refetchSoon = createPacer<ChangeKey>({
+    start: (key) => refetchChanged([key]),
+    isUnderWay: (key) => serverCache.isFetching({ queryKey: queryKeyOf(key) }) > 0,
+  });
+
+  socket.on("changed", ({ keys }) => keys.forEach(refetchSoon));
   // Signals sent while the socket was down are lost.
   socket.on("connect", () => void serverCache.invalidateQueries());
   socket.on("connect_error", () => {

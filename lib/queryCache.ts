@@ -27,7 +27,7 @@ export const serverCache = new QueryClient({
 });
 
 /** Every query key starts with the name that the server's signals use for it. */
-const queryKeyOf = (key: ChangeKey): QueryKey =>
+export const queryKeyOf = (key: ChangeKey): QueryKey =>
   key.startsWith("list:") ? ["lists", key.slice("list:".length)] : [key];
 
 const waiting = new Set<ChangeKey>();
