@@ -49,7 +49,8 @@ async function fetchAhead(interests: Interests, isWanted: () => boolean): Promis
       if (keptOwners.size === MOST_LISTS) return;
       if (keptOwners.has(ownerId)) continue;
       keptOwners.add(ownerId);
-      const hidden = currentPreferences().surprisesHiddenFor?.includes(ownerId);
+      const hidden =
+        managedIds.includes(ownerId) && currentPreferences().surprisesHiddenFor?.includes(ownerId);
       await keep(wishListQuery(ownerId, hidden ? "owner" : "default"));
     }
   };

@@ -6,10 +6,10 @@ const STORED_KEY = "gift-list.destination";
 const KEPT_MS = 60 * 60 * 1000;
 const NOT_A_DESTINATION = /^\/(?:$|\?|sign-in|welcome|expo-development-client)/;
 
-/** The in-app path of `https://host/join/X`, `giftlist://join/X` or `/join/X`, if it is worth returning to. */
+/** The in-app path of `https://host/join/X`, `giftlist://join/X` or Expo Go's form, if worth returning to. */
 function destinationOf(link: string | null): string | null {
   if (!link) return null;
-  const path = link.replace(/^(?:https?:\/\/[^/]*|[\w+.-]+:)?[/\\]*/, "/");
+  const path = link.replace(/^(?:https?:\/\/[^/]*|exps?:\/\/[^/]*\/--|[\w+.-]+:)?[/\\]*/, "/");
   return NOT_A_DESTINATION.test(path) ? null : path;
 }
 

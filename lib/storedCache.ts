@@ -14,10 +14,14 @@ const SHAPE_VERSION = "1";
 /** Android cannot read back an entry above 2 MB. */
 const BUDGET_BYTES = 1_800_000;
 /** What is kept first when not everything fits. Nothing else is stored. */
-const KEPT: unknown[] = ["me", "claims", "events", "children", "people", "groups", "lists", "notices"];
+const KEPT: unknown[] = ["me", "claims", "events", "children", "lists", "groups", "people", "notices"];
+
+/** The overview of groups is the first screen, so it goes ahead of lists and of each group's members. */
+const rankOf = ({ queryKey: [name, part] }: StoredQuery): number =>
+  part === "overview" ? 0 : KEPT.indexOf(name);
 
 const byImportance = (a: StoredQuery, b: StoredQuery): number =>
-  KEPT.indexOf(a.queryKey[0]) - KEPT.indexOf(b.queryKey[0]) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+  rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
 /** A refetch that failed leaves good data behind, so the data is stored without the failure. */
 const asStale = ({ queryKey, queryHash, state, ...rest }: StoredQuery): StoredQuery => ({

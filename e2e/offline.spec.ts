@@ -1,0 +1,104 @@
+import type { Page } from "@playwright/test";
+import { expect, expectAccessible, test, type Actor } from "./support";
+import { control } from "./support/controls";
+import { quickAdd, savedTitles, wishRow } from "./support/lists";
+
+const banner = (page: Page) => page.getByRole("status").filter({ hasText: /Offline$/ });
+
+/** Bo has claimed Ann's mug, and nobody has claimed Cy's kite. */
+async function shopping(person: (name: string) => Promise<Actor>): Promise<{ ann: Actor; bo: Actor }> {
+  const [ann, bo, cy] = await Promise.all([person("Ann"), person("Bo"), person("Cy")]);
+  const group = await ann.createGroup("Family", [bo, cy]);
+  await bo.claim(await ann.addWish("Blue mug"));
+  await Promise.all([ann.addWish("Scarf"), cy.addWish("Kite"), bo.addWish("Boots")]);
+  await ann.addEvent({
+    groupId: group.id,
+    title: "Christmas",
+    date: "2020-12-25",
+    type: "holiday",
+    yearly: true,
+  });
+  return { ann, bo };
+}
+
+/** Waits until what is fetched ahead has come, data and screens alike. */
+async function settle(page: Page): Promise<void> {
+  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes("Kite"));
+  await page.waitForLoadState("networkidle");
+}
+
+for (const size of ["phone", "tablet"] as const)
+  test(`on a ${size}, lists, claims and events that were never opened are readable offline`, async ({
+    person,
+    open,
+    expectFailure,
+  }) => {
+    const { bo } = await shopping(person);
+    const page = await open(bo, "/settings", { size });
+    await settle(page);
+    expectFailure("network");
+    await page.context().setOffline(true);
+    await expect(banner(page)).toBeVisible();
+
+    await control(page, "tab", "My claims").click();
+    await expect(control(page, "checkbox", "Blue mug purchased")).toBeVisible();
+    await control(page, "tab", "Events").click();
+    await expect(control(page, "button", /^Christmas\./)).toBeVisible();
+    await control(page, "tab", "My list").click();
+    await expect(wishRow(page, "Boots")).toBeVisible();
+    await control(page, "tab", "Groups").click();
+    await control(page, "button", /^Family/).click();
+    await control(page, "button", /^Cy/).click();
+    await expect(wishRow(page, "Kite")).toBeVisible();
+    await expect(banner(page)).toHaveCount(1);
+    await expectAccessible(page);
+  });
+
+test("writes are refused offline, and the app recovers by itself", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const { ann, bo } = await shopping(person);
+  const page = await open(bo, `/lists/${ann.id}`);
+  await settle(page);
+  expectFailure("network");
+  await page.context().setOffline(true);
+  await expect(banner(page)).toBeVisible();
+
+  const purchased = control(page, "checkbox", "Blue mug purchased");
+  await purchased.click();
+  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(purchased).not.toBeChecked();
+
+  await ann.addWish("Atlas");
+  await page.context().setOffline(false);
+  await expect(wishRow(page, "Atlas")).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+  expect((await bo.listOf(ann)).items[0]?.claim?.status).toBe("claimed");
+  await purchased.click();
+  await expect.poll(async () => (await bo.listOf(ann)).items[0]?.claim?.status).toBe("purchased");
+});
+
+test("a server that cannot be reached counts as offline, and one with a full disk does not", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const { bo } = await shopping(person);
+  const page = await open(bo, "/my-list");
+  await settle(page);
+  expectFailure("network");
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(wishRow(page, "Boots")).toBeVisible();
+
+  expectFailure(503, "/api/health");
+  const json = { ok: false, mail: false, problems: ["storage"] };
+  await page.route("**/api/health", (route) => route.fulfill({ status: 503, json }));
+  await page.unroute("**/api/**");
+  await expect(banner(page)).toBeHidden();
+  await quickAdd(page, "Atlas");
+  await expect.poll(() => savedTitles(bo)).toEqual(["Boots", "Atlas"]);
+});
