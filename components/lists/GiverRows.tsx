@@ -16,7 +16,6 @@ import { FirstClaim } from "./FirstClaim";
 import { GiftDetail } from "./GiftDetail";
 import { GiftRow } from "./GiftRow";
 import { giftsOf, isIdea, type Gift } from "./gifts";
-import { secrecyPromise } from "./listWords";
 import { useClaimActions } from "./useClaimActions";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
 import { WishScroller, type ListSurround } from "./WishScroller";
@@ -40,7 +39,7 @@ const NOTHING_UNDER = {
 };
 
 /** One line of one height before and after the first claim, so that the rows beneath stay put. */
-function ClaimStyleLine({ owner }: { owner: Person }): ReactNode {
+function ClaimStyleLine({ owner, asParent }: { owner: Person; asParent: boolean }): ReactNode {
   const { claimAnonymously } = usePreferences();
   if (claimAnonymously !== undefined)
     return (
@@ -55,7 +54,7 @@ function ClaimStyleLine({ owner }: { owner: Person }): ReactNode {
     <View style={styles.promise}>
       <Glyph name="shield-checkmark-outline" size={18} ink="muted" />
       <Txt kind="detail" ink="muted" numberOfLines={2} style={styles.promiseText}>
-        {secrecyPromise(owner, "claims")}
+        {asParent ? "As a parent, you see every claim." : `Claims stay hidden from ${owner.name}.`}
       </Txt>
     </View>
   );
@@ -101,7 +100,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
             {offersFilters && (
               <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
             )}
-            {gifts.length > 0 && <ClaimStyleLine owner={owner} />}
+            {gifts.length > 0 && <ClaimStyleLine owner={owner} asParent={asParent} />}
           </>
         }
         renderRow={(gift, previous) => (
@@ -110,7 +109,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
               <View style={styles.ideas}>
                 <SectionHeading title="Ideas from givers" />
                 <Txt kind="detail" ink="muted">
-                  {secrecyPromise(owner, "ideas")}
+                  {`Hidden from ${owner.name}.`}
                 </Txt>
               </View>
             )}

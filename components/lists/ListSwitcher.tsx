@@ -18,7 +18,7 @@ export function ListSwitcher({ ownerId, myChildren }: ListSwitcherProps): ReactN
   const me = useMe();
   if (myChildren.length === 0) return null;
   return (
-    <View style={[column.content, styles.edgeToEdge]}>
+    <View style={[column.content, styles.edgeToEdge, ownerId === me.id && styles.aboveQuickAdd]}>
       <ChipStrip
         label="Whose list"
         options={[
@@ -40,4 +40,7 @@ export function ListSwitcher({ ownerId, myChildren }: ListSwitcherProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ edgeToEdge: { paddingHorizontal: 0, marginBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+  edgeToEdge: { paddingHorizontal: 0 },
+  aboveQuickAdd: { marginBottom: SPACE.xs },
+});

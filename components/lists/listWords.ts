@@ -1,4 +1,4 @@
-import { isGiverList, type Claim, type OwnWish, type Person, type Wish, type WishList } from "@shared/api";
+import { isGiverList, type Claim, type OwnWish, type Wish, type WishList } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import { counted } from "@/components/groups/groupWords";
 import { nameMatcher } from "@/components/groups/nameSearch";
@@ -31,10 +31,6 @@ export function audienceMark(groupIds: OwnWish["groupIds"] | undefined): string 
   if (groupIds.length === 0) return "Private";
   return `${counted(groupIds.length, "group")} only`;
 }
-
-/** Who never learns of a claim or an idea. */
-export const secrecyPromise = ({ name }: Person, secrets: "claims" | "ideas"): string =>
-  `${name} never sees ${secrets}.`;
 
 /** A test for whether a wish holds every word typed, in any of its fields. */
 export function wishMatcher(search: string): (wish: Wish) => boolean {
