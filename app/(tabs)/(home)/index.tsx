@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { HomeScreen } from "@/components/groups/home/HomeScreen";
+import { GroupsHome } from "@/components/groups/home/GroupsHome";
 
 export default function GroupsRoute(): ReactNode {
   const { person } = useLocalSearchParams<{ person?: string }>();
-  return <HomeScreen personId={person || undefined} />;
+  return <GroupsHome personId={person || undefined} />;
 }

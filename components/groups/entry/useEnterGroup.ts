@@ -10,7 +10,9 @@ export function useEnterGroup(): (groupId: string) => void {
   const entered = useRef<string>(undefined);
   useEffect(
     () => () => {
-      if (entered.current) router.push(groupAddress(entered.current));
+      const groupId = entered.current;
+      // The router writes history after this render, from whatever state it then finds.
+      if (groupId) setTimeout(() => router.push(groupAddress(groupId)));
     },
     [],
   );

@@ -35,7 +35,7 @@ function NoGroups(): ReactNode {
   );
 }
 
-export function HomeScreen({ personId }: { personId: string | undefined }): ReactNode {
+export function GroupsHome({ personId }: { personId: string | undefined }): ReactNode {
   const me = useMe();
   const query = useGroups();
   const people = usePeople().data;
