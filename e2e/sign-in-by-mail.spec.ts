@@ -40,6 +40,15 @@ test("a scanner that opens the link and runs its scripts does not spend it, and 
   await expect(scanner).toHaveURL("/sign-in");
 });
 
+test("the link's page can hand the token on to the phone app", async ({ open }) => {
+  const page = await open(null, "/sign-in/link#secret");
+  await page.evaluate(
+    () => (window.open = (address) => ((document.body.dataset.opened = String(address)), null)),
+  );
+  await control(page, "button", "Continue in the phone app").click();
+  await expect(page.locator("body")).toHaveAttribute("data-opened", "giftlist://sign-in/link?token=secret");
+});
+
 test("someone new types the code, after a wrong one, and is offered a password", async ({
   open,
   mailTo,

@@ -1,5 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { EntranceFrame } from "@/components/entrance/EntranceFrame";
 import { FormEnd } from "@/components/entrance/FormEnd";
 import { HOME_ADDRESS } from "@/components/shell/homeAddress";
@@ -7,10 +8,16 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { useSessionState } from "@/context/session";
 import { useRedeemSignInLink } from "@/hooks/account";
 import { useTypedForm } from "@/hooks/useTypedForm";
+import { openOutside } from "@/lib/outsideLinks";
+
+/** A mailed link opens in the browser. The router drops a giftlist:// link's fragment, hence the parameter. */
+const handToPhoneApp = (token: string): void =>
+  openOutside(`giftlist://sign-in/link?token=${encodeURIComponent(token)}`);
 
 /** Mail scanners open links and run their scripts, so only a tap spends the token. */
 export default function MailedLinkRoute(): ReactNode {
-  const { "#": token } = useLocalSearchParams<{ "#"?: string }>();
+  const params = useLocalSearchParams<{ "#"?: string; token?: string }>();
+  const token = params["#"] ?? params.token;
   const { status, me } = useSessionState();
   const redeem = useRedeemSignInLink();
   const form = useTypedForm({ readers: {}, onSubmit: () => redeem.send({ token: token ?? "" }) });
@@ -44,6 +51,14 @@ export default function MailedLinkRoute(): ReactNode {
       }
     >
       <FormEnd form={form} submitTitle="Continue">
+        {Platform.OS === "web" && (
+          <ActionButton
+            title="Continue in the phone app"
+            look="quiet"
+            compact
+            onPress={() => handToPhoneApp(token)}
+          />
+        )}
         {otherWay}
       </FormEnd>
     </EntranceFrame>

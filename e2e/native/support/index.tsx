@@ -1,8 +1,9 @@
 import { afterEach, expect, jest } from "@jest/globals";
 import { act, configure, render, screen, userEvent } from "@testing-library/react-native";
+import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import { Dimensions } from "react-native";
+import { Dimensions, Linking } from "react-native";
 import { saveAccount } from "@/lib/tokenStore";
 import { Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "../../support/screens";
@@ -26,6 +27,8 @@ export const user = userEvent.setup();
 export const press = async (name: string | RegExp, role = "button"): Promise<void> =>
   user.press(await screen.findByRole(role, { name }));
 
+export const heading = (name: string) => screen.findByRole("heading", { name });
+
 export async function typeInto(label: string | RegExp, text: string): Promise<void> {
   await user.paste(await screen.findByLabelText(label), text);
 }
@@ -41,7 +44,7 @@ export async function resizeTo(size: ScreenName): Promise<void> {
   await act(async () => Dimensions.set({ window: metrics, screen: metrics }));
 }
 
-/** Starts the app at an address, signed in as the person; with null, as the phone was left. */
+/** Starts the app by a giftlist:// link, signed in as the person; with null, as the phone was left. */
 export async function launch(
   who: Actor | null,
   path = "/",
@@ -49,19 +52,24 @@ export async function launch(
 ): Promise<void> {
   if (who) await saveAccount({ userId: who.id, token: (await who.newSession()).token });
   await resizeTo(size);
+  // iOS is asked for the link that opened the app through Expo, and Android through React Native.
+  const link = `giftlist:/${path}`;
+  jest.mocked(ExpoLinking.getLinkingURL).mockReturnValue(link);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
   // Not renderRouter: it stops the clock. A real server answers in its own time, and so outside act().
-  render(<ExpoRoot context={getMockContext("./app")} location={path} />);
+  render(<ExpoRoot context={getMockContext("./app")} />);
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 }
 
-const consoleError = jest.spyOn(console, "error");
+/** Whatever is in it when a test ends fails that test. */
+export const loggedErrors = jest.spyOn(console, "error");
 
 afterEach(async () => {
   await wipeApp();
   resetCentre();
   setConnected(true);
   requests.length = 0;
-  const logged = consoleError.mock.calls.map(([message]) => String(message));
-  consoleError.mockClear();
+  const logged = loggedErrors.mock.calls.map(([message]) => String(message));
+  loggedErrors.mockClear();
   expect(logged).toEqual([]);
 });

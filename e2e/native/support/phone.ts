@@ -12,6 +12,7 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
+jest.mock("@/node_modules/expo-linking/build/ExpoLinking", () => ({ getLinkingURL: jest.fn() }));
 jest.mock("expo-network", () => require("./network").expoNetwork);
 jest.mock("expo-secure-store", () => require("./keychain").expoSecureStore);
 jest.mock("expo-notifications", () => require("./notifications").expoNotifications);

@@ -1,0 +1,230 @@
+// Many journeys share this file, because each file loads the whole app afresh.
+import { describe, jest } from "@jest/globals";
+import * as Haptics from "expo-haptics";
+import { Image } from "expo-image";
+import * as ImagePicker from "expo-image-picker";
+import { Share } from "react-native";
+import {
+  SAMPLE_PASSWORD,
+  expect,
+  freshEmail,
+  heading,
+  launch,
+  openTab,
+  person,
+  press,
+  resizeTo,
+  screen,
+  test,
+  typeInto,
+  waitFor,
+} from "./support";
+import { registeredTasks } from "./support/backgroundTasks";
+import { family } from "./support/family";
+import { keychain } from "./support/keychain";
+import { quitApp, storedEntries } from "./support/lifecycle";
+import { mailedToken } from "./support/mail";
+import { requests, setConnected } from "./support/network";
+import { centre } from "./support/notifications";
+
+jest.mock("expo-haptics");
+jest.mock("expo-image-picker", () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+async function typeCredentials(email: string): Promise<void> {
+  await typeInto("Email", email);
+  await typeInto("Password", SAMPLE_PASSWORD);
+}
+
+const expectStored = (...texts: string[]) =>
+  waitFor(async () => {
+    const stored = JSON.stringify(await storedEntries());
+    expect(texts.filter((text) => !stored.includes(text))).toEqual([]);
+  });
+
+describe("lists and groups", () => {
+  test("a member signs in, opens a list, claims a wish and finds it in My claims", async () => {
+    const { ann, bo } = await family();
+    await launch(null);
+    await typeCredentials(bo.email);
+    await press("Sign in");
+
+    await press(/^Family/);
+    await press(/^Ann/);
+    await press("Claim Blue mug");
+    await press("Claim with my name");
+    await screen.findByText("Claimed by you");
+    expect(Haptics.notificationAsync).toHaveBeenCalled();
+
+    await press("Blue mug purchased", "checkbox");
+    await waitFor(async () => expect((await bo.listOf(ann)).items[0]?.claim?.status).toBe("purchased"));
+    await openTab("My claims");
+    await heading("My claims");
+    expect(await screen.findByRole("checkbox", { name: "Blue mug purchased" })).toBeChecked();
+  });
+
+  test("a giftlist:// invite link leads someone new through sign-up and into the group", async () => {
+    const { group } = await family();
+    await launch(null, `/join/${group.inviteCode}`);
+    await screen.findByText(/^You've been invited/);
+    await typeCredentials(freshEmail());
+    await press("Sign up");
+    await typeInto("Your name", "Cy");
+    await press("Continue");
+
+    await press("Join group");
+    await heading("Family");
+    expect(await screen.findByRole("button", { name: /^Ann/ })).toBeOnTheScreen();
+  });
+
+  test("a new group's invitation has a QR code and goes to the share sheet", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await launch(await person("Ann"));
+    await press("Create a group");
+    await typeInto("Group name", "Family");
+    await press("Create group");
+    await press("Invite people");
+    expect(await screen.findByLabelText("QR code of the invite link")).toBeOnTheScreen();
+
+    await press("Share invitation");
+    expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Join Family .*\/join\/\w{8}\n/) });
+  });
+
+  test("a list opened upright stays open, beside its group, when the device turns", async () => {
+    const { bo, group } = await family();
+    await launch(bo, `/groups/${group.id}`);
+    await press(/^Ann/);
+    await screen.findByText("Blue mug");
+    expect(screen.queryByRole("heading", { name: "Family" })).toBeNull();
+
+    await resizeTo("tablet");
+    await heading("Family");
+    expect(await screen.findByText("Blue mug")).toBeOnTheScreen();
+  });
+
+  test("wishes are reordered without dragging", async () => {
+    const ann = await person("Ann");
+    for (const title of ["Atlas", "Boots"]) await ann.addWish(title);
+    await launch(ann, "/my-list");
+    await press("Reorder");
+    await press("Move Boots up");
+    await waitFor(async () =>
+      expect((await ann.listOf(ann)).items).toMatchObject([{ title: "Boots" }, { title: "Atlas" }]),
+    );
+  });
+
+  test("with photo access denied, a wish is saved without a photo", async () => {
+    const ann = await person("Ann");
+    await launch(ann, "/my-list");
+    await press("New wish");
+    await typeInto("Title", "Kite");
+    await press("Add a photo");
+    await screen.findByText(/may not use your photos/);
+    await press("Save");
+
+    await screen.findByRole("button", { name: /^Kite/ });
+    expect((await ann.listOf(ann)).items).toMatchObject([{ title: "Kite", photoUrl: null }]);
+    expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("sessions", () => {
+  test("a mailed link that the browser hands on signs its owner in", async () => {
+    const ann = await person("Ann");
+    await ann.call("POST", "/auth/magic-link", { email: ann.email });
+    await launch(null, `/sign-in/link?token=${await mailedToken(ann.email)}`);
+    await press("Continue");
+    expect(await heading("Set a password")).toBeOnTheScreen();
+  });
+
+  test("signing out leaves nothing in the keychain, storage, image cache or notifications", async () => {
+    const { ann, bo, mug, addEvent } = await family();
+    await bo.claim(mug);
+    await addEvent("Party", 10);
+    await launch(bo, "/settings");
+    await expectStored("Blue mug", "Party", "announcedUntil");
+    await waitFor(() => expect(centre.scheduled).toHaveLength(2));
+    await ann.addWish("Scarf");
+    await waitFor(() => expect(centre.delivered).toHaveLength(1));
+    const imageCaches = [jest.spyOn(Image, "clearMemoryCache"), jest.spyOn(Image, "clearDiskCache")];
+
+    await press("Sign out");
+    await screen.findByRole("button", { name: "Sign in" });
+    await waitFor(async () =>
+      expect([
+        ...keychain,
+        ...(await storedEntries()),
+        ...centre.scheduled,
+        ...centre.delivered,
+        ...registeredTasks,
+      ]).toEqual([]),
+    );
+    for (const clear of imageCaches) expect(clear).toHaveBeenCalled();
+  });
+
+  test("a session that the server has ended leads to Sign in", async () => {
+    const ann = await person("Ann");
+    await launch(ann);
+    await heading("Groups");
+
+    await ann.call("PUT", "/me/password", { password: "another-password", currentPassword: ann.password });
+    expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  });
+});
+
+describe("offline", () => {
+  test("after a cold start, lists, claims and events are readable and writes wait for the network", async () => {
+    const { ann, bo, mug, addEvent } = await family();
+    await ann.addWish("Scarf");
+    await bo.claim(mug);
+    await addEvent("Party", 10);
+    await launch(bo, "/settings");
+    await expectStored("Scarf", "Party", '\\"members\\"', '\\"people\\"');
+    await quitApp();
+
+    setConnected(false);
+    await launch(null);
+    await screen.findByText("Offline");
+    await openTab("My claims");
+    await screen.findByText("Blue mug");
+    await openTab("Events");
+    await screen.findByRole("button", { name: /^Party/ });
+    await openTab("Groups");
+    await press(/^Family/);
+    await press(/^Ann/);
+    await screen.findByRole("button", { name: "Claim Scarf" });
+
+    await press("Blue mug purchased", "checkbox");
+    await screen.findByText("You're offline.");
+    expect(screen.getByRole("checkbox", { name: "Blue mug purchased" })).not.toBeChecked();
+
+    await ann.addWish("Boots");
+    setConnected(true);
+    await screen.findByRole("button", { name: "Claim Boots" });
+    expect(screen.queryByText("Offline")).toBeNull();
+  });
+
+  test("in a crowd, 30 lists are fetched ahead, claims first, and a signal fetches none again", async () => {
+    const { ann, bo, group } = await family();
+    const children = [];
+    for (let count = 1; count <= 35; count += 1) children.push(await ann.addChild(`Child ${count}`));
+    const wishes = await Promise.all(children.map((child) => ann.addWish("Kite", child)));
+    await bo.claim(wishes.at(-1)!);
+    const fetched = (path: string) =>
+      requests.map(({ line }) => line).filter((line) => line.startsWith(`GET ${path}`));
+
+    await launch(bo, "/settings");
+    await waitFor(() => expect(fetched("/people")).not.toEqual([]));
+    expect(fetched("/lists/")[0]).toBe(`GET /lists/${children.at(-1)!.id}`);
+    expect(new Set(fetched("/lists/")).size).toBe(30);
+
+    await expectStored('\\"people\\"');
+    requests.length = 0;
+    await ann.addWish("Scarf");
+    await ann.call("PATCH", `/groups/${group.id}`, { name: "Cousins" });
+    await expectStored("Cousins");
+    expect([...fetched("/lists/"), ...fetched("/people"), ...fetched("/groups/")]).toEqual([]);
+  });
+});
