@@ -1,4 +1,6 @@
 // Stands in for expo-task-manager and expo-background-task.
+import { BackgroundTaskResult } from "expo-background-task/build/BackgroundTask.types";
+
 const defined = new Map<string, () => Promise<unknown>>();
 
 export const registeredTasks = new Set<string>();
@@ -12,7 +14,7 @@ export const expoTaskManager = {
 };
 
 export const expoBackgroundTask = {
-  ...require("expo-background-task/build/BackgroundTask.types"),
+  BackgroundTaskResult,
   registerTaskAsync: async (name: string) => void registeredTasks.add(name),
   unregisterTaskAsync: async (name: string) => void registeredTasks.delete(name),
 };

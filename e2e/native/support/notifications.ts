@@ -1,5 +1,7 @@
 // Stands in for the system's notification centre, behind the functions of expo-notifications that the app calls.
 import type { NotificationRequestInput, NotificationResponse } from "expo-notifications";
+import { AndroidImportance } from "expo-notifications/build/NotificationChannelManager.types";
+import { SchedulableTriggerInputTypes } from "expo-notifications/build/Notifications.types";
 import { parseTrigger } from "expo-notifications/build/scheduleNotificationAsync";
 import { Platform } from "react-native";
 
@@ -37,8 +39,8 @@ async function cancel(identifier: string): Promise<void> {
 }
 
 export const expoNotifications = {
-  ...require("expo-notifications/build/Notifications.types"),
-  ...require("expo-notifications/build/NotificationChannelManager.types"),
+  SchedulableTriggerInputTypes,
+  AndroidImportance,
   setNotificationHandler: () => undefined,
   setNotificationChannelAsync: async (id: string) => void centre.channels.push(id),
   getPermissionsAsync: async () => permissionStatus(),

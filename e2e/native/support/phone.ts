@@ -2,6 +2,8 @@
 import { jest } from "@jest/globals";
 import "./network";
 
+type StandIns = Record<string, object>;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -13,11 +15,11 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 jest.mock("@/node_modules/expo-linking/build/ExpoLinking", () => ({ getLinkingURL: jest.fn() }));
-jest.mock("expo-network", () => require("./network").expoNetwork);
-jest.mock("expo-secure-store", () => require("./keychain").expoSecureStore);
-jest.mock("expo-notifications", () => require("./notifications").expoNotifications);
-jest.mock("expo-task-manager", () => require("./backgroundTasks").expoTaskManager);
-jest.mock("expo-background-task", () => require("./backgroundTasks").expoBackgroundTask);
+jest.mock("expo-network", () => jest.requireActual<StandIns>("./network").expoNetwork);
+jest.mock("expo-secure-store", () => jest.requireActual<StandIns>("./keychain").expoSecureStore);
+jest.mock("expo-notifications", () => jest.requireActual<StandIns>("./notifications").expoNotifications);
+jest.mock("expo-task-manager", () => jest.requireActual<StandIns>("./backgroundTasks").expoTaskManager);
+jest.mock("expo-background-task", () => jest.requireActual<StandIns>("./backgroundTasks").expoBackgroundTask);
 
 // Nothing is laid out, so FlashList is told the sizes, or it would draw no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
