@@ -23,8 +23,9 @@ async function shopping(person: (name: string) => Promise<Actor>): Promise<{ ann
 
 /** Waits until what is fetched ahead has come, data and screens alike. */
 async function settle(page: Page): Promise<void> {
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes("Kite"));
-  await page.waitForLoadState("networkidle");
+  // The people are fetched last, and a screen's script leaves the head once it has loaded.
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('"queryKey":["people"]'));
+  await expect(page.locator("head > script[src]")).toHaveCount(0);
 }
 
 for (const size of ["phone", "tablet"] as const)

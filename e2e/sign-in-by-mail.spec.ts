@@ -26,7 +26,6 @@ test("a scanner that opens the link and runs its scripts does not spend it, and 
 
   const scanner = await open(null, link);
   await expect(control(scanner, "heading", "Finish signing in")).toBeVisible();
-  await scanner.waitForLoadState("networkidle");
   await expectAccessible(scanner);
 
   const owner = await open(null, link);

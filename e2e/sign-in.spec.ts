@@ -61,7 +61,7 @@ test("a mailed link signs its owner in, after one tap", async ({ person, open, m
   const { link, code } = await mailTo(ann.email);
   expect(code).toMatch(/^\d{6}$/);
   const otherDevice = await open(null, link);
-  await otherDevice.getByRole("button", { name: "Continue" }).click();
+  await otherDevice.getByRole("button", { name: "Continue", exact: true }).click();
   await expect(otherDevice.getByText("Finish signing in")).toBeHidden();
   await otherDevice.goto("/settings");
   await expect(otherDevice.getByText(ann.email)).toBeVisible();
