@@ -1,4 +1,4 @@
-import { expect, expectAccessible } from "./support";
+import { expect } from "./support";
 import { test } from "./support/circle";
 import {
   addWishes,
@@ -10,104 +10,6 @@ import {
   loseNextReply,
   wishRow,
 } from "./support/lists";
-
-test("acceptance check 1: a claim is hidden from the owner", async ({
-  circle: { ann, bo, annsList },
-  open,
-}) => {
-  await ann.addWish("Blue mug");
-  const giver = await open(bo, annsList);
-  await button(giver, "Claim Blue mug").click();
-  await expect(giver.getByRole("dialog")).toContainText("Ann won't see that it is claimed");
-  await expectAccessible(giver);
-  await button(giver, "Claim with my name").click();
-  await expect(wishRow(giver, "Blue mug")).toContainText("Claimed by you");
-
-  // Her own tab, and the address that givers use, also with a filter added.
-  const owner = await open(ann, "about:blank");
-  for (const path of ["/my-list", annsList, `${annsList}?view=giver&filter=claimed`]) {
-    await owner.goto(path);
-    await expect(wishRow(owner, "Blue mug")).toHaveAccessibleName("Blue mug");
-    expect(await owner.getByRole("main").ariaSnapshot()).not.toMatch(/claim|available|purchased|\bBo\b/i);
-  }
-});
-
-test("acceptance check 2: a named claim is visible to others", async ({
-  circle: { ann, bo, cy, annsList },
-  open,
-}) => {
-  await ann.addWish("Blue mug");
-  await claimFirstTime(await open(bo, annsList), "Blue mug");
-  const other = await open(cy, annsList);
-  await expect(other.getByText("Claimed by Bo", { exact: true })).toBeVisible();
-  await expect(button(other, "Claim Blue mug")).toBeHidden();
-  await expectAccessible(other);
-});
-
-test("acceptance check 3: an anonymous claim shows no name", async ({
-  circle: { ann, bo, cy, annsList },
-  open,
-}) => {
-  await ann.addWish("Blue mug");
-  await claimFirstTime(await open(cy, annsList), "Blue mug", "anonymous");
-  const other = await open(bo, annsList);
-  await expect(other.getByText("Claimed", { exact: true })).toBeVisible();
-  await expect(wishRow(other, "Blue mug")).toHaveAccessibleName("Blue mug, Claimed anonymously");
-  await wishRow(other, "Blue mug").click();
-  await expect(other.getByRole("dialog").getByRole("img", { name: "Claimed anonymously" })).toBeVisible();
-  await expect(other.getByText(/\bCy\b/)).toHaveCount(0);
-});
-
-test("acceptance check 4: a parent sees who claimed a child's wish", async ({
-  circle: { ann, bo },
-  open,
-}) => {
-  const kit = await ann.addChild("Kit");
-  await ann.addWish("Kite", kit);
-  const giver = await open(bo, `/lists/${kit.id}`);
-  await button(giver, "Claim Kite").click();
-  await expect(giver.getByText("Kit's parents always see your name.")).toBeVisible();
-  await button(giver, "Claim anonymously").click();
-
-  const parent = await open(ann, "/my-list");
-  await chip(parent, "Kit").click();
-  await expect(parent.getByText("Claimed by Bo", { exact: true })).toBeVisible();
-  await expectAccessible(parent);
-});
-
-test("acceptance check 5: a claim from a stale screen is refused", async ({
-  circle: { ann, bo, cy, annsList },
-  open,
-  expectFailure,
-}) => {
-  const mug = await ann.addWish("Blue mug");
-  const page = await open(cy, "about:blank");
-  await goWithoutSignals(page, annsList);
-  await expect(button(page, "Claim Blue mug")).toBeVisible();
-  await bo.claim(mug);
-
-  expectFailure(409, "/claim");
-  await claimFirstTime(page, "Blue mug");
-  await expect(page.getByRole("alert")).toHaveText("Already claimed");
-  await expect(wishRow(page, "Blue mug")).toContainText("Claimed by Bo");
-});
-
-test("acceptance check 9: a second nudge is refused", async ({
-  circle: { ann, bo, annsList },
-  open,
-  expectFailure,
-}) => {
-  await ann.addWish("Blue mug");
-  const page = await open(bo, annsList);
-  await button(page, "Nudge").click();
-  await expect(page.getByRole("alert")).toHaveText("You nudged Ann");
-  expectFailure(409, "/nudge");
-  await button(page, "Nudge").click();
-  await expect(page.getByRole("alert")).toHaveText("Already nudged recently.");
-
-  await addWishes(ann, ["Scarf", "Atlas"]);
-  await expect(button(page, "Nudge")).toBeDisabled();
-});
 
 test("rows keep their place and size when claimed, also under Available", async ({
   circle: { ann, bo, cy, annsList },

@@ -148,7 +148,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
 
     await tab(bo, "My claims").click();
     await expect(bo.getByText("2 still to buy")).toBeVisible();
-    await bo.getByRole("checkbox", { name: "Purchased: Blue mug" }).click();
+    await bo.getByRole("checkbox", { name: "Blue mug purchased" }).click();
     await expect(wishRow(cy, "Blue mug")).toContainText("Purchased");
     await chip(bo, "Purchased").click();
     await expect(claimRow(bo, "Boots 38")).toBeHidden();

@@ -76,6 +76,8 @@ export default function Reordering({ ownerId, wishes, onDone }: ListModeProps): 
           scrollableRef={scroller}
           overDrag="vertical"
           dragActivationDelay={0}
+          // A handle has no other use, so a quick start must not be taken for a scroll.
+          dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           itemEntering={null}
