@@ -80,16 +80,19 @@ test("wishes are reordered by dragging, by keyboard and by position", async ({ c
   await expectOrder(["Atlas", "Boots", "Candle"]);
   await expectAccessible(page);
 
-  const handles = page.getByTestId("drag-handle");
-  const last = (await handles.last().boundingBox())!;
-  await handles.first().hover();
-  await page.mouse.down();
-  // The drag begins a few frames after the press, so keep moving until the others make way.
+  const bottom = (await wishRow(page, "Candle").boundingBox())!.y + 45;
+  // Rows take no drag until they are measured, a few frames after they appear. Repeating this one is harmless.
   await expect(async () => {
-    await page.mouse.move(last.x + 20, last.y + 20, { steps: 10 });
-    await page.mouse.move(last.x + 20, last.y + 50, { steps: 10 });
-    expect((await handles.last().boundingBox())!.y).toBeLessThan(last.y - 20);
-  }).toPass({ timeout: 15_000 });
+    await page.mouse.up();
+    const atlas = (await wishRow(page, "Atlas").boundingBox())!;
+    const handleX = atlas.x - 22;
+    await page.mouse.move(handleX, atlas.y + 22);
+    await page.mouse.down();
+    await page.mouse.move(handleX, bottom, { steps: 30 });
+    await expect
+      .poll(async () => (await wishRow(page, "Candle").boundingBox())!.y, { timeout: 3000 })
+      .toBeLessThan(bottom - 80);
+  }).toPass({ timeout: 30_000 });
   await page.mouse.up();
   await expectOrder(["Boots", "Candle", "Atlas"]);
 

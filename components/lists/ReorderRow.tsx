@@ -22,7 +22,7 @@ export function ReorderRow({ wish: { title }, index, count, onMove, onPlace }: R
   return (
     <Panel flush style={styles.row}>
       <Sortable.Handle>
-        <View testID="drag-handle" style={styles.handle}>
+        <View style={styles.handle}>
           <Glyph name="reorder-two" size={24} ink="muted" />
         </View>
       </Sortable.Handle>
