@@ -85,7 +85,7 @@ const appConfig: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       {

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { OccasionScreen } from "@/components/events/OccasionScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+const OccasionScreen = signedInScreen("OccasionScreen");
 
 export default function EventRoute(): ReactNode {
   const { eventId, groupId } = useLocalSearchParams<{ eventId?: string; groupId?: string }>();

@@ -1,1 +1,3 @@
-export { NewGroupForm as default } from "@/components/groups/entry/NewGroupForm";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("NewGroupForm");

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import type { EditorParams } from "@/components/lists/addresses";
-import { WishEditor } from "@/components/wishes/WishEditor";
+import { signedInScreen } from "@/components/shell/signedInScreen";
 import { useMe } from "@/context/session";
+
+const WishEditor = signedInScreen("WishEditor");
 
 export default function WishRoute(): ReactNode {
   const me = useMe();

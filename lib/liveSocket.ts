@@ -8,7 +8,7 @@ import { serverAddress } from "./serverAddress";
 
 const REDIAL_MS = 5000;
 
-/** Keeps the cache current until the result is called. Import it lazily: sign-in has no use for Socket.IO. */
+/** Keeps the cache current until the result is called. */
 export function listenForChanges(token: string): () => void {
   const socket: Socket<LiveMessages> = io(serverAddress(), {
     transports: ["websocket"],

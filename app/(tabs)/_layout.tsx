@@ -1,11 +1,8 @@
 import { router } from "expo-router";
 import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { preloadPersonList } from "@/components/lists/PersonList";
-import { Errands } from "@/components/shell/Errands";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
-import { preloadLongList } from "@/components/ui/LongList";
 import { PageEdges } from "@/components/ui/Page";
 import { useIsWide } from "@/components/ui/useIsWide";
 import { SPACE, WIDTH } from "@/constants/metrics";
@@ -26,8 +23,6 @@ export default function MainTabs(): ReactNode {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   useArrival();
-  useEffect(preloadLongList, []);
-  useEffect(preloadPersonList, []);
 
   const placement: BottomTabNavigationOptions = wide
     ? {
@@ -45,7 +40,6 @@ export default function MainTabs(): ReactNode {
 
   return (
     <PageEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
-      <Errands />
       <Tabs
         screenOptions={{
           headerShown: false,

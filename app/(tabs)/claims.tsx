@@ -1,1 +1,3 @@
-export { MyClaimsScreen as default } from "@/components/claims/MyClaimsScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("MyClaimsScreen");

@@ -1,1 +1,3 @@
-export { EventsScreen as default } from "@/components/events/EventsScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("EventsScreen");

@@ -1,23 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-import { ListSwitcher } from "@/components/lists/ListSwitcher";
-import { PersonList } from "@/components/lists/PersonList";
-import { Page } from "@/components/ui/Page";
-import { useMe } from "@/context/session";
-import { useChildren } from "@/hooks/children";
+import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default function MyListRoute(): ReactNode {
-  const me = useMe();
-  const { child } = useLocalSearchParams<{ child?: string }>();
-  const children = useChildren().data;
-  const isGone = children?.every(({ id }) => id !== child);
-  const ownerId = child && !isGone ? child : me.id;
-  return (
-    <Page title="My list">
-      <PersonList
-        ownerId={ownerId}
-        switcher={<ListSwitcher ownerId={ownerId} myChildren={children ?? []} />}
-      />
-    </Page>
-  );
-}
+export default signedInScreen("MyListPage");

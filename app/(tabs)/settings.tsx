@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/components/settings/SettingsScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("SettingsScreen");

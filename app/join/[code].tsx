@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { JoinForm } from "@/components/groups/entry/JoinForm";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+const JoinForm = signedInScreen("JoinForm");
 
 export default function InviteLinkRoute(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();

@@ -1,1 +1,3 @@
-export { JoinForm as default } from "@/components/groups/entry/JoinForm";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("JoinForm");

@@ -1,20 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-import { PersonReceivedList } from "@/components/lists/PersonList";
-import { PushedScreen } from "@/components/ui/Screens";
-import { useChildren } from "@/hooks/children";
+import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default function ReceivedRoute(): ReactNode {
-  const { ownerId } = useLocalSearchParams<{ ownerId: string }>();
-  const child = useChildren().data?.find(({ id }) => id === ownerId);
-  return (
-    <PushedScreen
-      title="Received"
-      subtitle={child ? `From ${child.name}'s list` : "From your list"}
-      backTo="/my-list"
-      scroll={false}
-    >
-      <PersonReceivedList ownerId={ownerId} />
-    </PushedScreen>
-  );
-}
+export default signedInScreen("ReceivedPage");

@@ -1,7 +1,7 @@
 import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { PersonList } from "@/components/lists/PersonList";
+import { ListPane } from "@/components/lists/ListPane";
 import { column } from "@/components/ui/column";
 import { BackAction } from "@/components/ui/ScreenHeader";
 import { useIsWide } from "@/components/ui/useIsWide";
@@ -48,7 +48,7 @@ export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps
       {(wide || personId !== undefined) && (
         <View style={column.fill}>
           <BackAction value={wide ? null : closeList}>
-            {personId ? <PersonList key={personId} ownerId={personId} groupId={groupId} /> : resting}
+            {personId ? <ListPane key={personId} ownerId={personId} groupId={groupId} /> : resting}
           </BackAction>
         </View>
       )}

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
-import { preloadable } from "@/components/ui/preloadable";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SPACE } from "@/constants/metrics";
 import { refuseIfOffline } from "@/lib/connectivity";
@@ -14,10 +13,8 @@ import { GiverRows } from "./GiverRows";
 import { OwnerRows } from "./OwnerRows";
 import { QuickAdd } from "./QuickAdd";
 import { ReceivedPicker } from "./ReceivedPicker";
+import { Reordering } from "./Reordering";
 import type { ListSurround } from "./WishScroller";
-
-// Dragging needs gesture-handler and reanimated, which are large.
-const { Component: Reordering } = preloadable(() => import("./Reordering"));
 
 type Mode = "browse" | "reorder" | "receive";
 

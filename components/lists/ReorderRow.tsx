@@ -1,7 +1,6 @@
 import type { Wish } from "@shared/api";
-import type { ReactNode } from "react";
+import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
 import { Glyph } from "@/components/ui/Glyph";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Panel } from "@/components/ui/Panel";
@@ -13,19 +12,27 @@ interface ReorderRowProps {
   wish: Wish;
   index: number;
   count: number;
+  Handle: ComponentType<PropsWithChildren>;
   onMove: (index: number) => void;
   /** Asks which position it should have. */
   onPlace: () => void;
 }
 
-export function ReorderRow({ wish: { title }, index, count, onMove, onPlace }: ReorderRowProps): ReactNode {
+export function ReorderRow({
+  wish: { title },
+  index,
+  count,
+  Handle,
+  onMove,
+  onPlace,
+}: ReorderRowProps): ReactNode {
   return (
     <Panel flush style={styles.row}>
-      <Sortable.Handle>
+      <Handle>
         <View style={styles.handle}>
           <Glyph name="reorder-two" size={24} ink="muted" />
         </View>
-      </Sortable.Handle>
+      </Handle>
       <Tappable
         label={`${title}, position ${index + 1} of ${count}. Choose a position`}
         onPress={onPlace}

@@ -1,10 +1,7 @@
-import { useState, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import { lazy, Suspense, useState, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { SPACE } from "@/constants/metrics";
+import { Spinner } from "@/components/ui/Spinner";
 import { useReorderWishes } from "@/hooks/lists";
 import { refuseIfOffline, useIsOffline } from "@/lib/connectivity";
 import { feelTap } from "@/lib/haptics";
@@ -13,6 +10,8 @@ import { ModeBar } from "./ModeBar";
 import { PositionSheet } from "./PositionSheet";
 import type { ListModeProps } from "./ReceivedPicker";
 import { ReorderRow } from "./ReorderRow";
+
+const DragList = lazy(() => import("./DragList"));
 
 /** Rows that can be dragged are all drawn at once, so a long list is shown a stretch at a time. */
 const STRETCH = 40;
@@ -24,9 +23,8 @@ const stretchesOf = (count: number): { value: string; label: string }[] =>
   }));
 
 /** Reorders by dragging, by arrows, or by typing a position. Each move is saved as it is made. */
-export default function Reordering({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
+export function Reordering({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
   const reorder = useReorderWishes(ownerId);
-  const scroller = useAnimatedRef<Animated.ScrollView>();
   const offline = useIsOffline();
   const [indexInView, setIndexInView] = useState(0);
   const [placingId, setPlacingId] = useState<string>();
@@ -43,7 +41,7 @@ export default function Reordering({ ownerId, wishes, onDone }: ListModeProps): 
   }
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <>
       <ModeBar hint="Drag a wish, or use its arrows.">
         <ActionButton title="Done" compact onPress={onDone} />
       </ModeBar>
@@ -55,37 +53,25 @@ export default function Reordering({ ownerId, wishes, onDone }: ListModeProps): 
           onChange={(start) => setIndexInView(Number(start))}
         />
       )}
-      <Animated.ScrollView ref={scroller} contentContainerStyle={styles.rows}>
-        <Sortable.Grid
+      <Suspense fallback={<Spinner />}>
+        <DragList
           key={first}
-          data={wishes.slice(first, first + STRETCH)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
+          wishes={wishes.slice(first, first + STRETCH)}
+          enabled={!offline}
+          renderRow={(wish, index, Handle) => (
             <ReorderRow
-              wish={item}
+              wish={wish}
               index={first + index}
               count={wishes.length}
-              onMove={(to) => move(item.id, to)}
-              onPlace={() => setPlacingId(item.id)}
+              Handle={Handle}
+              onMove={(to) => move(wish.id, to)}
+              onPlace={() => setPlacingId(wish.id)}
             />
           )}
-          columns={1}
-          rowGap={SPACE.sm}
-          customHandle
-          sortEnabled={!offline}
-          scrollableRef={scroller}
-          overDrag="vertical"
-          dragActivationDelay={0}
-          // A handle has no other use, so a quick start must not be taken for a scroll.
-          dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          itemEntering={null}
-          itemExiting={null}
-          onDragStart={feelTap}
-          onDragEnd={({ key, toIndex }) => move(key, first + toIndex)}
+          onLift={feelTap}
+          onDrop={(itemId, index) => move(itemId, first + index)}
         />
-      </Animated.ScrollView>
+      </Suspense>
       {placing && (
         <PositionSheet
           title={placing.title}
@@ -94,11 +80,6 @@ export default function Reordering({ ownerId, wishes, onDone }: ListModeProps): 
           onClose={() => setPlacingId(undefined)}
         />
       )}
-    </GestureHandlerRootView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  rows: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
-});

@@ -5,11 +5,13 @@ import { useEffect, type ReactNode } from "react";
 import { RootOverlays } from "@/components/ui/Overlays";
 import { usePalette } from "@/context/appearance";
 import { useSessionState } from "@/context/session";
-import { useLiveUpdates } from "@/hooks/useLiveUpdates";
 import { activeAccount } from "@/lib/activeAccount";
 import { useCell } from "@/lib/cell";
 import { StartingUp } from "./Interruption";
+import { signedInScreen } from "./signedInScreen";
 import { useAppFonts } from "./useAppFonts";
+
+const Errands = signedInScreen("Errands", { unseen: true });
 
 const FORMS = ["new-group", "join/index", "join/[code]", "wish", "event", "child", "password"];
 
@@ -20,7 +22,6 @@ export function RootNavigator(): ReactNode {
   const fontsReady = useAppFonts();
   const storageRead = useCell(activeAccount) !== undefined;
   const canDraw = fontsReady && storageRead;
-  useLiveUpdates();
 
   useEffect(() => {
     if (canDraw) hideSplash();
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="sign-in/link" />
         <Stack.Screen name="+not-found" />
       </Stack>
+      {session.status === "ready" && <Errands />}
       <RootOverlays />
     </ThemeProvider>
   );

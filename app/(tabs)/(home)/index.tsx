@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { GroupsHome } from "@/components/groups/home/GroupsHome";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+const GroupsHome = signedInScreen("GroupsHome");
 
 export default function GroupsRoute(): ReactNode {
   const { person } = useLocalSearchParams<{ person?: string }>();

@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from "@/components/notices/NoticesScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+export default signedInScreen("NoticesScreen");

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { PersonList } from "@/components/lists/PersonList";
+import { ListPane } from "@/components/lists/ListPane";
 import { NoticeBell } from "@/components/notices/NoticeBell";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
@@ -44,7 +44,7 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
   return (
     <Page title="Groups">
       {/* One's own list is the only one that can lie open on a shared tablet without spoiling a surprise. */}
-      <TwoPanes personId={selectedId} resting={<PersonList ownerId={me.id} />}>
+      <TwoPanes personId={selectedId} resting={<ListPane ownerId={me.id} />}>
         <ScreenHeader
           large
           title="Groups"

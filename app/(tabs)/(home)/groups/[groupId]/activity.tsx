@@ -1,13 +1,3 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
-import { ActivityFeed } from "@/components/groups/activity/ActivityFeed";
-import { listAddress } from "@/components/groups/addresses";
-import { GroupPage } from "@/components/groups/GroupPage";
+import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default function ActivityRoute(): ReactNode {
-  return (
-    <GroupPage title="Activity" scroll={false}>
-      {({ id }) => <ActivityFeed groupId={id} onOpen={(personId) => router.push(listAddress(personId))} />}
-    </GroupPage>
-  );
-}
+export default signedInScreen("ActivityPage");

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { GroupScreen } from "@/components/groups/roster/GroupScreen";
+import { signedInScreen } from "@/components/shell/signedInScreen";
+
+const GroupScreen = signedInScreen("GroupScreen");
 
 export default function GroupRoute(): ReactNode {
   const { groupId, person } = useLocalSearchParams<{ groupId: string; person?: string }>();

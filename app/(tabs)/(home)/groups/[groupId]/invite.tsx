@@ -1,11 +1,3 @@
-import type { ReactNode } from "react";
-import { InviteCard } from "@/components/groups/admin/InviteCard";
-import { GroupPage } from "@/components/groups/GroupPage";
+import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default function InviteRoute(): ReactNode {
-  return (
-    <GroupPage title="Invite people" forAdmins>
-      {(group) => <InviteCard group={group} />}
-    </GroupPage>
-  );
-}
+export default signedInScreen("InvitePage");

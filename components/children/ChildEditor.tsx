@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { ChildForm } from "./ChildForm";
+import { Blank } from "@/components/ui/Blank";
+import { ModalScreen } from "@/components/ui/FormScreen";
+import { Loaded } from "@/components/ui/Loaded";
+import { useChildren } from "@/hooks/children";
+import { useGroups } from "@/hooks/groups";
+
+export function ChildEditor(): ReactNode {
+  const { childId } = useLocalSearchParams<{ childId?: string }>();
+  const children = useChildren();
+  const groups = useGroups();
+  const child = children.data?.find(({ id }) => id === childId);
+  const title = childId ? "Edit child" : "Add a child";
+
+  if (groups.data && (child || !childId))
+    return <ChildForm title={title} child={child} groups={groups.data} />;
+  return (
+    <ModalScreen title={title} backTo="/children">
+      <Loaded<unknown> query={groups.data ? children : groups}>
+        {() => (
+          <Blank
+            icon="happy-outline"
+            ink="muted"
+            title="This child isn't here"
+            message="The profile was deleted, or you are no longer a parent of it."
+          />
+        )}
+      </Loaded>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { ListSwitcher } from "./ListSwitcher";
+import { ListPane } from "./ListPane";
+import { Page } from "@/components/ui/Page";
+import { useMe } from "@/context/session";
+import { useChildren } from "@/hooks/children";
+
+export function MyListPage(): ReactNode {
+  const me = useMe();
+  const { child } = useLocalSearchParams<{ child?: string }>();
+  const children = useChildren().data;
+  const isGone = children?.every(({ id }) => id !== child);
+  const ownerId = child && !isGone ? child : me.id;
+  return (
+    <Page title="My list">
+      <ListPane ownerId={ownerId} switcher={<ListSwitcher ownerId={ownerId} myChildren={children ?? []} />} />
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { onlineManager } from "@tanstack/react-query";
+import type { ComponentType, ReactNode } from "react";
+import { LoadFailure } from "@/components/ui/LoadFailure";
+import { Spinner } from "@/components/ui/Spinner";
+import { activeAccount } from "@/lib/activeAccount";
+import { createCell, useCell } from "@/lib/cell";
+import { localFailure } from "@/lib/failure";
+
+type Screens = typeof import("./signedInScreens");
+
+// Not `lazy`: React holds a Suspense fallback for 300 ms, however soon the download is done.
+const download = createCell<Screens | "failed" | null>(null);
+
+function fetchScreens(): void {
+  if (activeAccount.get()) import("./signedInScreens").then(download.set, () => download.set("failed"));
+}
+activeAccount.watch(fetchScreens);
+onlineManager.subscribe(fetchScreens);
+
+/** A full load also finds the new files after the server was upgraded. */
+const reload = (): void => window.location.reload();
+
+export function signedInScreen<Name extends keyof Screens>(
+  name: Name,
+  { unseen = false } = {},
+): Screens[Name] {
+  return function DownloadedScreen(props: object): ReactNode {
+    const screens = useCell(download);
+    if (screens === null || screens === "failed") {
+      if (unseen) return null;
+      return screens ? <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} /> : <Spinner />;
+    }
+    const Screen = screens[name] as ComponentType;
+    return <Screen {...props} />;
+  } as Screens[Name];
+}

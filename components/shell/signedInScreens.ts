@@ -1,0 +1,21 @@
+// All that needs a session. On the web this is one download, which signing in does not wait for.
+export { ChildEditor } from "@/components/children/ChildEditor";
+export { ChildrenPage } from "@/components/children/ChildrenPage";
+export { MyClaimsScreen } from "@/components/claims/MyClaimsScreen";
+export { EventsScreen } from "@/components/events/EventsScreen";
+export { OccasionScreen } from "@/components/events/OccasionScreen";
+export { ActivityPage } from "@/components/groups/activity/ActivityPage";
+export { GroupSettingsPage } from "@/components/groups/admin/GroupSettingsPage";
+export { InvitePage } from "@/components/groups/admin/InvitePage";
+export { JoinForm } from "@/components/groups/entry/JoinForm";
+export { NewGroupForm } from "@/components/groups/entry/NewGroupForm";
+export { GroupsHome } from "@/components/groups/home/GroupsHome";
+export { GroupScreen } from "@/components/groups/roster/GroupScreen";
+export { ListPage } from "@/components/lists/ListPage";
+export { MyListPage } from "@/components/lists/MyListPage";
+export { ReceivedPage } from "@/components/lists/ReceivedPage";
+export { NoticesScreen } from "@/components/notices/NoticesScreen";
+export { PasswordForm } from "@/components/settings/PasswordForm";
+export { SettingsScreen } from "@/components/settings/SettingsScreen";
+export { Errands } from "@/components/shell/Errands";
+export { WishEditor } from "@/components/wishes/WishEditor";
