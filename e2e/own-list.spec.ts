@@ -162,15 +162,19 @@ for (const answer of BAD_ANSWERS) {
   }) => {
     await ann.addWish("Blue mug");
     const page = await open(ann, "about:blank");
-    await page.route("**/api/lists/*", (route) => route.fulfill(answer));
+    // The fault lasts until a tap, or fetching ahead could mend the list before Retry is tried.
+    await page.addInitScript(() => addEventListener("click", () => (window.name = "tapped"), true));
+    await page.route("**/api/lists/*", async (route) =>
+      (await page.evaluate(() => window.name)) === "tapped" ? route.continue() : route.fulfill(answer),
+    );
     expectFailure(answer.status, "/lists/");
     await goWithoutSignals(page, "/my-list");
     await expect(page.getByText("This couldn't be loaded")).toBeVisible();
     await expect(page.getByText("Add your first wish.")).toBeHidden();
 
-    await page.unrouteAll();
     await button(page, "Retry").click();
     await expect(wishRow(page, "Blue mug")).toBeVisible();
+    await page.unrouteAll({ behavior: "wait" });
   });
 }
 
