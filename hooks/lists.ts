@@ -41,7 +41,7 @@ export function useShownList(ownerId: string): UseQueryResult<WishList> {
   return useQuery(wishListQuery(ownerId, hidden && mayBeParent ? "owner" : "default"));
 }
 
-export const cachedList = (ownerId: string): WishList | undefined =>
+const cachedList = (ownerId: string): WishList | undefined =>
   serverCache.getQueriesData<WishList>({ queryKey: wishesKey(ownerId) }).find(([, list]) => list)?.[1];
 
 /** Edits every cached view of a list, and drops any fetch under way, whose reply would be older. */

@@ -15,7 +15,7 @@ export async function childrenOf(db: Db, userId: string): Promise<string[]> {
 }
 
 /** Longest-standing first. */
-export async function parentsOf(db: Db, childId: string): Promise<string[]> {
+async function parentsOf(db: Db, childId: string): Promise<string[]> {
   const links = await db
     .select()
     .from(childParents)

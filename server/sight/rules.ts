@@ -71,7 +71,7 @@ export const isListedFor = (viewer: SQL, item: SQL): SQL =>
   sql`(${isOpenWish(item)} and ${showsTo(viewer, item)})`;
 
 /** Once received, an item is of concern only to those who manage its list and to its claimer. */
-export const stillConcerns = (viewer: SQL, item: SQL): SQL => sql`case
+const stillConcerns = (viewer: SQL, item: SQL): SQL => sql`case
   when ${item}.received_at is null then true
   when ${managesList(viewer, sql`${item}.owner_id`)} then true
   else exists (select from claims s_held where s_held.item_id = ${item}.id and s_held.claimer_id = ${viewer}) end`;

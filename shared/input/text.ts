@@ -11,7 +11,7 @@ const ONLY_BLANKS = /^[\s\u200c\u200d\u2800\u3164\ufe0f]*$/;
 const CODE_UNITS_PER_CHARACTER = 16;
 
 /** Drops what cannot be seen or stored. */
-export const withoutInvisibles = (typed: string): string =>
+const withoutInvisibles = (typed: string): string =>
   typed.replace(INVISIBLE, "").replace(SURROGATES, (found) => (found.length === 2 ? found : ""));
 
 export const asOneLine = (typed: string): string => withoutInvisibles(typed).replace(/\s+/g, " ").trim();
