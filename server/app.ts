@@ -22,8 +22,8 @@ function apiRouter(backend: Backend, rateLimitScale: number): Router {
       route.path,
       ...(route.needsSession ? [identify, limitAll, requireSession] : [limitAll]),
       ...(route.body ? [readJson] : []),
-      ...(route.takesPhoto ? readPhotoUpload : []),
       ...(route.limit ? limitGuesses(route.limit, backend.db, rateLimitScale) : []),
+      ...(route.takesPhoto ? readPhotoUpload : []),
       dispatch(route, backend),
     );
   }

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { LIMITS } from "@shared/limits";
 import { invalidField, Refusal } from "./refusal";
 
@@ -24,6 +25,9 @@ const loadSharp = (): Promise<Sharp> =>
 
 const badPhoto = (message: string): Refusal => invalidField("photo", message);
 
+/** A photo at the limit can take 400 MB while it is decoded, so they take turns. */
+const inTurn = pLimit(1);
+
 /** Upright JPEGs with no metadata, whatever the file was called. */
 export async function reencode(file: Buffer): Promise<Jpegs> {
   if (file.length === 0) throw badPhoto("That file is empty.");
@@ -42,15 +46,16 @@ export async function reencode(file: Buffer): Promise<Jpegs> {
   }
   if (compression === "hevc") throw badPhoto("HEIC photos cannot be read. Save it as a JPEG first.");
 
-  const large = await image
-    .autoOrient()
-    .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(() => {
-      throw badPhoto("That image is damaged or incomplete.");
-    });
+  const large = await inTurn(() =>
+    image
+      .autoOrient()
+      .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .jpeg({ quality: 82 })
+      .toBuffer(),
+  ).catch(() => {
+    throw badPhoto("That image is damaged or incomplete.");
+  });
   return {
     large,
     thumb: await sharp(large).resize(THUMB_PIXELS, THUMB_PIXELS).jpeg({ quality: 80 }).toBuffer(),

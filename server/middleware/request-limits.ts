@@ -62,6 +62,7 @@ const GUESS_LIMITS = {
       [address, 60],
     ],
   },
+  photos: { minutes: 10, per: [[caller, 100]] },
   signUps: { minutes: 60, per: [[address, 200]] },
 } satisfies Record<string, Allowance>;
 

@@ -70,7 +70,7 @@ export const accountRoutes = [
   ),
   route(
     "PUT /me/avatar",
-    { summary: "Set my avatar", takesPhoto: true, reply: meReply },
+    { summary: "Set my avatar", takesPhoto: true, limit: "photos", reply: meReply },
     (caller, { photo }) => setAvatar(caller, photo),
   ),
   route("DELETE /me/avatar", { summary: "Remove my avatar", reply: meReply }, (caller) =>

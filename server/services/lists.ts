@@ -44,15 +44,12 @@ export const addWish = (caller: Caller, ownerId: string, { groupIds, ...text }: 
 const updateRanks = prepared(
   { owner: "uuid", itemIds: "uuid[]" },
   ({ owner, itemIds }) => sql<never>`
-    with ordered as (
-      select wish.id, row_number() over (order by array_position(${itemIds}, wish.id), wish.rank) as place
-      from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)}
-    ), slots as (
-      select wish.rank, row_number() over (order by wish.rank) as place
-      from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)}
-    )
-    update items set rank = slots.rank from ordered join slots using (place)
-    where items.id = ordered.id and items.owner_id = ${owner} and items.rank <> slots.rank`,
+    with open as (select wish.id, wish.rank from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)})
+    update items set rank = placed.rank
+    from unnest(
+      array(select id from open order by array_position(${itemIds}, id), rank),
+      array(select rank from open order by rank)) placed (id, rank)
+    where items.id = placed.id and items.rank <> placed.rank`,
 );
 
 /** Unknown ids are ignored, and wishes left out follow in their order. */

@@ -1,9 +1,9 @@
 /** What happens to claims and ideas when people lose sight of a wish. */
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { prepared } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
-import { giversOf, isInGroup, seesItem, seesList } from "./rules";
+import { giversOf, isInGroup, onePerAudience, seesItem, seesList } from "./rules";
 import { claimKeys } from "./watchers";
 
 const item = sql`item`;
@@ -55,22 +55,23 @@ interface Gone {
   giverIds: string[];
 }
 
-const deleteClaims = prepared(
-  { itemIds: "uuid[]" },
-  ({ itemIds }) => sql<Gone>`
-    delete from claims claim using items item where claim.item_id = any(${itemIds}) and item.id = claim.item_id
-    returning item.owner_id as "ownerId", ${giversOf(item)} as "giverIds"`,
+/** Runs a deletion that returns the items concerned, and gives their givers. */
+const withGivers = (deletion: SQL): SQL<Gone> => sql`
+  with gone as (${deletion} returning item.*)
+  select item.owner_id as "ownerId", ${giversOf(item)} as "giverIds" from ${onePerAudience(sql`gone`)} item`;
+
+const deleteClaims = prepared({ itemIds: "uuid[]" }, ({ itemIds }) =>
+  withGivers(sql`
+    delete from claims claim using items item where claim.item_id = any(${itemIds}) and item.id = claim.item_id`),
 );
 
-const deleteIdeas = prepared(
-  { people: "uuid[]", itemIds: "uuid[]" },
-  ({ people, itemIds }) => sql<Gone>`
+const deleteIdeas = prepared({ people: "uuid[]", itemIds: "uuid[]" }, ({ people, itemIds }) =>
+  withGivers(sql`
     delete from items item
     where item.is_idea
       and (item.id = any(${itemIds}) or item.author_id = any(${people}) or item.owner_id = any(${people}))
       and not exists (select from claims claim where claim.item_id = item.id)
-      and (item.received_at is not null or not ${seesList(sql`item.author_id`, sql`item.owner_id`)})
-    returning item.owner_id as "ownerId", ${giversOf(item)} as "giverIds"`,
+      and (item.received_at is not null or not ${seesList(sql`item.author_id`, sql`item.owner_id`)})`),
 );
 
 function signalGone({ signal }: Change, gone: Gone[]): void {

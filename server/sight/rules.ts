@@ -85,6 +85,10 @@ export const watchersOf = (item: SQL): SQL => sql`(
   select s_viewer.viewer_id from ${viewersOf(sql`${item}.owner_id`)} s_viewer
   where ${showsTo(sql`s_viewer.viewer_id`, item)} and ${stillConcerns(sql`s_viewer.viewer_id`, item)})`;
 
+/** Of a table of items, one from each lot that has the same watchers. A large group then costs once a list. */
+export const onePerAudience = (items: SQL): SQL => sql`(
+  select distinct on (owner_id, is_idea, case when limited or received_at is not null then id end) * from ${items})`;
+
 /** An array of those who may learn of a claim on the item: its watchers without its owner. */
 export const giversOf = (item: SQL): SQL =>
   sql`array(select s_giver.viewer_id from ${watchersOf(item)} s_giver where s_giver.viewer_id <> ${item}.owner_id)`;

@@ -8,6 +8,7 @@ import {
   giversOf,
   isListedFor,
   managesList,
+  onePerAudience,
   seesClaimer,
   sharedGroups,
   showsInGroup,
@@ -27,8 +28,8 @@ export const wishKeys = (ownerId: string): ChangeKey[] => [...claimKeys(ownerId)
 const selectItemWatchers = prepared(
   { itemIds: "uuid[]" },
   ({ itemIds }) => sql<{ id: string }>`
-    select distinct ${watcher} as id from items item cross join lateral ${watchersOf(item)} watcher
-    where item.id = any(${itemIds})`,
+    select distinct ${watcher} as id from ${onePerAudience(sql`items where id = any(${itemIds})`)} item
+    cross join lateral ${watchersOf(item)} watcher`,
 );
 
 export const watchersOfItems = async (db: Db, itemIds: string[]): Promise<string[]> =>
