@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ChipStrip } from "@/components/lists/ChipStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
+import { Callout } from "@/components/ui/Callout";
 import { Loaded } from "@/components/ui/Loaded";
 import { TabScreen } from "@/components/ui/Screens";
 import { Spinner } from "@/components/ui/Spinner";
@@ -14,6 +15,7 @@ import { usePeople } from "@/hooks/people";
 import { leftToBuyInWords } from "./claimWords";
 import { ShoppingLines } from "./ShoppingLines";
 import type { ClaimFilter } from "./shoppingList";
+import { useShownClaims } from "./useShownClaims";
 
 const FILTERS: { value: ClaimFilter; label: string }[] = [
   { value: "all", label: "All" },
@@ -34,21 +36,33 @@ const nothingClaimed = (
 
 export function MyClaimsScreen(): ReactNode {
   const claims = useMyClaims();
+  const { shown, reveal } = useShownClaims(claims.data);
   const people = usePeople();
   const occasions = useOccasions();
   const [filter, setFilter] = useState<ClaimFilter>("all");
   // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
   const orderKnown = [people, occasions].every(({ data, isFetched }) => data !== undefined || isFetched);
+  const isEmpty = claims.data !== undefined && shown.length === 0;
 
   return (
     <TabScreen
       title="My claims"
-      subtitle={claims.data?.length ? leftToBuyInWords(claims.data) : undefined}
-      scroll={claims.data?.length === 0}
+      subtitle={shown.length > 0 ? leftToBuyInWords(shown) : undefined}
+      scroll={isEmpty}
     >
+      {reveal && (
+        <View style={!isEmpty && styles.aboveFilters}>
+          <Callout
+            ink="child"
+            icon="eye-off-outline"
+            text="Hide surprises is on, so that child is left out here."
+            action={<ActionButton title="Show" look="quiet" compact onPress={reveal} />}
+          />
+        </View>
+      )}
       <Loaded query={claims}>
-        {(rows) =>
-          rows.length === 0 ? (
+        {() =>
+          isEmpty ? (
             nothingClaimed
           ) : (
             <>
@@ -60,7 +74,7 @@ export function MyClaimsScreen(): ReactNode {
                   onChange={(value) => setFilter(value as ClaimFilter)}
                 />
               </View>
-              {orderKnown ? <ShoppingLines key={filter} claims={rows} filter={filter} /> : <Spinner />}
+              {orderKnown ? <ShoppingLines key={filter} claims={shown} filter={filter} /> : <Spinner />}
             </>
           )
         }
@@ -69,4 +83,7 @@ export function MyClaimsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filters: { marginBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  aboveFilters: { paddingHorizontal: SPACE.gutter, marginBottom: SPACE.md },
+  filters: { marginBottom: SPACE.sm },
+});

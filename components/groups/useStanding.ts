@@ -1,6 +1,6 @@
 import type { Summary } from "@shared/api";
+import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { wishCount } from "@/components/lists/listWords";
-import { usePreferences } from "@/lib/preferences";
 
 interface Standing {
   /** "5 wishes · 3 available". */
@@ -20,7 +20,7 @@ function wishesInWords(count: number, available: number | undefined): string[] {
 
 /** Where a giver stands with someone. It keeps quiet about a child who may be looking at this device. */
 export function useStanding(person: Summary, name: string = person.name): Standing {
-  const discreet = usePreferences().surprisesHiddenFor?.includes(person.id);
+  const discreet = useHiddenChildren().includes(person.id);
   const wishes = wishesInWords(person.itemCount, discreet ? undefined : person.availableCount);
   const mine = discreet ? 0 : (person.myClaimCount ?? 0);
   const gifts = mine === 0 ? null : `You have ${mine === 1 ? "a gift" : `${mine} gifts`}`;

@@ -2,6 +2,7 @@ import type { Notice, NoticeKind } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { pastDayInWords } from "@/components/events/occasionWords";
 import { listAddress } from "@/components/groups/addresses";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
@@ -36,6 +37,8 @@ function giftInWords({ kind, itemTitle, recipientName }: Notice): string | null 
     : itemTitle;
 }
 
+const isAboutClaim = ({ kind }: Notice): boolean => kind.startsWith("claim");
+
 interface NoticeCardProps {
   notice: Notice;
   isNew: boolean;
@@ -45,9 +48,12 @@ interface NoticeCardProps {
 export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode {
   const palette = usePalette();
   const me = useMe();
-  const { message, listOwnerId } = notice;
+  const hiddenIds = useHiddenChildren();
+  const isSurprise = isAboutClaim(notice) && hiddenIds.some((id) => id === notice.listOwnerId);
+  const { message } = notice;
+  const listOwnerId = isSurprise ? null : notice.listOwnerId;
   const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
-  const gift = giftInWords(notice);
+  const gift = isSurprise ? "Switch off Hide surprises to see which." : giftInWords(notice);
   const day = pastDayInWords(notice.createdAt, today);
   const link = listOwnerId
     ? {

@@ -1,0 +1,22 @@
+import type { MyClaim } from "@shared/api";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { useHiddenChildren } from "@/components/children/useHiddenChildren";
+
+interface ShownClaims {
+  shown: MyClaim[];
+  /** Set whenever surprises are hidden, also with no claim to hide, so that it gives nothing away. */
+  reveal?: () => void;
+}
+
+/** Leaves out the gifts for a child who may be holding the device, unless they are asked for on this visit. */
+export function useShownClaims(claims: MyClaim[] = []): ShownClaims {
+  const hiddenIds = useHiddenChildren();
+  const [revealed, setRevealed] = useState(false);
+  useFocusEffect(useCallback(() => () => setRevealed(false), []));
+  if (revealed || hiddenIds.length === 0) return { shown: claims };
+  return {
+    shown: claims.filter(({ recipient }) => !hiddenIds.includes(recipient.id)),
+    reveal: () => setRevealed(true),
+  };
+}
