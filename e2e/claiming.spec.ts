@@ -122,3 +122,47 @@ test("a list goes when its viewer is removed from the group", async ({
   await expect(page.getByText("This list isn't available")).toBeVisible();
   await expect(page.getByText("Blue mug")).toHaveCount(0);
 });
+
+test("a wish that a giver has already bought as an idea is flagged", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+}) => {
+  await cy.addIdea({ title: "Head torch", claim: { status: "purchased", anonymous: true } }, ann);
+  await cy.addIdea("Atlas", ann);
+  for (const title of ["A head-torch", "Head torchlight", "Atlas of birds"]) await ann.addWish(title);
+  const page = await open(bo, annsList);
+  await expect(wishRow(page, "A head-torch")).toContainText("May be a double");
+  await expect(page.getByText("May be a double")).toHaveCount(1);
+  await wishRow(page, "A head-torch").click();
+  await expect(page.getByText("The idea “Head torch” is already claimed.")).toBeVisible();
+});
+
+test("Hide surprises also keeps a child's gifts out of My claims and Notices", async ({
+  circle: { ann, bo, cy },
+  open,
+}) => {
+  const kit = await ann.addChild("Kit");
+  await ann.call("PUT", `/children/${kit.id}/parents/${bo.id}`);
+  const kite = await ann.addWish("Kite", kit);
+  await ann.claim(kite);
+  await ann.claim(await cy.addWish("Scarf"));
+  await bo.call("PATCH", `/items/${kite.id}`, { note: "A red one" });
+  const page = await open(ann, `/my-list?child=${kit.id}`);
+  const openTab = (name: string) => page.getByRole("tab", { name }).click();
+  await page.getByRole("switch", { name: "Hide surprises" }).click();
+
+  await openTab("My claims");
+  await expect(page.getByText("1 still to buy")).toBeVisible();
+  await expect(wishRow(page, "Details of Scarf")).toBeVisible();
+  await expect(wishRow(page, "Details of Kite")).toBeHidden();
+  await button(page, "Show").click();
+  await expect(wishRow(page, "Details of Kite")).toBeVisible();
+
+  await openTab("Groups");
+  await wishRow(page, "Notices").click();
+  await expect(page.getByText("Switch off Hide surprises to see which.")).toBeVisible();
+  await expect(page.getByText("Kite, for Kit")).toBeHidden();
+  await openTab("My claims");
+  await expect(wishRow(page, "Details of Scarf")).toBeVisible();
+  await expect(wishRow(page, "Details of Kite")).toBeHidden();
+});

@@ -97,5 +97,18 @@ test("acceptance check 9: a second nudge is refused", async ({
   await expect(page.getByRole("alert")).toHaveText("Already nudged recently.");
 
   await addWishes(ann, ["Scarf", "Atlas"]);
-  await expect(button(page, "Nudge")).toBeDisabled();
+  await expect(wishRow(page, "Atlas")).toBeVisible();
+  await button(page, "Nudge").click();
+  await expect(page.getByRole("alert")).toContainText("when a list has fewer than 3");
+});
+
+test("Nudge is in view above a sparse list that ideas have made long", async ({
+  circle: { ann, bo, annsList },
+  open,
+}) => {
+  for (let nth = 1; nth <= 15; nth += 1) await bo.addIdea(`Idea ${nth}`, ann);
+  const page = await open(bo, annsList, { size: "smallPhone" });
+  await expect(button(page, "Nudge")).toBeInViewport();
+  await button(page, "Nudge").click();
+  await expect(page.getByRole("alert")).toHaveText("You nudged Ann");
 });

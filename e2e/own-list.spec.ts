@@ -34,6 +34,18 @@ test("wishes are added one after another from the bar, typed or pasted", async (
   await expectAccessible(page);
 });
 
+test("a wish added to a long list is scrolled into view", async ({ circle: { ann }, open }) => {
+  for (let nth = 1; nth <= 40; nth += 1) await ann.addWish(`Wish ${nth}`);
+  const page = await open(ann, "/my-list");
+  await expect(wishRow(page, "Wish 1")).toBeInViewport();
+  await quickAdd(page, "Kite");
+  await expect(wishRow(page, "Kite")).toBeInViewport();
+
+  await textbox(page, "Search this list").fill("wish 7");
+  await quickAdd(page, "Drum");
+  await expect(wishRow(page, "Drum"), "a search does not hide it").toBeInViewport();
+});
+
 test("a quick add that fails keeps its text", async ({ circle: { ann }, open, expectFailure }) => {
   const page = await open(ann, "/my-list");
   await failNext(page, "**/items");

@@ -172,6 +172,17 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await expect(cy.getByText("An item you claimed was removed.").first()).toBeVisible();
   });
 
+  await test.step("a claim is released when its wish is made private, and the claimer is told", async () => {
+    await circle.cy.claim((await circle.cy.listOf(circle.ann)).items.find(({ title }) => title === "Atlas")!);
+    await wishRow(ann, "Atlas").click();
+    await chip(ann, "Private").click();
+    await button(ann, "Save").click();
+    await expect(cy.getByRole("button", { name: /released.* Atlas, for Ann/ })).toBeVisible();
+    await tab(cy, "My claims").click();
+    await chip(cy, "Claimed").click();
+    await expect(cy.getByText("All bought")).toBeVisible();
+  });
+
   await test.step("after the occasion, received wishes leave the list and can come back", async () => {
     await button(ann, "Mark received").click();
     await button(ann, "Select all").click();

@@ -1,9 +1,10 @@
-import type { Claim, Person } from "@shared/api";
+import type { Claim, Idea, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { UnclaimButton } from "@/components/claims/UnclaimButton";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { CheckRow, LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
@@ -21,6 +22,8 @@ import type { ClaimActions } from "./useClaimActions";
 
 interface GiftDetailProps {
   gift: Gift;
+  /** A claimed idea that sounds like the same thing. */
+  double: Idea | undefined;
   owner: Person;
   asParent: boolean;
   actions: ClaimActions;
@@ -82,7 +85,7 @@ function MyClaimControls({
 
 /** All of one gift. Claim sits beside the shop link, so that it is in view on the way back from the shop. */
 export function GiftDetail(props: GiftDetailProps): ReactNode {
-  const { gift, owner, asParent, actions, onClaim, onClose } = props;
+  const { gift, double, owner, asParent, actions, onClaim, onClose } = props;
   const { claim, url } = gift;
   const palette = usePalette();
   const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_SCREEN;
@@ -109,6 +112,13 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
         {isIdea(gift) && <Tag text="Idea" icon="bulb-outline" ink="warning" />}
         {audience && <AudienceBadge groupIds={audience} />}
       </View>
+      {double && (
+        <Callout
+          ink="warning"
+          icon="alert-circle-outline"
+          text={`The idea “${double.title}” is already claimed. Check that it is not the same gift.`}
+        />
+      )}
       {gift.note && <Txt selectable>{gift.note}</Txt>}
       {url && (
         <RowGroup>

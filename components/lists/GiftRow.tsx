@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { CheckMark } from "@/components/ui/RoundCheck";
+import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
@@ -15,10 +16,14 @@ import { WishCard } from "./WishCard";
 
 interface GiftRowProps {
   gift: Gift;
+  /** It is free, but a claimed idea sounds like the same thing. */
+  mayBeDouble: boolean;
   actions: ClaimActions;
   onOpen: (gift: Gift) => void;
   onClaim: (gift: Gift) => void;
 }
+
+const DOUBLE_WARNING = "May be a double";
 
 function PurchasedCheck({ gift, actions }: Pick<GiftRowProps, "gift" | "actions">): ReactNode {
   const purchased = gift.claim?.status === "purchased";
@@ -43,9 +48,15 @@ function PurchasedCheck({ gift, actions }: Pick<GiftRowProps, "gift" | "actions"
 }
 
 /** A wish or an idea as a giver sees it. */
-export function GiftRow({ gift, actions, onOpen, onClaim }: GiftRowProps): ReactNode {
+export function GiftRow({ gift, mayBeDouble, actions, onOpen, onClaim }: GiftRowProps): ReactNode {
   const { claim } = gift;
   const audience = audienceOf(gift);
+
+  function badges(): ReactNode {
+    if (claim) return <ClaimBadges claim={claim} />;
+    if (mayBeDouble) return <Tag text={DOUBLE_WARNING} icon="alert-circle-outline" ink="warning" />;
+    return audience && <AudienceBadge groupIds={audience} />;
+  }
 
   function action(): ReactNode {
     if (claim) return claim.mine ? <PurchasedCheck gift={gift} actions={actions} /> : null;
@@ -66,8 +77,10 @@ export function GiftRow({ gift, actions, onOpen, onClaim }: GiftRowProps): React
     <WishCard
       wish={gift}
       isIdea={isIdea(gift)}
-      badges={claim ? <ClaimBadges claim={claim} /> : audience && <AudienceBadge groupIds={audience} />}
-      state={[audienceMark(audience), claimState(claim)].filter(Boolean).join(", ")}
+      badges={badges()}
+      state={[audienceMark(audience), claimState(claim), mayBeDouble && DOUBLE_WARNING]
+        .filter(Boolean)
+        .join(", ")}
       press={{ onPress: () => onOpen(gift) }}
       action={action()}
     />

@@ -16,6 +16,7 @@ import { FirstClaim } from "./FirstClaim";
 import { GiftDetail } from "./GiftDetail";
 import { GiftRow } from "./GiftRow";
 import { giftsOf, isIdea, type Gift } from "./gifts";
+import { doubleFinder } from "./likelyDoubles";
 import { useClaimActions } from "./useClaimActions";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
 import { WishScroller, type ListSurround } from "./WishScroller";
@@ -60,11 +61,18 @@ function ClaimStyleLine({ owner, asParent }: { owner: Person; asParent: boolean 
   );
 }
 
+interface GiverRowsProps extends ListSurround {
+  list: GiverList;
+  asParent?: boolean;
+  besideFilters?: ReactNode;
+}
+
 /** Wishes and ideas with their claims, for a giver or for a parent. */
-export function GiverRows(props: ListSurround & { list: GiverList; asParent?: boolean }): ReactNode {
-  const { list, asParent = false, header, empty, ...surround } = props;
+export function GiverRows(props: GiverRowsProps): ReactNode {
+  const { list, asParent = false, besideFilters, header, empty, ...surround } = props;
   const { owner } = list;
   const gifts = giftsOf(list);
+  const doubleOf = doubleFinder(list.ideas);
   const { filter, chooseFilter, shown } = useGiftFilter(gifts);
   const actions = useClaimActions(owner.id);
   const { claimAnonymously } = usePreferences();
@@ -98,7 +106,10 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
           <>
             {header}
             {offersFilters && (
-              <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
+              <View style={styles.filters}>
+                <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
+                {besideFilters}
+              </View>
             )}
             {gifts.length > 0 && <ClaimStyleLine owner={owner} asParent={asParent} />}
           </>
@@ -115,6 +126,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
             )}
             <GiftRow
               gift={gift}
+              mayBeDouble={doubleOf(gift) !== undefined}
               actions={actions}
               onClaim={claim}
               onOpen={({ id }) => setSheet({ giftId: id, step: "detail" })}
@@ -131,6 +143,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
           {sheet?.step === "detail" ? (
             <GiftDetail
               gift={opened}
+              double={doubleOf(opened)}
               owner={owner}
               asParent={asParent}
               actions={actions}
@@ -147,6 +160,7 @@ export function GiverRows(props: ListSurround & { list: GiverList; asParent?: bo
 }
 
 const styles = StyleSheet.create({
+  filters: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   promise: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TARGET },
   promiseText: { flex: 1 },
   ideas: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },

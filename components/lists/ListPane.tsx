@@ -1,6 +1,6 @@
 import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
@@ -9,16 +9,18 @@ import { PlusButton } from "@/components/ui/GlyphButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
 import { ScreenBody } from "@/components/ui/ScreenBody";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { BackAction, ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Spinner } from "@/components/ui/Spinner";
 import { useMe } from "@/context/session";
 import { useChildren } from "@/hooks/children";
 import { useShownList } from "@/hooks/lists";
+import { useSystemBack } from "@/hooks/useSystemBack";
 import { openEditor } from "./addresses";
 import { GiverFooter } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
 import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
+import { NudgeButton, explainsNudge } from "./Nudge";
 import { SurprisesSwitch } from "./SurprisesSwitch";
 import { useIsNarrow } from "./useIsNarrow";
 
@@ -51,6 +53,7 @@ export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNo
   const name = list?.owner.name ?? child?.name ?? "Wish list";
   const isNarrow = useIsNarrow();
   const onTab = switcher !== undefined;
+  useSystemBack(use(BackAction));
 
   const addButton = manages ? (
     <PlusButton label="New wish" onPress={() => openEditor({ ownerId })} />
@@ -72,6 +75,7 @@ export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNo
       <GiverRows
         list={loaded}
         empty={<Blank icon="gift-outline" title="No wishes yet" message={`${name} hasn't added anything.`} />}
+        besideFilters={!explainsNudge(loaded) && <NudgeButton list={loaded} groupId={groupId} quiet />}
         footer={<GiverFooter list={loaded} groupId={groupId} />}
       />
     );

@@ -35,6 +35,12 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
   const list = useRef<FlashListRef<Row>>(null);
   const revealed = useRef(revealId);
   const [search, setSearch] = useState("");
+  // A search would hide the new wish, which would then seem not to have been added.
+  const [searchedSince, setSearchedSince] = useState(revealId);
+  if (searchedSince !== revealId) {
+    setSearchedSince(revealId);
+    setSearch("");
+  }
   const found = search === "" ? rows : rows.filter(wishMatcher(search));
   const revealIndex = found.findIndex(({ id }) => id === revealId);
 

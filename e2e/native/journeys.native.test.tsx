@@ -3,7 +3,7 @@ import { describe, jest } from "@jest/globals";
 import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
-import { Share } from "react-native";
+import { BackHandler, Platform, Share } from "react-native";
 import {
   SAMPLE_PASSWORD,
   expect,
@@ -102,6 +102,25 @@ describe("lists and groups", () => {
     await resizeTo("tablet");
     await heading("Family");
     expect(await screen.findByText("Blue mug")).toBeOnTheScreen();
+  });
+
+  test("the system's Back closes a list that was opened beside its group, or from My claims", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    const goBack = async (): Promise<void> =>
+      Platform.OS === "android" ? void listen.mock.lastCall?.[1]({} as never) : press("Back");
+    const { ann, bo, group } = await family();
+    await bo.claim(await ann.addWish("Kite"));
+    await launch(bo, `/groups/${group.id}?person=${ann.id}`, { size: "tablet" });
+    await screen.findByText("Blue mug");
+    await resizeTo("phone");
+    await goBack();
+    await heading("Family");
+
+    await openTab("My claims");
+    await press("Open Ann's list");
+    await screen.findByText("Blue mug");
+    await goBack();
+    await heading("My claims");
   });
 
   test("wishes are reordered without dragging", async () => {
