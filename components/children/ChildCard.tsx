@@ -12,13 +12,14 @@ import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { useDeleteChild } from "@/hooks/children";
+import { useGroups } from "@/hooks/groups";
 import { useToday } from "@/hooks/useToday";
 import { askToConfirm } from "@/lib/confirmation";
 import { childDeletionQuestion, factsAbout } from "./childWords";
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
   const { id, name } = child;
-  const facts = factsAbout(child, useMe().id, useToday());
+  const facts = factsAbout(child, useGroups().data ?? [], useMe().id, useToday());
   const deleteChild = useDeleteChild();
 
   const askToDelete = async (): Promise<void> => {

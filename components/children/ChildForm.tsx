@@ -21,6 +21,9 @@ interface ChildFormProps {
   groups: GroupOverview[];
 }
 
+const ONE_LIST_HINT =
+  "If another parent has added this child, ask to be a co-parent instead. Two lists lead to double gifts.";
+
 const backToChildren = (): void => leaveScreen("/children");
 
 export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
@@ -60,6 +63,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
         autoCapitalize="words"
         autoComplete="off"
         autoFocus={!child}
+        hint={child ? undefined : ONE_LIST_HINT}
         {...form.field("name")}
       />
       <CalendarField label="Birthday" hint="Optional. Only parents see it." {...form.field("birthday")} />

@@ -12,6 +12,7 @@ import { useGroup, useGroups } from "@/hooks/groups";
 import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
 import { askToConfirm } from "@/lib/confirmation";
+import { showToast } from "@/lib/toast";
 import { coParentQuestion } from "./childWords";
 
 interface CandidateRowProps {
@@ -23,14 +24,13 @@ interface CandidateRowProps {
 function CandidateRow({ person, hasNamesake, onPress }: CandidateRowProps): ReactNode {
   const today = useToday();
   const shared = (useGroups().data ?? []).filter(({ id }) => person.groupIds.includes(id));
-  const member = useGroup(hasNamesake ? person.groupIds[0] : undefined).data?.members.find(
-    ({ id }) => id === person.id,
-  );
+  const members = useGroup(hasNamesake ? person.groupIds[0] : undefined).data?.members ?? [];
+  const member = members.find(({ id }) => id === person.id);
   const groupNames = inSeries(shared.map(({ name }) => name));
   return (
     <LinkRow
       title={person.name}
-      detail={member ? `${groupNames}\n${memberInWords(member, today)}` : groupNames}
+      detail={member ? `${groupNames}\n${memberInWords(member, members, today)}` : groupNames}
       leading={<Portrait person={person} size={36} />}
       onPress={onPress}
     />
@@ -42,7 +42,10 @@ export function CoParentPicker({ child, onClose }: { child: Child; onClose: () =
 
   const choose = async (person: Recipient): Promise<void> => {
     if (await askToConfirm(coParentQuestion(child, person)))
-      addParent.attempt({ childId: child.id, userId: person.id }, onClose);
+      addParent.attempt({ childId: child.id, userId: person.id }, () => {
+        onClose();
+        showToast(`${person.name} can now add ${child.name} to their own groups, under Children.`);
+      });
   };
 
   const candidates = (people: Recipient[]): ReactNode => {

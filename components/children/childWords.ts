@@ -1,18 +1,23 @@
-import type { Child, Person } from "@shared/api";
+import type { Child, GroupOverview, Person } from "@shared/api";
 import { dateInWords } from "@/components/events/occasionWords";
-import { counted, inSeries } from "@/components/groups/groupWords";
+import { inSeries } from "@/components/groups/groupWords";
 import type { Question } from "@/lib/confirmation";
 
 /** One line for each thing that is known of a child. */
 export function factsAbout(
   { birthday, groupIds, parents }: Child,
+  groups: GroupOverview[],
   viewerId: string,
   today: string,
 ): string[] {
   const coParents = parents.filter(({ id }) => id !== viewerId).map(({ name }) => name);
+  const namesOf = (isIn: boolean): string =>
+    inSeries(groups.filter(({ id }) => groupIds.includes(id) === isIn).map(({ name }) => name));
+  const [shownIn, missingFrom] = [namesOf(true), namesOf(false)];
   return [
     birthday && `Born ${dateInWords(birthday, today)}`,
-    groupIds.length === 0 ? "In none of your groups" : `In ${counted(groupIds.length, "group")}`,
+    shownIn !== "" && `Shown in ${shownIn}`,
+    missingFrom !== "" && `Not shown in ${missingFrom}`,
     coParents.length > 0 && `Managed with ${inSeries(coParents)}`,
   ].filter((fact) => typeof fact === "string");
 }

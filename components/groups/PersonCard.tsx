@@ -15,18 +15,21 @@ interface PersonCardProps {
   isAdmin?: boolean;
   /** Its place then says that it is a child's. */
   underParent?: boolean;
+  /** A last line, for what the name and the place leave unsaid. */
+  remark?: string;
   selected: boolean;
   onOpen: (personId: string) => void;
 }
 
-export function PersonCard({ person, isAdmin, underParent, selected, onOpen }: PersonCardProps): ReactNode {
+export function PersonCard(props: PersonCardProps): ReactNode {
+  const { person, isAdmin, underParent, remark, selected, onOpen } = props;
   const isChild = person.type === "child";
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
   const { wishes, gifts, spoken } = useStanding(person, name);
   return (
     <Panel
       flush
-      label={[spoken, isAdmin && "admin", isChild && "child"].filter(Boolean).join(", ")}
+      label={[spoken, isAdmin && "admin", isChild && "child", remark].filter(Boolean).join(", ")}
       selected={selected}
       onPress={() => onOpen(person.id)}
       style={styles.card}
@@ -44,6 +47,11 @@ export function PersonCard({ person, isAdmin, underParent, selected, onOpen }: P
         <Txt kind="detail" ink="muted">
           {wishes}
         </Txt>
+        {remark ? (
+          <Txt kind="detail" ink="muted">
+            {remark}
+          </Txt>
+        ) : null}
       </View>
     </Panel>
   );

@@ -21,10 +21,25 @@ const clock = new Intl.DateTimeFormat("en-GB", { hour: "2-digit", minute: "2-dig
 /** The device's time of day at a moment that the server recorded. */
 export const timeOfDay = (moment: string): string => clock.format(new Date(moment));
 
-/** A line or two, enough to tell two members of one name apart. */
-export function memberInWords({ joinedAt, children }: GroupMember, today: string): string {
+const PLACES = ["First", "Second", "Third", "Fourth"];
+
+/** "Second Sam to join", or nothing for a name that only one member has. Members come as they joined. */
+export function namesakeInWords(member: GroupMember, members: GroupMember[]): string | undefined {
+  const sought = member.name.toLowerCase();
+  const namesakes = members.filter(({ name }) => name.toLowerCase() === sought);
+  if (namesakes.length < 2) return undefined;
+  const place = namesakes.findIndex(({ id }) => id === member.id);
+  return place < PLACES.length
+    ? `${PLACES[place]} ${member.name} to join`
+    : `${member.name} number ${place + 1} to join`;
+}
+
+export const parenthoodInWords = ({ children }: GroupMember): string | undefined =>
+  children.length > 0 ? `Parent of ${inSeries(children.map(({ name }) => name))}` : undefined;
+
+/** A few lines, enough to tell two members of one name apart. */
+export function memberInWords(member: GroupMember, members: GroupMember[], today: string): string {
+  const { joinedAt } = member;
   const joined = `Joined ${dateInWords(calendarDate(new Date(joinedAt)), today)} at ${timeOfDay(joinedAt)}`;
-  return children.length === 0
-    ? joined
-    : `${joined}\nParent of ${inSeries(children.map(({ name }) => name))}`;
+  return [joined, namesakeInWords(member, members), parenthoodInWords(member)].filter(Boolean).join("\n");
 }

@@ -101,7 +101,7 @@ test("home shows each person once, and a claim is two taps from opening the app"
   await expect(card(page, "Work")).toContainText("You have gifts for 1 of 1");
 });
 
-test("a child of two parents stands under both and counts once, and my row tells me nothing", async ({
+test("a child of two parents stands and counts once, and my row tells me nothing", async ({
   person,
   open,
 }) => {
@@ -117,7 +117,8 @@ test("a child of two parents stands under both and counts once, and my row tells
   await expect(shown(page, "You have gifts for 0 of 3")).toBeVisible();
   await ann.claim(train);
   await expect(shown(page, "You have gifts for 1 of 3")).toBeVisible();
-  await expect(button(page, "Kit, 2 wishes, 1 available, You have a gift, child")).toHaveCount(2);
+  await expect(button(page, "Kit, 2 wishes, 1 available, You have a gift, child")).toHaveCount(1);
+  await expect(card(page, "Sam")).toContainText("Parent of Kit");
   await expect(card(page, "Ann")).toHaveAccessibleName("Ann (you), 1 wish");
   await expectAccessible(page);
 });

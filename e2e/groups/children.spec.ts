@@ -19,7 +19,8 @@ test("a parent adds a child to chosen groups, opens their list, edits and delete
   await button(page, "Add child").click();
   await expect(card(annPage, "Kit")).toBeVisible();
   expect(await bo.call("GET", "/people")).toMatchObject({ people: [{ name: "Pat" }] });
-  await expect(shown(page, "In 1 group")).toBeVisible();
+  await expect(shown(page, /^Shown in Family$/)).toBeVisible();
+  await expect(shown(page, "Not shown in Work")).toBeVisible();
   await expectAccessible(page);
 
   await button(page, "Open list of Kit").click();
@@ -30,7 +31,7 @@ test("a parent adds a child to chosen groups, opens their list, edits and delete
   await page.getByRole("textbox", { name: "Name" }).fill("Kitty");
   await page.getByRole("checkbox", { name: "Work", checked: false }).click();
   await button(page, "Save").click();
-  await expect(shown(page, "In 2 groups")).toBeVisible();
+  await expect(shown(page, "Shown in Family and Work")).toBeVisible();
   await expect(card(annPage, "Kitty")).toBeVisible();
 
   expectFailure(404, "/lists/");

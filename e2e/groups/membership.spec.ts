@@ -36,6 +36,38 @@ test("an admin tells two Sams apart, and the removed one's open app loses the gr
   expect(after.inviteCode).not.toBe(group.inviteCode);
 });
 
+test("two Sams with nothing else to go by are numbered, and asked to tell themselves apart", async ({
+  person,
+  open,
+}) => {
+  const [ann, sam, otherSam] = [await person("Ann"), await person("Sam"), await person("Sam")];
+  await otherSam.addWish("Kite");
+  const group = await ann.createGroup("Family", [sam, otherSam]);
+  const page = await open(ann, `/groups/${group.id}/settings`);
+  await expect(button(page, /First Sam to join$/)).toBeVisible();
+  await button(page, /Second Sam to join$/).click();
+  await button(page, "Open list").click();
+  await expect(shown(page, /^Kite$/)).toBeVisible();
+
+  const samPage = await open(sam, `/groups/${group.id}`);
+  await expect(button(samPage, /^Sam, 1 wish, .*Second Sam to join$/)).toBeVisible();
+  await expect(shown(samPage, "Someone else here is called Sam")).toBeVisible();
+  await sam.call("PATCH", "/me", { displayName: "Sam Lund" });
+  await expect(shown(samPage, /Someone else here|to join$/)).toHaveCount(0);
+});
+
+test("someone who leaves with a gift bought is warned of a double", async ({ person, open }) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const group = await ann.createGroup("Family", [bo]);
+  await bo.claim(await ann.addWish("Atlas"), { purchased: true });
+  const page = await open(bo, `/groups/${group.id}`);
+  await button(page, "More options").click();
+  await button(page, "Leave group").click();
+  await expect(dialog(page, "Leave Family?")).toContainText(
+    "“Atlas” for Ann. Someone else could buy the same",
+  );
+});
+
 test("the last admin can neither leave nor step down until someone else is an admin", async ({
   person,
   open,

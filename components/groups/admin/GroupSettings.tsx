@@ -17,9 +17,15 @@ import { RenameSheet } from "./RenameSheet";
 import { shareInvitation } from "./shareInvitation";
 import { useGroupActions } from "./useGroupActions";
 
-function MemberRow({ member, onPress }: { member: GroupMember; onPress: () => void }): ReactNode {
+interface MemberRowProps {
+  group: Group;
+  member: GroupMember;
+  onPress: () => void;
+}
+
+function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
   const isViewer = member.id === useMe().id;
-  const details = memberInWords(member, useToday());
+  const details = memberInWords(member, group.members, useToday());
   return (
     <RowGroup>
       <LinkRow
@@ -74,7 +80,9 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
         rowsFor={(search) =>
           group.members.filter(nameMatcher(search)).map((member) => ({ key: member.id, member }))
         }
-        renderRow={({ member }) => <MemberRow member={member} onPress={() => setChosenId(member.id)} />}
+        renderRow={({ member }) => (
+          <MemberRow group={group} member={member} onPress={() => setChosenId(member.id)} />
+        )}
         header={header}
       />
       {renaming && <RenameSheet group={group} onClose={() => setRenaming(false)} />}

@@ -1,13 +1,16 @@
 import type { Group, GroupMember } from "@shared/api";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { wishCount } from "@/components/lists/listWords";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/context/session";
 import { useToday } from "@/hooks/useToday";
-import { memberInWords } from "../groupWords";
+import { listAddress } from "../addresses";
+import { memberInWords, namesakeInWords } from "../groupWords";
 import { isLastAdmin } from "./questions";
 import { useGroupActions } from "./useGroupActions";
 
@@ -22,9 +25,19 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   const today = useToday();
   const { switchRole, remove } = useGroupActions(group, onClose);
   const demotion = isViewer ? "Step down as admin" : "Remove admin rights";
+  const openList = (): void => {
+    onClose();
+    router.push(listAddress(member.id));
+  };
   return (
     <Sheet visible title={member.name} onClose={onClose}>
-      <Txt ink="muted">{`${memberInWords(member, today)}\n${wishCount(member.itemCount)}`}</Txt>
+      <Txt ink="muted">{`${memberInWords(member, group.members, today)}\n${wishCount(member.itemCount)}`}</Txt>
+      {!isViewer && namesakeInWords(member, group.members) !== undefined && (
+        <Callout
+          text={`Not sure which ${member.name} this is? Look at their wishes, or ask them to change their name.`}
+          action={<ActionButton title="Open list" look="quiet" compact onPress={openList} />}
+        />
+      )}
       {isLastAdmin(group, member.id) ? (
         <Callout text="You're the only admin. Make someone else an admin before you step down or leave." />
       ) : (

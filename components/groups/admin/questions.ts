@@ -22,11 +22,14 @@ export function claimsAtStake(
 
 export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
   const gifts = inSeries(atStake.map(({ item, recipient }) => `“${item.title}” for ${recipient.name}`));
+  const warning = atStake.some(({ status }) => status === "purchased")
+    ? " Someone else could buy the same, so tell another giver what you have bought."
+    : "";
   return {
     title: `Leave ${name}?`,
     message:
       "You and its members stop seeing each other's lists, unless you share another group.\n\n" +
-      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}.\n\n` +
+      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}.${warning}\n\n` +
       "To come back you'll need an invitation.",
     confirmLabel: "Leave",
     destructive: true,
@@ -60,10 +63,10 @@ export const regenerationOffer = ({ name }: GroupMember): Question => ({
   cancelLabel: "Keep the code",
 });
 
-export const removalQuestion = (member: GroupMember, today: string): Question => ({
+export const removalQuestion = (member: GroupMember, { members }: Group, today: string): Question => ({
   title: `Remove ${member.name}?`,
   message:
-    `${memberInWords(member, today)}\n\n` +
+    `${memberInWords(member, members, today)}\n\n` +
     "They lose this group at once, and their claims on wishes that they can no longer see are released." +
     (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
   confirmLabel: "Remove",

@@ -52,7 +52,7 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
     dissolve,
     regenerate: () => regenerateAfter(questions.REGENERATION_QUESTION),
     remove: (member) =>
-      askThen(questions.removalQuestion(member, localToday()), () =>
+      askThen(questions.removalQuestion(member, group, localToday()), () =>
         removeMember.attempt(member.id, () => regenerateAfter(questions.regenerationOffer(member))),
       ),
     switchRole: (member) => {

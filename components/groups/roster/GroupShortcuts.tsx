@@ -41,7 +41,7 @@ export function GroupShortcuts({ group: { id, role } }: { group: Group }): React
   const openActivity = (): void =>
     wide ? showBeside(undefined) : router.push(groupPageAddress(id, "activity"));
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, role !== "admin" && styles.lone]}>
       <Shortcut title="Activity" icon="pulse-outline" onPress={openActivity} />
       {role === "admin" && (
         <>
@@ -63,6 +63,8 @@ export function GroupShortcuts({ group: { id, role } }: { group: Group }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  // At full width, Activity alone would pass for the screen's main action.
+  lone: { alignSelf: "flex-start", minWidth: 112 },
   shortcut: {
     flexGrow: 1,
     flexDirection: "row",

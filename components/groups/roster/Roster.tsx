@@ -1,9 +1,10 @@
-import type { Group } from "@shared/api";
+import type { Group, GroupMember } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { Panel } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { useIsWide } from "@/components/ui/useIsWide";
@@ -12,6 +13,7 @@ import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { groupAddress, groupPageAddress } from "../addresses";
 import { Coverage } from "../Coverage";
+import { namesakeInWords, parenthoodInWords } from "../groupWords";
 import { PersonCard } from "../PersonCard";
 import { SearchableList } from "../SearchableList";
 import { showBeside } from "../TwoPanes";
@@ -35,6 +37,28 @@ function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
   );
 }
 
+/** Only the namesakes themselves can make it plain whose list is whose. */
+function NamesakePrompt({ members }: Pick<Group, "members">): ReactNode {
+  const myId = useMe().id;
+  const me = members.find(({ id }) => id === myId);
+  if (!me || me.avatarUrl || !namesakeInWords(me, members)) return null;
+  return (
+    <Callout
+      ink="warning"
+      text={`Someone else here is called ${me.name}. Add a surname or a picture, so that givers know which list is yours.`}
+      action={
+        <ActionButton
+          title="Change"
+          label="Change my name or picture"
+          look="quiet"
+          compact
+          onPress={() => router.navigate("/settings")}
+        />
+      }
+    />
+  );
+}
+
 export function Roster({ group, selectedId }: { group: Group; selectedId: string | undefined }): ReactNode {
   const me = useMe();
   const palette = usePalette();
@@ -45,12 +69,18 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const openPerson = (personId: string): void =>
     wide ? showBeside(personId) : router.push(groupAddress(group.id, personId));
 
-  const renderRow = ({ person, isAdmin, underParent }: RosterRow): ReactNode => (
+  const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
+    [namesakeInWords(member, group.members), hasChildElsewhere && parenthoodInWords(member)]
+      .filter(Boolean)
+      .join(" · ");
+
+  const renderRow = ({ person, member, hasChildElsewhere, underParent }: RosterRow): ReactNode => (
     <View style={underParent && styles.underParent}>
       {underParent && <View style={[styles.branch, { borderColor: palette.decoration.turquoise }]} />}
       <PersonCard
         person={person}
-        isAdmin={isAdmin}
+        isAdmin={member?.role === "admin"}
+        remark={member && remarkOn(member, hasChildElsewhere)}
         underParent={underParent}
         selected={person.id === selectedId}
         onOpen={openPerson}
@@ -68,6 +98,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
         <View style={styles.header}>
           <GroupShortcuts group={group} />
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
+          <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
           <Coverage coverage={coverageOf(everyone, me.id)} />
         </View>

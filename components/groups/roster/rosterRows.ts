@@ -1,12 +1,13 @@
-import type { Group, GroupOverview, Summary } from "@shared/api";
+import type { Group, GroupMember, GroupOverview, Summary } from "@shared/api";
 import { nameMatcher } from "../nameSearch";
 
 export interface RosterRow {
-  /** A child of two members has two rows. */
   key: string;
   person: Summary;
-  isAdmin: boolean;
-  underParent: boolean;
+  /** Left out for a child. */
+  member?: GroupMember;
+  hasChildElsewhere?: boolean;
+  underParent?: boolean;
 }
 
 /** Members and children, each once. */
@@ -20,22 +21,19 @@ export function coverageOf(everyone: Summary[], viewerId: string): GroupOverview
   return { covered: others.filter(({ myClaimCount }) => myClaimCount).length, total: others.length };
 }
 
-/** The viewer, then the others as they joined, each above their children. A search lists each match once. */
+/** The viewer, then the others as they joined. A child stands once, under the first of their parents. */
 export function rosterRows({ members }: Group, viewerId: string, search: string): RosterRow[] {
-  const rows = [...members]
-    .sort((a, b) => Number(b.id === viewerId) - Number(a.id === viewerId))
-    .flatMap((member): RosterRow[] => [
-      { key: member.id, person: member, isAdmin: member.role === "admin", underParent: false },
-      ...member.children.map((person) => ({
-        key: `${member.id}/${person.id}`,
-        person,
-        isAdmin: false,
-        underParent: !search,
-      })),
-    ]);
-  if (!search) return rows;
+  const placed = new Set<string>();
   const matches = nameMatcher(search);
-  return [
-    ...new Map(rows.filter(({ person }) => matches(person)).map((row) => [row.person.id, row])).values(),
-  ];
+  return [...members]
+    .sort((a, b) => Number(b.id === viewerId) - Number(a.id === viewerId))
+    .flatMap((member): RosterRow[] => {
+      const below = member.children.filter(({ id }) => !placed.has(id));
+      for (const { id } of below) placed.add(id);
+      return [
+        { key: member.id, person: member, member, hasChildElsewhere: below.length < member.children.length },
+        ...below.map((person) => ({ key: person.id, person, underParent: !search })),
+      ];
+    })
+    .filter(({ person }) => matches(person));
 }
