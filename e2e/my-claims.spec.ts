@@ -243,3 +243,22 @@ test("of hundreds of claims, only those near the screen are drawn", async ({ per
     await expect(tick(page, "Gift 300")).toBeInViewport({ timeout: 1000 });
   }).toPass();
 });
+
+test("the browser's Back returns from a list to My claims, and Groups is left as it was", async ({
+  person,
+  open,
+}) => {
+  const { ann, bo } = await boGivesToAnn(person, "Scarf");
+  for (const start of ["/", "/claims"]) {
+    const page = await open(bo, start);
+    await control(page, "tab", "My claims").click();
+    for (const goBack of [() => page.goBack(), () => control(page, "button", "Back").click()]) {
+      await control(page, "button", "Open Ann's list").click();
+      await expect(page).toHaveURL(new RegExp(`/lists/${ann.id}`));
+      await goBack();
+      await expect(page).toHaveURL("/claims");
+    }
+    await control(page, "tab", "Groups").click();
+    await expect(control(page, "heading", "Groups")).toBeVisible();
+  }
+});

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { PageEdges } from "@/components/ui/Page";
@@ -41,6 +42,8 @@ export default function MainTabs(): ReactNode {
   return (
     <PageEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
       <Tabs
+        // Otherwise a step into the first tab, as from My claims to a list, overwrites the browser's history.
+        backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: palette.accent,
