@@ -144,7 +144,9 @@ test("one or several wishes are marked as received, and restored", async ({ circ
   const page = await open(ann, "/my-list");
   await wishRow(page, "Drum").click();
   await button(page, "Mark as received").click();
+  await expect(page.getByRole("alert")).toContainText("marked as received");
   await button(page, "Mark received").click();
+  await expect(page.getByRole("alert"), "no toast covers the buttons").toBeHidden({ timeout: 1000 });
   await page.getByRole("checkbox", { name: "Atlas" }).click();
   await page.getByRole("checkbox", { name: "Candle" }).click();
   await expectAccessible(page);

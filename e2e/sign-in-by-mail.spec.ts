@@ -79,6 +79,7 @@ test("someone who forgot their password gets in by mail, and sets a new one", as
   const { email } = await person("Ann");
   const password = "ribbon-and-string";
   const page = await open(null);
+  await expect(page.getByText("Forgot it? Choose “Email me a link”.")).toBeVisible();
   await askForMail(page, email);
   await typeCode(page, (await mailTo(email)).code);
 

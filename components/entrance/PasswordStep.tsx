@@ -48,7 +48,7 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
       <PasswordField
         label="Password"
         isNew={isNew}
-        hint={isNew ? `At least ${LIMITS.passwordMin} characters.` : undefined}
+        hint={isNew ? `At least ${LIMITS.passwordMin} characters.` : "Forgot it? Choose “Email me a link”."}
         {...form.field("password")}
       />
       <FormEnd form={form} submitTitle={isNew ? "Sign up" : "Sign in"}>

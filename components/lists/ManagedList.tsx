@@ -7,6 +7,7 @@ import { Blank } from "@/components/ui/Blank";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SPACE } from "@/constants/metrics";
 import { refuseIfOffline } from "@/lib/connectivity";
+import { dismissToast } from "@/lib/toast";
 import { openReceived } from "./addresses";
 import { IdeaLink } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
@@ -19,7 +20,12 @@ import type { ListSurround } from "./WishScroller";
 type Mode = "browse" | "reorder" | "receive";
 
 function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void }): ReactNode {
-  const enter = (mode: Mode): void => void (refuseIfOffline() || onMode(mode));
+  function enter(mode: Mode): void {
+    if (refuseIfOffline()) return;
+    // It would lie over the buttons at the foot of the screen.
+    dismissToast();
+    onMode(mode);
+  }
   return (
     <View style={styles.tools}>
       <ActionButton
