@@ -36,6 +36,23 @@
           background: #121212;
         }
       }
+      /* Until the app has drawn, and only if that takes a moment. */
+      #root:empty::before {
+        content: "";
+        flex: 1;
+        background: url("/icons/icon-192.png") center / 72px no-repeat;
+        animation: appear 400ms 300ms backwards;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [aria-modal="true"] {
+          animation: appear 150ms ease-out;
+        }
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
+import { RADIUS, SPACE, TARGET, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { column } from "./column";
 import { GlyphButton } from "./GlyphButton";
 import { Txt } from "./Txt";
 import { useIsWide } from "./useIsWide";
@@ -29,7 +28,8 @@ export function DialogFrame({
     <Modal
       transparent
       aria-label={title}
-      animationType="fade"
+      // The web's Modal ignores Escape and leaves the focus behind until its fade ends, so index.html fades it.
+      animationType={Platform.OS === "web" ? "none" : "fade"}
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
@@ -43,16 +43,21 @@ export function DialogFrame({
           style={[
             styles.surface,
             wide ? styles.dialog : { paddingBottom: insets.bottom },
-            { backgroundColor: palette.card },
+            { backgroundColor: palette.card, borderColor: palette.hairline },
           ]}
         >
-          <View style={styles.header}>
-            <Txt kind="heading" level={2} style={column.fill}>
-              {title}
-            </Txt>
+          <View style={[styles.close, { backgroundColor: palette.card }]}>
             <GlyphButton icon="close" label="Close" ink="muted" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.clip}
+            contentContainerStyle={styles.content}
+          >
+            {/* It scrolls too, since a long title in large text can be taller than the screen. */}
+            <Txt kind="heading" level={2} style={styles.title}>
+              {title}
+            </Txt>
             {children}
           </ScrollView>
         </View>
@@ -76,13 +81,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: RAISED_SHADOW,
   },
-  dialog: { maxWidth: WIDTH.dialog, borderRadius: RADIUS.sheet },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingTop: SPACE.md,
-    paddingLeft: SPACE.gutter,
-    paddingRight: SPACE.sm,
-  },
-  content: { gap: SPACE.md, padding: SPACE.gutter, paddingTop: SPACE.sm },
+  dialog: { maxWidth: WIDTH.dialog, borderWidth: 1, borderRadius: RADIUS.sheet },
+  clip: { borderRadius: RADIUS.sheet },
+  close: { position: "absolute", zIndex: 1, top: SPACE.md, right: SPACE.sm, borderRadius: RADIUS.round },
+  title: { paddingRight: TARGET - SPACE.md, paddingBottom: SPACE.xs },
+  content: { gap: SPACE.md, padding: SPACE.gutter },
 });
