@@ -1,13 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
-import { StyleSheet } from "react-native";
+import { use, type ReactNode, type Ref } from "react";
 import { SPACE } from "@/constants/metrics";
+import { ColumnMargin } from "./ScreenBody";
 
 /** FlashList with the page's gutters. It scrolls by itself, so its screen takes `scroll={false}`. */
 export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactNode {
-  return <FlashList keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...props} />;
+  const margin = use(ColumnMargin);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      style={props.horizontal ? undefined : { marginHorizontal: -margin }}
+      contentContainerStyle={{ paddingHorizontal: SPACE.gutter + margin, paddingBottom: SPACE.section }}
+      {...props}
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
-});

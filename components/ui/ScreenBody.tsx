@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/metrics";
+import { createContext, useState, type ReactNode } from "react";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { SPACE, WIDTH } from "@/constants/metrics";
 import { column } from "./column";
 import { KeyboardScroll } from "./KeyboardScroll";
 
@@ -10,9 +10,27 @@ export interface ScreenBodyProps {
   children?: ReactNode;
 }
 
+/** The empty room on each side of the column. A list reaches into it, so that it scrolls from there too. */
+export const ColumnMargin = createContext(0);
+
+function FixedColumn({ children }: { children: ReactNode }): ReactNode {
+  const [margin, setMargin] = useState(0);
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A browser gives a hidden screen no width.
+    if (layout.width > 0) setMargin(Math.max(0, Math.floor((layout.width - WIDTH.content) / 2)));
+  };
+  return (
+    <View style={column.fill} onLayout={measure}>
+      <View style={[column.content, styles.fixed]}>
+        <ColumnMargin value={margin}>{children}</ColumnMargin>
+      </View>
+    </View>
+  );
+}
+
 /** One column of cards. */
 export function ScreenBody({ scroll = true, children }: ScreenBodyProps): ReactNode {
-  if (!scroll) return <View style={[column.content, styles.fixed]}>{children}</View>;
+  if (!scroll) return <FixedColumn>{children}</FixedColumn>;
   return <KeyboardScroll contentContainerStyle={[column.content, styles.cards]}>{children}</KeyboardScroll>;
 }
 
