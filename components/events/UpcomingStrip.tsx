@@ -43,6 +43,7 @@ export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="group"
       aria-label="Upcoming events"
       showsHorizontalScrollIndicator={false}

@@ -9,7 +9,12 @@ export function ChipStrip({
   ...chips
 }: ComponentProps<typeof Chips<string>> & { children?: ReactNode }): ReactNode {
   return (
-    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       <Chips {...chips} />
       {children}
     </ScrollView>

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
+import { useIsLargeText } from "./room";
 import { Txt } from "./Txt";
 
 interface CalloutProps {
@@ -16,18 +17,27 @@ interface CalloutProps {
 
 export function Callout({ text, ink = "muted", icon, action }: CalloutProps): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   const isError = ink === "danger";
+
+  // Only a browser reads an alert out by itself.
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(text);
+  }, [isError, text]);
+
   return (
     <View
       role={isError ? "alert" : undefined}
-      style={[styles.callout, { backgroundColor: palette.tint[ink] }]}
+      style={[styles.callout, largeText && styles.stacked, { backgroundColor: palette.tint[ink] }]}
     >
-      <Glyph
-        name={icon ?? (isError ? "alert-circle-outline" : "information-circle-outline")}
-        size={20}
-        ink={ink}
-      />
-      <Txt kind="detail" style={styles.text}>
+      {!largeText && (
+        <Glyph
+          name={icon ?? (isError ? "alert-circle-outline" : "information-circle-outline")}
+          size={20}
+          ink={ink}
+        />
+      )}
+      <Txt kind="detail" style={[styles.text, largeText && styles.wholeLine]}>
         {text}
       </Txt>
       {action}
@@ -43,5 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
+  // The action gets a line of its own.
+  stacked: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   text: { flex: 1, paddingVertical: SPACE.md },
+  wholeLine: { flexBasis: "100%" },
 });

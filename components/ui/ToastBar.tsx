@@ -8,6 +8,7 @@ import { useCell } from "@/lib/cell";
 import { currentToast, dismissToast } from "@/lib/toast";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const CLEAR_OF_TAB_BAR = 72;
 
@@ -16,6 +17,7 @@ export function ToastBar(): ReactNode {
   const { toast: colours } = usePalette();
   const toast = useCell(currentToast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
@@ -24,7 +26,9 @@ export function ToastBar(): ReactNode {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.dock, { bottom: insets.bottom + CLEAR_OF_TAB_BAR }]}>
+    <View
+      style={[styles.dock, { bottom: insets.bottom + Math.max(CLEAR_OF_TAB_BAR, keyboardHeight + SPACE.md) }]}
+    >
       <View role="alert" style={[styles.toast, { backgroundColor: colours.ground }]}>
         <View style={styles.message}>
           <Txt kind="label" style={{ color: colours.text }}>

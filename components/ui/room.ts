@@ -1,0 +1,16 @@
+import { useWindowDimensions } from "react-native";
+
+const LARGE_TEXT_FROM = 1.3;
+const TALL_FROM = 480;
+
+/** With a phone's text set this large, what only decorates gives its room to words. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
+}
+
+/** A phone on its side, where whatever does not scroll must be slim. */
+export function useIsShort(): boolean {
+  const { width, height } = useWindowDimensions();
+  // An upright phone's browser is as short while its keyboard is open.
+  return height < TALL_FROM && width >= TALL_FROM;
+}
