@@ -133,7 +133,7 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
           onChoose={(personId) => choose({ personId })}
         />
       </RowGroup>
-      {child?.birthday && child.birthday !== form.texts.date ? (
+      {child?.birthday && !form.texts.date.endsWith(child.birthday.slice("YYYY".length)) ? (
         <Callout
           ink="child"
           icon="balloon-outline"
