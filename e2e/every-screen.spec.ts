@@ -1,0 +1,142 @@
+import type { Page } from "@playwright/test";
+import { globSync } from "tinyglobby";
+import { seedSample } from "@/scripts/demo/seed";
+import { test as base, expect, expectAccessible, SCREENS, type Actor } from "./support";
+import { control } from "./support/controls";
+
+/** The demo's family, as Maya sees it, and the ids that addresses need. */
+interface World {
+  maya: Actor;
+  groupId: string;
+  roseId: string;
+  lilyId: string;
+  wishId: string;
+}
+
+interface Visit {
+  address: (world: World) => string;
+  /** A text that is only there once the screen has its data. */
+  shows: string;
+  /** The button that leaves. A tab needs none, and nothing lies behind signing in. */
+  wayBack?: string;
+  /** Left out: Maya. */
+  as?: "nobody" | "newcomer";
+}
+
+/** By file in app/. */
+const VISITS: Record<string, Visit> = {
+  "(tabs)/(home)/index": { address: () => "/", shows: "The Bennetts" },
+  "(tabs)/(home)/groups/[groupId]/index": {
+    address: ({ groupId }) => `/groups/${groupId}`,
+    shows: "Grandma Rose",
+    wayBack: "Back",
+  },
+  "(tabs)/(home)/groups/[groupId]/activity": {
+    address: ({ groupId }) => `/groups/${groupId}/activity`,
+    shows: "Today",
+    wayBack: "Back",
+  },
+  "(tabs)/(home)/groups/[groupId]/invite": {
+    address: ({ groupId }) => `/groups/${groupId}/invite`,
+    shows: "Copy",
+    wayBack: "Back",
+  },
+  "(tabs)/(home)/groups/[groupId]/settings": {
+    address: ({ groupId }) => `/groups/${groupId}/settings`,
+    shows: "Rename",
+    wayBack: "Back",
+  },
+  "(tabs)/(home)/lists/[ownerId]": {
+    address: ({ roseId }) => `/lists/${roseId}`,
+    shows: "Claimed by",
+    wayBack: "Back",
+  },
+  "(tabs)/(home)/notices": { address: () => "/notices", shows: "Today", wayBack: "Back" },
+  "(tabs)/my-list": { address: () => "/my-list", shows: "Mark received" },
+  "(tabs)/claims": { address: () => "/claims", shows: "purchased" },
+  "(tabs)/events": { address: () => "/events", shows: "Lily's birthday" },
+  "(tabs)/settings": { address: () => "/settings", shows: "Appearance" },
+  "received/[ownerId]": { address: ({ maya }) => `/received/${maya.id}`, shows: "Teapot", wayBack: "Back" },
+  children: { address: () => "/children", shows: "Lily", wayBack: "Back" },
+  child: { address: ({ lilyId }) => `/child?childId=${lilyId}`, shows: "Tom", wayBack: "Close" },
+  wish: {
+    address: ({ maya, wishId }) => `/wish?ownerId=${maya.id}&itemId=${wishId}`,
+    shows: "Price",
+    wayBack: "Close",
+  },
+  event: { address: ({ groupId }) => `/event?groupId=${groupId}`, shows: "Repeats yearly", wayBack: "Close" },
+  "new-group": { address: () => "/new-group", shows: "Lily", wayBack: "Close" },
+  "join/index": { address: () => "/join", shows: "Invite code", wayBack: "Close" },
+  "join/[code]": { address: () => "/join/ABCD2345", shows: "invited", wayBack: "Close" },
+  password: { address: () => "/password", shows: "New password", wayBack: "Close" },
+  "+not-found": { address: () => "/no-such-page", shows: "nothing here", wayBack: "Back to the start" },
+  "sign-in/index": { address: () => "/sign-in", shows: "Password", as: "nobody" },
+  "sign-in/link": {
+    address: () => "/sign-in/link#a-token",
+    shows: "Finish signing in",
+    wayBack: "Sign in another way",
+    as: "nobody",
+  },
+  welcome: { address: () => "/welcome", shows: "Your name", wayBack: "Sign out", as: "newcomer" },
+};
+
+async function seedWorld(serverUrl: string): Promise<World> {
+  const { people, children, groups } = await seedSample(serverUrl);
+  const { maya, rose } = people;
+  const wish = await maya.addWish("Walking boots");
+  await maya.call("PUT", `/items/${(await maya.addWish("Teapot")).id}/received`);
+  return {
+    maya,
+    groupId: groups.family.id,
+    roseId: rose.id,
+    lilyId: children.lily.id,
+    wishId: wish.id,
+  };
+}
+
+const test = base.extend<object, { world: World }>({
+  world: [async ({ server }, provide) => provide(await seedWorld(server.url)), { scope: "worker" }],
+});
+
+/** Words and controls that reach past the window's side, other than in a strip that scrolls sideways. */
+const overflowing = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const inStrip = (element: Element | null): boolean =>
+      element !== null && (getComputedStyle(element).overflowX === "auto" || inStrip(element.parentElement));
+    return [...document.querySelectorAll("[dir], [role], input, textarea")]
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > window.innerWidth + 1) && !inStrip(element);
+      })
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+
+test("every route in app/ is visited here", () => {
+  const routes = globSync("**/*.tsx", { cwd: "app", ignore: "**/_layout.tsx" });
+  expect(Object.keys(VISITS).sort()).toEqual(routes.map((file) => file.replace(/\.tsx$/, "")).sort());
+});
+
+for (const [route, { address, shows, wayBack, as }] of Object.entries(VISITS)) {
+  test(`${route} is accessible, fits a small phone and can be left`, async ({ world, person, open }) => {
+    const visitor = as === "newcomer" ? await person("") : as === "nobody" ? null : world.maya;
+    const page = await open(visitor, address(world), { size: "smallPhone", reducedMotion: "reduce" });
+    const showing = page.getByText(shows).filter({ visible: true }).first();
+    await expect(showing).toBeVisible();
+    await expectAccessible(page);
+    expect(await overflowing(page)).toEqual([]);
+
+    await page.setViewportSize(SCREENS.desktop);
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect(showing).toBeVisible();
+    await expectAccessible(page);
+
+    if (wayBack) {
+      const opened = page.url();
+      await control(page, "button", wayBack).click();
+      await expect(page).not.toHaveURL(opened);
+      await expect(page.getByRole("heading", { level: 1 }).first()).toBeVisible();
+    } else if (as !== "nobody") {
+      await expect(control(page, "tab", "Groups")).toBeVisible();
+    }
+  });
+}
