@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { PageEdges } from "@/components/ui/Page";
+import { useIsShort } from "@/components/ui/room";
 import { useIsWide } from "@/components/ui/useIsWide";
 import { SPACE, WIDTH } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
@@ -22,6 +23,7 @@ const tabOptions = (title: string, icon: GlyphName, chosenIcon: GlyphName): Bott
 export default function MainTabs(): ReactNode {
   const palette = usePalette();
   const wide = useIsWide();
+  const short = useIsShort();
   const insets = useSafeAreaInsets();
   useArrival();
 
@@ -30,6 +32,8 @@ export default function MainTabs(): ReactNode {
         tabBarPosition: "left",
         tabBarVariant: "material",
         tabBarActiveBackgroundColor: palette.tint.accent,
+        // Five items must fit the height of a phone on its side.
+        tabBarItemStyle: short && { marginVertical: 0 },
         tabBarStyle: {
           width: WIDTH.rail + insets.left,
           paddingTop: insets.top + SPACE.md,
@@ -50,6 +54,8 @@ export default function MainTabs(): ReactNode {
           tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: "below-icon",
           tabBarLabelStyle: TYPE.tab,
+          // The bar has one height and five labels; larger ones would be cut off.
+          tabBarAllowFontScaling: false,
           ...placement,
         }}
       >

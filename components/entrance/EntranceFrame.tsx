@@ -5,6 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { column } from "@/components/ui/column";
 import { KeyboardScroll } from "@/components/ui/KeyboardScroll";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
+import { useIsLargeText, useIsShort } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { ENTRANCE, RAISED_SHADOW } from "@/constants/palette";
@@ -22,6 +23,8 @@ interface EntranceFrameProps {
 /** The teal ground and the card of the screens that come before the tabs. */
 export function EntranceFrame({ title, message, children }: EntranceFrameProps): ReactNode {
   const palette = usePalette();
+  const short = useIsShort();
+  const largeText = useIsLargeText();
   useEffect(() => setWindowTitle(title), [title]);
   return (
     <LinearGradient colors={ENTRANCE[palette.scheme]} style={column.fill}>
@@ -29,7 +32,7 @@ export function EntranceFrame({ title, message, children }: EntranceFrameProps):
         <OfflineBanner />
         <KeyboardScroll contentContainerStyle={styles.content}>
           <View style={styles.brand}>
-            <Image aria-hidden source={APP_ICON} style={styles.mark} />
+            {!short && !largeText && <Image aria-hidden source={APP_ICON} style={styles.mark} />}
             <Txt kind="title" centered style={styles.onTeal}>
               Gift List
             </Txt>

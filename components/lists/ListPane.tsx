@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
-import { PlusButton } from "@/components/ui/GlyphButton";
+import { GlyphButton, PlusButton } from "@/components/ui/GlyphButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
+import { useIsLargeText } from "@/components/ui/room";
 import { ScreenBody } from "@/components/ui/ScreenBody";
 import { BackAction, ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Spinner } from "@/components/ui/Spinner";
@@ -43,6 +44,13 @@ const gone = (
   </Blank>
 );
 
+/** In large text its words would leave no room for the name. The foot of the list still has them. */
+function AddIdea({ onPress }: { onPress: () => void }): ReactNode {
+  const button = { icon: "bulb-outline", onPress } as const;
+  if (useIsLargeText()) return <GlyphButton label="Add idea" ink="accent" {...button} />;
+  return <ActionButton title="Add idea" look="quiet" compact style={styles.addIdea} {...button} />;
+}
+
 export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNode {
   const isMine = useMe().id === ownerId;
   const query = useShownList(ownerId);
@@ -58,14 +66,7 @@ export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNo
   const addButton = manages ? (
     <PlusButton label="New wish" onPress={() => openEditor({ ownerId })} />
   ) : (
-    <ActionButton
-      title="Add idea"
-      icon="bulb-outline"
-      look="quiet"
-      compact
-      style={styles.addIdea}
-      onPress={() => openEditor({ ownerId, kind: "idea" })}
-    />
+    <AddIdea onPress={() => openEditor({ ownerId, kind: "idea" })} />
   );
 
   function body(loaded: WishList): ReactNode {

@@ -2,8 +2,10 @@ import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
+import { useIsLargeText } from "@/components/ui/room";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
@@ -30,6 +32,7 @@ const THUMB = 52;
 const ACTION_WIDTH = 72;
 const PADDING = 9;
 const BADGE_PADDING = 8;
+const STACKED_ACTION_HEIGHT = 52;
 
 function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): ReactNode {
   const palette = usePalette();
@@ -48,32 +51,44 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
 export function WishCard({ wish, isIdea, badges, state, press, action, mark }: WishCardProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
+  // In large text the title takes the whole width, and the action shares the last line.
+  const stacked = useIsLargeText();
   const scale = Math.min(Math.max(fontScale, 1), 2);
   const slot = action === undefined ? 0 : ACTION_WIDTH * Math.min(scale, 1.5);
   const lastLineHeight = TYPE.badge.lineHeight * scale + BADGE_PADDING;
-  const hasLastLine = Boolean(badges) || wish.note !== null;
+  const actionBelow = stacked && action !== undefined;
+  const hasLastLine = Boolean(badges) || wish.note !== null || actionBelow;
+  const thumbnail = (wish.photoUrl !== null || !isNarrow) && <Thumbnail wish={wish} isIdea={isIdea} />;
   const host = wish.url && hostOf(wish.url);
   const note = wish.note?.replace(/\s+/g, " ");
 
   const content = (
     <>
-      {(wish.photoUrl !== null || !isNarrow) && <Thumbnail wish={wish} isIdea={isIdea} />}
+      {!stacked && thumbnail}
       <View style={[styles.words, !hasLastLine && { paddingVertical: lastLineHeight / 2 }]}>
-        <View style={{ marginRight: slot }}>
-          <Txt kind="strong" numberOfLines={2}>
-            {wish.title}
-          </Txt>
-          {(wish.priceText || host) && (
-            <Txt kind="detail" ink="muted" numberOfLines={1}>
-              {wish.priceText && <Txt kind="label">{wish.priceText}</Txt>}
-              {wish.priceText && host && " · "}
-              {host}
+        <View style={[styles.head, !stacked && { marginRight: slot }]}>
+          {stacked && thumbnail}
+          <View style={column.fill}>
+            <Txt kind="strong" numberOfLines={stacked ? 3 : 2}>
+              {wish.title}
             </Txt>
-          )}
+            {(wish.priceText || host) && (
+              <Txt kind="detail" ink="muted" numberOfLines={1}>
+                {wish.priceText && <Txt kind="label">{wish.priceText}</Txt>}
+                {wish.priceText && host && " · "}
+                {host}
+              </Txt>
+            )}
+          </View>
         </View>
         {hasLastLine && (
           <View
-            style={[styles.lastLine, { height: lastLineHeight }, action !== null && { marginRight: slot }]}
+            style={[
+              styles.lastLine,
+              { height: lastLineHeight },
+              action !== null && { marginRight: slot },
+              actionBelow && { marginVertical: (STACKED_ACTION_HEIGHT - lastLineHeight) / 2 },
+            ]}
           >
             {badges ? <View style={[styles.badges, { height: lastLineHeight }]}>{badges}</View> : null}
             {note && (
@@ -102,7 +117,9 @@ export function WishCard({ wish, isIdea, badges, state, press, action, mark }: W
       ) : (
         <View style={styles.body}>{content}</View>
       )}
-      {action && <View style={[styles.action, { width: slot }]}>{action}</View>}
+      {action && (
+        <View style={[styles.action, stacked ? styles.below : styles.beside, { width: slot }]}>{action}</View>
+      )}
     </Panel>
   );
 }
@@ -127,16 +144,17 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   words: { flex: 1 },
+  head: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   // A note with no room for a few words beside the badges wraps out of sight.
   lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
   badges: { flexDirection: "row", gap: SPACE.xs, maxWidth: "100%", paddingTop: 2 },
   note: { flexGrow: 1, flexBasis: 170 },
   action: {
     position: "absolute",
-    top: 0,
-    bottom: 0,
     right: PADDING,
     justifyContent: "center",
     pointerEvents: "box-none",
   },
+  beside: { top: 0, bottom: 0 },
+  below: { bottom: PADDING, height: STACKED_ACTION_HEIGHT },
 });

@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
+import { useIsShort } from "./room";
 import { Txt } from "./Txt";
 
 interface BlankProps {
@@ -19,11 +20,14 @@ interface BlankProps {
 /** An empty state. */
 export function Blank({ icon, title, message, ink = "accent", children }: BlankProps): ReactNode {
   const palette = usePalette();
+  const short = useIsShort();
   return (
     <View style={styles.blank}>
-      <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
-        <Glyph name={icon} size={38} ink={ink} />
-      </View>
+      {!short && (
+        <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
+          <Glyph name={icon} size={38} ink={ink} />
+        </View>
+      )}
       <Txt kind="heading" level={2} centered>
         {title}
       </Txt>

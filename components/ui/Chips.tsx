@@ -51,6 +51,18 @@ export function Chips<Value extends string | null>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
-  target: { justifyContent: "center", maxWidth: "100%", borderRadius: RADIUS.chip },
-  chip: { paddingHorizontal: SPACE.lg, paddingVertical: 7, borderRadius: RADIUS.chip, borderWidth: 1 },
+  target: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.chip,
+  },
+  // One long name must not push the other choices out of sight.
+  chip: {
+    maxWidth: 240,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 7,
+    borderRadius: RADIUS.chip,
+    borderWidth: 1,
+  },
 });

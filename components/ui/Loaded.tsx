@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
 import { failedWith, failureText } from "@/lib/failure";
 import { ActionButton } from "./ActionButton";
@@ -15,23 +15,27 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+const notAvailable = (
+  <Blank
+    icon="eye-off-outline"
+    ink="muted"
+    title="This isn't available"
+    message="It was removed, or it isn't shared with you."
+  />
+);
+
 /** A spinner, an error with Retry, or the data. Data that could not be refreshed stays readable. */
-export function Loaded<Data>({ query, gone, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedProps<Data>): ReactNode {
   const { data, error, isFetching } = query;
   const retry = (): void => void query.refetch();
 
   if (data === undefined) {
     if (!error || isFetching) return <Spinner />;
-    if (!failedWith(error, "NOT_FOUND", "FORBIDDEN")) return <LoadFailure error={error} onRetry={retry} />;
+    // It may stand in for a list that does its own scrolling, on a screen too short for its button.
     return (
-      gone ?? (
-        <Blank
-          icon="eye-off-outline"
-          ink="muted"
-          title="This isn't available"
-          message="It was removed, or it isn't shared with you."
-        />
-      )
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.failure}>
+        {failedWith(error, "NOT_FOUND", "FORBIDDEN") ? gone : <LoadFailure error={error} onRetry={retry} />}
+      </ScrollView>
     );
   }
   // The Offline banner already explains an unreachable server.
@@ -52,4 +56,4 @@ export function Loaded<Data>({ query, gone, children }: LoadedProps<Data>): Reac
   );
 }
 
-const styles = StyleSheet.create({ outdated: { marginBottom: SPACE.xs } });
+const styles = StyleSheet.create({ failure: { flexGrow: 1 }, outdated: { marginBottom: SPACE.xs } });

@@ -1,11 +1,15 @@
 import { calendarDate } from "@shared/occurrences";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
+import { useWindowDimensions, type TextStyle } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { TYPE } from "@/constants/typography";
+import { TYPE, type TypeStyle } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { Glyph } from "./Glyph";
+
+/** Seven columns have no room for more. */
+const MOST_FONT_SCALE = 1.3;
 
 interface MonthGridProps {
   date: string | undefined;
@@ -15,10 +19,17 @@ interface MonthGridProps {
 /** A default export, because it is loaded lazily. */
 export default function MonthGrid({ date, onPick }: MonthGridProps): ReactNode {
   const palette = usePalette();
-  const plain = { ...TYPE.body, color: palette.text };
-  const strong = { ...TYPE.strong, color: palette.text };
+  // The picker's texts take no limit, so their size is reduced by as much as the phone will overshoot.
+  const shrink = Math.min(1, MOST_FONT_SCALE / useWindowDimensions().fontScale);
+  const lettering = (kind: TypeStyle, color: string): TextStyle => ({
+    fontFamily: TYPE[kind].fontFamily,
+    fontSize: TYPE[kind].fontSize * shrink,
+    color,
+  });
+  const plain = lettering("body", palette.text);
+  const strong = lettering("strong", palette.text);
   const chosen = { backgroundColor: palette.fill, borderRadius: RADIUS.control };
-  const onChosen = { ...TYPE.strong, color: palette.onFill };
+  const onChosen = lettering("strong", palette.onFill);
   const control = { padding: SPACE.md };
   return (
     <DateTimePicker
@@ -32,7 +43,7 @@ export default function MonthGrid({ date, onPick }: MonthGridProps): ReactNode {
         year_label: plain,
         month_selector_label: strong,
         year_selector_label: strong,
-        weekday_label: { ...TYPE.badge, color: palette.muted },
+        weekday_label: lettering("badge", palette.muted),
         button_prev: control,
         button_next: control,
         today: { borderWidth: 1, borderColor: palette.outline, borderRadius: RADIUS.control },

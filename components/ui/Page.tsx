@@ -8,6 +8,7 @@ import { setWindowTitle } from "@/lib/windowTitle";
 import { column } from "./column";
 import { Garland } from "./Garland";
 import { OfflineBanner } from "./OfflineBanner";
+import { useIsShort } from "./room";
 import { Snowscape } from "./Snowscape";
 
 /** The edges that a screen must keep clear itself. Inside the tabs, the bar or the rail covers one. */
@@ -19,6 +20,7 @@ export function Page({ title, children }: { title: string; children: ReactNode }
   const edges = use(PageEdges);
   const focused = useIsFocused();
   const festive = useSessionState().me?.christmasMode;
+  const short = useIsShort();
 
   useEffect(() => {
     if (focused) setWindowTitle(title);
@@ -29,7 +31,7 @@ export function Page({ title, children }: { title: string; children: ReactNode }
       {festive && <Snowscape />}
       <SafeAreaView role="main" edges={edges} style={column.fill}>
         {focused && <OfflineBanner />}
-        {festive && <Garland twinkling={focused} />}
+        {festive && !short && <Garland twinkling={focused} />}
         {children}
       </SafeAreaView>
     </LinearGradient>

@@ -5,6 +5,7 @@ import { SWITCH_THUMB, type Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Hairline, Panel } from "./Panel";
+import { useIsLargeText } from "./room";
 import { CheckMark } from "./RoundCheck";
 import { Tappable, type TappableProps } from "./Tappable";
 import { Txt } from "./Txt";
@@ -24,10 +25,11 @@ type ToggleRowProps = RowContent & { checked: boolean; onChange: (checked: boole
 
 function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowShellProps): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   return (
     <Tappable label={detail ? `${title}, ${detail}` : title} style={styles.row} {...rest}>
       {leading}
-      {icon && (
+      {icon && !largeText && (
         <View style={[styles.iconTile, { backgroundColor: palette.tint[ink ?? "accent"] }]}>
           <Glyph name={icon} size={20} ink={ink ?? "accent"} />
         </View>

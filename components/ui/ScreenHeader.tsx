@@ -5,7 +5,11 @@ import { SPACE } from "@/constants/metrics";
 import { leaveScreen } from "@/lib/navigation";
 import { column } from "./column";
 import { GlyphButton } from "./GlyphButton";
+import { useIsShort } from "./room";
 import { Txt } from "./Txt";
+
+/** A header does not scroll away, so it grows less with the phone's text size than what is beneath it. */
+const MOST_FONT_SCALE = 1.3;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,11 +32,14 @@ export function ScreenHeader({
   leading,
   actions,
   backTo,
-  large,
+  large: wantsLarge,
 }: ScreenHeaderProps): ReactNode {
+  const short = useIsShort();
+  const large = wantsLarge && !short;
+  const fit = { numberOfLines: short ? 1 : 2, maxFontSizeMultiplier: MOST_FONT_SCALE };
   const goBack = use(BackAction) ?? (backTo === undefined ? null : () => leaveScreen(backTo));
   return (
-    <View style={[column.content, styles.header, large && styles.large]}>
+    <View style={[column.content, styles.header, large && styles.large, short && styles.slim]}>
       {goBack && (
         <View style={styles.back}>
           <GlyphButton icon="chevron-back" label="Back" onPress={goBack} />
@@ -40,11 +47,11 @@ export function ScreenHeader({
       )}
       {leading}
       <View style={column.fill}>
-        <Txt kind={large ? "title" : "heading"} level={1} numberOfLines={2}>
+        <Txt kind={large ? "title" : "heading"} level={1} {...fit}>
           {title}
         </Txt>
         {subtitle ? (
-          <Txt kind={large ? "body" : "detail"} ink="muted" numberOfLines={2}>
+          <Txt kind={large ? "body" : "detail"} ink="muted" {...fit}>
             {subtitle}
           </Txt>
         ) : null}
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   large: { minHeight: 80, paddingTop: SPACE.section },
+  slim: { minHeight: 0, paddingVertical: SPACE.sm },
   // Lines the chevron, not its target, up with the gutter.
   back: { marginLeft: -14, marginRight: -SPACE.xs },
 });

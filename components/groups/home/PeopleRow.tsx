@@ -16,6 +16,7 @@ import { useStanding } from "../useStanding";
 import { inGivingOrder } from "./homeRows";
 
 const PORTRAIT_SIZE = 56;
+const FACE_WIDTH = 78;
 const NAME_LINES = 2;
 const MOST_FONT_SCALE = 1.3;
 
@@ -24,16 +25,19 @@ interface Choosing {
   onOpen: (personId: string) => void;
 }
 
+const useFontScale = (): number => Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_FONT_SCALE);
+
 function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
   const { gifts, spoken } = useStanding(person);
+  const width = FACE_WIDTH * useFontScale();
   const selected = person.id === selectedId;
   return (
     <Tappable
       label={spoken}
       onPress={() => onOpen(person.id)}
       {...(selected && { "aria-current": true })}
-      style={styles.face}
+      style={[styles.face, { width }]}
     >
       <View style={[styles.ring, selected && { borderColor: palette.fill }]}>
         <Portrait person={person} size={PORTRAIT_SIZE} />
@@ -60,7 +64,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
 /** Everyone from every group, once each. A tick marks those for whom the viewer has a gift. */
 export function PeopleRow({ people, ...choosing }: Choosing & { people: Recipient[] }): ReactNode {
   const upcoming = upcomingOccasions(useOccasions().data ?? [], useToday());
-  const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  const fontScale = useFontScale();
   const height = PORTRAIT_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
   return (
     <View role="group" aria-label="People" style={[styles.row, { height }]}>
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
   // It scrolls through the page's gutters.
   row: { marginHorizontal: -SPACE.gutter },
   faces: { paddingHorizontal: SPACE.md },
-  face: { width: 78, alignItems: "center", gap: 2, marginTop: 2, paddingHorizontal: 2 },
+  face: { alignItems: "center", gap: 2, marginTop: 2, paddingHorizontal: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: "transparent", borderRadius: RADIUS.round },
   tick: {
     position: "absolute",
