@@ -67,3 +67,21 @@ test("the wheel scrolls a list from the empty room beside it", async ({ circle, 
     await expect(control(page, "button", "Claim Wish 20")).toBeInViewport({ timeout: 1000 });
   }).toPass();
 });
+
+test("Tab follows a long list's rows in order, down and back up", async ({ circle, open }) => {
+  const titles = Array.from({ length: 30 }, (_, index) => `Wish ${index + 1}`);
+  for (const title of titles) await circle.ann.addWish(title);
+  const page = await open(circle.ann, "/my-list", { size: "smallPhone" });
+
+  await tabTo(page, control(page, "button", "Wish 1"));
+  for (const title of titles.slice(1)) {
+    await expect(control(page, "button", title)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(control(page, "button", title)).toBeFocused();
+  }
+  for (const title of titles.reverse().slice(1)) {
+    await expect(control(page, "button", title)).toBeAttached();
+    await page.keyboard.press("Shift+Tab");
+    await expect(control(page, "button", title)).toBeFocused();
+  }
+});

@@ -43,6 +43,10 @@
         background: url("/icons/icon-192.png") center / 72px no-repeat;
         animation: appear 400ms 300ms backwards;
       }
+      /* The rail clips whatever is drawn outside a tab. */
+      [role="tab"]:focus-visible {
+        outline-offset: -3px;
+      }
       @media (prefers-reduced-motion: no-preference) {
         [aria-modal="true"] {
           animation: appear 150ms ease-out;

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { use, type ReactNode, type Ref } from "react";
 import { SPACE } from "@/constants/metrics";
+import { ListCell } from "./ListCell";
 import { ColumnMargin } from "./ScreenBody";
 
 /** FlashList with the page's gutters. It scrolls by itself, so its screen takes `scroll={false}`. */
@@ -9,6 +10,7 @@ export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashList
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      CellRendererComponent={ListCell}
       style={props.horizontal ? undefined : { marginHorizontal: -margin }}
       contentContainerStyle={{ paddingHorizontal: SPACE.gutter + margin, paddingBottom: SPACE.section }}
       {...props}
