@@ -1,5 +1,5 @@
 // FlashList reuses its cells in any order, but Tab and a screen reader follow the order of the document.
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 /** Moving cells while the list scrolls would cost frames. */
@@ -25,10 +25,21 @@ function sortCells(): void {
 
 document.addEventListener("keydown", (event) => event.key === "Tab" && sortCells(), { capture: true });
 
-export function ListCell({ index, ...view }: ViewProps & { index: number }): ReactNode {
+export function ListCell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactNode {
+  // The web reports a layout a timer late. If the list has shrunk by then, the earlier handler would throw.
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+
   useEffect(() => {
     clearTimeout(pendingSort);
     pendingSort = setTimeout(sortCells, SETTLE_MS);
   }, [index]);
-  return <View {...view} {...{ dataSet: { row: index } }} />;
+  return (
+    <View {...view} onLayout={(event) => currentHandler.current?.(event)} {...{ dataSet: { row: index } }} />
+  );
 }
