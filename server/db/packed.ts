@@ -26,12 +26,12 @@ const packSql = ({ columns, from }: Pack): SQL =>
   sql`(select string_agg(concat(${sql.join(Object.values(columns), sql`, chr(31), `)}), chr(30)) from ${from})`;
 
 function unpacker({ columns }: Pack): (text?: string | null) => Record<string, string>[] {
-  const names = Object.keys(columns);
-  const blank = Object.fromEntries(names.map((name) => [name, ""]));
+  const blank = Object.fromEntries(Object.keys(columns).map((name) => [name, ""]));
   const unpackRow = (row: string): Record<string, string> => {
     const fields = { ...blank };
     const values = row.split(FIELD_END);
-    names.forEach((name, index) => (fields[name] = values[index] ?? ""));
+    let index = 0;
+    for (const name in blank) fields[name] = values[index++] ?? "";
     return fields;
   };
   return (text) => text?.split(ROW_END).map(unpackRow) ?? [];

@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import type { Server as HttpServer } from "node:http";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Pool } from "pg";
@@ -23,15 +24,19 @@ interface LiveOptions {
 
 const refusal = (code: ErrorCode): Error => new Error(code);
 
-export function openLive({ identify, sharedPool, log }: LiveOptions): Live {
+export async function openLive({ identify, sharedPool, log }: LiveOptions): Promise<Live> {
   const io = new Server<Record<string, never>, LiveMessages>({
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
   if (sharedPool) {
+    const lent = once(sharedPool, "acquire");
     io.adapter(
       createAdapter(sharedPool, { errorHandler: (error) => log.warn({ error }, "A signal was not relayed") }),
     );
+    // Until its LISTEN is answered the adapter misses signals, and if closed it keeps the connection for ever.
+    const [listening] = await lent;
+    await once(listening, "drain");
   }
 
   io.use((socket, next) => {
@@ -73,6 +78,6 @@ export function openLive({ identify, sharedPool, log }: LiveOptions): Live {
       // To Socket.IO, no rooms means everyone.
       if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
     },
-    close: () => io.close(),
+    close: async () => (io.httpServer ? io.close() : io.sockets.adapter.close()),
   };
 }

@@ -1,0 +1,56 @@
+import { assembleApp } from "./app";
+import type { Backend } from "./backend";
+import type { Database } from "./db/open";
+import { dbOn } from "./db/statement";
+import { startUpkeep } from "./db/upkeep";
+import { drain, listenOn } from "./lib/listener";
+import { openLive } from "./lib/live";
+import type { Log } from "./lib/log";
+import { createMailer } from "./lib/mail";
+import { findSession } from "./services/sessions";
+import type { Settings } from "./settings";
+
+export interface RunningServer {
+  url: string;
+  backend: Backend;
+  /** Answers the requests under way, then closes the sockets and the database. */
+  close: () => Promise<void>;
+}
+
+export async function serveOn(database: Database, settings: Settings, log: Log): Promise<RunningServer> {
+  const { pool } = database;
+  const db = dbOn(pool);
+  const live = await openLive({
+    identify: (token) => findSession(db, token),
+    sharedPool: database.kind === "postgres" ? pool : undefined,
+    log,
+  });
+  const { httpServer, url } = await listenOn(settings.host, settings.port).catch(async (error: unknown) => {
+    await live.close();
+    await database.close();
+    throw error;
+  });
+
+  const backend: Backend = {
+    pool,
+    db,
+    live,
+    log,
+    mailer: createMailer(settings, log),
+    publicUrl: settings.publicUrl ?? url,
+    storage: { full: false },
+  };
+  // Socket.IO goes in front of the handlers that it finds, so it comes second.
+  live.attach(httpServer.on("request", assembleApp(backend, settings)));
+  const stopUpkeep = startUpkeep(database, log);
+
+  return {
+    url,
+    backend,
+    async close() {
+      stopUpkeep();
+      await drain(httpServer, live.close);
+      await database.close();
+    },
+  };
+}
