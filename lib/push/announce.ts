@@ -1,12 +1,10 @@
-import { CLAIM_NOTICE_KINDS, type Notice } from "@shared/api";
+import { isAboutClaim, type Notice } from "@shared/api";
 import { changePreferences, currentPreferences } from "../preferences";
 import { pushService } from "./service";
 import type { PushMessage } from "./types";
 
 /** More than this at once are summed up in one message. */
 const MOST_AT_ONCE = 3;
-
-const isAboutClaim = ({ kind }: Notice): boolean => CLAIM_NOTICE_KINDS.some((other) => other === kind);
 
 /** A lock screen is read by others, so only `message` is shown: about a claim, it names no gift or person. */
 function messageOf(notice: Notice): PushMessage {

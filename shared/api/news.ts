@@ -43,6 +43,8 @@ export interface Notice {
   createdAt: string;
 }
 
+export const isAboutClaim = ({ kind }: Notice): boolean => CLAIM_NOTICE_KINDS.some((other) => other === kind);
+
 export interface NoticePage {
   notices: Notice[];
   nextCursor: string | null;
