@@ -1,10 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readEmail, readNewPassword, readSignInCode } from "../input/account";
+import fc from "fast-check";
+import { readEmail, readNewEmail, readNewPassword, readSignInCode } from "../input/account";
 import { readDate, readOptionalDate } from "../input/date";
 import { invitationText, readInviteCode, tidyInviteCode } from "../input/invite";
 import { hostOf, readLink, splitQuickWish } from "../input/link";
-import { initialsOf, readGroupName, readNote, readPersonName, readPrice, readTitle } from "../input/text";
+import {
+  asSearchable,
+  initialsOf,
+  readGroupName,
+  readNote,
+  readPersonName,
+  readPrice,
+  readTitle,
+} from "../input/text";
 
 const FAMILY = "👨‍👩‍👧‍👦";
 
@@ -12,6 +21,8 @@ function reads(reader, cases: [typed: string, value: unknown][]) {
   for (const [typed, value] of cases)
     assert.deepEqual(reader(typed), { ok: true, value }, JSON.stringify(typed));
 }
+
+const all = (typed: string[], value: unknown) => typed.map((form): [string, unknown] => [form, value]);
 
 function refuses(reader, message: RegExp, cases: string[]) {
   for (const typed of cases)
@@ -42,6 +53,100 @@ test("a link is found in whatever a share sheet, a chat app or a keyboard put ar
   ]);
 });
 
+test("a link ends where the marks of a chat app or of another language begin", () => {
+  const link = "https://shop.example/d/9xQ";
+  const wrappers = ["__", "~~", "``", "||", "''", '""', "“”", "„“", "‹›", "（）", "『』", "👉👈"];
+  const endings = [
+    "？",
+    "、これ",
+    "،",
+    "—so nice",
+    "⭐",
+    "‼️",
+    "\u200d",
+    "\u061c",
+    link,
+    ",https://b.example",
+  ];
+  const typed = [
+    ...wrappers.flatMap(([open, close]) => [link, "shop.example/d/9xQ"].map((form) => open + form + close)),
+    ...endings.map((ending) => link + ending),
+    `[${link}](${link})`,
+    `[https://shop.example/d…](${link})`,
+    `[url=${link}]Blue mug[/url]`,
+    `Blue mug${link}`,
+    `Data: the book ${link}`,
+    `${link} black/white, S/M or 39/40`,
+  ];
+  reads(readLink, all(typed, link));
+});
+
+test("a link that was typed or keyed oddly is the same link", () => {
+  const typed = [
+    "HTTPS://SHOP.EXAMPLE/mug",
+    "https:// shop.example/mug",
+    "https:/shop.example/mug",
+    "https//shop.example/mug",
+    "http://https://shop.example/mug",
+    "Link:shop.example/mug",
+    "ｈｔｔｐｓ：／／ｓｈｏｐ．ｅｘａｍｐｌｅ／ｍｕｇ",
+  ];
+  reads(readLink, all(typed, "https://shop.example/mug"));
+  reads(readLink, all(["Shop.example.", "(shop.example)", "shop.example!"], "https://shop.example"));
+  reads(readLink, [["Buch bücher.example/größe", "https://bücher.example/größe"]]);
+});
+
+test("a shop's name or a title before the link is not taken for it", () => {
+  const link = "https://shop.example/d/9xQ";
+  const typed = ["Blue mug (www.shop.example)", "Shop.example/Kitchen: Blue mug", "Learning Node.js/Express"];
+  reads(
+    readLink,
+    all(
+      typed.map((words) => `${words} ${link}`),
+      link,
+    ),
+  );
+});
+
+test("the marks that belong to a link stay in it", () => {
+  for (const link of [
+    "https://video.example/abc_",
+    "https://shop.example/men's-mug™–blue",
+    "https://shop.example/?f[size]=M&c=a|b",
+    "https://shop.example/商品/青いマグ（大）",
+    "https://go.example/?u=https://shop.example/mug",
+    "https://archive.example/2020/https://shop.example/mug",
+    "http://nas:8080/mug",
+  ])
+    reads(readLink, [[link, link]]);
+});
+
+test("half a link is refused with its cause", () => {
+  refuses(readLink, /cut short/, ["https://shop.example/blue-mug-with-a…", "shop.example/blue-m..."]);
+  refuses(readLink, /split by a space or a line break/, [
+    "https://shop.example/very-long-\npath/mug",
+    "https://shop.example/mug?colour=\r\n> blue&size=2",
+    "https://shop.example/a-big-bl ue-mug-with-dots",
+    "https://www. shop.example/mug",
+  ]);
+});
+
+test("the server reads a link, an address, a code or a date as the form has already read it", () => {
+  const pieces = fc.constantFrom(
+    ...["https://", "www.", "shop.example", "ann@", "mailto:", "ABCD", "2345", "2015", "9", "Dec", "é", "😍"],
+    ..."/.,:?=_-*()[]<>'\"“…\u200d \n",
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: pieces, maxLength: 8 }), (typed) => {
+      for (const reader of [readLink, readNewEmail, readInviteCode, readSignInCode, readDate]) {
+        const first = reader(typed);
+        if (first.ok && first.value) assert.deepEqual(reader(first.value), first);
+      }
+    }),
+    { seed: 1225, numRuns: 5000 },
+  );
+});
+
 test("what is not a web link is refused", () => {
   refuses(readLink, /web link/, [
     "javascript:alert(1)",
@@ -54,6 +159,9 @@ test("what is not a web link is refused", () => {
     "any colour",
     "12.50",
     "https://",
+    "www.",
+    "e.g.",
+    "https://shop,example/mug",
   ]);
 });
 
@@ -74,12 +182,22 @@ test("quick add offers the words around a link as the title", () => {
   assert.deepEqual(splitQuickWish(`Blue mug: ${url}`), { title: "Blue mug", url, note: null });
   assert.deepEqual(splitQuickWish(`${url} - Blue mug`), { title: "Blue mug", url, note: null });
   assert.deepEqual(splitQuickWish(url), { title: "shop.example", url, note: null });
-  for (const title of ["Node.js", "Socks 39/40", "AC/DC tickets"]) {
+  assert.deepEqual(splitQuickWish(`[Blue mug](${url})`), { title: "Blue mug", url, note: null });
+  for (const typed of [`"${url}"`, `*${url}*`, `👉 ${url}😍`])
+    assert.deepEqual(splitQuickWish(typed), { title: "shop.example", url, note: null });
+  for (const title of ["Node.js", "Node.js/Express", "Mr.Men/Little Miss", "Socks 39/40", "AC/DC tickets"]) {
     assert.deepEqual(splitQuickWish(title), { title, url: null, note: null });
   }
   const long = "Very ".repeat(40).trim();
   const { title, note } = splitQuickWish(`${long} ${url}`);
   assert.deepEqual([readTitle(title).ok, note], [true, long]);
+});
+
+test("quick add keeps what follows the link as the note, and lets a faulty link be refused", () => {
+  const url = "https://shop.example/d/9xQ";
+  assert.deepEqual(splitQuickWish(`Blue mug ${url}, size M`), { title: "Blue mug", url, note: "size M" });
+  assert.deepEqual(splitQuickWish(`${url} ${url}2`), { title: "shop.example", url, note: `${url}2` });
+  refuses(readLink, /cut short/, [splitQuickWish(`Blue mug ${url}…`).url]);
 });
 
 test("prices come back as typed, and an emptied price is none", () => {
@@ -108,10 +226,15 @@ test("limits and initials count what a person sees as one character", () => {
   ]);
 });
 
+test("initials pass over brackets and quotes, and a search over accents and curled apostrophes", () => {
+  assert.deepEqual(["Sam (work)", "“Bo” Lee", "Mum & Dad", "-"].map(initialsOf), ["SW", "BL", "MD", "-"]);
+  assert.deepEqual(["Zoë D’Arcy", "Zoe\u0308 Ｄ'Arcy"].map(asSearchable), ["zoe d'arcy", "zoe d'arcy"]);
+});
+
 test("text loses what cannot be seen or stored, and a note keeps its lines", () => {
   reads(readPersonName, [["\ufeff Ann\u00a0\n Lee\0\u202e \ud83d", "Ann Lee"]]);
   reads(readNote, [["Size M\r\nNot green ", "Size M\nNot green"]]);
-  refuses(readPersonName, /Enter a name/, ["", " \u200b\u200d ", "\u3164"]);
+  refuses(readPersonName, /Enter a name/, ["", " \u200b\u200d ", "\u3164", "\u061c\uffa0"]);
 });
 
 test("an address is one address however it was typed or pasted", () => {
@@ -120,6 +243,12 @@ test("an address is one address however it was typed or pasted", () => {
     "mailto:ann@example.test",
     "Ann Lee <ANN@example.test>",
     "ann@example.test.",
+    '"Lee, Ann" <ann@example.test>,',
+    "Ann Lee [mailto:ann@example.test]",
+    "Ann (ann@example.test)",
+    '"ann@example.test"',
+    "mailto:ann@example.test?subject=Hi",
+    "Email: ann@example.test",
   ];
   reads(
     readEmail,
@@ -132,6 +261,17 @@ test("an address is one address however it was typed or pasted", () => {
     "a@b.test, c@d.test",
     "a@b.test\r\nBcc: c@d.test",
   ]);
+});
+
+test("sign-up names a stray mark in an address, while an account that has one can still sign in", () => {
+  const stray = ["o’brien@example.test", "“ann@example.test”", "ann@example.test!", "ann..lee@example.test"];
+  const hidden = ["ann@example.test\u200d", "İrem@example.test".toLowerCase()];
+  refuses(readNewEmail, /stray ’/, stray.slice(0, 1));
+  refuses(readNewEmail, /stray/, [...stray, "ann@example.test😀", ".ann@example.test"]);
+  refuses(readNewEmail, /hidden character/, hidden);
+  for (const stored of [...stray, ...hidden]) reads(readEmail, [[stored, stored]]);
+  for (const good of ["o'brien@example.test", "ann_lee+gifts@my-mail.example.test", "zoë@bücher.example"])
+    reads(readNewEmail, [[good, good]]);
 });
 
 test("a password keeps its spaces, and either form of an accent is the same", () => {
@@ -151,20 +291,48 @@ test("an invite code is read in any case and spacing, or out of a whole invitati
   assert.deepEqual(["ab c", invitation].map(tidyInviteCode), ["ABC", "ABCD2345"]);
 });
 
+test("an invite code is told from the words and marks of a forwarded message", () => {
+  const typed = [
+    "(abcd – 2345)?",
+    "abcd2345 🎄",
+    "Code:abcd2345",
+    "use abcd2345 to get in",
+    "the code they sent was ABCD2345",
+    "Here's the code that Mary sent: abcd2345",
+    "Join BEST TEAM on Gift List: https://gifts.example/j…\nOr enter this code in the app: ABCD 2345",
+    "https://filter.example/?url=https%3A%2F%2Fgifts.example%2Fjoin%2FABCD2345&data=05",
+  ];
+  reads(readInviteCode, all(typed, "ABCD2345"));
+  refuses(readInviteCode, /8 letters/, ["ABCD2345 or WXYZ6789"]);
+});
+
 test("a sign-in code is six digits, however spaced", () => {
   reads(
     readSignInCode,
     ["012345", "012 345", "Type this code in Gift List: 012345"].map((form) => [form, "012345"]),
   );
-  refuses(readSignInCode, /six digits/, ["12345", "1234567"]);
+  const mail = "Date: 6 Jan 2027 09:12\nTo: ann199001@example.test\nType this code in Gift List: 012345";
+  reads(readSignInCode, all(["01 23 45", "012–345", "012.345", "０１２３４５", "٠١٢٣٤٥", mail], "012345"));
+  refuses(readSignInCode, /six digits/, ["12345", "1234567", "https://gifts.example/sign-in/link#a123456b"]);
 });
 
-test("dates are year first, and an ambiguous one is refused", () => {
+test("a date is read in any spelling that can mean only one day", () => {
+  const named = ["9 Dec 2015", "December 9, 2015", "Wed, the 9th of Dec. 2015", "09-DEC-2015", "2015 Dec 9"];
+  const yearFirst = ["2015-12-09", "2015–12–09", "2015. 12. 9.", "20151209", "2015年12月9日", "٢٠١٥/١٢/٠٩"];
+  reads(readDate, all([...named, ...yearFirst], "2015-12-09"));
+  reads(readDate, all(["25/12/2027", "12/25/2027", "25.12.2027"], "2027-12-25"));
   reads(readDate, [
-    ["2015-12-09", "2015-12-09"],
     [" 2028/2/29", "2028-02-29"],
+    ["5/5/2027", "2027-05-05"],
+    ["1 Sept 2027", "2027-09-01"],
   ]);
   reads(readOptionalDate, [["", null]]);
-  refuses(readDate, /year-month-day/, ["01/02/2027", "2015-12-09T00:00:00Z"]);
-  refuses(readDate, /not in the calendar/, ["2027-02-29", "2027-13-01"]);
+});
+
+test("a date that is ambiguous, incomplete or impossible is refused with its cause", () => {
+  refuses(readDate, /could be 1 February or 2 January/, ["01/02/2015"]);
+  refuses(readDate, /year with four digits/, ["9/12/15", "9 Dec 15", "9 Dec"]);
+  refuses(readDate, /day, month and year/, ["", "tomorrow", "Dec 2015", "9 Ju 2015", "2015-12-09T00:00:00Z"]);
+  refuses(readDate, /not in the calendar/, ["2027-02-29", "2027-13-01", "31 Feb 2027", "13/13/2027"]);
+  refuses(readDate, /year from 1900/, ["9 Dec 1015"]);
 });

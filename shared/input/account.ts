@@ -1,21 +1,41 @@
 import { LIMITS } from "../limits";
+import { HIDDEN, MARKS, WIDE_MARKS } from "./marks";
 import { accept, reject, type Reader } from "./reading";
-import { asOneLine, characterCount } from "./text";
+import { asOneLine, asPlainLine, characterCount } from "./text";
 
 const ADDRESS = /^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\]./]+\.)+[^\s@<>(),;:"\\[\]./]+$/;
+const IN_BRACKETS = /^[^<>]*<([^<>]+)>[.,;]?$|^[^@]*[(["]([^()[\]"]+)[)\]"][.,;]?$/;
+const STRAY = new RegExp(`^\\.|\\.(?=[.@])|[!-,:-?^\`{-~](?!.*@)|[${WIDE_MARKS}][\\udc00-\\udfff]?`);
+// The dot is what lower case leaves of the İ that a Turkish keyboard begins with.
+const UNSEEN = new RegExp(`[${HIDDEN}]|i\\u0307`);
 
-/** One address in lower case, also from `Ann <ann@example.test>` or a `mailto:` link. */
+/**
+ * One address in lower case, also from `Ann <ann@example.test>` or a `mailto:` link.
+ * Accounts are stored under what this returns, so whatever matches `ADDRESS` must stay as it is.
+ */
 export const readEmail: Reader<string> = (typed) => {
   const text = asOneLine(typed.normalize("NFKC")).toLowerCase();
   if (!text) return reject("Enter your email address.");
-  const address = (/^[^<>]*<([^<>]+)>$/.exec(text)?.[1] ?? text)
-    .replace(/^mailto:|[.,;]$/g, "")
+  const [, angled, bracketed] = IN_BRACKETS.exec(text.slice(0, 4 * LIMITS.email)) ?? [];
+  const address = (angled ?? bracketed ?? text)
+    .replace(/^mailto:([^?]*).*/, "$1")
+    .replace(/^(?:e-?mail|to|from): ?|[.,;]$/g, "")
     // Phone keyboards add a space after a full stop or a suggested word.
     .replace(/ ?([.@]) ?/g, "$1")
     .trim();
   return address.length <= LIMITS.email && ADDRESS.test(address)
     ? accept(address)
     : reject("Enter an email address, such as name@example.com.");
+};
+
+/** A new account's address must be one that mail reaches, and that its owner can type again. */
+export const readNewEmail: Reader<string> = (typed) => {
+  const address = readEmail(typed);
+  if (!address.ok) return address;
+  if (UNSEEN.test(address.value))
+    return reject("The address holds a hidden character. Type it again, in small letters.");
+  const [stray] = STRAY.exec(address.value) ?? [];
+  return stray ? reject(`The address has a stray ${stray} in it. Remove or retype it.`) : address;
 };
 
 /** Keyboards differ in how they compose an accent, so both forms are one password. */
@@ -29,9 +49,13 @@ export const readNewPassword: Reader<string> = (typed) => {
   return readPassword(typed);
 };
 
+// Standing alone, unlike the digits in a pasted mail's date, address or link.
+const CODE_AMONG_WORDS = /(?:^|[\s:])["“'‘(*]?(\d{3}[ -]?\d{3})(?![\w@])/;
+const BETWEEN_DIGITS = new RegExp(`[${MARKS}]`, "g");
+
 /** The six digits from a sign-in mail, however they were spaced or whatever was copied with them. */
 export const readSignInCode: Reader<string> = (typed) => {
-  const text = asOneLine(typed.normalize("NFKC")).replace(/(\d)[ -](?=\d)/g, "$1");
-  const code = /(?:^|\D)(\d{6})(?!\d)/.exec(text)?.[1];
-  return code ? accept(code) : reject("Enter the six digits from the email.");
+  const text = asPlainLine(typed);
+  const code = (CODE_AMONG_WORDS.exec(text)?.[1] ?? text).replace(BETWEEN_DIGITS, "");
+  return /^\d{6}$/.test(code) ? accept(code) : reject("Enter the six digits from the email.");
 };

@@ -1,31 +1,40 @@
+import { MARKS } from "./marks";
 import { accept, reject, type Reader } from "./reading";
-import { asOneLine } from "./text";
+import { asPlainLine } from "./text";
 
 /** No O, I, 0 or 1, which are easy to confuse. */
 export const INVITE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
 export const INVITE_LENGTH = 8;
 
-const SEPARATORS = /[\s.,!"'“”‘’*_`‐-―-]/g;
+const SEPARATORS = new RegExp(`[${MARKS}]`, "g");
 const CODE = /^[A-Z0-9]{8}$/;
-const IN_LINK = /\/join\/([a-z0-9]{8})(?![a-z0-9])/i;
-const AFTER_LABEL = /\bcode(?: is:?|:)? [*"“'‘]?([a-hj-np-z2-9]{4}[ -]?[a-hj-np-z2-9]{4})(?![a-z0-9])/i;
-const IN_CAPITALS = /\b[A-HJ-NP-Z2-9]{4}[ -]?[A-HJ-NP-Z2-9]{4}\b/g;
+const HALF = `[${INVITE_ALPHABET}]{4}`;
+const HALVES = `(${HALF}(?: ?[-–] ?| )?${HALF})(?![A-Za-z0-9])`;
+
+/** The surest sign first, because two short words such as "they sent" also spell a code. */
+const SIGNS_OF_A_CODE = [
+  // Mail filters wrap a link in their own, with its slashes escaped.
+  /(?:\/|%2F)join(?:\/|%2F)([a-z0-9]{8})(?![a-z0-9])/gi,
+  new RegExp(`\\b(?:code|app): ?[*_"“'‘]?${HALVES}`, "gi"),
+  new RegExp(`\\b${HALVES}`, "g"),
+  new RegExp(`\\b(?=[a-z]{0,7}\\d)(${HALF}${HALF})\\b`, "gi"),
+  new RegExp(`\\bcode(?: is:?)? [*_"“'‘]?${HALVES}`, "gi"),
+];
 
 const compact = (text: string): string => text.replace(SEPARATORS, "").toUpperCase();
 
 function codeInMessage(text: string): string | undefined {
-  const capitals = text.match(IN_CAPITALS);
-  return (
-    IN_LINK.exec(text)?.[1] ??
-    AFTER_LABEL.exec(text)?.[1] ??
-    (capitals?.length === 1 ? capitals[0] : undefined)
-  );
+  for (const sign of SIGNS_OF_A_CODE) {
+    const [code, other] = new Set([...text.matchAll(sign)].map(([, found = ""]) => compact(found)));
+    if (code && !other) return code;
+  }
+  return undefined;
 }
 
 /** Reads a code in any case and spacing, or finds it in a pasted link or invitation. */
 export const readInviteCode: Reader<string> = (typed) => {
-  const text = asOneLine(typed.normalize("NFKC"));
-  const code = compact(codeInMessage(text) ?? text);
+  const text = asPlainLine(typed);
+  const code = codeInMessage(text) ?? compact(text);
   return CODE.test(code) ? accept(code) : reject(`An invite code has ${INVITE_LENGTH} letters and digits.`);
 };
 

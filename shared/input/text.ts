@@ -1,12 +1,14 @@
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { LIMITS } from "../limits";
+import { HIDDEN } from "./marks";
 import { accept, reject, type Reader, type Reading } from "./reading";
 
 // Control codes, and the marks that chat apps wrap around copied text. Joiners stay: emoji need them.
 const INVISIBLE =
   /[\0-\b\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
-const ONLY_BLANKS = /^[\s\u200c\u200d\u2800\u3164\ufe0f]*$/;
+const ONLY_BLANKS = new RegExp(`^[\\s${HIDDEN}]*$`);
+const BEFORE_INITIAL = new RegExp(`^[-([{"'“‘„«*~_–${HIDDEN}]+`);
 // A family emoji takes 11 code units. Endless stacked accents would otherwise count as one character.
 const CODE_UNITS_PER_CHARACTER = 16;
 
@@ -16,15 +18,22 @@ const withoutInvisibles = (typed: string): string =>
 
 export const asOneLine = (typed: string): string => withoutInvisibles(typed).replace(/\s+/g, " ").trim();
 
+/** For codes and dates: full-width forms, and the digits of Arabic and Persian keypads, become ASCII. */
+export const asPlainLine = (typed: string): string =>
+  asOneLine(typed.normalize("NFKC")).replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
+    String(digit.charCodeAt(0) % 16),
+  );
+
 const asParagraphs = (typed: string): string =>
   withoutInvisibles(typed)
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n")
     .trim();
 
-/** Without case or accents, so that "zoe" finds "Zoë". */
+/** Without case, accents or curled apostrophes, so that "zoe d'arcy" finds "Zoë D’Arcy". */
 export const asSearchable = (text: string): string =>
   text
-    .normalize("NFD")
+    .normalize("NFKD")
+    .replace(/[‘’]/g, "'")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 
@@ -33,9 +42,10 @@ export const characterCount = (text: string): number => countGraphemes(text);
 export const firstCharacters = (text: string, count: number): string =>
   [...splitGraphemes(text)].slice(0, count).join("");
 
-/** Up to two characters for an avatar. */
+/** Up to two characters for an avatar: SW for "Sam (work)". */
 export function initialsOf(name: string): string {
-  const [first = "", ...rest] = asOneLine(name).split(" ");
+  const words = asOneLine(name).split(" ");
+  const [first = "", ...rest] = words.map((word) => word.replace(BEFORE_INITIAL, "") || word);
   return (firstCharacters(first, 1) + firstCharacters(rest.pop() ?? "", 1)).toUpperCase();
 }
 

@@ -1,0 +1,69 @@
+import { HIDDEN, PICTURES, WIDE_MARKS } from "./marks";
+
+export interface FoundLink {
+  /** With its scheme, which is https if none was written. */
+  link: string;
+  before: string;
+  after: string;
+}
+
+// Also mistyped, or pasted after one that was typed.
+const SCHEME = "(?:(https?)(?::?//|:/) ?){1,2}";
+const LABEL = `[^\\s!-,./:-@[-\`{-~${WIDE_MARKS}\\udc00-\\udfff]{1,63}`;
+// Without a scheme, "www." or a path marks a link among other words. Otherwise "St.Ives" would be one.
+const HOST_START = `(^|[\\s(<[*_~|\`'":${WIDE_MARKS}\\udc00-\\udfff])(?=www\\.|(?:${LABEL}\\.){1,8}([a-z]{2,24})/)`;
+const BODY = `(?:[^\\s<>"\`[\\]“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}]|\\[[^\\s[\\]/]{0,99}\\])+`;
+const LINKS = new RegExp(`(?:${SCHEME}|${HOST_START})(${BODY})`, "gi");
+
+const SENTENCE_END = new RegExp(`[.,;:!?'’*~|،؛؟।${HIDDEN}]`);
+const OPENER_OF: Record<string, string> = { ")": "(", "）": "（", "}": "{" };
+// A link inside another, as in a redirect, follows one of these signs.
+const NEXT_LINK = /([^=/?#:])https?:\/\/.*/i;
+const FULL_WIDTH_LINK = /(?:https?：|ｈｔｔｐ|ｗｗｗ．)\S*/gi;
+
+const countOf = (text: string, mark: string): number => text.split(mark).length - 1;
+
+/** Drops the punctuation of the sentence around a link, but not a bracket that the link opened. */
+function withoutSentenceEnd(link: string): string {
+  const last = link.slice(-1);
+  const opener = OPENER_OF[last];
+  const isOutside = opener ? countOf(link, last) > countOf(link, opener) : SENTENCE_END.test(last);
+  return isOutside ? link.slice(0, -1) : link;
+}
+
+function asFound(text: string, match: RegExpExecArray): FoundLink {
+  const [whole, scheme = "https", lead = "", , body = ""] = match;
+  const before = text.slice(0, match.index) + lead;
+  let address = body.replace(NEXT_LINK, "$1");
+  for (let marks = 0; marks < 16; marks++) address = withoutSentenceEnd(address);
+  // Many links end in an underscore. It is a chat app's italics only as one of a pair.
+  if (before.endsWith("_")) address = address.replace(/_$/, "");
+  return {
+    // Phone keyboards capitalise the first letter.
+    link: `${scheme}://${address}`.replace(/^\w+:\/\/[^/?#]*/, (origin) => origin.toLowerCase()),
+    before,
+    after: text.slice(match.index + whole.length - body.length + address.length),
+  };
+}
+
+/** The link that one line of text is about. A shop's name or a title before it may look like one too. */
+export function findLink(line: string): FoundLink | null {
+  const text = line.replace(FULL_WIDTH_LINK, (link) => link.normalize("NFKC"));
+  // "Mr.Men/Little Miss" and "Node.js/Express" are titles.
+  const matches = [...text.matchAll(LINKS)].filter(([, , , ending = ""]) => !/^js$|^[A-Z][a-z]/.test(ending));
+  const best =
+    matches.find(({ index }) => text.endsWith("](", index)) ??
+    matches.find(([, scheme]) => scheme) ??
+    matches[0];
+  return best ? asFound(text, best) : null;
+}
+
+const HOST_ALONE = new RegExp(
+  `^[(<["'“‘/]{0,2}((?:${LABEL}\\.)+(?=[^\\d.]{2})${LABEL})([:/?#]\\S*|[.,!)>\\]"'”’]{0,3})$`,
+);
+
+/** Where a link is expected, `shop.example` alone is one. */
+export function hostAlone(line: string): FoundLink | null {
+  const [, host, rest = ""] = HOST_ALONE.exec(line) ?? [];
+  return host ? findLink(`https://${host}${rest}`) : null;
+}
