@@ -27,7 +27,7 @@ Settings, as environment variables
   MAIL_FROM          Sender of mail, needed with SMTP_URL
   TRUST_PROXY        Number of proxies in front of the server (off)
   RATE_LIMIT_SCALE   Multiplies every limit on the rate of requests (1)
-  LOG_LEVEL          How much is logged (info)`;
+  LOG_LEVEL          debug, info, warn, error or silent (info)`;
 
 const misuse = (problem: string): SetupProblem => new SetupProblem(`${problem} See gift-list --help.`);
 
@@ -40,6 +40,8 @@ async function serve(settings: Settings): Promise<void> {
   console.log(`Gift List is ready at ${server.url}`);
   console.log(`Data: ${location.kind === "embedded" ? location.folder : "the PostgreSQL of DATABASE_URL"}`);
   if (!settings.smtpUrl) console.log(`Mail: not sent, but written to ${join(settings.dataDir, "outbox")}`);
+  if (!settings.publicUrl && ["0.0.0.0", "::"].includes(settings.host))
+    console.log("Links: invitations and mail point to localhost. Set PUBLIC_URL for other devices.");
 
   await stopAsked;
   await server.close();

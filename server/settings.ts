@@ -26,12 +26,18 @@ const wholeNumber = (error: string, max: number): z.ZodType<number> =>
   z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });
 
 const PUBLIC_URL_FORM = "must be an http(s) address without a path, such as https://gifts.example.com";
+const SMTP_URL_FORM =
+  "must look like smtps://user:password@host, with any / ? or # in the password percent-encoded";
 
 const environment = z
   .object({
     PORT: wholeNumber("must be a number from 0 to 65535", 65535).default(3000),
     HOST: z.string().default("127.0.0.1"),
-    DATA_DIR: z.string().default(envPaths("gift-list", { suffix: "" }).data),
+    DATA_DIR: z
+      .string()
+      // Quoted, or set in a service file, it would make a folder named "~".
+      .refine((path) => !path.startsWith("~"), "must spell out the home folder, since only a shell expands ~")
+      .default(envPaths("gift-list", { suffix: "" }).data),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
@@ -41,8 +47,11 @@ const environment = z
       .transform((address) => new URL(address))
       .refine(({ href, origin }) => href === `${origin}/`, PUBLIC_URL_FORM)
       .optional(),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must look like smtps://user:password@host" }).optional(),
-    MAIL_FROM: z.string().includes("@", { error: "must be a mail address" }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: SMTP_URL_FORM }).optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/[^\s<]@[^\s>]/, "must be a mail address, such as Gift List <gifts@example.com>")
+      .optional(),
     TRUST_PROXY: z
       .preprocess(
         (hops) => (hops === "off" || hops === "false" ? 0 : hops),

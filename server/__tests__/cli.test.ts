@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, describe, it } from "node:test";
 import { version } from "../../package.json";
+import { readSettings } from "../settings";
 import { Actor } from "@/scripts/lib/actor";
 
 const home = mkdtempSync(join(tmpdir(), "gift-list-cli-"));
@@ -55,6 +56,25 @@ describe("the gift-list command", () => {
     const { status, errors } = await giftList([], { PORT: "many" }).ended;
     assert.equal(status, 1);
     assert.match(errors, /^PORT must be [^\n]+\n$/);
+  });
+
+  it("names each setting that is wrong, and quotes no password", () => {
+    const wrong = {
+      PORT: ["70000", "80.5"],
+      DATA_DIR: ["~/gifts"],
+      DATABASE_URL: ["mysql://ann:secret@localhost/gifts"],
+      PUBLIC_URL: ["gifts.example.com", "https://example.com/gifts"],
+      SMTP_URL: ["mail.example.com", "smtp://", "smtp:mail.example.com", "smtps://ann:secret#1@localhost"],
+      MAIL_FROM: ["Gift List", "Gift List <@>"],
+      TRUST_PROXY: ["true"],
+      RATE_LIMIT_SCALE: ["0", "1,5"],
+      LOG_LEVEL: ["loud"],
+    };
+    for (const [name, values] of Object.entries(wrong))
+      for (const value of values)
+        assert.throws(() => readSettings({ MAIL_FROM: "gifts@localhost", [name]: value }), {
+          message: new RegExp(`^${name} must (?!.*secret).+$`),
+        });
   });
 
   it("refuses what it does not know, and starts nothing", async () => {
