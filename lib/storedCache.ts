@@ -24,10 +24,8 @@ const byImportance = (a: StoredQuery, b: StoredQuery): number =>
   rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
 /** A refetch that failed leaves good data behind, so the data is stored without the failure. */
-const asStale = ({ queryKey, queryHash, state, ...rest }: StoredQuery): StoredQuery => ({
+const asStale = ({ state, ...rest }: StoredQuery): StoredQuery => ({
   ...rest,
-  queryKey,
-  queryHash,
   promise: undefined,
   state: { ...state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true },
 });

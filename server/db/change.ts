@@ -4,6 +4,7 @@ import type { Backend, Caller } from "../backend";
 import { digest } from "../lib/secrets";
 import { recallResult, rememberResult } from "./retries";
 import { dbOn, type Db } from "./statement";
+import { withTransaction } from "./transaction";
 
 /**
  * The scope of a change to who sees what. It runs alone, while every other write waits, so no claim can
@@ -51,18 +52,9 @@ export async function transact<Result>(
       keysByUser.set(userId, new Set([...(keysByUser.get(userId) ?? []), ...keys]));
   };
 
-  const connection = await pool.connect();
-  let result: Result;
-  try {
-    await connection.query(beginSql(scope));
-    result = await work({ db: dbOf(connection), signal });
-    await connection.query("commit");
-    connection.release();
-  } catch (error) {
-    // A connection that cannot roll back is broken, and releasing it with its error discards it.
-    await connection.query("rollback").then(() => connection.release(), connection.release);
-    throw error;
-  }
+  const result = await withTransaction(pool, beginSql(scope), (connection) =>
+    work({ db: dbOf(connection), signal }),
+  );
   live.announce(keysByUser);
   return result;
 }

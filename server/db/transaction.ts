@@ -14,8 +14,8 @@ export async function withTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Dropping the connection rolls back, and cannot fail in turn and hide the first error.
-    client.release(true);
+    // A connection that cannot roll back is broken, and releasing it with its error discards it.
+    await client.query("rollback").then(() => client.release(), client.release);
     throw error;
   }
 }

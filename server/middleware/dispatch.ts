@@ -18,7 +18,7 @@ function parse(schema: z.ZodType, input: unknown): unknown {
   throw new Refusal("INVALID_INPUT", Object.values(details).join(" "), details);
 }
 
-function idsIn(request: Request): Record<string, string> {
+function pathIdsOf(request: Request): Record<string, string> {
   const ids: Record<string, string> = {};
   for (const [name, value] of Object.entries(request.params)) {
     const { data } = anyId.safeParse(value);
@@ -52,7 +52,7 @@ function send(response: Response, status: number, body: unknown): void {
 export const dispatch =
   (route: Route, backend: Backend): RequestHandler =>
   async (request, response) => {
-    const params = idsIn(request);
+    const params = pathIdsOf(request);
     const body = route.body && parse(route.body, request.body ?? {});
     const query = route.query && parse(route.query, request.query);
     const who = {

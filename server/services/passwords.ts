@@ -1,5 +1,5 @@
 /** Writes that bear on how an address signs in all take that address as their scope. */
-import { eq, sql } from "drizzle-orm";
+import { eq, gt, sql } from "drizzle-orm";
 import type { Credentials, PasswordChange, SignedIn } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import type { Caller, Visitor } from "../backend";
@@ -52,6 +52,9 @@ export async function signUpWithPassword(visitor: Visitor, credentials: Credenti
   return created ?? signInWithPassword(visitor, credentials);
 }
 
+/** The session has just redeemed a mailed link, which stands in for a forgotten password. */
+const JUST_PROVEN = gt(sessions.provenAt, sql`now() - make_interval(mins => ${LIMITS.signInLinkMinutes})`);
+
 export async function setPassword(
   caller: Caller,
   { password, currentPassword }: PasswordChange,
@@ -61,9 +64,7 @@ export async function setPassword(
     .select({
       email: accounts.email,
       passwordHash: accounts.passwordHash,
-      justProven: sql<
-        boolean | null
-      >`${sessions.provenAt} > now() - make_interval(mins => ${LIMITS.signInLinkMinutes})`,
+      justProven: JUST_PROVEN,
     })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.userId))

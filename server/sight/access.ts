@@ -11,7 +11,6 @@ import { WISH_COLUMNS, wishOf } from "./shapes";
 const item = sql`item`;
 
 export interface OpenList {
-  ownerName: string;
   manages: boolean;
   /** How many wishes the viewer finds on it. */
   wishCount: number;
@@ -20,9 +19,8 @@ export interface OpenList {
 const selectList = prepared(
   { viewer: "uuid", owner: "uuid" },
   ({ viewer, owner }) => sql<OpenList>`
-    select person.name as "ownerName", ${managesList(viewer, owner)} as manages,
-      ${wishCount(viewer, owner)} as "wishCount"
-    from people person where person.id = ${owner} and ${seesList(viewer, owner)}`,
+    select ${managesList(viewer, owner)} as manages, ${wishCount(viewer, owner)} as "wishCount"
+    where ${seesList(viewer, owner)}`,
 );
 
 export const openList = async (db: Db, viewer: string, owner: string): Promise<OpenList> =>

@@ -3,9 +3,8 @@ import type { Claim, ClaimStatus, GiverList } from "@shared/api";
 import { isTrue, preparedPacks } from "../db/packed";
 import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";
-import { groupIdsOf } from "./owner-list";
 import { audienceOf, editsItem, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
-import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
+import { byRank, groupIdsOf, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const item = sql`item`;
 

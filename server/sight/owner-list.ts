@@ -1,16 +1,13 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import { sql } from "drizzle-orm";
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { idsIn, preparedPacks } from "../db/packed";
+import { preparedPacks } from "../db/packed";
 import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";
 import { audienceOf, isOpenWish, managesList } from "./rules";
-import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
+import { byRank, groupIdsOf, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const item = sql`item`;
-
-export const groupIdsOf = ({ audience }: { audience: string }): string[] | null =>
-  audience ? idsIn(audience) : null;
 
 const selectOwnerList = preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => ({
   onlyIf: managesList(viewer, owner),

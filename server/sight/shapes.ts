@@ -1,7 +1,7 @@
 /** The API's shapes, built field by field, so that a new column never reaches a reply by itself. */
 import { sql, type SQL } from "drizzle-orm";
 import type { Person, Wish } from "@shared/api";
-import { timeIn, type Fields } from "../db/packed";
+import { idsIn, timeIn, type Fields } from "../db/packed";
 
 export const avatarUrlOf = (person: SQL): SQL => sql`case when ${person}.photo_version is not null
   then concat('/api/people/', ${person}.id, '/avatar?v=', ${person}.photo_version) end`;
@@ -48,6 +48,9 @@ export function wishOf(fields: Fields<typeof WISH_COLUMNS>, position: number): W
     updatedAt: fields.editedAt ? timeIn(fields.editedAt) : createdAt,
   };
 }
+
+export const groupIdsOf = ({ audience }: { audience: string }): string[] | null =>
+  audience ? idsIn(audience) : null;
 
 export const byRank = (a: { rank: string }, b: { rank: string }): number => Number(a.rank) - Number(b.rank);
 
