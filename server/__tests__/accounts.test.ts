@@ -131,3 +131,15 @@ test("deleting an account takes its wishes, claims and only children, and leaves
   ]);
   assert.deepEqual(rows, []);
 });
+
+test("a deleted account's name is left in no notice", async () => {
+  const [ann, zelda] = await server.people("Ann", "Zelda");
+  await ann.createGroup("Family", [zelda]);
+  await zelda.addChild("Zeno");
+  await zelda.addWish("Kite");
+  const naming = async () =>
+    (await server.backend.pool.query("select from notices where message like 'Ze%'")).rowCount;
+  assert.equal(await naming(), 3);
+  await ok(zelda, "DELETE /me");
+  assert.equal(await naming(), 0);
+});

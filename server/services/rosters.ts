@@ -1,8 +1,8 @@
 /** Who is in which group, and what follows when that changes. */
-import { and, eq, inArray, ne, sql } from "drizzle-orm";
-import type { ChangeKey, Role } from "@shared/api";
+import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
+import { CLAIM_NOTICE_KINDS, type ChangeKey, type Role } from "@shared/api";
 import type { Change } from "../db/change";
-import { memberships, people } from "../db/schema";
+import { memberships, notices, people } from "../db/schema";
 import { onlyRow, prepared, type Db } from "../db/statement";
 import { forbidden, found, notFound } from "../lib/refusal";
 import { isInGroup, settleClaims, sharedGroups, type Departure } from "../sight";
@@ -69,6 +69,10 @@ export function chosenAmong(allowed: string[], chosen: string[] = allowed): stri
 }
 
 export async function erasePeople(db: Db, personIds: string[]): Promise<void> {
+  // News of them would show to nobody, and still hold their name. A claimer keeps the word that a gift is gone.
+  await db
+    .delete(notices)
+    .where(and(inArray(notices.listOwnerId, personIds), notInArray(notices.kind, [...CLAIM_NOTICE_KINDS])));
   await db.delete(people).where(inArray(people.id, personIds));
 }
 
