@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { Client } from "pg";
 import { addCrowd, addItems } from "./support/crowd";
 import { ok } from "./support/http";
 import { useTestServer } from "./support/server";
@@ -45,4 +46,17 @@ test("home, Group, people and My claims cost the same queries in 500 groups and 
     small.map(({ queries }) => queries),
   );
   assert.ok(small.every(({ queries }) => queries >= 1 && queries <= 3));
+});
+
+test("a thousand ideas that go among 2,000 people bring the givers out of the database once, not once each", async (t) => {
+  const [ann, bo] = await server.people("Ann", "Bo");
+  const group = await ann.createGroup("Firm", [bo]);
+  await addCrowd(server.backend.pool, group.id, 1998);
+  await addItems(server.backend.pool, ann.id, 1000, bo.id);
+
+  const query = t.mock.method(Client.prototype, "query");
+  await ok(ann, `DELETE /groups/${group.id}/members/${bo.id}`);
+  const results = await Promise.all(query.mock.calls.map(({ result }) => result));
+  const giverIds = results.flatMap((result) => result?.rows ?? []).flatMap((row) => row.giverIds ?? []);
+  assert.equal(giverIds.length, 1998);
 });

@@ -87,7 +87,10 @@ export const watchersOf = (item: SQL): SQL => sql`(
 
 /** Of a table of items, one from each lot that has the same watchers. A large group then costs once a list. */
 export const onePerAudience = (items: SQL): SQL => sql`(
-  select distinct on (owner_id, is_idea, case when limited or received_at is not null then id end) * from ${items})`;
+  select distinct on (owner_id, is_idea,
+    case when limited then array(select group_id from item_groups where item_id = s_lot.id order by group_id) end,
+    case when received_at is not null then array(select claimer_id from claims where item_id = s_lot.id) end
+  ) * from (select * from ${items}) s_lot)`;
 
 /** An array of those who may learn of a claim on the item: its watchers without its owner. */
 export const giversOf = (item: SQL): SQL =>

@@ -43,13 +43,16 @@ const selectListViewers = prepared(
 export const viewersOfList = async (db: Db, owner: string): Promise<string[]> =>
   (await selectListViewers(db, { owner })).map(({ id }) => id);
 
-const selectNameReaders = prepared(
-  { claimer: "uuid" },
-  ({ claimer }) => sql<{ id: string; ownerId: string }>`
+const selectNameReaders = prepared({ claimer: "uuid" }, ({ claimer }) => {
+  const claimedAlike = sql`items where id = any(claim.item_ids)`;
+  return sql<{ id: string; ownerId: string }>`
     select distinct reader.id, item.owner_id as "ownerId"
-    from claims claim join items item on item.id = claim.item_id cross join lateral unnest(${giversOf(item)}) reader (id)
-    where claim.claimer_id = ${claimer} and ${seesClaimer(sql`reader.id`, sql`claim`)}`,
-);
+    from (
+      select claimer_id, owner_id, anonymous, array_agg(item_id) as item_ids from claims
+      where claimer_id = ${claimer} group by claimer_id, owner_id, anonymous) claim
+    cross join lateral ${onePerAudience(claimedAlike)} item cross join lateral unnest(${giversOf(item)}) reader (id)
+    where ${seesClaimer(sql`reader.id`, sql`claim`)}`;
+});
 
 /** Signals those who read the actor's name on a claim, whatever their group. */
 export async function signalClaimerRenamed({ db, actorId, signal }: Change): Promise<void> {
