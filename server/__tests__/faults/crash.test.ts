@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { it } from "node:test";
 import type { GiverList, Wish } from "@shared/api";
 import { Actor } from "@/scripts/lib/actor";
-import { healthOf } from "./rig/http";
+import { healthOf } from "../support/http";
 import { eventually } from "./rig/scratch";
 import { Command, freePort, newPlace, serve } from "./rig/server-process";
 import { watchedDisk } from "./rig/watched-disk";

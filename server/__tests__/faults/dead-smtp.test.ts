@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 import { SMTPServer } from "smtp-server";
 import { Actor } from "@/scripts/lib/actor";
-import { ask, healthOf } from "./rig/http";
+import { healthOf, send } from "../support/http";
 import { freePort, newPlace, serve } from "./rig/server-process";
 
 it("a dead mail server gives 503 for mail alone, and mail resumes when it is back", async (t) => {
@@ -12,7 +12,7 @@ it("a dead mail server gives 503 for mail alone, and mail resumes when it is bac
     newPlace({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "gifts@example.test" }),
   );
   const ann = await Actor.signUp(server.url, "Ann");
-  const askForLink = () => ask({ serverUrl: server.url }, "POST", "/auth/magic-link", { email: ann.email });
+  const askForLink = () => send({ serverUrl: server.url }, "POST /auth/magic-link", { email: ann.email });
 
   const refused = await askForLink();
   assert.equal(refused.status, 503);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
 import { Actor } from "@/scripts/lib/actor";
-import { ask, healthOf } from "./rig/http";
+import { healthOf, send } from "../support/http";
 import { eventually } from "./rig/scratch";
 import { newPlace, serve } from "./rig/server-process";
 import { watchedDisk } from "./rig/watched-disk";
@@ -15,7 +15,7 @@ it("a full disk gives 503, loses nothing, and needs no restart", async (t) => {
   disk.fill();
   // The first write stops the engine, and the second finds that it cannot start.
   for (const title of ["Refused", "Refused again"]) {
-    const { status, body } = await ask(ann, "POST", `/lists/${ann.id}/items`, { title });
+    const { status, body } = await send(ann, `POST /lists/${ann.id}/items`, { title });
     assert.equal(status, 503);
     assert.match(body.error.message, /space|full|storage/i);
   }

@@ -3,8 +3,9 @@ import { it } from "node:test";
 import { Client } from "pg";
 import { listKey } from "@shared/api";
 import { Actor } from "@/scripts/lib/actor";
-import { blankPostgres, runSql } from "./rig/databases";
-import { ask, healthOf } from "./rig/http";
+import { runSql } from "@/scripts/lib/scratch-database";
+import { blankPostgres } from "./rig/databases";
+import { healthOf, send } from "../support/http";
 import { listen } from "./rig/live";
 import { relayTo } from "./rig/relay";
 import { eventually } from "./rig/scratch";
@@ -23,14 +24,14 @@ it("losing PostgreSQL gives 503, signs nobody out, and needs no restart", async 
   const holder = new Client(DATABASE_URL);
   await holder.connect();
   await holder.query("begin; lock table items");
-  const caught = ask(ann, "POST", `/lists/${ann.id}/items`, { title: "Caught" });
+  const caught = send(ann, `POST /lists/${ann.id}/items`, { title: "Caught" });
   const waiting =
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
   await eventually(async () => assert.equal((await runSql(DATABASE_URL, waiting)).length, 1));
   await relay.cut();
   await holder.end();
 
-  for (const { status, body } of [await caught, await ask(ann, "GET", "/me")])
+  for (const { status, body } of [await caught, await send(ann, "GET /me")])
     assert.deepEqual([status, body.error.code], [503, "UNAVAILABLE"]);
   assert.deepEqual(await healthOf(url), {
     status: 503,
@@ -47,7 +48,7 @@ it("losing PostgreSQL gives 503, signs nobody out, and needs no restart", async 
     const other = await serve(t, newPlace({ DATABASE_URL }));
     socket.keys.length = 0;
     await eventually(async () => {
-      await ask({ serverUrl: other.url, token: ann.token }, "POST", `/lists/${ann.id}/items`, {
+      await send({ serverUrl: other.url, token: ann.token }, `POST /lists/${ann.id}/items`, {
         title: "Far",
       });
       assert.ok(socket.keys.includes(listKey(ann.id)));

@@ -5,7 +5,7 @@ import { request, type IncomingMessage } from "node:http";
 import { join } from "node:path";
 import { it } from "node:test";
 import { Actor } from "@/scripts/lib/actor";
-import { healthOf } from "./rig/http";
+import { healthOf } from "../support/http";
 import { listen } from "./rig/live";
 import { eventually } from "./rig/scratch";
 import { freePort, newPlace, serve } from "./rig/server-process";

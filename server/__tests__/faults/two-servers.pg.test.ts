@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 import { listKey } from "@shared/api";
 import { Actor } from "@/scripts/lib/actor";
+import { runSql } from "@/scripts/lib/scratch-database";
 import { knownMigrations } from "@/server/db/migrate";
 import { openDatabase } from "@/server/db/open";
-import { blankPostgres, runSql } from "./rig/databases";
-import { ask } from "./rig/http";
+import { blankPostgres } from "./rig/databases";
+import { send } from "../support/http";
 import { listen } from "./rig/live";
 import { eventually, quiet } from "./rig/scratch";
 import { newPlace, serve } from "./rig/server-process";
@@ -53,7 +54,7 @@ it("two servers started at once on one database", async (t) => {
     for (let round = 0; round < 5; round++) {
       const { id } = await ann.addWish(`Prize ${round}`);
       const answers = await Promise.all(
-        givers.map((giver) => ask(giver, "POST", `/items/${id}/claim`, { anonymous: false })),
+        givers.map((giver) => send(giver, `POST /items/${id}/claim`, { anonymous: false })),
       );
       assert.deepEqual(answers.map(({ status }) => status).sort(), [201, ...Array(9).fill(409)]);
     }
@@ -62,7 +63,7 @@ it("two servers started at once on one database", async (t) => {
   await t.test("close a socket on one when its session ends on the other", async (t) => {
     const { token } = await bo.newSession();
     const socket = await listen(t, west.url, token);
-    await ask({ serverUrl: east.url, token }, "POST", "/auth/sign-out");
+    await send({ serverUrl: east.url, token }, "POST /auth/sign-out");
     await eventually(() => assert.equal(socket.isConnected(), false));
   });
 });
@@ -73,7 +74,7 @@ it("two servers share one limit on password guesses", async (t) => {
   const [east, west] = await Promise.all([start(), start()]);
   const { email } = await Actor.signUp(east.url, "Ann");
   const guess = async (serverUrl: string): Promise<number> =>
-    (await ask({ serverUrl }, "POST", "/auth/sign-in", { email, password: "not her password" })).status;
+    (await send({ serverUrl }, "POST /auth/sign-in", { email, password: "not her password" })).status;
 
   assert.equal(await guess(west.url), 401);
   await eventually(async () => assert.equal(await guess(east.url), 429));

@@ -20,7 +20,7 @@ const patterns = ROUTE_TABLE.map((route) => ({
   pattern: new RegExp(`^${route.name.replace(/:\w+/g, "[^/?]+")}(\\?|$)`),
 }));
 
-export const routeOf = (line: string) => patterns.find(({ pattern }) => pattern.test(line))?.route;
+const routeOf = (line: string) => patterns.find(({ pattern }) => pattern.test(line))?.route;
 
 /**
  * Sends a line such as `POST /items/<id>/claim`, and gives the reply whatever its status. Every reply is held to
@@ -66,4 +66,9 @@ export function photoForm(bytes: Uint8Array, name = "photo.jpg") {
   const form = new FormData();
   form.append("photo", new Blob([new Uint8Array(bytes)]), name);
   return form;
+}
+
+export async function healthOf(serverUrl: string) {
+  const { status, body } = await send({ serverUrl }, "GET /health");
+  return { status, body };
 }

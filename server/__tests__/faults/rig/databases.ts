@@ -1,5 +1,4 @@
 import { after } from "node:test";
-import { Client } from "pg";
 import type { DatabaseLocation } from "@/server/db/open";
 import { freshDatabase } from "../../support/database";
 
@@ -18,10 +17,4 @@ export async function blankPostgres(): Promise<string> {
   const location = await blankDatabase();
   if (location.kind !== "postgres") throw new Error("This test needs TEST_DATABASE_URL.");
   return location.url;
-}
-
-export async function runSql(url: string | undefined, text: string): Promise<unknown[]> {
-  const client = new Client(url);
-  await client.connect();
-  return (await client.query(text).finally(() => client.end())).rows;
 }

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { gunzipSync } from "node:zlib";
 import { readFileSync } from "node:fs";
 import sharp from "sharp";
-import type { GiverList, Group, Occasion, SignedIn } from "@shared/api";
+import type { GiverList, Group } from "@shared/api";
 import { Actor, SAMPLE_PASSWORD } from "@/scripts/lib/actor";
-import { ask } from "./http";
+import { ok } from "../../support/http";
 
 // The backups in ../fixtures hold this family for good. Add to it if need be, but change nothing.
 
@@ -44,16 +44,11 @@ interface Session {
 }
 
 async function signIn(serverUrl: string, email: string): Promise<Session> {
-  const { status, body } = await ask<SignedIn>({ serverUrl }, "POST", "/auth/sign-in", {
-    email,
-    password: SAMPLE_PASSWORD,
-  });
-  assert.equal(status, 200);
-  return { serverUrl, token: body.token, id: body.user.id };
+  const { token, user } = await ok({ serverUrl }, "POST /auth/sign-in", { email, password: SAMPLE_PASSWORD });
+  return { serverUrl, token, id: user.id };
 }
 
-const read = async <Body>(session: Session, path: string): Promise<Body> =>
-  (await ask<Body>(session, "GET", path)).body;
+const read = (session: Session, path: string) => ok(session, `GET ${path}`);
 
 const claimsOn = ({ items }: GiverList): unknown[] =>
   items.map(({ title, claim }) => [title, claim?.status, claim?.claimer?.name]);
@@ -63,7 +58,7 @@ export async function assertFamilyIsWhole(serverUrl: string): Promise<void> {
   const ann = await signIn(serverUrl, "ann@example.test");
   const bo = await signIn(serverUrl, "bo@example.test");
 
-  const list = await read<GiverList>(bo, `/lists/${ann.id}`);
+  const list = await read(bo, `/lists/${ann.id}`);
   assert.deepEqual(claimsOn(list), [
     ["Scarf", "purchased", "Bo"],
     ["Teapot", "claimed", undefined],
@@ -82,20 +77,20 @@ export async function assertFamilyIsWhole(serverUrl: string): Promise<void> {
   const { width, height } = await sharp(await photo.arrayBuffer()).metadata();
   assert.deepEqual([width, height], [48, 32]);
 
-  const [kit] = (await read<{ children: { id: string; birthday: string }[] }>(ann, "/children")).children;
+  const [kit] = (await read(ann, "/children")).children;
   assert.equal(kit?.birthday, "2020-02-29");
   assert.deepEqual(claimsOn(await read(ann, `/lists/${kit.id}`)), [["Kite", "claimed", "Cy"]]);
 
-  const { events } = await read<{ events: Occasion[] }>(bo, "/events");
+  const { events } = await read(bo, "/events");
   assert.equal(events.find(({ title }) => title === "Christmas")?.date, "2026-12-25");
 
-  const { groups } = await read<{ groups: Group[] }>(bo, "/groups");
+  const { groups } = await read(bo, "/groups");
   assert.deepEqual(groups.map(({ name }) => name).sort(), ["Family", "Office"]);
 
   const familyPath = `/groups/${groups.find(({ name }) => name === "Family")?.id}`;
   const di = await Actor.signUp(serverUrl, "Di");
   const { members } = await di.call<Group>("POST", "/groups/join", {
-    code: (await read<Group>(ann, familyPath)).inviteCode,
+    code: (await read(ann, familyPath)).inviteCode,
   });
   assert.deepEqual(members.map(({ name }) => name).sort(), ["Ann", "Bo", "Cy", "Di"]);
 }

@@ -165,9 +165,6 @@ const WRITES: Record<string, Move> = {
   "PUT /me/password": { weight: 0, body: () => ({ password: PASSWORD, currentPassword: PASSWORD }) },
 };
 
-/** Routes that no history sends, each with the reason why it cannot tell a secret. */
-export const EXEMPT_ROUTES: Record<string, string> = {};
-
 /** What a curious person might add to an address. */
 const QUERIES = ["", "", "view=owner", "view=giver&filter=claimed&sort=claimed", "size=thumb"];
 

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { ROUTE_TABLE } from "../../../routes";
 import type { TestServer } from "../../support/server";
-import { EXEMPT_ROUTES } from "../histories/moves";
 import type { Label, Step } from "../model/state";
 import { addOldNotices } from "./populate";
 import type { Script } from "./script";
@@ -46,8 +45,6 @@ export async function assertWorldsAlike(server: TestServer, script: Script, opti
 export function assertEveryRouteCalled(observer: Label, scripts: Script[]) {
   const steps = scripts.flatMap(({ entries }) => entries.map(({ step }) => step));
   const called = new Set(steps.filter(({ actor }) => actor === observer).map(({ route }) => route));
-  const missed = ROUTE_TABLE.map(({ name }) => name).filter(
-    (name) => !called.has(name) && !EXEMPT_ROUTES[name],
-  );
-  assert.deepEqual(missed, [], "Give each of these routes a move in histories/moves.ts, or exempt it there.");
+  const missed = ROUTE_TABLE.map(({ name }) => name).filter((name) => !called.has(name));
+  assert.deepEqual(missed, [], "Give each of these routes a move in histories/moves.ts.");
 }
