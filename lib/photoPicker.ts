@@ -1,8 +1,13 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerAsset,
+} from "expo-image-picker";
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.85;
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif/;
 
 export type PhotoChoice =
   | { outcome: "picked"; uri: string }
@@ -10,12 +15,14 @@ export type PhotoChoice =
   | { outcome: "denied" | "unreadable"; message: string };
 
 /** iOS can hand over HEIC, which the server cannot read, and a camera's full size is slow to send. */
-async function asSmallJpeg(uri: string, width: number, height: number): Promise<string> {
+async function shrink({ uri, width, height, mimeType = "" }: ImagePickerAsset): Promise<string> {
   const edit = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE)
     edit.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   const image = await edit.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  // As a JPEG, a shop's cut-out would get a black ground. The server gives it a white one.
+  const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  return (await image.saveAsync({ format, compress: JPEG_QUALITY })).uri;
 }
 
 export async function choosePhoto(): Promise<PhotoChoice> {
@@ -27,7 +34,7 @@ export async function choosePhoto(): Promise<PhotoChoice> {
   try {
     const asset = (await launchImageLibraryAsync({ mediaTypes: ["images"] })).assets?.[0];
     if (!asset) return { outcome: "cancelled" };
-    return { outcome: "picked", uri: await asSmallJpeg(asset.uri, asset.width, asset.height) };
+    return { outcome: "picked", uri: await shrink(asset) };
   } catch {
     return { outcome: "unreadable", message: "That file is empty, damaged or not a photo. Choose another." };
   }
