@@ -18,6 +18,10 @@ function projectFor(platform) {
         },
       ],
     },
+    // These two are published only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(p-limit|yocto-queue|"),
+    ),
     // A phone's XMLHttpRequest is not there, so requests go through Node.
     moduleNameMapper: { "^axios$": require.resolve("axios") },
     globalSetup: "<rootDir>/e2e/native/support/start-server.ts",

@@ -1,12 +1,12 @@
 import type { GroupOverview, MyClaim, Occasion } from "@shared/api";
 import { upcomingOccasions } from "@shared/occurrences";
 import { focusManager, type FetchQueryOptions } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import { useEffect } from "react";
 import { useMe } from "@/context/session";
 import { useIsOffline } from "@/lib/connectivity";
 import { currentPreferences } from "@/lib/preferences";
 import { serverCache } from "@/lib/queryCache";
-import { createTurns } from "@/lib/turns";
 import { useChildren } from "./children";
 import { useMyClaims } from "./claims";
 import { useOccasions } from "./events";
@@ -30,7 +30,7 @@ interface Interests {
 }
 
 /** One request at a time, so that the screen's own are never kept waiting. */
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 function isDue<Data>({ queryKey }: FetchQueryOptions<Data>): boolean {
   const state = serverCache.getQueryState(queryKey);

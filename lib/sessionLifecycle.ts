@@ -1,4 +1,5 @@
 import type { Me, SignedIn } from "@shared/api";
+import pLimit from "p-limit";
 import { eraseAccountStorage, openAccountStorage } from "./accountStorage";
 import { activeAccount, refusedToken, type Account } from "./activeAccount";
 import { forgetAccount } from "./forgetAccount";
@@ -7,12 +8,11 @@ import { restorePreferences } from "./preferences";
 import { keepCacheIn } from "./storedCache";
 import { showToast } from "./toast";
 import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./tokenStore";
-import { createTurns } from "./turns";
 
 let stopStoringCache: (() => void) | undefined;
 
 /** Changes of account run one at a time, so that one person's erasure never meets the next one's data. */
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 async function leaveAccount(): Promise<void> {
   stopStoringCache?.();

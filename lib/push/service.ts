@@ -1,8 +1,8 @@
 import { registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
+import pLimit from "p-limit";
 import { changePreferences, currentPreferences } from "../preferences";
 import { randomKey } from "../randomKey";
-import { createTurns } from "../turns";
 import type { PushMessage, PushPermission, PushService, TimedMessage } from "./types";
 
 export const REFRESH_TASK = "gift-list.refresh";
@@ -13,7 +13,7 @@ const MOST_SCHEDULED = 60;
 const CHANNEL_NAMES = { reminders: "Event reminders", notices: "Lists and groups" };
 
 /** So that nothing under way at a sign-out is scheduled or shown after it. */
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -99,7 +99,7 @@ export const pushService: PushService = {
 
   schedule: (wanted) => inTurn(() => reconcile(wanted)),
 
-  show: (message) => inTurn(() => handOver(message, { channelId: "notices" })),
+  show: async (message) => void (await inTurn(() => handOver(message, { channelId: "notices" }))),
 
   forget: () =>
     inTurn(async () => {
