@@ -143,3 +143,8 @@ test("a deleted account's name is left in no notice", async () => {
   await ok(zelda, "DELETE /me");
   assert.equal(await naming(), 0);
 });
+
+test("signing up refuses an address with a stray mark, and names it", async () => {
+  const body = { email: "o’brien@example.test", password };
+  assert.match((await refused("INVALID_INPUT", server, "POST /auth/sign-up", body)).details.email, /stray ’/);
+});

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import { BACKGROUNDS, CLAIM_STATUSES, OCCASION_TYPES, ROLES } from "@shared/api";
-import { readEmail, readNewPassword, readPassword, readSignInCode } from "@shared/input/account";
+import {
+  readEmail,
+  readNewEmail,
+  readNewPassword,
+  readPassword,
+  readSignInCode,
+} from "@shared/input/account";
 import { readDate, readOptionalDate } from "@shared/input/date";
 import { readInviteCode } from "@shared/input/invite";
 import { readLink } from "@shared/input/link";
@@ -37,7 +43,8 @@ const oneOf = <const Values extends readonly string[]>(values: Values): z.ZodTyp
 const fields = <Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> =>
   z.object(shape, "Send a JSON object.");
 
-const email = typed(readEmail, "Trimmed, and compared without case.");
+const EMAIL_FORM = "Trimmed, and compared without case.";
+const email = typed(readEmail, EMAIL_FORM);
 const password = typed(readPassword, "The account's password.");
 const newPassword = typed(readNewPassword, `${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`);
 const personName = typed(readPersonName, upTo(LIMITS.personName));
@@ -46,7 +53,7 @@ const title = typed(readTitle, upTo(LIMITS.title));
 const date = typed(readDate, "YYYY-MM-DD");
 const childIds = ids.optional().describe("The caller's children to show in the group. Default: all.");
 
-export const signUpBody = fields({ email, password: newPassword });
+export const signUpBody = fields({ email: typed(readNewEmail, EMAIL_FORM), password: newPassword });
 export const signInBody = fields({ email, password });
 export const linkRequestBody = fields({ email });
 export const linkProofBody = fields({
