@@ -220,14 +220,19 @@ test("limits and initials count what a person sees as one character", () => {
   assert.deepEqual(["ann marie lee", "🎄", `${FAMILY} Lee`, "e\u0301mile", ""].map(initialsOf), [
     "AL",
     "🎄",
-    `${FAMILY}L`,
+    "L",
     "E\u0301",
     "",
   ]);
 });
 
-test("initials pass over brackets and quotes, and a search over accents and curled apostrophes", () => {
-  assert.deepEqual(["Sam (work)", "“Bo” Lee", "Mum & Dad", "-"].map(initialsOf), ["SW", "BL", "MD", "-"]);
+test("initials pass over brackets, quotes and emoji, and a search over accents and curled apostrophes", () => {
+  assert.deepEqual(["Sam (work) 🌹", "“Bo” Lee", "❤️Mum & Dad", `${FAMILY} 🌹`].map(initialsOf), [
+    "SW",
+    "BL",
+    "MD",
+    FAMILY,
+  ]);
   assert.deepEqual(["Zoë D’Arcy", "Zoe\u0308 Ｄ'Arcy"].map(asSearchable), ["zoe d'arcy", "zoe d'arcy"]);
 });
 

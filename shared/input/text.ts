@@ -1,6 +1,6 @@
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { LIMITS } from "../limits";
-import { HIDDEN } from "./marks";
+import { HIDDEN, MARKS } from "./marks";
 import { accept, reject, type Reader, type Reading } from "./reading";
 
 // Control codes, and the marks that chat apps wrap around copied text. Joiners stay: emoji need them.
@@ -8,7 +8,7 @@ const INVISIBLE =
   /[\0-\b\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const ONLY_BLANKS = new RegExp(`^[\\s${HIDDEN}]*$`);
-const BEFORE_INITIAL = new RegExp(`^[-([{"'“‘„«*~_–${HIDDEN}]+`);
+const BEFORE_INITIAL = new RegExp(`^[${MARKS}]+`);
 // A family emoji takes 11 code units. Endless stacked accents would otherwise count as one character.
 const CODE_UNITS_PER_CHARACTER = 16;
 
@@ -42,10 +42,11 @@ export const characterCount = (text: string): number => countGraphemes(text);
 export const firstCharacters = (text: string, count: number): string =>
   [...splitGraphemes(text)].slice(0, count).join("");
 
-/** Up to two characters for an avatar: SW for "Sam (work)". */
+/** Up to two characters for an avatar: SW for "Sam (work) 🌹". Only a name without letters gives an emoji. */
 export function initialsOf(name: string): string {
-  const words = asOneLine(name).split(" ");
-  const [first = "", ...rest] = words.map((word) => word.replace(BEFORE_INITIAL, "") || word);
+  const text = asOneLine(name);
+  const words = text.split(" ").map((word) => word.replace(BEFORE_INITIAL, ""));
+  const [first = text, ...rest] = words.filter(Boolean);
   return (firstCharacters(first, 1) + firstCharacters(rest.pop() ?? "", 1)).toUpperCase();
 }
 
