@@ -1,4 +1,5 @@
 // Does what someone without a checkout does: installs the tarball elsewhere, starts it, and uses it.
+// With `-- git` it installs the last commit globally from its git address instead, which takes minutes.
 import assert from "node:assert/strict";
 import { execFileSync, spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
@@ -7,25 +8,32 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
+import { pathToFileURL } from "node:url";
 import { globSync } from "tinyglobby";
 import { bin, name, version } from "../package.json";
 import { Actor } from "./lib/actor";
 import { npmScript } from "./lib/run.mjs";
 
 const home = mkdtempSync(join(tmpdir(), "gift-list-package-"));
-const command = join(home, "node_modules", name, bin["gift-list"]);
 
 const npm = (cwd: string, ...args: string[]): string =>
   execFileSync(process.execPath, [npmScript(), "--loglevel=error", ...args], { cwd, encoding: "utf8" });
 
-function installTarball(): void {
+/** Each install gives the folder that holds the package. */
+function installTarball(): string {
   npm(".", "pack", "--pack-destination", home);
   writeFileSync(join(home, "package.json"), "{}");
   npm(home, "install", "--no-audit", "--no-fund", `./${name}-${version}.tgz`);
+  assert.equal(npm(home, "exec", "--no", "--", "gift-list", "--version").trim(), version);
+  return join(home, "node_modules");
 }
 
-function checkCommandLine(): void {
-  assert.equal(npm(home, "exec", "--no", "--", "gift-list", "--version").trim(), version);
+function installFromGit(): string {
+  npm(home, "install", "--global", "--prefix", home, `git+${pathToFileURL(".").href}`);
+  return npm(home, "root", "--global", "--prefix", home).trim();
+}
+
+function checkCommandLine(command: string): void {
   const refused = spawnSync(process.execPath, [command], { env: { ...process.env, PORT: "many" } });
   assert.equal(refused.status, 1);
   assert.match(String(refused.stderr), /^PORT must be/);
@@ -64,8 +72,9 @@ async function checkClaim(url: string): Promise<void> {
 }
 
 async function checkPackage(): Promise<void> {
-  installTarball();
-  checkCommandLine();
+  const packages = process.argv[2] === "git" ? installFromGit() : installTarball();
+  const command = join(packages, name, bin["gift-list"]);
+  checkCommandLine(command);
   const server = spawn(process.execPath, [command], {
     cwd: home,
     stdio: ["ignore", "pipe", "inherit"],
