@@ -16,6 +16,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     locale: "en-GB",
     launchOptions: { executablePath: findBrowser(), args: QUIET_BROWSER_FLAGS },
+    // Requests that pass through one cannot be held or failed by a test.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
   },
 });

@@ -5,6 +5,7 @@ import pLimit from "p-limit";
 import { useEffect } from "react";
 import { useMe } from "@/context/session";
 import { useIsOffline } from "@/lib/connectivity";
+import { prepareOfflineStart } from "@/lib/offlineStart";
 import { currentPreferences } from "@/lib/preferences";
 import { serverCache } from "@/lib/queryCache";
 import { useChildren } from "./children";
@@ -76,6 +77,8 @@ export function useFetchAhead(): void {
   const children = useChildren().data;
   const occasions = useOccasions().data;
   const groups = useGroups().data;
+
+  useEffect(prepareOfflineStart, []);
 
   useEffect(() => {
     if (offline || !claims || !children || !occasions || !groups) return;

@@ -1,6 +1,8 @@
+import { createHash } from "node:crypto";
 import { readFile, writeFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
+import { build } from "esbuild";
 import { glob } from "tinyglobby";
 import { runExpo } from "../lib/expo";
 
@@ -10,12 +12,33 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
+async function bundleServiceWorker(folder: string): Promise<void> {
+  const paths = await glob(["index.html", "icons/icon-192.png", "_expo/**", "assets/**"], {
+    cwd: folder,
+    ignore: "**/node_modules/**",
+  });
+  const files = paths.sort().map(async (path) => ({
+    url: `/${path}`,
+    revision: createHash("sha256")
+      .update(await readFile(`${folder}/${path}`))
+      .digest("hex"),
+  }));
+  await build({
+    entryPoints: ["lib/offlineStart.worker.ts"],
+    outfile: `${folder}/offline-start.js`,
+    bundle: true,
+    minify: true,
+    define: { BUILT_FILES: JSON.stringify(await Promise.all(files)) },
+  });
+}
+
 export async function exportWebApp(folder: string): Promise<void> {
   // The web app talks to the server that served it, whatever address is set for the phone app.
   runExpo(["export", "--platform", "web", "--output-dir", folder], {
     EXPO_NO_DOTENV: "1",
     EXPO_PUBLIC_API_URL: "",
   });
+  await bundleServiceWorker(folder);
   const compressible = await glob(`${folder}/**/*.{js,css,html,ttf,svg}`);
   await Promise.all(compressible.map(precompress));
 }
