@@ -56,7 +56,7 @@ export const LIGHT: Palette = {
   scrim: "rgba(0, 0, 0, 0.45)",
 };
 
-export const DARK: Palette = {
+const DARK: Palette = {
   scheme: "dark",
   page: ["#121212", "#121212"],
   card: "#1E1E1E",
@@ -108,13 +108,14 @@ export const SWATCHES = {
 } as const satisfies Record<string, { label: string } & Record<Scheme, Wash>>;
 export type SwatchName = keyof typeof SWATCHES;
 
-export const CHRISTMAS: Record<Scheme, Palette> = {
+const CHRISTMAS: Record<Scheme, Palette> = {
   light: {
     ...LIGHT_ON_COLOUR,
     page: ["#DCEFE1", "#FDF3E4"],
     hairline: "#D3DFD3",
     accent: "#A8141F",
     fill: "#B71C26",
+    tint: { ...LIGHT.tint, muted: "#D6E4D8" },
     decoration: { coral: "#D62F39", turquoise: "#2F9461", gold: "#E0A92E" },
   },
   dark: {
@@ -124,7 +125,7 @@ export const CHRISTMAS: Record<Scheme, Palette> = {
     hairline: "#2A3F34",
     accent: "#F2C45A",
     fill: "#F2C45A",
-    tint: { ...DARK.tint, accent: "#2F3623" },
+    tint: { ...DARK.tint, muted: "#22342B", accent: "#2F3623" },
     decoration: { coral: "#F0545C", turquoise: "#49B980", gold: "#F2C45A" },
   },
 };

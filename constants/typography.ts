@@ -17,3 +17,11 @@ export const TYPE = {
   tab: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 export type TypeStyle = keyof typeof TYPE;
+
+/** How far text follows the phone's text size. What is large already grows less, so that its words stay whole. */
+export const MOST_SCALE = {
+  text: 2,
+  heading: 1.6,
+  /** Titles, and whatever does not scroll away or cannot wrap. */
+  frame: 1.3,
+} as const;

@@ -7,7 +7,7 @@ import { Glyph, type GlyphName } from "./Glyph";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-type ButtonLook = "filled" | "outline" | "quiet" | "destructive" | "quietDestructive";
+type ButtonLook = "filled" | "outline" | "quiet" | "neutral" | "destructive" | "quietDestructive";
 
 interface ActionButtonProps {
   title: string;
@@ -26,6 +26,7 @@ const buttonLooks = (palette: Palette): Record<ButtonLook, { ink: Ink | "onFill"
   filled: { ink: "onFill", box: { backgroundColor: palette.fill } },
   outline: { ink: "accent", box: { borderWidth: 1.5, borderColor: palette.fill } },
   quiet: { ink: "accent" },
+  neutral: { ink: "text" },
   destructive: { ink: "onFill", box: { backgroundColor: palette.danger } },
   quietDestructive: { ink: "danger" },
 });
@@ -60,7 +61,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+  button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, maxWidth: "100%" },
   regular: { minHeight: 50, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   compact: { paddingHorizontal: 14, paddingVertical: SPACE.xs },
   title: { flexShrink: 1 },

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE } from "@/constants/metrics";
+import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
-import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
+import type { GlyphName } from "./Glyph";
+import { useMissingGutter } from "./gutters";
+import { IconDisc } from "./IconDisc";
 import { useIsShort } from "./room";
 import { Txt } from "./Txt";
+
+const WORDS_WIDTH = 320;
 
 interface BlankProps {
   icon: GlyphName;
@@ -19,15 +22,11 @@ interface BlankProps {
 
 /** An empty state. */
 export function Blank({ icon, title, message, ink = "accent", children }: BlankProps): ReactNode {
-  const palette = usePalette();
+  const gutter = useMissingGutter();
   const short = useIsShort();
   return (
-    <View style={styles.blank}>
-      {!short && (
-        <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
-          <Glyph name={icon} size={38} ink={ink} />
-        </View>
-      )}
+    <View style={[styles.blank, { maxWidth: WORDS_WIDTH + 2 * gutter, paddingHorizontal: gutter }]}>
+      {!short && <IconDisc icon={icon} ink={ink} size={80} style={styles.disc} />}
       <Txt kind="heading" level={2} centered>
         {title}
       </Txt>
@@ -45,21 +44,12 @@ const styles = StyleSheet.create({
   blank: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 360,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: 40,
+    paddingVertical: SPACE.section,
   },
-  disc: {
-    width: 84,
-    height: 84,
-    marginBottom: SPACE.sm,
-    borderRadius: RADIUS.round,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  disc: { marginBottom: SPACE.sm },
   buttons: { alignSelf: "stretch", gap: SPACE.md, marginTop: SPACE.lg },
 });

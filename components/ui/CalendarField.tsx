@@ -1,6 +1,7 @@
 import { readDate } from "@shared/input/date";
 import { lazy, Suspense, useState, type ReactNode } from "react";
 import { refuseIfOffline } from "@/lib/connectivity";
+import { dateAsTyped } from "./dateAsTyped";
 import { GlyphButton } from "./GlyphButton";
 import { Sheet } from "./Sheet";
 import { Spinner } from "./Spinner";
@@ -17,8 +18,7 @@ export function CalendarField(props: CalendarFieldProps): ReactNode {
   return (
     <>
       <TextField
-        placeholder="YYYY-MM-DD"
-        keyboardType="numbers-and-punctuation"
+        placeholder="Such as 25 Dec 2027"
         autoCorrect={false}
         trailing={
           // On the web the calendar is a download.
@@ -36,7 +36,7 @@ export function CalendarField(props: CalendarFieldProps): ReactNode {
           <MonthGrid
             date={typed.ok ? typed.value : undefined}
             onPick={(date) => {
-              props.onChangeText(date);
+              props.onChangeText(dateAsTyped(date));
               setPicking(false);
             }}
           />

@@ -3,8 +3,9 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
+import { column } from "./column";
 import { Glyph, type GlyphName } from "./Glyph";
-import { useIsLargeText } from "./room";
+import { useIsLargeText, useIsNarrow } from "./room";
 import { Txt } from "./Txt";
 
 interface CalloutProps {
@@ -18,6 +19,7 @@ interface CalloutProps {
 export function Callout({ text, ink = "muted", icon, action }: CalloutProps): ReactNode {
   const palette = usePalette();
   const largeText = useIsLargeText();
+  const wraps = useIsNarrow() && Boolean(action);
   const isError = ink === "danger";
 
   // Only a browser reads an alert out by itself.
@@ -28,16 +30,16 @@ export function Callout({ text, ink = "muted", icon, action }: CalloutProps): Re
   return (
     <View
       role={isError ? "alert" : undefined}
-      style={[styles.callout, largeText && styles.stacked, { backgroundColor: palette.tint[ink] }]}
+      style={[styles.callout, wraps && styles.wrapping, { backgroundColor: palette.tint[ink] }]}
     >
-      {!largeText && (
+      {!largeText && !wraps && (
         <Glyph
           name={icon ?? (isError ? "alert-circle-outline" : "information-circle-outline")}
           size={20}
           ink={ink}
         />
       )}
-      <Txt kind="detail" style={[styles.text, largeText && styles.wholeLine]}>
+      <Txt kind="detail" style={[styles.text, wraps ? column.yielding : column.fill]}>
         {text}
       </Txt>
       {action}
@@ -53,8 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
-  // The action gets a line of its own.
-  stacked: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
-  text: { flex: 1, paddingVertical: SPACE.md },
-  wholeLine: { flexBasis: "100%" },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+  text: { paddingVertical: SPACE.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useCell } from "@/lib/cell";
 import { answerQuestion, openQuestion } from "@/lib/confirmation";
-import { ActionButton } from "./ActionButton";
+import { ConfirmButtons } from "./ConfirmButtons";
 import { DialogFrame } from "./DialogFrame";
 import { Txt } from "./Txt";
 
@@ -9,16 +9,17 @@ import { Txt } from "./Txt";
 export function ConfirmDialog(): ReactNode {
   const question = useCell(openQuestion);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = "Cancel", destructive } = question;
+  const { title, message, confirmLabel, cancelLabel, destructive } = question;
   return (
     <DialogFrame title={title} onClose={() => answerQuestion(false)}>
       {message ? <Txt ink="muted">{message}</Txt> : null}
-      <ActionButton
-        title={confirmLabel}
-        look={destructive ? "destructive" : "filled"}
-        onPress={() => answerQuestion(true)}
+      <ConfirmButtons
+        confirmLabel={confirmLabel}
+        cancelLabel={cancelLabel}
+        destructive={destructive}
+        onConfirm={() => answerQuestion(true)}
+        onCancel={() => answerQuestion(false)}
       />
-      <ActionButton title={cancelLabel} look="quiet" onPress={() => answerQuestion(false)} />
     </DialogFrame>
   );
 }

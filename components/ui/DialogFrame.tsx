@@ -3,8 +3,10 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleShee
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TARGET, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
+import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { GlyphButton } from "./GlyphButton";
+import { HasGutters } from "./gutters";
 import { Txt } from "./Txt";
 import { useIsWide } from "./useIsWide";
 
@@ -55,10 +57,10 @@ export function DialogFrame({
             contentContainerStyle={styles.content}
           >
             {/* It scrolls too, since a long title in large text can be taller than the screen. */}
-            <Txt kind="heading" level={2} style={styles.title}>
+            <Txt kind="heading" level={2} maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.title}>
               {title}
             </Txt>
-            {children}
+            <HasGutters value>{children}</HasGutters>
           </ScrollView>
         </View>
         {/* After the surface, so that the web's focus trap starts inside it. */}

@@ -3,6 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
+import { MOST_SCALE } from "@/constants/typography";
 import type { FormStatus } from "@/hooks/useTypedForm";
 import { askToConfirm } from "@/lib/confirmation";
 import { leaveScreen } from "@/lib/navigation";
@@ -10,6 +11,7 @@ import { ActionButton } from "./ActionButton";
 import { Callout } from "./Callout";
 import { column } from "./column";
 import { GlyphButton } from "./GlyphButton";
+import { HasGutters } from "./gutters";
 import { KeyboardScroll } from "./KeyboardScroll";
 import { OverlayLayer } from "./Overlays";
 import { Page } from "./Page";
@@ -37,12 +39,14 @@ export function ModalScreen({ title, backTo, children }: ModalScreenProps): Reac
   return (
     <Page title={title}>
       <View style={[column.form, styles.header]}>
-        <Txt kind="heading" level={1} style={column.fill}>
+        <Txt kind="heading" level={1} maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
           {title}
         </Txt>
         <GlyphButton icon="close" label="Close" onPress={() => leaveScreen(backTo)} />
       </View>
-      <KeyboardScroll contentContainerStyle={[column.form, styles.fields]}>{children}</KeyboardScroll>
+      <KeyboardScroll contentContainerStyle={[column.form, styles.fields]}>
+        <HasGutters value>{children}</HasGutters>
+      </KeyboardScroll>
       {focused && <OverlayLayer />}
     </Page>
   );
@@ -81,6 +85,6 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.md, paddingRight: SPACE.sm },
-  fields: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
+  fields: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
   submit: { marginTop: SPACE.sm },
 });

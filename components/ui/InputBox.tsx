@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { TYPE } from "@/constants/typography";
+import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
+import { useIsLargeText } from "./room";
 
 export interface InputBoxProps extends TextInputProps {
   /** For screen readers. `TextField` shows it as well. */
@@ -27,6 +28,7 @@ export function InputBox({
   ...rest
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   const [focused, setFocused] = useState(false);
   const restingEdge = focused ? palette.text : palette.outline;
   const edge = invalid ? palette.danger : restingEdge;
@@ -38,7 +40,7 @@ export function InputBox({
         focused && { boxShadow: `0 0 0 1px ${edge}` },
       ]}
     >
-      {icon && (
+      {icon && !largeText && (
         <View style={styles.icon}>
           <Glyph name={icon} size={20} ink="muted" />
         </View>
@@ -48,7 +50,7 @@ export function InputBox({
         aria-invalid={invalid}
         placeholderTextColor={palette.muted}
         keyboardAppearance={palette.scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MOST_SCALE.text}
         // Enter keeps the focus, so that a refused value can be corrected. The web knows only the older prop.
         blurOnSubmit={false}
         onFocus={(event) => {
@@ -82,5 +84,10 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: "top" },
+  multiline: {
+    minHeight: 96,
+    textAlignVertical: "top",
+    // A phone's field grows with its text by itself.
+    ...Platform.select<object>({ web: { fieldSizing: "content" } }),
+  },
 });

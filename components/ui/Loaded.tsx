@@ -1,15 +1,23 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import { failedWith, failureText } from "@/lib/failure";
+import { failedWith } from "@/lib/failure";
 import { ActionButton } from "./ActionButton";
 import { Blank } from "./Blank";
 import { Callout } from "./Callout";
+import { useMissingGutter } from "./gutters";
 import { LoadFailure } from "./LoadFailure";
 import { Spinner } from "./Spinner";
 
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: Error | null; isFetching: boolean; refetch: () => unknown };
+  query: Loadable<Data>;
   /** Shown when the server says that it does not exist, or is not the viewer's to see. */
   gone?: ReactNode;
   children: (data: Data) => ReactNode;
@@ -27,6 +35,7 @@ const notAvailable = (
 /** A spinner, an error with Retry, or the data. Data that could not be refreshed stays readable. */
 export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedProps<Data>): ReactNode {
   const { data, error, isFetching } = query;
+  const gutter = useMissingGutter();
   const retry = (): void => void query.refetch();
 
   if (data === undefined) {
@@ -43,10 +52,10 @@ export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedPro
   return (
     <>
       {outdated && (
-        <View style={styles.outdated}>
+        <View style={[styles.outdated, { marginHorizontal: gutter }]}>
           <Callout
             ink="warning"
-            text={`This may be out of date. ${failureText(error)}`}
+            text="This may be out of date."
             action={<ActionButton title="Retry" look="quiet" compact busy={isFetching} onPress={retry} />}
           />
         </View>
@@ -56,4 +65,4 @@ export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedPro
   );
 }
 
-const styles = StyleSheet.create({ failure: { flexGrow: 1 }, outdated: { marginBottom: SPACE.xs } });
+const styles = StyleSheet.create({ failure: { flexGrow: 1 }, outdated: { marginBottom: SPACE.sm } });

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { use, type ReactNode, type Ref } from "react";
 import { SPACE } from "@/constants/metrics";
+import { HasGutters } from "./gutters";
 import { ListCell } from "./ListCell";
 import { ColumnMargin } from "./ScreenBody";
 
@@ -8,12 +9,14 @@ import { ColumnMargin } from "./ScreenBody";
 export function LongList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactNode {
   const margin = use(ColumnMargin);
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      CellRendererComponent={ListCell}
-      style={props.horizontal ? undefined : { marginHorizontal: -margin }}
-      contentContainerStyle={{ paddingHorizontal: SPACE.gutter + margin, paddingBottom: SPACE.section }}
-      {...props}
-    />
+    <HasGutters value>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        CellRendererComponent={ListCell}
+        style={props.horizontal ? undefined : { marginHorizontal: -margin }}
+        contentContainerStyle={{ paddingHorizontal: SPACE.gutter + margin, paddingBottom: SPACE.section }}
+        {...props}
+      />
+    </HasGutters>
   );
 }

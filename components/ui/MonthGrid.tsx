@@ -4,12 +4,10 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, type TextStyle } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { TYPE, type TypeStyle } from "@/constants/typography";
+import { MOST_SCALE, TYPE, type TypeStyle } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { Glyph } from "./Glyph";
-
-/** Seven columns have no room for more. */
-const MOST_FONT_SCALE = 1.3;
+import { useIsNarrow } from "./room";
 
 interface MonthGridProps {
   date: string | undefined;
@@ -19,8 +17,9 @@ interface MonthGridProps {
 /** A default export, because it is loaded lazily. */
 export default function MonthGrid({ date, onPick }: MonthGridProps): ReactNode {
   const palette = usePalette();
+  const narrow = useIsNarrow();
   // The picker's texts take no limit, so their size is reduced by as much as the phone will overshoot.
-  const shrink = Math.min(1, MOST_FONT_SCALE / useWindowDimensions().fontScale);
+  const shrink = Math.min(1, MOST_SCALE.frame / useWindowDimensions().fontScale);
   const lettering = (kind: TypeStyle, color: string): TextStyle => ({
     fontFamily: TYPE[kind].fontFamily,
     fontSize: TYPE[kind].fontSize * shrink,
@@ -34,6 +33,7 @@ export default function MonthGrid({ date, onPick }: MonthGridProps): ReactNode {
   return (
     <DateTimePicker
       mode="single"
+      monthsFormat={narrow ? "short" : "full"}
       date={date ? parseISO(date) : undefined}
       onChange={({ date: picked }) => picked && onPick(calendarDate(new Date(picked.valueOf())))}
       components={{ IconPrev: <Glyph name="chevron-back" />, IconNext: <Glyph name="chevron-forward" /> }}

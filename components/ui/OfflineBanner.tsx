@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
+import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { useIsOffline } from "@/lib/connectivity";
 import { Glyph } from "./Glyph";
@@ -12,7 +13,7 @@ export function OfflineBanner(): ReactNode {
   return (
     <View role="status" style={[styles.banner, { backgroundColor: palette.tint.warning }]}>
       <Glyph name="cloud-offline-outline" size={16} ink="warning" />
-      <Txt kind="label" ink="warning">
+      <Txt kind="label" ink="warning" maxFontSizeMultiplier={MOST_SCALE.frame}>
         Offline
       </Txt>
     </View>

@@ -1,4 +1,4 @@
-import type { Person } from "@shared/api";
+import { thumbnailOf, type Person } from "@shared/api";
 import { initialsOf } from "@shared/input/text";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
@@ -29,7 +29,7 @@ export function Portrait({ person, size = 48 }: PortraitProps): ReactNode {
         {initialsOf(person.name)}
       </Text>
       {person.avatarUrl ? (
-        <ServerPhoto path={person.avatarUrl} label="" style={StyleSheet.absoluteFill} />
+        <ServerPhoto path={thumbnailOf(person.avatarUrl)} label="" style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

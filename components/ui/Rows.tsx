@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from "@/constants/metrics";
 import { SWITCH_THUMB, type Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
+import { IconDisc } from "./IconDisc";
 import { Hairline, Panel } from "./Panel";
 import { useIsLargeText } from "./room";
 import { CheckMark } from "./RoundCheck";
@@ -24,16 +25,11 @@ type RowShellProps = RowContent &
 type ToggleRowProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void };
 
 function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowShellProps): ReactNode {
-  const palette = usePalette();
   const largeText = useIsLargeText();
   return (
     <Tappable label={detail ? `${title}, ${detail}` : title} style={styles.row} {...rest}>
-      {leading}
-      {icon && !largeText && (
-        <View style={[styles.iconTile, { backgroundColor: palette.tint[ink ?? "accent"] }]}>
-          <Glyph name={icon} size={20} ink={ink ?? "accent"} />
-        </View>
-      )}
+      {!largeText && leading}
+      {icon && <IconDisc icon={icon} ink={ink ?? "accent"} size={36} style={styles.tile} />}
       <View style={styles.words}>
         <Txt kind="strong" ink={ink}>
           {title}
@@ -146,7 +142,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   inline: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  iconTile: { width: 36, height: 36, borderRadius: 10, alignItems: "center", justifyContent: "center" },
+  tile: { borderRadius: 10 },
   words: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: RADIUS.round },
   trackOn: { alignItems: "flex-end" },

@@ -2,6 +2,7 @@ import { createContext, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { SPACE, WIDTH } from "@/constants/metrics";
 import { column } from "./column";
+import { HasGutters } from "./gutters";
 import { KeyboardScroll } from "./KeyboardScroll";
 
 export interface ScreenBodyProps {
@@ -31,7 +32,11 @@ function FixedColumn({ children }: { children: ReactNode }): ReactNode {
 /** One column of cards. */
 export function ScreenBody({ scroll = true, children }: ScreenBodyProps): ReactNode {
   if (!scroll) return <FixedColumn>{children}</FixedColumn>;
-  return <KeyboardScroll contentContainerStyle={[column.content, styles.cards]}>{children}</KeyboardScroll>;
+  return (
+    <KeyboardScroll contentContainerStyle={[column.content, styles.cards]}>
+      <HasGutters value>{children}</HasGutters>
+    </KeyboardScroll>
+  );
 }
 
 const styles = StyleSheet.create({

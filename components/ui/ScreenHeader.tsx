@@ -2,14 +2,12 @@ import type { Href } from "expo-router";
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
+import { MOST_SCALE } from "@/constants/typography";
 import { leaveScreen } from "@/lib/navigation";
 import { column } from "./column";
 import { GlyphButton } from "./GlyphButton";
 import { useIsShort } from "./room";
 import { Txt } from "./Txt";
-
-/** A header does not scroll away, so it grows less with the phone's text size than what is beneath it. */
-const MOST_FONT_SCALE = 1.3;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -36,7 +34,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const short = useIsShort();
   const large = wantsLarge && !short;
-  const fit = { numberOfLines: short ? 1 : 2, maxFontSizeMultiplier: MOST_FONT_SCALE };
+  const fit = { numberOfLines: short ? 1 : 2, maxFontSizeMultiplier: MOST_SCALE.frame };
   const goBack = use(BackAction) ?? (backTo === undefined ? null : () => leaveScreen(backTo));
   return (
     <View style={[column.content, styles.header, large && styles.large, short && styles.slim]}>
@@ -47,7 +45,7 @@ export function ScreenHeader({
       )}
       {leading}
       <View style={column.fill}>
-        <Txt kind={large ? "title" : "heading"} level={1} {...fit}>
+        <Txt kind={large ? "title" : "heading"} level={1} {...fit} {...(large && { numberOfLines: 1 })}>
           {title}
         </Txt>
         {subtitle ? (

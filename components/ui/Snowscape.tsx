@@ -6,9 +6,9 @@ import { Glyph } from "./Glyph";
 
 /** Top in percent of the page, and size. They alternate between the gutters, where there is no text. */
 const FLAKES = [
-  [6, 17],
-  [17, 14],
-  [29, 12],
+  [19, 17],
+  [24, 14],
+  [33, 12],
   [42, 17],
   [55, 15],
   [68, 12],

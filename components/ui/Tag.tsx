@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { Glyph, type GlyphName } from "./Glyph";
+import { useIsLargeText } from "./room";
 import { Txt } from "./Txt";
 
 interface TagProps {
@@ -17,13 +18,14 @@ interface TagProps {
 /** A badge: a few words in a colour, on a tint of it. */
 export function Tag({ text, ink = "muted", icon, label }: TagProps): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   return (
     <View
       {...(label && { role: "img", "aria-label": label, accessible: true })}
       style={[styles.tag, { backgroundColor: palette.tint[ink] }]}
     >
       {icon && <Glyph name={icon} size={13} ink={ink} />}
-      <Txt kind="badge" ink={ink} numberOfLines={1} style={styles.text}>
+      <Txt kind="badge" ink={ink} numberOfLines={largeText ? undefined : 1} style={styles.text}>
         {text}
       </Txt>
     </View>

@@ -6,6 +6,8 @@ import { RAISED_SHADOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { useCell } from "@/lib/cell";
 import { currentToast, dismissToast } from "@/lib/toast";
+import { column } from "./column";
+import { useIsLargeText } from "./room";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 import { useKeyboardHeight } from "./useKeyboardHeight";
@@ -16,6 +18,7 @@ const CLEAR_OF_TAB_BAR = 72;
 export function ToastBar(): ReactNode {
   const { toast: colours } = usePalette();
   const toast = useCell(currentToast);
+  const largeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
 
@@ -29,8 +32,11 @@ export function ToastBar(): ReactNode {
     <View
       style={[styles.dock, { bottom: insets.bottom + Math.max(CLEAR_OF_TAB_BAR, keyboardHeight + SPACE.md) }]}
     >
-      <View role="alert" style={[styles.toast, { backgroundColor: colours.ground }]}>
-        <View style={styles.message}>
+      <View
+        role="alert"
+        style={[styles.toast, largeText && styles.wrapping, { backgroundColor: colours.ground }]}
+      >
+        <View style={[styles.message, largeText ? column.yielding : column.fill]}>
           <Txt kind="label" style={{ color: colours.text }}>
             {message}
           </Txt>
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
     boxShadow: RAISED_SHADOW,
     pointerEvents: "box-none",
   },
-  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: 14, pointerEvents: "none" },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  message: { paddingHorizontal: SPACE.lg, paddingVertical: 14, pointerEvents: "none" },
   action: { justifyContent: "center", paddingHorizontal: SPACE.lg, pointerEvents: "auto" },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import type { Ink } from "@/constants/palette";
-import { TYPE, type TypeStyle } from "@/constants/typography";
+import { MOST_SCALE, TYPE, type TypeStyle } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 
 interface TxtProps extends TextProps {
@@ -12,14 +12,25 @@ interface TxtProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+const LESSER_SCALES: Partial<Record<TypeStyle, number>> = {
+  title: MOST_SCALE.frame,
+  heading: MOST_SCALE.heading,
+};
+
 export function Txt({ kind = "body", ink = "text", centered, level, style, ...rest }: TxtProps): ReactNode {
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={kind === "title" ? 1.4 : 2}
+      maxFontSizeMultiplier={LESSER_SCALES[kind] ?? MOST_SCALE.text}
       {...(level && { role: "heading", "aria-level": level })}
-      style={[TYPE[kind], { color: palette[ink] }, centered && { textAlign: "center" }, style]}
+      style={[styles.text, TYPE[kind], { color: palette[ink] }, centered && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Without a least width, one long word pushes its neighbours off a browser's screen.
+  text: { minWidth: 0 },
+  centered: { textAlign: "center" },
+});

@@ -1,11 +1,18 @@
 import { useWindowDimensions } from "react-native";
 
 const LARGE_TEXT_FROM = 1.3;
+const ROOMY_FROM = 360;
 const TALL_FROM = 480;
 
 /** With a phone's text set this large, what only decorates gives its room to words. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
+}
+
+/** A line holds few words: on the smallest phones, and in large text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width < ROOMY_FROM || fontScale >= LARGE_TEXT_FROM;
 }
 
 /** A phone on its side, where whatever does not scroll must be slim. */
