@@ -4,6 +4,7 @@ import { HOME_ADDRESS } from "@/components/shell/homeAddress";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { Page } from "@/components/ui/Page";
+import { ScreenBody } from "@/components/ui/ScreenBody";
 import { useSessionState } from "@/context/session";
 import { dropDestination } from "@/lib/arrival";
 
@@ -16,13 +17,15 @@ export default function UnknownAddressRoute(): ReactNode {
   };
   return (
     <Page title="Not found">
-      <Blank
-        icon="compass-outline"
-        title="There's nothing here"
-        message="The link may be incomplete or out of date."
-      >
-        <ActionButton title="Back to the start" onPress={goHome} />
-      </Blank>
+      <ScreenBody>
+        <Blank
+          icon="compass-outline"
+          title="There's nothing here"
+          message="The link may be incomplete or out of date."
+        >
+          <ActionButton title="Back to the start" onPress={goHome} />
+        </Blank>
+      </ScreenBody>
     </Page>
   );
 }

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 import { globSync } from "tinyglobby";
+import { LIMITS } from "@shared/limits";
 import { seedSample } from "@/scripts/demo/seed";
 import { test as base, expect, expectAccessible, SCREENS, type Actor } from "./support";
 import { control } from "./support/controls";
+import { deviceOf } from "./support/device";
 
 /** The demo's family, as Maya sees it, and the ids that addresses need. */
 interface World {
@@ -110,6 +112,41 @@ const overflowing = (page: Page): Promise<string[]> =>
       })
       .map((element) => element.ariaLabel ?? element.textContent);
   });
+
+test("a name that is one long word pushes nothing off a small phone", async ({ person, open }) => {
+  const pat = await person("P".repeat(LIMITS.personName));
+  await pat.createGroup("F".repeat(LIMITS.groupName));
+  const kit = await pat.addChild({ name: "K".repeat(LIMITS.personName), birthday: "2015-12-09" });
+  const page = await open(pat, "/event", { size: "smallPhone" });
+  await control(page, "button", /^Person/).click();
+  await control(page, "radio", kit.name).click();
+  await expect(control(page, "button", "Use birthday")).toBeVisible();
+  expect(await overflowing(page)).toEqual([]);
+});
+
+test("the screen after a crash is accessible, and leads out on a phone on its side", async ({
+  world,
+  browser,
+}) => {
+  // Not `open`, which fails a test whose page logs an error.
+  const device = await browser.newContext(
+    await deviceOf(world.maya, { viewport: { width: 568, height: 220 } }),
+  );
+  const page = await device.newPage();
+  await page.route("**/api/children", (route) =>
+    route.fulfill({ json: { children: [{ id: world.lilyId }] } }),
+  );
+  await page.goto("/children");
+  await expect(control(page, "heading", "Something went wrong")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await page.mouse.wheel(0, 500);
+  await expect(control(page, "button", "Back to the start")).toBeInViewport({ ratio: 1 });
+  await control(page, "button", "Back to the start").click();
+  await expect(control(page, "heading", "Groups")).toBeVisible();
+  await device.close();
+});
 
 test("every route in app/ is visited here", () => {
   const routes = globSync("**/*.tsx", { cwd: "app", ignore: "**/_layout.tsx" });

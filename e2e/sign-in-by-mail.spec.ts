@@ -34,7 +34,8 @@ test("a scanner that opens the link and runs its scripts does not spend it, and 
 
   expectFailure(401, "/auth/magic-link/redeem");
   await control(scanner, "button", "Continue").click();
-  await expect(scanner.getByRole("alert")).toBeVisible();
+  await expect(scanner.getByRole("alert")).toContainText("already used");
+  await expect(control(scanner, "button", "Continue")).toBeHidden();
   await control(scanner, "button", "Sign in another way").click();
   await expect(scanner).toHaveURL("/sign-in");
 });

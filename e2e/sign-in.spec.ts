@@ -43,6 +43,11 @@ test("a wrong password is refused, and the address stays typed", async ({ person
   await expectAccessible(page);
 });
 
+test("the smallest phone shows every way in without scrolling", async ({ open }) => {
+  const page = await open(null, "/", { size: "smallPhone" });
+  await expect(page.getByRole("button", { name: "Create an account" })).toBeInViewport({ ratio: 1 });
+});
+
 test("a session outlasts a reload", async ({ person, open }) => {
   const ann = await person("Ann");
   const page = await open(ann, "/settings", { size: "tablet" });

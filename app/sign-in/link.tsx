@@ -1,13 +1,15 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { EntranceFrame } from "@/components/entrance/EntranceFrame";
 import { FormEnd } from "@/components/entrance/FormEnd";
 import { HOME_ADDRESS } from "@/components/shell/homeAddress";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { useSessionState } from "@/context/session";
 import { useRedeemSignInLink } from "@/hooks/account";
 import { useTypedForm } from "@/hooks/useTypedForm";
+import { failedWith } from "@/lib/failure";
 import { openOutside } from "@/lib/outsideLinks";
 
 /** A mailed link opens in the browser. The router drops a giftlist:// link's fragment, hence the parameter. */
@@ -17,28 +19,33 @@ const handToPhoneApp = (token: string): void =>
 /** Mail scanners open links and run their scripts, so only a tap spends the token. */
 export default function MailedLinkRoute(): ReactNode {
   const params = useLocalSearchParams<{ "#"?: string; token?: string }>();
-  const token = params["#"] ?? params.token;
+  const token = params["#"] ?? params.token ?? "";
   const { status, me } = useSessionState();
   const redeem = useRedeemSignInLink();
-  const form = useTypedForm({ readers: {}, onSubmit: () => redeem.send({ token: token ?? "" }) });
+  const [spentToken, setSpentToken] = useState<string>();
+  const form = useTypedForm({
+    readers: {},
+    onSubmit: () =>
+      redeem.send({ token }).catch((error: unknown) => {
+        if (failedWith(error, "BAD_CREDENTIALS")) setSpentToken(token);
+        throw error;
+      }),
+  });
 
   if (form.isSaved) return <Redirect href={HOME_ADDRESS[status]} />;
 
-  const otherWay = (
-    <ActionButton
-      title={me ? "Stay signed in as I am" : "Sign in another way"}
-      look={token ? "quiet" : "filled"}
-      compact={Boolean(token)}
-      onPress={() => router.replace(HOME_ADDRESS[status])}
-    />
-  );
-  if (!token)
+  const otherWay = {
+    title: me ? "Stay signed in as I am" : "Sign in another way",
+    onPress: (): void => router.replace(HOME_ADDRESS[status]),
+  };
+  if (!token || token === spentToken)
     return (
-      <EntranceFrame
-        title="This link is incomplete"
-        message="Open it from the email again, or type the email's six-digit code."
-      >
-        {otherWay}
+      <EntranceFrame title={token ? "You need a new link" : "This link is incomplete"}>
+        <Callout
+          ink="danger"
+          text={form.failure ?? "Open it from the email again, or type the email's six-digit code."}
+        />
+        <ActionButton {...otherWay} />
       </EntranceFrame>
     );
   return (
@@ -59,7 +66,7 @@ export default function MailedLinkRoute(): ReactNode {
             onPress={() => handToPhoneApp(token)}
           />
         )}
-        {otherWay}
+        <ActionButton look="quiet" compact {...otherWay} />
       </FormEnd>
     </EntranceFrame>
   );

@@ -1,11 +1,12 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { column } from "@/components/ui/column";
 import { KeyboardScroll } from "@/components/ui/KeyboardScroll";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
-import { useIsLargeText, useIsShort } from "@/components/ui/room";
+import { useIsLargeText, useIsNarrow, useIsShort } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { ENTRANCE, RAISED_SHADOW } from "@/constants/palette";
@@ -24,23 +25,27 @@ interface EntranceFrameProps {
 export function EntranceFrame({ title, message, children }: EntranceFrameProps): ReactNode {
   const palette = usePalette();
   const short = useIsShort();
+  const narrow = useIsNarrow();
   const largeText = useIsLargeText();
   useEffect(() => setWindowTitle(title), [title]);
   return (
     <LinearGradient colors={ENTRANCE[palette.scheme]} style={column.fill}>
+      <StatusBar style="light" />
       <SafeAreaView role="main" style={column.fill}>
         <OfflineBanner />
         <KeyboardScroll contentContainerStyle={styles.content}>
           <View style={styles.brand}>
-            {!short && !largeText && <Image aria-hidden source={APP_ICON} style={styles.mark} />}
+            {!short && !narrow && <Image aria-hidden source={APP_ICON} style={styles.mark} />}
             <Txt kind="title" centered style={styles.onTeal}>
               Gift List
             </Txt>
-            <Txt centered style={styles.onTeal}>
-              No doubles. No spoiled surprises.
-            </Txt>
+            {!largeText && (
+              <Txt centered style={styles.onTeal}>
+                No doubles. No spoiled surprises.
+              </Txt>
+            )}
           </View>
-          <View style={[styles.card, { backgroundColor: palette.card }]}>
+          <View style={[styles.card, narrow && styles.tight, { backgroundColor: palette.card }]}>
             <View style={styles.heading}>
               <Txt kind="heading" level={1} centered>
                 {title}
@@ -78,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: RAISED_SHADOW,
   },
+  tight: { padding: SPACE.lg },
   heading: { gap: SPACE.xs },
 });

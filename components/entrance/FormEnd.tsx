@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { SPACE } from "@/constants/metrics";
 import type { FormStatus } from "@/hooks/useTypedForm";
 
 interface FormEndProps {
@@ -16,7 +17,7 @@ export function FormEnd({ form, submitTitle, children }: FormEndProps): ReactNod
     <>
       {form.failure !== null && <Callout ink="danger" text={form.failure} />}
       <ActionButton title={submitTitle} busy={form.isBusy} onPress={form.submit} />
-      {children ? <View style={{ marginVertical: -8 }}>{children}</View> : null}
+      {children ? <View style={{ marginVertical: -SPACE.sm }}>{children}</View> : null}
     </>
   );
 }

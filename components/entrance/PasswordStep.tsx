@@ -1,4 +1,4 @@
-import { readEmail, readNewPassword, readPassword } from "@shared/input/account";
+import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/input/account";
 import { LIMITS } from "@shared/limits";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -24,7 +24,7 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
   const signIn = useSignIn();
   const signUp = useSignUp();
   const form = useTypedForm({
-    readers: { email: readEmail, password: isNew ? readNewPassword : readPassword },
+    readers: { email: isNew ? readNewEmail : readEmail, password: isNew ? readNewPassword : readPassword },
     initial: { email },
     fieldOfFailure: { EMAIL_TAKEN: "email" },
     onSubmit: isNew ? signUp.send : signIn.send,

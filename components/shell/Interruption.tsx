@@ -1,10 +1,12 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
+import { column } from "@/components/ui/column";
 import { LoadFailure } from "@/components/ui/LoadFailure";
+import { ScreenBody } from "@/components/ui/ScreenBody";
 import { Spinner } from "@/components/ui/Spinner";
 import { AppearanceProvider, usePalette } from "@/context/appearance";
 import { signOutHere } from "@/hooks/account";
@@ -14,7 +16,12 @@ import { restartApp } from "@/lib/restartApp";
 
 /** A ground for what is shown in place of the navigator, where `Page` cannot be used. */
 function BareGround({ children }: { children: ReactNode }): ReactNode {
-  return <View style={{ flex: 1, backgroundColor: usePalette().page[0] }}>{children}</View>;
+  const [backgroundColor] = usePalette().page;
+  return (
+    <SafeAreaView role="main" style={[column.fill, { backgroundColor }]}>
+      <ScreenBody>{children}</ScreenBody>
+    </SafeAreaView>
+  );
 }
 
 /** Shown while there is a session and nothing is known yet about its owner. */

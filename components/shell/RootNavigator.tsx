@@ -41,7 +41,7 @@ export function RootNavigator(): ReactNode {
   };
   return (
     <ThemeProvider value={{ ...base, colors }}>
-      <StatusBar style={session.status === "ready" ? "auto" : "light"} />
+      <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={session.status === "ready"}>
           <Stack.Screen name="(tabs)" />
