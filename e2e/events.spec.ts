@@ -38,25 +38,25 @@ test("acceptance check 8: an event ten days ahead shows its two reminders in Eve
 
 const DATE_CASES = [
   {
-    date: "2015-12-09",
+    date: "9 Dec 2015",
     now: "2027-02-01T23:30Z",
     zones: ["America/Los_Angeles", "Pacific/Auckland"],
     days: ["2 December", "9 December"],
   },
   {
-    date: "2027-03-15",
+    date: "15 Mar 2027",
     now: "2027-02-01T12:00Z",
     zones: ["America/New_York"],
     days: ["8 March", "15 March"],
   },
   {
-    date: "2024-02-29",
+    date: "29 Feb 2024",
     now: "2027-01-10T12:00Z",
     zones: ["Asia/Kolkata", "Pacific/Honolulu"],
     days: ["21 February", "28 February"],
   },
   {
-    date: "2024-02-29",
+    date: "29 Feb 2024",
     now: "2028-01-10T12:00Z",
     zones: ["Pacific/Kiritimati"],
     days: ["22 February", "29 February"],
@@ -121,6 +121,8 @@ test("the form checks its fields, offers a child's birthday, edits and deletes",
   await control(page, "button", /^Person/).click();
   await control(page, "radio", "Kit").click();
   await control(page, "button", "Use birthday").click();
+  await expect(control(page, "textbox", "Date")).toHaveValue("9 Dec 2015");
+  await expect(control(page, "button", "Use birthday")).toBeHidden();
   await control(page, "button", "Save event").click();
   await card(page, "Kit's birthday").click();
   expect(await eventsOf(pat)).toMatchObject([
@@ -136,6 +138,25 @@ test("the form checks its fields, offers a child's birthday, edits and deletes",
   await control(page, "button", "Delete event").click();
   await control(page, "button", "Delete").click();
   await expect(page.getByText("No events yet")).toBeVisible();
+});
+
+test("the choice of a person says when the group could not be loaded", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const ann = await person("Ann");
+  const page = await open(ann, "/event");
+  await expect(page.getByText("Events belong to a group")).toBeVisible();
+  expectFailure(502, "/api/groups/");
+  await page.route("**/api/groups/*", (route) => route.fulfill({ status: 502 }));
+  await ann.createGroup("Family");
+  await control(page, "button", "Person, Nobody in particular").click();
+  await expect(page.getByRole("dialog")).toContainText("This couldn't be loaded");
+
+  await page.unrouteAll();
+  await control(page, "button", "Retry").click();
+  await expect(control(page, "radio", "Ann")).toBeVisible();
 });
 
 test("someone else's event arrives live and is read-only", async ({ person, open }) => {

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
+import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
@@ -28,6 +29,7 @@ function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
 
 export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPress?: () => void }): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   const today = useToday();
   const { notifyEvents } = useMe();
   const nextDate = nextOccurrence(occasion, today);
@@ -40,9 +42,14 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
   const reminders = notifyEvents ? reminderNotes(occasion, today) : [];
   const label = [occasion.title, when, facts, ...reminders.map(({ text }) => text)].join(". ");
   const press = onPress ? { onPress, label } : {};
+  const mostLines = onPress && (largeText ? 3 : 2);
   return (
-    <Panel {...press} stripe={nextDate ? palette.decoration[stripe] : palette.outline} style={styles.card}>
-      <View style={styles.date}>
+    <Panel
+      {...press}
+      stripe={nextDate ? palette.decoration[stripe] : palette.outline}
+      style={[styles.card, !largeText && styles.dateBeside]}
+    >
+      <View style={largeText ? styles.dateLine : styles.date}>
         <Txt kind="badge" ink={nextDate ? "accent" : "muted"}>
           {shortMonthOf(date).toUpperCase()}
         </Txt>
@@ -50,12 +57,12 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
           {dayOf(date)}
         </Txt>
       </View>
-      <View style={styles.words}>
-        <Txt kind="strong" numberOfLines={onPress && 2}>
+      <View style={!largeText && styles.words}>
+        <Txt kind="strong" numberOfLines={mostLines}>
           {occasion.title}
         </Txt>
         <Txt kind="detail">{when}</Txt>
-        <Txt kind="detail" ink="muted" numberOfLines={onPress && 2}>
+        <Txt kind="detail" ink="muted" numberOfLines={mostLines}>
           {facts}
         </Txt>
         {reminders.length > 0 && (
@@ -71,7 +78,9 @@ export function OccasionCard({ occasion, onPress }: { occasion: Occasion; onPres
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: SPACE.md, paddingVertical: 14, paddingHorizontal: SPACE.lg },
+  card: { paddingVertical: 14, paddingHorizontal: SPACE.lg },
+  dateBeside: { flexDirection: "row", gap: SPACE.md },
+  dateLine: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
   date: { minWidth: 36, alignItems: "center", paddingTop: 2 },
   words: { flex: 1 },
   reminders: {

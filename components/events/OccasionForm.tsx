@@ -1,10 +1,4 @@
-import {
-  OCCASION_TYPES,
-  type Child,
-  type GroupOverview,
-  type Occasion,
-  type OccasionType,
-} from "@shared/api";
+import { OCCASION_TYPES, type Child, type Occasion, type OccasionType } from "@shared/api";
 import { readDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
@@ -13,13 +7,14 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { Callout } from "@/components/ui/Callout";
 import { Chips } from "@/components/ui/Chips";
+import { dateAsTyped } from "@/components/ui/dateAsTyped";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
 import { FieldGroup } from "@/components/wishes/FieldGroup";
 import { useChildren } from "@/hooks/children";
 import { useAddOccasion, useDeleteOccasion, useEditOccasion } from "@/hooks/events";
-import { useGroup } from "@/hooks/groups";
+import { useGroup, useGroups } from "@/hooks/groups";
 import { useToday } from "@/hooks/useToday";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { askToConfirm } from "@/lib/confirmation";
@@ -36,11 +31,10 @@ const WHOLE_GROUP = { id: null, name: "Nobody in particular" };
 interface OccasionFormProps {
   /** Left out for a new event. */
   occasion?: Occasion;
-  groups: GroupOverview[];
   firstGroupId: string;
 }
 
-export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormProps): ReactNode {
+export function OccasionForm({ occasion, firstGroupId }: OccasionFormProps): ReactNode {
   const today = useToday();
   const add = useAddOccasion();
   const edit = useEditOccasion();
@@ -48,12 +42,13 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
   const [opening] = useState(() => openingChoices(occasion, firstGroupId));
   const [choices, setChoices] = useState(opening);
   const [yearlyWasSet, setYearlyWasSet] = useState(occasion !== undefined);
-  const group = useGroup(choices.groupId).data;
+  const groups = useGroups();
+  const group = useGroup(choices.groupId);
   const child = useChildren().data?.find(({ id }) => id === choices.personId);
 
   const form = useTypedForm({
     readers: { title: readTitle, date: readDate },
-    initial: occasion,
+    initial: { title: occasion?.title, date: dateAsTyped(occasion?.date) },
     onSubmit: async (typed) => {
       const input = { ...typed, ...choices };
       await (occasion ? edit.send({ ...input, eventId: occasion.id }) : add.send(input));
@@ -61,19 +56,22 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
     },
   });
 
+  const typedDate = readDate(form.texts.date);
+  const fallsOn = (birthday: string): boolean =>
+    typedDate.ok && typedDate.value.endsWith(birthday.slice("YYYY".length));
   const choose = (changes: Partial<OccasionChoices>): void => setChoices({ ...choices, ...changes });
   const chooseType = (type: OccasionType): void =>
     choose({ type, yearly: yearlyWasSet ? choices.yearly : repeatsByDefault(type) });
   const takeBirthday = ({ name, birthday }: Child): void => {
     if (!form.texts.title.trim()) form.setText("title", `${name}'s birthday`);
-    form.setText("date", birthday ?? "");
+    form.setText("date", dateAsTyped(birthday));
     choose({ type: "birthday", yearly: true });
   };
 
-  async function askToDelete({ id, title, groupName }: Occasion): Promise<void> {
+  async function askToDelete({ id, groupName }: Occasion): Promise<void> {
     if (refuseIfOffline()) return;
     const confirmed = await askToConfirm({
-      title: `Delete “${title}”?`,
+      title: "Delete this event?",
       message: `It goes for everyone in ${groupName}, and so do its reminders.`,
       confirmLabel: "Delete",
       destructive: true,
@@ -122,18 +120,20 @@ export function OccasionForm({ occasion, groups, firstGroupId }: OccasionFormPro
           icon="people-outline"
           title="Group"
           options={groups}
+          knownName={occasion?.groupName}
           chosenId={choices.groupId}
           onChoose={(groupId) => groupId !== choices.groupId && choose({ groupId, personId: null })}
         />
         <ChoiceRow
           icon="person-outline"
           title="Person"
-          options={[WHOLE_GROUP, ...(group ? everyoneIn(group) : [])]}
+          options={{ ...group, data: group.data && [WHOLE_GROUP, ...everyoneIn(group.data)] }}
+          knownName={(choices.personId && occasion?.personName) ?? WHOLE_GROUP.name}
           chosenId={choices.personId}
           onChoose={(personId) => choose({ personId })}
         />
       </RowGroup>
-      {child?.birthday && !form.texts.date.endsWith(child.birthday.slice("YYYY".length)) ? (
+      {child?.birthday && !fallsOn(child.birthday) ? (
         <Callout
           ink="child"
           icon="balloon-outline"

@@ -13,7 +13,7 @@ function NewOccasion({ groupId }: { groupId?: string }): ReactNode {
   const groups = useGroups();
   const all = groups.data ?? [];
   const first = all.find(({ id }) => id === groupId) ?? all[0];
-  if (first) return <OccasionForm groups={all} firstGroupId={first.id} />;
+  if (first) return <OccasionForm firstGroupId={first.id} />;
   return (
     <ModalScreen title="New event" backTo="/events">
       <Loaded query={groups}>{() => <NeedsGroup />}</Loaded>
@@ -22,15 +22,13 @@ function NewOccasion({ groupId }: { groupId?: string }): ReactNode {
 }
 
 function ExistingOccasion({ eventId }: { eventId: string }): ReactNode {
-  const groups = useGroups();
   const occasions = useOccasions();
   const current = occasions.data?.find(({ id }) => id === eventId);
   // The form outlasts its event, so that it neither flickers while deleting nor drops what was typed.
   const [edited, setEdited] = useState(current?.canEdit ? current : undefined);
   if (current?.canEdit && !edited) setEdited(current);
 
-  if (edited)
-    return <OccasionForm occasion={edited} groups={groups.data ?? []} firstGroupId={edited.groupId} />;
+  if (edited) return <OccasionForm occasion={edited} firstGroupId={edited.groupId} />;
   return (
     <ModalScreen title="Event" backTo="/events">
       <Loaded query={occasions}>

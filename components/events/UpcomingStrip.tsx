@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
-import { SPACE } from "@/constants/metrics";
+import { SPACE, TARGET } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useOccasions } from "@/hooks/events";
 import { useToday } from "@/hooks/useToday";
@@ -40,6 +40,7 @@ function StripCard({ occasion, today }: { occasion: UpcomingOccasion; today: str
 export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
   const today = useToday();
   const ofGroup = (useOccasions().data ?? []).filter((occasion) => occasion.groupId === groupId);
+  const upcoming = upcomingOccasions(ofGroup, today).slice(0, MOST_SHOWN);
   return (
     <ScrollView
       horizontal
@@ -50,16 +51,14 @@ export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
       style={styles.strip}
       contentContainerStyle={styles.cards}
     >
-      {upcomingOccasions(ofGroup, today)
-        .slice(0, MOST_SHOWN)
-        .map((occasion) => (
-          <StripCard key={occasion.id} occasion={occasion} today={today} />
-        ))}
+      {upcoming.map((occasion) => (
+        <StripCard key={occasion.id} occasion={occasion} today={today} />
+      ))}
       <Panel
         flush
         label="Add an event"
         onPress={() => router.push({ pathname: "/event", params: { groupId } })}
-        style={[styles.card, styles.add]}
+        style={[styles.card, styles.add, upcoming.length === 0 && styles.alone]}
       >
         <Glyph name="add" size={20} ink="accent" />
         <Txt kind="label" ink="accent">
@@ -72,7 +71,7 @@ export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
-  cards: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  cards: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
   card: {
     justifyContent: "center",
     minHeight: 62,
@@ -80,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 10,
   },
+  alone: { flexGrow: 1, maxWidth: "100%", minHeight: TARGET },
   add: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

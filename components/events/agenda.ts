@@ -2,6 +2,7 @@ import type { Occasion } from "@shared/api";
 import { calendarDate, nextOccurrence, upcomingOccasions } from "@shared/occurrences";
 import { remindersFor } from "@shared/reminders";
 import { parseISO } from "date-fns/parseISO";
+import { timeOfDay } from "@/components/groups/groupWords";
 import { dateInWords, daysAway } from "./occasionWords";
 
 const WEEK = 7;
@@ -35,8 +36,6 @@ export function agendaLines(occasions: Occasion[], today: string): AgendaLine[] 
   ];
 }
 
-const twoDigits = (count: number): string => String(count).padStart(2, "0");
-
 /** The reminders of an event's next occurrence. Counted from midnight, so that today's stays in view all day. */
 export function reminderNotes(occasion: Occasion, today: string): ReminderNote[] {
   const nextDate = nextOccurrence(occasion, today);
@@ -46,7 +45,6 @@ export function reminderNotes(occasion: Occasion, today: string): ReminderNote[]
       const date = calendarDate(at);
       const days = daysAway(date, today);
       const day = ["today", "tomorrow"][days] ?? dateInWords(date, today);
-      const time = `${twoDigits(at.getHours())}:${twoDigits(at.getMinutes())}`;
-      return { text: `Reminder ${day}, ${time}`, isDue: days <= WEEK };
+      return { text: `Reminder ${day}, ${timeOfDay(at.toISOString())}`, isDue: days <= WEEK };
     });
 }
