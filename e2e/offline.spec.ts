@@ -81,6 +81,24 @@ test("writes are refused offline, and the app recovers by itself", async ({
   await expect.poll(async () => (await bo.listOf(ann)).items[0]?.claim?.status).toBe("purchased");
 });
 
+test("deleting a child is refused offline before it is asked about", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const pat = await person("Pat");
+  await pat.addChild("Kit");
+  const page = await open(pat, "/children");
+  await settle(page);
+  expectFailure("network");
+  await page.context().setOffline(true);
+  await expect(banner(page)).toBeVisible();
+
+  await control(page, "button", "Delete Kit").click();
+  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 test("a server that cannot be reached counts as offline, and one with a full disk does not", async ({
   person,
   open,

@@ -37,12 +37,14 @@ test("an avatar is added and removed, and a bad file names the cause", async ({ 
   await pick(Buffer.from("not a picture"));
   await expect(page.getByRole("alert")).toContainText("not a photo");
 
+  const download = page.waitForRequest(/\/people\/.+\/avatar/);
   await pick(
     await sharp({ create: { width: 80, height: 80, channels: 3, background: "teal" } })
       .png()
       .toBuffer(),
   );
   await expect(page.locator("img")).toBeVisible();
+  expect((await download).url()).toContain("size=thumb");
   await control(page, "button", "Remove photo").click();
   await expect(control(page, "button", "Add a photo")).toBeVisible();
   expect((await accountOf(ann)).avatarUrl).toBeNull();

@@ -8,6 +8,7 @@ import { column } from "@/components/ui/column";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Hairline, Panel } from "@/components/ui/Panel";
 import { Portrait } from "@/components/ui/Portrait";
+import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
@@ -15,31 +16,34 @@ import { useDeleteChild } from "@/hooks/children";
 import { useGroups } from "@/hooks/groups";
 import { useToday } from "@/hooks/useToday";
 import { askToConfirm } from "@/lib/confirmation";
+import { refuseIfOffline } from "@/lib/connectivity";
 import { childDeletionQuestion, factsAbout } from "./childWords";
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
   const { id, name } = child;
   const facts = factsAbout(child, useGroups().data ?? [], useMe().id, useToday());
+  const largeText = useIsLargeText();
   const deleteChild = useDeleteChild();
 
   const askToDelete = async (): Promise<void> => {
+    if (refuseIfOffline()) return;
     if (await askToConfirm(childDeletionQuestion(child))) deleteChild.attempt(id);
   };
 
   return (
     <Panel flush>
       <View style={styles.about}>
-        <Portrait person={child} />
-        <View style={column.fill}>
-          <Txt kind="name" level={2}>
+        <View style={styles.who}>
+          {!largeText && <Portrait person={child} />}
+          <Txt kind="name" level={2} style={column.fill}>
             {name}
           </Txt>
-          {facts.map((fact) => (
-            <Txt key={fact} kind="detail" ink="muted">
-              {fact}
-            </Txt>
-          ))}
         </View>
+        {facts.map((fact) => (
+          <Txt key={fact} kind="detail" ink="muted">
+            {fact}
+          </Txt>
+        ))}
       </View>
       <Hairline />
       <View style={styles.actions}>
@@ -70,7 +74,8 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  about: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.lg },
+  about: { gap: SPACE.xs, padding: SPACE.lg },
+  who: { flexDirection: "row", alignItems: "center", gap: SPACE.md, marginBottom: SPACE.xs },
   actions: { flexDirection: "row", alignItems: "center", padding: SPACE.xs },
-  open: { marginRight: "auto" },
+  open: { flexShrink: 1, marginRight: "auto" },
 });

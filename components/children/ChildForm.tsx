@@ -6,6 +6,7 @@ import { FewOfMany } from "@/components/groups/FewOfMany";
 import { FormSection } from "@/components/groups/FormSection";
 import { useTicks } from "@/components/groups/useTicks";
 import { CalendarField } from "@/components/ui/CalendarField";
+import { dateAsTyped } from "@/components/ui/dateAsTyped";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { CheckRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
@@ -32,7 +33,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
   const { tickedIds, changed, bind } = useTicks(groups, child?.groupIds);
   const form = useTypedForm({
     readers: { name: readPersonName, birthday: readOptionalDate },
-    initial: { name: child?.name, birthday: child?.birthday },
+    initial: { name: child?.name, birthday: dateAsTyped(child?.birthday) },
     onSubmit: async (values) => {
       if (child)
         await editChild.send({ ...values, childId: child.id, groupIds: changed ? tickedIds : undefined });

@@ -5,12 +5,14 @@ import { FormSection } from "@/components/groups/FormSection";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
 import { Portrait } from "@/components/ui/Portrait";
+import { useIsLargeText } from "@/components/ui/room";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Txt } from "@/components/ui/Txt";
-import { SPACE } from "@/constants/metrics";
+import { SPACE, TARGET } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { useRemoveParent } from "@/hooks/children";
 import { askToConfirm } from "@/lib/confirmation";
+import { refuseIfOffline } from "@/lib/connectivity";
 import { parentRemovalQuestion, steppingDownQuestion } from "./childWords";
 import { CoParentPicker } from "./CoParentPicker";
 
@@ -22,17 +24,20 @@ interface ParentsProps {
 
 export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
   const me = useMe();
+  const largeText = useIsLargeText();
   const removeParent = useRemoveParent();
   const [picking, setPicking] = useState(false);
   const [longestStanding] = child.parents;
   const mayRemoveOthers = longestStanding?.id === me.id;
 
   const stepDown = async (): Promise<void> => {
+    if (refuseIfOffline()) return;
     if (await askToConfirm(steppingDownQuestion(child)))
       runAndLeave(() => removeParent.send({ childId: child.id, userId: me.id }));
   };
 
   const remove = async (parent: Person): Promise<void> => {
+    if (refuseIfOffline()) return;
     if (await askToConfirm(parentRemovalQuestion(child, parent)))
       removeParent.attempt({ childId: child.id, userId: parent.id });
   };
@@ -65,14 +70,20 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
       <RowGroup>
         {child.parents.map((parent) => (
           <View key={parent.id} style={styles.parent}>
-            <Portrait person={parent} size={36} />
-            <Txt kind="strong" style={column.fill}>
-              {parent.id === me.id ? `${parent.name} (you)` : parent.name}
-            </Txt>
+            <View style={[styles.who, column.yielding]}>
+              {!largeText && <Portrait person={parent} size={36} />}
+              <Txt kind="strong" style={column.yielding}>
+                {parent.id === me.id ? `${parent.name} (you)` : parent.name}
+              </Txt>
+            </View>
             {actionFor(parent)}
           </View>
         ))}
-        <LinkRow icon="person-add-outline" title="Add a co-parent" onPress={() => setPicking(true)} />
+        <LinkRow
+          icon="person-add-outline"
+          title="Add a co-parent"
+          onPress={() => setPicking(!refuseIfOffline())}
+        />
       </RowGroup>
       {picking && <CoParentPicker child={child} onClose={() => setPicking(false)} />}
     </FormSection>
@@ -82,10 +93,16 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
 const styles = StyleSheet.create({
   parent: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    paddingVertical: 6,
+  },
+  who: {
+    flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,
-    minHeight: 56,
-    paddingLeft: SPACE.lg,
-    paddingVertical: 6,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.lg,
   },
 });

@@ -1,4 +1,4 @@
-import type { Notice, NoticeKind } from "@shared/api";
+import { isAboutClaim, type Notice, type NoticeKind } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,12 +6,12 @@ import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { pastDayInWords } from "@/components/events/occasionWords";
 import { listAddress } from "@/components/groups/addresses";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { IconDisc } from "@/components/ui/IconDisc";
 import { Panel } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
-import { RADIUS, SPACE } from "@/constants/metrics";
+import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
-import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 
 type KindLook = { icon: GlyphName; ink: Ink };
@@ -37,8 +37,6 @@ function giftInWords({ kind, itemTitle, recipientName }: Notice): string | null 
     : itemTitle;
 }
 
-const isAboutClaim = ({ kind }: Notice): boolean => kind.startsWith("claim");
-
 interface NoticeCardProps {
   notice: Notice;
   isNew: boolean;
@@ -46,7 +44,6 @@ interface NoticeCardProps {
 }
 
 export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode {
-  const palette = usePalette();
   const me = useMe();
   const hiddenIds = useHiddenChildren();
   const isSurprise = isAboutClaim(notice) && hiddenIds.some((id) => id === notice.listOwnerId);
@@ -64,9 +61,7 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
     : {};
   return (
     <Panel {...link} style={styles.card}>
-      <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
-        <Glyph name={icon} size={20} ink={ink} />
-      </View>
+      <IconDisc icon={icon} ink={ink} style={styles.disc} />
       <View style={styles.words}>
         <Txt kind={isNew ? "strong" : "body"}>{message}</Txt>
         {gift ? <Txt kind="detail">{gift}</Txt> : null}
@@ -90,14 +85,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.sm,
     padding: SPACE.md,
   },
-  disc: {
-    alignSelf: "flex-start",
-    width: 40,
-    height: 40,
-    borderRadius: RADIUS.round,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  disc: { alignSelf: "flex-start" },
   words: { flex: 1, gap: 2 },
-  foot: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
 });

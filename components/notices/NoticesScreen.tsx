@@ -9,6 +9,14 @@ import { useToday } from "@/hooks/useToday";
 import { NoticeCard } from "./NoticeCard";
 import { useNewOnThisVisit } from "./useNewOnThisVisit";
 
+const noNotices = (
+  <Blank
+    icon="notifications-outline"
+    title="No notices yet"
+    message="You'll hear here when something you claimed changes, and about news in your groups."
+  />
+);
+
 interface NoticeCardsProps {
   feed: NoticeFeed;
   /** Left out once the oldest notice is in. */
@@ -31,13 +39,6 @@ function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
       ListFooterComponent={
         older && <ActionButton title="Show older" look="quiet" busy={older.isComing} onPress={older.fetch} />
       }
-      ListEmptyComponent={
-        <Blank
-          icon="notifications-outline"
-          title="No notices yet"
-          message="You'll hear here when something you claimed changes, and about news in your groups."
-        />
-      }
     />
   );
 }
@@ -45,10 +46,13 @@ function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
 export function NoticesScreen(): ReactNode {
   const notices = useNotices();
   const older = { isComing: notices.isFetchingNextPage, fetch: (): void => void notices.fetchNextPage() };
+  const isEmpty = notices.data?.notices.length === 0;
   return (
-    <PushedScreen title="Notices" scroll={false}>
+    <PushedScreen title="Notices" scroll={isEmpty}>
       <Loaded query={notices}>
-        {(feed) => <NoticeCards feed={feed} older={notices.hasNextPage ? older : undefined} />}
+        {(feed) =>
+          isEmpty ? noNotices : <NoticeCards feed={feed} older={notices.hasNextPage ? older : undefined} />
+        }
       </Loaded>
     </PushedScreen>
   );

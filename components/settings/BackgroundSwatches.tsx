@@ -3,6 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
+import { useIsLargeText } from "@/components/ui/room";
 import { Tappable } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
@@ -16,6 +17,7 @@ interface BackgroundSwatchesProps {
 
 export function BackgroundSwatches({ chosen, onChoose }: BackgroundSwatchesProps): ReactNode {
   const palette = usePalette();
+  const largeText = useIsLargeText();
   return (
     <View style={styles.block}>
       <Txt kind="strong" aria-hidden style={styles.title}>
@@ -35,7 +37,7 @@ export function BackgroundSwatches({ chosen, onChoose }: BackgroundSwatchesProps
               label={label}
               checked={isChosen}
               onPress={() => onChoose(name)}
-              style={styles.cell}
+              style={[styles.cell, largeText && styles.wideCell]}
             >
               <View style={[styles.swatch, edge]}>
                 <LinearGradient colors={wash} style={StyleSheet.absoluteFill} />
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACE.xs },
   grid: { flexDirection: "row", flexWrap: "wrap" },
   cell: { width: "25%", alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.xs },
+  wideCell: { width: "50%" },
   swatch: {
     alignSelf: "stretch",
     height: 48,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
+import { ConfirmButtons } from "@/components/ui/ConfirmButtons";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
@@ -60,13 +60,13 @@ export function DeleteAccountRow(): ReactNode {
       <Sheet visible={isAsking} title="Delete your account?" onClose={() => setAsking(false)}>
         <Txt ink="muted">This can&apos;t be undone.</Txt>
         <Consequences />
-        <ActionButton
-          title="Delete my account"
-          look="destructive"
+        <ConfirmButtons
+          confirmLabel="Delete my account"
+          destructive
           busy={deletion.isPending}
-          onPress={() => deletion.attempt(undefined, () => showToast("Your account was deleted."))}
+          onConfirm={() => deletion.attempt(undefined, () => showToast("Your account was deleted."))}
+          onCancel={() => setAsking(false)}
         />
-        <ActionButton title="Cancel" look="quiet" onPress={() => setAsking(false)} />
       </Sheet>
     </>
   );

@@ -3,9 +3,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
 import { Portrait } from "@/components/ui/Portrait";
+import { useIsLargeText } from "@/components/ui/room";
 import { TextField } from "@/components/ui/TextField";
+import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { useChangeAvatar, useChangeMe } from "@/hooks/account";
@@ -48,7 +51,8 @@ function NameForm({ displayName }: { displayName: string }): ReactNode {
 }
 
 export function ProfilePanel(): ReactNode {
-  const { id, displayName, avatarUrl } = useMe();
+  const { id, email, displayName, avatarUrl } = useMe();
+  const largeText = useIsLargeText();
   const avatar = useChangeAvatar();
 
   async function pickAvatar(): Promise<void> {
@@ -60,9 +64,9 @@ export function ProfilePanel(): ReactNode {
 
   return (
     <Panel style={styles.panel}>
-      <View style={styles.avatar}>
+      <View style={[styles.avatar, largeText && styles.wrapping]}>
         <Portrait person={{ id, name: displayName, avatarUrl }} size={64} />
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, column.yielding]}>
           <ActionButton
             title={avatarUrl ? "Change photo" : "Add a photo"}
             look="outline"
@@ -84,6 +88,9 @@ export function ProfilePanel(): ReactNode {
       </View>
       {/* The key makes the field follow a name that was changed on another device. */}
       <NameForm key={displayName} displayName={displayName} />
+      <Txt kind="detail" ink="muted">
+        Signed in as {email}
+      </Txt>
     </Panel>
   );
 }
@@ -91,5 +98,6 @@ export function ProfilePanel(): ReactNode {
 const styles = StyleSheet.create({
   panel: { gap: SPACE.md },
   avatar: { flexDirection: "row", alignItems: "center", gap: SPACE.lg },
-  buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
+  wrapping: { flexWrap: "wrap" },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
 });

@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactNode {
   const me = useMe();
   const { attempt: change } = useChangeSettings();
   return (
-    <TabScreen title="Settings" subtitle={me.email}>
+    <TabScreen title="Settings">
       <ProfilePanel />
       <RowGroup>
         <LinkRow
