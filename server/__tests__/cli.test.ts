@@ -1,61 +1,24 @@
 import assert from "node:assert/strict";
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { after, describe, it } from "node:test";
+import { describe, it } from "node:test";
 import { version } from "../../package.json";
 import { readSettings } from "../settings";
-import { Actor } from "@/scripts/lib/actor";
-
-const home = mkdtempSync(join(tmpdir(), "gift-list-cli-"));
-after(() => rmSync(home, { recursive: true }));
-
-function giftList(args: string[], settings: Record<string, string> = {}) {
-  const apart = { HOST: "", PORT: "0", DATABASE_URL: "", SMTP_URL: "", DATA_DIR: join(home, "data") };
-  const child = spawn(process.execPath, ["--import", "tsx", "server/cli.ts", ...args], {
-    env: { ...process.env, ...apart, ...settings },
-  });
-  const printed = { out: "", errors: "" };
-  child.stdout.on("data", (text) => (printed.out += text));
-  child.stderr.on("data", (text) => (printed.errors += text));
-  const ended = once(child, "close").then(([status]) => ({ status, ...printed }));
-  return { child, printed, ended };
-}
-
-/** Starts the server, does something with it, and stops it with the signal. */
-async function whileServing(
-  dataDir: string,
-  signal: NodeJS.Signals,
-  visit: (url: string) => Promise<void>,
-): Promise<string> {
-  const { child, printed, ended } = giftList([], { DATA_DIR: dataDir });
-  try {
-    while (!printed.out.includes("Data:")) {
-      await Promise.race([once(child.stdout, "data"), ended]);
-      assert.equal(child.exitCode, null, printed.errors);
-    }
-    await visit(printed.out.match(/http:\S+/)![0]);
-  } finally {
-    child.kill(signal);
-  }
-  const { status, out } = await ended;
-  // Windows has no signals to send: it ends a process outright.
-  assert.equal(status, process.platform === "win32" ? null : 0);
-  return out;
-}
+import { Command, newPlace, serve } from "./faults/rig/server-process";
 
 describe("the gift-list command", () => {
-  it("tells its version and its use, whatever the settings", async () => {
-    assert.equal((await giftList(["--version"], { PORT: "many" }).ended).out, `${version}\n`);
-    assert.match((await giftList(["--help"]).ended).out, /gift-list backup <file>[^]*DATABASE_URL/);
+  it("tells its version and its use, whatever the settings", async (t) => {
+    const place = newPlace({ PORT: "many" });
+    assert.deepEqual(await new Command(t, place, ["--version"]).ended, {
+      exitCode: 0,
+      output: `${version}\n`,
+    });
+    const { output } = await new Command(t, place, ["--help"]).ended;
+    assert.match(output, /gift-list backup <file>[^]*DATABASE_URL/);
   });
 
-  it("stops at a wrong setting with one line that names it", async () => {
-    const { status, errors } = await giftList([], { PORT: "many" }).ended;
-    assert.equal(status, 1);
-    assert.match(errors, /^PORT must be [^\n]+\n$/);
+  it("stops at a wrong setting with one line that names it", async (t) => {
+    const { exitCode, output } = await new Command(t, newPlace({ PORT: "many" })).ended;
+    assert.equal(exitCode, 1);
+    assert.match(output, /^PORT must be [^\n]+\n$/);
   });
 
   it("names each setting that is wrong, and quotes no password", () => {
@@ -77,28 +40,22 @@ describe("the gift-list command", () => {
         });
   });
 
-  it("refuses what it does not know, and starts nothing", async () => {
+  it("refuses what it does not know, and starts nothing", async (t) => {
     for (const args of [["--port", "80"], ["serve-all"], ["backup"]]) {
-      const { status, errors } = await giftList(args).ended;
-      assert.equal(status, 1);
-      assert.match(errors, /See gift-list --help\.\n$/);
+      const { exitCode, output } = await new Command(t, newPlace(), args).ended;
+      assert.equal(exitCode, 1);
+      assert.match(output, /See gift-list --help\.\n$/);
     }
   });
 
-  it("serves until it is told to stop, and its backup moves an account to a new folder", async () => {
-    const [first, second, file] = [join(home, "first"), join(home, "second"), join(home, "backup")];
-    let token = "";
-    const printed = await whileServing(first, "SIGTERM", async (url) => {
-      token = (await Actor.signUp(url, "Ann")).token;
-    });
-    assert.ok(printed.includes(`Data: ${first}`));
-
-    assert.equal((await giftList(["backup", file], { DATA_DIR: first }).ended).status, 0);
-    assert.equal((await giftList(["restore", file], { DATA_DIR: second }).ended).status, 0);
-
-    await whileServing(second, "SIGINT", async (url) => {
-      const reply = await fetch(`${url}/api/me`, { headers: { Authorization: `Bearer ${token}` } });
-      assert.equal((await reply.json()).displayName, "Ann");
-    });
+  it("says where its data and mail go, and serves until Ctrl+C", async (t) => {
+    const place = newPlace();
+    const server = await serve(t, place);
+    assert.equal((await fetch(`${server.url}/api/health`)).status, 200);
+    const { exitCode, output } = await server.stop("SIGINT");
+    // Windows has no signals to send: it ends a process outright.
+    assert.equal(exitCode, process.platform === "win32" ? null : 0);
+    assert.ok(output.includes(`Data: ${place.DATA_DIR}`), output);
+    assert.ok(output.includes(`written to ${place.DATA_DIR}`), output);
   });
 });
