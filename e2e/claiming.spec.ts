@@ -36,6 +36,27 @@ test("rows keep their place and size when claimed, also under Available", async 
   await expect(wishRow(page, "Kite")).toBeVisible();
 });
 
+test("on the smallest phone, a purchased gift still says who claimed it", async ({
+  circle: { ann, bo, cy, annsList },
+  open,
+}) => {
+  await cy.call("PATCH", "/me", { displayName: "Grandma Rose" });
+  await cy.claim(await ann.addWish("Blue mug"), { purchased: true });
+  const row = wishRow(await open(bo, annsList, { size: "smallPhone" }), "Blue mug");
+  await expect(row).toContainText("Purchased");
+  const badge = row.getByText("Claimed by Grandma Rose");
+  expect(await badge.evaluate((words) => words.scrollWidth - words.clientWidth)).toBe(0);
+});
+
+test("an unclaim on a list is undone as it was", async ({ circle: { ann, bo, annsList }, open }) => {
+  await bo.claim(await ann.addWish("Blue mug"), { anonymous: true });
+  const page = await open(bo, annsList);
+  await wishRow(page, "Blue mug").click();
+  await button(page, "Unclaim").click();
+  await button(page, "Undo").click();
+  await expect.poll(async () => (await bo.listOf(ann)).items[0]?.claim).toMatchObject({ anonymous: true });
+});
+
 test("a claim whose reply is lost turns out to be mine", async ({
   circle: { ann, bo, annsList },
   open,
@@ -137,7 +158,7 @@ test("a wish that a giver has already bought as an idea is flagged", async ({
   await expect(page.getByText("The idea “Head torch” is already claimed.")).toBeVisible();
 });
 
-test("Hide surprises also keeps a child's gifts out of My claims and Notices", async ({
+test("Hide surprises also keeps a child's gifts out of My claims, the gift counts and Notices", async ({
   circle: { ann, bo, cy },
   open,
 }) => {
@@ -159,6 +180,11 @@ test("Hide surprises also keeps a child's gifts out of My claims and Notices", a
   await expect(wishRow(page, "Details of Kite")).toBeVisible();
 
   await openTab("Groups");
+  await expect(wishRow(page, "Family")).toContainText("You have gifts for 1 of 2");
+  await wishRow(page, "Family").click();
+  await expect(page.getByRole("heading", { name: "Family" })).toBeVisible();
+  await expect(page.getByText(/^You have gifts/).filter({ visible: true })).toHaveText(/1 of 2$/);
+  await button(page, "Back").click();
   await wishRow(page, "Notices").click();
   await expect(page.getByText("Switch off Hide surprises to see which.")).toBeVisible();
   await expect(page.getByText("Kite, for Kit")).toBeHidden();

@@ -56,16 +56,25 @@ test("a sheet takes the focus, keeps it, and gives it back on an early Escape", 
   await expect(row).toBeFocused();
 });
 
-test("the wheel scrolls a list from the empty room beside it", async ({ circle, open }) => {
+test("the wheel scrolls a list from the empty room beside it, also while reordering", async ({
+  circle,
+  open,
+}) => {
   for (let nth = 1; nth <= 20; nth++) await circle.ann.addWish(`Wish ${nth}`);
-  const page = await open(circle.bo, circle.annsList, { size: "desktop" });
-  await expect(control(page, "button", "Claim Wish 1")).toBeInViewport();
+  const page = await open(circle.ann, "/my-list", { size: "desktop" });
 
-  await page.mouse.move(SCREENS.desktop.width - 40, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(control(page, "button", "Claim Wish 20")).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  async function wheelFromFirstToLast(labelOf: (title: string) => string): Promise<void> {
+    await expect(control(page, "button", labelOf("Wish 1"))).toBeInViewport();
+    await page.mouse.move(SCREENS.desktop.width - 40, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      await expect(control(page, "button", labelOf("Wish 20"))).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+  }
+
+  await wheelFromFirstToLast((title) => title);
+  await control(page, "button", "Reorder").click();
+  await wheelFromFirstToLast((title) => `Move ${title} down`);
 });
 
 test("Tab follows a long list's rows in order, down and back up", async ({ circle, open }) => {

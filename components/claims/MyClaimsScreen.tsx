@@ -43,6 +43,16 @@ export function MyClaimsScreen(): ReactNode {
   // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
   const orderKnown = [people, occasions].every(({ data, isFetched }) => data !== undefined || isFetched);
   const isEmpty = claims.data !== undefined && shown.length === 0;
+  const hiddenNote = reveal && (
+    <View style={styles.note}>
+      <Callout
+        ink="child"
+        icon="eye-off-outline"
+        text="Hide surprises is on, so that child is left out here."
+        action={<ActionButton title="Show" look="quiet" compact onPress={reveal} />}
+      />
+    </View>
+  );
 
   return (
     <TabScreen
@@ -50,16 +60,7 @@ export function MyClaimsScreen(): ReactNode {
       subtitle={shown.length > 0 ? leftToBuyInWords(shown) : undefined}
       scroll={isEmpty}
     >
-      {reveal && (
-        <View style={!isEmpty && styles.aboveFilters}>
-          <Callout
-            ink="child"
-            icon="eye-off-outline"
-            text="Hide surprises is on, so that child is left out here."
-            action={<ActionButton title="Show" look="quiet" compact onPress={reveal} />}
-          />
-        </View>
-      )}
+      {isEmpty && hiddenNote}
       <Loaded query={claims}>
         {() =>
           isEmpty ? (
@@ -67,14 +68,13 @@ export function MyClaimsScreen(): ReactNode {
           ) : (
             <>
               <View style={styles.filters}>
-                <ChipStrip
-                  label="Show"
-                  options={FILTERS}
-                  value={filter}
-                  onChange={(value) => setFilter(value as ClaimFilter)}
-                />
+                <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
               </View>
-              {orderKnown ? <ShoppingLines key={filter} claims={shown} filter={filter} /> : <Spinner />}
+              {orderKnown ? (
+                <ShoppingLines key={filter} claims={shown} filter={filter} header={hiddenNote} />
+              ) : (
+                <Spinner />
+              )}
             </>
           )
         }
@@ -84,6 +84,6 @@ export function MyClaimsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  aboveFilters: { paddingHorizontal: SPACE.gutter, marginBottom: SPACE.md },
+  note: { marginBottom: SPACE.md },
   filters: { marginBottom: SPACE.sm },
 });

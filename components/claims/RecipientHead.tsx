@@ -1,20 +1,21 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { whenInWords } from "@/components/events/occasionWords";
+import { openListFromClaims } from "@/components/lists/addresses";
 import { column } from "@/components/ui/column";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Portrait } from "@/components/ui/Portrait";
 import { ProgressLine } from "@/components/ui/ProgressLine";
+import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { CardSlice } from "./CardSlice";
-import { openListOf } from "./openList";
 import type { Progress, RecipientLine } from "./shoppingList";
 
 function PurchaseProgress({ name, purchased, total }: Progress & { name: string }): ReactNode {
   return (
     <View style={styles.progress}>
-      <View style={column.fill}>
+      <View style={styles.bar}>
         <ProgressLine label={`Purchased for ${name}`} done={purchased} total={total} />
       </View>
       <Txt kind="badge" ink={purchased === total ? "success" : "muted"} style={styles.count}>
@@ -25,13 +26,14 @@ function PurchaseProgress({ name, purchased, total }: Progress & { name: string 
 }
 
 export function RecipientHead({ line, today }: { line: RecipientLine; today: string }): ReactNode {
+  const largeText = useIsLargeText();
   const { recipient, hasList, progress, nextOccasion } = line;
   return (
     <CardSlice isFirst>
       <View style={styles.person}>
-        <Portrait person={recipient} size={40} />
+        {!largeText && <Portrait person={recipient} size={40} />}
         <View style={column.fill}>
-          <Txt kind="name" level={2} numberOfLines={1}>
+          <Txt kind="name" level={2} numberOfLines={2}>
             {recipient.name}
           </Txt>
           {nextOccasion && (
@@ -51,7 +53,7 @@ export function RecipientHead({ line, today }: { line: RecipientLine; today: str
             icon="chevron-forward"
             ink="muted"
             label={`Open ${recipient.name}'s list`}
-            onPress={() => openListOf(recipient.id)}
+            onPress={() => openListFromClaims(recipient.id)}
           />
         )}
       </View>
@@ -70,6 +72,13 @@ const styles = StyleSheet.create({
   },
   occasion: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
   occasionTitle: { maxWidth: "100%" },
-  progress: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: 2 },
+  progress: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    alignItems: "center",
+    columnGap: SPACE.sm,
+    marginTop: 2,
+  },
+  bar: { flexGrow: 1, minWidth: 48, paddingVertical: SPACE.xs },
   count: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { MyClaim } from "@shared/api";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState, type ComponentProps, type ReactNode } from "react";
+import { useCallback, useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { Blank } from "@/components/ui/Blank";
 import { LongList } from "@/components/ui/LongList";
 import { useOccasions } from "@/hooks/events";
@@ -10,7 +10,7 @@ import { ShoppingRow } from "./ShoppingRow";
 import { ClaimSheet } from "./ClaimSheet";
 import { RecipientHead } from "./RecipientHead";
 import { shoppingLines, type ClaimFilter } from "./shoppingList";
-import { useShoppingActions, type ShoppingActions } from "./useShoppingActions";
+import { useClaimActions, type ClaimActions } from "./useClaimActions";
 
 const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {
   all: { icon: "gift-outline", title: "Everything is given", message: "Your past gifts are under Given." },
@@ -27,21 +27,27 @@ const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {
   },
 };
 
+interface ShoppingLinesProps {
+  claims: MyClaim[];
+  filter: ClaimFilter;
+  header?: ReactElement;
+}
+
 /** The claims under one filter. Mount it afresh for another, which also lets ticked rows go. */
-export function ShoppingLines({ claims, filter }: { claims: MyClaim[]; filter: ClaimFilter }): ReactNode {
+export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): ReactNode {
   const today = useToday();
   const people = usePeople();
   const occasions = useOccasions();
-  const actions = useShoppingActions();
+  const actions = useClaimActions();
   const [lingering, setLingering] = useState<string[]>([]);
   const [openId, setOpenId] = useState<string | null>(null);
   useFocusEffect(useCallback(() => () => setLingering([]), []));
 
-  const setPurchased = (claim: MyClaim, purchased: boolean): void => {
+  const setPurchased: ClaimActions["setPurchased"] = (claim, purchased) => {
     setLingering((ids) => [...ids, claim.item.id]);
     actions.setPurchased(claim, purchased);
   };
-  const setGiven: ShoppingActions["setGiven"] = (claim, ...rest) => {
+  const setGiven: ClaimActions["setGiven"] = (claim, ...rest) => {
     setLingering((ids) => ids.filter((id) => id !== claim.item.id));
     actions.setGiven(claim, ...rest);
   };
@@ -63,6 +69,7 @@ export function ShoppingLines({ claims, filter }: { claims: MyClaim[]; filter: C
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
+        ListHeaderComponent={header}
         ListEmptyComponent={<Blank {...NONE_MATCH[filter]} />}
         renderItem={({ item: line }) =>
           line.kind === "recipient" ? (

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { GlyphButton } from "@/components/ui/GlyphButton";
+import { useIsLargeText } from "@/components/ui/room";
 import { RoundCheck } from "@/components/ui/RoundCheck";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
@@ -23,6 +24,7 @@ interface ShoppingRowProps {
 
 export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowProps): ReactNode {
   const { item } = claim;
+  const largeText = useIsLargeText();
   const purchased = claim.status === "purchased";
   const facts = priceAndShop(claim);
   const flags = flagsOf(claim);
@@ -47,7 +49,7 @@ export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowP
             <Txt
               kind="strong"
               ink={purchased || claim.noLongerNeeded ? "muted" : "text"}
-              numberOfLines={2}
+              numberOfLines={largeText ? 3 : 2}
               style={purchased && !claim.given && styles.struck}
             >
               {item.title}
@@ -65,10 +67,10 @@ export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowP
               </View>
             )}
           </View>
-          {item.photoUrl ? (
+          {item.photoUrl && !largeText ? (
             <ServerPhoto path={thumbnailOf(item.photoUrl)} label="" style={styles.photo} />
           ) : null}
-          {!shopLink && (
+          {!shopLink && !largeText && (
             <View style={styles.more}>
               <Glyph name="ellipsis-horizontal" size={20} ink="muted" />
             </View>

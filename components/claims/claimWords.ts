@@ -1,4 +1,4 @@
-import type { MyClaim } from "@shared/api";
+import type { MyClaim, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { GlyphName } from "@/components/ui/Glyph";
 import type { Ink } from "@/constants/palette";
@@ -26,6 +26,11 @@ export function flagsOf(claim: MyClaim): ClaimFlag[] {
 /** "£24 · shop.example" */
 export const priceAndShop = ({ item }: MyClaim): string =>
   [item.priceText, item.url && hostOf(item.url)].filter(Boolean).join(" · ");
+
+export function whoSeesTheName(anonymous: boolean, recipient: Person): string {
+  if (!anonymous) return "Other givers see your name";
+  return recipient.type === "child" ? "Only the parents see your name" : "Other givers don't see your name";
+}
 
 export function leftToBuyInWords(claims: MyClaim[]): string {
   const { purchased, total } = progressOf(claims);

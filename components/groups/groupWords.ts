@@ -1,9 +1,14 @@
 import type { GroupMember, GroupOverview } from "@shared/api";
+import { asSearchable } from "@shared/input/text";
 import { calendarDate } from "@shared/occurrences";
 import { dateInWords } from "@/components/events/occasionWords";
 
 export const counted = (count: number, one: string, many: string = `${one}s`): string =>
   `${count.toLocaleString("en")} ${count === 1 ? one : many}`;
+
+/** "7 wishes · 4 available". Where it must wrap, it does so between the facts. */
+export const inOneLine = (facts: (string | false)[]): string =>
+  facts.flatMap((fact) => (fact ? fact.replaceAll(" ", "\u00a0") : [])).join(" · ");
 
 export const coverageInWords = ({ covered, total }: GroupOverview["coverage"]): string =>
   `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
@@ -25,8 +30,8 @@ const PLACES = ["First", "Second", "Third", "Fourth"];
 
 /** "Second Sam to join", or nothing for a name that only one member has. Members come as they joined. */
 export function namesakeInWords(member: GroupMember, members: GroupMember[]): string | undefined {
-  const sought = member.name.toLowerCase();
-  const namesakes = members.filter(({ name }) => name.toLowerCase() === sought);
+  const sought = asSearchable(member.name);
+  const namesakes = members.filter(({ name }) => asSearchable(name) === sought);
   if (namesakes.length < 2) return undefined;
   const place = namesakes.findIndex(({ id }) => id === member.id);
   return place < PLACES.length

@@ -1,6 +1,7 @@
 import type { Summary } from "@shared/api";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
-import { wishCount } from "@/components/lists/listWords";
+import { wishesInWords } from "@/components/lists/listWords";
+import { inOneLine } from "./groupWords";
 
 interface Standing {
   /** "5 wishes · 3 available". */
@@ -11,18 +12,11 @@ interface Standing {
   spoken: string;
 }
 
-function wishesInWords(count: number, available: number | undefined): string[] {
-  if (count === 0) return ["No wishes yet"];
-  const wishes = wishCount(count);
-  if (available === undefined) return [wishes];
-  return [wishes, available === 0 ? "all claimed" : `${available} available`];
-}
-
 /** Where a giver stands with someone. It keeps quiet about a child who may be looking at this device. */
 export function useStanding(person: Summary, name: string = person.name): Standing {
   const discreet = useHiddenChildren().includes(person.id);
   const wishes = wishesInWords(person.itemCount, discreet ? undefined : person.availableCount);
   const mine = discreet ? 0 : (person.myClaimCount ?? 0);
   const gifts = mine === 0 ? null : `You have ${mine === 1 ? "a gift" : `${mine} gifts`}`;
-  return { wishes: wishes.join(" · "), gifts, spoken: [name, ...wishes, gifts].filter(Boolean).join(", ") };
+  return { wishes: inOneLine(wishes), gifts, spoken: [name, ...wishes, gifts].filter(Boolean).join(", ") };
 }

@@ -4,10 +4,10 @@ import { Chips } from "@/components/ui/Chips";
 import { SPACE } from "@/constants/metrics";
 
 /** Chips on one line that scrolls sideways, however many there are. `children` follow the last chip. */
-export function ChipStrip({
+export function ChipStrip<Value extends string>({
   children,
   ...chips
-}: ComponentProps<typeof Chips<string>> & { children?: ReactNode }): ReactNode {
+}: ComponentProps<typeof Chips<Value>> & { children?: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal

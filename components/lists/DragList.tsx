@@ -11,17 +11,29 @@ import { SPACE } from "@/constants/metrics";
 interface DragListProps {
   wishes: Wish[];
   enabled: boolean;
+  /** The empty room on each side, from which it scrolls too. */
+  margin: number;
   /** `Handle` wraps the part of the row that starts a drag. */
   renderRow: (wish: Wish, index: number, Handle: ComponentType<PropsWithChildren>) => ReactNode;
   onLift: () => void;
   onDrop: (itemId: string, index: number) => void;
 }
 
-export default function DragList({ wishes, enabled, renderRow, onLift, onDrop }: DragListProps): ReactNode {
+export default function DragList({
+  wishes,
+  enabled,
+  margin,
+  renderRow,
+  onLift,
+  onDrop,
+}: DragListProps): ReactNode {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <Animated.ScrollView ref={scroller} contentContainerStyle={styles.rows}>
+    <GestureHandlerRootView style={[styles.fill, { marginHorizontal: -margin }]}>
+      <Animated.ScrollView
+        ref={scroller}
+        contentContainerStyle={[styles.rows, { paddingHorizontal: SPACE.gutter + margin }]}
+      >
         <Sortable.Grid
           data={wishes}
           keyExtractor={({ id }) => id}
@@ -49,5 +61,5 @@ export default function DragList({ wishes, enabled, renderRow, onLift, onDrop }:
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  rows: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
+  rows: { paddingTop: SPACE.xs, paddingBottom: SPACE.section },
 });

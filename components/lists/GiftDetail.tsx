@@ -1,24 +1,19 @@
-import type { Claim, Idea, Person } from "@shared/api";
-import { hostOf } from "@shared/input/link";
+import type { Idea, Person } from "@shared/api";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { UnclaimButton } from "@/components/claims/UnclaimButton";
+import { StyleSheet, View } from "react-native";
+import { ClaimControls } from "@/components/claims/ClaimControls";
+import type { ClaimActions } from "@/components/claims/useClaimActions";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { CheckRow, LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
-import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
-import { RADIUS, SPACE } from "@/constants/metrics";
-import { usePalette } from "@/context/appearance";
-import { useSetReceived } from "@/hooks/wishes";
-import { openOutside } from "@/lib/outsideLinks";
-import { showToast } from "@/lib/toast";
+import { quoted } from "@/components/wishes/quoted";
+import { WishDetails } from "@/components/wishes/WishDetails";
+import { SPACE } from "@/constants/metrics";
 import { AudienceBadge } from "./AudienceBadge";
-import { ClaimBadges } from "./ClaimBadges";
+import { ClaimBadge } from "./ClaimBadge";
 import { openEditor } from "./addresses";
-import { audienceOf, isIdea, type Gift } from "./gifts";
-import type { ClaimActions } from "./useClaimActions";
+import { asMyClaim, audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
 
 interface GiftDetailProps {
   gift: Gift;
@@ -31,64 +26,10 @@ interface GiftDetailProps {
   onClose: () => void;
 }
 
-const PHOTO_SHARE_OF_SCREEN = 0.3;
-
-function MyClaimControls({
-  gift,
-  claim,
-  owner,
-  actions,
-  onClose,
-}: GiftDetailProps & { claim: Claim }): ReactNode {
-  const setGiven = useSetReceived();
-  const purchased = claim.status === "purchased";
-
-  function markGiven(): void {
-    const idea = { ownerId: owner.id, itemId: gift.id };
-    setGiven.attempt({ ...idea, received: true }, () => {
-      onClose();
-      showToast(`“${gift.title}” marked as given`, {
-        label: "Undo",
-        onPress: () => setGiven.attempt({ ...idea, received: false }),
-      });
-    });
-  }
-
-  return (
-    <>
-      <RowGroup>
-        <CheckRow
-          title="Purchased"
-          checked={purchased}
-          onChange={(checked) => actions.setPurchased(gift, checked)}
-        />
-        <SwitchRow
-          title="Anonymous"
-          detail={
-            owner.type === "child" ? "Show your name only to the parents" : "Hide your name from other givers"
-          }
-          checked={claim.anonymous}
-          onChange={(anonymous) => actions.change(gift, { anonymous })}
-        />
-      </RowGroup>
-      {isIdea(gift) && purchased && (
-        <ActionButton title="Mark as given" look="outline" busy={setGiven.isPending} onPress={markGiven} />
-      )}
-      <UnclaimButton
-        purchased={purchased}
-        busy={actions.isBusy(gift)}
-        onPress={() => actions.unclaim(gift)}
-      />
-    </>
-  );
-}
-
 /** All of one gift. Claim sits beside the shop link, so that it is in view on the way back from the shop. */
 export function GiftDetail(props: GiftDetailProps): ReactNode {
   const { gift, double, owner, asParent, actions, onClaim, onClose } = props;
-  const { claim, url } = gift;
-  const palette = usePalette();
-  const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_SCREEN;
+  const { claim } = gift;
   const audience = audienceOf(gift);
 
   function edit(): void {
@@ -98,17 +39,10 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
 
   return (
     <>
-      {gift.photoUrl && (
-        <ServerPhoto
-          path={gift.photoUrl}
-          label={`Photo of ${gift.title}`}
-          contentFit="contain"
-          style={[styles.photo, { height: photoHeight, backgroundColor: palette.tint.muted }]}
-        />
-      )}
       <View style={styles.facts}>
         {gift.priceText && <Txt kind="name">{gift.priceText}</Txt>}
-        {claim ? <ClaimBadges claim={claim} /> : <Tag text="Available" ink="success" />}
+        {claim ? <ClaimBadge claim={claim} /> : <Tag text="Available" ink="success" />}
+        {isPurchasedByAnother(gift) && <Tag text="Purchased" ink="success" />}
         {isIdea(gift) && <Tag text="Idea" icon="bulb-outline" ink="warning" />}
         {audience && <AudienceBadge groupIds={audience} />}
       </View>
@@ -116,22 +50,14 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
         <Callout
           ink="warning"
           icon="alert-circle-outline"
-          text={`The idea “${double.title}” is already claimed. Check that it is not the same gift.`}
+          text={`The idea ${quoted(double.title)} is already claimed. Check that it is not the same gift.`}
         />
       )}
-      {gift.note && <Txt selectable>{gift.note}</Txt>}
-      {url && (
-        <RowGroup>
-          <LinkRow
-            icon="open-outline"
-            title="Open link"
-            detail={hostOf(url)}
-            onPress={() => openOutside(url)}
-          />
-        </RowGroup>
+      <WishDetails wish={gift} />
+      {!claim && <ActionButton title="Claim" busy={actions.isBusy(gift.id)} onPress={() => onClaim(gift)} />}
+      {claim?.mine && (
+        <ClaimControls claim={asMyClaim(gift, claim, owner)} actions={actions} onClose={onClose} />
       )}
-      {!claim && <ActionButton title="Claim" busy={actions.isBusy(gift)} onPress={() => onClaim(gift)} />}
-      {claim?.mine && <MyClaimControls {...props} claim={claim} />}
       {(isIdea(gift) ? gift.canEdit : asParent) && (
         <ActionButton
           title={isIdea(gift) ? "Edit idea" : "Edit wish"}
@@ -145,6 +71,5 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: RADIUS.card },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
 });

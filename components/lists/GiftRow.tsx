@@ -1,35 +1,34 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { CheckMark } from "@/components/ui/RoundCheck";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
-import { SPACE } from "@/constants/metrics";
 import { feelTap } from "@/lib/haptics";
 import { AudienceBadge } from "./AudienceBadge";
-import { ClaimBadges } from "./ClaimBadges";
-import { audienceOf, isIdea, type Gift } from "./gifts";
+import { ClaimBadge } from "./ClaimBadge";
+import { audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
 import { audienceMark, claimState } from "./listWords";
-import type { ClaimActions } from "./useClaimActions";
+import { RowButton } from "./RowButton";
 import { WishCard } from "./WishCard";
 
 interface GiftRowProps {
   gift: Gift;
   /** It is free, but a claimed idea sounds like the same thing. */
   mayBeDouble: boolean;
-  actions: ClaimActions;
+  busy: boolean;
   onOpen: (gift: Gift) => void;
   onClaim: (gift: Gift) => void;
+  onPurchased: (gift: Gift, purchased: boolean) => void;
 }
 
 const DOUBLE_WARNING = "May be a double";
 
-function PurchasedCheck({ gift, actions }: Pick<GiftRowProps, "gift" | "actions">): ReactNode {
+function PurchasedCheck({ gift, onPurchased }: Pick<GiftRowProps, "gift" | "onPurchased">): ReactNode {
   const purchased = gift.claim?.status === "purchased";
   const toggle = (): void => {
     feelTap();
-    actions.setPurchased(gift, !purchased);
+    onPurchased(gift, !purchased);
   };
   return (
     <Tappable
@@ -48,28 +47,20 @@ function PurchasedCheck({ gift, actions }: Pick<GiftRowProps, "gift" | "actions"
 }
 
 /** A wish or an idea as a giver sees it. */
-export function GiftRow({ gift, mayBeDouble, actions, onOpen, onClaim }: GiftRowProps): ReactNode {
+export function GiftRow({ gift, mayBeDouble, busy, onOpen, onClaim, onPurchased }: GiftRowProps): ReactNode {
   const { claim } = gift;
   const audience = audienceOf(gift);
 
   function badges(): ReactNode {
-    if (claim) return <ClaimBadges claim={claim} />;
+    if (claim) return <ClaimBadge claim={claim} />;
     if (mayBeDouble) return <Tag text={DOUBLE_WARNING} icon="alert-circle-outline" ink="warning" />;
     return audience && <AudienceBadge groupIds={audience} />;
   }
 
   function action(): ReactNode {
-    if (claim) return claim.mine ? <PurchasedCheck gift={gift} actions={actions} /> : null;
+    if (claim) return claim.mine ? <PurchasedCheck gift={gift} onPurchased={onPurchased} /> : null;
     return (
-      <ActionButton
-        title="Claim"
-        label={`Claim ${gift.title}`}
-        look="outline"
-        compact
-        busy={actions.isBusy(gift)}
-        onPress={() => onClaim(gift)}
-        style={styles.claim}
-      />
+      <RowButton title="Claim" label={`Claim ${gift.title}`} busy={busy} onPress={() => onClaim(gift)} />
     );
   }
 
@@ -83,11 +74,11 @@ export function GiftRow({ gift, mayBeDouble, actions, onOpen, onClaim }: GiftRow
         .join(", ")}
       press={{ onPress: () => onOpen(gift) }}
       action={action()}
+      remark={isPurchasedByAnother(gift) ? "Purchased" : undefined}
     />
   );
 }
 
 const styles = StyleSheet.create({
   check: { alignItems: "center", justifyContent: "center", gap: 2 },
-  claim: { paddingHorizontal: SPACE.xs },
 });

@@ -1,14 +1,17 @@
 import type { GiverList, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useClaimActions } from "@/components/claims/useClaimActions";
 import { SEARCH_FROM } from "@/components/groups/nameSearch";
 import { Blank } from "@/components/ui/Blank";
 import { Chips } from "@/components/ui/Chips";
+import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { InlineSwitch } from "@/components/ui/Rows";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
+import { quoted } from "@/components/wishes/quoted";
 import { SPACE, TARGET } from "@/constants/metrics";
 import { refuseIfOffline } from "@/lib/connectivity";
 import { changePreferences, usePreferences } from "@/lib/preferences";
@@ -17,7 +20,6 @@ import { GiftDetail } from "./GiftDetail";
 import { GiftRow } from "./GiftRow";
 import { giftsOf, isIdea, type Gift } from "./gifts";
 import { doubleFinder } from "./likelyDoubles";
-import { useClaimActions } from "./useClaimActions";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
 import { WishScroller, type ListSurround } from "./WishScroller";
 
@@ -54,7 +56,7 @@ function ClaimStyleLine({ owner, asParent }: { owner: Person; asParent: boolean 
   return (
     <View style={styles.promise}>
       <Glyph name="shield-checkmark-outline" size={18} ink="muted" />
-      <Txt kind="detail" ink="muted" numberOfLines={2} style={styles.promiseText}>
+      <Txt kind="detail" ink="muted" numberOfLines={2} style={column.fill}>
         {asParent ? "As a parent, you see every claim." : `Claims stay hidden from ${owner.name}.`}
       </Txt>
     </View>
@@ -74,7 +76,8 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   const gifts = giftsOf(list);
   const doubleOf = doubleFinder(list.ideas);
   const { filter, chooseFilter, shown } = useGiftFilter(gifts);
-  const actions = useClaimActions(owner.id);
+  const actions = useClaimActions();
+  const forOwner = (item: Gift) => ({ item, recipient: owner });
   const { claimAnonymously } = usePreferences();
   // One sheet for both steps, because iOS cannot present a second while the first closes.
   const [sheet, setSheet] = useState<{ giftId: string; step: "detail" | "firstClaim" } | null>(null);
@@ -83,14 +86,14 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   if (sheet && !opened) close();
 
   function claim(gift: Gift): void {
-    if (claimAnonymously !== undefined) actions.claim(gift, claimAnonymously);
+    if (claimAnonymously !== undefined) actions.claim(forOwner(gift), claimAnonymously);
     else if (!refuseIfOffline()) setSheet({ giftId: gift.id, step: "firstClaim" });
   }
 
   function claimFirst(gift: Gift, anonymous: boolean): void {
     changePreferences({ claimAnonymously: anonymous });
     close();
-    actions.claim(gift, anonymous);
+    actions.claim(forOwner(gift), anonymous);
   }
 
   // A parent has tools of their own above a short list.
@@ -107,7 +110,9 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             {header}
             {offersFilters && (
               <View style={styles.filters}>
-                <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
+                <View style={styles.chips}>
+                  <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
+                </View>
                 {besideFilters}
               </View>
             )}
@@ -127,8 +132,9 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             <GiftRow
               gift={gift}
               mayBeDouble={doubleOf(gift) !== undefined}
-              actions={actions}
+              busy={actions.isBusy(gift.id)}
               onClaim={claim}
+              onPurchased={(bought, purchased) => actions.setPurchased(forOwner(bought), purchased)}
               onOpen={({ id }) => setSheet({ giftId: id, step: "detail" })}
             />
           </View>
@@ -137,7 +143,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
       {opened && (
         <Sheet
           visible
-          title={sheet?.step === "detail" ? opened.title : `Claim “${opened.title}”`}
+          title={sheet?.step === "detail" ? opened.title : `Claim ${quoted(opened.title)}`}
           onClose={close}
         >
           {sheet?.step === "detail" ? (
@@ -161,7 +167,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+  chips: { maxWidth: "100%" },
   promise: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TARGET },
-  promiseText: { flex: 1 },
   ideas: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });

@@ -29,7 +29,9 @@ interface ListPaneProps {
   ownerId: string;
   /** The group that the list was opened from, which a nudge is sent through. */
   groupId?: string;
-  /** Makes it the My list tab: a large title, with this beneath it. */
+  /** A tab's large title, which for the viewer's own list is "My list". */
+  large?: boolean;
+  /** Beneath the title. */
   switcher?: ReactNode;
 }
 
@@ -51,7 +53,7 @@ function AddIdea({ onPress }: { onPress: () => void }): ReactNode {
   return <ActionButton title="Add idea" look="quiet" compact style={styles.addIdea} {...button} />;
 }
 
-export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNode {
+export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): ReactNode {
   const isMine = useMe().id === ownerId;
   const query = useShownList(ownerId);
   const children = useChildren();
@@ -60,7 +62,6 @@ export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNo
   const list = query.data;
   const name = list?.owner.name ?? child?.name ?? "Wish list";
   const isNarrow = useIsNarrow();
-  const onTab = switcher !== undefined;
   useSystemBack(use(BackAction));
 
   const addButton = manages ? (
@@ -85,10 +86,10 @@ export function ListPane({ ownerId, groupId, switcher }: ListPaneProps): ReactNo
   return (
     <View style={column.fill}>
       <ScreenHeader
-        large={onTab}
-        title={onTab && isMine ? "My list" : name}
-        subtitle={list && !onTab ? listSummary(list) : undefined}
-        leading={list && !onTab && !isNarrow && <Portrait person={list.owner} size={40} />}
+        large={large}
+        title={large && isMine ? "My list" : name}
+        subtitle={list && !large ? listSummary(list) : undefined}
+        leading={list && !large && !isNarrow && <Portrait person={list.owner} size={40} />}
         actions={list && addButton}
       />
       {switcher}

@@ -1,7 +1,15 @@
+import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { column } from "@/components/ui/column";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
+
+export interface ListModeProps {
+  ownerId: string;
+  wishes: Wish[];
+  onDone: () => void;
+}
 
 interface ModeBarProps {
   /** What to do in this mode. */
@@ -10,11 +18,11 @@ interface ModeBarProps {
   children: ReactNode;
 }
 
-/** Stands in the quick-add bar's place while a list is reordered or ticked off. */
+/** Stands in the quick-add bar's place while a list is reordered or ticked off. Like a header, it grows little. */
 export function ModeBar({ hint, children }: ModeBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      <Txt kind="detail" ink="muted" style={styles.hint}>
+      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.3} style={column.fill}>
         {hint}
       </Txt>
       {children}
@@ -30,5 +38,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.sm,
   },
-  hint: { flex: 1 },
 });

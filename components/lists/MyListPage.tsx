@@ -14,7 +14,11 @@ export function MyListPage(): ReactNode {
   const ownerId = child && !isGone ? child : me.id;
   return (
     <Page title="My list">
-      <ListPane ownerId={ownerId} switcher={<ListSwitcher ownerId={ownerId} myChildren={children ?? []} />} />
+      <ListPane
+        ownerId={ownerId}
+        large
+        switcher={<ListSwitcher ownerId={ownerId} myChildren={children ?? []} />}
+      />
     </Page>
   );
 }

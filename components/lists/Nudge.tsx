@@ -3,6 +3,8 @@ import { LIMITS } from "@shared/limits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { column } from "@/components/ui/column";
+import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useNudge } from "@/hooks/lists";
@@ -48,9 +50,10 @@ export function NudgeButton({ list, groupId, quiet }: NudgeProps & { quiet?: boo
 }
 
 export function NudgeLine(props: NudgeProps): ReactNode {
+  const stacked = useIsLargeText();
   return (
-    <View style={styles.line}>
-      <Txt kind="detail" ink="muted" style={styles.words}>
+    <View style={[styles.line, !stacked && styles.sideBySide]}>
+      <Txt kind="detail" ink="muted" style={!stacked && column.fill}>
         {`Not much to choose from? Ask ${readerOf(props.list)} for more wishes.`}
       </Txt>
       <NudgeButton {...props} />
@@ -61,11 +64,9 @@ export function NudgeLine(props: NudgeProps): ReactNode {
 const styles = StyleSheet.create({
   quiet: { paddingHorizontal: 0 },
   line: {
-    flexDirection: "row",
-    alignItems: "center",
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  words: { flex: 1 },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
 });

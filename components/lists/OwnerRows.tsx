@@ -1,6 +1,7 @@
 import type { OwnerList } from "@shared/api";
 import type { ReactNode } from "react";
 import { Glyph } from "@/components/ui/Glyph";
+import { useIsLargeText } from "@/components/ui/room";
 import { AudienceBadge } from "./AudienceBadge";
 import { openEditor } from "./addresses";
 import { audienceMark } from "./listWords";
@@ -9,6 +10,7 @@ import { WishScroller, type ListSurround } from "./WishScroller";
 
 /** A list as its owner sees it. Neither its type nor its rows have a place for a claim. */
 export function OwnerRows({ list, ...surround }: ListSurround & { list: OwnerList }): ReactNode {
+  const largeText = useIsLargeText();
   return (
     <WishScroller
       {...surround}
@@ -19,7 +21,7 @@ export function OwnerRows({ list, ...surround }: ListSurround & { list: OwnerLis
           badges={wish.groupIds && <AudienceBadge groupIds={wish.groupIds} />}
           state={audienceMark(wish.groupIds)}
           press={{ onPress: () => openEditor({ ownerId: list.owner.id, itemId: wish.id }) }}
-          mark={<Glyph name="chevron-forward" size={18} ink="muted" />}
+          mark={!largeText && <Glyph name="chevron-forward" size={18} ink="muted" />}
         />
       )}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
+import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/useTypedForm";
 
 interface PositionSheetProps {
@@ -29,7 +30,7 @@ export function PositionSheet({ title, count, onMove, onClose }: PositionSheetPr
     onSubmit: async ({ index }) => moveTo(index),
   });
   return (
-    <Sheet visible title={`Move “${title}”`} onClose={onClose}>
+    <Sheet visible title={`Move ${quoted(title)}`} onClose={onClose}>
       <TextField label="Position" hint={`From 1 to ${count}.`} inputMode="numeric" {...form.field("index")} />
       <ActionButton title="Move" onPress={form.submit} />
       <ActionButton title="Move to the top" icon="arrow-up" look="quiet" onPress={() => moveTo(0)} />

@@ -6,6 +6,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { InputBox } from "@/components/ui/InputBox";
+import { useIsLargeText } from "@/components/ui/room";
+import { quoted } from "@/components/wishes/quoted";
 import { SPACE } from "@/constants/metrics";
 import { useAddWish } from "@/hooks/wishes";
 import { refuseIfOffline } from "@/lib/connectivity";
@@ -24,6 +26,7 @@ interface Unsaved {
 /** A title or a shop's text, then Enter. The bar empties at once for the next wish; a failure brings the text back. */
 export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
   const addWish = useAddWish();
+  const largeText = useIsLargeText();
   const input = useRef<TextInput>(null);
   const lastSend = useRef<Promise<void>>(undefined);
   const [text, setText] = useState("");
@@ -61,7 +64,7 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
       <InputBox
         ref={input}
         label="Add a wish"
-        placeholder="Add a wish or paste a link"
+        placeholder={largeText ? "Add a wish" : "Add a wish or paste a link"}
         enterKeyHint="done"
         value={text}
         invalid={problem !== undefined}
@@ -85,7 +88,7 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
         <Callout
           key={typed}
           ink="danger"
-          text={`“${splitQuickWish(typed).title}” wasn't added. ${cause}`}
+          text={`${quoted(splitQuickWish(typed).title)} wasn't added. ${cause}`}
           action={
             <View style={styles.choices}>
               <ActionButton title="Retry" look="quietDestructive" compact onPress={() => add(typed)} />

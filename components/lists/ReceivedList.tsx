@@ -1,13 +1,12 @@
 import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { Loaded } from "@/components/ui/Loaded";
-import { SPACE } from "@/constants/metrics";
+import { quoted } from "@/components/wishes/quoted";
 import { useReceivedWishes } from "@/hooks/lists";
 import { useSetReceived } from "@/hooks/wishes";
 import { showToast } from "@/lib/toast";
+import { RowButton } from "./RowButton";
 import { WishCard } from "./WishCard";
 import { WishScroller } from "./WishScroller";
 
@@ -24,7 +23,7 @@ export function ReceivedList({ ownerId }: { ownerId: string }): ReactNode {
   const setReceived = useSetReceived();
   const restore = ({ id, title }: Wish): void =>
     setReceived.attempt({ ownerId, itemId: id, received: false }, () =>
-      showToast(`“${title}” is back on the list`),
+      showToast(`${quoted(title)} is back on the list`),
     );
 
   return (
@@ -37,14 +36,11 @@ export function ReceivedList({ ownerId }: { ownerId: string }): ReactNode {
             <WishCard
               wish={wish}
               action={
-                <ActionButton
+                <RowButton
                   title="Restore"
                   label={`Restore ${wish.title}`}
-                  look="outline"
-                  compact
                   busy={setReceived.pendingInput?.itemId === wish.id}
                   onPress={() => restore(wish)}
-                  style={styles.restore}
                 />
               }
             />
@@ -54,5 +50,3 @@ export function ReceivedList({ ownerId }: { ownerId: string }): ReactNode {
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({ restore: { paddingHorizontal: SPACE.xs } });

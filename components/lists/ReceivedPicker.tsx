@@ -1,26 +1,21 @@
-import type { Wish } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { useIsLargeText } from "@/components/ui/room";
 import { CheckMark } from "@/components/ui/RoundCheck";
 import { SPACE } from "@/constants/metrics";
 import { useMarkReceived } from "@/hooks/lists";
 import { showToast } from "@/lib/toast";
 import { openReceived } from "./addresses";
 import { wishCount } from "./listWords";
-import { ModeBar } from "./ModeBar";
+import { ModeBar, type ListModeProps } from "./ModeBar";
 import { WishCard } from "./WishCard";
 import { WishScroller } from "./WishScroller";
-
-export interface ListModeProps {
-  ownerId: string;
-  wishes: Wish[];
-  onDone: () => void;
-}
 
 /** Ticks off one or several wishes after the occasion. */
 export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
   const markReceived = useMarkReceived(ownerId);
+  const largeText = useIsLargeText();
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const allIds = wishes.map(({ id }) => id);
   const chosenIds = allIds.filter((id) => ticked.has(id));
@@ -58,10 +53,12 @@ export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): Reac
           title={allChosen ? "None" : "All"}
           label={allChosen ? "Select none" : "Select all"}
           look="quiet"
+          compact
           onPress={() => setTicked(new Set(allChosen ? [] : allIds))}
         />
         <ActionButton
           title={chosenIds.length > 0 ? `Mark ${chosenIds.length} as received` : "Mark as received"}
+          compact={largeText}
           disabled={chosenIds.length === 0}
           busy={markReceived.isPending}
           onPress={finish}

@@ -1,9 +1,11 @@
 import type { Wish } from "@shared/api";
 import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { Panel } from "@/components/ui/Panel";
+import { useIsLargeText } from "@/components/ui/room";
 import { Tappable } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE, TARGET } from "@/constants/metrics";
@@ -26,6 +28,7 @@ export function ReorderRow({
   onMove,
   onPlace,
 }: ReorderRowProps): ReactNode {
+  const sideBySide = !useIsLargeText();
   return (
     <Panel flush style={styles.row}>
       <Handle>
@@ -36,29 +39,31 @@ export function ReorderRow({
       <Tappable
         label={`${title}, position ${index + 1} of ${count}. Choose a position`}
         onPress={onPlace}
-        style={styles.words}
+        style={[styles.words, sideBySide && styles.line]}
       >
         <Txt kind="label" ink="muted">
           {index + 1}
         </Txt>
-        <Txt kind="strong" numberOfLines={2} style={styles.title}>
+        <Txt kind="strong" numberOfLines={2} style={sideBySide && column.fill}>
           {title}
         </Txt>
       </Tappable>
-      <GlyphButton
-        icon="arrow-up"
-        ink="accent"
-        label={`Move ${title} up`}
-        disabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <GlyphButton
-        icon="arrow-down"
-        ink="accent"
-        label={`Move ${title} down`}
-        disabled={index === count - 1}
-        onPress={() => onMove(index + 1)}
-      />
+      <View style={sideBySide && styles.arrows}>
+        <GlyphButton
+          icon="arrow-up"
+          ink="accent"
+          label={`Move ${title} up`}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <GlyphButton
+          icon="arrow-down"
+          ink="accent"
+          label={`Move ${title} down`}
+          disabled={index === count - 1}
+          onPress={() => onMove(index + 1)}
+        />
+      </View>
     </Panel>
   );
 }
@@ -66,6 +71,7 @@ export function ReorderRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.xs },
   handle: { width: TARGET, height: 56, alignItems: "center", justifyContent: "center" },
-  words: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  title: { flex: 1 },
+  words: { flex: 1, justifyContent: "center", paddingVertical: SPACE.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  arrows: { flexDirection: "row" },
 });

@@ -1,14 +1,14 @@
-import { lazy, Suspense, useState, type ReactNode } from "react";
+import { lazy, Suspense, use, useState, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { ColumnMargin } from "@/components/ui/ScreenBody";
 import { Spinner } from "@/components/ui/Spinner";
 import { useReorderWishes } from "@/hooks/lists";
 import { refuseIfOffline, useIsOffline } from "@/lib/connectivity";
 import { feelTap } from "@/lib/haptics";
 import { ChipStrip } from "./ChipStrip";
-import { ModeBar } from "./ModeBar";
+import { ModeBar, type ListModeProps } from "./ModeBar";
 import { PositionSheet } from "./PositionSheet";
-import type { ListModeProps } from "./ReceivedPicker";
 import { ReorderRow } from "./ReorderRow";
 
 const DragList = lazy(() => import("./DragList"));
@@ -25,6 +25,7 @@ const stretchesOf = (count: number): { value: string; label: string }[] =>
 /** Reorders by dragging, by arrows, or by typing a position. Each move is saved as it is made. */
 export function Reordering({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
   const reorder = useReorderWishes(ownerId);
+  const margin = use(ColumnMargin);
   const offline = useIsOffline();
   const [indexInView, setIndexInView] = useState(0);
   const [placingId, setPlacingId] = useState<string>();
@@ -58,6 +59,7 @@ export function Reordering({ ownerId, wishes, onDone }: ListModeProps): ReactNod
           key={first}
           wishes={wishes.slice(first, first + STRETCH)}
           enabled={!offline}
+          margin={margin}
           renderRow={(wish, index, Handle) => (
             <ReorderRow
               wish={wish}

@@ -1,12 +1,13 @@
 import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
 import { useIsLargeText } from "@/components/ui/room";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
+import { Tag } from "@/components/ui/Tag";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
@@ -24,21 +25,26 @@ interface WishCardProps {
   press?: Pick<TappableProps, "onPress" | "role" | "checked">;
   /** A control of its own at the right edge. Null keeps its place, so that the title wraps the same without it. */
   action?: ReactNode;
+  /** A word in the place that a null action keeps. */
+  remark?: string;
   /** In place of an action, a drawing that is part of the body. */
   mark?: ReactNode;
 }
 
-const THUMB = 52;
+const THUMB = { roomy: 52, narrow: 40 };
 const ACTION_WIDTH = 72;
 const PADDING = 9;
 const BADGE_PADDING = 8;
-const STACKED_ACTION_HEIGHT = 52;
 
 function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): ReactNode {
   const palette = usePalette();
+  const size = useIsNarrow() ? THUMB.narrow : THUMB.roomy;
   const ink = isIdea ? "warning" : "accent";
   return (
-    <View aria-hidden style={[styles.thumb, { backgroundColor: palette.tint[ink] }]}>
+    <View
+      aria-hidden
+      style={[styles.thumb, { width: size, height: size, backgroundColor: palette.tint[ink] }]}
+    >
       <Glyph name={isIdea ? "bulb-outline" : "gift-outline"} ink={ink} />
       {wish.photoUrl && (
         <ServerPhoto path={thumbnailOf(wish.photoUrl)} label="" style={StyleSheet.absoluteFill} />
@@ -47,79 +53,126 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
   );
 }
 
-/** One compact row. It knows nothing of claims, and is as tall with badges and an action as without. */
-export function WishCard({ wish, isIdea, badges, state, press, action, mark }: WishCardProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrow();
-  // In large text the title takes the whole width, and the action shares the last line.
-  const stacked = useIsLargeText();
-  const scale = Math.min(Math.max(fontScale, 1), 2);
-  const slot = action === undefined ? 0 : ACTION_WIDTH * Math.min(scale, 1.5);
-  const lastLineHeight = TYPE.badge.lineHeight * scale + BADGE_PADDING;
-  const actionBelow = stacked && action !== undefined;
-  const hasLastLine = Boolean(badges) || wish.note !== null || actionBelow;
-  const thumbnail = (wish.photoUrl !== null || !isNarrow) && <Thumbnail wish={wish} isIdea={isIdea} />;
-  const host = wish.url && hostOf(wish.url);
-  const note = wish.note?.replace(/\s+/g, " ");
+function Headline({ wish, lines }: { wish: Wish; lines: number }): ReactNode {
+  const { title, priceText, url } = wish;
+  return (
+    <View style={column.fill}>
+      <Txt kind="strong" numberOfLines={lines}>
+        {title}
+      </Txt>
+      {(priceText || url) && (
+        <Txt kind="detail" ink="muted" numberOfLines={1}>
+          {priceText && <Txt kind="label">{priceText}</Txt>}
+          {priceText && url && " · "}
+          {url && hostOf(url)}
+        </Txt>
+      )}
+    </View>
+  );
+}
 
+const noteOf = ({ note }: Wish): string | undefined => note?.replace(/\s+/g, " ");
+
+function Body({ wish, isIdea, state, press, mark, children }: PropsWithChildren<WishCardProps>): ReactNode {
+  const { title, priceText, url } = wish;
+  const spoken = [title, isIdea && "idea", priceText, url && hostOf(url), noteOf(wish), state];
   const content = (
     <>
-      {!stacked && thumbnail}
-      <View style={[styles.words, !hasLastLine && { paddingVertical: lastLineHeight / 2 }]}>
-        <View style={[styles.head, !stacked && { marginRight: slot }]}>
-          {stacked && thumbnail}
-          <View style={column.fill}>
-            <Txt kind="strong" numberOfLines={stacked ? 3 : 2}>
-              {wish.title}
-            </Txt>
-            {(wish.priceText || host) && (
-              <Txt kind="detail" ink="muted" numberOfLines={1}>
-                {wish.priceText && <Txt kind="label">{wish.priceText}</Txt>}
-                {wish.priceText && host && " · "}
-                {host}
-              </Txt>
-            )}
-          </View>
-        </View>
-        {hasLastLine && (
-          <View
-            style={[
-              styles.lastLine,
-              { height: lastLineHeight },
-              action !== null && { marginRight: slot },
-              actionBelow && { marginVertical: (STACKED_ACTION_HEIGHT - lastLineHeight) / 2 },
-            ]}
-          >
-            {badges ? <View style={[styles.badges, { height: lastLineHeight }]}>{badges}</View> : null}
-            {note && (
-              <Txt
-                kind="detail"
-                ink="muted"
-                numberOfLines={1}
-                style={[styles.note, { lineHeight: lastLineHeight / scale }]}
-              >
-                {note}
-              </Txt>
-            )}
-          </View>
-        )}
-      </View>
+      {children}
       {mark}
     </>
   );
-  const label = [wish.title, isIdea && "idea", wish.priceText, host, note, state].filter(Boolean).join(", ");
+  if (!press) return <View style={styles.body}>{content}</View>;
+  return (
+    <Tappable label={spoken.filter(Boolean).join(", ")} style={styles.body} {...press}>
+      {content}
+    </Tappable>
+  );
+}
+
+/** As tall with badges and an action as without, so that a claim moves nothing. */
+function CompactCard(props: WishCardProps): ReactNode {
+  const { wish, isIdea, badges, action, remark } = props;
+  const scale = Math.max(useWindowDimensions().fontScale, 1);
+  const showsPicture = !useIsNarrow() || wish.photoUrl !== null;
+  const slot = action === undefined ? 0 : ACTION_WIDTH * scale;
+  const height = TYPE.badge.lineHeight * scale + BADGE_PADDING;
+  const hasLastLine = Boolean(badges) || wish.note !== null;
+  return (
+    <>
+      <Body {...props}>
+        {showsPicture && <Thumbnail wish={wish} isIdea={isIdea} />}
+        <View style={[column.fill, !hasLastLine && { paddingVertical: height / 2 }]}>
+          <View style={styles.head}>
+            <Headline wish={wish} lines={2} />
+            <View style={[styles.slot, { width: slot }]}>
+              {remark && (
+                <Txt kind="badge" ink="success" centered>
+                  {remark}
+                </Txt>
+              )}
+            </View>
+          </View>
+          {hasLastLine && (
+            <View style={[styles.lastLine, { height }, action !== null && { marginRight: slot }]}>
+              {badges ? <View style={[styles.badges, { height }]}>{badges}</View> : null}
+              {wish.note && (
+                <Txt
+                  kind="detail"
+                  ink="muted"
+                  numberOfLines={1}
+                  style={[styles.note, { lineHeight: height / scale }]}
+                >
+                  {noteOf(wish)}
+                </Txt>
+              )}
+            </View>
+          )}
+        </View>
+      </Body>
+      {action && <View style={[styles.actionBeside, { width: slot }]}>{action}</View>}
+    </>
+  );
+}
+
+/** For large text: the title has the whole width, and the line beneath wraps rather than cut a badge short. */
+function StackedCard(props: WishCardProps): ReactNode {
+  const { wish, isIdea, badges, action, remark } = props;
+  return (
+    <>
+      <Body {...props}>
+        <View style={column.fill}>
+          <View style={[styles.head, styles.spaced]}>
+            {wish.photoUrl && <Thumbnail wish={wish} isIdea={isIdea} />}
+            <Headline wish={wish} lines={3} />
+          </View>
+          {wish.note && (
+            <Txt kind="detail" ink="muted" numberOfLines={1}>
+              {noteOf(wish)}
+            </Txt>
+          )}
+        </View>
+      </Body>
+      {(Boolean(badges) || action !== undefined) && (
+        <View style={[styles.foot, action !== undefined && styles.footForAction]}>
+          {/* The body's label already says these. */}
+          <View aria-hidden style={styles.wrappingBadges}>
+            {badges}
+            {remark && <Tag text={remark} ink="success" />}
+          </View>
+          {action && <View style={styles.actionBelow}>{action}</View>}
+        </View>
+      )}
+    </>
+  );
+}
+
+/** One row of a list. It knows nothing of claims. */
+export function WishCard(props: WishCardProps): ReactNode {
+  const Card = useIsLargeText() ? StackedCard : CompactCard;
   return (
     <Panel flush style={styles.card}>
-      {press ? (
-        <Tappable label={label} style={styles.body} {...press}>
-          {content}
-        </Tappable>
-      ) : (
-        <View style={styles.body}>{content}</View>
-      )}
-      {action && (
-        <View style={[styles.action, stacked ? styles.below : styles.beside, { width: slot }]}>{action}</View>
-      )}
+      <Card {...props} />
     </Panel>
   );
 }
@@ -135,26 +188,34 @@ const styles = StyleSheet.create({
     paddingRight: PADDING + SPACE.xs,
     borderRadius: RADIUS.card,
   },
-  thumb: {
-    width: THUMB,
-    height: THUMB,
-    borderRadius: RADIUS.control,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-  },
-  words: { flex: 1 },
-  head: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  thumb: { borderRadius: RADIUS.control, alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  head: { flexDirection: "row", alignItems: "center" },
+  spaced: { gap: SPACE.md },
+  // In line with the actions, which lie outside the body's padding.
+  slot: { left: SPACE.xs },
   // A note with no room for a few words beside the badges wraps out of sight.
   lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
-  badges: { flexDirection: "row", gap: SPACE.xs, maxWidth: "100%", paddingTop: 2 },
+  badges: { flexDirection: "row", maxWidth: "100%", paddingTop: 2 },
   note: { flexGrow: 1, flexBasis: 170 },
-  action: {
+  actionBeside: {
     position: "absolute",
+    top: 0,
     right: PADDING,
+    bottom: 0,
     justifyContent: "center",
     pointerEvents: "box-none",
   },
-  beside: { top: 0, bottom: 0 },
-  below: { bottom: PADDING, height: STACKED_ACTION_HEIGHT },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: SPACE.xs,
+    marginTop: -SPACE.xs,
+    marginHorizontal: SPACE.md,
+    marginBottom: PADDING,
+  },
+  footForAction: { minHeight: 52 },
+  wrappingBadges: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, maxWidth: "100%" },
+  actionBelow: { minWidth: ACTION_WIDTH, marginLeft: "auto" },
 });

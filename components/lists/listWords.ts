@@ -1,15 +1,22 @@
 import { isGiverList, type Claim, type OwnWish, type Wish, type WishList } from "@shared/api";
 import { hostOf } from "@shared/input/link";
-import { counted } from "@/components/groups/groupWords";
+import { counted, inOneLine } from "@/components/groups/groupWords";
 import { nameMatcher } from "@/components/groups/nameSearch";
 
 export const wishCount = (count: number): string => counted(count, "wish", "wishes");
 
-export function listSummary(list: WishList): string {
-  if (list.items.length === 0) return "No wishes yet";
-  const count = wishCount(list.items.length);
-  if (!isGiverList(list)) return count;
-  return `${count} · ${list.items.filter(({ claim }) => !claim).length.toLocaleString("en")} available`;
+/** "5 wishes" and, for a giver, "3 available". */
+export function wishesInWords(count: number, available: number | undefined): string[] {
+  if (count === 0) return ["No wishes yet"];
+  if (available === undefined) return [wishCount(count)];
+  return [wishCount(count), available === 0 ? "all claimed" : `${available.toLocaleString("en")} available`];
+}
+
+/** Nothing for an empty list, which says so itself. */
+export function listSummary(list: WishList): string | undefined {
+  if (list.items.length === 0) return undefined;
+  const available = isGiverList(list) ? list.items.filter(({ claim }) => !claim).length : undefined;
+  return inOneLine(wishesInWords(list.items.length, available));
 }
 
 /** What a claim's badge shows, and what a screen reader says for it. */

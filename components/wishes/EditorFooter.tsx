@@ -6,6 +6,7 @@ import { useDeleteWish, useSetReceived } from "@/hooks/wishes";
 import { askToConfirm } from "@/lib/confirmation";
 import { refuseIfOffline } from "@/lib/connectivity";
 import type { ItemKind } from "./editorSubject";
+import { quoted } from "./quoted";
 
 interface EditorFooterProps {
   ownerId: string;
@@ -31,19 +32,19 @@ export function EditorFooter({ ownerId, kind, item, hasEdits, run, onDone }: Edi
   async function askToDelete(): Promise<void> {
     if (refuseIfOffline()) return;
     const confirmed = await askToConfirm({
-      title: `Delete “${item.title}”?`,
+      title: `Delete ${quoted(item.title)}?`,
       message: DELETION_WARNING[kind],
       confirmLabel: `Delete ${kind}`,
       destructive: true,
     });
-    if (confirmed) run(() => deleteWish.send(target).then(() => onDone(`“${item.title}” deleted`)));
+    if (confirmed) run(() => deleteWish.send(target).then(() => onDone(`${quoted(item.title)} deleted`)));
   }
 
   const markReceived = (): void =>
     run(() =>
       setReceived
         .send({ ...target, received: true })
-        .then(() => onDone(`“${item.title}” marked as received`)),
+        .then(() => onDone(`${quoted(item.title)} marked as received`)),
     );
 
   return (

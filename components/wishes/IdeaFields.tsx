@@ -1,5 +1,6 @@
 import type { Person } from "@shared/api";
 import type { ReactNode } from "react";
+import { whoSeesTheName } from "@/components/claims/claimWords";
 import { Callout } from "@/components/ui/Callout";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { usePreferences } from "@/lib/preferences";
@@ -25,7 +26,6 @@ interface IdeaKindFieldProps {
 /** A new idea is a suggestion, or is claimed and purchased from the start. */
 export function IdeaKindField({ owner, claim, onChange, disabled }: IdeaKindFieldProps): ReactNode {
   const { claimAnonymously = false } = usePreferences();
-  const parentsSee = owner.type === "child" ? " Parents always see your name." : "";
   return (
     <RowGroup>
       <CheckRow
@@ -47,7 +47,7 @@ export function IdeaKindField({ owner, claim, onChange, disabled }: IdeaKindFiel
       {claim && (
         <SwitchRow
           title="Anonymous"
-          detail={`Other givers ${claim.anonymous ? "don't see" : "see"} that you bought it.${parentsSee}`}
+          detail={whoSeesTheName(claim.anonymous, owner)}
           checked={claim.anonymous}
           disabled={disabled}
           onChange={(anonymous) => onChange({ ...claim, anonymous })}

@@ -47,7 +47,6 @@ export function PhotoField({ savedPath, choice, onChange }: PhotoFieldProps): Re
           look="outline"
           compact
           onPress={() => void pick()}
-          style={styles.pick}
         />
         {hasPhoto && (
           <GlyphButton
@@ -64,7 +63,6 @@ export function PhotoField({ savedPath, choice, onChange }: PhotoFieldProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
   preview: { width: 72, height: 72, borderRadius: RADIUS.control },
-  pick: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { readLink } from "@shared/input/link";
 import { readNote, readPrice, readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
+import { listAddress } from "@/components/lists/addresses";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { TextField } from "@/components/ui/TextField";
@@ -23,7 +24,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
   const [groupIds, setGroupIds] = useState(item?.groupIds ?? null);
   const [claim, setClaim] = useState<Draft["claim"]>();
   const [photo, setPhoto] = useState<Draft["photo"]>();
-  const backTo = { pathname: "/lists/[ownerId]", params: { ownerId: owner.id } } as const;
+  const backTo = listAddress(owner.id);
 
   function finish(message: string): void {
     showToast(message);

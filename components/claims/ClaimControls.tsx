@@ -1,0 +1,62 @@
+import type { MyClaim } from "@shared/api";
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { Txt } from "@/components/ui/Txt";
+import { whoSeesTheName } from "./claimWords";
+import type { ClaimActions } from "./useClaimActions";
+
+export interface ClaimControlsProps {
+  claim: MyClaim;
+  actions: ClaimActions;
+  /** Closes the sheet that holds them. */
+  onClose: () => void;
+  /** One more row. */
+  children?: ReactNode;
+}
+
+/** All that can be done to one's own claim. */
+export function ClaimControls({ claim, actions, onClose, children }: ClaimControlsProps): ReactNode {
+  const purchased = claim.status === "purchased";
+  return (
+    <>
+      <RowGroup>
+        <CheckRow
+          icon="bag-check-outline"
+          title="Purchased"
+          checked={purchased}
+          onChange={(checked) => actions.setPurchased(claim, checked)}
+        />
+        <SwitchRow
+          icon="eye-off-outline"
+          title="Anonymous"
+          detail={whoSeesTheName(claim.anonymous, claim.recipient)}
+          checked={claim.anonymous}
+          onChange={(anonymous) => actions.setAnonymous(claim, anonymous)}
+        />
+        {children}
+      </RowGroup>
+      {claim.isIdea && claim.inSight && (
+        <ActionButton
+          title={claim.given ? "Restore" : "Mark as given"}
+          icon={claim.given ? "arrow-undo-outline" : "gift-outline"}
+          look="outline"
+          busy={actions.isGiving}
+          onPress={() => actions.setGiven(claim, !claim.given, onClose)}
+        />
+      )}
+      {purchased ? (
+        <Txt kind="detail" ink="muted" centered>
+          To unclaim it, untick Purchased first.
+        </Txt>
+      ) : (
+        <ActionButton
+          title="Unclaim"
+          look="quietDestructive"
+          busy={actions.isBusy(claim.item.id)}
+          onPress={() => void actions.unclaim(claim)}
+        />
+      )}
+    </>
+  );
+}
