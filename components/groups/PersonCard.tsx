@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
 import { Portrait } from "@/components/ui/Portrait";
+import { useIsLargeText } from "@/components/ui/room";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
@@ -24,6 +25,8 @@ interface PersonCardProps {
 export function PersonCard(props: PersonCardProps): ReactNode {
   const { person, isAdmin, underParent, remark, selected, onOpen } = props;
   const isChild = person.type === "child";
+  // Initials only repeat the name.
+  const showsPortrait = !useIsLargeText() || person.avatarUrl !== null;
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
   const { wishes, gifts, spoken } = useStanding(person, name);
   return (
@@ -34,7 +37,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
       onPress={() => onOpen(person.id)}
       style={styles.card}
     >
-      <Portrait person={person} size={isChild ? 40 : 48} />
+      {showsPortrait && <Portrait person={person} size={isChild ? 40 : 48} />}
       <View style={[column.fill, styles.words]}>
         <View style={styles.title}>
           <Txt kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>

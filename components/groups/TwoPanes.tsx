@@ -31,7 +31,7 @@ export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps
     Math.max(SIDE.least, Math.round(useWindowDimensions().width * SIDE.share)),
   );
 
-  // A list opened on a phone was pushed over this same screen. One opened beside it has no such twin.
+  // A list opened in a group lies over this same screen. One opened by link, or on Groups, has no such twin.
   const closeList = (): void => {
     const [top, beneath] = [...(navigation.getState()?.routes ?? [])].reverse();
     if (top?.name === beneath?.name) router.back();

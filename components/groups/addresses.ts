@@ -12,4 +12,4 @@ export const groupPageAddress = (groupId: string, page: "activity" | "invite" | 
   params: { groupId },
 });
 
-export const listAddress = (ownerId: string): Href => ({ pathname: "/lists/[ownerId]", params: { ownerId } });
+export { listAddress } from "@/components/lists/addresses";

@@ -53,6 +53,31 @@ for (const [first, second] of [
   });
 }
 
+test("the browser's Back leads from a list to its group, also once two panes have become one", async ({
+  person,
+  open,
+}) => {
+  const [ann, bo, cy] = [await person("Ann"), await person("Bo"), await person("Cy")];
+  const group = await bo.createGroup("Family", [ann, cy]);
+  const page = await open(bo, "/", { size: "tablet" });
+  const member = (name: string) => button(page, `${name}, No wishes yet`);
+  await card(page, "Family").click();
+  await member("Ann").click();
+  await button(page, "Activity").click();
+  await expect(page).toHaveURL(`/groups/${group.id}`);
+  await member("Ann").click();
+  await expect(member("Ann"), "the people are not drawn anew").toBeFocused();
+  await member("Cy").click();
+  await expect(page).toHaveURL(`/groups/${group.id}?person=${cy.id}`);
+
+  await page.setViewportSize(SCREENS.phone);
+  await expect(heading(page, "Family")).toBeHidden();
+  await page.goBack();
+  await expect(heading(page, "Family")).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, "Groups")).toBeVisible();
+});
+
 test("a tablet's home has two panes, and the open list follows into a group", async ({ person, open }) => {
   const [ann, bo] = [await person("Ann"), await person("Bo")];
   await ann.addWish("Blue mug");

@@ -59,5 +59,5 @@ test("a group of 2,000 draws only the people near the screen, and search finds a
 
   await button(page, "Clear").click();
   await button(page, "Settings").click();
-  await expectOnlyNearbyRows(button(page, /^Member \d+, Joined/));
+  await expectOnlyNearbyRows(button(page, /^Member \d+, Member/));
 });

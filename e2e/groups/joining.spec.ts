@@ -56,6 +56,17 @@ test("acceptance check 7: a regenerated code makes the old one not found", async
   await expect(heading(page, "Family")).toBeVisible();
 });
 
+test("the form says so when it could not offer one's children", async ({ person, open, expectFailure }) => {
+  const pat = await person("Pat");
+  await pat.addChild("Kit");
+  expectFailure(500, "/children");
+  const page = await open(pat, "about:blank");
+  await page.route("**/api/children", (route) => route.fulfill({ status: 500 }));
+  await page.goto("/new-group");
+  await expect(shown(page, "none of yours would be shown in this group")).toBeVisible();
+  await expect(button(page, "Retry")).toBeVisible();
+});
+
 test("a group named 🎄 is made, and its whole invitation, pasted, joins it", async ({ person, open }) => {
   const [ann, bo] = [await person("Ann"), await person("Bo")];
   const annPage = await open(ann, "/", { permissions: ["clipboard-read", "clipboard-write"] });

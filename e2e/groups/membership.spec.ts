@@ -1,6 +1,13 @@
+import type { Page } from "@playwright/test";
 import type { Group } from "@shared/api";
-import { expect, expectAccessible, test } from "../support";
+import { expect, expectAccessible } from "../support";
+import { test } from "../support/circle";
 import { button, card, dialog, heading, shown } from "./steps";
+
+async function askToLeave(page: Page): Promise<void> {
+  await button(page, "More options").click();
+  await button(page, "Leave group").click();
+}
 
 test("an admin tells two Sams apart, and the removed one's open app loses the group", async ({
   person,
@@ -16,7 +23,7 @@ test("an admin tells two Sams apart, and the removed one's open app loses the gr
   await expect(shown(samPage, /^Blue mug$/)).toBeVisible();
 
   const page = await open(ann, `/groups/${group.id}/settings`);
-  await expect(button(page, /^Sam, Joined .* at \d\d:\d\d/)).toHaveCount(2);
+  await expect(button(page, /^Sam, Member Joined .* at \d\d:\d\d/)).toHaveCount(2);
   await expectAccessible(page);
   await button(page, /^Sam, .*Parent of Kit$/).click();
   await button(page, "Remove from group").click();
@@ -56,13 +63,19 @@ test("two Sams with nothing else to go by are numbered, and asked to tell themse
   await expect(shown(samPage, /Someone else here|to join$/)).toHaveCount(0);
 });
 
-test("someone who leaves with a gift bought is warned of a double", async ({ person, open }) => {
-  const [ann, bo] = [await person("Ann"), await person("Bo")];
-  const group = await ann.createGroup("Family", [bo]);
+test("names that differ only in an accent or in case are numbered too", async ({ person, open }) => {
+  const [zoe, otherZoe] = [await person("Zoë"), await person("zoe")];
+  const group = await zoe.createGroup("Family", [otherZoe]);
+  await expect(shown(await open(zoe, `/groups/${group.id}`), "Second zoe to join")).toBeVisible();
+});
+
+test("someone who leaves with a gift bought is warned of a double", async ({
+  circle: { ann, bo, group },
+  open,
+}) => {
   await bo.claim(await ann.addWish("Atlas"), { purchased: true });
   const page = await open(bo, `/groups/${group.id}`);
-  await button(page, "More options").click();
-  await button(page, "Leave group").click();
+  await askToLeave(page);
   await expect(dialog(page, "Leave Family?")).toContainText(
     "“Atlas” for Ann. Someone else could buy the same",
   );
@@ -77,15 +90,14 @@ test("the last admin can neither leave nor step down until someone else is an ad
   const group = await ann.createGroup("Family", [bo]);
   const boPage = await open(bo, `/groups/${group.id}`);
   const page = await open(ann, `/groups/${group.id}`);
-  await button(page, "More options").click();
-  await button(page, "Leave group").click();
+  await askToLeave(page);
   await button(dialog(page, "You're the only admin"), "Choose an admin").click();
 
   await button(page, /^Ann \(you\), Admin/).click();
   await expect(dialog(page, "Ann")).toContainText("Make someone else an admin");
   await expect(button(page, "Step down as admin")).toHaveCount(0);
   await page.keyboard.press("Escape");
-  await button(page, /^Bo, Joined/).click();
+  await button(page, "Bo, Member").click();
   await button(page, "Make admin").click();
   await button(dialog(page, "Make Bo an admin?"), "Make admin").click();
   await expect(button(boPage, "Settings")).toBeVisible();
@@ -98,8 +110,7 @@ test("the last admin can neither leave nor step down until someone else is an ad
   await expect(button(page, "Settings")).toHaveCount(0);
 
   expectFailure(404, group.id);
-  await button(page, "More options").click();
-  await button(page, "Leave group").click();
+  await askToLeave(page);
   await button(page, "Leave").click();
   await expect(button(page, "Create a group")).toBeVisible();
   await expect(heading(boPage, "Only you so far")).toBeVisible();
@@ -115,8 +126,7 @@ test("leaving names the claims that will go, and no others", async ({ person, op
 
   expectFailure(404);
   const page = await open(bo, `/groups/${work.id}`);
-  await button(page, "More options").click();
-  await button(page, "Leave group").click();
+  await askToLeave(page);
   await expect(dialog(page, "Leave Work?")).toContainText("“Blue mug” for Ann");
   await expect(dialog(page, "Leave Work?")).not.toContainText(/Scarf|Kite/);
   await button(page, "Leave").click();
@@ -125,12 +135,10 @@ test("leaving names the claims that will go, and no others", async ({ person, op
 });
 
 test("renaming and deleting a group reach the other members at once", async ({
-  person,
+  circle: { ann, bo, group },
   open,
   expectFailure,
 }) => {
-  const [ann, bo] = [await person("Ann"), await person("Bo")];
-  const group = await ann.createGroup("Family", [bo]);
   const boPage = await open(bo, `/groups/${group.id}/settings`);
   await expect(heading(boPage, "For admins only")).toBeVisible();
   await boPage.getByRole("tab", { name: "Groups" }).click();

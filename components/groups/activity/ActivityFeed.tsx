@@ -9,12 +9,14 @@ import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { Panel } from "@/components/ui/Panel";
+import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { useActivity } from "@/hooks/activity";
 import { useToday } from "@/hooks/useToday";
+import { GroupGone } from "../GroupGone";
 import { timeOfDay } from "../groupWords";
 import { entryInWords } from "./activityWords";
 
@@ -23,6 +25,14 @@ const KIND_LOOKS: Record<ActivityKind, { icon: GlyphName; ink: Ink }> = {
   item_added: { icon: "gift-outline", ink: "accent" },
   child_added: { icon: "happy-outline", ink: "child" },
 };
+
+const nothingYet = (
+  <Blank
+    icon="pulse-outline"
+    title="Nothing has happened yet"
+    message="New members, children and wishes appear here. Claims never do."
+  />
+);
 
 interface EntryCardProps {
   entry: ActivityEntry;
@@ -33,6 +43,7 @@ interface EntryCardProps {
 function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
   const palette = usePalette();
   const today = useToday();
+  const largeText = useIsLargeText();
   const { icon, ink } = KIND_LOOKS[entry.kind];
   const [sentence, day, time] = [
     entryInWords(entry),
@@ -52,13 +63,17 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
         onPress={() => onOpen(entry.listOwner.id)}
         style={styles.card}
       >
-        <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
-          <Glyph name={icon} size={20} ink={ink} />
+        {!largeText && (
+          <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
+            <Glyph name={icon} size={20} ink={ink} />
+          </View>
+        )}
+        <View style={column.fill}>
+          <Txt>{sentence}</Txt>
+          <Txt kind="detail" ink="muted">
+            {time}
+          </Txt>
         </View>
-        <Txt style={column.fill}>{sentence}</Txt>
-        <Txt kind="detail" ink="muted">
-          {time}
-        </Txt>
       </Panel>
     </View>
   );
@@ -72,36 +87,29 @@ export function ActivityFeed({
   const query = useActivity(groupId);
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   return (
-    <Loaded query={query}>
-      {(entries) =>
-        entries.length === 0 ? (
-          <Blank
-            icon="pulse-outline"
-            title="Nothing has happened yet"
-            message="New members, children and wishes appear here. Claims never do."
-          />
-        ) : (
-          <LongList
-            data={entries}
-            keyExtractor={(entry) => entry.id}
-            renderItem={({ item, index }) => (
-              <EntryCard entry={item} previous={entries[index - 1]} onOpen={onOpen} />
-            )}
-            // So that a new entry comes into view at the top.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListFooterComponent={
-              hasNextPage ? (
-                <ActionButton
-                  title="Show older"
-                  look="outline"
-                  busy={isFetchingNextPage}
-                  onPress={() => void fetchNextPage()}
-                />
-              ) : null
-            }
-          />
-        )
-      }
+    <Loaded query={query} gone={<GroupGone />}>
+      {(entries) => (
+        <LongList
+          data={entries}
+          ListEmptyComponent={nothingYet}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item, index }) => (
+            <EntryCard entry={item} previous={entries[index - 1]} onOpen={onOpen} />
+          )}
+          // So that a new entry comes into view at the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={
+            hasNextPage ? (
+              <ActionButton
+                title="Show older"
+                look="outline"
+                busy={isFetchingNextPage}
+                onPress={() => void fetchNextPage()}
+              />
+            ) : null
+          }
+        />
+      )}
     </Loaded>
   );
 }

@@ -1,13 +1,17 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { listAddress } from "@/components/lists/addresses";
+import { PushedScreen } from "@/components/ui/Screens";
+import { useGroup } from "@/hooks/groups";
+import { groupAddress } from "../addresses";
 import { ActivityFeed } from "./ActivityFeed";
-import { listAddress } from "../addresses";
-import { GroupPage } from "../GroupPage";
 
 export function ActivityPage(): ReactNode {
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const group = useGroup(groupId).data;
   return (
-    <GroupPage title="Activity" scroll={false}>
-      {({ id }) => <ActivityFeed groupId={id} onOpen={(personId) => router.push(listAddress(personId))} />}
-    </GroupPage>
+    <PushedScreen title="Activity" subtitle={group?.name} backTo={groupAddress(groupId)} scroll={false}>
+      <ActivityFeed groupId={groupId} onOpen={(personId) => router.push(listAddress(personId))} />
+    </PushedScreen>
   );
 }

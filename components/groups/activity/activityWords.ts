@@ -1,4 +1,5 @@
 import type { ActivityEntry } from "@shared/api";
+import { quoted } from "@/components/wishes/quoted";
 
 export function entryInWords({ kind, actorName, subjectName, listOwner }: ActivityEntry): string {
   if (kind === "member_joined") return `${subjectName} joined the group`;
@@ -9,6 +10,6 @@ export function entryInWords({ kind, actorName, subjectName, listOwner }: Activi
       ? `${subjectName} was added to the group`
       : `${actorName} added ${subjectName} to the group`;
   return byOwner
-    ? `${actorName} added “${subjectName}”`
-    : `${actorName} added “${subjectName}” for ${listOwner.name}`;
+    ? `${actorName} added ${quoted(subjectName)}`
+    : `${actorName} added ${quoted(subjectName)} for ${listOwner.name}`;
 }

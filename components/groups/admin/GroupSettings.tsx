@@ -8,7 +8,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { useToday } from "@/hooks/useToday";
-import { memberInWords } from "../groupWords";
+import { memberInWords, namesakeInWords } from "../groupWords";
 import { nameMatcher } from "../nameSearch";
 import { SearchableList } from "../SearchableList";
 import { LeaveRow } from "./LeaveRow";
@@ -25,12 +25,14 @@ interface MemberRowProps {
 
 function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
   const isViewer = member.id === useMe().id;
-  const details = memberInWords(member, group.members, useToday());
+  const today = useToday();
+  const role = member.role === "admin" ? "Admin" : "Member";
+  const hasNamesake = namesakeInWords(member, group.members) !== undefined;
   return (
     <RowGroup>
       <LinkRow
         title={isViewer ? `${member.name} (you)` : member.name}
-        detail={member.role === "admin" ? `Admin · ${details}` : details}
+        detail={hasNamesake ? `${role}\n${memberInWords(member, group.members, today)}` : role}
         leading={<Portrait person={member} size={36} />}
         onPress={onPress}
       />

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { GroupSettings } from "./GroupSettings";
-import { GroupPage } from "../GroupPage";
+import { AdminPage } from "./AdminPage";
 
 export function GroupSettingsPage(): ReactNode {
   return (
-    <GroupPage title="Group settings" forAdmins scroll={false}>
+    <AdminPage title="Group settings" scroll={false}>
       {(group) => <GroupSettings group={group} />}
-    </GroupPage>
+    </AdminPage>
   );
 }

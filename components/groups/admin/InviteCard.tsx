@@ -19,7 +19,7 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
   const { inviteCode, inviteUrl } = group;
   if (!inviteCode || !inviteUrl) return null;
   return (
-    <View style={styles.invitation}>
+    <>
       {ON_THIS_COMPUTER.test(inviteUrl) && (
         <Callout
           ink="warning"
@@ -35,7 +35,12 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
             {spacedInviteCode(inviteCode)}
           </Txt>
         </View>
-        <ActionButton title="Share invitation" icon="share-outline" onPress={() => shareInvitation(group)} />
+        <ActionButton
+          title="Share invitation"
+          icon="share-outline"
+          onPress={() => shareInvitation(group)}
+          style={styles.share}
+        />
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.plate}>
           <QRCode value={inviteUrl} size={168} color={QR_PLATE.ink} backgroundColor={QR_PLATE.ground} />
         </View>
@@ -58,14 +63,14 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
           onPress={() => void copyText(inviteCode, "Code copied")}
         />
       </RowGroup>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  invitation: { width: "100%", maxWidth: WIDTH.form, alignSelf: "center", gap: SPACE.md },
   card: { gap: SPACE.md },
   code: { letterSpacing: 2 },
+  share: { width: "100%", maxWidth: WIDTH.dialog, alignSelf: "center" },
   plate: {
     alignSelf: "center",
     padding: SPACE.gutter,

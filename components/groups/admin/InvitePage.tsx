@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
 import { InviteCard } from "./InviteCard";
-import { GroupPage } from "../GroupPage";
+import { AdminPage } from "./AdminPage";
 
 export function InvitePage(): ReactNode {
-  return (
-    <GroupPage title="Invite people" forAdmins>
-      {(group) => <InviteCard group={group} />}
-    </GroupPage>
-  );
+  return <AdminPage title="Invite people">{(group) => <InviteCard group={group} />}</AdminPage>;
 }

@@ -1,6 +1,7 @@
 import type { Group, GroupMember } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { listAddress } from "@/components/lists/addresses";
 import { wishCount } from "@/components/lists/listWords";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
@@ -9,7 +10,6 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/context/session";
 import { useToday } from "@/hooks/useToday";
-import { listAddress } from "../addresses";
 import { memberInWords, namesakeInWords } from "../groupWords";
 import { isLastAdmin } from "./questions";
 import { useGroupActions } from "./useGroupActions";

@@ -1,4 +1,5 @@
 import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
+import { quoted } from "@/components/wishes/quoted";
 import type { Question } from "@/lib/confirmation";
 import { inSeries, memberInWords } from "../groupWords";
 
@@ -21,7 +22,7 @@ export function claimsAtStake(
 }
 
 export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
-  const gifts = inSeries(atStake.map(({ item, recipient }) => `“${item.title}” for ${recipient.name}`));
+  const gifts = inSeries(atStake.map(({ item, recipient }) => `${quoted(item.title)} for ${recipient.name}`));
   const warning = atStake.some(({ status }) => status === "purchased")
     ? " Someone else could buy the same, so tell another giver what you have bought."
     : "";

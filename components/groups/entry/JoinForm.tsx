@@ -47,6 +47,8 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
         spellCheck={false}
         enterKeyHint="go"
         autoFocus={linkedCode === undefined}
+        // It is large to begin with, and all of it must stay in view.
+        maxFontSizeMultiplier={1.3}
         style={styles.code}
         {...form.field("code")}
         onChangeText={(typed) => form.setText("code", tidyInviteCode(typed))}

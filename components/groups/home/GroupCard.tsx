@@ -2,14 +2,17 @@ import type { GroupOverview } from "@shared/api";
 import { nextOccurrence } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { whenInWords } from "@/components/events/occasionWords";
 import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
+import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
 import { Coverage } from "../Coverage";
+import { coverageOf } from "../coverageOf";
 import { counted, coverageInWords } from "../groupWords";
 
 /** The date is worked out again, since a copy kept for offline use may be days old. */
@@ -18,8 +21,18 @@ function nextEventInWords({ nextEvent }: GroupOverview, today: string): string |
   return date ? `${nextEvent.title} ${whenInWords(date, today)}` : null;
 }
 
+/** The server's count would tell a child, while surprises are hidden, whether there is a gift for them. */
+function useShownCoverage({ id, coverage }: GroupOverview): GroupOverview["coverage"] {
+  const hiddenIds = useHiddenChildren();
+  const people = usePeople().data ?? [];
+  if (hiddenIds.length === 0) return coverage;
+  const inGroup = people.filter(({ groupIds }) => groupIds.includes(id));
+  return coverageOf(inGroup, hiddenIds);
+}
+
 export function GroupCard({ group, onOpen }: { group: GroupOverview; onOpen: () => void }): ReactNode {
-  const { name, memberCount, coverage } = group;
+  const { name, memberCount } = group;
+  const coverage = useShownCoverage(group);
   const members = counted(memberCount, "member");
   const nextEvent = nextEventInWords(group, useToday());
   const spoken = [name, members, nextEvent, coverage.total > 0 && coverageInWords(coverage)];
@@ -27,9 +40,7 @@ export function GroupCard({ group, onOpen }: { group: GroupOverview; onOpen: () 
     <Panel label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
       <View style={styles.line}>
         <View style={column.fill}>
-          <Txt kind="name" numberOfLines={2}>
-            {name}
-          </Txt>
+          <Txt kind="name">{name}</Txt>
           <Txt kind="detail" ink="muted">
             {members}
           </Txt>

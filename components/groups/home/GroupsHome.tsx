@@ -44,7 +44,7 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
   return (
     <Page title="Groups">
       {/* One's own list is the only one that can lie open on a shared tablet without spoiling a surprise. */}
-      <TwoPanes personId={selectedId} resting={<ListPane ownerId={me.id} />}>
+      <TwoPanes personId={selectedId} resting={<ListPane ownerId={me.id} large />}>
         <ScreenHeader
           large
           title="Groups"

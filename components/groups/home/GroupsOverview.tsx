@@ -2,6 +2,7 @@ import type { GroupOverview } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { SectionHeading } from "@/components/ui/SectionHeading";
@@ -11,7 +12,7 @@ import { useIsWide } from "@/components/ui/useIsWide";
 import { SPACE } from "@/constants/metrics";
 import { useOccasions } from "@/hooks/events";
 import { usePeople } from "@/hooks/people";
-import { groupAddress, listAddress } from "../addresses";
+import { groupAddress } from "../addresses";
 import { PersonCard } from "../PersonCard";
 import { SearchableList } from "../SearchableList";
 import { showBeside } from "../TwoPanes";
@@ -86,8 +87,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: SPACE.md,
     paddingBottom: SPACE.xs,
   },
-  // Lines the words, not their target, up with the cards.
-  join: { marginRight: -14 },
+  join: { paddingHorizontal: 0 },
 });

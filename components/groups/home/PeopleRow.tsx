@@ -27,6 +27,12 @@ interface Choosing {
 
 const useFontScale = (): number => Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_FONT_SCALE);
 
+/** The first word, then the rest. Left to wrap, a word wider than the portrait would break in the middle. */
+function linesOf(name: string): string[] {
+  const [first = "", ...rest] = name.split(" ");
+  return [first, rest.join(" ")].filter(Boolean);
+}
+
 function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
   const { gifts, spoken } = useStanding(person);
@@ -47,16 +53,20 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
           </View>
         )}
       </View>
-      <Txt
-        kind="badge"
-        ink={selected ? "accent" : "text"}
-        centered
-        numberOfLines={NAME_LINES}
-        maxFontSizeMultiplier={MOST_FONT_SCALE}
-        style={styles.name}
-      >
-        {person.name}
-      </Txt>
+      <View style={styles.name}>
+        {linesOf(person.name).map((line, nth) => (
+          <Txt
+            key={nth}
+            kind="badge"
+            ink={selected ? "accent" : "text"}
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_FONT_SCALE}
+          >
+            {line}
+          </Txt>
+        ))}
+      </View>
     </Tappable>
   );
 }
@@ -94,5 +104,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.round,
   },
-  name: { maxWidth: "100%" },
+  name: { alignSelf: "stretch" },
 });

@@ -8,13 +8,21 @@ import { useGroup } from "@/hooks/groups";
 import { ActivityFeed } from "../activity/ActivityFeed";
 import { backToGroups } from "../addresses";
 import { GroupGone } from "../GroupGone";
-import { counted } from "../groupWords";
-import { showBeside, TwoPanes } from "../TwoPanes";
+import { counted, inOneLine } from "../groupWords";
+import { TwoPanes } from "../TwoPanes";
 import { GroupMenu } from "./GroupMenu";
 import { Roster } from "./Roster";
 import { everyoneIn } from "./rosterRows";
+import { useShowInGroup } from "./useShowInGroup";
 
-function GroupPanes({ group, personId }: { group: Group; personId: string | undefined }): ReactNode {
+interface GroupPanesProps {
+  group: Group;
+  personId: string | undefined;
+  renderRoster: (selectedId: string | undefined) => ReactNode;
+}
+
+function GroupPanes({ group, personId, renderRoster }: GroupPanesProps): ReactNode {
+  const showList = useShowInGroup();
   const everyone = everyoneIn(group);
   const selectedId = everyone.find(({ id }) => id === personId)?.id;
   const childCount = everyone.length - group.members.length;
@@ -30,7 +38,7 @@ function GroupPanes({ group, personId }: { group: Group; personId: string | unde
         <>
           <ScreenHeader title="Activity" subtitle="Choose someone to see their wishes" />
           <ScreenBody scroll={false}>
-            <ActivityFeed groupId={group.id} onOpen={showBeside} />
+            <ActivityFeed groupId={group.id} onOpen={showList} />
           </ScreenBody>
         </>
       }
@@ -38,13 +46,11 @@ function GroupPanes({ group, personId }: { group: Group; personId: string | unde
       <BackAction value={backToGroups}>
         <ScreenHeader
           title={group.name}
-          subtitle={headcount.filter(Boolean).join(" · ")}
+          subtitle={inOneLine(headcount)}
           actions={<GroupMenu group={group} />}
         />
       </BackAction>
-      <ScreenBody scroll={false}>
-        <Roster group={group} selectedId={selectedId} />
-      </ScreenBody>
+      <ScreenBody scroll={false}>{renderRoster(selectedId)}</ScreenBody>
     </TwoPanes>
   );
 }
@@ -57,12 +63,22 @@ export function GroupScreen({
   personId: string | undefined;
 }): ReactNode {
   const query = useGroup(groupId);
+  const group = query.data;
+  const renderRoster = (selectedId?: string): ReactNode => (
+    <Loaded query={query} gone={<GroupGone />}>
+      {(loaded) => <Roster group={loaded} selectedId={selectedId} />}
+    </Loaded>
+  );
   return (
     <Page title="Group">
-      {!query.data && <ScreenHeader title="Group" backTo="/" />}
-      <Loaded query={query} gone={<GroupGone />}>
-        {(group) => <GroupPanes key={group.id} group={group} personId={personId} />}
-      </Loaded>
+      {group ? (
+        <GroupPanes key={group.id} group={group} personId={personId} renderRoster={renderRoster} />
+      ) : (
+        <>
+          <ScreenHeader title="Group" backTo="/" />
+          {renderRoster()}
+        </>
+      )}
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { useIsWide } from "@/components/ui/useIsWide";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { groupPageAddress } from "../addresses";
-import { showBeside } from "../TwoPanes";
+import { useShowInGroup } from "./useShowInGroup";
 
 function Shortcut({
   title,
@@ -37,11 +37,12 @@ function Shortcut({
 
 export function GroupShortcuts({ group: { id, role } }: { group: Group }): ReactNode {
   const wide = useIsWide();
+  const showList = useShowInGroup();
   // With two panes, the feed is what shows when no list does.
   const openActivity = (): void =>
-    wide ? showBeside(undefined) : router.push(groupPageAddress(id, "activity"));
+    wide ? showList(undefined) : router.push(groupPageAddress(id, "activity"));
   return (
-    <View style={[styles.row, role !== "admin" && styles.lone]}>
+    <View style={styles.row}>
       <Shortcut title="Activity" icon="pulse-outline" onPress={openActivity} />
       {role === "admin" && (
         <>
@@ -62,9 +63,7 @@ export function GroupShortcuts({ group: { id, role } }: { group: Group }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-  // At full width, Activity alone would pass for the screen's main action.
-  lone: { alignSelf: "flex-start", minWidth: 112 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6, minWidth: 104 },
   shortcut: {
     flexGrow: 1,
     flexDirection: "row",

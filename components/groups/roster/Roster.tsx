@@ -2,6 +2,7 @@ import type { Group, GroupMember } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
@@ -13,12 +14,13 @@ import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { groupAddress, groupPageAddress } from "../addresses";
 import { Coverage } from "../Coverage";
+import { coverageOf } from "../coverageOf";
 import { namesakeInWords, parenthoodInWords } from "../groupWords";
 import { PersonCard } from "../PersonCard";
 import { SearchableList } from "../SearchableList";
-import { showBeside } from "../TwoPanes";
 import { GroupShortcuts } from "./GroupShortcuts";
-import { coverageOf, everyoneIn, rosterRows, type RosterRow } from "./rosterRows";
+import { everyoneIn, rosterRows, type RosterRow } from "./rosterRows";
+import { useShowInGroup } from "./useShowInGroup";
 
 function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
   return (
@@ -63,11 +65,14 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const me = useMe();
   const palette = usePalette();
   const wide = useIsWide();
+  const showList = useShowInGroup();
   const everyone = everyoneIn(group);
+  const coverage = coverageOf(everyone, [me.id, ...useHiddenChildren()]);
+  const isAdmin = group.role === "admin";
 
   // Pushed at the address that two panes use, so that a rotation needs no navigation.
   const openPerson = (personId: string): void =>
-    wide ? showBeside(personId) : router.push(groupAddress(group.id, personId));
+    wide ? showList(personId) : router.push(groupAddress(group.id, personId));
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
     [namesakeInWords(member, group.members), hasChildElsewhere && parenthoodInWords(member)]
@@ -96,11 +101,17 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
       renderRow={renderRow}
       header={
         <View style={styles.header}>
-          <GroupShortcuts group={group} />
+          {isAdmin && <GroupShortcuts group={group} />}
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
           <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
-          <Coverage coverage={coverageOf(everyone, me.id)} />
+          <View style={styles.standing}>
+            <View style={styles.coverage}>
+              <Coverage coverage={coverage} />
+            </View>
+            {/* A member has only Activity, which on a line of its own would pass for the main action. */}
+            {!isAdmin && <GroupShortcuts group={group} />}
+          </View>
         </View>
       }
     />
@@ -109,6 +120,8 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
+  standing: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
+  coverage: { flexGrow: 1, maxWidth: "100%" },
   prompt: { gap: SPACE.xs },
   invite: { marginTop: SPACE.sm },
   underParent: { paddingLeft: SPACE.section },

@@ -1,4 +1,4 @@
-import type { Group, GroupMember, GroupOverview, Summary } from "@shared/api";
+import type { Group, GroupMember, Summary } from "@shared/api";
 import { nameMatcher } from "../nameSearch";
 
 export interface RosterRow {
@@ -14,11 +14,6 @@ export interface RosterRow {
 export function everyoneIn({ members }: Group): Summary[] {
   const people = members.flatMap((member) => [member, ...member.children]);
   return [...new Map(people.map((person) => [person.id, person])).values()];
-}
-
-export function coverageOf(everyone: Summary[], viewerId: string): GroupOverview["coverage"] {
-  const others = everyone.filter(({ id }) => id !== viewerId);
-  return { covered: others.filter(({ myClaimCount }) => myClaimCount).length, total: others.length };
 }
 
 /** The viewer, then the others as they joined. A child stands once, under the first of their parents. */

@@ -5,25 +5,30 @@ import { Blank } from "@/components/ui/Blank";
 import { Loaded } from "@/components/ui/Loaded";
 import { PushedScreen } from "@/components/ui/Screens";
 import { useGroup } from "@/hooks/groups";
-import { groupAddress } from "./addresses";
-import { GroupGone } from "./GroupGone";
+import { groupAddress } from "../addresses";
+import { GroupGone } from "../GroupGone";
 
-interface GroupPageProps {
+interface AdminPageProps {
   title: string;
-  forAdmins?: boolean;
   scroll?: boolean;
   children: (group: Group) => ReactNode;
 }
 
-/** The frame of a screen below the group in the address. */
-export function GroupPage({ title, forAdmins, scroll, children }: GroupPageProps): ReactNode {
+/** The frame of a screen for the admins of the group in the address. */
+export function AdminPage({ title, scroll, children }: AdminPageProps): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const query = useGroup(groupId);
+  const refused = query.data?.role === "member";
   return (
-    <PushedScreen title={title} subtitle={query.data?.name} backTo={groupAddress(groupId)} scroll={scroll}>
+    <PushedScreen
+      title={title}
+      subtitle={query.data?.name}
+      backTo={groupAddress(groupId)}
+      scroll={refused || scroll}
+    >
       <Loaded query={query} gone={<GroupGone />}>
         {(group) =>
-          forAdmins && group.role !== "admin" ? (
+          refused ? (
             <Blank
               icon="shield-outline"
               ink="muted"
