@@ -1,5 +1,6 @@
+import type { Page } from "@playwright/test";
 import { expect, expectAccessible } from "./support";
-import { test } from "./support/circle";
+import { test as inCircle } from "./support/circle";
 import {
   addWishes,
   button,
@@ -12,6 +13,14 @@ import {
   textbox,
   wishRow,
 } from "./support/lists";
+
+const test = inCircle.extend<{ unopened: Page }>({
+  /** Ann's device before it has loaded her list, which holds "Blue mug". */
+  unopened: async ({ circle: { ann }, open }, provide) => {
+    await ann.addWish("Blue mug");
+    await provide(await open(ann, "about:blank"));
+  },
+});
 
 test("wishes are added one after another from the bar, typed or pasted", async ({
   circle: { ann },
@@ -58,6 +67,15 @@ test("a quick add that fails keeps its text", async ({ circle: { ann }, open, ex
   await expect(wishRow(page, "Blue mug")).toBeVisible();
   await expect(textbox(page, "Add a wish")).toHaveValue("");
   expect(await savedTitles(ann)).toEqual(["Blue mug"]);
+});
+
+test("a long title is shortened where a question quotes it", async ({ circle: { ann }, open }) => {
+  const { id } = await ann.addWish("A stoneware teapot in speckled blue, with two matching cups");
+  const page = await open(ann, `/wish?ownerId=${ann.id}&itemId=${id}`);
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toHaveAccessibleName(
+    "Delete “A stoneware teapot in speckled blue…”?",
+  );
 });
 
 test("deleting asks first, in the same words whether claimed or not", async ({
@@ -170,12 +188,9 @@ const BAD_ANSWERS = [
 
 for (const answer of BAD_ANSWERS) {
   test(`a ${answer.status} is an error with Retry, never an empty list`, async ({
-    circle: { ann },
-    open,
+    unopened: page,
     expectFailure,
   }) => {
-    await ann.addWish("Blue mug");
-    const page = await open(ann, "about:blank");
     // The fault lasts until a tap, or fetching ahead could mend the list before Retry is tried.
     await page.addInitScript(() => addEventListener("click", () => (window.name = "tapped"), true));
     await page.route("**/api/lists/*", async (route) =>
@@ -193,13 +208,7 @@ for (const answer of BAD_ANSWERS) {
 }
 
 // The browser itself times a request, out of reach of Playwright's clock, so this waits the real 15 seconds.
-test("a slow list shows a spinner, then times out with Retry", async ({
-  circle: { ann },
-  open,
-  expectFailure,
-}) => {
-  await ann.addWish("Blue mug");
-  const page = await open(ann, "about:blank");
+test("a slow list shows a spinner, then times out with Retry", async ({ unopened: page, expectFailure }) => {
   let answering = false;
   await page.route("**/api/lists/*", (route) => (answering ? route.continue() : undefined));
   expectFailure("network");

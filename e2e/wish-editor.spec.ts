@@ -2,23 +2,30 @@ import type { Page } from "@playwright/test";
 import type { OwnerList } from "@shared/api";
 import sharp from "sharp";
 import { expect, expectAccessible } from "./support";
-import { test } from "./support/circle";
+import { test as inCircle } from "./support/circle";
 import { button, chip, failNext, loseNextReply, savedTitles, textbox, wishRow } from "./support/lists";
 import { pickPhoto, sidewaysPhoto } from "./support/photos";
 
-async function startWish(page: Page, title: string): Promise<void> {
-  await button(page, "New wish").click();
-  await textbox(page, "Title").fill(title);
-}
+const test = inCircle.extend<{ editor: Page }>({
+  /** Ann's form for a new wish, with the title "Blue mug" typed in. */
+  editor: async ({ circle, open }, provide) => {
+    const page = await open(circle.ann, "/my-list");
+    await button(page, "New wish").click();
+    await textbox(page, "Title").fill("Blue mug");
+    await provide(page);
+  },
+});
 
 async function save(page: Page): Promise<void> {
   await button(page, "Save").click();
   await expect(page).toHaveURL("/my-list");
 }
 
-test("links are tidied or refused, and prices come back as typed", async ({ circle: { ann }, open }) => {
-  const page = await open(ann, "/my-list");
-  await startWish(page, "");
+test("links are tidied or refused, and prices come back as typed", async ({
+  circle: { ann },
+  editor: page,
+}) => {
+  await textbox(page, "Title").clear();
   await button(page, "Save").click();
   await expect(textbox(page, "Title")).toHaveAccessibleDescription("Enter a title.");
   await textbox(page, "Title").fill("Blue mug");
@@ -71,13 +78,7 @@ test("an edit elsewhere leaves the form alone, and only what changed is sent", a
   await expect(wishRow(page, "Boots 40")).toContainText("Black");
 });
 
-test("a failed save keeps the text, and leaving asks first", async ({
-  circle: { ann },
-  open,
-  expectFailure,
-}) => {
-  const page = await open(ann, "/my-list");
-  await startWish(page, "Blue mug");
+test("a failed save keeps the text, and leaving asks first", async ({ editor: page, expectFailure }) => {
   await failNext(page, "**/items");
   expectFailure(500, "/items");
   await button(page, "Save").click();
@@ -91,11 +92,9 @@ test("a failed save keeps the text, and leaving asks first", async ({
 
 test("saving again after a lost reply makes one wish, even with new words", async ({
   circle: { ann },
-  open,
+  editor: page,
   expectFailure,
 }) => {
-  const page = await open(ann, "/my-list");
-  await startWish(page, "Blue mug");
   await loseNextReply(page, "**/items");
   expectFailure("network");
   await button(page, "Save").click();
@@ -109,12 +108,10 @@ test("saving again after a lost reply makes one wish, even with new words", asyn
 
 test("a bad image names the cause, and a failed upload never makes the wish twice", async ({
   circle: { ann },
-  open,
+  editor: page,
   expectFailure,
 }) => {
-  const page = await open(ann, "/my-list");
   const photo = await sidewaysPhoto();
-  await startWish(page, "Blue mug");
   for (const bad of [Buffer.alloc(0), photo.subarray(0, 60), Buffer.from("A letter, misnamed")]) {
     await pickPhoto(page, bad);
     await expect(page.getByRole("alert")).toContainText("empty, damaged or not a photo");
@@ -133,11 +130,9 @@ test("a bad image names the cause, and a failed upload never makes the wish twic
 
 test("a sideways phone photo is served upright and bare, and can be removed", async ({
   circle: { ann },
-  open,
+  editor: page,
   request,
 }) => {
-  const page = await open(ann, "/my-list");
-  await startWish(page, "Blue mug");
   await pickPhoto(page, await sidewaysPhoto());
   await expect(button(page, "Change photo")).toBeVisible();
   await save(page);
@@ -159,25 +154,25 @@ test("a sideways phone photo is served upright and bare, and can be removed", as
 test("a wish is limited to chosen groups or made private, and marked so", async ({
   circle: { ann, bo, group, annsList },
   person,
+  editor: page,
   open,
 }) => {
   const colleague = await person("Di");
   await ann.createGroup("Work", [colleague]);
-  const page = await open(ann, "/my-list");
-  await startWish(page, "Pyjamas");
   await chip(page, "Chosen groups").click();
+  await expect(page.getByRole("checkbox", { name: "Work" })).not.toBeChecked();
   await page.getByRole("checkbox", { name: "Family" }).click();
   await expectAccessible(page);
   await save(page);
-  await expect(wishRow(page, "Pyjamas")).toContainText("1 group only");
+  await expect(wishRow(page, "Blue mug")).toContainText("1 group only");
   expect((await ann.listOf<OwnerList>(ann)).items[0]?.groupIds).toEqual([group.id]);
   expect((await colleague.listOf(ann)).items).toEqual([]);
 
   const giver = await open(bo, annsList);
-  await expect(wishRow(giver, "Pyjamas")).toHaveAccessibleName("Pyjamas, Available");
-  await wishRow(page, "Pyjamas").click();
+  await expect(wishRow(giver, "Blue mug")).toHaveAccessibleName("Blue mug, Available");
+  await wishRow(page, "Blue mug").click();
   await chip(page, "Private").click();
   await save(page);
-  await expect(wishRow(page, "Pyjamas")).toContainText("Private");
-  await expect(wishRow(giver, "Pyjamas")).toBeHidden();
+  await expect(wishRow(page, "Blue mug")).toContainText("Private");
+  await expect(wishRow(giver, "Blue mug")).toBeHidden();
 });
