@@ -341,3 +341,13 @@ test("a date that is ambiguous, incomplete or impossible is refused with its cau
   refuses(readDate, /not in the calendar/, ["2027-02-29", "2027-13-01", "31 Feb 2027", "13/13/2027"]);
   refuses(readDate, /year from 1900/, ["9 Dec 1015"]);
 });
+
+test("a shop's filters are kept whole, with their brackets", () => {
+  const links = ["?ids[]=1&ids[]=2", "?f=[{%22brand%22:[%22a/b%22]}]&page=2"].map(
+    (query) => `https://shop.example/${query}`,
+  );
+  reads(
+    readLink,
+    links.flatMap((link) => [link, `[${link}]`, `[url]${link}[/url]`].map((form) => [form, link])),
+  );
+});

@@ -12,7 +12,8 @@ const SCHEME = "(?:(https?)(?::?//|:/) ?){1,2}";
 const LABEL = `[^\\s!-,./:-@[-\`{-~${WIDE_MARKS}\\udc00-\\udfff]{1,63}`;
 // Without a scheme, "www." or a path marks a link among other words. Otherwise "St.Ives" would be one.
 const HOST_START = `(^|[\\s(<[*_~|\`'":${WIDE_MARKS}\\udc00-\\udfff])(?=www\\.|(?:${LABEL}\\.){1,8}([a-z]{2,24})/)`;
-const BODY = `(?:[^\\s<>"\`[\\]“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}]|\\[[^\\s[\\]/]{0,99}\\])+`;
+// It stops at Markdown's "](", after which the link proper follows.
+const BODY = `(?:(?!\\]\\()[^\\s<>"\`“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}])+`;
 const LINKS = new RegExp(`(?:${SCHEME}|${HOST_START})(${BODY})`, "gi");
 
 const SENTENCE_END = new RegExp(`[.,;:!?'’*~|،؛؟।${HIDDEN}]`);
@@ -31,10 +32,20 @@ function withoutSentenceEnd(link: string): string {
   return isOutside ? link.slice(0, -1) : link;
 }
 
+/** Many shops' filters hold square brackets, nested too. One that the link did not open is markup. */
+function upToMarkup(link: string): string {
+  let depth = 0;
+  for (const { 0: bracket, index } of link.matchAll(/[[\]]/g)) {
+    depth += bracket === "[" ? 1 : -1;
+    if (depth < 0) return link.slice(0, index);
+  }
+  return link.replace(/\[\/.*/, "");
+}
+
 function asFound(text: string, match: RegExpExecArray): FoundLink {
   const [whole, scheme = "https", lead = "", , body = ""] = match;
   const before = text.slice(0, match.index) + lead;
-  let address = body.replace(NEXT_LINK, "$1");
+  let address = upToMarkup(body.replace(NEXT_LINK, "$1"));
   for (let marks = 0; marks < 16; marks++) address = withoutSentenceEnd(address);
   // Many links end in an underscore. It is a chat app's italics only as one of a pair.
   if (before.endsWith("_")) address = address.replace(/_$/, "");
