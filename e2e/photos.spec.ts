@@ -2,6 +2,7 @@ import sharp from "sharp";
 import type { Me } from "@shared/api";
 import { expect, test } from "./support";
 import { control } from "./support/controls";
+import { pickPhoto } from "./support/photos";
 
 test("a picture with a transparent ground is shown on white, not on black", async ({
   person,
@@ -13,13 +14,17 @@ test("a picture with a transparent ground is shown on white, not on black", asyn
   const create = { width: 80, height: 80, channels: 4, background: "transparent" } as const;
   const buffer = await sharp({ create }).png().toBuffer();
 
-  const chooser = page.waitForEvent("filechooser");
-  await control(page, "button", "Add a photo").click();
-  await (await chooser).setFiles({ name: "cut-out.png", mimeType: "image/png", buffer });
+  await pickPhoto(page, buffer, "png");
   await expect(control(page, "button", "Remove photo")).toBeVisible();
 
   const { avatarUrl } = await ann.call<Me>("GET", "/me");
   const served = await request.get(avatarUrl!, { headers: { Authorization: `Bearer ${ann.token}` } });
   const { channels } = await sharp(await served.body()).stats();
   expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
+test("a HEIC photo that the browser cannot read is named as the cause", async ({ person, open }) => {
+  const page = await open(await person("Ann"), "/settings");
+  await pickPhoto(page, Buffer.from("\0\0\0\x18ftypheic"), "heic");
+  await expect(page.getByRole("alert")).toContainText("Save it as a JPEG first");
 });

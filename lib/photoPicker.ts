@@ -31,11 +31,14 @@ export async function choosePhoto(): Promise<PhotoChoice> {
       outcome: "denied",
       message: "Gift List may not use your photos. You can allow it in your device's settings.",
     };
+  let asset: ImagePickerAsset | undefined;
   try {
-    const asset = (await launchImageLibraryAsync({ mediaTypes: ["images"] })).assets?.[0];
-    if (!asset) return { outcome: "cancelled" };
-    return { outcome: "picked", uri: await shrink(asset) };
+    asset = (await launchImageLibraryAsync({ mediaTypes: ["images"] })).assets?.[0];
+    return asset ? { outcome: "picked", uri: await shrink(asset) } : { outcome: "cancelled" };
   } catch {
-    return { outcome: "unreadable", message: "That file is empty, damaged or not a photo. Choose another." };
+    const message = /hei[cf]/.test(asset?.mimeType ?? "")
+      ? "HEIC photos cannot be read here. Save it as a JPEG first."
+      : "That file is empty, damaged or not a photo. Choose another.";
+    return { outcome: "unreadable", message };
   }
 }

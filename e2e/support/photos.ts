@@ -10,9 +10,9 @@ export const sidewaysPhoto = (): Promise<Buffer> =>
     .jpeg()
     .toBuffer();
 
-/** Answers the wish editor's file picker. */
-export async function pickPhoto(page: Page, buffer: Buffer): Promise<void> {
+/** Answers the file picker. */
+export async function pickPhoto(page: Page, buffer: Buffer, type = "jpeg"): Promise<void> {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Add a photo").click();
-  await (await chooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  await (await chooser).setFiles({ name: `photo.${type}`, mimeType: `image/${type}`, buffer });
 }
