@@ -5,7 +5,8 @@ import { version } from "../package.json";
 import { restoreBackup, writeBackup } from "./db/backup";
 import { locateDatabase } from "./db/open";
 import { createLog } from "./lib/log";
-import { SetupProblem, readSettings, type Settings } from "./settings";
+import { SetupProblem } from "./lib/setup-problem";
+import { readSettings, type Settings } from "./settings";
 import { startServer } from "./start";
 
 const HELP = `Gift List ${version}: shared wish lists, with the web app and its server in one.

@@ -2,6 +2,7 @@ import { resolve } from "node:path";
 import envPaths from "env-paths";
 import { z } from "zod";
 import { LOG_LEVELS, type LogLevel } from "./lib/log";
+import { SetupProblem } from "./lib/setup-problem";
 
 export interface Settings {
   port: number;
@@ -18,9 +19,6 @@ export interface Settings {
   rateLimitScale: number;
   logLevel: LogLevel;
 }
-
-/** Something that the person running the server can put right. Its message is printed without a stack. */
-export class SetupProblem extends Error {}
 
 const wholeNumber = (error: string, max: number): z.ZodType<number> =>
   z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });

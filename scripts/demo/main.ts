@@ -1,5 +1,5 @@
 // `npm run demo`: the real server with sample people in it, on a database that is gone when it stops.
-import { SetupProblem } from "@/server/settings";
+import { SetupProblem } from "@/server/lib/setup-problem";
 import { SAMPLE_PASSWORD } from "../lib/actor";
 import { startThrowawayServer } from "../lib/throwaway-server";
 import { seedSample } from "./seed";

@@ -1,7 +1,7 @@
 import { readMigrationFiles, type MigrationMeta } from "drizzle-orm/migrator";
 import type { ClientBase, Pool } from "pg";
 import { MIGRATIONS_FOLDER } from "../lib/paths";
-import { SetupProblem } from "../settings";
+import { SetupProblem } from "../lib/setup-problem";
 import { withTransaction } from "./transaction";
 
 /** Of two servers that start at once, the second waits here and then finds nothing left to do. */

@@ -1,4 +1,4 @@
-import { SetupProblem } from "../settings";
+import { SetupProblem } from "../lib/setup-problem";
 import { outageOf } from "./outage";
 
 /** Puts a failure of the disk or the database into a sentence for the person who runs the server. */

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
-import { SetupProblem } from "../settings";
+import { SetupProblem } from "./setup-problem";
 
 const DRAIN_MS = 10_000;
 const IDLE_SWEEP_MS = 20;

@@ -6,7 +6,7 @@ import { fileURLToPath } from "node:url";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { version } from "@/package.json";
 import { restoreBackup, writeBackup } from "@/server/db/backup";
-import { SetupProblem } from "@/server/settings";
+import { SetupProblem } from "@/server/lib/setup-problem";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { quiet, scratchFolder } from "./rig/scratch";
 import { Command, locationOf, newPlace, serve } from "./rig/server-process";

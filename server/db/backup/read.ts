@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
-import { SetupProblem } from "../../settings";
+import { SetupProblem } from "../../lib/setup-problem";
 import { entry, FORMAT_VERSION, header, type Entry, type Header } from "./format";
 
 export interface Backup {

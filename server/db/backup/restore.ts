@@ -1,6 +1,6 @@
 import { escapeIdentifier, type ClientBase } from "pg";
 import type { Log } from "../../lib/log";
-import { SetupProblem } from "../../settings";
+import { SetupProblem } from "../../lib/setup-problem";
 import {
   appliedMigrations,
   applyMigrations,

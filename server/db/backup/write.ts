@@ -5,7 +5,7 @@ import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { escapeIdentifier, type ClientBase } from "pg";
 import type { Log } from "../../lib/log";
-import { SetupProblem } from "../../settings";
+import { SetupProblem } from "../../lib/setup-problem";
 import { holdsDatabase } from "../embedded/folder";
 import { appliedMigrations } from "../migrate";
 import { connectTo, type DatabaseLocation } from "../open";

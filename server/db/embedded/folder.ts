@@ -1,7 +1,7 @@
 import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from "node:fs";
 import { chmod, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { SetupProblem } from "../../settings";
+import { SetupProblem } from "../../lib/setup-problem";
 import { runInitdb } from "./blank-cluster";
 import { POSTGRES_MAJOR } from "./tuning";
 
