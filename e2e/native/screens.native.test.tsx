@@ -51,7 +51,7 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     "my-list": ["/my-list", "Done", "Reorder"],
     claims: ["/claims", "Unclaim", /^Details of Boots/],
     events: ["/events", "Party"],
-    settings: ["/settings", ann.email],
+    settings: ["/settings", `Signed in as ${ann.email}`],
     children: ["/children", "Kit"],
     child: [`/child?childId=${kit.id}`, "Add a co-parent"],
     event: [`/event?eventId=${party.id}`, "15", "Open the calendar"],
