@@ -33,8 +33,6 @@ function projectFor(platform) {
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
   maxWorkers: 2,
-  // The app is written to run until the phone closes it, and some of its timers outlive a screen.
-  forceExit: true,
   // The first screen of a file waits for the whole app to be compiled.
   testTimeout: 180_000,
 };

@@ -2,6 +2,12 @@
 import { jest } from "@jest/globals";
 import "./network";
 
+// A phone ends the app with its timers running. Here they would keep a worker alive after its last test.
+const startTimer = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (...timer: Parameters<typeof setTimeout>) => startTimer(...timer).unref(),
+});
+
 type StandIns = Record<string, object>;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
