@@ -2,7 +2,7 @@ import type { Child } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { listAddress } from "@/components/groups/addresses";
+import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
 import { GlyphButton } from "@/components/ui/GlyphButton";

@@ -11,5 +11,3 @@ export const groupPageAddress = (groupId: string, page: "activity" | "invite" | 
   pathname: `/groups/[groupId]/${page}`,
   params: { groupId },
 });
-
-export { listAddress } from "@/components/lists/addresses";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { pastDayInWords } from "@/components/events/occasionWords";
-import { listAddress } from "@/components/groups/addresses";
+import { listAddress } from "@/components/lists/addresses";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Panel } from "@/components/ui/Panel";
