@@ -21,10 +21,10 @@ export function ChildEditor(): ReactNode {
       <Loaded<unknown> query={groups.data ? children : groups}>
         {() => (
           <Blank
-            icon="happy-outline"
+            icon="eye-off-outline"
             ink="muted"
-            title="This child isn't here"
-            message="The profile was deleted, or you are no longer a parent of it."
+            title="This profile isn't available"
+            message="It was deleted, or you no longer manage it."
           />
         )}
       </Loaded>

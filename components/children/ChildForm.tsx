@@ -67,7 +67,12 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
         hint={child ? undefined : ONE_LIST_HINT}
         {...form.field("name")}
       />
-      <CalendarField label="Birthday" hint="Optional. Only parents see it." {...form.field("birthday")} />
+      <CalendarField
+        label="Birthday"
+        placeholder="9 Mar 2019"
+        hint="Optional. Only parents see it."
+        {...form.field("birthday")}
+      />
       {groups.length > 0 && (
         <FormSection
           title="Groups"

@@ -18,7 +18,7 @@ export function CalendarField(props: CalendarFieldProps): ReactNode {
   return (
     <>
       <TextField
-        placeholder="Such as 25 Dec 2027"
+        placeholder="25 Dec 2027"
         autoCorrect={false}
         trailing={
           // On the web the calendar is a download.
