@@ -69,6 +69,23 @@ test("a quick add that fails keeps its text", async ({ circle: { ann }, open, ex
   expect(await savedTitles(ann)).toEqual(["Blue mug"]);
 });
 
+test("on a small phone, every failed quick add can be scrolled to and retried", async ({
+  circle: { ann },
+  open,
+  expectFailure,
+}) => {
+  const page = await open(ann, "/my-list", { size: "smallPhone" });
+  await page.route("**/items", (route) => route.fulfill({ status: 500 }));
+  expectFailure(500, "/items");
+  for (let nth = 1; nth <= 5; nth += 1) {
+    await quickAdd(page, `Wish ${nth}`);
+    await expect(button(page, "Retry")).toHaveCount(nth);
+  }
+  await button(page, "Retry").first().hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(button(page, "Retry").last()).toBeInViewport();
+});
+
 test("a long title is shortened where a question quotes it", async ({ circle: { ann }, open }) => {
   const { id } = await ann.addWish("A stoneware teapot in speckled blue, with two matching cups");
   const page = await open(ann, `/wish?ownerId=${ann.id}&itemId=${id}`);

@@ -28,7 +28,8 @@ export function ShoppingRow({ claim, isLast, onPurchased, onOpen }: ShoppingRowP
   const purchased = claim.status === "purchased";
   const facts = priceAndShop(claim);
   const flags = flagsOf(claim);
-  const shopLink = claim.given || claim.noLongerNeeded ? null : item.url;
+  // In large text the words take the row, and the photo and the link wait in the sheet.
+  const shopLink = claim.given || claim.noLongerNeeded || largeText ? null : item.url;
   const spoken = [item.title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
   return (
     <CardSlice isLast={isLast}>

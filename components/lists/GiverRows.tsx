@@ -110,7 +110,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             {header}
             {offersFilters && (
               <View style={styles.filters}>
-                <View style={styles.chips}>
+                <View style={column.yielding}>
                   <Chips label="Show" options={GIFT_FILTERS} value={filter} onChange={chooseFilter} />
                 </View>
                 {besideFilters}
@@ -167,7 +167,6 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
-  chips: { maxWidth: "100%" },
   promise: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TARGET },
   ideas: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });

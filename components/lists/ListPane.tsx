@@ -8,7 +8,7 @@ import { column } from "@/components/ui/column";
 import { GlyphButton, PlusButton } from "@/components/ui/GlyphButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
-import { useIsLargeText } from "@/components/ui/room";
+import { useIsNarrow } from "@/components/ui/room";
 import { ScreenBody } from "@/components/ui/ScreenBody";
 import { BackAction, ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Spinner } from "@/components/ui/Spinner";
@@ -23,7 +23,6 @@ import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
 import { NudgeButton, explainsNudge } from "./Nudge";
 import { SurprisesSwitch } from "./SurprisesSwitch";
-import { useIsNarrow } from "./useIsNarrow";
 
 interface ListPaneProps {
   ownerId: string;
@@ -46,10 +45,10 @@ const gone = (
   </Blank>
 );
 
-/** In large text its words would leave no room for the name. The foot of the list still has them. */
+/** On a narrow line its words would leave no room for the name. The foot of the list still has them. */
 function AddIdea({ onPress }: { onPress: () => void }): ReactNode {
   const button = { icon: "bulb-outline", onPress } as const;
-  if (useIsLargeText()) return <GlyphButton label="Add idea" ink="accent" {...button} />;
+  if (useIsNarrow()) return <GlyphButton label="Add idea" ink="accent" {...button} />;
   return <ActionButton title="Add idea" look="quiet" compact style={styles.addIdea} {...button} />;
 }
 

@@ -1,7 +1,7 @@
 import { splitQuickWish } from "@shared/input/link";
 import { readTitle } from "@shared/input/text";
 import { useRef, useState, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View, type TextInput } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet, View, type TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { GlyphButton } from "@/components/ui/GlyphButton";
@@ -83,25 +83,35 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
           />
         }
       />
-      {problem && <Callout ink="danger" text={problem} />}
-      {unsaved.map(({ typed, cause }) => (
-        <Callout
-          key={typed}
-          ink="danger"
-          text={`${quoted(splitQuickWish(typed).title)} wasn't added. ${cause}`}
-          action={
-            <View style={styles.choices}>
-              <ActionButton title="Retry" look="quietDestructive" compact onPress={() => add(typed)} />
-              <GlyphButton icon="close" label="Dismiss" ink="muted" onPress={() => dismiss(typed)} />
-            </View>
-          }
-        />
-      ))}
+      {/* The bar stays put above the list, so what it has to say scrolls on a small screen. */}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.notes}>
+        {problem && (
+          <View style={styles.note}>
+            <Callout ink="danger" text={problem} />
+          </View>
+        )}
+        {unsaved.map(({ typed, cause }) => (
+          <View key={typed} style={styles.note}>
+            <Callout
+              ink="danger"
+              text={`${quoted(splitQuickWish(typed).title)} wasn't added. ${cause}`}
+              action={
+                <View style={styles.choices}>
+                  <ActionButton title="Retry" look="quietDestructive" compact onPress={() => add(typed)} />
+                  <GlyphButton icon="close" label="Dismiss" ink="muted" onPress={() => dismiss(typed)} />
+                </View>
+              }
+            />
+          </View>
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  bar: { flexShrink: 1, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  notes: { flexGrow: 0 },
+  note: { marginTop: SPACE.sm },
   choices: { flexDirection: "row", marginRight: -SPACE.md },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
-import { useIsLargeText } from "@/components/ui/room";
+import { useIsLargeText, useIsNarrow } from "@/components/ui/room";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
@@ -13,7 +13,6 @@ import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { useIsNarrow } from "./useIsNarrow";
 
 interface WishCardProps {
   wish: Wish;

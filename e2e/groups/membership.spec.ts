@@ -134,6 +134,19 @@ test("leaving names the claims that will go, and no others", async ({ person, op
   await expect(card(page, "Work")).toHaveCount(0);
 });
 
+test("the feed goes when its reader is removed", async ({
+  circle: { ann, bo, group },
+  open,
+  expectFailure,
+}) => {
+  const page = await open(bo, `/groups/${group.id}/activity`);
+  await expect(shown(page, "Cy joined the group")).toBeVisible();
+  expectFailure(404);
+  await ann.call("DELETE", `/groups/${group.id}/members/${bo.id}`);
+  await expect(heading(page, "You're not in this group")).toBeVisible();
+  await expect(page.getByText("Cy joined the group")).toHaveCount(0);
+});
+
 test("renaming and deleting a group reach the other members at once", async ({
   circle: { ann, bo, group },
   open,

@@ -5,15 +5,14 @@ import { pastDayInWords } from "@/components/events/occasionWords";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import type { GlyphName } from "@/components/ui/Glyph";
+import { IconDisc } from "@/components/ui/IconDisc";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { Panel } from "@/components/ui/Panel";
-import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
-import { RADIUS, SPACE } from "@/constants/metrics";
+import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
-import { usePalette } from "@/context/appearance";
 import { useActivity } from "@/hooks/activity";
 import { useToday } from "@/hooks/useToday";
 import { GroupGone } from "../GroupGone";
@@ -41,9 +40,7 @@ interface EntryCardProps {
 }
 
 function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
-  const palette = usePalette();
   const today = useToday();
-  const largeText = useIsLargeText();
   const { icon, ink } = KIND_LOOKS[entry.kind];
   const [sentence, day, time] = [
     entryInWords(entry),
@@ -63,11 +60,7 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
         onPress={() => onOpen(entry.listOwner.id)}
         style={styles.card}
       >
-        {!largeText && (
-          <View style={[styles.disc, { backgroundColor: palette.tint[ink] }]}>
-            <Glyph name={icon} size={20} ink={ink} />
-          </View>
-        )}
+        <IconDisc icon={icon} ink={ink} />
         <View style={column.fill}>
           <Txt>{sentence}</Txt>
           <Txt kind="detail" ink="muted">
@@ -118,5 +111,4 @@ const styles = StyleSheet.create({
   entry: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   laterDay: { marginTop: SPACE.md },
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
-  disc: { padding: SPACE.sm, borderRadius: RADIUS.round },
 });

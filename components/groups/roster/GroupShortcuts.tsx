@@ -63,7 +63,7 @@ export function GroupShortcuts({ group: { id, role } }: { group: Group }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 6, minWidth: 104 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6, minWidth: 92 },
   shortcut: {
     flexGrow: 1,
     flexDirection: "row",

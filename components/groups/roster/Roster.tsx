@@ -6,6 +6,7 @@ import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { useIsWide } from "@/components/ui/useIsWide";
@@ -105,13 +106,15 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
           <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
-          <View style={styles.standing}>
-            <View style={styles.coverage}>
-              <Coverage coverage={coverage} />
+          {coverage.total > 0 && (
+            <View style={styles.standing}>
+              <View style={column.yielding}>
+                <Coverage coverage={coverage} />
+              </View>
+              {/* A member has only Activity, which on a line of its own would pass for the main action. */}
+              {!isAdmin && <GroupShortcuts group={group} />}
             </View>
-            {/* A member has only Activity, which on a line of its own would pass for the main action. */}
-            {!isAdmin && <GroupShortcuts group={group} />}
-          </View>
+          )}
         </View>
       }
     />
@@ -121,7 +124,6 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
   standing: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
-  coverage: { flexGrow: 1, maxWidth: "100%" },
   prompt: { gap: SPACE.xs },
   invite: { marginTop: SPACE.sm },
   underParent: { paddingLeft: SPACE.section },
