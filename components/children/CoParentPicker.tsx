@@ -1,7 +1,7 @@
 import type { Child, Recipient } from "@shared/api";
 import type { ReactNode } from "react";
-import { FewOfMany } from "@/components/groups/FewOfMany";
-import { inSeries, memberInWords } from "@/components/groups/groupWords";
+import { memberInWords } from "@/components/groups/groupWords";
+import { FewOfMany } from "@/components/ui/FewOfMany";
 import { Loaded } from "@/components/ui/Loaded";
 import { Portrait } from "@/components/ui/Portrait";
 import { LinkRow } from "@/components/ui/Rows";
@@ -13,6 +13,7 @@ import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
 import { askToConfirm } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
+import { inSeries } from "@/lib/words";
 import { coParentQuestion } from "./childWords";
 
 interface CandidateRowProps {

@@ -1,9 +1,9 @@
 import type { Child, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { FormSection } from "@/components/groups/FormSection";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
+import { FormSection } from "@/components/ui/FormSection";
 import { Portrait } from "@/components/ui/Portrait";
 import { useIsLargeText } from "@/components/ui/room";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";

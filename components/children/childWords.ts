@@ -1,7 +1,7 @@
 import type { Child, GroupOverview, Person } from "@shared/api";
-import { dateInWords } from "@/components/events/occasionWords";
-import { inSeries } from "@/components/groups/groupWords";
 import type { Question } from "@/lib/confirmation";
+import { dateInWords } from "@/lib/dateWords";
+import { inSeries } from "@/lib/words";
 
 /** One line for each thing that is known of a child. */
 export function factsAbout(

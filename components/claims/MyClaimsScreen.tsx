@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChipStrip } from "@/components/lists/ChipStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { Callout } from "@/components/ui/Callout";
+import { ChipStrip } from "@/components/ui/ChipStrip";
 import { Loaded } from "@/components/ui/Loaded";
 import { TabScreen } from "@/components/ui/Screens";
 import { Spinner } from "@/components/ui/Spinner";

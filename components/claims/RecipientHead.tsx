@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { whenInWords } from "@/components/events/occasionWords";
 import { openListFromClaims } from "@/components/lists/addresses";
 import { column } from "@/components/ui/column";
 import { GlyphButton } from "@/components/ui/GlyphButton";
@@ -9,6 +8,7 @@ import { ProgressLine } from "@/components/ui/ProgressLine";
 import { useIsLargeText } from "@/components/ui/room";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
+import { whenInWords } from "@/lib/dateWords";
 import { CardSlice } from "./CardSlice";
 import type { Progress, RecipientLine } from "./shoppingList";
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { FewOfMany } from "@/components/groups/FewOfMany";
+import { FewOfMany } from "@/components/ui/FewOfMany";
 import type { GlyphName } from "@/components/ui/Glyph";
 import { Loaded, type Loadable } from "@/components/ui/Loaded";
 import { CheckRow, LinkRow } from "@/components/ui/Rows";
@@ -11,13 +11,15 @@ interface ChoiceRowProps<Id> {
   options: Loadable<{ id: Id; name: string }[]>;
   /** Shown until the options have loaded. */
   knownName?: string;
+  /** Tells options of one name apart. */
+  detailOf?: (id: Id) => string | undefined;
   chosenId: Id;
   onChoose: (id: Id) => void;
 }
 
 /** A row that opens a sheet of options. */
 export function ChoiceRow<Id extends string | null>(props: ChoiceRowProps<Id>): ReactNode {
-  const { title, icon, options, knownName, chosenId, onChoose } = props;
+  const { title, icon, options, knownName, detailOf, chosenId, onChoose } = props;
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -36,6 +38,7 @@ export function ChoiceRow<Id extends string | null>(props: ChoiceRowProps<Id>): 
                   key={String(id)}
                   role="radio"
                   title={name}
+                  detail={detailOf?.(id)}
                   checked={id === chosenId}
                   onChange={() => {
                     onChoose(id);

@@ -10,9 +10,9 @@ import { RADIUS, SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { useToday } from "@/hooks/useToday";
+import { dayOf, shortMonthOf, weekdayOf, whenInWords } from "@/lib/dateWords";
 import { reminderNotes, type ReminderNote } from "./agenda";
 import { TYPE_LOOKS } from "./occasionTypes";
-import { dayOf, shortMonthOf, weekdayOf, whenInWords } from "./occasionWords";
 
 function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
   const palette = usePalette();

@@ -2,16 +2,16 @@ import { OCCASION_TYPES, type Child, type Occasion, type OccasionType } from "@s
 import { readDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
+import { namesakeInWords } from "@/components/groups/groupWords";
 import { everyoneIn } from "@/components/groups/roster/rosterRows";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { Callout } from "@/components/ui/Callout";
 import { Chips } from "@/components/ui/Chips";
-import { dateAsTyped } from "@/components/ui/dateAsTyped";
+import { FieldGroup } from "@/components/ui/FieldGroup";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
-import { FieldGroup } from "@/components/wishes/FieldGroup";
 import { useChildren } from "@/hooks/children";
 import { useAddOccasion, useDeleteOccasion, useEditOccasion } from "@/hooks/events";
 import { useGroup, useGroups } from "@/hooks/groups";
@@ -19,11 +19,11 @@ import { useToday } from "@/hooks/useToday";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { askToConfirm } from "@/lib/confirmation";
 import { refuseIfOffline } from "@/lib/connectivity";
+import { dateAsTyped, dateInWords } from "@/lib/dateWords";
 import { leaveScreen } from "@/lib/navigation";
 import { ChoiceRow } from "./ChoiceRow";
 import { choicesDiffer, openingChoices, repeatsByDefault, type OccasionChoices } from "./occasionChoices";
 import { TYPE_LOOKS } from "./occasionTypes";
-import { dateInWords } from "./occasionWords";
 
 const TYPE_OPTIONS = OCCASION_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
 const WHOLE_GROUP = { id: null, name: "Nobody in particular" };
@@ -67,6 +67,12 @@ export function OccasionForm({ occasion, firstGroupId }: OccasionFormProps): Rea
     form.setText("date", dateAsTyped(birthday));
     choose({ type: "birthday", yearly: true });
   };
+
+  function namesakeOf(personId: string | null): string | undefined {
+    const members = group.data?.members ?? [];
+    const member = members.find(({ id }) => id === personId);
+    return member && namesakeInWords(member, members);
+  }
 
   async function askToDelete({ id, groupName }: Occasion): Promise<void> {
     if (refuseIfOffline()) return;
@@ -129,6 +135,7 @@ export function OccasionForm({ occasion, firstGroupId }: OccasionFormProps): Rea
           title="Person"
           options={{ ...group, data: group.data && [WHOLE_GROUP, ...everyoneIn(group.data)] }}
           knownName={(choices.personId && occasion?.personName) ?? WHOLE_GROUP.name}
+          detailOf={namesakeOf}
           chosenId={choices.personId}
           onChoose={(personId) => choose({ personId })}
         />

@@ -10,8 +10,8 @@ import { SPACE, TARGET } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useOccasions } from "@/hooks/events";
 import { useToday } from "@/hooks/useToday";
+import { whenInWords } from "@/lib/dateWords";
 import { TYPE_LOOKS } from "./occasionTypes";
-import { whenInWords } from "./occasionWords";
 
 const MOST_SHOWN = 6;
 

@@ -2,8 +2,7 @@ import type { Occasion } from "@shared/api";
 import { calendarDate, nextOccurrence, upcomingOccasions } from "@shared/occurrences";
 import { remindersFor } from "@shared/reminders";
 import { parseISO } from "date-fns/parseISO";
-import { timeOfDay } from "@/components/groups/groupWords";
-import { dateInWords, daysAway } from "./occasionWords";
+import { dateInWords, daysAway, timeOfDay } from "@/lib/dateWords";
 
 const WEEK = 7;
 

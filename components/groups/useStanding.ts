@@ -1,7 +1,7 @@
 import type { Summary } from "@shared/api";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { wishesInWords } from "@/components/lists/listWords";
-import { inOneLine } from "./groupWords";
+import { inOneLine } from "@/lib/words";
 
 interface Standing {
   /** "5 wishes · 3 available". */

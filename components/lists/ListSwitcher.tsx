@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { ChipStrip } from "@/components/ui/ChipStrip";
 import { column } from "@/components/ui/column";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { ChipStrip } from "./ChipStrip";
 
 interface ListSwitcherProps {
   ownerId: string;

@@ -1,12 +1,12 @@
 import { lazy, Suspense, use, useState, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { ChipStrip } from "@/components/ui/ChipStrip";
 import { ColumnMargin } from "@/components/ui/ScreenBody";
 import { Spinner } from "@/components/ui/Spinner";
 import { useReorderWishes } from "@/hooks/lists";
 import { refuseIfOffline, useIsOffline } from "@/lib/connectivity";
 import { feelTap } from "@/lib/haptics";
-import { ChipStrip } from "./ChipStrip";
 import { ModeBar, type ListModeProps } from "./ModeBar";
 import { PositionSheet } from "./PositionSheet";
 import { ReorderRow } from "./ReorderRow";

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
-import { pastDayInWords } from "@/components/events/occasionWords";
 import { listAddress } from "@/components/lists/addresses";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { IconDisc } from "@/components/ui/IconDisc";
@@ -13,6 +12,7 @@ import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useMe } from "@/context/session";
+import { pastDayInWords } from "@/lib/dateWords";
 
 type KindLook = { icon: GlyphName; ink: Ink };
 

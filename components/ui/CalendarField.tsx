@@ -1,7 +1,7 @@
 import { readDate } from "@shared/input/date";
 import { lazy, Suspense, useState, type ReactNode } from "react";
 import { refuseIfOffline } from "@/lib/connectivity";
-import { dateAsTyped } from "./dateAsTyped";
+import { dateAsTyped } from "@/lib/dateWords";
 import { GlyphButton } from "./GlyphButton";
 import { Sheet } from "./Sheet";
 import { Spinner } from "./Spinner";

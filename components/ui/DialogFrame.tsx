@@ -7,8 +7,8 @@ import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { GlyphButton } from "./GlyphButton";
 import { HasGutters } from "./gutters";
+import { useIsWide } from "./room";
 import { Txt } from "./Txt";
-import { useIsWide } from "./useIsWide";
 
 export interface DialogFrameProps {
   title: string;

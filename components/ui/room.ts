@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { WIDTH } from "@/constants/metrics";
 
 const LARGE_TEXT_FROM = 1.3;
 const ROOMY_FROM = 360;
@@ -20,4 +21,9 @@ export function useIsShort(): boolean {
   const { width, height } = useWindowDimensions();
   // An upright phone's browser is as short while its keyboard is open.
   return height < TALL_FROM && width >= TALL_FROM;
+}
+
+/** Whether there is room for the rail and two panes. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDTH.wide;
 }

@@ -1,13 +1,13 @@
 import type { GroupOverview, OwnWish, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
-import { FewOfMany } from "@/components/groups/FewOfMany";
 import { Chips } from "@/components/ui/Chips";
+import { FewOfMany } from "@/components/ui/FewOfMany";
+import { FieldGroup } from "@/components/ui/FieldGroup";
 import { Loaded } from "@/components/ui/Loaded";
 import { CheckRow } from "@/components/ui/Rows";
 import { Txt } from "@/components/ui/Txt";
 import { useChildren } from "@/hooks/children";
 import { useGroups } from "@/hooks/groups";
-import { FieldGroup } from "./FieldGroup";
 
 interface AudienceFieldProps {
   owner: Person;

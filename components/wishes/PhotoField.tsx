@@ -4,11 +4,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { FieldGroup } from "@/components/ui/FieldGroup";
 import { GlyphButton } from "@/components/ui/GlyphButton";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { choosePhoto } from "@/lib/photoPicker";
-import { FieldGroup } from "./FieldGroup";
 import type { Draft } from "./useWishSaver";
 
 interface PhotoFieldProps {

@@ -1,7 +1,6 @@
 import type { ActivityEntry, ActivityKind } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { pastDayInWords } from "@/components/events/occasionWords";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
@@ -15,8 +14,8 @@ import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useActivity } from "@/hooks/activity";
 import { useToday } from "@/hooks/useToday";
+import { pastDayInWords, timeOfDay } from "@/lib/dateWords";
 import { GroupGone } from "../GroupGone";
-import { timeOfDay } from "../groupWords";
 import { entryInWords } from "./activityWords";
 
 const KIND_LOOKS: Record<ActivityKind, { icon: GlyphName; ink: Ink }> = {

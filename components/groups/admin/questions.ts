@@ -1,7 +1,8 @@
 import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
 import { quoted } from "@/components/wishes/quoted";
 import type { Question } from "@/lib/confirmation";
-import { inSeries, memberInWords } from "../groupWords";
+import { inSeries } from "@/lib/words";
+import { memberInWords } from "../groupWords";
 
 export const isLastAdmin = ({ members }: Group, userId: string): boolean =>
   members.every(({ id, role }) => (role === "admin") === (id === userId));

@@ -5,12 +5,12 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
 import { Txt } from "@/components/ui/Txt";
+import { useTicks } from "@/components/ui/useTicks";
 import { FONT } from "@/constants/typography";
 import { useChildren } from "@/hooks/children";
 import { useJoinGroup } from "@/hooks/groups";
 import { useTypedForm } from "@/hooks/useTypedForm";
 import { failedWith } from "@/lib/failure";
-import { useTicks } from "../useTicks";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 

@@ -2,10 +2,10 @@ import { readGroupName } from "@shared/input/text";
 import type { ReactNode } from "react";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
+import { useTicks } from "@/components/ui/useTicks";
 import { useChildren } from "@/hooks/children";
 import { useCreateGroup } from "@/hooks/groups";
 import { useTypedForm } from "@/hooks/useTypedForm";
-import { useTicks } from "../useTicks";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { FormSection } from "@/components/ui/FormSection";
 import { Portrait } from "@/components/ui/Portrait";
 import { CheckRow, RowGroup } from "@/components/ui/Rows";
 import { Spinner } from "@/components/ui/Spinner";
+import type { Ticks } from "@/components/ui/useTicks";
 import { useChildren } from "@/hooks/children";
-import { FormSection } from "../FormSection";
-import type { Ticks } from "../useTicks";
 
 /** Said before creating or joining, with the viewer's children to untick. */
 export function WhatTheySee({ childTicks }: { childTicks: Ticks }): ReactNode {

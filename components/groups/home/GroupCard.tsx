@@ -3,7 +3,6 @@ import { nextOccurrence } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
-import { whenInWords } from "@/components/events/occasionWords";
 import { column } from "@/components/ui/column";
 import { Glyph } from "@/components/ui/Glyph";
 import { Panel } from "@/components/ui/Panel";
@@ -11,9 +10,11 @@ import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
+import { whenInWords } from "@/lib/dateWords";
+import { counted } from "@/lib/words";
 import { Coverage } from "../Coverage";
 import { coverageOf } from "../coverageOf";
-import { counted, coverageInWords } from "../groupWords";
+import { coverageInWords } from "../groupWords";
 
 /** The date is worked out again, since a copy kept for offline use may be days old. */
 function nextEventInWords({ nextEvent }: GroupOverview, today: string): string | null {

@@ -1,5 +1,5 @@
 import type { GroupOverview, Recipient, UpcomingOccasion } from "@shared/api";
-import { nameMatcher } from "../nameSearch";
+import { nameMatcher } from "@/components/ui/nameSearch";
 
 export type HomeRow = { key: string } & (
   | { kind: "heading"; title: string }

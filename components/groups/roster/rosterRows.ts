@@ -1,5 +1,5 @@
 import type { Group, GroupMember, Summary } from "@shared/api";
-import { nameMatcher } from "../nameSearch";
+import { nameMatcher } from "@/components/ui/nameSearch";
 
 export interface RosterRow {
   key: string;

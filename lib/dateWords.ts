@@ -25,6 +25,10 @@ export function dateInWords(date: string, today: string): string {
   return `${dayOf(date)} ${monthOf(date)}${today.startsWith(year) ? "" : ` ${year}`}`;
 }
 
+/** As a date field shows it: "9 Dec 2015". */
+export const dateAsTyped = (date: string | null | undefined): string =>
+  date ? `${dayOf(date)} ${shortMonthOf(date)} ${date.slice(0, 4)}` : "";
+
 /** To follow an event's title: "today", "tomorrow", "in 12 days" or "on 9 December". */
 export function whenInWords(date: string, today: string): string {
   const days = daysAway(date, today);
@@ -38,3 +42,8 @@ export function pastDayInWords(moment: string, today: string): string {
   const date = calendarDate(new Date(moment));
   return ["Today", "Yesterday"][daysAway(today, date)] ?? dateInWords(date, today);
 }
+
+const clock = new Intl.DateTimeFormat("en-GB", { hour: "2-digit", minute: "2-digit" });
+
+/** The device's time of day at a moment that the server recorded. */
+export const timeOfDay = (moment: string): string => clock.format(new Date(moment));

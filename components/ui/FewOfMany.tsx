@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { RowGroup } from "@/components/ui/Rows";
-import { SearchField } from "@/components/ui/SearchField";
-import { Txt } from "@/components/ui/Txt";
 import { nameMatcher, SEARCH_FROM } from "./nameSearch";
+import { RowGroup } from "./Rows";
+import { SearchField } from "./SearchField";
+import { Txt } from "./Txt";
 
 interface FewOfManyProps<Choice> {
   searchLabel: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
+import { Txt } from "./Txt";
 
 interface FormSectionProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Chips } from "@/components/ui/Chips";
 import { SPACE } from "@/constants/metrics";
+import { Chips } from "./Chips";
 
 /** Chips on one line that scrolls sideways, however many there are. `children` follow the last chip. */
 export function ChipStrip<Value extends string>({

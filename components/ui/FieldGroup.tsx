@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Txt } from "@/components/ui/Txt";
+import { Txt } from "./Txt";
 
 /** Labels controls in the way that a text field is labelled. */
 export function FieldGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {

@@ -1,11 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Blank } from "@/components/ui/Blank";
-import { LongList } from "@/components/ui/LongList";
-import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/metrics";
+import { Blank } from "./Blank";
+import { LongList } from "./LongList";
 import { SEARCH_FROM } from "./nameSearch";
+import { SearchField } from "./SearchField";
 
 interface SearchableListProps<Row> {
   searchLabel: string;
