@@ -1,8 +1,8 @@
 import { expect } from "./support";
 import { test } from "./support/circle";
+import { button } from "./support/controls";
 import {
   addWishes,
-  button,
   chip,
   claimFirstTime,
   goWithoutSignals,

@@ -159,6 +159,19 @@ test("the choice of a person says when the group could not be loaded", async ({
   await expect(control(page, "radio", "Ann")).toBeVisible();
 });
 
+test("two people of one name are told apart in the choice of a person", async ({ person, open }) => {
+  const [first, second] = [await person("Sam"), await person("Sam")];
+  await first.createGroup("Family", [second]);
+  const page = await open(first, "/event");
+  await control(page, "textbox", "Title").fill("Sam's birthday");
+  await control(page, "textbox", "Date").fill("3 Sep 1990");
+  await control(page, "button", /^Person/).click();
+  await control(page, "radio", "Sam, Second Sam to join").click();
+  await control(page, "button", "Save event").click();
+  await expect(card(page, "Sam's birthday")).toBeVisible();
+  expect(await eventsOf(first)).toMatchObject([{ personId: second.id }]);
+});
+
 test("someone else's event arrives live and is read-only", async ({ person, open }) => {
   const [ann, bo] = [await person("Ann"), await person("Bo")];
   const { id: groupId } = await ann.createGroup("Family", [bo]);

@@ -1,6 +1,7 @@
 import { expect, expectAccessible } from "./support";
 import { test } from "./support/circle";
-import { addWishes, button, chip, claimFirstTime, goWithoutSignals, wishRow } from "./support/lists";
+import { button } from "./support/controls";
+import { addWishes, chip, claimFirstTime, goWithoutSignals, wishRow } from "./support/lists";
 
 test("acceptance check 1: a claim is hidden from the owner", async ({
   circle: { ann, bo, annsList },

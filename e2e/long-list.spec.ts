@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import { LIMITS } from "@shared/limits";
 import { expect } from "./support";
 import { test } from "./support/circle";
-import { button, chip, claimFirstTime, savedTitles, textbox, wishRow } from "./support/lists";
+import { button } from "./support/controls";
+import { chip, claimFirstTime, savedTitles, textbox, wishRow } from "./support/lists";
 
 const NEAR_THE_SCREEN = 60;
 const drawnRows = (page: Page) => page.getByRole("button", { name: /^Wish \d+/ });

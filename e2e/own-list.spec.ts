@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 import { expect, expectAccessible } from "./support";
 import { test as inCircle } from "./support/circle";
+import { button } from "./support/controls";
 import {
   addWishes,
-  button,
   expectTopToBottom,
   failNext,
   goWithoutSignals,

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { expect, expectAccessible } from "./support";
 import { test } from "./support/circle";
-import { button, chip, claimFirstTime, quickAdd, textbox, wishRow } from "./support/lists";
+import { button } from "./support/controls";
+import { chip, claimFirstTime, quickAdd, textbox, wishRow } from "./support/lists";
 import { pickPhoto, sidewaysPhoto } from "./support/photos";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name });

@@ -3,7 +3,8 @@ import type { OwnerList } from "@shared/api";
 import sharp from "sharp";
 import { expect, expectAccessible } from "./support";
 import { test as inCircle } from "./support/circle";
-import { button, chip, failNext, loseNextReply, savedTitles, textbox, wishRow } from "./support/lists";
+import { button } from "./support/controls";
+import { chip, failNext, loseNextReply, savedTitles, textbox, wishRow } from "./support/lists";
 import { pickPhoto, sidewaysPhoto } from "./support/photos";
 
 const test = inCircle.extend<{ editor: Page }>({

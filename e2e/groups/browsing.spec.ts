@@ -1,6 +1,7 @@
 import { addDays, format } from "date-fns";
 import { SCREENS, expect, expectAccessible, test } from "../support";
-import { button, card, heading, shown } from "./steps";
+import { button } from "../support/controls";
+import { card, heading, shown } from "./steps";
 
 test("acceptance check 10: the open list stays beside the group when a tablet turns", async ({
   person,

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from "../support";
-import { button, card, dialog, heading, shown } from "./steps";
+import { button } from "../support/controls";
+import { card, dialog, heading, shown } from "./steps";
 
 test("a parent adds a child to chosen groups, opens their list, edits and deletes them", async ({
   person,

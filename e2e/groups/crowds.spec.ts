@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 import { expect, test } from "../support";
-import { button, card } from "./steps";
+import { button } from "../support/controls";
+import { card } from "./steps";
 
 /** A screenful, and what is kept ready on either side of it. */
 const NEAR_THE_SCREEN = 40;

@@ -2,7 +2,8 @@ import type { Locator } from "@playwright/test";
 import type { Group } from "@shared/api";
 import { invitationText } from "@shared/input/invite";
 import { SAMPLE_PASSWORD, expect, expectAccessible, freshEmail, test } from "../support";
-import { button, card, dialog, heading, joinWith, shown } from "./steps";
+import { button } from "../support/controls";
+import { card, dialog, heading, joinWith, shown } from "./steps";
 
 test("acceptance check 6: a code in lowercase joins the group, and the feed says so", async ({
   person,

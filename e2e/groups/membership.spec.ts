@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import type { Group } from "@shared/api";
 import { expect, expectAccessible } from "../support";
 import { test } from "../support/circle";
-import { button, card, dialog, heading, shown } from "./steps";
+import { button } from "../support/controls";
+import { card, dialog, heading, shown } from "./steps";
 
 async function askToLeave(page: Page): Promise<void> {
   await button(page, "More options").click();

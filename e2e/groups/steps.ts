@@ -1,8 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
-
-/** A button by its whole name, or by a pattern. */
-export const button = (within: Page | Locator, name: string | RegExp): Locator =>
-  within.getByRole("button", { name, exact: true });
+import { button } from "../support/controls";
 
 export const heading = (page: Page, name: string | RegExp): Locator =>
   page.getByRole("heading", { name, exact: true });

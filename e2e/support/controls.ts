@@ -5,15 +5,18 @@ import type { Credentials } from "@shared/api";
 export const control = (page: Page, role: Parameters<Page["getByRole"]>[0], name: string | RegExp): Locator =>
   page.getByRole(role, { name, exact: true });
 
+export const button = (within: Page | Locator, name: string | RegExp): Locator =>
+  within.getByRole("button", { name, exact: true });
+
 export async function signInAs(page: Page, { email, password }: Credentials): Promise<void> {
   await control(page, "textbox", "Email").fill(email);
   await page.getByLabel("Password", { exact: true }).fill(password);
-  await control(page, "button", "Sign in").click();
+  await button(page, "Sign in").click();
   await expect(control(page, "tab", "Settings")).toBeVisible();
 }
 
 export async function signOutInSettings(page: Page): Promise<void> {
   await control(page, "tab", "Settings").click();
-  await control(page, "button", "Sign out").click();
+  await button(page, "Sign out").click();
   await expect(page).toHaveURL("/sign-in");
 }

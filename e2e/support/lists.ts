@@ -1,11 +1,9 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Actor } from "@/scripts/lib/actor";
+import { button } from "./controls";
 
 const startingWith = (title: string): RegExp =>
   new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}(,|$)`);
-
-export const button = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole("button", { name, exact: true });
 
 export const textbox = (page: Page, name: string): Locator =>
   page.getByRole("textbox", { name, exact: true });

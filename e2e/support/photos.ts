@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { button } from "./lists";
+import { button } from "./controls";
 
 /** As a phone held upright stores it: on its side, with a note to turn it and where it was taken. */
 export const sidewaysPhoto = (): Promise<Buffer> =>
