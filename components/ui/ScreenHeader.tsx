@@ -35,6 +35,8 @@ export function ScreenHeader({
   const short = useIsShort();
   const large = wantsLarge && !short;
   const fit = { numberOfLines: short ? 1 : 2, maxFontSizeMultiplier: MOST_SCALE.frame };
+  // A second line would break a lone word in the middle.
+  const titleLines = large || !title.includes(" ") ? 1 : fit.numberOfLines;
   const goBack = use(BackAction) ?? (backTo === undefined ? null : () => leaveScreen(backTo));
   return (
     <View style={[column.content, styles.header, large && styles.large, short && styles.slim]}>
@@ -45,7 +47,7 @@ export function ScreenHeader({
       )}
       {leading}
       <View style={column.fill}>
-        <Txt kind={large ? "title" : "heading"} level={1} {...fit} {...(large && { numberOfLines: 1 })}>
+        <Txt kind={large ? "title" : "heading"} level={1} {...fit} numberOfLines={titleLines}>
           {title}
         </Txt>
         {subtitle ? (
