@@ -25,6 +25,13 @@ const directions = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may import ${allowed.join(", ") || "no other folder"}.`,
 }));
 
+directions.push({
+  target: "components/ui",
+  from: "components",
+  except: ["ui"],
+  message: "The shared parts know nothing of the features that use them.",
+});
+
 // An owner must never learn of a claim. That can be checked only while one module reads the table.
 const ASK_SIGHT = "Only server/sight may touch the claims table. Ask it, through its index.";
 const secrecy = [
@@ -60,6 +67,22 @@ module.exports = defineConfig([
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          pathGroups: [
+            { pattern: "@shared/**", group: "external" },
+            { pattern: "@/**", group: "internal" },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import { globSync } from "tinyglobby";
 import { LIMITS } from "@shared/limits";
+import { globSync } from "tinyglobby";
 import { seedSample } from "@/scripts/demo/seed";
 import { test as base, expect, expectAccessible, SCREENS, type Actor } from "./support";
 import { control } from "./support/controls";

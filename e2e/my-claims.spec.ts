@@ -1,7 +1,7 @@
 import type { Page, Route } from "@playwright/test";
-import { addDays } from "date-fns";
 import type { ClaimsReply } from "@shared/api";
 import { calendarDate } from "@shared/occurrences";
+import { addDays } from "date-fns";
 import { expect, type Actor } from "./support";
 import { test as inCircle } from "./support/circle";
 import { control } from "./support/controls";

@@ -1,5 +1,5 @@
-import sharp from "sharp";
 import type { Me } from "@shared/api";
+import sharp from "sharp";
 import { expect, test } from "./support";
 import { control } from "./support/controls";
 import { pickPhoto } from "./support/photos";

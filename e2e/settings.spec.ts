@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import sharp from "sharp";
 import type { ChildrenReply, Group, Me } from "@shared/api";
+import sharp from "sharp";
 import { expect, test, type Actor } from "./support";
 import { control, signInAs, signOutInSettings } from "./support/controls";
 import { goWithoutSignals, holdThenFail } from "./support/lists";

@@ -1,5 +1,5 @@
-import { addDays } from "date-fns";
 import { calendarDate } from "@shared/occurrences";
+import { addDays } from "date-fns";
 import { expect, expectAccessible, test } from "./support";
 import { control } from "./support/controls";
 

@@ -2,9 +2,9 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener } from "expo-network";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import { localFailure } from "./failure";
 import { http } from "./http";
 import { showToast } from "./toast";
-import { localFailure } from "./failure";
 
 const PROBE_EVERY_MS = 3000;
 

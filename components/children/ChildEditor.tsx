@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ChildForm } from "./ChildForm";
 import { Blank } from "@/components/ui/Blank";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { useChildren } from "@/hooks/children";
 import { useGroups } from "@/hooks/groups";
+import { ChildForm } from "./ChildForm";
 
 export function ChildEditor(): ReactNode {
   const { childId } = useLocalSearchParams<{ childId?: string }>();

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ChildCard } from "./ChildCard";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Blank } from "@/components/ui/Blank";
 import { PlusButton } from "@/components/ui/GlyphButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { PushedScreen } from "@/components/ui/Screens";
 import { useChildren } from "@/hooks/children";
+import { ChildCard } from "./ChildCard";
 
 const startChild = (): void => router.push("/child");
 

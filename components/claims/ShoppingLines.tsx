@@ -6,10 +6,10 @@ import { LongList } from "@/components/ui/LongList";
 import { useOccasions } from "@/hooks/events";
 import { usePeople } from "@/hooks/people";
 import { useToday } from "@/hooks/useToday";
-import { ShoppingRow } from "./ShoppingRow";
 import { ClaimSheet } from "./ClaimSheet";
 import { RecipientHead } from "./RecipientHead";
 import { shoppingLines, type ClaimFilter } from "./shoppingList";
+import { ShoppingRow } from "./ShoppingRow";
 import { useClaimActions, type ClaimActions } from "./useClaimActions";
 
 const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {

@@ -1,11 +1,11 @@
 // A download of its own on the web, because these libraries are large. It imports nothing of the signed-in
 // screens: Metro would move whatever two downloads share into the first.
+import type { Wish } from "@shared/api";
 import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-import type { Wish } from "@shared/api";
 import { SPACE } from "@/constants/metrics";
 
 interface DragListProps {

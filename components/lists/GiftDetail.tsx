@@ -10,9 +10,9 @@ import { Txt } from "@/components/ui/Txt";
 import { quoted } from "@/components/wishes/quoted";
 import { WishDetails } from "@/components/wishes/WishDetails";
 import { SPACE } from "@/constants/metrics";
+import { openEditor } from "./addresses";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
-import { openEditor } from "./addresses";
 import { asMyClaim, audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
 
 interface GiftDetailProps {

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ListPane } from "./ListPane";
 import { Page } from "@/components/ui/Page";
 import { BackAction } from "@/components/ui/ScreenHeader";
 import { leaveScreen } from "@/lib/navigation";
+import { ListPane } from "./ListPane";
 
 export function ListPage(): ReactNode {
   const { ownerId, from } = useLocalSearchParams<{ ownerId: string; from?: string }>();

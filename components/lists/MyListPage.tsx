@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ListSwitcher } from "./ListSwitcher";
-import { ListPane } from "./ListPane";
 import { Page } from "@/components/ui/Page";
 import { useMe } from "@/context/session";
 import { useChildren } from "@/hooks/children";
+import { ListPane } from "./ListPane";
+import { ListSwitcher } from "./ListSwitcher";
 
 export function MyListPage(): ReactNode {
   const me = useMe();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReceivedList } from "./ReceivedList";
 import { PushedScreen } from "@/components/ui/Screens";
 import { useMe } from "@/context/session";
 import { useChildren } from "@/hooks/children";
+import { ReceivedList } from "./ReceivedList";
 
 export function ReceivedPage(): ReactNode {
   const { ownerId } = useLocalSearchParams<{ ownerId: string }>();

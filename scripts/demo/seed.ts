@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { addDays, format, subYears } from "date-fns";
 import type { Child, Group, OccasionInput } from "@shared/api";
+import { addDays, format, subYears } from "date-fns";
 import { Actor } from "../lib/actor";
 import { SAMPLE_WISHES, type Giver, type ListOwner } from "./wishes";
 

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import axios, { type Method } from "axios";
 import type {
   Child,
   ChildInput,
@@ -16,6 +15,7 @@ import type {
   WishInput,
   WishList,
 } from "@shared/api";
+import axios, { type Method } from "axios";
 
 export const SAMPLE_PASSWORD = "wrapping-paper";
 

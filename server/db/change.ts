@@ -1,5 +1,5 @@
-import type { PoolClient } from "pg";
 import type { ChangeKey } from "@shared/api";
+import type { PoolClient } from "pg";
 import type { Backend, Caller } from "../backend";
 import { digest } from "../lib/secrets";
 import { recallResult, rememberResult } from "./retries";

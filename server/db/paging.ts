@@ -2,8 +2,8 @@
  * Newest-first pages. A cursor is the time and id of the last row shown, so it tells nothing that the page
  * did not, and it still works when that row is deleted.
  */
-import { sql, type SQL } from "drizzle-orm";
 import { LIMITS } from "@shared/limits";
+import { sql, type SQL } from "drizzle-orm";
 
 export interface Cursor {
   beforeTime: string | null;

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
-import type { Pool } from "pg";
 import { LIMITS } from "@shared/limits";
+import type { Pool } from "pg";
 import type { Log } from "../lib/log";
 import { checkpoint, vacuumChangedTables } from "./embedded/chores";
 import type { Database } from "./open";

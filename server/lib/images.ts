@@ -1,5 +1,5 @@
-import pLimit from "p-limit";
 import { LIMITS } from "@shared/limits";
+import pLimit from "p-limit";
 import { invalidField, Refusal } from "./refusal";
 
 export interface Jpegs {

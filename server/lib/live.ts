@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import type { Server as HttpServer } from "node:http";
+import type { ChangeKey, ErrorCode, LiveMessages } from "@shared/api";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Pool } from "pg";
 import { Server } from "socket.io";
-import type { ChangeKey, ErrorCode, LiveMessages } from "@shared/api";
 import type { Log } from "./log";
 
 export interface Live {

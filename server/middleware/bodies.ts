@@ -1,6 +1,6 @@
+import { LIMITS } from "@shared/limits";
 import { json, type RequestHandler } from "express";
 import multer, { MulterError } from "multer";
-import { LIMITS } from "@shared/limits";
 import { invalidField, Refusal } from "../lib/refusal";
 
 /** Runs a parser, and words its errors for the caller. */

@@ -1,5 +1,5 @@
-import type { ErrorRequestHandler } from "express";
 import { ERROR_STATUS, type ErrorReply } from "@shared/api";
+import type { ErrorRequestHandler } from "express";
 import type { Backend } from "../backend";
 import { outageOf } from "../db/outage";
 import { notFound, Refusal } from "../lib/refusal";

@@ -1,6 +1,6 @@
+import { readEmail } from "@shared/input/account";
 import type { Request, RequestHandler, Response } from "express";
 import { ipKeyGenerator, rateLimit, type AugmentedRequest, type Options } from "express-rate-limit";
-import { readEmail } from "@shared/input/account";
 import { AttemptStore } from "../db/attempt-store";
 import type { Db } from "../db/statement";
 import { Refusal } from "../lib/refusal";

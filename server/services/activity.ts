@@ -1,6 +1,6 @@
 /** The three things that a group hears of, each as an entry in its feed and as one notice per person. */
-import { sql, type SQL } from "drizzle-orm";
 import type { ActivityEntry, ActivityPage } from "@shared/api";
+import { sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import type { Change } from "../db/change";
 import { isoTime, jsonRow } from "../db/json";

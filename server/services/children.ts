@@ -1,5 +1,5 @@
-import { and, eq, ne, sql } from "drizzle-orm";
 import type { Child, ChildInput } from "@shared/api";
+import { and, eq, ne, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_SIGHT, change } from "../db/change";
 import { jsonList } from "../db/json";

@@ -1,6 +1,6 @@
-import { eq } from "drizzle-orm";
 import type { Group, Invitation, NewGroup } from "@shared/api";
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@shared/input/invite";
+import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_SIGHT, change } from "../db/change";
 import { groups, memberships } from "../db/schema";

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import type { Health } from "@shared/api";
+import { sql } from "drizzle-orm";
 import type { Backend } from "../backend";
 import { outageOf } from "../db/outage";
 

@@ -1,6 +1,6 @@
-import { and, eq, isNull } from "drizzle-orm";
 import type { IdeaInput, Wish } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { and, eq, isNull } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { items } from "../db/schema";

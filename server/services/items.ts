@@ -1,6 +1,6 @@
 /** What wishes and ideas have in common: being added, edited and deleted. */
-import { eq, sql } from "drizzle-orm";
 import type { Wish, WishInput, WishText } from "@shared/api";
+import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_SIGHT, change, type Change } from "../db/change";
 import { items } from "../db/schema";

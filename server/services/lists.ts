@@ -1,6 +1,6 @@
-import { sql } from "drizzle-orm";
 import { listKey, type Wish, type WishInput, type WishList } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { prepared } from "../db/statement";

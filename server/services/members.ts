@@ -1,6 +1,6 @@
-import { and, eq, type SQL } from "drizzle-orm";
 import type { Group, JoinRequest, Role } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_SIGHT, change } from "../db/change";
 import { groups, memberships } from "../db/schema";

@@ -1,5 +1,5 @@
-import { sql, type SQL } from "drizzle-orm";
 import { CLAIM_NOTICE_KINDS, type Notice, type NoticePage } from "@shared/api";
+import { sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { isoTime } from "../db/json";

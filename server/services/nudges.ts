@@ -1,5 +1,5 @@
-import { and, eq, gt, sql } from "drizzle-orm";
 import { LIMITS } from "@shared/limits";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { nudges } from "../db/schema";

@@ -1,6 +1,6 @@
-import { eq, sql } from "drizzle-orm";
 import type { Occasion, OccasionInput } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { occasions } from "../db/schema";

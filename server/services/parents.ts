@@ -1,5 +1,5 @@
-import { eq, sql } from "drizzle-orm";
 import { LIMITS } from "@shared/limits";
+import { eq, sql } from "drizzle-orm";
 import { childParents } from "../db/schema";
 import { prepared, type Db } from "../db/statement";
 import { forbidden, limitReached } from "../lib/refusal";

@@ -1,7 +1,7 @@
 /** Writes that bear on how an address signs in all take that address as their scope. */
-import { eq, gt, sql } from "drizzle-orm";
 import type { Credentials, PasswordChange, SignedIn } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { eq, gt, sql } from "drizzle-orm";
 import type { Caller, Visitor } from "../backend";
 import { transact } from "../db/change";
 import { recallResult, rememberResult } from "../db/retries";

@@ -1,5 +1,5 @@
-import { eq } from "drizzle-orm";
 import type { Me, Wish } from "@shared/api";
+import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { people, photos } from "../db/schema";

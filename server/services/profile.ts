@@ -1,5 +1,5 @@
-import { eq, sql } from "drizzle-orm";
 import { listKey, type Me, type MeChanges } from "@shared/api";
+import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { accounts, people, sessions } from "../db/schema";

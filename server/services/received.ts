@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import { LIMITS } from "@shared/limits";
+import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_SIGHT, change, type Change } from "../db/change";
 import { items } from "../db/schema";

@@ -1,6 +1,6 @@
 /** Who is in which group, and what follows when that changes. */
-import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
 import { CLAIM_NOTICE_KINDS, type ChangeKey, type Role } from "@shared/api";
+import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { memberships, notices, people } from "../db/schema";
 import { onlyRow, prepared, type Db } from "../db/statement";

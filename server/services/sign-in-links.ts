@@ -1,6 +1,6 @@
-import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { LinkProof, SignedIn } from "@shared/api";
 import { LIMITS } from "@shared/limits";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { Visitor } from "../backend";
 import { transact } from "../db/change";
 import { accounts, sessions, signInLinks } from "../db/schema";

@@ -1,6 +1,6 @@
 /** What one viewer may do with one list or item. Whatever they may not see is not found. */
-import { sql } from "drizzle-orm";
 import type { Wish } from "@shared/api";
+import { sql } from "drizzle-orm";
 import { preparedPacks } from "../db/packed";
 import { onlyRow, prepared, type Db } from "../db/statement";
 import { forbidden, found } from "../lib/refusal";

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import type { ClaimNoticeKind } from "@shared/api";
+import { sql } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { prepared } from "../db/statement";
 

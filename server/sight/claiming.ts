@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import type { Claim, ClaimChanges, ClaimStatus } from "@shared/api";
+import { sql } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { jsonRow } from "../db/json";
 import { prepared } from "../db/statement";

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import type { Claim, ClaimStatus, GiverList } from "@shared/api";
+import { sql } from "drizzle-orm";
 import { isTrue, preparedPacks } from "../db/packed";
 import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
 import type { ClaimsReply, ClaimStatus, MyClaim } from "@shared/api";
+import { sql } from "drizzle-orm";
 import { isTrue, preparedPacks } from "../db/packed";
 import { onlyRow, type Db } from "../db/statement";
 import { positionFor } from "./counts";

@@ -1,6 +1,6 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
-import { sql } from "drizzle-orm";
 import type { OwnerList, ReceivedReply } from "@shared/api";
+import { sql } from "drizzle-orm";
 import { preparedPacks } from "../db/packed";
 import { onlyRow, type Db } from "../db/statement";
 import { found } from "../lib/refusal";

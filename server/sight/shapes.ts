@@ -1,6 +1,6 @@
 /** The API's shapes, built field by field, so that a new column never reaches a reply by itself. */
-import { sql, type SQL } from "drizzle-orm";
 import type { Person, Wish } from "@shared/api";
+import { sql, type SQL } from "drizzle-orm";
 import { idsIn, timeIn, type Fields } from "../db/packed";
 
 export const avatarUrlOf = (person: SQL): SQL => sql`case when ${person}.photo_version is not null

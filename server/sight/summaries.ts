@@ -1,6 +1,6 @@
 /** People and groups with the counts that one viewer may know. */
-import { sql, type SQL } from "drizzle-orm";
 import type { GroupMember, PeopleReply, Role, Summary } from "@shared/api";
+import { sql, type SQL } from "drizzle-orm";
 import { idsIn, preparedPacks, timeIn, type Fields } from "../db/packed";
 import { onlyRow, prepared, type Db } from "../db/statement";
 import { found } from "../lib/refusal";

@@ -1,6 +1,6 @@
 /** Whose view a change touches, and so who is signalled. */
-import { sql } from "drizzle-orm";
 import { listKey, type ChangeKey } from "@shared/api";
+import { sql } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { prepared, type Db } from "../db/statement";
 import {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { GroupSettings } from "./GroupSettings";
 import { AdminPage } from "./AdminPage";
+import { GroupSettings } from "./GroupSettings";
 
 export function GroupSettingsPage(): ReactNode {
   return (

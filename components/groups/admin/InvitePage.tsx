@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { InviteCard } from "./InviteCard";
 import { AdminPage } from "./AdminPage";
+import { InviteCard } from "./InviteCard";
 
 export function InvitePage(): ReactNode {
   return <AdminPage title="Invite people">{(group) => <InviteCard group={group} />}</AdminPage>;

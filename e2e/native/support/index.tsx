@@ -1,10 +1,10 @@
 import { afterEach, expect, jest } from "@jest/globals";
 import { act, configure, render, screen, userEvent } from "@testing-library/react-native";
-import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
 import { saveAccount } from "@/lib/tokenStore";
+import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
 import { Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "../../support/screens";
 import { wipeApp } from "./lifecycle";

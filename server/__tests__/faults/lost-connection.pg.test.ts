@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
-import { Client } from "pg";
 import { listKey } from "@shared/api";
+import { Client } from "pg";
 import { Actor } from "@/scripts/lib/actor";
 import { runSql } from "@/scripts/lib/scratch-database";
-import { blankPostgres } from "./rig/databases";
 import { healthOf, send } from "../support/http";
+import { blankPostgres } from "./rig/databases";
 import { listen } from "./rig/live";
 import { relayTo } from "./rig/relay";
 import { eventually } from "./rig/scratch";

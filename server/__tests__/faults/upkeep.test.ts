@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 import { openDatabase } from "@/server/db/open";
 import { startUpkeep } from "@/server/db/upkeep";
-import { eventually, quiet } from "./rig/scratch";
 import { blankDatabase } from "./rig/databases";
+import { eventually, quiet } from "./rig/scratch";
 
 // Two rows in each table: one a minute past its time, and one with ten minutes to go.
 const EXPIRING_ROWS = `

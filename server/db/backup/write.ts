@@ -9,10 +9,10 @@ import { SetupProblem } from "../../lib/setup-problem";
 import { holdsDatabase } from "../embedded/folder";
 import { appliedMigrations } from "../migrate";
 import { connectTo, type DatabaseLocation } from "../open";
+import { asSetupProblem } from "../problem";
 import { withTransaction } from "../transaction";
 import { listTables, listUsedSequences, qualified, type Table } from "./catalogue";
 import { FORMAT, FORMAT_VERSION, type Entry, type Header, type Cells } from "./format";
-import { asSetupProblem } from "../problem";
 
 const BEGIN_SNAPSHOT = "begin isolation level repeatable read, read only";
 

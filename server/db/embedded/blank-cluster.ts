@@ -1,10 +1,10 @@
-import envPaths from "env-paths";
 import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, rename } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import envPaths from "env-paths";
 import { EngineStopped } from "../outage";
 import { entryPoint } from "./entry";
 import type { Failure } from "./failure";

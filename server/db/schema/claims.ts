@@ -1,6 +1,6 @@
+import { CLAIM_STATUSES } from "@shared/api";
 import { sql } from "drizzle-orm";
 import { boolean, check, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { CLAIM_STATUSES } from "@shared/api";
 import { arrivalOrder, cascade, stamp } from "./columns";
 import { items } from "./items";
 import { accounts } from "./people";

@@ -1,6 +1,6 @@
+import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
 import { sql } from "drizzle-orm";
 import { boolean, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
 import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { items } from "./items";

@@ -1,5 +1,5 @@
-import { boolean, date, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { OCCASION_TYPES } from "@shared/api";
+import { boolean, date, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
 import { groups } from "./groups";
 import { accounts, people } from "./people";

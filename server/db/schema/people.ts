@@ -1,5 +1,5 @@
-import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import type { Background } from "@shared/api";
+import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { arrivalOrder, cascade, plainText, randomId, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);

@@ -1,6 +1,6 @@
 /** The API's types as schemas. They make the API reference, and the tests hold every reply to them. */
-import { z } from "zod";
 import * as api from "@shared/api";
+import { z } from "zod";
 
 const id = z.uuid();
 const text = z.string();

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { BACKGROUNDS, CLAIM_STATUSES, OCCASION_TYPES, ROLES } from "@shared/api";
 import {
   readEmail,
@@ -13,6 +12,7 @@ import { readLink } from "@shared/input/link";
 import type { Reader } from "@shared/input/reading";
 import { readGroupName, readNote, readPersonName, readPrice, readTitle } from "@shared/input/text";
 import { LIMITS } from "@shared/limits";
+import { z } from "zod";
 import { FIRST_PAGE, type Cursor } from "../../db/paging";
 
 /** A text field that is read by the same code as in the app's forms. */

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { gunzipSync } from "node:zlib";
 import { readFileSync } from "node:fs";
-import sharp from "sharp";
+import { gunzipSync } from "node:zlib";
 import type { GiverList, Group } from "@shared/api";
+import sharp from "sharp";
 import { Actor, SAMPLE_PASSWORD } from "@/scripts/lib/actor";
 import { ok } from "../../support/http";
 

@@ -1,6 +1,6 @@
 import type { TestContext } from "node:test";
-import { io } from "socket.io-client";
 import type { ChangeKey } from "@shared/api";
+import { io } from "socket.io-client";
 
 export interface Listening {
   keys: ChangeKey[];
