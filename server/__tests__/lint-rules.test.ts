@@ -43,6 +43,7 @@ describe("the lint rule that keeps the claims table to server/sight", () => {
 describe("the lint rules on the shape of the code", () => {
   const cases: [file: string, code: string, refusal: RegExp][] = [
     ["components/Sample.tsx", `export * from "@/server/settings";`, /components\/ may import hooks/],
+    ["components/ui/Sample.tsx", `export * from "../lists/gifts";`, /know nothing of the features/],
     ["shared/sample.ts", `export * from "express";`, /only date-fns and unicode-segmenter/],
     ["hooks/sample.ts", `export * from "zod";`, /zod is too large/],
     ["components/Sample.tsx", `export const tint = "#FF6B6B";`, /colours from constants/],
