@@ -46,12 +46,16 @@ function asFound(text: string, match: RegExpExecArray): FoundLink {
   const [whole, scheme = "https", lead = "", , body = ""] = match;
   const before = text.slice(0, match.index) + lead;
   let address = upToMarkup(body.replace(NEXT_LINK, "$1"));
+  // Slack writes <link|label>. In a query the bar is more likely a shop's filter.
+  if (before.endsWith("<")) address = address.replace(/^([^?|]*)\|.*/, "$1");
   for (let marks = 0; marks < 16; marks++) address = withoutSentenceEnd(address);
   // Many links end in an underscore. It is a chat app's italics only as one of a pair.
   if (before.endsWith("_")) address = address.replace(/_$/, "");
+  // Copied out of a page's or a mail's source, a query has its signs escaped.
+  const link = `${scheme}://${address}`.replaceAll("&amp;", "&");
   return {
     // Phone keyboards capitalise the first letter.
-    link: `${scheme}://${address}`.replace(/^\w+:\/\/[^/?#]*/, (origin) => origin.toLowerCase()),
+    link: link.replace(/^\w+:\/\/[^/?#]*/, (origin) => origin.toLowerCase()),
     before,
     after: text.slice(match.index + whole.length - body.length + address.length),
   };
