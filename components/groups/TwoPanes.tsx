@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ListPane } from "@/components/lists/ListPane";
 import { column } from "@/components/ui/column";
-import { useIsWide } from "@/components/ui/room";
+import { PaneWidth, useIsWide } from "@/components/ui/room";
 import { BackAction } from "@/components/ui/ScreenHeader";
 import { usePalette } from "@/context/appearance";
 
@@ -42,7 +42,7 @@ export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps
     <View style={styles.panes}>
       {(wide || !personId) && (
         <View style={wide ? [styles.side, { width, borderColor: palette.hairline }] : column.fill}>
-          {children}
+          <PaneWidth value={wide ? width : null}>{children}</PaneWidth>
         </View>
       )}
       {(wide || personId !== undefined) && (

@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { useWindowDimensions } from "react-native";
 import { WIDTH } from "@/constants/metrics";
 
@@ -10,10 +11,13 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
 }
 
-/** A line holds few words: on the smallest phones, and in large text. */
+/** For what stands in the side pane, which has far less room than the window. */
+export const PaneWidth = createContext<number | null>(null);
+
+/** A line holds few words: on the smallest phones, in a slim pane, and in large text. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width < ROOMY_FROM || fontScale >= LARGE_TEXT_FROM;
+  return (use(PaneWidth) ?? width) < ROOMY_FROM || fontScale >= LARGE_TEXT_FROM;
 }
 
 /** A phone on its side, where whatever does not scroll must be slim. */
