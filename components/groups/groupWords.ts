@@ -9,10 +9,19 @@ export const coverageInWords = ({ covered, total }: GroupOverview["coverage"]): 
 
 const PLACES = ["First", "Second", "Third", "Fourth"];
 
+// Every row in view asks, and comparing a large group's names anew each time would drop frames.
+const comparableNames = new WeakMap<GroupMember[], string[]>();
+
+function namesakesOf({ name }: GroupMember, members: GroupMember[]): GroupMember[] {
+  const names = comparableNames.get(members) ?? members.map((other) => asSearchable(other.name));
+  comparableNames.set(members, names);
+  const sought = asSearchable(name);
+  return members.filter((_, index) => names[index] === sought);
+}
+
 /** "Second Sam to join", or nothing for a name that only one member has. Members come as they joined. */
 export function namesakeInWords(member: GroupMember, members: GroupMember[]): string | undefined {
-  const sought = asSearchable(member.name);
-  const namesakes = members.filter(({ name }) => asSearchable(name) === sought);
+  const namesakes = namesakesOf(member, members);
   if (namesakes.length < 2) return undefined;
   const place = namesakes.findIndex(({ id }) => id === member.id);
   return place < PLACES.length

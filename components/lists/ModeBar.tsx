@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { column } from "@/components/ui/column";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
+import { MOST_SCALE } from "@/constants/typography";
 
 export interface ListModeProps {
   ownerId: string;
@@ -22,7 +23,7 @@ interface ModeBarProps {
 export function ModeBar({ hint, children }: ModeBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.3} style={column.fill}>
+      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
         {hint}
       </Txt>
       {children}

@@ -6,7 +6,7 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
 import { Txt } from "@/components/ui/Txt";
 import { useTicks } from "@/components/ui/useTicks";
-import { FONT } from "@/constants/typography";
+import { FONT, MOST_SCALE } from "@/constants/typography";
 import { useChildren } from "@/hooks/children";
 import { useJoinGroup } from "@/hooks/groups";
 import { useTypedForm } from "@/hooks/useTypedForm";
@@ -48,7 +48,7 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
         enterKeyHint="go"
         autoFocus={linkedCode === undefined}
         // It is large to begin with, and all of it must stay in view.
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MOST_SCALE.frame}
         style={styles.code}
         {...form.field("code")}
         onChangeText={(typed) => form.setText("code", tidyInviteCode(typed))}

@@ -8,7 +8,7 @@ import { Portrait } from "@/components/ui/Portrait";
 import { Tappable } from "@/components/ui/Tappable";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { TYPE } from "@/constants/typography";
+import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { useOccasions } from "@/hooks/events";
 import { useToday } from "@/hooks/useToday";
@@ -18,14 +18,13 @@ import { inGivingOrder } from "./homeRows";
 const PORTRAIT_SIZE = 56;
 const FACE_WIDTH = 78;
 const NAME_LINES = 2;
-const MOST_FONT_SCALE = 1.3;
 
 interface Choosing {
   selectedId: string | undefined;
   onOpen: (personId: string) => void;
 }
 
-const useFontScale = (): number => Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_FONT_SCALE);
+const useFontScale = (): number => Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_SCALE.frame);
 
 /** The first word, then the rest. Left to wrap, a word wider than the portrait would break in the middle. */
 function linesOf(name: string): string[] {
@@ -61,7 +60,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
             ink={selected ? "accent" : "text"}
             centered
             numberOfLines={1}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}
+            maxFontSizeMultiplier={MOST_SCALE.frame}
           >
             {line}
           </Txt>
