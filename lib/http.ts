@@ -2,7 +2,7 @@ import type { ErrorReply } from "@shared/api";
 import { onlineManager } from "@tanstack/react-query";
 import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { activeAccount, bearerHeader, refusedToken } from "./activeAccount";
-import { localFailure, RequestFailure } from "./failure";
+import { failedWith, localFailure, RequestFailure } from "./failure";
 import { serverAddress } from "./serverAddress";
 
 const TIMEOUT_MS = 15_000;
@@ -40,18 +40,23 @@ function bodyOf({ status, data }: AxiosResponse<unknown>): unknown {
 
 async function callServer<T>(config: AxiosRequestConfig): Promise<T> {
   if (config.method !== "GET" && !onlineManager.isOnline()) throw localFailure("OFFLINE");
-  const token = activeAccount.get()?.token;
+  const sender = activeAccount.get();
   const response = await exchange({
     ...config,
     baseURL: `${serverAddress()}/api`,
-    headers: { ...(token ? bearerHeader(token) : {}), ...config.headers },
+    headers: { ...(sender ? bearerHeader(sender.token) : {}), ...config.headers },
   });
-  // A reply that outlived its session must not reach the next person's screen or cache.
-  if (token && token !== activeAccount.get()?.token) throw localFailure("CANCELLED");
+  const current = activeAccount.get();
+  // A reply that outlived a sign-out must not reach the next person's screen or cache.
+  if (sender && sender.userId !== current?.userId) throw localFailure("CANCELLED");
   try {
     return bodyOf(response) as T;
   } catch (error) {
-    if (token && error instanceof RequestFailure && error.code === "UNAUTHENTICATED") refusedToken.set(token);
+    if (sender && failedWith(error, "UNAUTHENTICATED")) {
+      // The same person has signed in afresh meanwhile, and a screen is waiting.
+      if (config.method === "GET" && sender.token !== current?.token) return callServer(config);
+      refusedToken.set(sender.token);
+    }
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 // The phone's connection. A phone's XMLHttpRequest is not there, so requests go through Node.
-import axios, { AxiosError, getAdapter, type InternalAxiosRequestConfig } from "axios";
+import axios, { AxiosError, getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 
 type Listener = (state: { isConnected: boolean }) => void;
 
@@ -21,13 +21,24 @@ export const expoNetwork = {
   },
 };
 
+type Send = () => Promise<AxiosResponse>;
+
+const detours = new Map<string, (send: Send) => Promise<AxiosResponse>>();
+
+/** Hands the app's next request with this line to a test, which can let things happen while it travels. */
+export const detour = (line: string, travel: (send: Send) => Promise<AxiosResponse>): void =>
+  void detours.set(line, travel);
+
 async function adapter(config: InternalAxiosRequestConfig) {
+  const send: Send = () => getAdapter("http")(config);
   // Only the app's requests have a base address. The other people in a test are on networks of their own.
-  if (config.baseURL) {
-    if (!connected) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
-    requests.push({ line: `${config.method?.toUpperCase()} ${config.url}`, body: config.data });
-  }
-  return getAdapter("http")(config);
+  if (!config.baseURL) return send();
+  if (!connected) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+  const line = `${config.method?.toUpperCase()} ${config.url}`;
+  requests.push({ line, body: config.data });
+  const travel = detours.get(line);
+  detours.delete(line);
+  return travel ? travel(send) : send();
 }
 
 Object.assign(axios.defaults, { adapter, proxy: false });

@@ -1,0 +1,45 @@
+// What becomes of a request that is under way when the session on the device changes.
+import { http } from "@/lib/http";
+import { beginSession } from "@/lib/sessionLifecycle";
+import { expect, person, test, type Actor } from "./support";
+import { detour } from "./support/network";
+
+const signIn = async (who: Actor): Promise<void> => beginSession(await who.newSession());
+
+/** Someone signed in on this device, with the session that they use through the API. */
+async function signedIn(name: string): Promise<Actor> {
+  const who = await person(name);
+  await beginSession({ token: who.token, user: await who.call("GET", "/me") });
+  return who;
+}
+
+const meanwhile = (line: string, change: () => Promise<unknown>): void =>
+  detour(line, (send) => change().then(send));
+
+const replaceSession = (who: Actor): Promise<void> =>
+  signIn(who).then(() => who.call("POST", "/auth/sign-out"));
+
+test("the reply is kept when the same person has signed in afresh", async () => {
+  const ann = await signedIn("Ann");
+  meanwhile("PATCH /me", () => signIn(ann));
+  await expect(http.patch("/me", { displayName: "Annie" })).resolves.toMatchObject({ displayName: "Annie" });
+});
+
+test("a read that their old session can no longer make is made with the new one", async () => {
+  const ann = await signedIn("Ann");
+  meanwhile("GET /me", () => replaceSession(ann));
+  await expect(http.get("/me")).resolves.toMatchObject({ id: ann.id });
+});
+
+test("a write is not, so a late sign-out leaves the new session alone", async () => {
+  const ann = await signedIn("Ann");
+  meanwhile("POST /auth/sign-out", () => replaceSession(ann));
+  await expect(http.post("/auth/sign-out")).rejects.toMatchObject({ code: "UNAUTHENTICATED" });
+  await expect(http.get("/me")).resolves.toMatchObject({ id: ann.id });
+});
+
+test("the reply is dropped when someone else has signed in", async () => {
+  const [, bo] = await Promise.all([signedIn("Ann"), person("Bo")]);
+  meanwhile("GET /claims", () => signIn(bo));
+  await expect(http.get("/claims")).rejects.toMatchObject({ code: "CANCELLED" });
+});
