@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { io, type Socket } from "socket.io-client";
 import { probeServer } from "./connectivity";
 import { createPacer } from "./pacer";
-import { queryKeyOf, refetchChanged, serverCache } from "./queryCache";
+import { queryKeyOf, refetchChanged, refetchEverything, serverCache } from "./queryCache";
 import { serverAddress } from "./serverAddress";
 
 const REDIAL_MS = 5000;
@@ -32,7 +32,7 @@ export function listenForChanges(token: string): () => void {
 
   socket.on("changed", ({ keys }) => keys.forEach(refetchSoon));
   // Signals sent while the socket was down are lost.
-  socket.on("connect", () => void serverCache.invalidateQueries());
+  socket.on("connect", refetchEverything);
   socket.on("connect_error", () => {
     if (!socket.active) checkSession();
   });

@@ -45,6 +45,15 @@ export function refetchChanged(keys: ChangeKey[]): void {
   waiting.clear();
 }
 
+/** For when changes may have gone unsignalled. */
+export function refetchEverything(): void {
+  // A first load under way may predate them. Restarting it would keep the screen empty, so it finishes first.
+  for (const { queryKey, state, promise } of serverCache.getQueryCache().findAll({ fetchStatus: "fetching" }))
+    if (state.data === undefined)
+      promise?.then(() => serverCache.invalidateQueries({ queryKey, exact: true })).catch(() => undefined);
+  void serverCache.invalidateQueries();
+}
+
 /** Puts refetches off until the returned function is called, so that none undoes an optimistic change. */
 export function holdRefetches(): () => void {
   holds += 1;

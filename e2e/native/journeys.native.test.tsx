@@ -4,6 +4,7 @@ import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
 import { BackHandler, Platform, Share } from "react-native";
+import { serverCache } from "@/lib/queryCache";
 import {
   SAMPLE_PASSWORD,
   expect,
@@ -24,7 +25,7 @@ import { family } from "./support/family";
 import { keychain } from "./support/keychain";
 import { quitApp, storedEntries } from "./support/lifecycle";
 import { mailedToken } from "./support/mail";
-import { requests, setConnected } from "./support/network";
+import { detour, requests, setConnected } from "./support/network";
 import { centre } from "./support/notifications";
 
 jest.mock("expo-haptics");
@@ -223,6 +224,24 @@ describe("offline", () => {
     setConnected(true);
     await screen.findByRole("button", { name: "Claim Boots" });
     expect(screen.queryByText("Offline")).toBeNull();
+  });
+
+  test("a change made while a first load travels and the socket is down still shows", async () => {
+    const { ann, bo } = await family();
+    const invalidate = jest.spyOn(serverCache, "invalidateQueries");
+    detour(`GET /lists/${ann.id}`, async (send) => {
+      const reply = await send();
+      setConnected(false);
+      await screen.findByText("Offline");
+      await ann.addWish("Scarf");
+      invalidate.mockClear();
+      setConnected(true);
+      // This is how the app answers the socket's return.
+      await waitFor(() => expect(invalidate).toHaveBeenCalledWith());
+      return reply;
+    });
+    await launch(bo, `/lists/${ann.id}`);
+    expect(await screen.findByRole("button", { name: "Claim Scarf" })).toBeOnTheScreen();
   });
 
   test("in a crowd, 30 lists are fetched ahead, claims first, and a signal fetches none again", async () => {
