@@ -33,6 +33,8 @@ function projectFor(platform) {
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
   maxWorkers: 2,
+  // Failures are repeated at the end, where a cut log still has them.
+  reporters: [["default", { summaryThreshold: 0 }]],
   // The first screen of a file waits for the whole app to be compiled.
   testTimeout: 180_000,
 };

@@ -1,5 +1,6 @@
 // Stands in for the parts of a phone that jest-expo leaves out. Everything else is the real app.
 import { jest } from "@jest/globals";
+import { ScrollView } from "react-native";
 import "./network";
 
 // A phone ends the app with its timers running. Here they would keep a worker alive after its last test.
@@ -37,3 +38,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(80),
   };
 });
+
+// Reanimated follows a scroll view by the number of its native view, and warns when there is none.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
