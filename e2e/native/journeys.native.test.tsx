@@ -57,7 +57,7 @@ describe("lists and groups", () => {
     await press("Claim Blue mug");
     await press("Claim with my name");
     await screen.findByText("Claimed by you");
-    expect(Haptics.notificationAsync).toHaveBeenCalled();
+    await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalled());
 
     await press("Blue mug purchased", "checkbox");
     await waitFor(async () => expect((await bo.listOf(ann)).items[0]?.claim?.status).toBe("purchased"));
