@@ -134,7 +134,11 @@ test("a changed password signs in", async ({ person, open }) => {
   await signInAs(page, { email: ann.email, password: "ribbons-and-bows" });
 });
 
-test("deleting an account states its consequences, and then has them", async ({ person, open }) => {
+test("deleting an account states its consequences, and then has them", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
   const [pat, bo] = [await person("Pat"), await person("Bo")];
   const family = await pat.createGroup("Family", [bo]);
   await pat.addChild("Kit");
@@ -149,6 +153,15 @@ test("deleting an account states its consequences, and then has them", async ({ 
   await control(page, "button", "Cancel").click();
   expect((await accountOf(pat)).id).toBe(pat.id);
 
+  // The ended session is noticed before the reply arrives, as on a slow connection.
+  expectFailure(401);
+  await page.route("**/api/me", async (route) => {
+    if (route.request().method() !== "DELETE") return route.continue();
+    const refusal = page.waitForResponse((response) => response.status() === 401);
+    const response = await route.fetch();
+    await (await refusal).finished();
+    await route.fulfill({ response });
+  });
   await control(page, "button", "Delete account").click();
   await control(page, "button", "Delete my account").click();
   await expect(page).toHaveURL("/sign-in");

@@ -1,12 +1,12 @@
 import type { Credentials, Health, LinkProof, Me, MeChanges, PasswordChange, SignedIn } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { activeAccount } from "@/lib/activeAccount";
-import { dropDestination, openedLink, passwordOffer } from "@/lib/arrival";
+import { forgetArrival, passwordOffer } from "@/lib/arrival";
 import { http } from "@/lib/http";
 import { meQuery, storeMe } from "@/lib/meQuery";
 import { photoForm } from "@/lib/photoForm";
 import { serverCache } from "@/lib/queryCache";
-import { beginSession, endSession } from "@/lib/sessionLifecycle";
+import { beginSession, endSession, endSessionBy } from "@/lib/sessionLifecycle";
 import { useUndoChain } from "./useUndoChain";
 import { useWrite, type Write } from "./useWrite";
 
@@ -42,21 +42,15 @@ export function useRedeemSignInLink(): Write<LinkProof, SignedIn> {
   });
 }
 
-function leaveForGood(): Promise<void> {
-  openedLink.set(null);
-  dropDestination();
-  passwordOffer.set(false);
-  return endSession();
-}
-
 /** The device forgets the account at once. The server is told if it can be reached. */
 export function signOutHere(): Promise<void> {
   if (activeAccount.get()) http.post("/auth/sign-out").catch(() => undefined);
-  return leaveForGood();
+  forgetArrival();
+  return endSession();
 }
 
 export function useDeleteAccount(): Write<void> {
-  return useWrite({ request: () => http.delete("/me"), onDone: leaveForGood });
+  return useWrite({ request: () => endSessionBy(() => http.delete("/me").then(forgetArrival)) });
 }
 
 export function useChangeMe(): Write<MeChanges, Me> {

@@ -41,3 +41,10 @@ export function dropDestination(): void {
   destination.set(null);
   void AsyncStorage.removeItem(STORED_KEY);
 }
+
+/** Whoever signs in next starts afresh. */
+export function forgetArrival(): void {
+  openedLink.set(null);
+  dropDestination();
+  passwordOffer.set(false);
+}

@@ -33,12 +33,17 @@ async function enterAccount(account: Account, me?: Me): Promise<void> {
   activeAccount.set(account);
 }
 
-export const followStoredAccount = (): Promise<void> =>
-  inTurn(async () => {
-    // A keystore that cannot be read means signing in again.
-    const stored = await loadAccount().catch(() => null);
-    await (stored ? enterAccount(stored) : leaveAccount());
-  });
+async function enterStoredAccount(): Promise<void> {
+  // A keystore that cannot be read means signing in again.
+  const stored = await loadAccount().catch(() => null);
+  await (stored ? enterAccount(stored) : leaveAccount());
+}
+
+async function eraseSession(): Promise<void> {
+  await Promise.all([eraseAccount(), leaveAccount()]);
+}
+
+export const followStoredAccount = (): Promise<void> => inTurn(enterStoredAccount);
 
 export const beginSession = ({ token, user }: SignedIn): Promise<void> =>
   inTurn(async () => {
@@ -48,17 +53,20 @@ export const beginSession = ({ token, user }: SignedIn): Promise<void> =>
   });
 
 /** Forgets the account on this device, in every open tab. It needs no network. */
-export const endSession = (): Promise<void> =>
-  inTurn(async () => {
-    await Promise.all([eraseAccount(), leaveAccount()]);
-  });
+export const endSession = (): Promise<void> => inTurn(eraseSession);
 
-export async function endRefusedSession(): Promise<void> {
-  // Another tab may have signed in afresh since the refused request left.
-  if ((await loadAccount())?.token !== refusedToken.get()) return followStoredAccount();
-  await endSession();
-  showToast("You've been signed out. Sign in again to carry on.");
-}
+/** For a request that ends the session on the server: the refusals that it causes wait for its reply. */
+export const endSessionBy = (request: () => Promise<void>): Promise<void> =>
+  inTurn(() => request().then(eraseSession));
+
+export const endRefusedSession = (): Promise<void> =>
+  inTurn(async () => {
+    if (!activeAccount.get()) return;
+    // Another tab may have signed in afresh since the refused request left.
+    if ((await loadAccount())?.token !== refusedToken.get()) return enterStoredAccount();
+    await eraseSession();
+    showToast("You've been signed out. Sign in again to carry on.");
+  });
 
 /** Restores the stored session, and then follows other tabs and the server's refusals. */
 export function watchSession(): () => void {
