@@ -283,6 +283,15 @@ test("sign-up names a stray mark in an address, while an account that has one ca
     reads(readNewEmail, [[good, good]]);
 });
 
+test("sign-up does not guess whether words after a whole address belong to it", () => {
+  const unclear = ["ann@example.test. Thanks", "ann@example.test.\nAnn", "ann@example.co. uk"];
+  refuses(readNewEmail, /space after a full stop/, unclear);
+  reads(readNewEmail, [
+    ["ann. lee@example. co. uk", "ann.lee@example.co.uk"],
+    ["ann@example.test. ", "ann@example.test"],
+  ]);
+});
+
 test("a password keeps its spaces, and either form of an accent is the same", () => {
   reads(readNewPassword, [[" cafe\u0301 au lait ", " café au lait "]]);
   refuses(readNewPassword, /at least 8/, ["1234567", FAMILY]);

@@ -6,6 +6,8 @@ import { asOneLine, asPlainLine, characterCount } from "./text";
 const ADDRESS = /^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\]./]+\.)+[^\s@<>(),;:"\\[\]./]+$/;
 const IN_BRACKETS = /^[^<>]*<([^<>]+)>[.,;]?$|^[^@]*[(["]([^()[\]"]+)[)\]"][.,;]?$/;
 const STRAY = new RegExp(`^\\.|\\.(?=[.@])|[!-,:-?^\`{-~](?!.*@)|[${WIDE_MARKS}][\\udc00-\\udfff]?`);
+// Either a sentence goes on, as in "ann@example.test. Thanks", or a keyboard has split "example.co. uk".
+const GOES_ON = /@[^\s.@]+(?:\.[^\s.@]+)+\. \S/;
 // The dot is what lower case leaves of the İ that a Turkish keyboard begins with.
 const UNSEEN = new RegExp(`[${HIDDEN}]|i\\u0307`);
 
@@ -32,6 +34,8 @@ export const readEmail: Reader<string> = (typed) => {
 export const readNewEmail: Reader<string> = (typed) => {
   const address = readEmail(typed);
   if (!address.ok) return address;
+  if (GOES_ON.test(asOneLine(typed.normalize("NFKC"))))
+    return reject("The address has a space after a full stop. Remove the space, or the words after it.");
   if (UNSEEN.test(address.value))
     return reject("The address holds a hidden character. Type it again, in small letters.");
   const [stray] = STRAY.exec(address.value) ?? [];
