@@ -1,9 +1,10 @@
 import type { Notice, NoticePage } from "@shared/api";
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { http } from "@/lib/http";
+import type { Feed } from "./useOlderPage";
 import { useWrite, type Write } from "./useWrite";
 
-export interface NoticeFeed {
+export interface NoticeFeed extends Feed {
   /** Of all the pages fetched so far, newest first. */
   notices: Notice[];
   unreadCount: number;
@@ -19,6 +20,7 @@ export function useNotices(): UseInfiniteQueryResult<NoticeFeed> {
     select: ({ pages }) => ({
       notices: pages.flatMap((page) => page.notices),
       unreadCount: pages[0]?.unreadCount ?? 0,
+      pageCount: pages.length,
     }),
   });
 }

@@ -5,6 +5,7 @@ import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { PushedScreen } from "@/components/ui/Screens";
 import { useNotices, type NoticeFeed } from "@/hooks/notices";
+import { useOlderPage, type OlderPage } from "@/hooks/useOlderPage";
 import { useToday } from "@/hooks/useToday";
 import { NoticeCard } from "./NoticeCard";
 import { useNewOnThisVisit } from "./useNewOnThisVisit";
@@ -19,8 +20,7 @@ const noNotices = (
 
 interface NoticeCardsProps {
   feed: NoticeFeed;
-  /** Left out once the oldest notice is in. */
-  older?: { isComing: boolean; fetch: () => void };
+  older: OlderPage | undefined;
 }
 
 function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
@@ -45,14 +45,12 @@ function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
 
 export function NoticesScreen(): ReactNode {
   const notices = useNotices();
-  const older = { isComing: notices.isFetchingNextPage, fetch: (): void => void notices.fetchNextPage() };
+  const older = useOlderPage(notices);
   const isEmpty = notices.data?.notices.length === 0;
   return (
     <PushedScreen title="Notices" scroll={isEmpty}>
       <Loaded query={notices}>
-        {(feed) =>
-          isEmpty ? noNotices : <NoticeCards feed={feed} older={notices.hasNextPage ? older : undefined} />
-        }
+        {(feed) => (isEmpty ? noNotices : <NoticeCards feed={feed} older={older} />)}
       </Loaded>
     </PushedScreen>
   );

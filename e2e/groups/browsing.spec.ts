@@ -181,7 +181,11 @@ test("the feed comes 30 entries at a time, newest first", async ({ person, open 
   const entries = button(page, /^Ann added/);
   await expect(entries).toHaveCount(30);
   await expect(entries.first()).toContainText("Wish 32");
+
+  // News cuts the request for the older entries short.
+  await page.route(/cursor=/, () => ann.addWish("Wish 33"), { times: 1 });
   await button(page, "Show older").click();
-  await expect(entries).toHaveCount(32);
+  await expect(entries).toHaveCount(33);
+  await expect(entries.first()).toContainText("Wish 33");
   await expect(button(page, "Show older")).toHaveCount(0);
 });

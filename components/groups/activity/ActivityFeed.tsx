@@ -13,6 +13,7 @@ import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useActivity } from "@/hooks/activity";
+import { useOlderPage } from "@/hooks/useOlderPage";
 import { useToday } from "@/hooks/useToday";
 import { pastDayInWords, timeOfDay } from "@/lib/dateWords";
 import { GroupGone } from "../GroupGone";
@@ -77,10 +78,10 @@ export function ActivityFeed({
   onOpen,
 }: Pick<EntryCardProps, "onOpen"> & { groupId: string }): ReactNode {
   const query = useActivity(groupId);
-  const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const older = useOlderPage(query);
   return (
     <Loaded query={query} gone={<GroupGone />}>
-      {(entries) => (
+      {({ entries }) => (
         <LongList
           data={entries}
           ListEmptyComponent={nothingYet}
@@ -91,14 +92,9 @@ export function ActivityFeed({
           // So that a new entry comes into view at the top.
           maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={
-            hasNextPage ? (
-              <ActionButton
-                title="Show older"
-                look="outline"
-                busy={isFetchingNextPage}
-                onPress={() => void fetchNextPage()}
-              />
-            ) : null
+            older && (
+              <ActionButton title="Show older" look="outline" busy={older.isComing} onPress={older.fetch} />
+            )
           }
         />
       )}
