@@ -50,7 +50,7 @@ export function signOutHere(): Promise<void> {
 }
 
 export function useDeleteAccount(): Write<void> {
-  return useWrite({ request: () => endSessionBy(() => http.delete("/me").then(forgetArrival)) });
+  return useWrite({ request: () => endSessionBy(http.delete("/me").then(forgetArrival)) });
 }
 
 export function useChangeMe(): Write<MeChanges, Me> {

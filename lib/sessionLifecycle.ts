@@ -55,9 +55,11 @@ export const beginSession = ({ token, user }: SignedIn): Promise<void> =>
 /** Forgets the account on this device, in every open tab. It needs no network. */
 export const endSession = (): Promise<void> => inTurn(eraseSession);
 
-/** For a request that ends the session on the server: the refusals that it causes wait for its reply. */
-export const endSessionBy = (request: () => Promise<void>): Promise<void> =>
-  inTurn(() => request().then(eraseSession));
+/**
+ * For a request that ends the session on the server: the refusals that it causes wait for its reply.
+ * It is sent beforehand, since by its turn someone else could be signed in.
+ */
+export const endSessionBy = (sent: Promise<void>): Promise<void> => inTurn(() => sent.then(eraseSession));
 
 export const endRefusedSession = (): Promise<void> =>
   inTurn(async () => {
