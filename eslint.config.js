@@ -33,10 +33,10 @@ directions.push({
 });
 
 // An owner must never learn of a claim. That can be checked only while one module reads the table.
-const ASK_SIGHT = "Only server/sight may touch the claims table. Ask it, through its index.";
+const ASK_VISIBILITY = "Only server/visibility may touch the claims table. Ask it, through its index.";
 const secrecy = [
-  { target: ".", from: "server/db/schema/claims.ts", message: ASK_SIGHT },
-  { target: ".", from: "server/sight", except: ["index.ts"], message: ASK_SIGHT },
+  { target: ".", from: "server/db/schema/claims.ts", message: ASK_VISIBILITY },
+  { target: ".", from: "server/visibility", except: ["index.ts"], message: ASK_VISIBILITY },
 ];
 
 const textMatching = (pattern, message) => ({
@@ -45,7 +45,7 @@ const textMatching = (pattern, message) => ({
 });
 const claimsInSql = textMatching(
   /\b(from|join|into|update|using)[\s(]+(only\s+)?("?public"?\.)?"?claims\b|\bclaims"?\."?\w+_id\b/i,
-  ASK_SIGHT,
+  ASK_VISIBILITY,
 );
 const colourLiterals = [
   textMatching(/#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i, "Take colours from constants/."),
@@ -116,7 +116,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["server/sight/**"],
+    files: ["server/visibility/**"],
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: directions }],

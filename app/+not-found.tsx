@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { HOME_ADDRESS } from "@/components/shell/homeAddress";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
-import { Page } from "@/components/ui/Page";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useSessionState } from "@/context/session";
-import { dropDestination } from "@/lib/arrival";
+import { dropDestination } from "@/lib/session/pendingRedirect";
 
 export default function UnknownAddressRoute(): ReactNode {
   const { status } = useSessionState();
@@ -16,16 +16,16 @@ export default function UnknownAddressRoute(): ReactNode {
     router.dismissTo(HOME_ADDRESS[status]);
   };
   return (
-    <Page title="Not found">
+    <ScreenFrame title="Not found">
       <ScreenBody>
-        <Blank
+        <EmptyView
           icon="compass-outline"
           title="There's nothing here"
           message="The link may be incomplete or out of date."
         >
           <ActionButton title="Back to the start" onPress={goHome} />
-        </Blank>
+        </EmptyView>
       </ScreenBody>
-    </Page>
+    </ScreenFrame>
   );
 }

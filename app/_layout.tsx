@@ -5,10 +5,10 @@ import { PlatformRoot } from "@/components/shell/PlatformRoot";
 import { RootNavigator } from "@/components/shell/RootNavigator";
 import { AppearanceProvider } from "@/context/appearance";
 import { SessionProvider } from "@/context/session";
-import { watchConnectivity } from "@/lib/connectivity";
-import { serverCache } from "@/lib/queryCache";
+import { watchConnectivity } from "@/lib/api/connectivity";
+import { appQueryClient } from "@/lib/api/queryCache";
 
-export { CrashScreen as ErrorBoundary } from "@/components/shell/Interruption";
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
 void preventAutoHideAsync();
 
@@ -16,7 +16,7 @@ export default function GiftListApp(): ReactNode {
   useEffect(() => watchConnectivity(), []);
   return (
     <PlatformRoot>
-      <QueryClientProvider client={serverCache}>
+      <QueryClientProvider client={appQueryClient}>
         <SessionProvider>
           <AppearanceProvider>
             <RootNavigator />

@@ -1,17 +1,17 @@
 import { readPersonName } from "@shared/input/text";
 import type { ReactNode } from "react";
-import { EntranceFrame } from "@/components/entrance/EntranceFrame";
-import { FormEnd } from "@/components/entrance/FormEnd";
+import { FormEnd } from "@/components/auth/FormEnd";
+import { SignInFrame } from "@/components/auth/SignInFrame";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { TextField } from "@/components/ui/TextField";
-import { signOutHere, useChangeMe } from "@/hooks/account";
-import { useTypedForm } from "@/hooks/useTypedForm";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { signOutHere, useChangeMe } from "@/hooks/resources/account";
 
 export default function NamePromptRoute(): ReactNode {
   const changeMe = useChangeMe();
   const form = useTypedForm({ readers: { displayName: readPersonName }, onSubmit: changeMe.send });
   return (
-    <EntranceFrame
+    <SignInFrame
       title="What should we call you?"
       message="People in your groups see this name. You can change it in Settings."
     >
@@ -27,6 +27,6 @@ export default function NamePromptRoute(): ReactNode {
       <FormEnd form={form} submitTitle="Continue">
         <ActionButton title="Sign out" look="quiet" compact onPress={() => void signOutHere()} />
       </FormEnd>
-    </EntranceFrame>
+    </SignInFrame>
   );
 }

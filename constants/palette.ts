@@ -144,13 +144,13 @@ export function paletteFor(scheme: Scheme, swatch: SwatchName, christmas: boolea
 }
 
 /** The ground of the screens before sign-in. White text sits only on the first two stops. */
-export const ENTRANCE = {
+export const SIGN_IN_COLOURS = {
   light: ["#00776D", "#008176", "#5EEAD4"],
   dark: ["#03302C", "#04403A", "#0A6158"],
   text: "#FFFFFF",
 } as const;
 
-export const PORTRAIT = {
+export const AVATAR_TINTS = {
   grounds: ["#5558D9", "#057B75", "#C2410C", "#8E44AD", "#1D6FB8", "#B8336A", "#3F7A2A", "#8A5A00"],
   text: "#FFFFFF",
 } as const;

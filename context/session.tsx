@@ -1,11 +1,11 @@
 import type { Me } from "@shared/api";
 import { useQuery } from "@tanstack/react-query";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
-import { activeAccount } from "@/lib/activeAccount";
-import { keepDestination, openedLink, restoreDestination } from "@/lib/arrival";
-import { useCell } from "@/lib/cell";
-import { meQuery } from "@/lib/meQuery";
-import { watchSession } from "@/lib/sessionLifecycle";
+import { activeAccount } from "@/lib/session/activeAccount";
+import { meQuery } from "@/lib/session/meQuery";
+import { keepDestination, openedLink, restoreDestination } from "@/lib/session/pendingRedirect";
+import { watchSession } from "@/lib/session/sessionLifecycle";
+import { useStoreValue } from "@/lib/utils/store";
 
 export type SessionState =
   | { status: "loading"; me: null; error: Error | null }
@@ -21,8 +21,8 @@ function deriveSession(signedOut: boolean, me: Me | undefined, error: Error | nu
 }
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
-  const account = useCell(activeAccount);
-  const link = useCell(openedLink);
+  const account = useStoreValue(activeAccount);
+  const link = useStoreValue(openedLink);
   const { data, error, isFetchedAfterMount } = useQuery(meQuery(account?.userId));
   const session = deriveSession(account === null, data, error);
   const { status } = session;

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { EventsReply, OccasionInput } from "@shared/api";
+import type { EventsReply, GroupEventInput } from "@shared/api";
 import { expect, test, type Actor } from "./support";
 import { control } from "./support/controls";
 
@@ -177,7 +177,7 @@ test("someone else's event arrives live and is read-only", async ({ person, open
   const { id: groupId } = await ann.createGroup("Family", [bo]);
   const page = await open(bo, "/events");
   await expect(page.getByText("No events yet")).toBeVisible();
-  const christmas: OccasionInput = {
+  const christmas: GroupEventInput = {
     groupId,
     title: "Christmas",
     date: "2020-12-25",

@@ -2,9 +2,9 @@ import type { Page } from "@playwright/test";
 import { LIMITS } from "@shared/limits";
 import { globSync } from "tinyglobby";
 import { seedSample } from "@/scripts/demo/seed";
+import { deviceOf } from "@/scripts/lib/device";
 import { test as base, expect, expectAccessible, SCREENS, type Actor } from "./support";
 import { control } from "./support/controls";
-import { deviceOf } from "./support/device";
 
 /** The demo's family, as Maya sees it, and the ids that addresses need. */
 interface World {

@@ -1,10 +1,10 @@
 // `npm run screenshots`: the README's picture, from the demo's family in a real browser.
 import { chromium, type Browser } from "@playwright/test";
 import sharp from "sharp";
-import { deviceOf, type DeviceOptions } from "@/e2e/support/device";
 import { seedSample } from "./demo/seed";
 import type { Actor } from "./lib/actor";
 import { findBrowser, QUIET_BROWSER_FLAGS } from "./lib/browser";
+import { deviceOf, type DeviceOptions } from "./lib/device";
 import { startThrowawayServer } from "./lib/throwaway-server";
 
 const GAP = 48;

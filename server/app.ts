@@ -1,7 +1,7 @@
 import express, { Router, type Express } from "express";
 import type { Backend } from "./backend";
+import { notFound } from "./lib/http-error";
 import { WEB_APP_FOLDER } from "./lib/paths";
-import { notFound } from "./lib/refusal";
 import { readJson, readPhotoUpload } from "./middleware/bodies";
 import { dispatch } from "./middleware/dispatch";
 import { answerErrors } from "./middleware/errors";

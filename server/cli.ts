@@ -5,7 +5,7 @@ import { version } from "../package.json";
 import { restoreBackup, writeBackup } from "./db/backup";
 import { locateDatabase } from "./db/open";
 import { createLog } from "./lib/log";
-import { SetupProblem } from "./lib/setup-problem";
+import { SetupError } from "./lib/setup-error";
 import { readSettings, type Settings } from "./settings";
 import { startServer } from "./start";
 
@@ -30,7 +30,7 @@ Settings, as environment variables
   RATE_LIMIT_SCALE   Multiplies every limit on the rate of requests (1)
   LOG_LEVEL          debug, info, warn, error or silent (info)`;
 
-const misuse = (problem: string): SetupProblem => new SetupProblem(`${problem} See gift-list --help.`);
+const misuse = (problem: string): SetupError => new SetupError(`${problem} See gift-list --help.`);
 
 async function serve(settings: Settings): Promise<void> {
   const location = locateDatabase(settings);
@@ -73,6 +73,6 @@ async function runCommand(args: string[]): Promise<void> {
 }
 
 runCommand(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof SetupProblem ? error.message : error);
+  console.error(error instanceof SetupError ? error.message : error);
   process.exit(1);
 });

@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import envPaths from "env-paths";
 import { z } from "zod";
 import { LOG_LEVELS, type LogLevel } from "./lib/log";
-import { SetupProblem } from "./lib/setup-problem";
+import { SetupError } from "./lib/setup-error";
 
 export interface Settings {
   port: number;
@@ -68,7 +68,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const filled = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environment.safeParse(Object.fromEntries(filled));
   if (error)
-    throw new SetupProblem(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
+    throw new SetupError(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join("\n"));
   return {
     port: data.PORT,
     host: data.HOST,

@@ -1,9 +1,9 @@
 import { addYears } from "date-fns/addYears";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import type { Occasion, UpcomingOccasion } from "./api";
+import type { GroupEvent, UpcomingEvent } from "./api";
 
-type Dated = Pick<Occasion, "date" | "yearly">;
+type Dated = Pick<GroupEvent, "date" | "yearly">;
 
 /** The local calendar date of a moment, as `YYYY-MM-DD`. */
 export const calendarDate = (moment: Date): string => formatISO(moment, { representation: "date" });
@@ -20,11 +20,11 @@ export function nextOccurrence({ date, yearly }: Dated, today: string): string |
 }
 
 /** The events that are still to come, soonest first. */
-export function upcomingOccasions(occasions: Occasion[], today: string): UpcomingOccasion[] {
-  return occasions
-    .flatMap((occasion) => {
-      const nextDate = nextOccurrence(occasion, today);
-      return nextDate ? [{ ...occasion, nextDate }] : [];
+export function upcomingEvents(events: GroupEvent[], today: string): UpcomingEvent[] {
+  return events
+    .flatMap((event) => {
+      const nextDate = nextOccurrence(event, today);
+      return nextDate ? [{ ...event, nextDate }] : [];
     })
     .sort((a, b) => Number(a.nextDate > b.nextDate) - Number(a.nextDate < b.nextDate));
 }

@@ -3,20 +3,20 @@ import { Tabs, type BottomTabNavigationOptions } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
-import { PageEdges } from "@/components/ui/Page";
-import { useIsShort, useIsWide } from "@/components/ui/room";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { ScreenEdges } from "@/components/ui/ScreenFrame";
+import { useIsShort, useIsWide } from "@/components/ui/screenSize";
 import { SPACE, WIDTH } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { useArrival } from "@/hooks/useArrival";
+import { usePendingRedirect } from "@/hooks/ui/usePendingRedirect";
 
 const BAR_HEIGHT = 58;
 
-const tabOptions = (title: string, icon: GlyphName, chosenIcon: GlyphName): BottomTabNavigationOptions => ({
+const tabOptions = (title: string, icon: IconName, chosenIcon: IconName): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,
-  tabBarIcon: ({ focused, color }) => <Glyph name={focused ? chosenIcon : icon} size={24} color={color} />,
+  tabBarIcon: ({ focused, color }) => <Icon name={focused ? chosenIcon : icon} size={24} color={color} />,
 });
 
 export default function MainTabs(): ReactNode {
@@ -24,7 +24,7 @@ export default function MainTabs(): ReactNode {
   const wide = useIsWide();
   const short = useIsShort();
   const insets = useSafeAreaInsets();
-  useArrival();
+  usePendingRedirect();
 
   const placement: BottomTabNavigationOptions = wide
     ? {
@@ -43,7 +43,7 @@ export default function MainTabs(): ReactNode {
     : { tabBarStyle: { height: BAR_HEIGHT + insets.bottom } };
 
   return (
-    <PageEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
+    <ScreenEdges value={wide ? ["top", "right", "bottom"] : ["top", "right", "left"]}>
       <Tabs
         // Otherwise a step into the first tab, as from My claims to a list, overwrites the browser's history.
         backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
@@ -75,6 +75,6 @@ export default function MainTabs(): ReactNode {
         <Tabs.Screen name="events" options={tabOptions("Events", "calendar-outline", "calendar")} />
         <Tabs.Screen name="settings" options={tabOptions("Settings", "settings-outline", "settings")} />
       </Tabs>
-    </PageEdges>
+    </ScreenEdges>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { EnterCodeStep, RequestLinkStep } from "@/components/entrance/MailSteps";
-import { PasswordStep } from "@/components/entrance/PasswordStep";
+import { EnterCodeStep, RequestLinkStep } from "@/components/auth/MailSteps";
+import { PasswordStep } from "@/components/auth/PasswordStep";
 
 type SignInStep = "password" | "mail" | "code";
 

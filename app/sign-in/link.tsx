@@ -1,16 +1,16 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
-import { EntranceFrame } from "@/components/entrance/EntranceFrame";
-import { FormEnd } from "@/components/entrance/FormEnd";
+import { FormEnd } from "@/components/auth/FormEnd";
+import { SignInFrame } from "@/components/auth/SignInFrame";
 import { HOME_ADDRESS } from "@/components/shell/homeAddress";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { useSessionState } from "@/context/session";
-import { useRedeemSignInLink } from "@/hooks/account";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { failedWith } from "@/lib/failure";
-import { openOutside } from "@/lib/outsideLinks";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useRedeemSignInLink } from "@/hooks/resources/account";
+import { failedWith } from "@/lib/api/failure";
+import { openOutside } from "@/lib/device/outsideLinks";
 
 /** A mailed link opens in the browser. The router drops a giftlist:// link's fragment, hence the parameter. */
 const handToPhoneApp = (token: string): void =>
@@ -40,16 +40,16 @@ export default function MailedLinkRoute(): ReactNode {
   };
   if (!token || token === spentToken)
     return (
-      <EntranceFrame title={token ? "You need a new link" : "This link is incomplete"}>
+      <SignInFrame title={token ? "You need a new link" : "This link is incomplete"}>
         <Callout
           ink="danger"
           text={form.failure ?? "Open it from the email again, or type the email's six-digit code."}
         />
         <ActionButton {...otherWay} />
-      </EntranceFrame>
+      </SignInFrame>
     );
   return (
-    <EntranceFrame
+    <SignInFrame
       title="Finish signing in"
       message={
         me
@@ -68,6 +68,6 @@ export default function MailedLinkRoute(): ReactNode {
         )}
         <ActionButton look="quiet" compact {...otherWay} />
       </FormEnd>
-    </EntranceFrame>
+    </SignInFrame>
   );
 }

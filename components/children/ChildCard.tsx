@@ -4,19 +4,19 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { Hairline, Panel } from "@/components/ui/Panel";
-import { Portrait } from "@/components/ui/Portrait";
-import { useIsLargeText } from "@/components/ui/room";
-import { Txt } from "@/components/ui/Txt";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useDeleteChild } from "@/hooks/children";
-import { useGroups } from "@/hooks/groups";
-import { useToday } from "@/hooks/useToday";
-import { askToConfirm } from "@/lib/confirmation";
-import { refuseIfOffline } from "@/lib/connectivity";
+import { useDeleteChild } from "@/hooks/resources/children";
+import { useGroups } from "@/hooks/resources/groups";
+import { useToday } from "@/hooks/ui/useToday";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm } from "@/lib/ui/confirmation";
 import { childDeletionQuestion, factsAbout } from "./childWords";
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
@@ -34,15 +34,15 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
     <Panel flush>
       <View style={styles.about}>
         <View style={styles.who}>
-          {!largeText && <Portrait person={child} />}
-          <Txt kind="name" level={2} style={column.fill}>
+          {!largeText && <PersonAvatar person={child} />}
+          <AppText kind="name" level={2} style={column.fill}>
             {name}
-          </Txt>
+          </AppText>
         </View>
         {facts.map((fact) => (
-          <Txt key={fact} kind="detail" ink="muted">
+          <AppText key={fact} kind="detail" ink="muted">
             {fact}
-          </Txt>
+          </AppText>
         ))}
       </View>
       <Hairline />
@@ -56,13 +56,13 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
           onPress={() => router.push(listAddress(id))}
           style={styles.open}
         />
-        <GlyphButton
+        <IconButton
           icon="create-outline"
           label={`Edit ${name}`}
           ink="muted"
           onPress={() => router.push({ pathname: "/child", params: { childId: id } })}
         />
-        <GlyphButton
+        <IconButton
           icon="trash-outline"
           label={`Delete ${name}`}
           ink="muted"

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
-import { useChildren } from "@/hooks/children";
-import { useGroups } from "@/hooks/groups";
+import { useChildren } from "@/hooks/resources/children";
+import { useGroups } from "@/hooks/resources/groups";
 import { ChildForm } from "./ChildForm";
 
 export function ChildEditor(): ReactNode {
@@ -20,7 +20,7 @@ export function ChildEditor(): ReactNode {
     <ModalScreen title={title} backTo="/children">
       <Loaded<unknown> query={groups.data ? children : groups}>
         {() => (
-          <Blank
+          <EmptyView
             icon="eye-off-outline"
             ink="muted"
             title="This profile isn't available"

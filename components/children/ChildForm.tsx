@@ -9,10 +9,10 @@ import { FormSection } from "@/components/ui/FormSection";
 import { CheckRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
 import { useTicks } from "@/components/ui/useTicks";
-import { useAddChild, useEditChild } from "@/hooks/children";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { dateAsTyped } from "@/lib/dateWords";
-import { leaveScreen } from "@/lib/navigation";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useAddChild, useEditChild } from "@/hooks/resources/children";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { dateAsTyped } from "@/lib/wording/dateWords";
 import { Parents } from "./Parents";
 
 interface ChildFormProps {

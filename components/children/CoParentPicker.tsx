@@ -1,19 +1,19 @@
 import type { Child, Recipient } from "@shared/api";
 import type { ReactNode } from "react";
 import { memberInWords } from "@/components/groups/groupWords";
+import { AppText } from "@/components/ui/AppText";
 import { FewOfMany } from "@/components/ui/FewOfMany";
 import { Loaded } from "@/components/ui/Loaded";
-import { Portrait } from "@/components/ui/Portrait";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
-import { useAddParent } from "@/hooks/children";
-import { useGroup, useGroups } from "@/hooks/groups";
-import { usePeople } from "@/hooks/people";
-import { useToday } from "@/hooks/useToday";
-import { askToConfirm } from "@/lib/confirmation";
-import { showToast } from "@/lib/toast";
-import { inSeries } from "@/lib/words";
+import { useAddParent } from "@/hooks/resources/children";
+import { useGroup, useGroups } from "@/hooks/resources/groups";
+import { usePeople } from "@/hooks/resources/people";
+import { useToday } from "@/hooks/ui/useToday";
+import { askToConfirm } from "@/lib/ui/confirmation";
+import { showToast } from "@/lib/ui/toast";
+import { inSeries } from "@/lib/wording/words";
 import { coParentQuestion } from "./childWords";
 
 interface CandidateRowProps {
@@ -32,7 +32,7 @@ function CandidateRow({ person, hasNamesake, onPress }: CandidateRowProps): Reac
     <LinkRow
       title={person.name}
       detail={member ? `${groupNames}\n${memberInWords(member, members, today)}` : groupNames}
-      leading={<Portrait person={person} size={36} />}
+      leading={<PersonAvatar person={person} size={36} />}
       onPress={onPress}
     />
   );
@@ -52,7 +52,9 @@ export function CoParentPicker({ child, onClose }: { child: Child; onClose: () =
   const candidates = (people: Recipient[]): ReactNode => {
     const adults = people.filter(({ id, type }) => type === "user" && !child.parentIds.includes(id));
     if (adults.length === 0)
-      return <Txt ink="muted">A co-parent must be in one of your groups. Invite them to one first.</Txt>;
+      return (
+        <AppText ink="muted">A co-parent must be in one of your groups. Invite them to one first.</AppText>
+      );
     return (
       <FewOfMany searchLabel="Search members" choices={adults}>
         {(person) => (

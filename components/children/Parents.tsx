@@ -2,17 +2,17 @@ import type { Child, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { FormSection } from "@/components/ui/FormSection";
-import { Portrait } from "@/components/ui/Portrait";
-import { useIsLargeText } from "@/components/ui/room";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
-import { Txt } from "@/components/ui/Txt";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE, TARGET } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useRemoveParent } from "@/hooks/children";
-import { askToConfirm } from "@/lib/confirmation";
-import { refuseIfOffline } from "@/lib/connectivity";
+import { useRemoveParent } from "@/hooks/resources/children";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm } from "@/lib/ui/confirmation";
 import { parentRemovalQuestion, steppingDownQuestion } from "./childWords";
 import { CoParentPicker } from "./CoParentPicker";
 
@@ -71,10 +71,10 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
         {child.parents.map((parent) => (
           <View key={parent.id} style={styles.parent}>
             <View style={[styles.who, column.yielding]}>
-              {!largeText && <Portrait person={parent} size={36} />}
-              <Txt kind="strong" style={column.yielding}>
+              {!largeText && <PersonAvatar person={parent} size={36} />}
+              <AppText kind="strong" style={column.yielding}>
                 {parent.id === me.id ? `${parent.name} (you)` : parent.name}
-              </Txt>
+              </AppText>
             </View>
             {actionFor(parent)}
           </View>

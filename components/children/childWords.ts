@@ -1,7 +1,7 @@
 import type { Child, GroupOverview, Person } from "@shared/api";
-import type { Question } from "@/lib/confirmation";
-import { dateInWords } from "@/lib/dateWords";
-import { inSeries } from "@/lib/words";
+import type { Question } from "@/lib/ui/confirmation";
+import { dateInWords } from "@/lib/wording/dateWords";
+import { inSeries } from "@/lib/wording/words";
 
 /** One line for each thing that is known of a child. */
 export function factsAbout(

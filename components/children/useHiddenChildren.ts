@@ -1,5 +1,5 @@
-import { useChildren } from "@/hooks/children";
-import { usePreferences } from "@/lib/preferences";
+import { useChildren } from "@/hooks/resources/children";
+import { usePreferences } from "@/lib/session/preferences";
 
 /** The ids of the children who may be looking at this device. Until they load, all that it remembers. */
 export function useHiddenChildren(): string[] {

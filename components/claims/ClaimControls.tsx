@@ -1,8 +1,8 @@
 import type { MyClaim } from "@shared/api";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
-import { Txt } from "@/components/ui/Txt";
 import { whoSeesTheName } from "./claimWords";
 import type { ClaimActions } from "./useClaimActions";
 
@@ -46,9 +46,9 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
         />
       )}
       {purchased ? (
-        <Txt kind="detail" ink="muted" centered>
+        <AppText kind="detail" ink="muted" centered>
           To unclaim it, untick Purchased first.
-        </Txt>
+        </AppText>
       ) : (
         <ActionButton
           title="Unclaim"

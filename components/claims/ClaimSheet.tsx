@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { openListFromClaims } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import { WishDetails } from "@/components/wishes/WishDetails";
 import { ClaimControls, type ClaimControlsProps } from "./ClaimControls";
 
@@ -40,17 +40,17 @@ function FlagNotes({ claim, actions }: Pick<ClaimControlsProps, "claim" | "actio
 /** One claim in full, with all that can be done to it. */
 export function ClaimSheet({ claim, actions, onClose }: ClaimControlsProps): ReactNode {
   const { item, recipient } = claim;
-  const openList = (): void => {
+  const requireListAccess = (): void => {
     onClose();
     openListFromClaims(recipient.id);
   };
   return (
     <Sheet visible title={item.title} onClose={onClose}>
-      <Txt ink="muted">{[`For ${recipient.name}`, item.priceText].filter(Boolean).join(" · ")}</Txt>
+      <AppText ink="muted">{[`For ${recipient.name}`, item.priceText].filter(Boolean).join(" · ")}</AppText>
       <FlagNotes claim={claim} actions={actions} />
       <WishDetails wish={item} />
       <ClaimControls claim={claim} actions={actions} onClose={onClose}>
-        {claim.inSight && <LinkRow icon="list-outline" title="Open their list" onPress={openList} />}
+        {claim.inSight && <LinkRow icon="list-outline" title="Open their list" onPress={requireListAccess} />}
       </ClaimControls>
     </Sheet>
   );

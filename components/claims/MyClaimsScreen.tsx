@@ -2,16 +2,16 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
 import { Callout } from "@/components/ui/Callout";
 import { ChipStrip } from "@/components/ui/ChipStrip";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { Loaded } from "@/components/ui/Loaded";
 import { TabScreen } from "@/components/ui/Screens";
 import { Spinner } from "@/components/ui/Spinner";
 import { SPACE } from "@/constants/metrics";
-import { useMyClaims } from "@/hooks/claims";
-import { useOccasions } from "@/hooks/events";
-import { usePeople } from "@/hooks/people";
+import { useMyClaims } from "@/hooks/resources/claims";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { usePeople } from "@/hooks/resources/people";
 import { leftToBuyInWords } from "./claimWords";
 import { ShoppingLines } from "./ShoppingLines";
 import type { ClaimFilter } from "./shoppingList";
@@ -25,23 +25,23 @@ const FILTERS: { value: ClaimFilter; label: string }[] = [
 ];
 
 const nothingClaimed = (
-  <Blank
+  <EmptyView
     icon="bag-check-outline"
     title="Nothing claimed yet."
     message="Claim a wish on someone's list and it lands here, as one shopping list for all your groups."
   >
     <ActionButton title="Browse lists" onPress={() => router.navigate("/")} />
-  </Blank>
+  </EmptyView>
 );
 
 export function MyClaimsScreen(): ReactNode {
   const claims = useMyClaims();
   const { shown, reveal } = useShownClaims(claims.data);
   const people = usePeople();
-  const occasions = useOccasions();
+  const events = useGroupEvents();
   const [filter, setFilter] = useState<ClaimFilter>("all");
   // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
-  const orderKnown = [people, occasions].every(({ data, isFetched }) => data !== undefined || isFetched);
+  const orderKnown = [people, events].every(({ data, isFetched }) => data !== undefined || isFetched);
   const isEmpty = claims.data !== undefined && shown.length === 0;
   const hiddenNote = reveal && (
     <View style={styles.note}>

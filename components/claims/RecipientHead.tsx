@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openListFromClaims } from "@/components/lists/addresses";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { GlyphButton } from "@/components/ui/GlyphButton";
-import { Portrait } from "@/components/ui/Portrait";
+import { IconButton } from "@/components/ui/IconButton";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { ProgressLine } from "@/components/ui/ProgressLine";
-import { useIsLargeText } from "@/components/ui/room";
-import { Txt } from "@/components/ui/Txt";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE } from "@/constants/metrics";
-import { whenInWords } from "@/lib/dateWords";
+import { whenInWords } from "@/lib/wording/dateWords";
 import { CardSlice } from "./CardSlice";
 import type { Progress, RecipientLine } from "./shoppingList";
 
@@ -18,38 +18,38 @@ function PurchaseProgress({ name, purchased, total }: Progress & { name: string 
       <View style={styles.bar}>
         <ProgressLine label={`Purchased for ${name}`} done={purchased} total={total} />
       </View>
-      <Txt kind="badge" ink={purchased === total ? "success" : "muted"} style={styles.count}>
+      <AppText kind="badge" ink={purchased === total ? "success" : "muted"} style={styles.count}>
         {purchased} of {total} purchased
-      </Txt>
+      </AppText>
     </View>
   );
 }
 
 export function RecipientHead({ line, today }: { line: RecipientLine; today: string }): ReactNode {
   const largeText = useIsLargeText();
-  const { recipient, hasList, progress, nextOccasion } = line;
+  const { recipient, hasList, progress, nextEvent } = line;
   return (
     <CardSlice isFirst>
       <View style={styles.person}>
-        {!largeText && <Portrait person={recipient} size={40} />}
+        {!largeText && <PersonAvatar person={recipient} size={40} />}
         <View style={column.fill}>
-          <Txt kind="name" level={2} numberOfLines={2}>
+          <AppText kind="name" level={2} numberOfLines={2}>
             {recipient.name}
-          </Txt>
-          {nextOccasion && (
-            <View style={styles.occasion}>
-              <Txt kind="detail" ink="muted" numberOfLines={1} style={styles.occasionTitle}>
-                {nextOccasion.title}
-              </Txt>
-              <Txt kind="detail" ink="muted">
-                {whenInWords(nextOccasion.nextDate, today)}
-              </Txt>
+          </AppText>
+          {nextEvent && (
+            <View style={styles.event}>
+              <AppText kind="detail" ink="muted" numberOfLines={1} style={styles.occasionTitle}>
+                {nextEvent.title}
+              </AppText>
+              <AppText kind="detail" ink="muted">
+                {whenInWords(nextEvent.nextDate, today)}
+              </AppText>
             </View>
           )}
           {progress && progress.total > 0 && <PurchaseProgress name={recipient.name} {...progress} />}
         </View>
         {hasList && (
-          <GlyphButton
+          <IconButton
             icon="chevron-forward"
             ink="muted"
             label={`Open ${recipient.name}'s list`}
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
   },
-  occasion: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
+  event: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
   occasionTitle: { maxWidth: "100%" },
   progress: {
     flexDirection: "row",

@@ -1,18 +1,18 @@
 import type { MyClaim } from "@shared/api";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { LongList } from "@/components/ui/LongList";
-import { useOccasions } from "@/hooks/events";
-import { usePeople } from "@/hooks/people";
-import { useToday } from "@/hooks/useToday";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { usePeople } from "@/hooks/resources/people";
+import { useToday } from "@/hooks/ui/useToday";
 import { ClaimSheet } from "./ClaimSheet";
+import { MyClaimRow } from "./MyClaimRow";
 import { RecipientHead } from "./RecipientHead";
 import { shoppingLines, type ClaimFilter } from "./shoppingList";
-import { ShoppingRow } from "./ShoppingRow";
 import { useClaimActions, type ClaimActions } from "./useClaimActions";
 
-const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof Blank>> = {
+const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof EmptyView>> = {
   all: { icon: "gift-outline", title: "Everything is given", message: "Your past gifts are under Given." },
   claimed: { icon: "checkmark-done", title: "All bought", message: "What you claim next waits here." },
   purchased: {
@@ -37,7 +37,7 @@ interface ShoppingLinesProps {
 export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): ReactNode {
   const today = useToday();
   const people = usePeople();
-  const occasions = useOccasions();
+  const events = useGroupEvents();
   const actions = useClaimActions();
   const [lingering, setLingering] = useState<string[]>([]);
   const [openId, setOpenId] = useState<string | null>(null);
@@ -57,7 +57,7 @@ export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): R
     lingering,
     today,
     people: people.data ?? [],
-    occasions: occasions.data ?? [],
+    events: events.data ?? [],
   });
   const opened = claims.find(({ item }) => item.id === openId);
   // Once its claim is gone the sheet stays shut, even if Undo brings the claim back.
@@ -70,12 +70,12 @@ export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): R
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Blank {...NONE_MATCH[filter]} />}
+        ListEmptyComponent={<EmptyView {...NONE_MATCH[filter]} />}
         renderItem={({ item: line }) =>
           line.kind === "recipient" ? (
             <RecipientHead line={line} today={today} />
           ) : (
-            <ShoppingRow
+            <MyClaimRow
               claim={line.claim}
               isLast={line.isLast}
               onPurchased={setPurchased}

@@ -1,13 +1,13 @@
 import type { MyClaim, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
-import type { GlyphName } from "@/components/ui/Glyph";
+import type { IconName } from "@/components/ui/Icon";
 import type { Ink } from "@/constants/palette";
 import { progressOf } from "./shoppingList";
 
 export interface ClaimFlag {
   text: string;
   ink: Ink;
-  icon: GlyphName;
+  icon: IconName;
 }
 
 /** What is worth knowing about a claim before buying, the most pressing first. */

@@ -1,5 +1,5 @@
-import type { MyClaim, Occasion, Person, Recipient, UpcomingOccasion } from "@shared/api";
-import { upcomingOccasions } from "@shared/occurrences";
+import type { MyClaim, GroupEvent, Person, Recipient, UpcomingEvent } from "@shared/api";
+import { upcomingEvents } from "@shared/occurrences";
 
 export type ClaimFilter = "all" | "claimed" | "purchased" | "given";
 
@@ -16,7 +16,7 @@ export interface RecipientLine {
   hasList: boolean;
   /** Both are null among the gifts already given. */
   progress: Progress | null;
-  nextOccasion: UpcomingOccasion | null;
+  nextEvent: UpcomingEvent | null;
 }
 
 export interface GiftLine {
@@ -34,7 +34,7 @@ interface ShoppingSources {
   /** Ids of wishes that stay in view though they no longer match, so that a ticked row does not vanish. */
   lingering: string[];
   people: Recipient[];
-  occasions: Occasion[];
+  events: GroupEvent[];
   today: string;
 }
 
@@ -49,10 +49,10 @@ export function progressOf(claims: MyClaim[]): Progress {
   return { purchased: wanted.filter(({ status }) => status === "purchased").length, total: wanted.length };
 }
 
-/** A birthday that names nobody is still somebody's, so it is no occasion for the whole group. */
-function isOccasionFor(occasion: Occasion, personId: string, groupIds: string[]): boolean {
-  if (occasion.personId) return occasion.personId === personId;
-  return occasion.type !== "birthday" && groupIds.includes(occasion.groupId);
+/** A birthday that names nobody is still somebody's, so it is no event for the whole group. */
+function isEventFor(event: GroupEvent, personId: string, groupIds: string[]): boolean {
+  if (event.personId) return event.personId === personId;
+  return event.type !== "birthday" && groupIds.includes(event.groupId);
 }
 
 function byRecipient(claims: MyClaim[]): { recipient: Person; gifts: MyClaim[] }[] {
@@ -67,13 +67,13 @@ function byRecipient(claims: MyClaim[]): { recipient: Person; gifts: MyClaim[] }
 }
 
 const NO_DEADLINE = "9999";
-const deadlineOf = ({ nextOccasion }: RecipientLine): string => nextOccasion?.nextDate ?? NO_DEADLINE;
+const deadlineOf = ({ nextEvent }: RecipientLine): string => nextEvent?.nextDate ?? NO_DEADLINE;
 
 /** Each recipient followed by their gifts, the most urgent person first. Ticking changes no one's place. */
 export function shoppingLines(sources: ShoppingSources): ShoppingLine[] {
-  const { claims, filter, lingering, people, occasions, today } = sources;
+  const { claims, filter, lingering, people, events, today } = sources;
   const isPast = filter === "given";
-  const upcoming = isPast ? [] : upcomingOccasions(occasions, today);
+  const upcoming = isPast ? [] : upcomingEvents(events, today);
   const sharedGroups = new Map(people.map(({ id, groupIds }) => [id, groupIds]));
 
   return byRecipient(claims)
@@ -87,7 +87,7 @@ export function shoppingLines(sources: ShoppingSources): ShoppingLine[] {
         recipient,
         hasList: sharedGroups.has(recipient.id) || gifts.some(({ inSight }) => inSight),
         progress: isPast ? null : progressOf(gifts),
-        nextOccasion: upcoming.find((occasion) => isOccasionFor(occasion, recipient.id, groupIds)) ?? null,
+        nextEvent: upcoming.find((event) => isEventFor(event, recipient.id, groupIds)) ?? null,
       };
       return [{ head, shown }];
     })

@@ -1,10 +1,10 @@
 import type { MyClaim } from "@shared/api";
 import { quoted } from "@/components/wishes/quoted";
-import { useChangeClaim, useClaimWish, useUnclaimWish } from "@/hooks/claims";
-import { useSetReceived, type WishRef } from "@/hooks/wishes";
-import { askToConfirm } from "@/lib/confirmation";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { showToast } from "@/lib/toast";
+import { useChangeClaim, useClaimWish, useUnclaimWish } from "@/hooks/resources/claims";
+import { useSetReceived, type WishRef } from "@/hooks/resources/wishes";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm } from "@/lib/ui/confirmation";
+import { showToast } from "@/lib/ui/toast";
 
 type GiftFor = Pick<MyClaim, "item" | "recipient">;
 

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { FewOfMany } from "@/components/ui/FewOfMany";
-import type { GlyphName } from "@/components/ui/Glyph";
+import type { IconName } from "@/components/ui/Icon";
 import { Loaded, type Loadable } from "@/components/ui/Loaded";
 import { CheckRow, LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 
 interface ChoiceRowProps<Id> {
   title: string;
-  icon: GlyphName;
+  icon: IconName;
   options: Loadable<{ id: Id; name: string }[]>;
   /** Shown until the options have loaded. */
   knownName?: string;

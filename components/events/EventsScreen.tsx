@@ -1,25 +1,25 @@
-import type { Occasion } from "@shared/api";
+import type { GroupEvent } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
 import { Callout } from "@/components/ui/Callout";
-import { PlusButton } from "@/components/ui/GlyphButton";
+import { EmptyView } from "@/components/ui/EmptyView";
+import { PlusButton } from "@/components/ui/IconButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { TabScreen } from "@/components/ui/Screens";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useOccasions } from "@/hooks/events";
-import { useGroups } from "@/hooks/groups";
-import { useToday } from "@/hooks/useToday";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { useGroups } from "@/hooks/resources/groups";
+import { useToday } from "@/hooks/ui/useToday";
 import { agendaLines } from "./agenda";
+import { GroupEventCard } from "./GroupEventCard";
 import { NeedsGroup } from "./NeedsGroup";
-import { OccasionCard } from "./OccasionCard";
 
-const addOccasion = (): void => router.push("/event");
+const addEvent = (): void => router.push("/event");
 
 const remindersOff = (
   <Callout
@@ -32,21 +32,21 @@ const remindersOff = (
 );
 
 const noEvents = (
-  <Blank
+  <EmptyView
     icon="calendar-outline"
     title="No events yet"
     message="Add a birthday or a holiday. The group is reminded a week before, and on the day."
   >
-    <ActionButton title="Add your first event" onPress={addOccasion} />
-  </Blank>
+    <ActionButton title="Add your first event" onPress={addEvent} />
+  </EmptyView>
 );
 
-function Agenda({ occasions }: { occasions: Occasion[] }): ReactNode {
+function Agenda({ events }: { events: GroupEvent[] }): ReactNode {
   const today = useToday();
   const { notifyEvents } = useMe();
   return (
     <LongList
-      data={agendaLines(occasions, today)}
+      data={agendaLines(events, today)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       // An event that is added at the top belongs in view.
@@ -57,9 +57,9 @@ function Agenda({ occasions }: { occasions: Occasion[] }): ReactNode {
           {line.kind === "heading" ? (
             <SectionHeading title={line.key} />
           ) : (
-            <OccasionCard
-              occasion={line.occasion}
-              onPress={() => router.push({ pathname: "/event", params: { eventId: line.occasion.id } })}
+            <GroupEventCard
+              event={line.event}
+              onPress={() => router.push({ pathname: "/event", params: { eventId: line.event.id } })}
             />
           )}
         </View>
@@ -69,16 +69,16 @@ function Agenda({ occasions }: { occasions: Occasion[] }): ReactNode {
 }
 
 export function EventsScreen(): ReactNode {
-  const occasions = useOccasions();
+  const events = useGroupEvents();
   const hasNoGroup = useGroups().data?.length === 0;
   const blank = hasNoGroup ? <NeedsGroup /> : noEvents;
   return (
     <TabScreen
       title="Events"
-      scroll={occasions.data?.length === 0}
-      actions={!hasNoGroup && <PlusButton label="Add an event" onPress={addOccasion} />}
+      scroll={events.data?.length === 0}
+      actions={!hasNoGroup && <PlusButton label="Add an event" onPress={addEvent} />}
     >
-      <Loaded query={occasions}>{(all) => (all.length > 0 ? <Agenda occasions={all} /> : blank)}</Loaded>
+      <Loaded query={events}>{(all) => (all.length > 0 ? <Agenda events={all} /> : blank)}</Loaded>
     </TabScreen>
   );
 }

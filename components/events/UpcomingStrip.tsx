@@ -1,37 +1,37 @@
-import type { UpcomingOccasion } from "@shared/api";
-import { upcomingOccasions } from "@shared/occurrences";
+import type { UpcomingEvent } from "@shared/api";
+import { upcomingEvents } from "@shared/occurrences";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Glyph } from "@/components/ui/Glyph";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE, TARGET } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
-import { useOccasions } from "@/hooks/events";
-import { useToday } from "@/hooks/useToday";
-import { whenInWords } from "@/lib/dateWords";
-import { TYPE_LOOKS } from "./occasionTypes";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { useToday } from "@/hooks/ui/useToday";
+import { whenInWords } from "@/lib/wording/dateWords";
+import { TYPE_LOOKS } from "./eventTypes";
 
 const MOST_SHOWN = 6;
 
-function StripCard({ occasion, today }: { occasion: UpcomingOccasion; today: string }): ReactNode {
+function StripCard({ event, today }: { event: UpcomingEvent; today: string }): ReactNode {
   const palette = usePalette();
-  const when = whenInWords(occasion.nextDate, today);
+  const when = whenInWords(event.nextDate, today);
   return (
     <Panel
       flush
-      label={`${occasion.title}, ${when}`}
-      stripe={palette.decoration[TYPE_LOOKS[occasion.type].stripe]}
-      onPress={() => router.push({ pathname: "/event", params: { eventId: occasion.id } })}
+      label={`${event.title}, ${when}`}
+      stripe={palette.decoration[TYPE_LOOKS[event.type].stripe]}
+      onPress={() => router.push({ pathname: "/event", params: { eventId: event.id } })}
       style={styles.card}
     >
-      <Txt kind="label" numberOfLines={1}>
-        {occasion.title}
-      </Txt>
-      <Txt kind="detail" ink="muted" numberOfLines={1}>
+      <AppText kind="label" numberOfLines={1}>
+        {event.title}
+      </AppText>
+      <AppText kind="detail" ink="muted" numberOfLines={1}>
         {when}
-      </Txt>
+      </AppText>
     </Panel>
   );
 }
@@ -39,8 +39,8 @@ function StripCard({ occasion, today }: { occasion: UpcomingOccasion; today: str
 /** A group's next events, side by side. It reaches through the gutters of the screen that holds it. */
 export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
   const today = useToday();
-  const ofGroup = (useOccasions().data ?? []).filter((occasion) => occasion.groupId === groupId);
-  const upcoming = upcomingOccasions(ofGroup, today).slice(0, MOST_SHOWN);
+  const ofGroup = (useGroupEvents().data ?? []).filter((event) => event.groupId === groupId);
+  const upcoming = upcomingEvents(ofGroup, today).slice(0, MOST_SHOWN);
   return (
     <ScrollView
       horizontal
@@ -51,8 +51,8 @@ export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
       style={styles.strip}
       contentContainerStyle={styles.cards}
     >
-      {upcoming.map((occasion) => (
-        <StripCard key={occasion.id} occasion={occasion} today={today} />
+      {upcoming.map((event) => (
+        <StripCard key={event.id} event={event} today={today} />
       ))}
       <Panel
         flush
@@ -60,10 +60,10 @@ export function UpcomingStrip({ groupId }: { groupId: string }): ReactNode {
         onPress={() => router.push({ pathname: "/event", params: { groupId } })}
         style={[styles.card, styles.add, upcoming.length === 0 && styles.alone]}
       >
-        <Glyph name="add" size={20} ink="accent" />
-        <Txt kind="label" ink="accent">
+        <Icon name="add" size={20} ink="accent" />
+        <AppText kind="label" ink="accent">
           Add an event
-        </Txt>
+        </AppText>
       </Panel>
     </ScrollView>
   );

@@ -1,13 +1,12 @@
-import type { Occasion } from "@shared/api";
-import { calendarDate, nextOccurrence, upcomingOccasions } from "@shared/occurrences";
+import type { GroupEvent } from "@shared/api";
+import { calendarDate, nextOccurrence, upcomingEvents } from "@shared/occurrences";
 import { remindersFor } from "@shared/reminders";
 import { parseISO } from "date-fns/parseISO";
-import { dateInWords, daysAway, timeOfDay } from "@/lib/dateWords";
+import { dateInWords, daysAway, timeOfDay } from "@/lib/wording/dateWords";
 
 const WEEK = 7;
 
-export type AgendaLine =
-  { kind: "heading"; key: string } | { kind: "occasion"; key: string; occasion: Occasion };
+export type AgendaLine = { kind: "heading"; key: string } | { kind: "event"; key: string; event: GroupEvent };
 
 export interface ReminderNote {
   text: string;
@@ -15,16 +14,16 @@ export interface ReminderNote {
   isDue: boolean;
 }
 
-function under(heading: string, occasions: Occasion[]): AgendaLine[] {
-  const lines = occasions.map((occasion): AgendaLine => ({ kind: "occasion", key: occasion.id, occasion }));
+function under(heading: string, events: GroupEvent[]): AgendaLine[] {
+  const lines = events.map((event): AgendaLine => ({ kind: "event", key: event.id, event }));
   return lines.length > 0 ? [{ kind: "heading", key: heading }, ...lines] : [];
 }
 
 /** Soonest first, and then the one-offs that have passed, latest first. */
-export function agendaLines(occasions: Occasion[], today: string): AgendaLine[] {
-  const upcoming = upcomingOccasions(occasions, today);
+export function agendaLines(events: GroupEvent[], today: string): AgendaLine[] {
+  const upcoming = upcomingEvents(events, today);
   const soon = upcoming.filter(({ nextDate }) => daysAway(nextDate, today) <= WEEK);
-  const past = occasions.filter((occasion) => nextOccurrence(occasion, today) === null);
+  const past = events.filter((event) => nextOccurrence(event, today) === null);
   return [
     ...under("Within a week", soon),
     ...under("Coming up", upcoming.slice(soon.length)),
@@ -36,10 +35,10 @@ export function agendaLines(occasions: Occasion[], today: string): AgendaLine[] 
 }
 
 /** The reminders of an event's next occurrence. Counted from midnight, so that today's stays in view all day. */
-export function reminderNotes(occasion: Occasion, today: string): ReminderNote[] {
-  const nextDate = nextOccurrence(occasion, today);
-  return remindersFor([occasion], parseISO(today))
-    .filter((reminder) => reminder.occasion.nextDate === nextDate)
+export function reminderNotes(event: GroupEvent, today: string): ReminderNote[] {
+  const nextDate = nextOccurrence(event, today);
+  return remindersFor([event], parseISO(today))
+    .filter((reminder) => reminder.event.nextDate === nextDate)
     .map(({ at }) => {
       const date = calendarDate(at);
       const days = daysAway(date, today);

@@ -1,8 +1,8 @@
 import type { GroupOverview } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { ProgressLine } from "@/components/ui/ProgressLine";
-import { Txt } from "@/components/ui/Txt";
 import { coverageInWords } from "./groupWords";
 
 /** For how many of a group's other people the viewer has a gift. */
@@ -11,9 +11,9 @@ export function Coverage({ coverage }: Pick<GroupOverview, "coverage">): ReactNo
   if (total === 0) return null;
   return (
     <View style={styles.coverage}>
-      <Txt kind="label" ink={covered === total ? "success" : "text"}>
+      <AppText kind="label" ink={covered === total ? "success" : "text"}>
         {coverageInWords(coverage)}
-      </Txt>
+      </AppText>
       <View aria-hidden>
         <ProgressLine label="Gifts" done={covered} total={total} />
       </View>

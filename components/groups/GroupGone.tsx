@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { backToGroups } from "./addresses";
 
 export function GroupGone(): ReactNode {
   return (
-    <Blank
+    <EmptyView
       icon="people-outline"
       ink="muted"
       title="You're not in this group"
       message="It was deleted, or you are no longer a member. An admin can invite you again."
     >
       <ActionButton title="Back to Groups" onPress={backToGroups} />
-    </Blank>
+    </EmptyView>
   );
 }

@@ -1,15 +1,15 @@
 import type { Summary } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
-import { Portrait } from "@/components/ui/Portrait";
-import { useIsLargeText } from "@/components/ui/room";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { Tag } from "@/components/ui/Tag";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useStanding } from "./useStanding";
+import { useGiftSummary } from "./useGiftSummary";
 
 interface PersonCardProps {
   person: Summary;
@@ -28,7 +28,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
   // Initials only repeat the name.
   const showsPortrait = !useIsLargeText() || person.avatarUrl !== null;
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
-  const { wishes, gifts, spoken } = useStanding(person, name);
+  const { wishes, gifts, spoken } = useGiftSummary(person, name);
   return (
     <Panel
       flush
@@ -37,23 +37,23 @@ export function PersonCard(props: PersonCardProps): ReactNode {
       onPress={() => onOpen(person.id)}
       style={styles.card}
     >
-      {showsPortrait && <Portrait person={person} size={isChild ? 40 : 48} />}
+      {showsPortrait && <PersonAvatar person={person} size={isChild ? 40 : 48} />}
       <View style={[column.fill, styles.words]}>
         <View style={styles.title}>
-          <Txt kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>
+          <AppText kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>
             {name}
-          </Txt>
+          </AppText>
           {isAdmin && <Tag text="Admin" ink="accent" />}
           {isChild && !underParent && <Tag text="Child" ink="child" />}
           {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
         </View>
-        <Txt kind="detail" ink="muted">
+        <AppText kind="detail" ink="muted">
           {wishes}
-        </Txt>
+        </AppText>
         {remark ? (
-          <Txt kind="detail" ink="muted">
+          <AppText kind="detail" ink="muted">
             {remark}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
     </Panel>

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ListPane } from "@/components/lists/ListPane";
 import { column } from "@/components/ui/column";
-import { PaneWidth, useIsWide } from "@/components/ui/room";
 import { BackAction } from "@/components/ui/ScreenHeader";
+import { PaneWidth, useIsWide } from "@/components/ui/screenSize";
 import { usePalette } from "@/context/appearance";
 
 const SIDE = { least: 320, most: 420, share: 0.35 };

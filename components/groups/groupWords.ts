@@ -1,8 +1,8 @@
 import type { GroupMember, GroupOverview } from "@shared/api";
 import { asSearchable } from "@shared/input/text";
 import { calendarDate } from "@shared/occurrences";
-import { dateInWords, timeOfDay } from "@/lib/dateWords";
-import { inSeries } from "@/lib/words";
+import { dateInWords, timeOfDay } from "@/lib/wording/dateWords";
+import { inSeries } from "@/lib/wording/words";
 
 export const coverageInWords = ({ covered, total }: GroupOverview["coverage"]): string =>
   `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;

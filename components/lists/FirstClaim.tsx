@@ -1,8 +1,8 @@
 import type { Person } from "@shared/api";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
-import { Txt } from "@/components/ui/Txt";
 
 interface FirstClaimProps {
   owner: Person;
@@ -27,9 +27,9 @@ export function FirstClaim({ owner, onChoose }: FirstClaimProps): ReactNode {
       )}
       <ActionButton title="Claim with my name" onPress={() => onChoose(false)} />
       <ActionButton title="Claim anonymously" look="outline" onPress={() => onChoose(true)} />
-      <Txt kind="detail" ink="muted" centered>
+      <AppText kind="detail" ink="muted" centered>
         Your choice is remembered, and you can switch it at any time.
-      </Txt>
+      </AppText>
     </>
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { ClaimControls } from "@/components/claims/ClaimControls";
 import type { ClaimActions } from "@/components/claims/useClaimActions";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Tag } from "@/components/ui/Tag";
-import { Txt } from "@/components/ui/Txt";
 import { quoted } from "@/components/wishes/quoted";
 import { WishDetails } from "@/components/wishes/WishDetails";
 import { SPACE } from "@/constants/metrics";
@@ -40,7 +40,7 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
   return (
     <>
       <View style={styles.facts}>
-        {gift.priceText && <Txt kind="name">{gift.priceText}</Txt>}
+        {gift.priceText && <AppText kind="name">{gift.priceText}</AppText>}
         {claim ? <ClaimBadge claim={claim} /> : <Tag text="Available" ink="success" />}
         {isPurchasedByAnother(gift) && <Tag text="Purchased" ink="success" />}
         {isIdea(gift) && <Tag text="Idea" icon="bulb-outline" ink="warning" />}

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { CheckMark } from "@/components/ui/RoundCheck";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
-import { feelTap } from "@/lib/haptics";
+import { tapHaptic } from "@/lib/device/haptics";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
 import { audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
@@ -27,7 +27,7 @@ const DOUBLE_WARNING = "May be a double";
 function PurchasedCheck({ gift, onPurchased }: Pick<GiftRowProps, "gift" | "onPurchased">): ReactNode {
   const purchased = gift.claim?.status === "purchased";
   const toggle = (): void => {
-    feelTap();
+    tapHaptic();
     onPurchased(gift, !purchased);
   };
   return (
@@ -39,9 +39,9 @@ function PurchasedCheck({ gift, onPurchased }: Pick<GiftRowProps, "gift" | "onPu
       style={styles.check}
     >
       <CheckMark checked={purchased} />
-      <Txt kind="tab" ink={purchased ? "success" : "muted"} maxFontSizeMultiplier={1.5}>
+      <AppText kind="tab" ink={purchased ? "success" : "muted"} maxFontSizeMultiplier={1.5}>
         {purchased ? "Purchased" : "To buy"}
-      </Txt>
+      </AppText>
     </Tappable>
   );
 }

@@ -2,19 +2,19 @@ import type { GiverList, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useClaimActions } from "@/components/claims/useClaimActions";
-import { Blank } from "@/components/ui/Blank";
+import { AppText } from "@/components/ui/AppText";
 import { Chips } from "@/components/ui/Chips";
 import { column } from "@/components/ui/column";
-import { Glyph } from "@/components/ui/Glyph";
+import { EmptyView } from "@/components/ui/EmptyView";
+import { Icon } from "@/components/ui/Icon";
 import { SEARCH_FROM } from "@/components/ui/nameSearch";
 import { InlineSwitch } from "@/components/ui/Rows";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import { quoted } from "@/components/wishes/quoted";
 import { SPACE, TARGET } from "@/constants/metrics";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { changePreferences, usePreferences } from "@/lib/preferences";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { changePreferences, usePreferences } from "@/lib/session/preferences";
 import { FirstClaim } from "./FirstClaim";
 import { GiftDetail } from "./GiftDetail";
 import { GiftRow } from "./GiftRow";
@@ -25,7 +25,7 @@ import { WishScroller, type ListSurround } from "./WishScroller";
 
 const NOTHING_UNDER = {
   available: (
-    <Blank
+    <EmptyView
       icon="checkmark-done"
       ink="success"
       title="Everything is claimed"
@@ -33,7 +33,7 @@ const NOTHING_UNDER = {
     />
   ),
   mine: (
-    <Blank
+    <EmptyView
       icon="bag-outline"
       title="Nothing of yours here yet"
       message="Choose Available to see what is still free."
@@ -55,10 +55,10 @@ function ClaimStyleLine({ owner, asParent }: { owner: Person; asParent: boolean 
     );
   return (
     <View style={styles.promise}>
-      <Glyph name="shield-checkmark-outline" size={18} ink="muted" />
-      <Txt kind="detail" ink="muted" numberOfLines={2} style={column.fill}>
+      <Icon name="shield-checkmark-outline" size={18} ink="muted" />
+      <AppText kind="detail" ink="muted" numberOfLines={2} style={column.fill}>
         {asParent ? "As a parent, you see every claim." : `Claims stay hidden from ${owner.name}.`}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -124,9 +124,9 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             {isIdea(gift) && !(previous && isIdea(previous)) && (
               <View style={styles.ideas}>
                 <SectionHeading title="Ideas from givers" />
-                <Txt kind="detail" ink="muted">
+                <AppText kind="detail" ink="muted">
                   {`Hidden from ${owner.name}.`}
-                </Txt>
+                </AppText>
               </View>
             )}
             <GiftRow

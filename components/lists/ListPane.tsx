@@ -3,19 +3,19 @@ import { router } from "expo-router";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
 import { column } from "@/components/ui/column";
-import { GlyphButton, PlusButton } from "@/components/ui/GlyphButton";
+import { EmptyView } from "@/components/ui/EmptyView";
+import { IconButton, PlusButton } from "@/components/ui/IconButton";
 import { Loaded } from "@/components/ui/Loaded";
-import { Portrait } from "@/components/ui/Portrait";
-import { useIsNarrow } from "@/components/ui/room";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { ScreenBody } from "@/components/ui/ScreenBody";
 import { BackAction, ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useIsNarrow } from "@/components/ui/screenSize";
 import { Spinner } from "@/components/ui/Spinner";
 import { useMe } from "@/context/session";
-import { useChildren } from "@/hooks/children";
-import { useShownList } from "@/hooks/lists";
-import { useSystemBack } from "@/hooks/useSystemBack";
+import { useChildren } from "@/hooks/resources/children";
+import { useShownList } from "@/hooks/resources/lists";
+import { useSystemBack } from "@/hooks/ui/useSystemBack";
 import { openEditor } from "./addresses";
 import { GiverFooter } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
@@ -35,20 +35,20 @@ interface ListPaneProps {
 }
 
 const gone = (
-  <Blank
+  <EmptyView
     icon="eye-off-outline"
     ink="muted"
     title="This list isn't available"
     message="It was removed, or you no longer share a group with its owner."
   >
     <ActionButton title="Go to Groups" look="outline" onPress={() => router.navigate("/")} />
-  </Blank>
+  </EmptyView>
 );
 
 /** On a narrow line its words would leave no room for the name. The foot of the list still has them. */
 function AddIdea({ onPress }: { onPress: () => void }): ReactNode {
   const button = { icon: "bulb-outline", onPress } as const;
-  if (useIsNarrow()) return <GlyphButton label="Add idea" ink="accent" {...button} />;
+  if (useIsNarrow()) return <IconButton label="Add idea" ink="accent" {...button} />;
   return <ActionButton title="Add idea" look="quiet" compact style={styles.addIdea} {...button} />;
 }
 
@@ -75,7 +75,9 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
     return (
       <GiverRows
         list={loaded}
-        empty={<Blank icon="gift-outline" title="No wishes yet" message={`${name} hasn't added anything.`} />}
+        empty={
+          <EmptyView icon="gift-outline" title="No wishes yet" message={`${name} hasn't added anything.`} />
+        }
         besideFilters={!explainsNudge(loaded) && <NudgeButton list={loaded} groupId={groupId} quiet />}
         footer={<GiverFooter list={loaded} groupId={groupId} />}
       />
@@ -88,7 +90,7 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         large={large}
         title={large && isMine ? "My list" : name}
         subtitle={list && !large ? listSummary(list) : undefined}
-        leading={list && !large && !isNarrow && <Portrait person={list.owner} size={40} />}
+        leading={list && !large && !isNarrow && <PersonAvatar person={list.owner} size={40} />}
         actions={list && addButton}
       />
       {switcher}

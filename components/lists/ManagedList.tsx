@@ -3,11 +3,11 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SPACE } from "@/constants/metrics";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { dismissToast } from "@/lib/toast";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { dismissToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
 import { IdeaLink } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
@@ -82,7 +82,7 @@ export function ManagedList({ list }: { list: WishList }): ReactNode {
     revealId: addedId,
     header: items.length > 0 && <Tools count={items.length} onMode={setMode} />,
     empty: (
-      <Blank
+      <EmptyView
         icon="gift-outline"
         title="Add your first wish."
         message="Type it above, or paste a link from a shop."

@@ -1,8 +1,8 @@
 import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
 
@@ -23,9 +23,9 @@ interface ModeBarProps {
 export function ModeBar({ hint, children }: ModeBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
+      <AppText kind="detail" ink="muted" maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
         {hint}
-      </Txt>
+      </AppText>
       {children}
     </View>
   );

@@ -3,13 +3,13 @@ import { LIMITS } from "@shared/limits";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { useIsLargeText } from "@/components/ui/room";
-import { Txt } from "@/components/ui/Txt";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE } from "@/constants/metrics";
-import { useNudge } from "@/hooks/lists";
-import { usePeople } from "@/hooks/people";
-import { showToast } from "@/lib/toast";
+import { useNudge } from "@/hooks/resources/lists";
+import { usePeople } from "@/hooks/resources/people";
+import { showToast } from "@/lib/ui/toast";
 import { giftsOf } from "./gifts";
 
 export interface NudgeProps {
@@ -53,9 +53,9 @@ export function NudgeLine(props: NudgeProps): ReactNode {
   const stacked = useIsLargeText();
   return (
     <View style={[styles.line, !stacked && styles.sideBySide]}>
-      <Txt kind="detail" ink="muted" style={!stacked && column.fill}>
+      <AppText kind="detail" ink="muted" style={!stacked && column.fill}>
         {`Not much to choose from? Ask ${readerOf(props.list)} for more wishes.`}
-      </Txt>
+      </AppText>
       <NudgeButton {...props} />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { OwnerList } from "@shared/api";
 import type { ReactNode } from "react";
-import { Glyph } from "@/components/ui/Glyph";
-import { useIsLargeText } from "@/components/ui/room";
+import { Icon } from "@/components/ui/Icon";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { openEditor } from "./addresses";
 import { AudienceBadge } from "./AudienceBadge";
 import { audienceMark } from "./listWords";
@@ -21,7 +21,7 @@ export function OwnerRows({ list, ...surround }: ListSurround & { list: OwnerLis
           badges={wish.groupIds && <AudienceBadge groupIds={wish.groupIds} />}
           state={audienceMark(wish.groupIds)}
           press={{ onPress: () => openEditor({ ownerId: list.owner.id, itemId: wish.id }) }}
-          mark={!largeText && <Glyph name="chevron-forward" size={18} ink="muted" />}
+          mark={!largeText && <Icon name="chevron-forward" size={18} ink="muted" />}
         />
       )}
     />

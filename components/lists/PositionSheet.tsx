@@ -4,7 +4,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { quoted } from "@/components/wishes/quoted";
-import { useTypedForm } from "@/hooks/useTypedForm";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 
 interface PositionSheetProps {
   title: string;

@@ -4,14 +4,14 @@ import { useRef, useState, type ReactNode } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View, type TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { InputBox } from "@/components/ui/InputBox";
-import { useIsLargeText } from "@/components/ui/room";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { quoted } from "@/components/wishes/quoted";
 import { SPACE } from "@/constants/metrics";
-import { useAddWish } from "@/hooks/wishes";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { failureText } from "@/lib/failure";
+import { useAddWish } from "@/hooks/resources/wishes";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { failureText } from "@/lib/api/failure";
 
 interface QuickAddProps {
   ownerId: string;
@@ -98,7 +98,7 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
               action={
                 <View style={styles.choices}>
                   <ActionButton title="Retry" look="quietDestructive" compact onPress={() => add(typed)} />
-                  <GlyphButton icon="close" label="Dismiss" ink="muted" onPress={() => dismiss(typed)} />
+                  <IconButton icon="close" label="Dismiss" ink="muted" onPress={() => dismiss(typed)} />
                 </View>
               }
             />

@@ -1,17 +1,17 @@
 import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { Loaded } from "@/components/ui/Loaded";
 import { quoted } from "@/components/wishes/quoted";
-import { useReceivedWishes } from "@/hooks/lists";
-import { useSetReceived } from "@/hooks/wishes";
-import { showToast } from "@/lib/toast";
+import { useReceivedWishes } from "@/hooks/resources/lists";
+import { useSetReceived } from "@/hooks/resources/wishes";
+import { showToast } from "@/lib/ui/toast";
 import { RowButton } from "./RowButton";
 import { WishCard } from "./WishCard";
 import { WishScroller } from "./WishScroller";
 
 const nothingYet = (
-  <Blank
+  <EmptyView
     icon="archive-outline"
     title="Nothing received yet"
     message="After an occasion, choose Mark received on the list. Those wishes are kept here."

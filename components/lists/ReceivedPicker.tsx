@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { useIsLargeText } from "@/components/ui/room";
 import { CheckMark } from "@/components/ui/RoundCheck";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE } from "@/constants/metrics";
-import { useMarkReceived } from "@/hooks/lists";
-import { showToast } from "@/lib/toast";
+import { useMarkReceived } from "@/hooks/resources/lists";
+import { showToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
 import { wishCount } from "./listWords";
 import { ModeBar, type ListModeProps } from "./ModeBar";
 import { WishCard } from "./WishCard";
 import { WishScroller } from "./WishScroller";
 
-/** Ticks off one or several wishes after the occasion. */
+/** Ticks off one or several wishes after the event. */
 export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
   const markReceived = useMarkReceived(ownerId);
   const largeText = useIsLargeText();

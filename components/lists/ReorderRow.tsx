@@ -1,13 +1,13 @@
 import type { Wish } from "@shared/api";
 import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { Glyph } from "@/components/ui/Glyph";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { Panel } from "@/components/ui/Panel";
-import { useIsLargeText } from "@/components/ui/room";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { Tappable } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE, TARGET } from "@/constants/metrics";
 
 interface ReorderRowProps {
@@ -33,7 +33,7 @@ export function ReorderRow({
     <Panel flush style={styles.row}>
       <Handle>
         <View style={styles.handle}>
-          <Glyph name="reorder-two" size={24} ink="muted" />
+          <Icon name="reorder-two" size={24} ink="muted" />
         </View>
       </Handle>
       <Tappable
@@ -41,22 +41,22 @@ export function ReorderRow({
         onPress={onPlace}
         style={[styles.words, sideBySide && styles.line]}
       >
-        <Txt kind="label" ink="muted">
+        <AppText kind="label" ink="muted">
           {index + 1}
-        </Txt>
-        <Txt kind="strong" numberOfLines={2} style={sideBySide && column.fill}>
+        </AppText>
+        <AppText kind="strong" numberOfLines={2} style={sideBySide && column.fill}>
           {title}
-        </Txt>
+        </AppText>
       </Tappable>
       <View style={sideBySide && styles.arrows}>
-        <GlyphButton
+        <IconButton
           icon="arrow-up"
           ink="accent"
           label={`Move ${title} up`}
           disabled={index === 0}
           onPress={() => onMove(index - 1)}
         />
-        <GlyphButton
+        <IconButton
           icon="arrow-down"
           ink="accent"
           label={`Move ${title} down`}

@@ -4,9 +4,9 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { ChipStrip } from "@/components/ui/ChipStrip";
 import { ColumnMargin } from "@/components/ui/ScreenBody";
 import { Spinner } from "@/components/ui/Spinner";
-import { useReorderWishes } from "@/hooks/lists";
-import { refuseIfOffline, useIsOffline } from "@/lib/connectivity";
-import { feelTap } from "@/lib/haptics";
+import { useReorderWishes } from "@/hooks/resources/lists";
+import { refuseIfOffline, useIsOffline } from "@/lib/api/connectivity";
+import { tapHaptic } from "@/lib/device/haptics";
 import { ModeBar, type ListModeProps } from "./ModeBar";
 import { PositionSheet } from "./PositionSheet";
 import { ReorderRow } from "./ReorderRow";
@@ -70,7 +70,7 @@ export function Reordering({ ownerId, wishes, onDone }: ListModeProps): ReactNod
               onPlace={() => setPlacingId(wish.id)}
             />
           )}
-          onLift={feelTap}
+          onLift={tapHaptic}
           onDrop={(itemId, index) => move(itemId, first + index)}
         />
       </Suspense>

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { column } from "@/components/ui/column";
 import { InlineSwitch } from "@/components/ui/Rows";
-import { changePreferences, usePreferences } from "@/lib/preferences";
-import { dismissToast } from "@/lib/toast";
+import { changePreferences, usePreferences } from "@/lib/session/preferences";
+import { dismissToast } from "@/lib/ui/toast";
 
 /** Lets a parent hand over the phone. It stays outside the list, which may fail to load in its other view. */
 export function SurprisesSwitch({ childId }: { childId: string }): ReactNode {

@@ -2,14 +2,14 @@ import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { Glyph } from "@/components/ui/Glyph";
+import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
-import { useIsLargeText, useIsNarrow } from "@/components/ui/room";
+import { useIsLargeText, useIsNarrow } from "@/components/ui/screenSize";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
@@ -44,7 +44,7 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
       aria-hidden
       style={[styles.thumb, { width: size, height: size, backgroundColor: palette.tint[ink] }]}
     >
-      <Glyph name={isIdea ? "bulb-outline" : "gift-outline"} ink={ink} />
+      <Icon name={isIdea ? "bulb-outline" : "gift-outline"} ink={ink} />
       {wish.photoUrl && (
         <ServerPhoto path={thumbnailOf(wish.photoUrl)} label="" style={StyleSheet.absoluteFill} />
       )}
@@ -56,15 +56,15 @@ function Headline({ wish, lines }: { wish: Wish; lines: number }): ReactNode {
   const { title, priceText, url } = wish;
   return (
     <View style={column.fill}>
-      <Txt kind="strong" numberOfLines={lines}>
+      <AppText kind="strong" numberOfLines={lines}>
         {title}
-      </Txt>
+      </AppText>
       {(priceText || url) && (
-        <Txt kind="detail" ink="muted" numberOfLines={1}>
-          {priceText && <Txt kind="label">{priceText}</Txt>}
+        <AppText kind="detail" ink="muted" numberOfLines={1}>
+          {priceText && <AppText kind="label">{priceText}</AppText>}
           {priceText && url && " · "}
           {url && hostOf(url)}
-        </Txt>
+        </AppText>
       )}
     </View>
   );
@@ -106,9 +106,9 @@ function CompactCard(props: WishCardProps): ReactNode {
             <Headline wish={wish} lines={2} />
             <View style={[styles.slot, { width: slot }]}>
               {remark && (
-                <Txt kind="badge" ink="success" centered>
+                <AppText kind="badge" ink="success" centered>
                   {remark}
-                </Txt>
+                </AppText>
               )}
             </View>
           </View>
@@ -116,14 +116,14 @@ function CompactCard(props: WishCardProps): ReactNode {
             <View style={[styles.lastLine, { height }, action !== null && { marginRight: slot }]}>
               {badges ? <View style={[styles.badges, { height }]}>{badges}</View> : null}
               {wish.note && (
-                <Txt
+                <AppText
                   kind="detail"
                   ink="muted"
                   numberOfLines={1}
                   style={[styles.note, { lineHeight: height / scale }]}
                 >
                   {noteOf(wish)}
-                </Txt>
+                </AppText>
               )}
             </View>
           )}
@@ -146,9 +146,9 @@ function StackedCard(props: WishCardProps): ReactNode {
             <Headline wish={wish} lines={3} />
           </View>
           {wish.note && (
-            <Txt kind="detail" ink="muted" numberOfLines={1}>
+            <AppText kind="detail" ink="muted" numberOfLines={1}>
               {noteOf(wish)}
-            </Txt>
+            </AppText>
           )}
         </View>
       </Body>

@@ -2,7 +2,7 @@ import type { Wish } from "@shared/api";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { LongList } from "@/components/ui/LongList";
 import { SEARCH_FROM } from "@/components/ui/nameSearch";
 import { SearchField } from "@/components/ui/SearchField";
@@ -26,7 +26,7 @@ interface WishScrollerProps<Row> extends ListSurround {
 }
 
 const noMatches = (
-  <Blank icon="search" ink="muted" title="Nothing matches" message="Try fewer or other words." />
+  <EmptyView icon="search" ink="muted" title="Nothing matches" message="Try fewer or other words." />
 );
 
 /** Draws only the rows near the screen. */

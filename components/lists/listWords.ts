@@ -1,7 +1,7 @@
 import { isGiverList, type Claim, type OwnWish, type Wish, type WishList } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import { nameMatcher } from "@/components/ui/nameSearch";
-import { counted, inOneLine } from "@/lib/words";
+import { counted, inOneLine } from "@/lib/wording/words";
 
 export const wishCount = (count: number): string => counted(count, "wish", "wishes");
 

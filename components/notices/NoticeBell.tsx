@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { GlyphButton } from "@/components/ui/GlyphButton";
-import { useNotices } from "@/hooks/notices";
+import { IconButton } from "@/components/ui/IconButton";
+import { useNotices } from "@/hooks/resources/notices";
 
 export function NoticeBell(): ReactNode {
   const unread = useNotices().data?.unreadCount ?? 0;
   return (
-    <GlyphButton
+    <IconButton
       icon="notifications-outline"
       label={unread > 0 ? `Notices, ${unread} unread` : "Notices"}
       count={unread}

@@ -4,17 +4,17 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { listAddress } from "@/components/lists/addresses";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Panel } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useMe } from "@/context/session";
-import { pastDayInWords } from "@/lib/dateWords";
+import { pastDayInWords } from "@/lib/wording/dateWords";
 
-type KindLook = { icon: GlyphName; ink: Ink };
+type KindLook = { icon: IconName; ink: Ink };
 
 const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   claimed_item_removed: { icon: "trash-outline", ink: "warning" },
@@ -63,16 +63,16 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
     <Panel {...link} style={styles.card}>
       <IconDisc icon={icon} ink={ink} style={styles.disc} />
       <View style={styles.words}>
-        <Txt kind={isNew ? "strong" : "body"}>{message}</Txt>
-        {gift ? <Txt kind="detail">{gift}</Txt> : null}
+        <AppText kind={isNew ? "strong" : "body"}>{message}</AppText>
+        {gift ? <AppText kind="detail">{gift}</AppText> : null}
         <View style={styles.foot}>
           {isNew && <Tag text="New" ink="accent" />}
-          <Txt kind="detail" ink="muted">
+          <AppText kind="detail" ink="muted">
             {day}
-          </Txt>
+          </AppText>
         </View>
       </View>
-      {listOwnerId ? <Glyph name="chevron-forward" size={18} ink="muted" /> : null}
+      {listOwnerId ? <Icon name="chevron-forward" size={18} ink="muted" /> : null}
     </Panel>
   );
 }

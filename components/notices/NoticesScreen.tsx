@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { PushedScreen } from "@/components/ui/Screens";
-import { useNotices, type NoticeFeed } from "@/hooks/notices";
-import { useOlderPage, type OlderPage } from "@/hooks/useOlderPage";
-import { useToday } from "@/hooks/useToday";
+import { useNotices, type NoticeFeed } from "@/hooks/resources/notices";
+import { useOlderPage, type OlderPage } from "@/hooks/ui/useOlderPage";
+import { useToday } from "@/hooks/ui/useToday";
 import { NoticeCard } from "./NoticeCard";
 import { useNewOnThisVisit } from "./useNewOnThisVisit";
 
 const noNotices = (
-  <Blank
+  <EmptyView
     icon="notifications-outline"
     title="No notices yet"
     message="You'll hear here when something you claimed changes, and about news in your groups."

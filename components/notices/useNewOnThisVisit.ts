@@ -1,8 +1,8 @@
 import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { useMarkNoticesRead, type NoticeFeed } from "@/hooks/notices";
-import { useIsOffline } from "@/lib/connectivity";
+import { useMarkNoticesRead, type NoticeFeed } from "@/hooks/resources/notices";
+import { useIsOffline } from "@/lib/api/connectivity";
 
 const watchFront = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 

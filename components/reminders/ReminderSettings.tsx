@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { SPACE } from "@/constants/metrics";
-import { askToNotify, useNotificationPermission } from "@/hooks/notificationPermission";
+import { askToNotify, useNotificationPermission } from "@/hooks/sync/notificationPermission";
 import type { PushPermission } from "@/lib/push/types";
 
 const EXPLANATIONS: Record<PushPermission, string> = {

@@ -2,10 +2,10 @@ import { BACKGROUNDS, type Background } from "@shared/api";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Glyph } from "@/components/ui/Glyph";
-import { useIsLargeText } from "@/components/ui/room";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { Tappable } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { SWATCHES } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
@@ -20,9 +20,9 @@ export function BackgroundSwatches({ chosen, onChoose }: BackgroundSwatchesProps
   const largeText = useIsLargeText();
   return (
     <View style={styles.block}>
-      <Txt kind="strong" aria-hidden style={styles.title}>
+      <AppText kind="strong" aria-hidden style={styles.title}>
         Background
-      </Txt>
+      </AppText>
       <View role="radiogroup" aria-label="Background" style={styles.grid}>
         {BACKGROUNDS.map((name) => {
           const { label, [palette.scheme]: wash } = SWATCHES[name];
@@ -41,11 +41,11 @@ export function BackgroundSwatches({ chosen, onChoose }: BackgroundSwatchesProps
             >
               <View style={[styles.swatch, edge]}>
                 <LinearGradient colors={wash} style={StyleSheet.absoluteFill} />
-                {isChosen && <Glyph name="checkmark" ink="accent" />}
+                {isChosen && <Icon name="checkmark" ink="accent" />}
               </View>
-              <Txt kind="badge" ink={isChosen ? "text" : "muted"} numberOfLines={1}>
+              <AppText kind="badge" ink={isChosen ? "text" : "muted"} numberOfLines={1}>
                 {label}
-              </Txt>
+              </AppText>
             </Tappable>
           );
         })}

@@ -1,24 +1,24 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { ConfirmButtons } from "@/components/ui/ConfirmButtons";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
-import { useDeleteAccount } from "@/hooks/account";
-import { useChildren } from "@/hooks/children";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { showToast } from "@/lib/toast";
+import { useDeleteAccount } from "@/hooks/resources/account";
+import { useChildren } from "@/hooks/resources/children";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { showToast } from "@/lib/ui/toast";
 
-function Consequence({ icon, text }: { icon: GlyphName; text: string }): ReactNode {
+function Consequence({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View style={styles.consequence}>
-      <Glyph name={icon} size={20} ink="danger" />
-      <Txt kind="detail" style={column.fill}>
+      <Icon name={icon} size={20} ink="danger" />
+      <AppText kind="detail" style={column.fill}>
         {text}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -58,7 +58,7 @@ export function DeleteAccountRow(): ReactNode {
         onPress={() => setAsking(!refuseIfOffline())}
       />
       <Sheet visible={isAsking} title="Delete your account?" onClose={() => setAsking(false)}>
-        <Txt ink="muted">This can&apos;t be undone.</Txt>
+        <AppText ink="muted">This can&apos;t be undone.</AppText>
         <Consequences />
         <ConfirmButtons
           confirmLabel="Delete my account"

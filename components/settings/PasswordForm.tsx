@@ -4,14 +4,14 @@ import { LIMITS } from "@shared/limits";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { PasswordField } from "@/components/ui/PasswordField";
-import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/context/session";
-import { useChangePassword } from "@/hooks/account";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { leaveScreen } from "@/lib/navigation";
-import { showToast } from "@/lib/toast";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useChangePassword } from "@/hooks/resources/account";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { showToast } from "@/lib/ui/toast";
 
 /** Only the server knows whether it is needed: just after a sign-in by mail it is not. */
 const readCurrentPassword: Reader<string | undefined> = (typed) =>
@@ -39,11 +39,11 @@ export function PasswordForm(): ReactNode {
       submitTitle="Save password"
       footer={offer ? <ActionButton title="Not now" look="quiet" onPress={() => leaveScreen()} /> : null}
     >
-      <Txt ink="muted">
+      <AppText ink="muted">
         {hadPassword
           ? "Your other devices will be signed out."
           : "With a password you can sign in without waiting for an email."}
-      </Txt>
+      </AppText>
       {hadPassword && (
         <PasswordField
           label="Current password"

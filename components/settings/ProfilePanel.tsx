@@ -2,20 +2,20 @@ import { readPersonName } from "@shared/input/text";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
-import { Portrait } from "@/components/ui/Portrait";
-import { useIsLargeText } from "@/components/ui/room";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { TextField } from "@/components/ui/TextField";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useChangeAvatar, useChangeMe } from "@/hooks/account";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { choosePhoto } from "@/lib/photoPicker";
-import { showToast } from "@/lib/toast";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useChangeAvatar, useChangeMe } from "@/hooks/resources/account";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { choosePhoto } from "@/lib/device/photoPicker";
+import { showToast } from "@/lib/ui/toast";
 
 function NameForm({ displayName }: { displayName: string }): ReactNode {
   const changeMe = useChangeMe();
@@ -65,7 +65,7 @@ export function ProfilePanel(): ReactNode {
   return (
     <Panel style={styles.panel}>
       <View style={[styles.avatar, largeText && styles.wrapping]}>
-        <Portrait person={{ id, name: displayName, avatarUrl }} size={64} />
+        <PersonAvatar person={{ id, name: displayName, avatarUrl }} size={64} />
         <View style={[styles.buttons, column.yielding]}>
           <ActionButton
             title={avatarUrl ? "Change photo" : "Add a photo"}
@@ -88,9 +88,9 @@ export function ProfilePanel(): ReactNode {
       </View>
       {/* The key makes the field follow a name that was changed on another device. */}
       <NameForm key={displayName} displayName={displayName} />
-      <Txt kind="detail" ink="muted">
+      <AppText kind="detail" ink="muted">
         Signed in as {email}
-      </Txt>
+      </AppText>
     </Panel>
   );
 }

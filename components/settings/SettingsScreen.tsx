@@ -5,7 +5,7 @@ import { LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TabScreen } from "@/components/ui/Screens";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useMe } from "@/context/session";
-import { signOutHere, useChangeSettings } from "@/hooks/account";
+import { signOutHere, useChangeSettings } from "@/hooks/resources/account";
 import { BackgroundSwatches } from "./BackgroundSwatches";
 import { DeleteAccountRow } from "./DeleteAccountRow";
 import { ProfilePanel } from "./ProfilePanel";

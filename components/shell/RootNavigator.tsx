@@ -5,13 +5,13 @@ import { useEffect, type ReactNode } from "react";
 import { RootOverlays } from "@/components/ui/Overlays";
 import { usePalette } from "@/context/appearance";
 import { useSessionState } from "@/context/session";
-import { activeAccount } from "@/lib/activeAccount";
-import { useCell } from "@/lib/cell";
-import { StartingUp } from "./Interruption";
+import { activeAccount } from "@/lib/session/activeAccount";
+import { useStoreValue } from "@/lib/utils/store";
 import { signedInScreen } from "./signedInScreen";
+import { StartUpScreen } from "./StartUpScreen";
 import { useAppFonts } from "./useAppFonts";
 
-const Errands = signedInScreen("Errands", { unseen: true });
+const BackgroundSync = signedInScreen("BackgroundSync", { unseen: true });
 
 const FORMS = ["new-group", "join/index", "join/[code]", "wish", "event", "child", "password"];
 
@@ -20,7 +20,7 @@ export function RootNavigator(): ReactNode {
   const session = useSessionState();
   const palette = usePalette();
   const fontsReady = useAppFonts();
-  const storageRead = useCell(activeAccount) !== undefined;
+  const storageRead = useStoreValue(activeAccount) !== undefined;
   const canDraw = fontsReady && storageRead;
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function RootNavigator(): ReactNode {
   }, [canDraw]);
 
   if (!canDraw) return null;
-  if (session.status === "loading") return <StartingUp error={session.error} />;
+  if (session.status === "loading") return <StartUpScreen error={session.error} />;
 
   const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
@@ -60,7 +60,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="sign-in/link" />
         <Stack.Screen name="+not-found" />
       </Stack>
-      {session.status === "ready" && <Errands />}
+      {session.status === "ready" && <BackgroundSync />}
       <RootOverlays />
     </ThemeProvider>
   );

@@ -2,14 +2,14 @@ import { onlineManager } from "@tanstack/react-query";
 import type { ComponentType, ReactNode } from "react";
 import { LoadFailure } from "@/components/ui/LoadFailure";
 import { Spinner } from "@/components/ui/Spinner";
-import { activeAccount } from "@/lib/activeAccount";
-import { createCell, useCell } from "@/lib/cell";
-import { localFailure } from "@/lib/failure";
+import { localFailure } from "@/lib/api/failure";
+import { activeAccount } from "@/lib/session/activeAccount";
+import { createStore, useStoreValue } from "@/lib/utils/store";
 
 type Screens = typeof import("./signedInScreens");
 
 // Not `lazy`: React holds a Suspense fallback for 300 ms, however soon the download is done.
-const download = createCell<Screens | "failed" | null>(null);
+const download = createStore<Screens | "failed" | null>(null);
 
 function fetchScreens(): void {
   if (activeAccount.get()) import("./signedInScreens").then(download.set, () => download.set("failed"));
@@ -25,7 +25,7 @@ export function signedInScreen<Name extends keyof Screens>(
   { unseen = false } = {},
 ): Screens[Name] {
   return function DownloadedScreen(props: object): ReactNode {
-    const screens = useCell(download);
+    const screens = useStoreValue(download);
     if (screens === null || screens === "failed") {
       if (unseen) return null;
       return screens ? <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} /> : <Spinner />;

@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 import { SPACE } from "@/constants/metrics";
 import type { Ink, Palette } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
-import { Txt } from "./Txt";
 
 type ButtonLook = "filled" | "outline" | "quiet" | "neutral" | "destructive" | "quietDestructive";
 
@@ -15,7 +15,7 @@ interface ActionButtonProps {
   label?: string;
   onPress: () => void;
   look?: ButtonLook;
-  icon?: GlyphName;
+  icon?: IconName;
   compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -45,16 +45,16 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       style={[styles.button, compact ? styles.compact : styles.regular, box, style]}
     >
       {icon && (
-        <Glyph name={icon} size={compact ? 18 : 20} ink={ink} color={busy ? "transparent" : undefined} />
+        <Icon name={icon} size={compact ? 18 : 20} ink={ink} color={busy ? "transparent" : undefined} />
       )}
-      <Txt
+      <AppText
         kind={compact ? "label" : "strong"}
         ink={ink}
         centered
         style={[styles.title, busy && styles.unseen]}
       >
         {title}
-      </Txt>
+      </AppText>
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} style={StyleSheet.absoluteFill} />}
     </Tappable>
   );

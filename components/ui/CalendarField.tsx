@@ -1,8 +1,8 @@
 import { readDate } from "@shared/input/date";
 import { lazy, Suspense, useState, type ReactNode } from "react";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { dateAsTyped } from "@/lib/dateWords";
-import { GlyphButton } from "./GlyphButton";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { dateAsTyped } from "@/lib/wording/dateWords";
+import { IconButton } from "./IconButton";
 import { Sheet } from "./Sheet";
 import { Spinner } from "./Spinner";
 import { TextField, type TextFieldProps } from "./TextField";
@@ -22,7 +22,7 @@ export function CalendarField(props: CalendarFieldProps): ReactNode {
         autoCorrect={false}
         trailing={
           // On the web the calendar is a download.
-          <GlyphButton
+          <IconButton
             icon="calendar-outline"
             label="Open the calendar"
             ink="accent"

@@ -3,16 +3,16 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
+import { AppText } from "./AppText";
 import { column } from "./column";
-import { Glyph, type GlyphName } from "./Glyph";
-import { useIsLargeText, useIsNarrow } from "./room";
-import { Txt } from "./Txt";
+import { Icon, type IconName } from "./Icon";
+import { useIsLargeText, useIsNarrow } from "./screenSize";
 
 interface CalloutProps {
   text: string;
   /** In "danger" it is announced as an error. */
   ink?: Ink;
-  icon?: GlyphName;
+  icon?: IconName;
   action?: ReactNode;
 }
 
@@ -33,15 +33,15 @@ export function Callout({ text, ink = "muted", icon, action }: CalloutProps): Re
       style={[styles.callout, wraps && styles.wrapping, { backgroundColor: palette.tint[ink] }]}
     >
       {!largeText && !wraps && (
-        <Glyph
+        <Icon
           name={icon ?? (isError ? "alert-circle-outline" : "information-circle-outline")}
           size={20}
           ink={ink}
         />
       )}
-      <Txt kind="detail" style={[styles.text, wraps ? column.yielding : column.fill]}>
+      <AppText kind="detail" style={[styles.text, wraps ? column.yielding : column.fill]}>
         {text}
-      </Txt>
+      </AppText>
       {action}
     </View>
   );

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
+import { AppText } from "./AppText";
 import { Tappable } from "./Tappable";
-import { Txt } from "./Txt";
 
 interface ChipsProps<Value> {
   /** What is being chosen. */
@@ -38,9 +38,9 @@ export function Chips<Value extends string | null>({
             style={styles.target}
           >
             <View style={[styles.chip, colours]}>
-              <Txt kind="label" ink={chosen ? "onFill" : "text"} numberOfLines={1}>
+              <AppText kind="label" ink={chosen ? "onFill" : "text"} numberOfLines={1}>
                 {option.label}
-              </Txt>
+              </AppText>
             </View>
           </Tappable>
         );

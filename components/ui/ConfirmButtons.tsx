@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import type { Question } from "@/lib/confirmation";
+import type { Question } from "@/lib/ui/confirmation";
 import { ActionButton } from "./ActionButton";
 
 interface ConfirmButtonsProps extends Pick<Question, "confirmLabel" | "cancelLabel" | "destructive"> {

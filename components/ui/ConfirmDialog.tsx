@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
-import { useCell } from "@/lib/cell";
-import { answerQuestion, openQuestion } from "@/lib/confirmation";
+import { answerQuestion, openQuestion } from "@/lib/ui/confirmation";
+import { useStoreValue } from "@/lib/utils/store";
+import { AppText } from "./AppText";
 import { ConfirmButtons } from "./ConfirmButtons";
 import { DialogFrame } from "./DialogFrame";
-import { Txt } from "./Txt";
 
 /** Draws the question that `askToConfirm` has open. */
 export function ConfirmDialog(): ReactNode {
-  const question = useCell(openQuestion);
+  const question = useStoreValue(openQuestion);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, destructive } = question;
   return (
     <DialogFrame title={title} onClose={() => answerQuestion(false)}>
-      {message ? <Txt ink="muted">{message}</Txt> : null}
+      {message ? <AppText ink="muted">{message}</AppText> : null}
       <ConfirmButtons
         confirmLabel={confirmLabel}
         cancelLabel={cancelLabel}

@@ -5,10 +5,10 @@ import { RADIUS, SPACE, TARGET, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
 import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { GlyphButton } from "./GlyphButton";
+import { AppText } from "./AppText";
 import { HasGutters } from "./gutters";
-import { useIsWide } from "./room";
-import { Txt } from "./Txt";
+import { IconButton } from "./IconButton";
+import { useIsWide } from "./screenSize";
 
 export interface DialogFrameProps {
   title: string;
@@ -49,7 +49,7 @@ export function DialogFrame({
           ]}
         >
           <View style={[styles.close, { backgroundColor: palette.card }]}>
-            <GlyphButton icon="close" label="Close" ink="muted" onPress={onClose} />
+            <IconButton icon="close" label="Close" ink="muted" onPress={onClose} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -57,9 +57,9 @@ export function DialogFrame({
             contentContainerStyle={styles.content}
           >
             {/* It scrolls too, since a long title in large text can be taller than the screen. */}
-            <Txt kind="heading" level={2} maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.title}>
+            <AppText kind="heading" level={2} maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.title}>
               {title}
-            </Txt>
+            </AppText>
             <HasGutters value>{children}</HasGutters>
           </ScrollView>
         </View>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
+import { AppText } from "./AppText";
 import { nameMatcher, SEARCH_FROM } from "./nameSearch";
 import { RowGroup } from "./Rows";
 import { SearchField } from "./SearchField";
-import { Txt } from "./Txt";
 
 interface FewOfManyProps<Choice> {
   searchLabel: string;
@@ -24,9 +24,9 @@ export function FewOfMany<Choice extends { name: string }>(props: FewOfManyProps
       )}
       {found.length > 0 && <RowGroup>{found.slice(0, SEARCH_FROM).map(children)}</RowGroup>}
       {(unseen > 0 || found.length === 0) && (
-        <Txt kind="detail" ink="muted">
+        <AppText kind="detail" ink="muted">
           {unseen > 0 ? `Search to find the other ${unseen.toLocaleString("en")}.` : "No matches"}
-        </Txt>
+        </AppText>
       )}
     </>
   );

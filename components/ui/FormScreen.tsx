@@ -4,18 +4,18 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
-import type { FormStatus } from "@/hooks/useTypedForm";
-import { askToConfirm } from "@/lib/confirmation";
-import { leaveScreen } from "@/lib/navigation";
+import type { FormStatus } from "@/hooks/mutations/useTypedForm";
+import { askToConfirm } from "@/lib/ui/confirmation";
+import { leaveScreen } from "@/lib/ui/navigation";
 import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
 import { Callout } from "./Callout";
 import { column } from "./column";
-import { GlyphButton } from "./GlyphButton";
 import { HasGutters } from "./gutters";
+import { IconButton } from "./IconButton";
 import { KeyboardScroll } from "./KeyboardScroll";
 import { OverlayLayer } from "./Overlays";
-import { Page } from "./Page";
-import { Txt } from "./Txt";
+import { ScreenFrame } from "./ScreenFrame";
 
 interface ModalScreenProps {
   title: string;
@@ -37,18 +37,18 @@ interface FormScreenProps extends ModalScreenProps {
 export function ModalScreen({ title, backTo, children }: ModalScreenProps): ReactNode {
   const focused = useIsFocused();
   return (
-    <Page title={title}>
+    <ScreenFrame title={title}>
       <View style={[column.form, styles.header]}>
-        <Txt kind="heading" level={1} maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
+        <AppText kind="heading" level={1} maxFontSizeMultiplier={MOST_SCALE.frame} style={column.fill}>
           {title}
-        </Txt>
-        <GlyphButton icon="close" label="Close" onPress={() => leaveScreen(backTo)} />
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={() => leaveScreen(backTo)} />
       </View>
       <KeyboardScroll contentContainerStyle={[column.form, styles.fields]}>
         <HasGutters value>{children}</HasGutters>
       </KeyboardScroll>
       {focused && <OverlayLayer />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

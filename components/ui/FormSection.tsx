@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import { Txt } from "./Txt";
+import { AppText } from "./AppText";
 
 interface FormSectionProps {
   title: string;
@@ -13,12 +13,12 @@ export function FormSection({ title, explanation, children }: FormSectionProps):
   return (
     <View style={styles.section}>
       <View>
-        <Txt kind="strong" level={2}>
+        <AppText kind="strong" level={2}>
           {title}
-        </Txt>
-        <Txt kind="detail" ink="muted">
+        </AppText>
+        <AppText kind="detail" ink="muted">
           {explanation}
-        </Txt>
+        </AppText>
       </View>
       {children}
     </View>

@@ -3,11 +3,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { RADIUS } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
-import { useIsLargeText } from "./room";
+import { Icon, type IconName } from "./Icon";
+import { useIsLargeText } from "./screenSize";
 
 interface IconDiscProps {
-  icon: GlyphName;
+  icon: IconName;
   ink: Ink;
   size?: number;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +19,7 @@ export function IconDisc({ icon, ink, size = 40, style }: IconDiscProps): ReactN
   if (useIsLargeText()) return null;
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: palette.tint[ink] }, style]}>
-      <Glyph name={icon} size={Math.max(20, size / 2)} ink={ink} />
+      <Icon name={icon} size={Math.max(20, size / 2)} ink={ink} />
     </View>
   );
 }

@@ -3,13 +3,13 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "reac
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
-import { useIsLargeText } from "./room";
+import { Icon, type IconName } from "./Icon";
+import { useIsLargeText } from "./screenSize";
 
 export interface InputBoxProps extends TextInputProps {
   /** For screen readers. `TextField` shows it as well. */
   label: string;
-  icon?: GlyphName;
+  icon?: IconName;
   /** A button inside the box, on the right. */
   trailing?: ReactNode;
   invalid?: boolean;
@@ -42,7 +42,7 @@ export function InputBox({
     >
       {icon && !largeText && (
         <View style={styles.icon}>
-          <Glyph name={icon} size={20} ink="muted" />
+          <Icon name={icon} size={20} ink="muted" />
         </View>
       )}
       <TextInput

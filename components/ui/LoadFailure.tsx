@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { failedWith, failureText } from "@/lib/failure";
+import { failedWith, failureText } from "@/lib/api/failure";
 import { ActionButton } from "./ActionButton";
-import { Blank } from "./Blank";
+import { EmptyView } from "./EmptyView";
 
 interface LoadFailureProps {
   error: unknown;
@@ -13,7 +13,7 @@ interface LoadFailureProps {
 export function LoadFailure({ error, onRetry, children }: LoadFailureProps): ReactNode {
   const offline = failedWith(error, "UNREACHABLE");
   return (
-    <Blank
+    <EmptyView
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}
       ink="muted"
       title="This couldn't be loaded"
@@ -21,6 +21,6 @@ export function LoadFailure({ error, onRetry, children }: LoadFailureProps): Rea
     >
       <ActionButton title="Retry" look="outline" icon="refresh" onPress={onRetry} />
       {children}
-    </Blank>
+    </EmptyView>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import { failedWith } from "@/lib/failure";
+import { failedWith } from "@/lib/api/failure";
 import { ActionButton } from "./ActionButton";
-import { Blank } from "./Blank";
 import { Callout } from "./Callout";
+import { EmptyView } from "./EmptyView";
 import { useMissingGutter } from "./gutters";
 import { LoadFailure } from "./LoadFailure";
 import { Spinner } from "./Spinner";
@@ -24,7 +24,7 @@ interface LoadedProps<Data> {
 }
 
 const notAvailable = (
-  <Blank
+  <EmptyView
     icon="eye-off-outline"
     ink="muted"
     title="This isn't available"

@@ -6,8 +6,8 @@ import DateTimePicker from "react-native-ui-datepicker";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { MOST_SCALE, TYPE, type TypeStyle } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { Glyph } from "./Glyph";
-import { useIsNarrow } from "./room";
+import { Icon } from "./Icon";
+import { useIsNarrow } from "./screenSize";
 
 interface MonthGridProps {
   date: string | undefined;
@@ -36,7 +36,7 @@ export default function MonthGrid({ date, onPick }: MonthGridProps): ReactNode {
       monthsFormat={narrow ? "short" : "full"}
       date={date ? parseISO(date) : undefined}
       onChange={({ date: picked }) => picked && onPick(calendarDate(new Date(picked.valueOf())))}
-      components={{ IconPrev: <Glyph name="chevron-back" />, IconNext: <Glyph name="chevron-forward" /> }}
+      components={{ IconPrev: <Icon name="chevron-back" />, IconNext: <Icon name="chevron-forward" /> }}
       styles={{
         day_label: plain,
         month_label: plain,

@@ -3,19 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { useIsOffline } from "@/lib/connectivity";
-import { Glyph } from "./Glyph";
-import { Txt } from "./Txt";
+import { useIsOffline } from "@/lib/api/connectivity";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 
 export function OfflineBanner(): ReactNode {
   const palette = usePalette();
   if (!useIsOffline()) return null;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: palette.tint.warning }]}>
-      <Glyph name="cloud-offline-outline" size={16} ink="warning" />
-      <Txt kind="label" ink="warning" maxFontSizeMultiplier={MOST_SCALE.frame}>
+      <Icon name="cloud-offline-outline" size={16} ink="warning" />
+      <AppText kind="label" ink="warning" maxFontSizeMultiplier={MOST_SCALE.frame}>
         Offline
-      </Txt>
+      </AppText>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, useId, type ReactNode } from "react";
-import { createCell, useCell } from "@/lib/cell";
+import { createStore, useStoreValue } from "@/lib/utils/store";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { ToastBar } from "./ToastBar";
 
 // A native modal covers the app's root, and iOS presents a dialog only from the topmost one. So each modal
 // has a layer, and the newest draws the toast and the confirmation.
-const openLayers = createCell<string[]>([]);
+const openLayers = createStore<string[]>([]);
 
 const overlays = (
   <>
@@ -15,12 +15,12 @@ const overlays = (
 );
 
 export function RootOverlays(): ReactNode {
-  return useCell(openLayers).length === 0 && overlays;
+  return useStoreValue(openLayers).length === 0 && overlays;
 }
 
 export function OverlayLayer(): ReactNode {
   const id = useId();
-  const layers = useCell(openLayers);
+  const layers = useStoreValue(openLayers);
 
   useEffect(() => {
     openLayers.set([...openLayers.get(), id]);

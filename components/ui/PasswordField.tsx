@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { GlyphButton } from "./GlyphButton";
+import { IconButton } from "./IconButton";
 import { TextField, type TextFieldProps } from "./TextField";
 
 export function PasswordField({ isNew, ...rest }: TextFieldProps & { isNew?: boolean }): ReactNode {
@@ -13,7 +13,7 @@ export function PasswordField({ isNew, ...rest }: TextFieldProps & { isNew?: boo
       autoComplete={isNew ? "new-password" : "current-password"}
       enterKeyHint="go"
       trailing={
-        <GlyphButton
+        <IconButton
           icon={shown ? "eye-off-outline" : "eye-outline"}
           label={shown ? "Hide what is typed" : "Show what is typed"}
           ink="muted"

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
-import { feelTap } from "@/lib/haptics";
-import { Glyph } from "./Glyph";
+import { tapHaptic } from "@/lib/device/haptics";
+import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 
 interface RoundCheckProps {
@@ -20,13 +20,13 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
     ? { backgroundColor: palette.success, borderColor: palette.success }
     : { borderColor: palette.outline };
   return (
-    <View style={[styles.mark, colours]}>{checked && <Glyph name="checkmark" size={18} ink="onFill" />}</View>
+    <View style={[styles.mark, colours]}>{checked && <Icon name="checkmark" size={18} ink="onFill" />}</View>
   );
 }
 
 export function RoundCheck({ onChange, ...rest }: RoundCheckProps): ReactNode {
   const toggle = (): void => {
-    feelTap();
+    tapHaptic();
     onChange(!rest.checked);
   };
   return (

@@ -3,19 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { SWITCH_THUMB, type Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
 import { Hairline, Panel } from "./Panel";
-import { useIsLargeText } from "./room";
 import { CheckMark } from "./RoundCheck";
+import { useIsLargeText } from "./screenSize";
 import { Tappable, type TappableProps } from "./Tappable";
-import { Txt } from "./Txt";
 
 interface RowContent {
   title: string;
   detail?: string;
-  icon?: GlyphName;
-  /** In place of an icon, such as a `Portrait`. */
+  icon?: IconName;
+  /** In place of an icon, such as a `PersonAvatar`. */
   leading?: ReactNode;
   disabled?: boolean;
 }
@@ -31,13 +31,13 @@ function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowS
       {!largeText && leading}
       {icon && <IconDisc icon={icon} ink={ink ?? "accent"} size={36} style={styles.tile} />}
       <View style={styles.words}>
-        <Txt kind="strong" ink={ink}>
+        <AppText kind="strong" ink={ink}>
           {title}
-        </Txt>
+        </AppText>
         {detail ? (
-          <Txt kind="detail" ink="muted">
+          <AppText kind="detail" ink="muted">
             {detail}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
       {children}
@@ -52,7 +52,7 @@ export function LinkRow(
   const { destructive, chevron = !destructive, ...rest } = props;
   return (
     <RowShell ink={destructive ? "danger" : undefined} {...rest}>
-      {chevron && <Glyph name="chevron-forward" size={18} ink="muted" />}
+      {chevron && <Icon name="chevron-forward" size={18} ink="muted" />}
     </RowShell>
   );
 }
@@ -108,10 +108,10 @@ export function InlineSwitch({
       onPress={() => onChange(!checked)}
       style={styles.inline}
     >
-      {icon && <Glyph name={icon} size={18} ink="muted" />}
-      <Txt kind="label" style={styles.words}>
+      {icon && <Icon name={icon} size={18} ink="muted" />}
+      <AppText kind="label" style={styles.words}>
         {title}
-      </Txt>
+      </AppText>
       <SwitchTrack checked={checked} />
     </Tappable>
   );

@@ -3,16 +3,16 @@ import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
-import { leaveScreen } from "@/lib/navigation";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { AppText } from "./AppText";
 import { column } from "./column";
-import { GlyphButton } from "./GlyphButton";
-import { useIsShort } from "./room";
-import { Txt } from "./Txt";
+import { IconButton } from "./IconButton";
+import { useIsShort } from "./screenSize";
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Before the title, such as a `Portrait`. */
+  /** Before the title, such as a `PersonAvatar`. */
   leading?: ReactNode;
   /** Buttons after the title. */
   actions?: ReactNode;
@@ -42,18 +42,18 @@ export function ScreenHeader({
     <View style={[column.content, styles.header, large && styles.large, short && styles.slim]}>
       {goBack && (
         <View style={styles.back}>
-          <GlyphButton icon="chevron-back" label="Back" onPress={goBack} />
+          <IconButton icon="chevron-back" label="Back" onPress={goBack} />
         </View>
       )}
       {leading}
       <View style={column.fill}>
-        <Txt kind={large ? "title" : "heading"} level={1} {...fit} numberOfLines={titleLines}>
+        <AppText kind={large ? "title" : "heading"} level={1} {...fit} numberOfLines={titleLines}>
           {title}
-        </Txt>
+        </AppText>
         {subtitle ? (
-          <Txt kind={large ? "body" : "detail"} ink="muted" {...fit}>
+          <AppText kind={large ? "body" : "detail"} ink="muted" {...fit}>
             {subtitle}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
       {actions}

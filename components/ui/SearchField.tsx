@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { GlyphButton } from "./GlyphButton";
+import { IconButton } from "./IconButton";
 import { InputBox } from "./InputBox";
 
 interface SearchFieldProps {
@@ -21,7 +21,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       enterKeyHint="search"
       trailing={
         value !== "" && (
-          <GlyphButton icon="close-circle" label="Clear" ink="muted" onPress={() => onChangeText("")} />
+          <IconButton icon="close-circle" label="Clear" ink="muted" onPress={() => onChangeText("")} />
         )
       }
     />

@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import { Blank } from "./Blank";
+import { EmptyView } from "./EmptyView";
 import { LongList } from "./LongList";
 import { SEARCH_FROM } from "./nameSearch";
 import { SearchField } from "./SearchField";
@@ -48,7 +48,12 @@ export function SearchableList<Row extends { key: string; kind?: string }>(
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={search ? null : header}
         ListEmptyComponent={
-          <Blank icon="search" ink="muted" title="No matches" message="Check the spelling, or type less." />
+          <EmptyView
+            icon="search"
+            ink="muted"
+            title="No matches"
+            message="Check the spelling, or type less."
+          />
         }
       />
     </>

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/constants/metrics";
-import { Txt } from "./Txt";
+import { AppText } from "./AppText";
 
 export function SectionHeading({ title }: { title: string }): ReactNode {
   return (
-    <Txt kind="heading" level={2} style={styles.heading}>
+    <AppText kind="heading" level={2} style={styles.heading}>
       {title}
-    </Txt>
+    </AppText>
   );
 }
 

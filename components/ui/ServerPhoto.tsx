@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
-import { activeAccount, bearerHeader } from "@/lib/activeAccount";
-import { useCell } from "@/lib/cell";
-import { serverAddress } from "@/lib/serverAddress";
+import { serverAddress } from "@/lib/api/serverAddress";
+import { activeAccount, bearerHeader } from "@/lib/session/activeAccount";
+import { useStoreValue } from "@/lib/utils/store";
 
 interface ServerPhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
   /** A `photoUrl` or `avatarUrl` from the server. */
@@ -12,7 +12,7 @@ interface ServerPhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
 }
 
 export function ServerPhoto({ path, label, contentFit = "cover", style }: ServerPhotoProps): ReactNode {
-  const token = useCell(activeAccount)?.token;
+  const token = useStoreValue(activeAccount)?.token;
   if (!token) return null;
   return (
     <Image

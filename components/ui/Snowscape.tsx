@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SNOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 
 /** Top in percent of the page, and size. They alternate between the gutters, where there is no text. */
 const FLAKES = [
@@ -25,7 +25,7 @@ export function Snowscape(): ReactNode {
       <View style={[styles.drift, styles.near, { backgroundColor: drift }]} />
       {FLAKES.map(([top, size], index) => (
         <View key={top} style={[styles.flake, index % 2 ? styles.left : styles.right, { top: `${top}%` }]}>
-          <Glyph name="snow" size={size} color={flake} />
+          <Icon name="snow" size={size} color={flake} />
         </View>
       ))}
     </View>

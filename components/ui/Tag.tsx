@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { Glyph, type GlyphName } from "./Glyph";
-import { useIsLargeText } from "./room";
-import { Txt } from "./Txt";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { useIsLargeText } from "./screenSize";
 
 interface TagProps {
   text: string;
   ink?: Ink;
-  icon?: GlyphName;
+  icon?: IconName;
   /** For screen readers, when the icon adds to the words. */
   label?: string;
 }
@@ -24,10 +24,10 @@ export function Tag({ text, ink = "muted", icon, label }: TagProps): ReactNode {
       {...(label && { role: "img", "aria-label": label, accessible: true })}
       style={[styles.tag, { backgroundColor: palette.tint[ink] }]}
     >
-      {icon && <Glyph name={icon} size={13} ink={ink} />}
-      <Txt kind="badge" ink={ink} numberOfLines={largeText ? undefined : 1} style={styles.text}>
+      {icon && <Icon name={icon} size={13} ink={ink} />}
+      <AppText kind="badge" ink={ink} numberOfLines={largeText ? undefined : 1} style={styles.text}>
         {text}
-      </Txt>
+      </AppText>
     </View>
   );
 }

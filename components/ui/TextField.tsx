@@ -1,7 +1,7 @@
 import { useEffect, useId, useRef, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
+import { AppText } from "./AppText";
 import { InputBox, type InputBoxProps } from "./InputBox";
-import { Txt } from "./Txt";
 
 export interface TextFieldProps extends Omit<InputBoxProps, "invalid" | "ref"> {
   /** Shown below the field while it has no error. */
@@ -29,9 +29,9 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <Txt kind="label" aria-hidden>
+      <AppText kind="label" aria-hidden>
         {label}
-      </Txt>
+      </AppText>
       <InputBox
         ref={input}
         label={label}
@@ -42,7 +42,7 @@ export function TextField({
         {...rest}
       />
       {note ? (
-        <Txt
+        <AppText
           key={error}
           id={noteId}
           kind="detail"
@@ -50,7 +50,7 @@ export function TextField({
           role={error ? "alert" : undefined}
         >
           {note}
-        </Txt>
+        </AppText>
       ) : null}
     </View>
   );

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { useCell } from "@/lib/cell";
-import { currentToast, dismissToast } from "@/lib/toast";
+import { currentToast, dismissToast } from "@/lib/ui/toast";
+import { useStoreValue } from "@/lib/utils/store";
+import { AppText } from "./AppText";
 import { column } from "./column";
-import { useIsLargeText } from "./room";
+import { useIsLargeText } from "./screenSize";
 import { Tappable } from "./Tappable";
-import { Txt } from "./Txt";
 import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const CLEAR_OF_TAB_BAR = 72;
@@ -17,7 +17,7 @@ const CLEAR_OF_TAB_BAR = 72;
 /** Draws what `showToast` was last given. Only its action takes touches, so it blocks nothing beneath. */
 export function ToastBar(): ReactNode {
   const { toast: colours } = usePalette();
-  const toast = useCell(currentToast);
+  const toast = useStoreValue(currentToast);
   const largeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -37,9 +37,9 @@ export function ToastBar(): ReactNode {
         style={[styles.toast, largeText && styles.wrapping, { backgroundColor: colours.ground }]}
       >
         <View style={[styles.message, largeText ? column.yielding : column.fill]}>
-          <Txt kind="label" style={{ color: colours.text }}>
+          <AppText kind="label" style={{ color: colours.text }}>
             {message}
-          </Txt>
+          </AppText>
         </View>
         {action && (
           <Tappable
@@ -50,9 +50,9 @@ export function ToastBar(): ReactNode {
               action.onPress();
             }}
           >
-            <Txt kind="label" style={{ color: colours.action }}>
+            <AppText kind="label" style={{ color: colours.action }}>
               {action.label}
-            </Txt>
+            </AppText>
           </Tappable>
         )}
       </View>

@@ -1,13 +1,13 @@
 import type { GroupOverview, OwnWish, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
+import { AppText } from "@/components/ui/AppText";
 import { Chips } from "@/components/ui/Chips";
 import { FewOfMany } from "@/components/ui/FewOfMany";
 import { FieldGroup } from "@/components/ui/FieldGroup";
 import { Loaded } from "@/components/ui/Loaded";
 import { CheckRow } from "@/components/ui/Rows";
-import { Txt } from "@/components/ui/Txt";
-import { useChildren } from "@/hooks/children";
-import { useGroups } from "@/hooks/groups";
+import { useChildren } from "@/hooks/resources/children";
+import { useGroups } from "@/hooks/resources/groups";
 
 interface AudienceFieldProps {
   owner: Person;
@@ -79,9 +79,9 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
     <FieldGroup label="Who can see it">
       <Chips label="Who can see it" options={AUDIENCES} value={audience} onChange={choose} />
       {audience === "chosen" && <GroupChoices {...props} />}
-      <Txt kind="detail" ink="muted">
+      <AppText kind="detail" ink="muted">
         {explain(props, audience)}
-      </Txt>
+      </AppText>
     </FieldGroup>
   );
 }

@@ -2,9 +2,9 @@ import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { useDeleteWish, useSetReceived } from "@/hooks/wishes";
-import { askToConfirm } from "@/lib/confirmation";
-import { refuseIfOffline } from "@/lib/connectivity";
+import { useDeleteWish, useSetReceived } from "@/hooks/resources/wishes";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm } from "@/lib/ui/confirmation";
 import type { ItemKind } from "./editorSubject";
 import { quoted } from "./quoted";
 

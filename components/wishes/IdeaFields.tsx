@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { whoSeesTheName } from "@/components/claims/claimWords";
 import { Callout } from "@/components/ui/Callout";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
-import { usePreferences } from "@/lib/preferences";
+import { usePreferences } from "@/lib/session/preferences";
 import type { Draft } from "./useWishSaver";
 
 export function IdeaAudience({ owner }: { owner: Person }): ReactNode {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { FieldGroup } from "@/components/ui/FieldGroup";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { choosePhoto } from "@/lib/photoPicker";
+import { choosePhoto } from "@/lib/device/photoPicker";
 import type { Draft } from "./useWishSaver";
 
 interface PhotoFieldProps {
@@ -49,7 +49,7 @@ export function PhotoField({ savedPath, choice, onChange }: PhotoFieldProps): Re
           onPress={() => void pick()}
         />
         {hasPhoto && (
-          <GlyphButton
+          <IconButton
             icon="trash-outline"
             label="Remove photo"
             ink="muted"

@@ -2,12 +2,12 @@ import type { Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
-import { openOutside } from "@/lib/outsideLinks";
+import { openOutside } from "@/lib/device/outsideLinks";
 
 const PHOTO_SHARE_OF_SCREEN = 0.25;
 
@@ -25,7 +25,7 @@ export function WishDetails({ wish: { title, photoUrl, note, url } }: { wish: Wi
           style={[styles.photo, { height, backgroundColor: palette.tint.muted }]}
         />
       )}
-      {note && <Txt selectable>{note}</Txt>}
+      {note && <AppText selectable>{note}</AppText>}
       {url && (
         <RowGroup>
           <LinkRow

@@ -1,11 +1,11 @@
 import { isGiverList, type WishList } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import type { EditorParams } from "@/components/lists/addresses";
-import { Blank } from "@/components/ui/Blank";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { Spinner } from "@/components/ui/Spinner";
-import { useShownList } from "@/hooks/lists";
+import { useShownList } from "@/hooks/resources/lists";
 import { editorTitle, type EditorSubject } from "./editorSubject";
 import { WishForm } from "./WishForm";
 
@@ -33,7 +33,7 @@ export function WishEditor(params: EditorParams): ReactNode {
           list.isFetching ? (
             <Spinner />
           ) : (
-            <Blank
+            <EmptyView
               icon="gift-outline"
               ink="muted"
               title="This is no longer on the list"

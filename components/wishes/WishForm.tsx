@@ -3,12 +3,12 @@ import { readNote, readPrice, readTitle } from "@shared/input/text";
 import { useState, type ReactNode } from "react";
 import { listAddress } from "@/components/lists/addresses";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { leaveScreen } from "@/lib/navigation";
-import { openOutside } from "@/lib/outsideLinks";
-import { showToast } from "@/lib/toast";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { openOutside } from "@/lib/device/outsideLinks";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { showToast } from "@/lib/ui/toast";
 import { AudienceField } from "./AudienceField";
 import { EditorFooter } from "./EditorFooter";
 import { editorTitle, type EditorSubject } from "./editorSubject";
@@ -77,7 +77,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
         autoCorrect={false}
         trailing={
           url ? (
-            <GlyphButton
+            <IconButton
               icon="open-outline"
               label="Open in the browser"
               ink="accent"

@@ -1,7 +1,7 @@
 import type { IdeaInput, WishInput } from "@shared/api";
 import { useRef, useState } from "react";
-import { useAddIdea, useAddWish, useChangeWishPhoto, useEditWish } from "@/hooks/wishes";
-import { failedWith, RequestFailure } from "@/lib/failure";
+import { useAddIdea, useAddWish, useChangeWishPhoto, useEditWish } from "@/hooks/resources/wishes";
+import { failedWith, RequestFailure } from "@/lib/api/failure";
 import type { EditorSubject } from "./editorSubject";
 
 export interface Draft {

@@ -1,6 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ENTRANCE, INKS, paletteFor, PORTRAIT, SWATCHES, type Palette, type SwatchName } from "../palette";
+import {
+  SIGN_IN_COLOURS,
+  INKS,
+  paletteFor,
+  AVATAR_TINTS,
+  SWATCHES,
+  type Palette,
+  type SwatchName,
+} from "../palette";
 
 /** Relative luminance, as WCAG 2 defines it. */
 function luminance(hex: string): number {
@@ -37,10 +45,10 @@ for (const scheme of ["light", "dark"] as const) {
   test(`text is readable in Christmas mode, ${scheme}`, () =>
     assertReadable(paletteFor(scheme, "default", true)));
   test(`the app's name is readable above sign-in, ${scheme}`, () => {
-    for (const ground of ENTRANCE[scheme].slice(0, 2)) assertContrast(ENTRANCE.text, ground);
+    for (const ground of SIGN_IN_COLOURS[scheme].slice(0, 2)) assertContrast(SIGN_IN_COLOURS.text, ground);
   });
 }
 
 test("initials are readable on every avatar", () => {
-  for (const ground of PORTRAIT.grounds) assertContrast(PORTRAIT.text, ground);
+  for (const ground of AVATAR_TINTS.grounds) assertContrast(AVATAR_TINTS.text, ground);
 });

@@ -2,8 +2,8 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import { waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
-import { reportError, startCrashReports } from "@/lib/crashReports";
-import { localFailure } from "@/lib/failure";
+import { localFailure } from "@/lib/api/failure";
+import { reportError, startCrashReports } from "@/lib/device/crashReports";
 
 const mockNative = {
   isCrashlyticsCollectionEnabled: true,

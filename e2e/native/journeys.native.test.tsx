@@ -4,7 +4,7 @@ import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
 import { BackHandler, Platform, Share } from "react-native";
-import { serverCache } from "@/lib/queryCache";
+import { appQueryClient } from "@/lib/api/queryCache";
 import {
   SAMPLE_PASSWORD,
   expect,
@@ -228,7 +228,7 @@ describe("offline", () => {
 
   test("a change made while a first load travels and the socket is down still shows", async () => {
     const { ann, bo } = await family();
-    const invalidate = jest.spyOn(serverCache, "invalidateQueries");
+    const invalidate = jest.spyOn(appQueryClient, "invalidateQueries");
     detour(`GET /lists/${ann.id}`, async (send) => {
       const reply = await send();
       setConnected(false);

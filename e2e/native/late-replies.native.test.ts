@@ -1,6 +1,6 @@
 // What becomes of a request that is under way when the session on the device changes.
-import { http } from "@/lib/http";
-import { beginSession } from "@/lib/sessionLifecycle";
+import { http } from "@/lib/api/http";
+import { beginSession } from "@/lib/session/sessionLifecycle";
 import { expect, person, test, type Actor } from "./support";
 import { detour } from "./support/network";
 

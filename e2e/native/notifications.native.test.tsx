@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import type { DateTriggerInput } from "expo-notifications";
 import { Linking } from "react-native";
 import "@/lib/push/backgroundRefresh";
-import { currentPreferences } from "@/lib/preferences";
+import { currentPreferences } from "@/lib/session/preferences";
 import { expect, heading, launch, openTab, person, press, screen, test, typeInto, waitFor } from "./support";
 import { registeredTasks, runBackgroundTasks } from "./support/backgroundTasks";
 import { family, inDays } from "./support/family";

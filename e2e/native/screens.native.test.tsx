@@ -2,8 +2,8 @@
 import { jest } from "@jest/globals";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import * as claims from "@/hooks/claims";
-import * as crashReports from "@/lib/crashReports";
+import * as claims from "@/hooks/resources/claims";
+import * as crashReports from "@/lib/device/crashReports";
 import { expect, heading, launch, loggedErrors, person, press, screen, test } from "./support";
 import { family } from "./support/family";
 
@@ -13,12 +13,12 @@ const PICTURE = Buffer.from(
 );
 
 /** These come before the tabs, and the journeys pass through them. */
-const ENTRANCE = ["sign-in/index", "welcome"];
+const SIGN_IN_COLOURS = ["sign-in/index", "welcome"];
 
 const routeFiles = getMockContext("./app")
   .keys()
   .map((file) => file.replace(/^\.\/|\(\w+\)\/|\.tsx?$/g, ""))
-  .filter((name) => !/_layout$|native-intent$/.test(name) && !ENTRANCE.includes(name));
+  .filter((name) => !/_layout$|native-intent$/.test(name) && !SIGN_IN_COLOURS.includes(name));
 
 test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (size) => {
   const { ann, bo, group, mug, addEvent } = await family();

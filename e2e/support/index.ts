@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { Actor } from "@/scripts/lib/actor";
-import { deviceOf, type DeviceOptions } from "./device";
+import { deviceOf, type DeviceOptions } from "@/scripts/lib/device";
 import { waitForMail, type Mail } from "./outbox";
 import { forkServer, type ForkedServer } from "./server";
 import { PageWatch, type ExpectedFailure } from "./watch";

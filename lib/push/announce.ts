@@ -1,19 +1,19 @@
 import { isAboutClaim, type Notice } from "@shared/api";
-import { changePreferences, currentPreferences } from "../preferences";
+import { changePreferences, currentPreferences } from "../session/preferences";
 import { pushService } from "./service";
-import type { PushMessage } from "./types";
+import type { NotificationText } from "./types";
 
 /** More than this at once are summed up in one message. */
 const MOST_AT_ONCE = 3;
 
 /** A lock screen is read by others, so only `message` is shown: about a claim, it names no gift or person. */
-function messageOf(notice: Notice): PushMessage {
+function messageOf(notice: Notice): NotificationText {
   const { id, message, listOwnerId } = notice;
   const path = listOwnerId && !isAboutClaim(notice) ? `/lists/${listOwnerId}` : "/notices";
   return { id, title: "Gift List", body: message, path };
 }
 
-const SUMMARY: PushMessage = {
+const SUMMARY: NotificationText = {
   id: "several-notices",
   title: "Gift List",
   body: "There are several new notices about your lists and groups.",

@@ -1,11 +1,11 @@
 import type { EventsReply, Me, NoticePage } from "@shared/api";
 import { BackgroundTaskResult } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import { activeAccount } from "../activeAccount";
-import { reportError } from "../crashReports";
-import { failedWith } from "../failure";
-import { http } from "../http";
-import { endRefusedSession, followStoredAccount } from "../sessionLifecycle";
+import { failedWith } from "../api/failure";
+import { http } from "../api/http";
+import { reportError } from "../device/crashReports";
+import { activeAccount } from "../session/activeAccount";
+import { endRefusedSession, followStoredAccount } from "../session/sessionLifecycle";
 import { announce } from "./announce";
 import { remindOf } from "./remind";
 import { pushService, REFRESH_TASK } from "./service";

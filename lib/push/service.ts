@@ -1,9 +1,9 @@
 import { registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import pLimit from "p-limit";
-import { changePreferences, currentPreferences } from "../preferences";
-import { randomKey } from "../randomKey";
-import type { PushMessage, PushPermission, PushService, TimedMessage } from "./types";
+import { randomKey } from "../device/randomKey";
+import { changePreferences, currentPreferences } from "../session/preferences";
+import type { NotificationText, PushPermission, PushService, TimedMessage } from "./types";
 
 export const REFRESH_TASK = "gift-list.refresh";
 /** The shortest that Android allows. Both systems may wait much longer. */
@@ -40,7 +40,7 @@ function permissionIn({ granted, canAskAgain }: Notifications.NotificationPermis
 }
 
 const handOver = (
-  { id, title, body, path, at }: PushMessage & { at?: Date },
+  { id, title, body, path, at }: NotificationText & { at?: Date },
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<string> =>
   Notifications.scheduleNotificationAsync({

@@ -1,4 +1,4 @@
-export interface PushMessage {
+export interface NotificationText {
   /** A message replaces an earlier one with the same id. */
   id: string;
   title: string;
@@ -7,7 +7,7 @@ export interface PushMessage {
   path: string;
 }
 
-export interface TimedMessage extends PushMessage {
+export interface TimedMessage extends NotificationText {
   at: Date;
 }
 
@@ -19,12 +19,12 @@ export interface PushService {
   /** Readies this device to hear of changes, and gives its token for the server. Null where it cannot. */
   register: () => Promise<string | null>;
   /** Reports each message that is tapped, also the one that started the app, until the result is called. */
-  onMessage: (listener: (message: Pick<PushMessage, "path">) => void) => () => void;
+  onMessage: (listener: (message: Pick<NotificationText, "path">) => void) => () => void;
   permission: () => Promise<PushPermission>;
   askPermission: () => Promise<PushPermission>;
   /** Makes the nearest of these, which come soonest first, the only messages that wait. */
   schedule: (wanted: TimedMessage[]) => Promise<void>;
-  show: (message: PushMessage) => Promise<void>;
+  show: (message: NotificationText) => Promise<void>;
   /** Undoes `register`, and removes every message, waiting or delivered. */
   forget: () => Promise<void>;
 }

@@ -24,7 +24,7 @@ async function bundleServiceWorker(folder: string): Promise<void> {
       .digest("hex"),
   }));
   await build({
-    entryPoints: ["lib/offlineStart.worker.ts"],
+    entryPoints: ["lib/device/offlineStart.worker.ts"],
     outfile: `${folder}/offline-start.js`,
     bundle: true,
     minify: true,

@@ -1,5 +1,5 @@
 // `npm run demo`: the real server with sample people in it, on a database that is gone when it stops.
-import { SetupProblem } from "@/server/lib/setup-problem";
+import { SetupError } from "@/server/lib/setup-error";
 import { SAMPLE_PASSWORD } from "../lib/actor";
 import { startThrowawayServer } from "../lib/throwaway-server";
 import { seedSample } from "./seed";
@@ -32,6 +32,6 @@ async function runDemo(): Promise<void> {
 }
 
 runDemo().catch((error: unknown) => {
-  console.error(error instanceof SetupProblem ? error.message : error);
+  console.error(error instanceof SetupError ? error.message : error);
   process.exit(1);
 });

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { Child, Group, OccasionInput } from "@shared/api";
+import type { Child, Group, GroupEventInput } from "@shared/api";
 import { addDays, format, subYears } from "date-fns";
 import { Actor } from "../lib/actor";
 import { SAMPLE_WISHES, type Giver, type ListOwner } from "./wishes";
@@ -65,7 +65,7 @@ async function addIdeas({ people: { maya, tom, rose, jack } }: Sample): Promise<
 
 async function addEvents({ people: { maya, rose, priya }, children, groups }: Sample): Promise<void> {
   const yearly = { groupId: groups.family.id, yearly: true };
-  const familyEvents: OccasionInput[] = [
+  const familyEvents: GroupEventInput[] = [
     { ...yearly, type: "birthday", title: "Lily's birthday", date: inDays(12), personId: children.lily.id },
     { ...yearly, type: "birthday", title: "Grandma's birthday", date: inDays(33), personId: rose.id },
     { ...yearly, type: "holiday", title: "Christmas", date: `${new Date().getFullYear()}-12-25` },

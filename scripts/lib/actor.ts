@@ -8,8 +8,8 @@ import type {
   Group,
   IdeaInput,
   Me,
-  Occasion,
-  OccasionInput,
+  GroupEvent,
+  GroupEventInput,
   SignedIn,
   Wish,
   WishInput,
@@ -89,7 +89,7 @@ export class Actor {
     return this.call("POST", `/lists/${owner.id}/ideas`, typeof idea === "string" ? { title: idea } : idea);
   }
 
-  addEvent(event: OccasionInput): Promise<Occasion> {
+  addEvent(event: GroupEventInput): Promise<GroupEvent> {
     return this.call("POST", "/events", event);
   }
 

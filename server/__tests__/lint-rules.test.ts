@@ -9,9 +9,9 @@ async function refusals(filePath: string, code: string): Promise<string> {
   return result!.messages.map(({ message }) => message).join("\n");
 }
 
-const SECRECY = /Only server\/sight may touch the claims table/;
+const SECRECY = /Only server\/visibility may touch the claims table/;
 
-describe("the lint rule that keeps the claims table to server/sight", () => {
+describe("the lint rule that keeps the claims table to server/visibility", () => {
   const trespasses = [
     `export { claims } from "../db/schema/claims";`,
     `export * from "@/server/db/schema/claims";`,
@@ -26,7 +26,7 @@ describe("the lint rule that keeps the claims table to server/sight", () => {
   for (const code of trespasses) {
     it(`refuses elsewhere, and allows there: ${JSON.stringify(code)}`, async () => {
       assert.match(await refusals("server/services/sample.ts", code), SECRECY);
-      assert.equal(await refusals("server/sight/sample.ts", code), "");
+      assert.equal(await refusals("server/visibility/sample.ts", code), "");
     });
   }
 

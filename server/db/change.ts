@@ -10,10 +10,10 @@ import { withTransaction } from "./transaction";
  * The scope of a change to who sees what. It runs alone, while every other write waits, so no claim can
  * slip in between a loss of sight and the release that follows. Such changes are rare and short.
  */
-export const ALL_SIGHT = Symbol("all sight");
+export const ALL_VISIBILITY = Symbol("all sight");
 
 /** Writes that name the same scope, such as a wish's id, run one after another on every server. */
-export type Scope = string | typeof ALL_SIGHT;
+export type Scope = string | typeof ALL_VISIBILITY;
 
 export interface Transaction {
   db: Db;
@@ -25,12 +25,12 @@ export interface Change extends Transaction {
   actorId: string;
 }
 
-const SIGHT_LOCK = 0;
+const VISIBILITY_LOCK = 0;
 
 function beginSql(scope: Scope): string {
-  if (scope === ALL_SIGHT) return `begin; select pg_advisory_xact_lock(${SIGHT_LOCK})`;
+  if (scope === ALL_VISIBILITY) return `begin; select pg_advisory_xact_lock(${VISIBILITY_LOCK})`;
   const key = 1 + parseInt(digest(scope).slice(0, 12), 16);
-  return `begin; select pg_advisory_xact_lock_shared(${SIGHT_LOCK}), pg_advisory_xact_lock(${key})`;
+  return `begin; select pg_advisory_xact_lock_shared(${VISIBILITY_LOCK}), pg_advisory_xact_lock(${key})`;
 }
 
 const dbByConnection = new WeakMap<PoolClient, Db>();

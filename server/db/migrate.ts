@@ -1,7 +1,7 @@
 import { readMigrationFiles, type MigrationMeta } from "drizzle-orm/migrator";
 import type { ClientBase, Pool } from "pg";
 import { MIGRATIONS_FOLDER } from "../lib/paths";
-import { SetupProblem } from "../lib/setup-problem";
+import { SetupError } from "../lib/setup-error";
 import { withTransaction } from "./transaction";
 
 /** Of two servers that start at once, the second waits here and then finds nothing left to do. */
@@ -35,7 +35,7 @@ export async function applyMigrations(client: ClientBase, migrations: MigrationM
   await createLedger(client);
   const applied = await appliedMigrations(client);
   if (!leadsUpTo(applied, migrations))
-    throw new SetupProblem(
+    throw new SetupError(
       "This database was last used by a newer release of Gift List. Upgrade, or restore an earlier backup into an empty database.",
     );
   for (const { sql, hash, folderMillis } of migrations.slice(applied.length)) {

@@ -5,7 +5,7 @@ import { connectToFolder, connectToMemory } from "./embedded/connect";
 import { migrateToLatest } from "./migrate";
 import type { Connection } from "./pool";
 import { connectToPostgres, REQUEST_DEADLINES } from "./postgres";
-import { asSetupProblem } from "./problem";
+import { asSetupError } from "./problem";
 
 export type DatabaseLocation =
   { kind: "postgres"; url: string } | { kind: "embedded"; folder: string } | { kind: "memory" };
@@ -32,7 +32,7 @@ export async function openDatabase(location: DatabaseLocation, log: Log): Promis
     await migrateToLatest(connection.pool);
   } catch (error) {
     await connection.close();
-    throw asSetupProblem(error, "Cannot bring the database up to this release");
+    throw asSetupError(error, "Cannot bring the database up to this release");
   }
   if (location.kind !== "postgres") return { ...connection, kind: location.kind };
   await connection.close();

@@ -1,7 +1,7 @@
 import type { PoolConfig } from "pg";
 import type { Log } from "../lib/log";
 import { createPool, type Connection } from "./pool";
-import { asSetupProblem } from "./problem";
+import { asSetupError } from "./problem";
 import { SESSION_SETTINGS } from "./session";
 
 const APPLY_SESSION_SETTINGS = Object.entries(SESSION_SETTINGS)
@@ -32,7 +32,7 @@ export async function connectToPostgres(url: string, log: Log, deadlines?: PoolC
     await pool.query("select 1");
   } catch (error) {
     // The driver's messages never quote the address, which holds the password.
-    throw asSetupProblem(error, "Cannot connect to the PostgreSQL that DATABASE_URL names");
+    throw asSetupError(error, "Cannot connect to the PostgreSQL that DATABASE_URL names");
   }
   return { pool, close: () => pool.end() };
 }

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Retry } from "../backend";
-import { invalidField } from "../lib/refusal";
+import { invalidField } from "../lib/http-error";
 import { prepared, type Db } from "./statement";
 
 const findKey = prepared(

@@ -1,6 +1,6 @@
 import { LIMITS } from "@shared/limits";
 import pLimit from "p-limit";
-import { invalidField, Refusal } from "./refusal";
+import { invalidField, HttpError } from "./http-error";
 
 export interface Jpegs {
   large: Buffer;
@@ -23,7 +23,7 @@ const loadSharp = (): Promise<Sharp> =>
     return sharp;
   }));
 
-const badPhoto = (message: string): Refusal => invalidField("photo", message);
+const badPhoto = (message: string): HttpError => invalidField("photo", message);
 
 /** A photo at the limit can take 400 MB while it is decoded, so they take turns. */
 const inTurn = pLimit(1);
@@ -42,7 +42,7 @@ export async function reencode(file: Buffer): Promise<Jpegs> {
     );
   });
   if (width * height > LIMITS.photoPixels) {
-    throw new Refusal("TOO_LARGE", `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
+    throw new HttpError("TOO_LARGE", `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
   }
   if (compression === "hevc") throw badPhoto("HEIC photos cannot be read. Save it as a JPEG first.");
 

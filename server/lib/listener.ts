@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
-import { SetupProblem } from "./setup-problem";
+import { SetupError } from "./setup-error";
 
 const DRAIN_MS = 10_000;
 const IDLE_SWEEP_MS = 20;
@@ -15,7 +15,7 @@ export async function listenOn(host: string, port: number): Promise<Listener> {
   // Longer than a proxy keeps an idle connection, so that it never reuses one that was just closed.
   const httpServer = createServer({ keepAliveTimeout: 125_000 }).listen(port, host);
   await once(httpServer, "listening").catch(({ code }: NodeJS.ErrnoException) => {
-    throw new SetupProblem(
+    throw new SetupError(
       code === "EADDRINUSE"
         ? `PORT ${port} is in use. Stop what is using it, or set another PORT.`
         : `Cannot listen on HOST ${host} and PORT ${port} (${code}).`,

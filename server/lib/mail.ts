@@ -3,8 +3,8 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { createTransport } from "nodemailer";
 import type { Settings } from "../settings";
+import { HttpError } from "./http-error";
 import type { Log } from "./log";
-import { Refusal } from "./refusal";
 
 export interface Letter {
   to: string;
@@ -51,7 +51,7 @@ function smtpMailer(url: string, from: string, log: Log): Mailer {
       } catch (error) {
         working = false;
         log.error({ error }, "Mail could not be sent");
-        throw new Refusal(
+        throw new HttpError(
           "UNAVAILABLE",
           "The email could not be sent. Check the address, or try again in a while.",
         );

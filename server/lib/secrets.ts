@@ -8,7 +8,7 @@ export const randomCode = (alphabet: string, length: number): string =>
 
 export const digest = (secret: string): string => createHash("sha256").update(secret).digest("hex");
 
-export const sealPassword = (password: string): Promise<string> => hash(password);
+export const hashPassword = (password: string): Promise<string> => hash(password);
 
 /** Takes as long without a stored password as with one, so the time does not tell who has an account. */
 export async function passwordMatches(sealed: string | null | undefined, password: string): Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { Request, RequestHandler, Response } from "express";
 import type { z } from "zod";
 import type { Backend, Retry } from "../backend";
-import { invalidField, notFound, Refusal } from "../lib/refusal";
+import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
 import { usualStatus, WithStatus, type Route } from "../routes/route";
 import { anyId } from "../routes/schemas/requests";
@@ -15,7 +15,7 @@ function parse(schema: z.ZodType, input: unknown): unknown {
   if (!error) return data;
   const details: Record<string, string> = {};
   for (const { path, message } of error.issues) details[String(path[0] ?? "body")] ??= message;
-  throw new Refusal("INVALID_INPUT", Object.values(details).join(" "), details);
+  throw new HttpError("INVALID_INPUT", Object.values(details).join(" "), details);
 }
 
 function pathIdsOf(request: Request): Record<string, string> {

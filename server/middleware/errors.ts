@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorReply } from "@shared/api";
 import type { ErrorRequestHandler } from "express";
 import type { Backend } from "../backend";
 import { outageOf } from "../db/outage";
-import { notFound, Refusal } from "../lib/refusal";
+import { notFound, HttpError } from "../lib/http-error";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 
@@ -14,18 +14,18 @@ const refersToDeletedRow = (error: unknown): boolean =>
 const isBadAddress = (error: unknown): boolean =>
   error instanceof Error && "status" in error && Number(error.status) < 500;
 
-function asRefusal(error: unknown, { log, storage }: Backend, route?: string): Refusal {
-  if (error instanceof Refusal) return error;
+function asRefusal(error: unknown, { log, storage }: Backend, route?: string): HttpError {
+  if (error instanceof HttpError) return error;
   if (isBadAddress(error) || refersToDeletedRow(error)) return notFound();
 
   log.error({ error, route }, "A request failed");
   const outage = outageOf(error);
   storage.full ||= outage === "storage";
   if (outage === "storage")
-    return new Refusal("UNAVAILABLE", "The server's disk is full, so nothing was saved.");
+    return new HttpError("UNAVAILABLE", "The server's disk is full, so nothing was saved.");
   if (outage)
-    return new Refusal("UNAVAILABLE", "The server cannot reach its database. Try again in a moment.");
-  return new Refusal("INTERNAL", "Something went wrong on the server. Try again.");
+    return new HttpError("UNAVAILABLE", "The server cannot reach its database. Try again in a moment.");
+  return new HttpError("INTERNAL", "Something went wrong on the server. Try again.");
 }
 
 export const answerErrors =

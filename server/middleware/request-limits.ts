@@ -3,7 +3,7 @@ import type { Request, RequestHandler, Response } from "express";
 import { ipKeyGenerator, rateLimit, type AugmentedRequest, type Options } from "express-rate-limit";
 import { AttemptStore } from "../db/attempt-store";
 import type { Db } from "../db/statement";
-import { Refusal } from "../lib/refusal";
+import { HttpError } from "../lib/http-error";
 
 type Key = (request: Request, response: Response) => string;
 
@@ -73,7 +73,7 @@ const refuse: Options["handler"] = (request, response, next) => {
   const seconds = Math.max(1, Math.ceil((resetAt - Date.now()) / 1000));
   const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : "a minute";
   response.setHeader("Retry-After", seconds);
-  next(new Refusal("TOO_MANY_REQUESTS", `Too many attempts. Try again in ${wait}.`));
+  next(new HttpError("TOO_MANY_REQUESTS", `Too many attempts. Try again in ${wait}.`));
 };
 
 const limiter = (limit: number, options: Partial<Options>): RequestHandler =>

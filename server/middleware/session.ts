@@ -1,6 +1,6 @@
 import type { Request, RequestHandler } from "express";
 import type { Db } from "../db/statement";
-import { notSignedIn } from "../lib/refusal";
+import { notSignedIn } from "../lib/http-error";
 import { sessionFinder, type SessionHolder } from "../services/sessions";
 
 declare module "express-serve-static-core" {

@@ -1,4 +1,4 @@
-import { closeAccount } from "../services/account-closing";
+import { deleteAccount } from "../services/account-closing";
 import { checkHealth } from "../services/health";
 import { setPassword, signInWithPassword, signUpWithPassword } from "../services/passwords";
 import { setAvatar } from "../services/photos";
@@ -62,7 +62,7 @@ export const accountRoutes = [
     { summary: "Change my name or preferences", body: meBody, reply: meReply },
     (caller, { body }) => editMe(caller, body),
   ),
-  route("DELETE /me", { summary: "Delete my account" }, closeAccount),
+  route("DELETE /me", { summary: "Delete my account" }, deleteAccount),
   route(
     "PUT /me/password",
     { summary: "Set my password, and end my other sessions", body: passwordBody, limit: "passwords" },

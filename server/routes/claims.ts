@@ -1,5 +1,5 @@
 import { claimItem, editClaim, unclaimItem } from "../services/claims";
-import { readMyClaims } from "../sight";
+import { readMyClaims } from "../visibility";
 import { route, WithStatus } from "./route";
 import { claimReply, claimsReply } from "./schemas/replies";
 import { claimBody, claimChangesBody } from "./schemas/requests";

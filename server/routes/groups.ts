@@ -1,6 +1,6 @@
 import { calendarDate } from "@shared/occurrences";
 import { listGroups, readGroup } from "../services/group-views";
-import { dissolveGroup, foundGroup, renameGroup, renewInviteCode } from "../services/groups";
+import { deleteGroup, createGroup, renameGroup, renewInviteCode } from "../services/groups";
 import { assignRole, endMembership, joinByCode } from "../services/members";
 import { route } from "./route";
 import { groupReply, groupsReply, invitationReply } from "./schemas/replies";
@@ -15,7 +15,7 @@ export const groupRoutes = [
   route(
     "POST /groups",
     { summary: "Create a group", body: newGroupBody, reply: groupReply, status: 201 },
-    (caller, { body }) => foundGroup(caller, body),
+    (caller, { body }) => createGroup(caller, body),
   ),
   route(
     "POST /groups/join",
@@ -33,7 +33,7 @@ export const groupRoutes = [
     (caller, { params, body }) => renameGroup(caller, params.id, body.name),
   ),
   route("DELETE /groups/:id", { summary: "Delete a group (admin)" }, (caller, { params }) =>
-    dissolveGroup(caller, params.id),
+    deleteGroup(caller, params.id),
   ),
   route(
     "POST /groups/:id/invite-code",

@@ -1,10 +1,10 @@
 import { accountRoutes } from "./account";
 import { claimRoutes } from "./claims";
+import { eventRoutes } from "./events";
 import { groupRoutes } from "./groups";
 import { itemRoutes } from "./items";
 import { listRoutes } from "./lists";
 import { newsRoutes } from "./news";
-import { occasionRoutes } from "./occasions";
 import { peopleRoutes } from "./people";
 import type { Route } from "./route";
 
@@ -14,7 +14,7 @@ export const ROUTES_BY_TOPIC: Record<string, Route[]> = {
   Groups: groupRoutes,
   Items: itemRoutes,
   People: peopleRoutes,
-  Events: occasionRoutes,
+  Events: eventRoutes,
   News: newsRoutes,
   Account: accountRoutes,
 };

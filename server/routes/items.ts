@@ -1,7 +1,7 @@
-import { discardItem, editItem } from "../services/items";
+import { deleteItem, editItem } from "../services/items";
 import { setItemPhoto } from "../services/photos";
 import { markReceived, restoreReceived } from "../services/received";
-import { readPhoto } from "../sight";
+import { readPhoto } from "../visibility";
 import { route } from "./route";
 import { wishReply } from "./schemas/replies";
 import { sizeQuery, wishBody } from "./schemas/requests";
@@ -13,7 +13,7 @@ export const itemRoutes = [
     (caller, { params, body }) => editItem(caller, params.id, body),
   ),
   route("DELETE /items/:id", { summary: "Delete a wish or an idea" }, (caller, { params }) =>
-    discardItem(caller, params.id),
+    deleteItem(caller, params.id),
   ),
   route(
     "GET /items/:id/photo",

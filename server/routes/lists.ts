@@ -2,7 +2,7 @@ import { addIdea } from "../services/ideas";
 import { addWish, readList, reorderWishes } from "../services/lists";
 import { nudgeOwner } from "../services/nudges";
 import { markManyReceived } from "../services/received";
-import { readReceived } from "../sight";
+import { readReceived } from "../visibility";
 import { route } from "./route";
 import { listReply, receivedReply, wishReply } from "./schemas/replies";
 import { ideaBody, itemIdsBody, nudgeBody, viewQuery, wishBody } from "./schemas/requests";

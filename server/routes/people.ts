@@ -1,6 +1,6 @@
 import { addChild, deleteChild, editChild, readChildren } from "../services/children";
 import { addCoParent, removeCoParent } from "../services/co-parents";
-import { readPeople, readPhoto } from "../sight";
+import { readPeople, readPhoto } from "../visibility";
 import { route } from "./route";
 import { childrenReply, childReply, peopleReply } from "./schemas/replies";
 import { childBody, sizeQuery } from "./schemas/requests";

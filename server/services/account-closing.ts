@@ -1,9 +1,9 @@
 import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change } from "../db/change";
+import { ALL_VISIBILITY, change } from "../db/change";
 import { childParents, memberships } from "../db/schema";
 import { prepared } from "../db/statement";
-import { tellClaimers, viewersOfList } from "../sight";
+import { tellClaimers, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 import { erasePeople, groupsOf, ROSTER_KEYS, settleRosters } from "./rosters";
 import { endSessions } from "./sessions";
@@ -28,8 +28,8 @@ const keepGroupsGoverned = prepared(
 );
 
 /** Deletes an account with its wishes, claims and memberships, and the children who have no other parent. */
-export async function closeAccount(caller: Caller): Promise<void> {
-  const ended = await change(caller, ALL_SIGHT, async (closing) => {
+export async function deleteAccount(caller: Caller): Promise<void> {
+  const ended = await change(caller, ALL_VISIBILITY, async (closing) => {
     const { db, actorId: userId } = closing;
     const groupIds = await groupsOf(db, userId);
     const orphanIds = (await selectOnlyChildren(db, { parent: userId })).map(({ id }) => id);

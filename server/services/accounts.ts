@@ -8,7 +8,7 @@ export const findAccount = async (db: Db, email: string): Promise<Account | unde
   (await db.select().from(accounts).where(eq(accounts.email, email)))[0];
 
 /** The display name stays empty until the app asks for it. */
-export async function openAccount(db: Db, email: string, passwordHash: string | null): Promise<Account> {
+export async function createAccount(db: Db, email: string, passwordHash: string | null): Promise<Account> {
   const { id } = onlyRow(
     await db.insert(people).values({ type: "user", name: "" }).returning({ id: people.id }),
   );

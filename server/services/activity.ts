@@ -6,7 +6,7 @@ import type { Change } from "../db/change";
 import { isoTime, jsonRow } from "../db/json";
 import { CURSOR_SIGNATURE, pageAfter, toPage, type Cursor } from "../db/paging";
 import { prepared } from "../db/statement";
-import { isInGroup, isOpenWish, showsInGroup } from "../sight";
+import { isInGroup, isOpenWish, showsInGroup } from "../visibility";
 import { roleIn } from "./rosters";
 
 /** For sentences, where a name that is not chosen yet would leave a hole. */

@@ -1,10 +1,10 @@
 import { and, eq, inArray } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { itemGroups, items } from "../db/schema";
-import { audienceViews, settleClaims, whoNotices, wishKeys, type OpenItem } from "../sight";
+import { audienceViews, settleClaims, whoNotices, wishKeys, type ItemAccess } from "../visibility";
 import { chosenAmong, commonGroups } from "./rosters";
 
-type WishRef = Pick<OpenItem, "id" | "ownerId">;
+type WishRef = Pick<ItemAccess, "id" | "ownerId">;
 
 /** Null shows a wish in all groups. A parent chooses only among their own groups, and leaves the others as they are. */
 export async function setAudience(
@@ -27,7 +27,7 @@ export async function setAudience(
     await db.insert(itemGroups).values(chosen.map((groupId) => ({ itemId, groupId, ownerId })));
 }
 
-/** For a wish that others may have seen and claimed. Needs an `ALL_SIGHT` change. */
+/** For a wish that others may have seen and claimed. Needs an `ALL_VISIBILITY` change. */
 export async function changeAudience(edit: Change, wish: WishRef, groupIds: string[] | null): Promise<void> {
   const affected = await whoNotices(audienceViews(edit.db, wish.id), () => setAudience(edit, wish, groupIds));
   edit.signal(affected, wishKeys(wish.ownerId));

@@ -1,11 +1,11 @@
 import type { Child, ChildInput } from "@shared/api";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change } from "../db/change";
+import { ALL_VISIBILITY, change } from "../db/change";
 import { jsonList } from "../db/json";
 import { children, people } from "../db/schema";
 import { onlyRow, prepared, type Db } from "../db/statement";
-import { avatarUrlOf, seesList, sharedGroups, tellClaimers, viewersOfList } from "../sight";
+import { avatarUrlOf, seesList, sharedGroups, tellClaimers, viewersOfList } from "../visibility";
 import { setChildGroups } from "./child-groups";
 import { makeParent, requireParent } from "./parents";
 import { signalPersonChanged } from "./profile";
@@ -30,7 +30,7 @@ export const readChildren = (db: Db, viewer: string, only: string | null = null)
   selectChildren(db, { viewer, only });
 
 export const addChild = (caller: Caller, { name, birthday, groupIds }: ChildInput): Promise<Child> =>
-  change(caller, ALL_SIGHT, async (addition) => {
+  change(caller, ALL_VISIBILITY, async (addition) => {
     const { db, actorId } = addition;
     const { id } = onlyRow(
       await db.insert(people).values({ type: "child", name }).returning({ id: people.id }),
@@ -46,7 +46,7 @@ export const editChild = (
   id: string,
   { name, birthday, groupIds }: Partial<ChildInput>,
 ): Promise<Child> =>
-  change(caller, ALL_SIGHT, async (edit) => {
+  change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const parentIds = await requireParent(db, actorId, id);
     // Groups first: whoever loses sight keeps the name as it was.
@@ -66,7 +66,7 @@ export const editChild = (
   });
 
 export const deleteChild = (caller: Caller, id: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (removal) => {
+  change(caller, ALL_VISIBILITY, async (removal) => {
     await requireParent(removal.db, removal.actorId, id);
     removal.signal(await viewersOfList(removal.db, id), ROSTER_KEYS);
     await tellClaimers(removal, "claimed_item_removed", { ownerIds: [id] });

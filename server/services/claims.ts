@@ -1,7 +1,7 @@
 import type { Claim, ClaimChanges } from "@shared/api";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
-import { placeClaim, reviseClaim, withdrawClaim, type ClaimOutcome } from "../sight";
+import { placeClaim, reviseClaim, withdrawClaim, type ClaimOutcome } from "../visibility";
 
 export const claimItem = (caller: Caller, itemId: string, anonymous: boolean): Promise<ClaimOutcome> =>
   change(caller, itemId, (claiming) => placeClaim(claiming, itemId, { anonymous, status: "claimed" }));

@@ -1,9 +1,9 @@
 import { and, eq } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change, type Change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { accounts, childParents } from "../db/schema";
-import { forbidden, notFound, Refusal } from "../lib/refusal";
-import { openList } from "../sight";
+import { forbidden, notFound, HttpError } from "../lib/http-error";
+import { requireListAccess } from "../visibility";
 import { makeParent, requireParent } from "./parents";
 import { commonGroups, ROSTER_KEYS, settleRosters } from "./rosters";
 
@@ -20,24 +20,24 @@ async function settleParenthood(
 }
 
 export const addCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (edit) => {
+  change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const parentIds = await requireParent(db, actorId, childId);
     if (parentIds.includes(userId)) return;
     // One sees another account's list exactly when the two share a group.
-    await openList(db, actorId, userId);
+    await requireListAccess(db, actorId, userId);
     if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) throw notFound();
     await makeParent(db, userId, childId);
     await settleParenthood(edit, childId, userId, parentIds);
   });
 
 export const removeCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (edit) => {
+  change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const parentIds = await requireParent(db, actorId, childId);
     if (!parentIds.includes(userId)) throw notFound();
     if (parentIds.length === 1) {
-      throw new Refusal(
+      throw new HttpError(
         "LAST_PARENT",
         "A child needs a parent. Add another parent first, or delete the child.",
       );

@@ -1,10 +1,10 @@
-import type { Group, GroupsReply, Invitation, UpcomingOccasion } from "@shared/api";
+import type { Group, GroupsReply, Invitation, UpcomingEvent } from "@shared/api";
 import { invitePath } from "@shared/input/invite";
-import { upcomingOccasions } from "@shared/occurrences";
+import { upcomingEvents } from "@shared/occurrences";
 import type { Caller } from "../backend";
 import type { Db } from "../db/statement";
-import { readGroupTallies, readRoster } from "../sight";
-import { readOccasions } from "./occasions";
+import { readGroupTallies, readRoster } from "../visibility";
+import { readEvents } from "./events";
 
 export const invitationOf = (publicUrl: string, inviteCode: string): Invitation => ({
   inviteCode,
@@ -12,11 +12,11 @@ export const invitationOf = (publicUrl: string, inviteCode: string): Invitation 
 });
 
 export async function listGroups({ db, userId }: Caller, today: string): Promise<GroupsReply> {
-  const [tallies, occasions] = await Promise.all([readGroupTallies(db, userId), readOccasions(db, userId)]);
-  const nextByGroup = new Map<string, UpcomingOccasion>(
-    upcomingOccasions(occasions, today)
+  const [tallies, events] = await Promise.all([readGroupTallies(db, userId), readEvents(db, userId)]);
+  const nextByGroup = new Map<string, UpcomingEvent>(
+    upcomingEvents(events, today)
       .reverse()
-      .map((occasion) => [occasion.groupId, occasion]),
+      .map((event) => [event.groupId, event]),
   );
   return {
     groups: tallies.map(({ id, name, role, memberCount, covered, total }) => ({

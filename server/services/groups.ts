@@ -2,7 +2,7 @@ import type { Group, Invitation, NewGroup } from "@shared/api";
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@shared/input/invite";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change } from "../db/change";
+import { ALL_VISIBILITY, change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { randomCode } from "../lib/secrets";
@@ -15,8 +15,8 @@ async function unusedCode(db: Db): Promise<string> {
   return (await db.$count(groups, eq(groups.inviteCode, code))) === 0 ? code : unusedCode(db);
 }
 
-export const foundGroup = (caller: Caller, { name, childIds }: NewGroup): Promise<Group> =>
-  change(caller, ALL_SIGHT, async (founding) => {
+export const createGroup = (caller: Caller, { name, childIds }: NewGroup): Promise<Group> =>
+  change(caller, ALL_VISIBILITY, async (founding) => {
     const { db, actorId } = founding;
     const values = { name, inviteCode: await unusedCode(db), createdBy: actorId };
     const { id } = onlyRow(await db.insert(groups).values(values).returning({ id: groups.id }));
@@ -45,8 +45,8 @@ export const renewInviteCode = (caller: Caller, groupId: string): Promise<Invita
     return invitationOf(caller.publicUrl, inviteCode);
   });
 
-export const dissolveGroup = (caller: Caller, groupId: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (removal) => {
+export const deleteGroup = (caller: Caller, groupId: string): Promise<void> =>
+  change(caller, ALL_VISIBILITY, async (removal) => {
     const { db } = removal;
     await requireAdmin(removal, groupId);
     // Only members claim or add ideas, so settling theirs settles the children's lists too.

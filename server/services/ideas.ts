@@ -5,8 +5,8 @@ import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { items } from "../db/schema";
 import type { Db } from "../db/statement";
-import { limitReached, Refusal } from "../lib/refusal";
-import { openList, placeClaim, readWish } from "../sight";
+import { limitReached, HttpError } from "../lib/http-error";
+import { requireListAccess, placeClaim, readWish } from "../visibility";
 import { appendItem, signalWatchers } from "./items";
 
 export async function requireRoomForIdea(db: Db, ownerId: string): Promise<void> {
@@ -22,8 +22,8 @@ export const addIdea = (caller: Caller, ownerId: string, { claim, ...text }: Ide
   change(caller, `ideas for ${ownerId}`, async (addition) => {
     const { db, actorId } = addition;
     if (ownerId === actorId)
-      throw new Refusal("OWN_ITEM", "Ideas are for other people's lists. Add a wish instead.");
-    await openList(db, actorId, ownerId);
+      throw new HttpError("OWN_ITEM", "Ideas are for other people's lists. Add a wish instead.");
+    await requireListAccess(db, actorId, ownerId);
     await requireRoomForIdea(db, ownerId);
 
     const idea = await appendItem(addition, ownerId, actorId, text);

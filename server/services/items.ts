@@ -2,22 +2,22 @@
 import type { Wish, WishInput, WishText } from "@shared/api";
 import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change, type Change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { items } from "../db/schema";
 import { onlyRow, prepared } from "../db/statement";
-import { invalidField } from "../lib/refusal";
+import { invalidField } from "../lib/http-error";
 import {
   claimKeys,
-  openEditableItem,
+  requireEditableItem,
   readWish,
   tellClaimers,
   watchersOfItems,
   wishKeys,
-  type OpenItem,
-} from "../sight";
+  type ItemAccess,
+} from "../visibility";
 import { changeAudience } from "./audiences";
 
-type ItemRef = Pick<OpenItem, "id" | "ownerId" | "isIdea">;
+type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
 
 const insertLast = prepared(
   { owner: "uuid", author: "uuid", title: "text", url: "text", note: "text", priceText: "text" },
@@ -69,9 +69,9 @@ export const editItem = (
   itemId: string,
   { groupIds, ...text }: Partial<WishInput>,
 ): Promise<Wish> =>
-  change(caller, groupIds === undefined ? itemId : ALL_SIGHT, async (edit) => {
+  change(caller, groupIds === undefined ? itemId : ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
-    const item = await openEditableItem(db, actorId, itemId);
+    const item = await requireEditableItem(db, actorId, itemId);
     // The audience first: whoever loses sight keeps the title as it was.
     if (groupIds !== undefined) {
       if (item.isIdea && groupIds)
@@ -85,9 +85,9 @@ export const editItem = (
     return readWish(db, actorId, itemId);
   });
 
-export const discardItem = (caller: Caller, itemId: string): Promise<void> =>
+export const deleteItem = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, itemId, async (removal) => {
-    await signalWatchers(removal, await openEditableItem(removal.db, removal.actorId, itemId));
+    await signalWatchers(removal, await requireEditableItem(removal.db, removal.actorId, itemId));
     await tellClaimers(removal, "claimed_item_removed", { itemIds: [itemId] });
     await removal.db.delete(items).where(eq(items.id, itemId));
   });

@@ -4,34 +4,34 @@ import { sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { prepared } from "../db/statement";
-import { limitReached, type Refusal } from "../lib/refusal";
+import { limitReached, type HttpError } from "../lib/http-error";
 import {
   isOpenWish,
-  openManagedList,
+  requireManagedList,
   orderViews,
   readGiverList,
   readOwnerList,
   readWish,
   whoNotices,
-} from "../sight";
+} from "../visibility";
 import { reportWish } from "./activity";
 import { setAudience } from "./audiences";
 import { appendItem, signalWatchers } from "./items";
 
-export const listIsFull = (): Refusal => limitReached("A list", LIMITS.wishesPerList, "wishes");
+export const listIsFull = (): HttpError => limitReached("A list", LIMITS.wishesPerList, "wishes");
 
 /** An owner gets the owner's shape whatever they ask for. A parent gets it on request. */
 export async function readList({ db, userId }: Caller, ownerId: string, asOwner: boolean): Promise<WishList> {
   if (ownerId === userId) return readOwnerList(db, userId, ownerId);
   if (!asOwner) return readGiverList(db, userId, ownerId);
-  await openManagedList(db, userId, ownerId);
+  await requireManagedList(db, userId, ownerId);
   return readOwnerList(db, userId, ownerId);
 }
 
 export const addWish = (caller: Caller, ownerId: string, { groupIds, ...text }: WishInput): Promise<Wish> =>
   change(caller, ownerId, async (addition) => {
     const { db, actorId } = addition;
-    const { wishCount } = await openManagedList(db, actorId, ownerId);
+    const { wishCount } = await requireManagedList(db, actorId, ownerId);
     if (wishCount >= LIMITS.wishesPerList) throw listIsFull();
 
     const wish = await appendItem(addition, ownerId, null, text);
@@ -55,7 +55,7 @@ const updateRanks = prepared(
 /** Unknown ids are ignored, and wishes left out follow in their order. */
 export const reorderWishes = (caller: Caller, owner: string, itemIds: string[]): Promise<void> =>
   change(caller, owner, async ({ db, actorId, signal }) => {
-    await openManagedList(db, actorId, owner);
+    await requireManagedList(db, actorId, owner);
     signal(await whoNotices(orderViews(db, owner), () => updateRanks(db, { owner, itemIds })), [
       listKey(owner),
     ]);

@@ -2,10 +2,10 @@ import type { Group, JoinRequest, Role } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change } from "../db/change";
+import { ALL_VISIBILITY, change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
-import { limitReached, Refusal } from "../lib/refusal";
+import { limitReached, HttpError } from "../lib/http-error";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
@@ -15,14 +15,14 @@ const isPlace = (groupId: string, personId: string): SQL | undefined =>
   and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
 
 export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Promise<Group> =>
-  change(caller, ALL_SIGHT, async (joining) => {
+  change(caller, ALL_VISIBILITY, async (joining) => {
     const { db, actorId } = joining;
     const [group] = await db.select({ id: groups.id }).from(groups).where(eq(groups.inviteCode, code));
-    if (!group) throw new Refusal("CODE_NOT_FOUND", "Code not found");
+    if (!group) throw new HttpError("CODE_NOT_FOUND", "Code not found");
 
     const groupId = group.id;
     const members = await membersOf(db, [groupId]);
-    if (members.includes(actorId)) throw new Refusal("ALREADY_MEMBER", "Already a member", { groupId });
+    if (members.includes(actorId)) throw new HttpError("ALREADY_MEMBER", "Already a member", { groupId });
     if (members.length >= LIMITS.membersPerGroup)
       throw limitReached("A group", LIMITS.membersPerGroup, "members");
 
@@ -36,7 +36,7 @@ export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Pro
 async function requireAnotherAdmin(db: Db, groupId: string, userId: string): Promise<void> {
   const admins = await membersOf(db, [groupId], "admin");
   if (admins.every((id) => id === userId)) {
-    throw new Refusal("LAST_ADMIN", "A group needs an admin. Make someone else an admin first.");
+    throw new HttpError("LAST_ADMIN", "A group needs an admin. Make someone else an admin first.");
   }
 }
 
@@ -53,7 +53,7 @@ export const assignRole = (caller: Caller, groupId: string, userId: string, role
 
 /** Removes a member. Removing oneself is leaving. */
 export const endMembership = (caller: Caller, groupId: string, userId: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (removal) => {
+  change(caller, ALL_VISIBILITY, async (removal) => {
     const { db } = removal;
     if (userId !== removal.actorId) await requireAdmin(removal, groupId);
     await roleIn(db, groupId, userId);

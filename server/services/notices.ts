@@ -5,7 +5,7 @@ import { change } from "../db/change";
 import { isoTime } from "../db/json";
 import { CURSOR_SIGNATURE, pageAfter, toPage, type Cursor } from "../db/paging";
 import { onlyRow, prepared } from "../db/statement";
-import { isListedFor, listsOpenTo } from "../sight";
+import { isListedFor, listsOpenTo } from "../visibility";
 
 /** A badge needs no more, and counting further would slow a busy account. */
 const MOST_UNREAD_COUNTED = sql.raw("100");

@@ -4,8 +4,8 @@ import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { nudges } from "../db/schema";
 import { prepared } from "../db/statement";
-import { forbidden, Refusal } from "../lib/refusal";
-import { openList, seesList } from "../sight";
+import { forbidden, HttpError } from "../lib/http-error";
+import { requireListAccess, seesList } from "../visibility";
 import { spokenName } from "./activity";
 import { chosenAmong, commonGroups } from "./rosters";
 
@@ -26,15 +26,15 @@ const insertNotices = prepared(
 
 export const nudgeOwner = (caller: Caller, ownerId: string, groupId: string): Promise<void> =>
   change(caller, caller.userId, async ({ db, actorId, signal }) => {
-    const { wishCount } = await openList(db, actorId, ownerId);
+    const { wishCount } = await requireListAccess(db, actorId, ownerId);
     chosenAmong(await commonGroups(db, actorId, ownerId), [groupId]);
     if (ownerId === actorId) throw forbidden("You can't nudge yourself.");
     if (wishCount >= LIMITS.sparseList) {
-      throw new Refusal("LIST_NOT_SPARSE", `This list already has ${LIMITS.sparseList} or more wishes.`);
+      throw new HttpError("LIST_NOT_SPARSE", `This list already has ${LIMITS.sparseList} or more wishes.`);
     }
     const isRecent = gt(nudges.createdAt, sql`now() - make_interval(days => ${LIMITS.nudgeDays})`);
     if (await db.$count(nudges, and(eq(nudges.fromId, actorId), eq(nudges.toId, ownerId), isRecent))) {
-      throw new Refusal("ALREADY_NUDGED", "Already nudged recently.");
+      throw new HttpError("ALREADY_NUDGED", "Already nudged recently.");
     }
 
     await db.insert(nudges).values({ fromId: actorId, toId: ownerId, groupId });

@@ -2,8 +2,8 @@ import { LIMITS } from "@shared/limits";
 import { eq, sql } from "drizzle-orm";
 import { childParents } from "../db/schema";
 import { prepared, type Db } from "../db/statement";
-import { forbidden, limitReached } from "../lib/refusal";
-import { openList } from "../sight";
+import { forbidden, limitReached } from "../lib/http-error";
+import { requireListAccess } from "../visibility";
 
 export async function childrenOf(db: Db, userId: string): Promise<string[]> {
   const links = await db
@@ -37,7 +37,7 @@ export const coParentsOf = async (db: Db, person: string): Promise<string[]> =>
 
 /** Gives the child's parents, of whom the user must be one. */
 export async function requireParent(db: Db, userId: string, childId: string): Promise<string[]> {
-  await openList(db, userId, childId);
+  await requireListAccess(db, userId, childId);
   const parentIds = await parentsOf(db, childId);
   if (!parentIds.includes(userId)) throw forbidden("Only a child's parent can do that.");
   return parentIds;

@@ -7,17 +7,17 @@ import { transact } from "../db/change";
 import { recallResult, rememberResult } from "../db/retries";
 import { accounts, sessions } from "../db/schema";
 import type { Db } from "../db/statement";
-import { invalidField, notSignedIn, Refusal } from "../lib/refusal";
-import { passwordMatches, sealPassword } from "../lib/secrets";
-import { findAccount, openAccount } from "./accounts";
+import { invalidField, notSignedIn, HttpError } from "../lib/http-error";
+import { passwordMatches, hashPassword } from "../lib/secrets";
+import { findAccount, createAccount } from "./accounts";
 import { readMe } from "./profile";
-import { endSessions, openSession } from "./sessions";
+import { endSessions, createSession } from "./sessions";
 
-const wrongCredentials = (): Refusal =>
-  new Refusal("BAD_CREDENTIALS", "That email and password don't match.");
+const wrongCredentials = (): HttpError =>
+  new HttpError("BAD_CREDENTIALS", "That email and password don't match.");
 
 const signedIn = async (db: Db, userId: string): Promise<SignedIn> => ({
-  token: await openSession(db, userId),
+  token: await createSession(db, userId),
   user: await readMe(db, userId),
 });
 
@@ -38,14 +38,14 @@ export async function signUpWithPassword(visitor: Visitor, credentials: Credenti
   const { email, password } = credentials;
   // The request's own fingerprint would be a fast digest of the password.
   const retry = visitor.retry && { key: visitor.retry.key, fingerprint: "sign-up" };
-  const passwordHash = await sealPassword(password);
+  const passwordHash = await hashPassword(password);
 
   const created = await transact(visitor, email, async ({ db }) => {
     const existing = await findAccount(db, email);
     if (existing && retry && (await recallResult(db, existing.id, retry))) return null;
     if (existing)
-      throw new Refusal("EMAIL_TAKEN", "There is already an account with this email. Sign in instead.");
-    const { id } = await openAccount(db, email, passwordHash);
+      throw new HttpError("EMAIL_TAKEN", "There is already an account with this email. Sign in instead.");
+    const { id } = await createAccount(db, email, passwordHash);
     if (retry) await rememberResult(db, id, retry, null);
     return signedIn(db, id);
   });
@@ -75,11 +75,11 @@ export async function setPassword(
     if (!currentPassword) throw invalidField("currentPassword", "Enter your current password.");
     if (!(await passwordMatches(holder.passwordHash, currentPassword))) {
       const message = "That is not your current password.";
-      throw new Refusal("BAD_CREDENTIALS", message, { currentPassword: message });
+      throw new HttpError("BAD_CREDENTIALS", message, { currentPassword: message });
     }
   }
 
-  const passwordHash = await sealPassword(password);
+  const passwordHash = await hashPassword(password);
   const ended = await transact(caller, holder.email, async ({ db }) => {
     const stillOpen = await db
       .update(sessions)

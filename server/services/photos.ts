@@ -5,7 +5,7 @@ import { change } from "../db/change";
 import { people, photos } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { reencode, type Jpegs } from "../lib/images";
-import { openEditableItem, readWish, type PhotoSubject } from "../sight";
+import { requireEditableItem, readWish, type PhotoSubject } from "../visibility";
 import { reviseItem } from "./items";
 import { readMe, signalPersonChanged } from "./profile";
 
@@ -30,10 +30,10 @@ async function replacePhoto(
 /** Null removes the photo. */
 export async function setItemPhoto(caller: Caller, itemId: string, file: Buffer | null): Promise<Wish> {
   // Checked before the costly decoding, and again under the lock.
-  await openEditableItem(caller.db, caller.userId, itemId);
+  await requireEditableItem(caller.db, caller.userId, itemId);
   const jpegs = file && (await reencode(file));
   return change(caller, itemId, async (edit) => {
-    const item = await openEditableItem(edit.db, edit.actorId, itemId);
+    const item = await requireEditableItem(edit.db, edit.actorId, itemId);
     const replaced = await replacePhoto(edit.db, { itemId }, jpegs);
     if (replaced) await reviseItem(edit, item, replaced);
     return readWish(edit.db, edit.actorId, itemId);

@@ -4,8 +4,8 @@ import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { accounts, people, sessions } from "../db/schema";
 import { prepared, type Db } from "../db/statement";
-import { notSignedIn } from "../lib/refusal";
-import { avatarUrlOf, signalClaimerRenamed, viewersOfList } from "../sight";
+import { notSignedIn } from "../lib/http-error";
+import { avatarUrlOf, signalClaimerRenamed, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 
 const selectMe = prepared(

@@ -1,33 +1,33 @@
 import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_SIGHT, change, type Change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { items } from "../db/schema";
 import {
   claimKeys,
-  openItem,
-  openManagedList,
+  requireItemAccess,
+  requireManagedList,
   requireOwnClaim,
   tellClaimers,
   watchersOfItems,
   wishKeys,
-  type OpenItem,
-} from "../sight";
+  type ItemAccess,
+} from "../visibility";
 import { requireRoomForIdea } from "./ideas";
 import { signalWatchers } from "./items";
 import { listIsFull } from "./lists";
 
 /** A wish is marked by its owner or a parent; an idea by its claimer. */
-async function openToMark(marking: Change, itemId: string): Promise<OpenItem> {
-  const item = await openItem(marking.db, marking.actorId, itemId);
+async function openToMark(marking: Change, itemId: string): Promise<ItemAccess> {
+  const item = await requireItemAccess(marking.db, marking.actorId, itemId);
   if (item.isIdea) await requireOwnClaim(marking, itemId);
-  else await openManagedList(marking.db, marking.actorId, item.ownerId);
+  else await requireManagedList(marking.db, marking.actorId, item.ownerId);
   return item;
 }
 
 async function receive(
   marking: Change,
-  { ownerId, isIdea }: Omit<OpenItem, "id" | "canEdit">,
+  { ownerId, isIdea }: Omit<ItemAccess, "id" | "canEdit">,
   which?: SQL,
 ): Promise<void> {
   const { db } = marking;
@@ -51,20 +51,20 @@ export const markReceived = (caller: Caller, itemId: string): Promise<void> =>
 
 /** Ids that are not open wishes of this list are ignored. */
 export const markManyReceived = (caller: Caller, ownerId: string, itemIds: string[]): Promise<void> =>
-  change(caller, ALL_SIGHT, async (marking) => {
-    await openManagedList(marking.db, marking.actorId, ownerId);
+  change(caller, ALL_VISIBILITY, async (marking) => {
+    await requireManagedList(marking.db, marking.actorId, ownerId);
     const chosenWishes = and(eq(items.ownerId, ownerId), not(items.isIdea), inArray(items.id, itemIds));
     await receive(marking, { ownerId, isIdea: false }, chosenWishes);
   });
 
 export const restoreReceived = (caller: Caller, itemId: string): Promise<void> =>
-  change(caller, ALL_SIGHT, async (restoring) => {
+  change(caller, ALL_VISIBILITY, async (restoring) => {
     const { db, actorId } = restoring;
     const item = await openToMark(restoring, itemId);
     if ((await db.$count(items, and(eq(items.id, itemId), isNotNull(items.receivedAt)))) === 0) return;
 
     if (item.isIdea) await requireRoomForIdea(db, item.ownerId);
-    else if ((await openManagedList(db, actorId, item.ownerId)).wishCount >= LIMITS.wishesPerList)
+    else if ((await requireManagedList(db, actorId, item.ownerId)).wishCount >= LIMITS.wishesPerList)
       throw listIsFull();
     await db.update(items).set({ receivedAt: null }).where(eq(items.id, itemId));
     await tellClaimers(restoring, "claimed_item_restored", { itemIds: [itemId] });

@@ -4,8 +4,8 @@ import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { memberships, notices, people } from "../db/schema";
 import { onlyRow, prepared, type Db } from "../db/statement";
-import { forbidden, found, notFound } from "../lib/refusal";
-import { isInGroup, settleClaims, sharedGroups, type Departure } from "../sight";
+import { forbidden, found, notFound } from "../lib/http-error";
+import { isInGroup, settleClaims, sharedGroups, type Departure } from "../visibility";
 
 /** What a change of membership can touch. Everyone gets all of it, so the keys say nothing about claims. */
 export const ROSTER_KEYS: ChangeKey[] = [

@@ -40,7 +40,7 @@ export function sessionFinder(db: Db): (token: string) => Promise<SessionHolder 
 }
 
 /** Gives the new session's token. Only its digest is stored. */
-export async function openSession(db: Db, userId: string): Promise<string> {
+export async function createSession(db: Db, userId: string): Promise<string> {
   const token = randomSecret();
   await db.insert(sessions).values({ userId, tokenHash: digest(token), expiresAt: renewedExpiry });
   return token;

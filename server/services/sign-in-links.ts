@@ -5,11 +5,11 @@ import type { Visitor } from "../backend";
 import { transact } from "../db/change";
 import { accounts, sessions, signInLinks } from "../db/schema";
 import type { Db } from "../db/statement";
-import { Refusal } from "../lib/refusal";
+import { HttpError } from "../lib/http-error";
 import { digest, randomCode, randomSecret } from "../lib/secrets";
-import { findAccount, openAccount } from "./accounts";
+import { findAccount, createAccount } from "./accounts";
 import { readMe } from "./profile";
-import { endSessions, findSession, openSession } from "./sessions";
+import { endSessions, findSession, createSession } from "./sessions";
 
 const isUnexpired = gt(signInLinks.expiresAt, sql`now()`);
 
@@ -52,7 +52,7 @@ async function findLink(db: Db, proof: LinkProof): Promise<typeof signInLinks.$i
 }
 
 export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Promise<SignedIn> {
-  const spent = new Refusal(
+  const spent = new HttpError(
     "BAD_CREDENTIALS",
     "token" in proof
       ? "This link has expired or was already used. Ask for a new one."
@@ -66,7 +66,7 @@ export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Prom
     const open = await db.delete(signInLinks).where(eq(signInLinks.email, email)).returning();
     if (!open.some(({ tokenHash }) => tokenHash === link.tokenHash)) throw spent;
 
-    const account = (await findAccount(db, email)) ?? (await openAccount(db, email, null));
+    const account = (await findAccount(db, email)) ?? (await createAccount(db, email, null));
     const carried = visitor.token && (await findSession(db, visitor.token));
     const ownToken = carried && carried.userId === account.id ? visitor.token : undefined;
 
@@ -78,7 +78,7 @@ export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Prom
       .set({ emailProven: true, ...(takesOver && { passwordHash: null }) })
       .where(eq(accounts.id, account.id));
 
-    const token = ownToken ?? (await openSession(db, account.id));
+    const token = ownToken ?? (await createSession(db, account.id));
     await db
       .update(sessions)
       .set({ provenAt: sql`now()` })

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { beforeEach, describe, test } from "node:test";
 import { format } from "date-fns/format";
-import type { Occasion } from "../api";
-import { calendarDate, nextOccurrence, upcomingOccasions } from "../occurrences";
+import type { GroupEvent } from "../api";
+import { calendarDate, nextOccurrence, upcomingEvents } from "../occurrences";
 import { remindersFor } from "../reminders";
 
 // The furthest behind and ahead, half-hour offsets, and clocks that change at midnight.
@@ -20,7 +20,7 @@ const ZONES = [
 ];
 
 let made = 0;
-const occasion = (date: string, rest: Partial<Occasion> = {}): Occasion => ({
+const occasion = (date: string, rest: Partial<GroupEvent> = {}): GroupEvent => ({
   id: `event-${(made += 1)}`,
   groupId: "family",
   groupName: "Family",
@@ -33,11 +33,11 @@ const occasion = (date: string, rest: Partial<Occasion> = {}): Occasion => ({
   canEdit: true,
   ...rest,
 });
-const birthday = (date: string, rest: Partial<Occasion> = {}) =>
+const birthday = (date: string, rest: Partial<GroupEvent> = {}) =>
   occasion(date, { type: "birthday", yearly: true, ...rest });
 
 /** Takes and gives times as the local clock shows them. */
-const remindedAt = (now: string, ...occasions: Occasion[]) =>
+const remindedAt = (now: string, ...occasions: GroupEvent[]) =>
   remindersFor(occasions, new Date(now)).map(({ kind, at }) => `${format(at, "yyyy-MM-dd HH:mm")} ${kind}`);
 
 for (const zone of ZONES)
@@ -58,7 +58,7 @@ for (const zone of ZONES)
 
     test("events are sorted by next occurrence, without one-offs that have passed", () => {
       const events = [birthday("1990-01-05"), occasion("2027-01-05"), occasion("2027-06-01")];
-      const dates = upcomingOccasions(events, "2027-01-06").map(({ nextDate }) => nextDate);
+      const dates = upcomingEvents(events, "2027-01-06").map(({ nextDate }) => nextDate);
       assert.deepEqual(dates, ["2027-06-01", "2028-01-05"]);
     });
 
@@ -125,7 +125,7 @@ test("09:00 in New York is 14:00 UTC on 8 March 2027 and 13:00 UTC on the 15th",
 });
 
 test("one person's birthday entered in two groups reminds once", () => {
-  const count = (...occasions: Occasion[]) => remindedAt("2027-01-06T12:00", ...occasions).length;
+  const count = (...occasions: GroupEvent[]) => remindedAt("2027-01-06T12:00", ...occasions).length;
   const kit = birthday("2015-12-09", { personId: "kit", title: "Kit's birthday" });
   assert.equal(count(kit, birthday("2027-12-09", { personId: "kit", groupId: "cousins" })), 2);
   assert.equal(

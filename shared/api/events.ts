@@ -1,28 +1,28 @@
-export const OCCASION_TYPES = ["birthday", "holiday", "other"] as const;
-export type OccasionType = (typeof OCCASION_TYPES)[number];
+export const EVENT_TYPES = ["birthday", "holiday", "other"] as const;
+export type GroupEventType = (typeof EVENT_TYPES)[number];
 
-export interface OccasionInput {
+export interface GroupEventInput {
   groupId: string;
   title: string;
   /** A calendar date, `YYYY-MM-DD`. */
   date: string;
-  type: OccasionType;
+  type: GroupEventType;
   yearly: boolean;
   personId?: string | null;
 }
 
 /** What the API and the screens call an event. */
-export interface Occasion extends Required<OccasionInput> {
+export interface GroupEvent extends Required<GroupEventInput> {
   id: string;
   groupName: string;
   personName: string | null;
   canEdit: boolean;
 }
 
-export interface UpcomingOccasion extends Occasion {
+export interface UpcomingEvent extends GroupEvent {
   nextDate: string;
 }
 
 export interface EventsReply {
-  events: Occasion[];
+  events: GroupEvent[];
 }

@@ -1,4 +1,4 @@
-import type { UpcomingOccasion } from "./events";
+import type { UpcomingEvent } from "./events";
 import type { Summary } from "./people";
 
 export const ROLES = ["admin", "member"] as const;
@@ -27,7 +27,7 @@ export interface GroupOverview {
   name: string;
   role: Role;
   memberCount: number;
-  nextEvent: UpcomingOccasion | null;
+  nextEvent: UpcomingEvent | null;
   /** Of the group's other people, children included, how many the viewer has a gift for. */
   coverage: { covered: number; total: number };
 }

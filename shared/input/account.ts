@@ -53,7 +53,7 @@ export const readNewPassword: Reader<string> = (typed) => {
   return readPassword(typed);
 };
 
-// Standing alone, unlike the digits in a pasted mail's date, address or link.
+// GiftSummary alone, unlike the digits in a pasted mail's date, address or link.
 const CODE_AMONG_WORDS = /(?:^|[\s:])["“'‘(*]?(\d{3}[ -]?\d{3})(?![\w@])/;
 const BETWEEN_DIGITS = new RegExp(`[${MARKS}]`, "g");
 

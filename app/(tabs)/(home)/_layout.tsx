@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { useIsWide } from "@/components/ui/room";
+import { useIsWide } from "@/components/ui/screenSize";
 
 export const unstable_settings = { anchor: "index" };
 

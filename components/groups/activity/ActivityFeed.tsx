@@ -2,31 +2,31 @@ import type { ActivityEntry, ActivityKind } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import type { GlyphName } from "@/components/ui/Glyph";
+import { EmptyView } from "@/components/ui/EmptyView";
+import type { IconName } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { Panel } from "@/components/ui/Panel";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
-import { useActivity } from "@/hooks/activity";
-import { useOlderPage } from "@/hooks/useOlderPage";
-import { useToday } from "@/hooks/useToday";
-import { pastDayInWords, timeOfDay } from "@/lib/dateWords";
+import { useActivity } from "@/hooks/resources/activity";
+import { useOlderPage } from "@/hooks/ui/useOlderPage";
+import { useToday } from "@/hooks/ui/useToday";
+import { pastDayInWords, timeOfDay } from "@/lib/wording/dateWords";
 import { GroupGone } from "../GroupGone";
 import { entryInWords } from "./activityWords";
 
-const KIND_LOOKS: Record<ActivityKind, { icon: GlyphName; ink: Ink }> = {
+const KIND_LOOKS: Record<ActivityKind, { icon: IconName; ink: Ink }> = {
   member_joined: { icon: "person-add-outline", ink: "success" },
   item_added: { icon: "gift-outline", ink: "accent" },
   child_added: { icon: "happy-outline", ink: "child" },
 };
 
 const nothingYet = (
-  <Blank
+  <EmptyView
     icon="pulse-outline"
     title="Nothing has happened yet"
     message="New members, children and wishes appear here. Claims never do."
@@ -50,9 +50,9 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
   return (
     <View style={styles.entry}>
       {(!previous || pastDayInWords(previous.createdAt, today) !== day) && (
-        <Txt kind="label" ink="muted" level={2} style={previous && styles.laterDay}>
+        <AppText kind="label" ink="muted" level={2} style={previous && styles.laterDay}>
           {day}
-        </Txt>
+        </AppText>
       )}
       <Panel
         flush
@@ -62,10 +62,10 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
       >
         <IconDisc icon={icon} ink={ink} />
         <View style={column.fill}>
-          <Txt>{sentence}</Txt>
-          <Txt kind="detail" ink="muted">
+          <AppText>{sentence}</AppText>
+          <AppText kind="detail" ink="muted">
             {time}
-          </Txt>
+          </AppText>
         </View>
       </Panel>
     </View>

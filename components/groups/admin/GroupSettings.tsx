@@ -3,13 +3,13 @@ import { spacedInviteCode } from "@shared/input/invite";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { nameMatcher } from "@/components/ui/nameSearch";
-import { Portrait } from "@/components/ui/Portrait";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SearchableList } from "@/components/ui/SearchableList";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { memberInWords, namesakeInWords } from "../groupWords";
 import { LeaveRow } from "./LeaveRow";
 import { MemberSheet } from "./MemberSheet";
@@ -33,7 +33,7 @@ function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
       <LinkRow
         title={isViewer ? `${member.name} (you)` : member.name}
         detail={hasNamesake ? `${role}\n${memberInWords(member, group.members, today)}` : role}
-        leading={<Portrait person={member} size={36} />}
+        leading={<PersonAvatar person={member} size={36} />}
         onPress={onPress}
       />
     </RowGroup>

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Panel } from "@/components/ui/Panel";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { QR_PLATE } from "@/constants/palette";
-import { copyText } from "@/lib/clipboard";
+import { copyText } from "@/lib/device/clipboard";
 import { shareInvitation } from "./shareInvitation";
 
 const ON_THIS_COMPUTER = /^https?:\/\/(?:localhost|127(?:\.\d+){3}|\[::1\])[:/]/;
@@ -28,12 +28,12 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
       )}
       <Panel style={styles.card}>
         <View>
-          <Txt kind="label" ink="muted" centered>
+          <AppText kind="label" ink="muted" centered>
             Invite code
-          </Txt>
-          <Txt kind="title" centered selectable style={styles.code}>
+          </AppText>
+          <AppText kind="title" centered selectable style={styles.code}>
             {spacedInviteCode(inviteCode)}
-          </Txt>
+          </AppText>
         </View>
         <ActionButton
           title="Share invitation"
@@ -44,9 +44,9 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.plate}>
           <QRCode value={inviteUrl} size={168} color={QR_PLATE.ink} backgroundColor={QR_PLATE.ground} />
         </View>
-        <Txt kind="detail" ink="muted" centered>
+        <AppText kind="detail" ink="muted" centered>
           Anyone with the code or the link can join and see the lists in this group.
-        </Txt>
+        </AppText>
       </Panel>
       <RowGroup>
         <LinkRow

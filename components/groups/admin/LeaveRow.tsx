@@ -1,9 +1,9 @@
 import type { Group } from "@shared/api";
 import type { ReactNode } from "react";
 import { LinkRow } from "@/components/ui/Rows";
-import { useChildren } from "@/hooks/children";
-import { useMyClaims } from "@/hooks/claims";
-import { usePeople } from "@/hooks/people";
+import { useChildren } from "@/hooks/resources/children";
+import { useMyClaims } from "@/hooks/resources/claims";
+import { usePeople } from "@/hooks/resources/people";
 import { claimsAtStake, leavingQuestion } from "./questions";
 import { useGroupActions } from "./useGroupActions";
 

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { listAddress } from "@/components/lists/addresses";
 import { wishCount } from "@/components/lists/listWords";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/context/session";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { memberInWords, namesakeInWords } from "../groupWords";
 import { isLastAdmin } from "./questions";
 import { useGroupActions } from "./useGroupActions";
@@ -25,17 +25,17 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   const today = useToday();
   const { switchRole, remove } = useGroupActions(group, onClose);
   const demotion = isViewer ? "Step down as admin" : "Remove admin rights";
-  const openList = (): void => {
+  const requireListAccess = (): void => {
     onClose();
     router.push(listAddress(member.id));
   };
   return (
     <Sheet visible title={member.name} onClose={onClose}>
-      <Txt ink="muted">{`${memberInWords(member, group.members, today)}\n${wishCount(member.itemCount)}`}</Txt>
+      <AppText ink="muted">{`${memberInWords(member, group.members, today)}\n${wishCount(member.itemCount)}`}</AppText>
       {!isViewer && namesakeInWords(member, group.members) !== undefined && (
         <Callout
           text={`Not sure which ${member.name} this is? Look at their wishes, or ask them to change their name.`}
-          action={<ActionButton title="Open list" look="quiet" compact onPress={openList} />}
+          action={<ActionButton title="Open list" look="quiet" compact onPress={requireListAccess} />}
         />
       )}
       {isLastAdmin(group, member.id) ? (

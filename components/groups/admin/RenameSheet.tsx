@@ -5,8 +5,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
-import { useRenameGroup } from "@/hooks/groups";
-import { useTypedForm } from "@/hooks/useTypedForm";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useRenameGroup } from "@/hooks/resources/groups";
 
 export function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
   const renameGroup = useRenameGroup(group.id);

@@ -1,7 +1,7 @@
 import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
 import { quoted } from "@/components/wishes/quoted";
-import type { Question } from "@/lib/confirmation";
-import { inSeries } from "@/lib/words";
+import type { Question } from "@/lib/ui/confirmation";
+import { inSeries } from "@/lib/wording/words";
 import { memberInWords } from "../groupWords";
 
 export const isLastAdmin = ({ members }: Group, userId: string): boolean =>

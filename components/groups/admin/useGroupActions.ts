@@ -1,12 +1,17 @@
 import type { Group, GroupMember } from "@shared/api";
 import { router } from "expo-router";
 import { useMe } from "@/context/session";
-import { useChangeRole, useDeleteGroup, useRegenerateInvite, useRemoveMember } from "@/hooks/groups";
-import { localToday } from "@/hooks/useToday";
-import { askToConfirm, type Question } from "@/lib/confirmation";
-import { refuseIfOffline } from "@/lib/connectivity";
-import { leaveScreen } from "@/lib/navigation";
-import { showToast } from "@/lib/toast";
+import {
+  useChangeRole,
+  useDeleteGroup,
+  useRegenerateInvite,
+  useRemoveMember,
+} from "@/hooks/resources/groups";
+import { localToday } from "@/hooks/ui/useToday";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm, type Question } from "@/lib/ui/confirmation";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { showToast } from "@/lib/ui/toast";
 import { backToGroups, groupAddress, groupPageAddress } from "../addresses";
 import * as questions from "./questions";
 

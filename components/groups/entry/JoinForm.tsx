@@ -2,15 +2,15 @@ import { readInviteCode, tidyInviteCode } from "@shared/input/invite";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
-import { Txt } from "@/components/ui/Txt";
 import { useTicks } from "@/components/ui/useTicks";
 import { FONT, MOST_SCALE } from "@/constants/typography";
-import { useChildren } from "@/hooks/children";
-import { useJoinGroup } from "@/hooks/groups";
-import { useTypedForm } from "@/hooks/useTypedForm";
-import { failedWith } from "@/lib/failure";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useChildren } from "@/hooks/resources/children";
+import { useJoinGroup } from "@/hooks/resources/groups";
+import { failedWith } from "@/lib/api/failure";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 
@@ -37,7 +37,9 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
   return (
     // A code is not worth a question about discarding it.
     <FormScreen title="Join a group" form={{ ...form, isDirty: false }} submitTitle="Join group">
-      {linkedCode !== undefined && <Txt ink="muted">{"You've been invited to share wish lists."}</Txt>}
+      {linkedCode !== undefined && (
+        <AppText ink="muted">{"You've been invited to share wish lists."}</AppText>
+      )}
       <TextField
         label="Invite code"
         hint={linkedCode === undefined ? "Type its 8 characters, or paste the whole invitation." : undefined}

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
 import { useTicks } from "@/components/ui/useTicks";
-import { useChildren } from "@/hooks/children";
-import { useCreateGroup } from "@/hooks/groups";
-import { useTypedForm } from "@/hooks/useTypedForm";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useChildren } from "@/hooks/resources/children";
+import { useCreateGroup } from "@/hooks/resources/groups";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { FormSection } from "@/components/ui/FormSection";
-import { Portrait } from "@/components/ui/Portrait";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { CheckRow, RowGroup } from "@/components/ui/Rows";
 import { Spinner } from "@/components/ui/Spinner";
 import type { Ticks } from "@/components/ui/useTicks";
-import { useChildren } from "@/hooks/children";
+import { useChildren } from "@/hooks/resources/children";
 
 /** Said before creating or joining, with the viewer's children to untick. */
 export function WhatTheySee({ childTicks }: { childTicks: Ticks }): ReactNode {
@@ -33,7 +33,7 @@ export function WhatTheySee({ childTicks }: { childTicks: Ticks }): ReactNode {
                 key={child.id}
                 title={child.name}
                 detail={tick.checked ? "Their name and wishes are shown" : "Not shown in this group"}
-                leading={<Portrait person={child} size={36} />}
+                leading={<PersonAvatar person={child} size={36} />}
                 {...tick}
               />
             );

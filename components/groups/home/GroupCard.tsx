@@ -3,15 +3,15 @@ import { nextOccurrence } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
+import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
-import { Glyph } from "@/components/ui/Glyph";
+import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
-import { usePeople } from "@/hooks/people";
-import { useToday } from "@/hooks/useToday";
-import { whenInWords } from "@/lib/dateWords";
-import { counted } from "@/lib/words";
+import { usePeople } from "@/hooks/resources/people";
+import { useToday } from "@/hooks/ui/useToday";
+import { whenInWords } from "@/lib/wording/dateWords";
+import { counted } from "@/lib/wording/words";
 import { Coverage } from "../Coverage";
 import { coverageOf } from "../coverageOf";
 import { coverageInWords } from "../groupWords";
@@ -41,19 +41,19 @@ export function GroupCard({ group, onOpen }: { group: GroupOverview; onOpen: () 
     <Panel label={spoken.filter(Boolean).join(", ")} onPress={onOpen} style={styles.card}>
       <View style={styles.line}>
         <View style={column.fill}>
-          <Txt kind="name">{name}</Txt>
-          <Txt kind="detail" ink="muted">
+          <AppText kind="name">{name}</AppText>
+          <AppText kind="detail" ink="muted">
             {members}
-          </Txt>
+          </AppText>
         </View>
-        <Glyph name="chevron-forward" size={18} ink="muted" />
+        <Icon name="chevron-forward" size={18} ink="muted" />
       </View>
       {nextEvent !== null && (
         <View style={styles.line}>
-          <Glyph name="calendar-outline" size={18} ink="accent" />
-          <Txt kind="detail" style={column.fill}>
+          <Icon name="calendar-outline" size={18} ink="accent" />
+          <AppText kind="detail" style={column.fill}>
             {nextEvent}
-          </Txt>
+          </AppText>
         </View>
       )}
       <Coverage coverage={coverage} />

@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 import { ListPane } from "@/components/lists/ListPane";
 import { NoticeBell } from "@/components/notices/NoticeBell";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Blank } from "@/components/ui/Blank";
-import { PlusButton } from "@/components/ui/GlyphButton";
+import { EmptyView } from "@/components/ui/EmptyView";
+import { PlusButton } from "@/components/ui/IconButton";
 import { Loaded } from "@/components/ui/Loaded";
-import { Page } from "@/components/ui/Page";
 import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useMe } from "@/context/session";
-import { useGroups } from "@/hooks/groups";
-import { usePeople } from "@/hooks/people";
+import { useGroups } from "@/hooks/resources/groups";
+import { usePeople } from "@/hooks/resources/people";
 import { TwoPanes } from "../TwoPanes";
 import { GroupsOverview } from "./GroupsOverview";
 
@@ -19,7 +19,7 @@ const startGroup = (): void => router.push("/new-group");
 
 function NoGroups(): ReactNode {
   return (
-    <Blank
+    <EmptyView
       icon="people-outline"
       title="Who do you swap gifts with?"
       message="Start a group for family, friends or work. You see each other's wishes, and nobody sees what is claimed for them."
@@ -31,7 +31,7 @@ function NoGroups(): ReactNode {
         look="outline"
         onPress={() => router.push("/join")}
       />
-    </Blank>
+    </EmptyView>
   );
 }
 
@@ -42,7 +42,7 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
   const selectedId = people && !people.some(({ id }) => id === personId) ? undefined : personId;
   const hasGroups = Boolean(query.data?.length);
   return (
-    <Page title="Groups">
+    <ScreenFrame title="Groups">
       {/* One's own list is the only one that can lie open on a shared tablet without spoiling a surprise. */}
       <TwoPanes personId={selectedId} resting={<ListPane ownerId={me.id} large />}>
         <ScreenHeader
@@ -63,6 +63,6 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
           </Loaded>
         </ScreenBody>
       </TwoPanes>
-    </Page>
+    </ScreenFrame>
   );
 }

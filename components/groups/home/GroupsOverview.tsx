@@ -4,15 +4,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
-import { useIsWide } from "@/components/ui/room";
+import { useIsWide } from "@/components/ui/screenSize";
 import { SearchableList } from "@/components/ui/SearchableList";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Spinner } from "@/components/ui/Spinner";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
-import { useOccasions } from "@/hooks/events";
-import { usePeople } from "@/hooks/people";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { usePeople } from "@/hooks/resources/people";
 import { groupAddress } from "../addresses";
 import { PersonCard } from "../PersonCard";
 import { showBeside } from "../TwoPanes";
@@ -29,9 +29,9 @@ interface GroupsOverviewProps {
 export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): ReactNode {
   const wide = useIsWide();
   const { data: people = [], isFetched, isLoadingError, refetch } = usePeople();
-  const occasions = useOccasions();
+  const events = useGroupEvents();
   // Events decide the order of the people, and nothing should move once it can be tapped.
-  if (!isFetched || !occasions.isFetched) return <Spinner />;
+  if (!isFetched || !events.isFetched) return <Spinner />;
 
   const openPerson = (personId: string): void =>
     wide ? showBeside(personId) : router.push(listAddress(personId));
@@ -64,9 +64,9 @@ export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): Rea
           )}
           {people.length > 0 && <PeopleRow people={people} selectedId={selectedId} onOpen={openPerson} />}
           <View style={styles.heading}>
-            <Txt kind="heading" level={2}>
+            <AppText kind="heading" level={2}>
               Your groups
-            </Txt>
+            </AppText>
             <ActionButton
               title="Join with code"
               look="quiet"

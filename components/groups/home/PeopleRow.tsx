@@ -1,18 +1,18 @@
 import type { Recipient } from "@shared/api";
-import { upcomingOccasions } from "@shared/occurrences";
+import { upcomingEvents } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Glyph } from "@/components/ui/Glyph";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { LongList } from "@/components/ui/LongList";
-import { Portrait } from "@/components/ui/Portrait";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { Tappable } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
-import { useOccasions } from "@/hooks/events";
-import { useToday } from "@/hooks/useToday";
-import { useStanding } from "../useStanding";
+import { useGroupEvents } from "@/hooks/resources/events";
+import { useToday } from "@/hooks/ui/useToday";
+import { useGiftSummary } from "../useGiftSummary";
 import { inGivingOrder } from "./homeRows";
 
 const PORTRAIT_SIZE = 56;
@@ -34,7 +34,7 @@ function linesOf(name: string): string[] {
 
 function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
-  const { gifts, spoken } = useStanding(person);
+  const { gifts, spoken } = useGiftSummary(person);
   const width = FACE_WIDTH * useFontScale();
   const selected = person.id === selectedId;
   return (
@@ -45,16 +45,16 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
       style={[styles.face, { width }]}
     >
       <View style={[styles.ring, selected && { borderColor: palette.fill }]}>
-        <Portrait person={person} size={PORTRAIT_SIZE} />
+        <PersonAvatar person={person} size={PORTRAIT_SIZE} />
         {gifts !== null && (
           <View style={[styles.tick, { backgroundColor: palette.success, borderColor: palette.card }]}>
-            <Glyph name="checkmark" size={14} ink="onFill" />
+            <Icon name="checkmark" size={14} ink="onFill" />
           </View>
         )}
       </View>
       <View style={styles.name}>
         {linesOf(person.name).map((line, nth) => (
-          <Txt
+          <AppText
             key={nth}
             kind="badge"
             ink={selected ? "accent" : "text"}
@@ -63,7 +63,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
             maxFontSizeMultiplier={MOST_SCALE.frame}
           >
             {line}
-          </Txt>
+          </AppText>
         ))}
       </View>
     </Tappable>
@@ -72,7 +72,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
 
 /** Everyone from every group, once each. A tick marks those for whom the viewer has a gift. */
 export function PeopleRow({ people, ...choosing }: Choosing & { people: Recipient[] }): ReactNode {
-  const upcoming = upcomingOccasions(useOccasions().data ?? [], useToday());
+  const upcoming = upcomingEvents(useGroupEvents().data ?? [], useToday());
   const fontScale = useFontScale();
   const height = PORTRAIT_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
   return (

@@ -1,4 +1,4 @@
-import type { GroupOverview, Recipient, UpcomingOccasion } from "@shared/api";
+import type { GroupOverview, Recipient, UpcomingEvent } from "@shared/api";
 import { nameMatcher } from "@/components/ui/nameSearch";
 
 export type HomeRow = { key: string } & (
@@ -22,10 +22,10 @@ export function homeRows(groups: GroupOverview[], people: Recipient[], search: s
 }
 
 /**
- * Those with an occasion coming first, then those who have wishes, each by name as the server sent them.
+ * Those with an event coming first, then those who have wishes, each by name as the server sent them.
  * Claims play no part, so nobody moves away from under the finger.
  */
-export function inGivingOrder(people: Recipient[], upcoming: UpcomingOccasion[]): Recipient[] {
+export function inGivingOrder(people: Recipient[], upcoming: UpcomingEvent[]): Recipient[] {
   const soonest = new Map(upcoming.map(({ personId }, place) => [personId, place] as const).reverse());
   const rankOf = ({ id, itemCount }: Recipient): number =>
     soonest.get(id) ?? upcoming.length + Number(itemCount === 0);

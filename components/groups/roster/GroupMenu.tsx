@@ -1,7 +1,7 @@
 import type { Group } from "@shared/api";
 import { router, type Href } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { GlyphButton } from "@/components/ui/GlyphButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { LeaveRow } from "../admin/LeaveRow";
@@ -16,7 +16,7 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
   };
   return (
     <>
-      <GlyphButton icon="ellipsis-horizontal" label="More options" onPress={() => setOpen(true)} />
+      <IconButton icon="ellipsis-horizontal" label="More options" onPress={() => setOpen(true)} />
       <Sheet visible={open} title={group.name} onClose={close}>
         <RowGroup>
           <LinkRow

@@ -1,11 +1,11 @@
 import type { Group } from "@shared/api";
 import type { ReactNode } from "react";
 import { Loaded } from "@/components/ui/Loaded";
-import { Page } from "@/components/ui/Page";
 import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { BackAction, ScreenHeader } from "@/components/ui/ScreenHeader";
-import { useGroup } from "@/hooks/groups";
-import { counted, inOneLine } from "@/lib/words";
+import { useGroup } from "@/hooks/resources/groups";
+import { counted, inOneLine } from "@/lib/wording/words";
 import { ActivityFeed } from "../activity/ActivityFeed";
 import { backToGroups } from "../addresses";
 import { GroupGone } from "../GroupGone";
@@ -70,7 +70,7 @@ export function GroupScreen({
     </Loaded>
   );
   return (
-    <Page title="Group">
+    <ScreenFrame title="Group">
       {group ? (
         <GroupPanes key={group.id} group={group} personId={personId} renderRoster={renderRoster} />
       ) : (
@@ -79,6 +79,6 @@ export function GroupScreen({
           {renderRoster()}
         </>
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -2,10 +2,10 @@ import type { Group } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
-import { useIsWide } from "@/components/ui/room";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { useIsWide } from "@/components/ui/screenSize";
 import { Tappable } from "@/components/ui/Tappable";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { groupPageAddress } from "../addresses";
@@ -17,7 +17,7 @@ function Shortcut({
   onPress,
 }: {
   title: string;
-  icon: GlyphName;
+  icon: IconName;
   onPress: () => void;
 }): ReactNode {
   const palette = usePalette();
@@ -27,10 +27,10 @@ function Shortcut({
       onPress={onPress}
       style={[styles.shortcut, { backgroundColor: palette.tint.accent }]}
     >
-      <Glyph name={icon} size={18} ink="accent" />
-      <Txt kind="label" ink="accent">
+      <Icon name={icon} size={18} ink="accent" />
+      <AppText kind="label" ink="accent">
         {title}
-      </Txt>
+      </AppText>
     </Tappable>
   );
 }

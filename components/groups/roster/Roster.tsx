@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
-import { useIsWide } from "@/components/ui/room";
+import { useIsWide } from "@/components/ui/screenSize";
 import { SearchableList } from "@/components/ui/SearchableList";
-import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
@@ -26,10 +26,12 @@ import { useShowInGroup } from "./useShowInGroup";
 function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
   return (
     <Panel style={styles.prompt}>
-      <Txt kind="name" level={2}>
+      <AppText kind="name" level={2}>
         Only you so far
-      </Txt>
-      <Txt ink="muted">Send a link to the others. It opens in any browser, with nothing to install.</Txt>
+      </AppText>
+      <AppText ink="muted">
+        Send a link to the others. It opens in any browser, with nothing to install.
+      </AppText>
       <ActionButton
         title="Invite people"
         icon="person-add-outline"

@@ -1,4 +1,4 @@
-import type { OccasionInput } from "@shared/api";
+import type { GroupEventInput } from "@shared/api";
 import { calendarDate } from "@shared/occurrences";
 import { addDays } from "date-fns/addDays";
 import { person } from "./index";
@@ -10,7 +10,7 @@ export async function family() {
   const [ann, bo] = await Promise.all([person("Ann"), person("Bo")]);
   const group = await ann.createGroup("Family", [bo]);
   const mug = await ann.addWish("Blue mug");
-  const addEvent = (title: string, days: number, rest: Partial<OccasionInput> = {}) =>
+  const addEvent = (title: string, days: number, rest: Partial<GroupEventInput> = {}) =>
     ann.addEvent({ groupId: group.id, title, date: inDays(days), type: "other", yearly: false, ...rest });
   return { ann, bo, group, mug, addEvent };
 }

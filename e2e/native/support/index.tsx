@@ -3,7 +3,7 @@ import { act, configure, render, screen, userEvent } from "@testing-library/reac
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
-import { saveAccount } from "@/lib/tokenStore";
+import { saveAccount } from "@/lib/session/tokenStore";
 import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
 import { Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "../../support/screens";

@@ -6,7 +6,7 @@ import { fileURLToPath } from "node:url";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { version } from "@/package.json";
 import { restoreBackup, writeBackup } from "@/server/db/backup";
-import { SetupProblem } from "@/server/lib/setup-problem";
+import { SetupError } from "@/server/lib/setup-error";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { quiet, scratchFolder } from "./rig/scratch";
 import { Command, locationOf, newPlace, serve } from "./rig/server-process";
@@ -17,7 +17,7 @@ const GOOD = join(FIXTURES, THIS_RELEASE);
 
 const problem = (message: RegExp) => (error: Error) => {
   assert.match(error.message, message);
-  return error instanceof SetupProblem;
+  return error instanceof SetupError;
 };
 
 function fileHolding(bytes: Buffer | string): string {

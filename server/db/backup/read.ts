@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
-import { SetupProblem } from "../../lib/setup-problem";
+import { SetupError } from "../../lib/setup-error";
 import { entry, FORMAT_VERSION, header, type Entry, type Header } from "./format";
 
 export interface Backup {
@@ -22,20 +22,20 @@ async function* linesOf(file: string): AsyncGenerator<string> {
   }
 }
 
-export const fromNewerRelease = (file: string): SetupProblem =>
-  new SetupProblem(`${file} was made by a newer release of Gift List. Upgrade, then restore it.`);
+export const fromNewerRelease = (file: string): SetupError =>
+  new SetupError(`${file} was made by a newer release of Gift List. Upgrade, then restore it.`);
 
 async function readHeader(file: string, lines: AsyncGenerator<string>): Promise<Header> {
   try {
     return header.parse(JSON.parse((await lines.next()).value));
   } catch (error) {
     const couldNotOpen = error instanceof Error && "syscall" in error;
-    throw couldNotOpen ? error : new SetupProblem(`${file} is not a Gift List backup.`);
+    throw couldNotOpen ? error : new SetupError(`${file} is not a Gift List backup.`);
   }
 }
 
 async function* readEntries(file: string, lines: AsyncGenerator<string>): AsyncGenerator<Entry> {
-  const damaged = new SetupProblem(`${file} is damaged or cut short, so nothing was restored.`);
+  const damaged = new SetupError(`${file} is damaged or cut short, so nothing was restored.`);
   let last: Entry | undefined;
   try {
     for await (const line of lines) yield (last = entry.parse(JSON.parse(line)));

@@ -1,6 +1,6 @@
 import { escapeIdentifier, type ClientBase } from "pg";
 import type { Log } from "../../lib/log";
-import { SetupProblem } from "../../lib/setup-problem";
+import { SetupError } from "../../lib/setup-error";
 import {
   appliedMigrations,
   applyMigrations,
@@ -10,7 +10,7 @@ import {
   leadsUpTo,
 } from "../migrate";
 import { connectTo, type DatabaseLocation } from "../open";
-import { asSetupProblem } from "../problem";
+import { asSetupError } from "../problem";
 import { withTransaction } from "../transaction";
 import { listForeignKeys, listTables, qualified, type Table } from "./catalogue";
 import type { Entry } from "./format";
@@ -24,7 +24,7 @@ async function refuseUnlessEmpty(client: ClientBase): Promise<void> {
     // The lock keeps a running server from adding a row after the check.
     await client.query(`lock table ${qualified(name)}`);
     const { rowCount } = await client.query(`select from ${qualified(name)} limit 1`);
-    if (rowCount) throw new SetupProblem(`This database is not empty. ${USE_A_NEW_ONE}`);
+    if (rowCount) throw new SetupError(`This database is not empty. ${USE_A_NEW_ONE}`);
   }
 }
 
@@ -61,7 +61,7 @@ async function restoreInto(client: ClientBase, { header, entries }: Backup): Pro
   await refuseUnlessEmpty(client);
   await createLedger(client);
   if ((await appliedMigrations(client)).length > header.migrations.length)
-    throw new SetupProblem(
+    throw new SetupError(
       `This database is already set up for a later release than the backup's. ${USE_A_NEW_ONE}`,
     );
 
@@ -87,6 +87,6 @@ export async function restoreBackup(location: DatabaseLocation, file: string, lo
       );
     });
   } catch (error) {
-    throw asSetupProblem(error, `Cannot restore ${file}`);
+    throw asSetupError(error, `Cannot restore ${file}`);
   }
 }

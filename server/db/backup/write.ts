@@ -5,11 +5,11 @@ import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { escapeIdentifier, type ClientBase } from "pg";
 import type { Log } from "../../lib/log";
-import { SetupProblem } from "../../lib/setup-problem";
+import { SetupError } from "../../lib/setup-error";
 import { holdsDatabase } from "../embedded/folder";
 import { appliedMigrations } from "../migrate";
 import { connectTo, type DatabaseLocation } from "../open";
-import { asSetupProblem } from "../problem";
+import { asSetupError } from "../problem";
 import { withTransaction } from "../transaction";
 import { listTables, listUsedSequences, qualified, type Table } from "./catalogue";
 import { FORMAT, FORMAT_VERSION, type Entry, type Header, type Cells } from "./format";
@@ -19,8 +19,8 @@ const BEGIN_SNAPSHOT = "begin isolation level repeatable read, read only";
 const asLines = (values: (Header | Entry)[]): string =>
   values.map((value) => `${JSON.stringify(value)}\n`).join("");
 
-const nothingAt = (place: string): SetupProblem =>
-  new SetupProblem(`There is no Gift List database in ${place}, so nothing was backed up.`);
+const nothingAt = (place: string): SetupError =>
+  new SetupError(`There is no Gift List database in ${place}, so nothing was backed up.`);
 
 async function* tableLines(client: ClientBase, { name, columns }: Table): AsyncGenerator<string> {
   yield asLines([{ table: name, columns: columns.map((column) => column.name) }]);
@@ -67,7 +67,7 @@ export async function writeBackup(location: DatabaseLocation, file: string, log:
     await rename(unfinished, file);
   } catch (error) {
     await rm(unfinished, { force: true });
-    throw asSetupProblem(error, `Cannot back up to ${file}`);
+    throw asSetupError(error, `Cannot back up to ${file}`);
   } finally {
     await close();
   }

@@ -1,6 +1,6 @@
 import type { Log } from "../../lib/log";
 import { createPool, type Connection } from "../pool";
-import { asSetupProblem } from "../problem";
+import { asSetupError } from "../problem";
 import { Engine } from "./engine";
 import { clusterIn, lockFolder } from "./folder";
 import { EngineSocket } from "./socket";
@@ -31,6 +31,6 @@ export async function connectToFolder(folder: string, log: Log): Promise<Connect
     return { pool, close: () => close().finally(unlock) };
   } catch (error) {
     unlock?.();
-    throw asSetupProblem(error, `Cannot open the database in ${folder} (see DATA_DIR)`);
+    throw asSetupError(error, `Cannot open the database in ${folder} (see DATA_DIR)`);
   }
 }

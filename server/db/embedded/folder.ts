@@ -1,7 +1,7 @@
 import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from "node:fs";
 import { chmod, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { SetupProblem } from "../../lib/setup-problem";
+import { SetupError } from "../../lib/setup-error";
 import { runInitdb } from "./blank-cluster";
 import { POSTGRES_MAJOR } from "./tuning";
 
@@ -18,7 +18,7 @@ export async function lockFolder(folder: string): Promise<() => void> {
   const lock = openSync(join(folder, "lock"), "a", 0o600);
   if (tryLock(lock)) return () => closeSync(lock);
   closeSync(lock);
-  throw new SetupProblem(
+  throw new SetupError(
     `Another Gift List is already using ${folder}. Stop it first, or set DATA_DIR to a different folder.`,
   );
 }
@@ -56,7 +56,7 @@ export async function clusterIn(folder: string): Promise<string> {
   if (!holdsDatabase(folder)) await createCluster(cluster);
   const major = readFileSync(join(cluster, "PG_VERSION"), "utf8").trim();
   if (major !== POSTGRES_MAJOR)
-    throw new SetupProblem(
+    throw new SetupError(
       `${folder} holds the files of PostgreSQL ${major}, and this release embeds PostgreSQL ${POSTGRES_MAJOR}. ` +
         `Run "gift-list backup" with the release that wrote it, then "gift-list restore" with this one and a new DATA_DIR.`,
     );

@@ -7,7 +7,7 @@ import { accounts } from "./people";
 
 export const claimStatus = pgEnum("claim_status", CLAIM_STATUSES);
 
-/** Only `server/sight` may touch this table, which is why the schema's index does not export it. */
+/** Only `server/visibility` may touch this table, which is why the schema's index does not export it. */
 export const claims = pgTable(
   "claims",
   {

@@ -2,7 +2,7 @@ export * from "./groups";
 export * from "./items";
 export * from "./live";
 export * from "./news";
-export * from "./occasions";
+export * from "./events";
 export * from "./people";
 export * from "./requests";
 export * from "./sessions";

@@ -76,14 +76,14 @@ const occasionFields = {
   groupName: text,
   title: text,
   date,
-  type: z.enum(api.OCCASION_TYPES),
+  type: z.enum(api.EVENT_TYPES),
   yearly: flag,
   personId: id.nullable(),
   personName: optionalText,
   canEdit: flag,
 };
-export const occasionReply = object<api.Occasion>("Event", occasionFields);
-export const occasionsReply = object<api.EventsReply>("Events", { events: z.array(occasionReply) });
+export const eventReply = object<api.GroupEvent>("Event", occasionFields);
+export const eventsReply = object<api.EventsReply>("Events", { events: z.array(eventReply) });
 
 export const groupReply = object<api.Group>("Group", {
   id,
@@ -107,7 +107,7 @@ export const groupsReply = object<api.GroupsReply>("Groups", {
       name: text,
       role,
       memberCount: count,
-      nextEvent: object<api.UpcomingOccasion>("UpcomingEvent", {
+      nextEvent: object<api.UpcomingEvent>("UpcomingEvent", {
         ...occasionFields,
         nextDate: date,
       }).nullable(),

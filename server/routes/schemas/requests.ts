@@ -1,4 +1,4 @@
-import { BACKGROUNDS, CLAIM_STATUSES, OCCASION_TYPES, ROLES } from "@shared/api";
+import { BACKGROUNDS, CLAIM_STATUSES, EVENT_TYPES, ROLES } from "@shared/api";
 import {
   readEmail,
   readNewEmail,
@@ -123,11 +123,11 @@ export const childBody = fields({
   groupIds: ids.optional().describe("Which of the caller's groups show the child. Default on creation: all."),
 });
 
-export const occasionBody = fields({
+export const eventBody = fields({
   groupId: anyId,
   title,
   date,
-  type: oneOf(OCCASION_TYPES),
+  type: oneOf(EVENT_TYPES),
   yearly: flag,
   personId: anyId.nullish(),
 });

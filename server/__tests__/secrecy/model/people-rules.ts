@@ -26,7 +26,7 @@ function leave(group: ModelGroup, user: Label) {
   group.admins = without(group.admins, user);
 }
 
-function closeAccount(state: State, user: Label) {
+function deleteAccount(state: State, user: Label) {
   state.users = without(state.users, user);
   for (const child of childrenOf(state, user)) {
     state.parents[child] = without(state.parents[child], user);
@@ -114,7 +114,7 @@ export const PEOPLE_RULES: Record<string, Rule> = {
     (() => (state.parents[id] = without(state.parents[id], userId))),
 
   "DELETE /me": (state, { actor }) => {
-    return () => closeAccount(state, actor);
+    return () => deleteAccount(state, actor);
   },
 
   "POST /events": (state, { actor, body, creates }) =>

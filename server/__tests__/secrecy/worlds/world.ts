@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import type { Letter } from "../../../lib/mail";
 import { ROUTE_TABLE } from "../../../routes";
-import { openSession } from "../../../services/sessions";
+import { createSession } from "../../../services/sessions";
 import type { TestServer } from "../../support/server";
 import { CODE } from "../model/people-rules";
 import type { Label, State, Step } from "../model/state";
@@ -93,6 +93,6 @@ export class World {
     if (body.token) names.bind(`${actor}.token`, body.token);
     if (body.notices?.length > 0) names.bind(`${actor}.notice`, body.notices[0].id);
     if (route === "POST /auth/sign-out")
-      names.bind(`${actor}.token`, await openSession(this.server.backend.db, names.of(actor)));
+      names.bind(`${actor}.token`, await createSession(this.server.backend.db, names.of(actor)));
   }
 }

@@ -1,0 +1,70 @@
+import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/input/account";
+import { LIMITS } from "@shared/limits";
+import { useState, type ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { PasswordField } from "@/components/ui/PasswordField";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useSignIn, useSignUp } from "@/hooks/resources/account";
+import { destination } from "@/lib/session/pendingRedirect";
+import { useStoreValue } from "@/lib/utils/store";
+import { EmailField } from "./EmailField";
+import { FormEnd } from "./FormEnd";
+import { SignInFrame } from "./SignInFrame";
+
+interface PasswordStepProps {
+  email: string;
+  onUseMail: (typedEmail: string) => void;
+}
+
+export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode {
+  const invited = useStoreValue(destination)?.startsWith("/join/") ?? false;
+  const [choseSignUp, setChoseSignUp] = useState<boolean>();
+  const isNew = choseSignUp ?? invited;
+  const signIn = useSignIn();
+  const signUp = useSignUp();
+  const form = useTypedForm({
+    readers: { email: isNew ? readNewEmail : readEmail, password: isNew ? readNewPassword : readPassword },
+    initial: { email },
+    fieldOfFailure: { EMAIL_TAKEN: "email" },
+    onSubmit: isNew ? signUp.send : signIn.send,
+  });
+
+  const switchMode = (): void => {
+    form.clearErrors();
+    setChoseSignUp(!isNew);
+  };
+
+  return (
+    <SignInFrame title={isNew ? "Create your account" : "Welcome back"}>
+      {invited && (
+        <Callout
+          ink="child"
+          icon="mail-open-outline"
+          text={`You've been invited to a group. ${isNew ? "Sign up" : "Sign in"} to join it.`}
+        />
+      )}
+      <EmailField {...form.field("email")} />
+      <PasswordField
+        label="Password"
+        isNew={isNew}
+        hint={isNew ? `At least ${LIMITS.passwordMin} characters.` : "Forgot it? Choose “Email me a link”."}
+        {...form.field("password")}
+      />
+      <FormEnd form={form} submitTitle={isNew ? "Sign up" : "Sign in"}>
+        <ActionButton
+          title="Email me a link"
+          look="quiet"
+          compact
+          onPress={() => onUseMail(form.texts.email)}
+        />
+        <ActionButton
+          title={isNew ? "I already have an account" : "Create an account"}
+          look="quiet"
+          compact
+          onPress={switchMode}
+        />
+      </FormEnd>
+    </SignInFrame>
+  );
+}

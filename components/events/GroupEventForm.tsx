@@ -1,0 +1,150 @@
+import { EVENT_TYPES, type Child, type GroupEvent, type GroupEventType } from "@shared/api";
+import { readDate } from "@shared/input/date";
+import { readTitle } from "@shared/input/text";
+import { useState, type ReactNode } from "react";
+import { namesakeInWords } from "@/components/groups/groupWords";
+import { everyoneIn } from "@/components/groups/roster/rosterRows";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { CalendarField } from "@/components/ui/CalendarField";
+import { Callout } from "@/components/ui/Callout";
+import { Chips } from "@/components/ui/Chips";
+import { FieldGroup } from "@/components/ui/FieldGroup";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { TextField } from "@/components/ui/TextField";
+import { useTypedForm } from "@/hooks/mutations/useTypedForm";
+import { useChildren } from "@/hooks/resources/children";
+import { useAddEvent, useDeleteEvent, useEditEvent } from "@/hooks/resources/events";
+import { useGroup, useGroups } from "@/hooks/resources/groups";
+import { useToday } from "@/hooks/ui/useToday";
+import { refuseIfOffline } from "@/lib/api/connectivity";
+import { askToConfirm } from "@/lib/ui/confirmation";
+import { leaveScreen } from "@/lib/ui/navigation";
+import { dateAsTyped, dateInWords } from "@/lib/wording/dateWords";
+import { ChoiceRow } from "./ChoiceRow";
+import { choicesDiffer, openingChoices, repeatsByDefault, type EventChoices } from "./eventChoices";
+import { TYPE_LOOKS } from "./eventTypes";
+
+const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
+const WHOLE_GROUP = { id: null, name: "Nobody in particular" };
+
+interface GroupEventFormProps {
+  /** Left out for a new event. */
+  event?: GroupEvent;
+  firstGroupId: string;
+}
+
+export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): ReactNode {
+  const today = useToday();
+  const add = useAddEvent();
+  const edit = useEditEvent();
+  const remove = useDeleteEvent();
+  const [opening] = useState(() => openingChoices(event, firstGroupId));
+  const [choices, setChoices] = useState(opening);
+  const [yearlyWasSet, setYearlyWasSet] = useState(event !== undefined);
+  const groups = useGroups();
+  const group = useGroup(choices.groupId);
+  const child = useChildren().data?.find(({ id }) => id === choices.personId);
+
+  const form = useTypedForm({
+    readers: { title: readTitle, date: readDate },
+    initial: { title: event?.title, date: dateAsTyped(event?.date) },
+    onSubmit: async (typed) => {
+      const input = { ...typed, ...choices };
+      await (event ? edit.send({ ...input, eventId: event.id }) : add.send(input));
+      leaveScreen("/events");
+    },
+  });
+
+  const typedDate = readDate(form.texts.date);
+  const fallsOn = (birthday: string): boolean =>
+    typedDate.ok && typedDate.value.endsWith(birthday.slice("YYYY".length));
+  const choose = (changes: Partial<EventChoices>): void => setChoices({ ...choices, ...changes });
+  const chooseType = (type: GroupEventType): void =>
+    choose({ type, yearly: yearlyWasSet ? choices.yearly : repeatsByDefault(type) });
+  const takeBirthday = ({ name, birthday }: Child): void => {
+    if (!form.texts.title.trim()) form.setText("title", `${name}'s birthday`);
+    form.setText("date", dateAsTyped(birthday));
+    choose({ type: "birthday", yearly: true });
+  };
+
+  function namesakeOf(personId: string | null): string | undefined {
+    const members = group.data?.members ?? [];
+    const member = members.find(({ id }) => id === personId);
+    return member && namesakeInWords(member, members);
+  }
+
+  async function askToDelete({ id, groupName }: GroupEvent): Promise<void> {
+    if (refuseIfOffline()) return;
+    const confirmed = await askToConfirm({
+      title: "Delete this event?",
+      message: `It goes for everyone in ${groupName}, and so do its reminders.`,
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (confirmed) form.run(() => remove.send(id).then(() => leaveScreen("/events")));
+  }
+
+  return (
+    <FormScreen
+      title={event ? "Edit event" : "New event"}
+      backTo="/events"
+      form={form}
+      changed={choicesDiffer(choices, opening)}
+      submitTitle="Save event"
+      footer={
+        event && (
+          <ActionButton
+            title="Delete event"
+            look="quietDestructive"
+            onPress={() => void askToDelete(event)}
+          />
+        )
+      }
+    >
+      <TextField label="Title" placeholder="Grandma's birthday" autoFocus={!event} {...form.field("title")} />
+      <CalendarField label="Date" {...form.field("date")} />
+      <FieldGroup label="Type">
+        <Chips label="Type" options={TYPE_OPTIONS} value={choices.type} onChange={chooseType} />
+      </FieldGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="repeat-outline"
+          title="Repeats yearly"
+          checked={choices.yearly}
+          onChange={(yearly) => {
+            setYearlyWasSet(true);
+            choose({ yearly });
+          }}
+        />
+        <ChoiceRow
+          icon="people-outline"
+          title="Group"
+          options={groups}
+          knownName={event?.groupName}
+          chosenId={choices.groupId}
+          onChoose={(groupId) => groupId !== choices.groupId && choose({ groupId, personId: null })}
+        />
+        <ChoiceRow
+          icon="person-outline"
+          title="Person"
+          options={{ ...group, data: group.data && [WHOLE_GROUP, ...everyoneIn(group.data)] }}
+          knownName={(choices.personId && event?.personName) ?? WHOLE_GROUP.name}
+          detailOf={namesakeOf}
+          chosenId={choices.personId}
+          onChoose={(personId) => choose({ personId })}
+        />
+      </RowGroup>
+      {child?.birthday && !fallsOn(child.birthday) ? (
+        <Callout
+          ink="child"
+          icon="balloon-outline"
+          text={`${child.name} was born on ${dateInWords(child.birthday, today)}.`}
+          action={
+            <ActionButton title="Use birthday" look="quiet" compact onPress={() => takeBirthday(child)} />
+          }
+        />
+      ) : null}
+    </FormScreen>
+  );
+}

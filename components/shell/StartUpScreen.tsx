@@ -1,0 +1,22 @@
+import { type ReactNode } from "react";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { LoadFailure } from "@/components/ui/LoadFailure";
+import { Spinner } from "@/components/ui/Spinner";
+import { signOutHere } from "@/hooks/resources/account";
+import { refetchChanged } from "@/lib/api/queryCache";
+import { BareScreen } from "./BareScreen";
+
+/** Shown while there is a session and nothing is known yet about its owner. */
+export function StartUpScreen({ error }: { error: Error | null }): ReactNode {
+  return (
+    <BareScreen>
+      {error ? (
+        <LoadFailure error={error} onRetry={() => refetchChanged(["me"])}>
+          <ActionButton title="Sign out" look="quiet" onPress={() => void signOutHere()} />
+        </LoadFailure>
+      ) : (
+        <Spinner />
+      )}
+    </BareScreen>
+  );
+}

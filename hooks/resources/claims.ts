@@ -1,0 +1,92 @@
+import { isGiverList, type Claim, type ClaimChanges, type ClaimsReply, type MyClaim } from "@shared/api";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { http } from "@/lib/api/http";
+import { appQueryClient } from "@/lib/api/queryCache";
+import { successHaptic } from "@/lib/device/haptics";
+import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
+import { useUndoChain } from "../mutations/useUndoChain";
+import { editCachedList, listChanges } from "./lists";
+import type { WishRef } from "./wishes";
+
+const CLAIMS_KEY = ["claims"];
+
+export function useMyClaims(): UseQueryResult<MyClaim[]> {
+  return useQuery({
+    queryKey: CLAIMS_KEY,
+    queryFn: async ({ signal }) => (await http.get<ClaimsReply>("/claims", { signal })).claims,
+  });
+}
+
+function editClaimOnList({ ownerId, itemId }: WishRef, edit: (claim: Claim | null) => Claim | null): void {
+  const editRow = <Row extends { id: string; claim: Claim | null }>(row: Row): Row =>
+    row.id === itemId ? { ...row, claim: edit(row.claim) } : row;
+  editCachedList(ownerId, (list) =>
+    isGiverList(list) ? { ...list, items: list.items.map(editRow), ideas: list.ideas.map(editRow) } : list,
+  );
+}
+
+function editMyClaims(edit: (rows: MyClaim[]) => MyClaim[]): void {
+  void appQueryClient.cancelQueries({ queryKey: CLAIMS_KEY });
+  appQueryClient.setQueryData<MyClaim[]>(CLAIMS_KEY, (rows) => rows && edit(rows));
+}
+
+/** Shows a change on the list and in My claims at once, and returns what undoes it in both. */
+function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & ClaimChanges): () => void {
+  const changed = <Held extends Claim | MyClaim>(held: Held): Held => ({
+    ...held,
+    status: status ?? held.status,
+    anonymous: anonymous ?? held.anonymous,
+  });
+  const editRow = (edit: (row: MyClaim) => MyClaim): void =>
+    editMyClaims((rows) => rows.map((row) => (row.item.id === wish.itemId ? edit(row) : row)));
+
+  let claimBefore: Claim | null = null;
+  let rowBefore: MyClaim | undefined;
+  editClaimOnList(wish, (claim) => {
+    claimBefore = claim;
+    return claim && changed(claim);
+  });
+  editRow((row) => {
+    rowBefore = row;
+    return { ...changed(row), changed: row.changed && !changeSeen };
+  });
+  return () => {
+    editClaimOnList(wish, (claim) => claimBefore ?? claim);
+    editRow((row) => rowBefore ?? row);
+  };
+}
+
+/** Waits for the server, since someone else may be first. Then it says "Already claimed" and the list refreshes. */
+export function useClaimWish(): ApiMutation<WishRef & { anonymous: boolean }, Claim> {
+  return useApiMutation({
+    // No idempotency key: repeating one's own claim already changes nothing.
+    request: ({ itemId, anonymous }) => http.post<Claim>(`/items/${itemId}/claim`, { anonymous }),
+    onDone: (claim, wish) => {
+      editClaimOnList(wish, () => claim);
+      successHaptic();
+    },
+    changes: ({ ownerId }) => listChanges(ownerId),
+  });
+}
+
+/** Purchased, revert, the anonymous switch and "I have seen the change". */
+export function useChangeClaim(): ApiMutation<WishRef & ClaimChanges, Claim> {
+  const chain = useUndoChain();
+  return useApiMutation({
+    request: ({ itemId, status, anonymous, changeSeen }) =>
+      http.patch<Claim>(`/items/${itemId}/claim`, { status, anonymous, changeSeen }),
+    optimistic: (change) => chain(change.itemId, showClaimChange(change)),
+    changes: ({ ownerId }) => listChanges(ownerId),
+  });
+}
+
+export function useUnclaimWish(): ApiMutation<WishRef> {
+  return useApiMutation({
+    request: ({ itemId }) => http.delete(`/items/${itemId}/claim`),
+    onDone: (_, wish) => {
+      editClaimOnList(wish, () => null);
+      editMyClaims((rows) => rows.filter((row) => row.item.id !== wish.itemId));
+    },
+    changes: ({ ownerId }) => listChanges(ownerId),
+  });
+}

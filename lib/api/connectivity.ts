@@ -1,0 +1,53 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { addNetworkStateListener } from "expo-network";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { showToast } from "../ui/toast";
+import { localFailure } from "./failure";
+import { http } from "./http";
+
+const PROBE_EVERY_MS = 3000;
+
+let probing = false;
+
+/** Any answer puts the app back online, and no answer takes it offline: `http` sees to both. */
+export async function probeServer(): Promise<void> {
+  if (probing) return;
+  probing = true;
+  await http.get("/health").catch(() => undefined);
+  probing = false;
+}
+
+/** Tells the query client when the app is in front, and when the server can be reached. */
+export function watchConnectivity(): () => void {
+  // The system knows when there is no network. Whether a network leads to our server, only a request can tell.
+  onlineManager.setEventListener((setOnline) => {
+    const network = addNetworkStateListener(({ isConnected }) =>
+      isConnected === false ? setOnline(false) : void probeServer(),
+    );
+    return () => network.remove();
+  });
+  const appState = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state === "active"),
+  );
+  const timer = setInterval(() => {
+    if (!onlineManager.isOnline() && focusManager.isFocused()) void probeServer();
+  }, PROBE_EVERY_MS);
+  return () => {
+    appState.remove();
+    clearInterval(timer);
+  };
+}
+
+const watchOnline = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+export function useIsOffline(): boolean {
+  return useSyncExternalStore(watchOnline, () => !onlineManager.isOnline());
+}
+
+/** For the first step of a write, such as opening its confirmation: says "You're offline." if that is so. */
+export function refuseIfOffline(): boolean {
+  if (onlineManager.isOnline()) return false;
+  showToast(localFailure("OFFLINE").message);
+  return true;
+}

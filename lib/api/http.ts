@@ -1,0 +1,78 @@
+import type { ErrorReply } from "@shared/api";
+import { onlineManager } from "@tanstack/react-query";
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { activeAccount, bearerHeader, refusedToken } from "../session/activeAccount";
+import { failedWith, localFailure, RequestFailure } from "./failure";
+import { serverAddress } from "./serverAddress";
+
+const TIMEOUT_MS = 15_000;
+
+const transport = create({
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true, silentJSONParsing: true, forcedJSONParsing: true },
+});
+
+async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  try {
+    const response = await transport.request<unknown>(config);
+    onlineManager.setOnline(true);
+    return response;
+  } catch (error) {
+    if (isCancel(error)) throw localFailure("CANCELLED");
+    if (!isAxiosError(error)) throw error;
+    if (error.code === "ETIMEDOUT") throw localFailure("TIMEOUT");
+    // The browser aborts requests when a page is left, which says nothing about the network.
+    if (error.code !== "ECONNABORTED") onlineManager.setOnline(false);
+    throw localFailure("UNREACHABLE");
+  }
+}
+
+function bodyOf({ status, data }: AxiosResponse<unknown>): unknown {
+  if (status === 204) return undefined;
+  if (typeof data !== "object" || data === null) throw localFailure("BAD_REPLY");
+  if (status < 300) return data;
+  const { error } = data as Partial<ErrorReply>;
+  throw error?.code && error.message
+    ? new RequestFailure(error.code, error.message, error.details)
+    : localFailure("BAD_REPLY");
+}
+
+async function callServer<T>(config: AxiosRequestConfig): Promise<T> {
+  if (config.method !== "GET" && !onlineManager.isOnline()) throw localFailure("OFFLINE");
+  const sender = activeAccount.get();
+  const response = await exchange({
+    ...config,
+    baseURL: `${serverAddress()}/api`,
+    headers: { ...(sender ? bearerHeader(sender.token) : {}), ...config.headers },
+  });
+  const current = activeAccount.get();
+  // A reply that outlived a sign-out must not reach the next person's screen or cache.
+  if (sender && sender.userId !== current?.userId) throw localFailure("CANCELLED");
+  try {
+    return bodyOf(response) as T;
+  } catch (error) {
+    if (sender && failedWith(error, "UNAUTHENTICATED")) {
+      // The same person has signed in afresh meanwhile, and a screen is waiting.
+      if (config.method === "GET" && sender.token !== current?.token) return callServer(config);
+      refusedToken.set(sender.token);
+    }
+    throw error;
+  }
+}
+
+type ReadOptions = Pick<AxiosRequestConfig, "params" | "signal">;
+
+/** The API, with paths below `/api`. Every failure is a `RequestFailure`. */
+export const http = {
+  get: <T>(url: string, options?: ReadOptions): Promise<T> => callServer({ method: "GET", url, ...options }),
+  post: <T = void>(url: string, data?: object): Promise<T> => callServer({ method: "POST", url, data }),
+  /** A POST that makes something; repeated with the same key, it makes nothing twice. */
+  create: <T>(url: string, data: object, key: string): Promise<T> =>
+    callServer({ method: "POST", url, data, headers: { "Idempotency-Key": key } }),
+  put: <T = void>(url: string, data?: object): Promise<T> => callServer({ method: "PUT", url, data }),
+  patch: <T = void>(url: string, data: object): Promise<T> => callServer({ method: "PATCH", url, data }),
+  delete: <T = void>(url: string): Promise<T> => callServer({ method: "DELETE", url }),
+  upload: <T>(url: string, data: FormData): Promise<T> =>
+    callServer({ method: "PUT", url, data, headers: { "Content-Type": "multipart/form-data" } }),
+};

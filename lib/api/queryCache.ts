@@ -1,0 +1,68 @@
+import type { ChangeKey } from "@shared/api";
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { reportError } from "../device/crashReports";
+import { failedWith } from "./failure";
+
+export const appQueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      reportError(error);
+      // What the viewer has lost sight of must not stay readable as stale data.
+      if (failedWith(error, "NOT_FOUND", "FORBIDDEN")) query.setState({ data: undefined, dataUpdatedAt: 0 });
+    },
+  }),
+  mutationCache: new MutationCache({ onError: (error) => reportError(error) }),
+  defaultOptions: {
+    // "always": offline, a read fails at once and a write is refused. Neither waits in a queue.
+    queries: {
+      networkMode: "always",
+      retry: false,
+      staleTime: 30_000,
+      gcTime: Infinity,
+      refetchOnWindowFocus: "always",
+      refetchOnReconnect: "always",
+    },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+/** Every query key starts with the name that the server's signals use for it. */
+export const queryKeyOf = (key: ChangeKey): QueryKey =>
+  key.startsWith("list:") ? ["lists", key.slice("list:".length)] : [key];
+
+const waiting = new Set<ChangeKey>();
+let holds = 0;
+
+/** Fetches again what is on screen, and marks the rest as stale. */
+export function refetchChanged(keys: ChangeKey[]): void {
+  keys.forEach((key) => waiting.add(key));
+  if (holds > 0) return;
+  for (const key of waiting) {
+    const queryKey = queryKeyOf(key);
+    // A first load that is under way may predate the change, and invalidating alone would let it finish.
+    void appQueryClient
+      .cancelQueries({ queryKey })
+      .then(() => appQueryClient.invalidateQueries({ queryKey }));
+  }
+  waiting.clear();
+}
+
+/** For when changes may have gone unsignalled. */
+export function refetchEverything(): void {
+  // A first load under way may predate them. Restarting it would keep the screen empty, so it finishes first.
+  for (const { queryKey, state, promise } of appQueryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: "fetching" }))
+    if (state.data === undefined)
+      promise?.then(() => appQueryClient.invalidateQueries({ queryKey, exact: true })).catch(() => undefined);
+  void appQueryClient.invalidateQueries();
+}
+
+/** Puts refetches off until the returned function is called, so that none undoes an optimistic change. */
+export function holdRefetches(): () => void {
+  holds += 1;
+  return () => {
+    holds -= 1;
+    refetchChanged([]);
+  };
+}

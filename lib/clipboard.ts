@@ -1,6 +1,0 @@
-import { setStringAsync } from "expo-clipboard";
-import { showToast } from "./toast";
-
-export async function copyText(text: string, confirmation = "Copied"): Promise<void> {
-  showToast((await setStringAsync(text)) ? confirmation : "That could not be copied.");
-}

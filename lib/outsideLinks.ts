@@ -1,6 +1,0 @@
-import { openURL } from "expo-linking";
-import { showToast } from "./toast";
-
-export function openOutside(url: string): void {
-  openURL(url).catch(() => showToast("That link could not be opened."));
-}

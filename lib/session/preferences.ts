@@ -1,0 +1,37 @@
+import { createStore, useStoreValue } from "../utils/store";
+import { currentAccountStorage, type AccountStorage } from "./accountStorage";
+
+/** Small things that this device remembers for one account. */
+export interface Preferences {
+  /** Unset until the first claim has asked. */
+  claimAnonymously?: boolean;
+  /** The children whose lists are shown as the child would see them. */
+  surprisesHiddenFor?: string[];
+  /** Whether the system's prompt for notifications has been shown. */
+  askedToNotify?: boolean;
+  /** The `createdAt` of the newest notice that this device has dealt with. */
+  announcedUntil?: string;
+  deviceToken?: string;
+}
+
+const ENTRY = "preferences";
+const preferences = createStore<Preferences>({});
+
+export async function restorePreferences(storage: AccountStorage): Promise<void> {
+  preferences.set(JSON.parse((await storage.getItem(ENTRY)) ?? "{}") as Preferences);
+}
+
+export const forgetPreferences = (): void => preferences.set({});
+
+export const currentPreferences = preferences.get;
+
+export function usePreferences(): Preferences {
+  return useStoreValue(preferences);
+}
+
+export function changePreferences(changes: Preferences): void {
+  const storage = currentAccountStorage();
+  if (!storage) return;
+  preferences.set({ ...preferences.get(), ...changes });
+  void storage.setItem(ENTRY, JSON.stringify(preferences.get()));
+}

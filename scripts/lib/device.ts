@@ -1,0 +1,27 @@
+import type { BrowserContextOptions } from "@playwright/test";
+import { SCREENS, type ScreenName } from "../../e2e/support/screens";
+import type { Actor } from "./actor";
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** Left out: a phone. */
+  size?: ScreenName;
+}
+
+/** What the web app leaves in storage after a sign-in; see lib/tokenStore.web.ts. */
+async function signedInStorage(person: Actor): Promise<BrowserContextOptions["storageState"]> {
+  const { token } = await person.newSession();
+  const account = { name: "gift-list.account", value: JSON.stringify({ userId: person.id, token }) };
+  return { cookies: [], origins: [{ origin: person.serverUrl, localStorage: [account] }] };
+}
+
+/** The options for a browser context that stands for one person's device, or with null for a new one. */
+export async function deviceOf(
+  person: Actor | null,
+  { size = "phone", ...options }: DeviceOptions = {},
+): Promise<BrowserContextOptions> {
+  return {
+    viewport: SCREENS[size],
+    storageState: person ? await signedInStorage(person) : undefined,
+    ...options,
+  };
+}

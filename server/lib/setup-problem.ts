@@ -1,2 +1,0 @@
-/** Something that the person running the server can put right. Its message is printed without a stack. */
-export class SetupProblem extends Error {}

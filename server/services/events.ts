@@ -1,0 +1,82 @@
+import type { GroupEvent, GroupEventInput } from "@shared/api";
+import { LIMITS } from "@shared/limits";
+import { eq, sql } from "drizzle-orm";
+import type { Caller } from "../backend";
+import { change, type Change } from "../db/change";
+import { events } from "../db/schema";
+import { onlyRow, prepared, type Db } from "../db/statement";
+import { forbidden, found, invalidField, limitReached } from "../lib/http-error";
+import { groupsOf, membersOf, roleIn } from "./rosters";
+
+const selectEvents = prepared(
+  { viewer: "uuid", only: "uuid" },
+  ({ viewer, only }) => sql<GroupEvent>`
+    select event.id, event.group_id as "groupId", circle.name as "groupName", event.title, event.date::text, event.type,
+      event.yearly, event.person_id as "personId", person.name as "personName",
+      own.role = 'admin' or event.created_by is not distinct from ${viewer} as "canEdit"
+    from memberships own join events event on event.group_id = own.group_id join groups circle on circle.id = own.group_id
+    left join people person on person.id = event.person_id
+    where own.person_id = ${viewer} and event.id = coalesce(${only}, event.id) order by event.date, event.seq`,
+);
+
+export const readEvents = (db: Db, viewer: string, only: string | null = null): Promise<GroupEvent[]> =>
+  selectEvents(db, { viewer, only });
+
+async function requireRoomIn({ db, actorId }: Change, groupId: string): Promise<void> {
+  await roleIn(db, groupId, actorId);
+  if ((await db.$count(events, eq(events.groupId, groupId))) >= LIMITS.eventsPerGroup) {
+    throw limitReached("A group", LIMITS.eventsPerGroup, "events");
+  }
+}
+
+async function requirePersonIn(db: Db, groupId: string, personId?: string | null): Promise<void> {
+  if (personId && !(await groupsOf(db, personId)).includes(groupId)) {
+    throw invalidField("personId", "Choose someone who is in that group.");
+  }
+}
+
+async function openToEdit({ db, actorId }: Change, id: string): Promise<GroupEvent> {
+  const event = found(await readEvents(db, actorId, id));
+  if (!event.canEdit) throw forbidden("Only the person who added this event, or an admin, can change it.");
+  return event;
+}
+
+async function signalMembers({ db, signal }: Change, groupIds: string[]): Promise<void> {
+  signal(await membersOf(db, groupIds), ["events", "groups"]);
+}
+
+export const addEvent = (caller: Caller, input: GroupEventInput): Promise<GroupEvent> =>
+  change(caller, input.groupId, async (addition) => {
+    const { db, actorId } = addition;
+    await requireRoomIn(addition, input.groupId);
+    await requirePersonIn(db, input.groupId, input.personId);
+    const values = { ...input, createdBy: actorId };
+    const { id } = onlyRow(await db.insert(events).values(values).returning({ id: events.id }));
+    await signalMembers(addition, [input.groupId]);
+    return onlyRow(await readEvents(db, actorId, id));
+  });
+
+export const editEvent = (
+  caller: Caller,
+  id: string,
+  changes: Partial<GroupEventInput>,
+): Promise<GroupEvent> =>
+  change(caller, id, async (edit) => {
+    const before = await openToEdit(edit, id);
+    const { groupId, personId } = { ...before, ...changes };
+    if (groupId !== before.groupId) await requireRoomIn(edit, groupId);
+    await requirePersonIn(edit.db, groupId, personId);
+    await edit.db
+      .update(events)
+      .set({ ...changes, groupId })
+      .where(eq(events.id, id));
+    await signalMembers(edit, [before.groupId, groupId]);
+    return onlyRow(await readEvents(edit.db, edit.actorId, id));
+  });
+
+export const deleteEvent = (caller: Caller, id: string): Promise<void> =>
+  change(caller, id, async (removal) => {
+    const { groupId } = await openToEdit(removal, id);
+    await removal.db.delete(events).where(eq(events.id, id));
+    await signalMembers(removal, [groupId]);
+  });

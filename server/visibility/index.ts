@@ -1,0 +1,42 @@
+/**
+ * The one module that reads claims and decides who sees which wish, claim and name. Nothing exported from
+ * here tells a service whether something on the caller's own list is claimed.
+ */
+export {
+  requireEditableItem,
+  requireItemAccess,
+  requireListAccess,
+  requireManagedList,
+  readPhoto,
+  readWish,
+} from "./access";
+export type { ItemAccess, PhotoSubject } from "./access";
+export { tellClaimers } from "./claimer-notices";
+export { placeClaim, requireOwnClaim, reviseClaim, withdrawClaim } from "./claiming";
+export type { ClaimOutcome } from "./claiming";
+export { readGiverList } from "./giver-list";
+export { readMyClaims } from "./my-claims";
+export { readOwnerList, readReceived } from "./owner-list";
+export { settleClaims } from "./release";
+export type { Departure } from "./release";
+export {
+  isInGroup,
+  isListedFor,
+  isOpenWish,
+  listsOpenTo,
+  seesList,
+  sharedGroups,
+  showsInGroup,
+} from "./rules";
+export { avatarUrlOf } from "./shapes";
+export { readGroupTallies, readPeople, readRoster } from "./summaries";
+export {
+  audienceViews,
+  claimKeys,
+  orderViews,
+  signalClaimerRenamed,
+  viewersOfList,
+  watchersOfItems,
+  whoNotices,
+  wishKeys,
+} from "./watchers";
