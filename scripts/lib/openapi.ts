@@ -2,7 +2,7 @@ import { z } from "zod";
 import { version } from "@/package.json";
 import { ROUTES_BY_TOPIC } from "@/server/routes";
 import { usualStatus, type Route } from "@/server/routes/route";
-import { errorReply } from "@/server/routes/schemas/replies";
+import { errorReply } from "@/server/routes/schemas/errors";
 
 type Json = Record<string, unknown>;
 

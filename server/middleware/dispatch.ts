@@ -4,7 +4,7 @@ import type { Backend, Retry } from "../backend";
 import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
 import { usualStatus, WithStatus, type Route } from "../routes/route";
-import { anyId } from "../routes/schemas/requests";
+import { anyId } from "../routes/schemas/request";
 import { bearerOf } from "./session";
 
 const NO_PHOTO = Buffer.alloc(0);

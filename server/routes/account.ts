@@ -6,15 +6,17 @@ import { editMe, readMe } from "../services/profile";
 import { endOwnSession, renewSession } from "../services/sessions";
 import { mailSignInLink, redeemSignInLink } from "../services/sign-in-links";
 import { openRoute, route, WithStatus } from "./route";
-import { healthReply, meReply, signedInReply } from "./schemas/replies";
 import {
+  healthReply,
   linkProofBody,
   linkRequestBody,
   meBody,
+  meReply,
   passwordBody,
   signInBody,
   signUpBody,
-} from "./schemas/requests";
+  signedInReply,
+} from "./schemas/account";
 
 export const accountRoutes = [
   openRoute(

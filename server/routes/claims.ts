@@ -1,8 +1,7 @@
 import { claimItem, editClaim, unclaimItem } from "../services/claims";
 import { readMyClaims } from "../visibility";
 import { route, WithStatus } from "./route";
-import { claimReply, claimsReply } from "./schemas/replies";
-import { claimBody, claimChangesBody } from "./schemas/requests";
+import { claimBody, claimChangesBody, claimReply, claimsReply } from "./schemas/claims";
 
 export const claimRoutes = [
   route(

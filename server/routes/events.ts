@@ -1,7 +1,6 @@
 import { addEvent, deleteEvent, editEvent, readEvents } from "../services/events";
 import { route } from "./route";
-import { eventReply, eventsReply } from "./schemas/replies";
-import { eventBody } from "./schemas/requests";
+import { eventBody, eventChangesBody, eventReply, eventsReply } from "./schemas/events";
 
 export const eventRoutes = [
   route(
@@ -18,7 +17,7 @@ export const eventRoutes = [
   ),
   route(
     "PATCH /events/:id",
-    { summary: "Edit an event (creator or admin)", body: eventBody.partial(), reply: eventReply },
+    { summary: "Edit an event (creator or admin)", body: eventChangesBody, reply: eventReply },
     (caller, { params, body }) => editEvent(caller, params.id, body),
   ),
   route("DELETE /events/:id", { summary: "Delete an event (creator or admin)" }, (caller, { params }) =>

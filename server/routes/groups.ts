@@ -3,8 +3,16 @@ import { listGroups, readGroup } from "../services/group-views";
 import { deleteGroup, createGroup, renameGroup, renewInviteCode } from "../services/groups";
 import { assignRole, endMembership, joinByCode } from "../services/members";
 import { route } from "./route";
-import { groupReply, groupsReply, invitationReply } from "./schemas/replies";
-import { groupChangesBody, joinBody, newGroupBody, roleBody, todayQuery } from "./schemas/requests";
+import {
+  groupChangesBody,
+  groupReply,
+  groupsReply,
+  invitationReply,
+  joinBody,
+  newGroupBody,
+  roleBody,
+  todayQuery,
+} from "./schemas/groups";
 
 export const groupRoutes = [
   route(

@@ -3,13 +3,12 @@ import { setItemPhoto } from "../services/photos";
 import { markReceived, restoreReceived } from "../services/received";
 import { readPhoto } from "../visibility";
 import { route } from "./route";
-import { wishReply } from "./schemas/replies";
-import { sizeQuery, wishBody } from "./schemas/requests";
+import { sizeQuery, wishChangesBody, wishReply } from "./schemas/items";
 
 export const itemRoutes = [
   route(
     "PATCH /items/:id",
-    { summary: "Edit a wish or an idea", body: wishBody.partial(), reply: wishReply },
+    { summary: "Edit a wish or an idea", body: wishChangesBody, reply: wishReply },
     (caller, { params, body }) => editItem(caller, params.id, body),
   ),
   route("DELETE /items/:id", { summary: "Delete a wish or an idea" }, (caller, { params }) =>

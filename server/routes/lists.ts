@@ -4,8 +4,8 @@ import { nudgeOwner } from "../services/nudges";
 import { markManyReceived } from "../services/received";
 import { readReceived } from "../visibility";
 import { route } from "./route";
-import { listReply, receivedReply, wishReply } from "./schemas/replies";
-import { ideaBody, itemIdsBody, nudgeBody, viewQuery, wishBody } from "./schemas/requests";
+import { wishBody, wishReply } from "./schemas/items";
+import { ideaBody, itemIdsBody, listReply, nudgeBody, receivedReply, viewQuery } from "./schemas/lists";
 
 export const listRoutes = [
   route(

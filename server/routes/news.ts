@@ -1,8 +1,7 @@
 import { readActivity } from "../services/activity";
 import { markNoticesRead, readNotices } from "../services/notices";
 import { route } from "./route";
-import { activityReply, noticesReply } from "./schemas/replies";
-import { cursorQuery, noticesReadBody } from "./schemas/requests";
+import { activityReply, cursorQuery, noticesReadBody, noticesReply } from "./schemas/news";
 
 export const newsRoutes = [
   route(

@@ -2,8 +2,8 @@ import { addChild, deleteChild, editChild, readChildren } from "../services/chil
 import { addCoParent, removeCoParent } from "../services/co-parents";
 import { readPeople, readPhoto } from "../visibility";
 import { route } from "./route";
-import { childrenReply, childReply, peopleReply } from "./schemas/replies";
-import { childBody, sizeQuery } from "./schemas/requests";
+import { sizeQuery } from "./schemas/items";
+import { childBody, childChangesBody, childReply, childrenReply, peopleReply } from "./schemas/people";
 
 export const peopleRoutes = [
   route(
@@ -28,7 +28,7 @@ export const peopleRoutes = [
   ),
   route(
     "PATCH /children/:id",
-    { summary: "Edit my child", body: childBody.partial(), reply: childReply },
+    { summary: "Edit my child", body: childChangesBody, reply: childReply },
     (caller, { params, body }) => editChild(caller, params.id, body),
   ),
   route("DELETE /children/:id", { summary: "Delete my child with their list" }, (caller, { params }) =>

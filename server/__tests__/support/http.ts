@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { ERROR_STATUS, type ErrorCode } from "@shared/api";
 import { ROUTE_TABLE } from "../../routes";
-import { errorReply } from "../../routes/schemas/replies";
+import { errorReply } from "../../routes/schemas/errors";
 
 export interface Sender {
   serverUrl: string;

@@ -1,0 +1,72 @@
+import * as api from "@shared/api";
+import {
+  readEmail,
+  readNewEmail,
+  readNewPassword,
+  readPassword,
+  readSignInCode,
+} from "@shared/input/account";
+import { LIMITS } from "@shared/limits";
+import { z } from "zod";
+import * as reply from "./reply";
+import * as request from "./request";
+
+const opaque = z.string("Must be text.").regex(/^[\x20-\x7e]{1,4096}$/, "Is not a valid token.");
+const EMAIL_FORM = "Trimmed, and compared without case.";
+const email = request.typed(readEmail, EMAIL_FORM);
+const password = request.typed(readPassword, "The account's password.");
+const newPassword = request.typed(
+  readNewPassword,
+  `${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`,
+);
+
+export const signUpBody = request.body<api.Credentials>({
+  email: request.typed(readNewEmail, EMAIL_FORM),
+  password: newPassword,
+});
+export const signInBody = request.body<api.Credentials>({ email, password });
+export const linkRequestBody = request.fields({ email });
+export const linkProofBody: z.ZodType<api.LinkProof> = request
+  .fields({
+    token: opaque.optional(),
+    email: email.optional(),
+    code: request.typed(readSignInCode, "The six digits from the mail.").optional(),
+  })
+  .transform(({ token, email, code }, context) => {
+    if (token) return { token };
+    if (email && code) return { email, code };
+    context.addIssue({ code: "custom", path: ["code"], message: "Send a token, or an email and a code." });
+    return z.NEVER;
+  });
+export const passwordBody = request.body<api.PasswordChange>({
+  password: newPassword,
+  currentPassword: z.preprocess((value) => value || undefined, password.optional()),
+});
+export const meBody = request.partialBody<api.MeChanges>({
+  displayName: request.personName,
+  background: request.oneOf(api.BACKGROUNDS),
+  christmasMode: request.flag,
+  notifyEvents: request.flag,
+  notifyActivity: request.flag,
+  pushToken: opaque.nullable(),
+});
+
+export const healthReply = reply.object<api.Health>("Health", {
+  ok: reply.flag,
+  mail: reply.flag,
+  problems: z.array(z.enum(["database", "storage", "mail"])),
+});
+
+export const meReply = reply.object<api.Me>("Me", {
+  id: reply.id,
+  email: reply.text,
+  hasPassword: reply.flag,
+  displayName: reply.text,
+  nameLocked: reply.flag,
+  avatarUrl: reply.optionalText,
+  background: z.enum(api.BACKGROUNDS),
+  christmasMode: reply.flag,
+  notifyEvents: reply.flag,
+  notifyActivity: reply.flag,
+});
+export const signedInReply = reply.object<api.SignedIn>("SignedIn", { token: reply.text, user: meReply });

@@ -1,0 +1,62 @@
+import * as api from "@shared/api";
+import { readInviteCode } from "@shared/input/invite";
+import { readGroupName } from "@shared/input/text";
+import { LIMITS } from "@shared/limits";
+import { z } from "zod";
+import { eventFields } from "./events";
+import { summaryFields } from "./people";
+import * as reply from "./reply";
+import * as request from "./request";
+
+const groupName = request.typed(readGroupName, request.upTo(LIMITS.groupName));
+const childIds = request.ids.optional().describe("The caller's children to show in the group. Default: all.");
+
+export const newGroupBody = request.body<api.NewGroup>({ name: groupName, childIds });
+export const groupChangesBody = request.fields({ name: groupName.optional() });
+export const joinBody = request.body<api.JoinRequest>({
+  code: request.typed(readInviteCode, "The code in any case or spacing, or a pasted invitation."),
+  childIds,
+});
+export const roleBody = request.fields({ role: request.oneOf(api.ROLES) });
+
+export const todayQuery = request.fields({
+  today: request.date.optional().describe("The device's date, for `nextEvent`. Default: the server's."),
+});
+
+const role = z.enum(api.ROLES);
+export const groupReply = reply.object<api.Group>("Group", {
+  id: reply.id,
+  name: reply.text,
+  role,
+  inviteCode: reply.optionalText.describe("Null unless the viewer is an admin."),
+  inviteUrl: reply.optionalText,
+  members: z.array(
+    reply.object<api.GroupMember>("Member", {
+      ...summaryFields,
+      role,
+      joinedAt: reply.time,
+      children: z.array(reply.object<api.Summary>("Summary", summaryFields)),
+    }),
+  ),
+});
+export const groupsReply = reply.object<api.GroupsReply>("Groups", {
+  groups: z.array(
+    reply.object<api.GroupOverview>("GroupOverview", {
+      id: reply.id,
+      name: reply.text,
+      role,
+      memberCount: reply.count,
+      nextEvent: reply
+        .object<api.UpcomingEvent>("UpcomingEvent", {
+          ...eventFields,
+          nextDate: reply.date,
+        })
+        .nullable(),
+      coverage: reply.part<api.GroupOverview["coverage"]>({ covered: reply.count, total: reply.count }),
+    }),
+  ),
+});
+export const invitationReply = reply.object<api.Invitation>("Invitation", {
+  inviteCode: reply.text,
+  inviteUrl: reply.text,
+});

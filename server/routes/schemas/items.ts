@@ -1,0 +1,35 @@
+import * as api from "@shared/api";
+import { readLink } from "@shared/input/link";
+import { readNote, readPrice } from "@shared/input/text";
+import { LIMITS } from "@shared/limits";
+import type { FieldsOf } from "./fields";
+import * as reply from "./reply";
+import * as request from "./request";
+
+export const wishTextFields: FieldsOf<api.WishText> = {
+  title: request.title,
+  url: request.typed(readLink, "An http(s) link, or text that holds one.").nullish(),
+  note: request.typed(readNote, request.upTo(LIMITS.note)).nullish(),
+  priceText: request.typed(readPrice, request.upTo(LIMITS.priceText)).nullish(),
+};
+const inputFields: FieldsOf<api.WishInput> = {
+  ...wishTextFields,
+  groupIds: request.ids.nullish().describe("The groups that see the wish. Null: all. Empty: private."),
+};
+export const wishBody = request.body<api.WishInput>(inputFields);
+export const wishChangesBody = request.partialBody<api.WishInput>(inputFields);
+
+export const sizeQuery = request.fields({ size: request.oneOf(["large", "thumb"]).default("large") });
+
+export const wishFields: FieldsOf<api.Wish> = {
+  id: reply.id,
+  title: reply.text,
+  url: reply.optionalText,
+  note: reply.optionalText,
+  priceText: reply.optionalText,
+  photoUrl: reply.optionalText.describe("A path on this server. Append `&size=thumb` for the thumbnail."),
+  position: reply.count.describe("From 0, among what the viewer can see."),
+  createdAt: reply.time,
+  updatedAt: reply.time,
+};
+export const wishReply = reply.object<api.Wish>("Wish", wishFields);

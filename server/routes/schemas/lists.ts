@@ -1,0 +1,45 @@
+import * as api from "@shared/api";
+import { z } from "zod";
+import { claimReply } from "./claims";
+import { wishFields, wishReply, wishTextFields } from "./items";
+import { person } from "./people";
+import * as reply from "./reply";
+import * as request from "./request";
+
+export const ideaBody = request.body<api.IdeaInput>({
+  ...wishTextFields,
+  claim: request
+    .body<NonNullable<api.IdeaInput["claim"]>>({
+      anonymous: request.flag,
+      status: request.oneOf(api.CLAIM_STATUSES).default("claimed"),
+    })
+    .nullish()
+    .transform((claim) => claim ?? undefined),
+});
+export const itemIdsBody = request.fields({
+  itemIds: z
+    .array(z.string("Must be an id."), "Must be a list of ids.")
+    .transform((list) => list.filter((id) => request.anyId.safeParse(id).success)),
+});
+export const nudgeBody = request.fields({ groupId: request.anyId });
+
+// Other values are ignored and not refused: no address may give an owner anything but the owner's view.
+export const viewQuery = request.fields({
+  view: z.unknown().optional().describe("`owner` gives a parent the list as the child would see it."),
+}) as z.ZodType<{ view?: unknown }, { view?: "owner" }>;
+
+const audience = z.array(reply.id).nullable().describe("Null: all groups. Empty: private.");
+const ownerList = reply.object<api.OwnerList>("OwnerList", {
+  owner: person,
+  items: z.array(reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds: audience })),
+});
+const claimedFields = { ...wishFields, claim: claimReply.nullable() };
+const giverList = reply.object<api.GiverList>("GiverList", {
+  owner: person,
+  items: z.array(
+    reply.object<api.GiverWish>("GiverWish", { ...claimedFields, groupIds: audience.optional() }),
+  ),
+  ideas: z.array(reply.object<api.Idea>("Idea", { ...claimedFields, canEdit: reply.flag })),
+});
+export const listReply: z.ZodType<api.WishList> = z.union([ownerList, giverList]).meta({ id: "List" });
+export const receivedReply = reply.object<api.ReceivedReply>("Received", { items: z.array(wishReply) });

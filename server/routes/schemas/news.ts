@@ -1,0 +1,52 @@
+import * as api from "@shared/api";
+import { z } from "zod";
+import { FIRST_PAGE, type Cursor } from "../../db/paging";
+import * as reply from "./reply";
+import * as request from "./request";
+
+export const noticesReadBody = request.fields({ upToId: request.anyId });
+
+const cursorParts = z.tuple([z.iso.datetime().startsWith("2"), request.anyId]);
+export const cursorQuery = request.fields({
+  cursor: z
+    .string("Must be text.")
+    .optional()
+    .describe("The `nextCursor` of the page before.")
+    .transform((cursor, context): Cursor => {
+      if (!cursor) return FIRST_PAGE;
+      const { data } = cursorParts.safeParse(cursor.split("_"));
+      if (data) return { beforeTime: data[0], beforeId: data[1] };
+      context.addIssue("That is not a cursor from this server.");
+      return z.NEVER;
+    }),
+});
+
+export const activityReply = reply.object<api.ActivityPage>("Activity", {
+  entries: z.array(
+    reply.object<api.ActivityEntry>("ActivityEntry", {
+      id: reply.id,
+      kind: z.enum(api.ACTIVITY_KINDS),
+      actorName: reply.text,
+      subjectName: reply.text,
+      listOwner: reply.named,
+      createdAt: reply.time,
+    }),
+  ),
+  nextCursor: reply.optionalText,
+});
+export const noticesReply = reply.object<api.NoticePage>("Notices", {
+  notices: z.array(
+    reply.object<api.Notice>("Notice", {
+      id: reply.id,
+      kind: z.enum(api.NOTICE_KINDS),
+      message: reply.text,
+      itemTitle: reply.optionalText,
+      recipientName: reply.optionalText,
+      listOwnerId: reply.id.nullable(),
+      read: reply.flag,
+      createdAt: reply.time,
+    }),
+  ),
+  nextCursor: reply.optionalText,
+  unreadCount: reply.count.describe("Counted up to 100."),
+});
