@@ -1,20 +1,23 @@
-import { sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Retry } from "../backend";
 import { invalidField } from "../lib/http-error";
-import { prepared, type Db } from "./statement";
+import { retryKeys } from "./schema";
+import { qb, statement, type Db } from "./statement";
 
-const findKey = prepared(
-  { userId: "uuid", key: "text" },
-  ({ userId, key }) => sql<{ fingerprint: string; result: unknown }>`
-    select fingerprint, result from retry_keys where user_id = ${userId} and key = ${key}`,
+const findKey = statement({ userId: "uuid", key: "text" }, ({ userId, key }) =>
+  qb
+    .select({ fingerprint: retryKeys.fingerprint, result: retryKeys.result })
+    .from(retryKeys)
+    .where(and(eq(retryKeys.userId, userId), eq(retryKeys.key, key))),
 );
 
-const storeKey = prepared(
-  { userId: "uuid", key: "text", fingerprint: "text", result: "text" },
-  ({ userId, key, fingerprint, result }) => sql<never>`
-    insert into retry_keys (user_id, key, fingerprint, result, expires_at)
-    values (${userId}, ${key}, ${fingerprint}, ${result}::json, now() + interval '1 day')
-    on conflict do nothing`,
+const storeKey = statement(
+  { userId: "uuid", key: "text", fingerprint: "text", result: retryKeys.result },
+  (values) =>
+    qb
+      .insert(retryKeys)
+      .values({ ...values, expiresAt: sql`now() + interval '1 day'` })
+      .onConflictDoNothing(),
 );
 
 export async function recallResult<Result>(
@@ -31,5 +34,5 @@ export async function recallResult<Result>(
 }
 
 export async function rememberResult(db: Db, userId: string, retry: Retry, result: unknown): Promise<void> {
-  await storeKey(db, { userId, ...retry, result: JSON.stringify(result ?? null) });
+  await storeKey(db, { userId, ...retry, result: result ?? null });
 }
