@@ -1,5 +1,16 @@
 import type { Background } from "@shared/api";
-import { boolean, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  date,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { arrivalOrder, cascade, plainText, randomId, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);
@@ -18,20 +29,31 @@ export const people = pgTable(
   (table) => [plainText("plain_name", table.name)],
 );
 
-export const accounts = pgTable("users", {
-  id: uuid()
-    .primaryKey()
-    .references(() => people.id, cascade),
-  email: text().notNull().unique(),
-  /** True once a mailed link or code has been redeemed. */
-  emailProven: boolean().notNull().default(false),
-  passwordHash: text(),
-  nameLocked: boolean().notNull().default(false),
-  background: text().$type<Background>().notNull().default("default"),
-  christmasMode: boolean().notNull().default(false),
-  notifyEvents: boolean().notNull().default(true),
-  notifyActivity: boolean().notNull().default(true),
-});
+export const accounts = pgTable(
+  "users",
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => people.id, cascade),
+    email: text().notNull(),
+    /** True once a mailed link or code has been redeemed. */
+    emailProven: boolean().notNull().default(false),
+    /** The mailbox's owner said that this account is not theirs. The address then serves its password alone. */
+    emailDisowned: boolean().notNull().default(false),
+    passwordHash: text(),
+    nameLocked: boolean().notNull().default(false),
+    background: text().$type<Background>().notNull().default("default"),
+    christmasMode: boolean().notNull().default(false),
+    notifyEvents: boolean().notNull().default(true),
+    notifyActivity: boolean().notNull().default(true),
+  },
+  (table) => [
+    index().on(table.email),
+    uniqueIndex("users_email_holder")
+      .on(table.email)
+      .where(sql`not ${table.emailDisowned}`),
+  ],
+);
 
 export const children = pgTable("children", {
   id: uuid()

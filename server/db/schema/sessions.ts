@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { cascade, instant, randomId } from "./columns";
 import { accounts } from "./people";
 
@@ -26,6 +26,12 @@ export const signInLinks = pgTable(
     email: text().notNull(),
     codeHash: text().notNull(),
     codeTries: integer().notNull().default(0),
+    /** Sent to confirm an account's address, and not because someone needs a way in. */
+    confirmsEmail: boolean().notNull().default(false),
+    /** The invitation that was open when the mail was asked for. */
+    inviteCode: text(),
+    /** The digest of the `Idempotency-Key` that spent the link. Only that request may be repeated. */
+    spentBy: text(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.email)],
