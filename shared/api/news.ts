@@ -30,6 +30,15 @@ export interface ActivityPage {
   nextCursor: string | null;
 }
 
+export const CHANGEABLE_FIELDS = ["title", "url", "note", "priceText", "photo"] as const;
+
+/** One field of a claimed wish, before and after an edit. For the photo, both are null. */
+export interface WishChange {
+  field: (typeof CHANGEABLE_FIELDS)[number];
+  was: string | null;
+  now: string | null;
+}
+
 export interface Notice {
   id: string;
   kind: NoticeKind;

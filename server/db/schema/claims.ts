@@ -1,9 +1,9 @@
 import { CLAIM_STATUSES } from "@shared/api";
 import { sql } from "drizzle-orm";
-import { boolean, check, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { arrivalOrder, cascade, stamp } from "./columns";
+import { boolean, check, foreignKey, index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
 import { items } from "./items";
-import { accounts } from "./people";
+import { accounts, people } from "./people";
 
 export const claimStatus = pgEnum("claim_status", CLAIM_STATUSES);
 
@@ -40,5 +40,34 @@ export const claims = pgTable(
     index().on(table.claimerId),
     index().on(table.ownerId, table.isCommon),
     check("kept_together", sql`(${table.keptTitle} is null) = (${table.keptRecipient} is null)`),
+  ],
+);
+
+/**
+ * A giver's own record of a gift that they purchased or gave. It is written when they do, so that nothing
+ * which later deletes the claim has to remember it. Only `server/visibility` may touch this table too.
+ */
+export const purchases = pgTable(
+  "purchases",
+  {
+    id: randomId(),
+    giverId: uuid()
+      .notNull()
+      .references(() => accounts.id, cascade),
+    /** Null once the claim is gone. */
+    itemId: uuid().references(() => claims.itemId, setNull),
+    /** Both are null once the recipient is deleted. */
+    recipientId: uuid().references(() => people.id, setNull),
+    recipientName: text(),
+    /** As it was when bought. */
+    title: text().notNull(),
+    given: boolean().notNull(),
+    createdAt: stamp(),
+    seq: arrivalOrder(),
+  },
+  (table) => [
+    unique("purchases_one_per_giver").on(table.itemId, table.giverId),
+    index().on(table.giverId),
+    index().on(table.recipientId),
   ],
 );

@@ -1,6 +1,6 @@
-import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
+import { ACTIVITY_KINDS, type NoticeKind, type WishChange } from "@shared/api";
 import { sql } from "drizzle-orm";
-import { boolean, foreignKey, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, foreignKey, index, jsonb, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { items } from "./items";
@@ -50,6 +50,10 @@ export const notices = pgTable(
     listOwnerId: uuid().references(() => people.id, setNull),
     /** Set on `item_added`, which shows only while that wish is in sight. */
     itemId: uuid().references(() => items.id, cascade),
+    /** Set on `claimed_item_changed`. */
+    changes: jsonb().$type<WishChange[]>(),
+    /** Set on `nudged`, whose message holds the sender's name and so goes with their account. */
+    senderId: uuid().references(() => accounts.id, cascade),
     read: boolean().notNull().default(false),
     createdAt: stamp(),
     seq: arrivalOrder(),
@@ -60,6 +64,9 @@ export const notices = pgTable(
       .on(table.userId)
       .where(sql`not ${table.read}`),
     index().on(table.listOwnerId),
+    index()
+      .on(table.senderId)
+      .where(sql`${table.senderId} is not null`),
     index().on(table.itemId),
   ],
 );
