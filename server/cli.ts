@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { constants } from "node:os";
 import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { version } from "../package.json";
@@ -50,6 +51,9 @@ async function serve(settings: Settings): Promise<void> {
 
 async function transfer(direction: "backup" | "restore", file: string, settings: Settings): Promise<void> {
   const move = direction === "backup" ? writeBackup : restoreBackup;
+  // Left to Node, a signal would skip the exit handler that removes an unfinished backup.
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const)
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
   await move(locateDatabase(settings), file, createLog(settings.logLevel));
   console.log(direction === "backup" ? `Backed up to ${file}` : `Restored from ${file}`);
 }

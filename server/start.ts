@@ -8,7 +8,10 @@ export async function startServer(
   location: DatabaseLocation = locateDatabase(settings),
   log: Log = createLog(settings.logLevel),
 ): Promise<RunningServer> {
-  // Each takes about half a second, and the embedded database starts in a thread of its own.
-  const [database, { serveOn }] = await Promise.all([openDatabase(location, log), import("./serve")]);
+  const loading = import("./serve");
+  // The embedded database starts meanwhile, in its own thread. A connection to PostgreSQL is made on this one, and
+  // on a slow machine would time out while the code loads.
+  if (location.kind === "postgres") await loading;
+  const [database, { serveOn }] = await Promise.all([openDatabase(location, log), loading]);
   return serveOn(database, settings, log);
 }

@@ -10,6 +10,9 @@ export class EngineStopped extends Error {
   }
 }
 
+/** A write waited too long for its turn, and was not started. */
+export class DatabaseBusy extends Error {}
+
 /** disk_full, and the same from the file system. */
 const NO_ROOM = /^(53100|ENOSPC|EDQUOT)$/;
 /** Connection exceptions, shutdowns and restarts, too many connections, and a demoted primary. */
@@ -25,7 +28,7 @@ export function outageOf(error: unknown): Outage | null {
   if (!(error instanceof Error)) return null;
   const code = "code" in error ? String(error.code) : "";
   if (NO_ROOM.test(code)) return "storage";
-  if (error instanceof EngineStopped) return "database";
+  if (error instanceof EngineStopped || error instanceof DatabaseBusy) return "database";
   if (SERVER_AWAY.test(code) || NETWORK_DOWN.test(code) || DRIVER_GAVE_UP.test(error.message))
     return "database";
   return outageOf(error.cause);

@@ -24,7 +24,7 @@ export const invalidField = (field: string, message: string): HttpError =>
 export const limitReached = (holder: string, limit: number, things: string): HttpError =>
   new HttpError("LIMIT_REACHED", `${holder} can have at most ${limit.toLocaleString("en")} ${things}.`);
 
-/** The first row of a lookup that the caller's sight has filtered. */
+/** The first row of a lookup that is already limited to what the caller may see. */
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();
   return row;

@@ -1,9 +1,8 @@
-import { once } from "node:events";
 import type { Server as HttpServer } from "node:http";
 import type { ChangeKey, ErrorCode, LiveMessages } from "@shared/api";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Pool } from "pg";
 import { Server } from "socket.io";
+import { relayThroughPostgres } from "./live-relay";
 import type { Log } from "./log";
 
 export interface Live {
@@ -22,34 +21,26 @@ interface LiveOptions {
   log: Log;
 }
 
-const refusal = (code: ErrorCode): Error => new Error(code);
+const handshakeError = (code: ErrorCode): Error => new Error(code);
 
 export async function openLive({ identify, sharedPool, log }: LiveOptions): Promise<Live> {
   const io = new Server<Record<string, never>, LiveMessages>({
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
-  if (sharedPool) {
-    const lent = once(sharedPool, "acquire");
-    io.adapter(
-      createAdapter(sharedPool, { errorHandler: (error) => log.warn({ error }, "A signal was not relayed") }),
-    );
-    // Until its LISTEN is answered the adapter misses signals, and if closed it keeps the connection for ever.
-    const [listening] = await lent;
-    await once(listening, "drain");
-  }
+  const stopRelay = sharedPool && (await relayThroughPostgres(io, sharedPool, log));
 
   io.use((socket, next) => {
     const { token } = socket.handshake.auth;
-    if (typeof token !== "string") return next(refusal("UNAUTHENTICATED"));
+    if (typeof token !== "string") return next(handshakeError("UNAUTHENTICATED"));
     identify(token).then(
       (session) => {
-        if (!session) return next(refusal("UNAUTHENTICATED"));
+        if (!session) return next(handshakeError("UNAUTHENTICATED"));
         // Rooms are named by user id and by session id; both are random, so they cannot collide.
         void socket.join([session.userId, session.sessionId]);
         next();
       },
-      () => next(refusal("UNAVAILABLE")),
+      () => next(handshakeError("UNAVAILABLE")),
     );
   });
 
@@ -78,6 +69,9 @@ export async function openLive({ identify, sharedPool, log }: LiveOptions): Prom
       // To Socket.IO, no rooms means everyone.
       if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
     },
-    close: async () => (io.httpServer ? io.close() : io.sockets.adapter.close()),
+    async close() {
+      stopRelay?.();
+      await (io.httpServer ? io.close() : io.sockets.adapter.close());
+    },
   };
 }

@@ -14,7 +14,7 @@ const refersToDeletedRow = (error: unknown): boolean =>
 const isBadAddress = (error: unknown): boolean =>
   error instanceof Error && "status" in error && Number(error.status) < 500;
 
-function asRefusal(error: unknown, { log, storage }: Backend, route?: string): HttpError {
+function asHttpError(error: unknown, { log, storage }: Backend, route?: string): HttpError {
   if (error instanceof HttpError) return error;
   if (isBadAddress(error) || refersToDeletedRow(error)) return notFound();
 
@@ -32,7 +32,7 @@ export const answerErrors =
   (backend: Backend): ErrorRequestHandler =>
   // Express knows an error handler by its four parameters.
   (error: unknown, request, response, _next) => {
-    const { code, message, details } = asRefusal(error, backend, request.route?.path);
+    const { code, message, details } = asHttpError(error, backend, request.route?.path);
     if (response.headersSent) return void response.destroy();
     const reply: ErrorReply = { error: { code, message, details } };
     response.status(ERROR_STATUS[code]).json(reply);

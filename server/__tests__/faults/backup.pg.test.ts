@@ -10,7 +10,7 @@ import { openDatabase } from "@/server/db/open";
 import { blankPostgres } from "./rig/databases";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { eventually, quiet, scratchFolder } from "./rig/scratch";
-import { locationOf, newPlace, serve, type Place } from "./rig/server-process";
+import { Command, locationOf, newPlace, serve, type Place } from "./rig/server-process";
 
 const onPostgres = async (): Promise<Place> => newPlace({ DATABASE_URL: await blankPostgres() });
 
@@ -78,4 +78,20 @@ it("keeps the earlier file when a backup fails half-way", async () => {
 
   assert.equal(readFileSync(file, "utf8"), "the good backup");
   assert.deepEqual(readdirSync(folder), ["family.backup"]);
+});
+
+it("leaves no unfinished file after Ctrl+C, and clears up after a backup that was killed", async (t) => {
+  const place = await onPostgres();
+  await (await openDatabase(locationOf(place), quiet)).close();
+  const folder = scratchFolder();
+  writeFileSync(join(folder, "family.backup.0123abcd.unfinished"), "killed");
+  writeFileSync(join(folder, "other.backup.0123abcd.unfinished"), "not ours");
+
+  const holder = await lockUsers(place);
+  t.after(() => holder.end());
+  const backup = new Command(t, place, ["backup", join(folder, "family.backup")]);
+  await untilHeldUp(place);
+  assert.equal(readdirSync(folder).length, 2);
+  assert.equal((await backup.stop("SIGINT")).exitCode, 130);
+  assert.deepEqual(readdirSync(folder), ["other.backup.0123abcd.unfinished"]);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { rename, rm } from "node:fs/promises";
+import { createWriteStream, rmSync } from "node:fs";
+import { readdir, rename, rm } from "node:fs/promises";
+import { basename, dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
 import { escapeIdentifier, type ClientBase } from "pg";
@@ -50,13 +51,26 @@ async function* backupLines(client: ClientBase): AsyncGenerator<string> {
   yield asLines([...(await listUsedSequences(client)), { end: true }]);
 }
 
+const UNFINISHED_SUFFIX = /\.[0-9a-f]{8}\.unfinished$/;
+
+/** Those of earlier backups to this file that were killed outright. */
+async function removeUnfinished(file: string): Promise<void> {
+  const folder = dirname(file);
+  for (const name of await readdir(folder))
+    if (UNFINISHED_SUFFIX.test(name) && name.replace(UNFINISHED_SUFFIX, "") === basename(file))
+      await rm(join(folder, name), { force: true });
+}
+
 /** Writes one snapshot of the database as it is, without migrating it. `file` is replaced only by a whole backup. */
 export async function writeBackup(location: DatabaseLocation, file: string, log: Log): Promise<void> {
   // Otherwise a mistyped DATA_DIR would put an empty backup in the place of a good one.
   if (location.kind === "embedded" && !holdsDatabase(location.folder)) throw nothingAt(location.folder);
   const { pool, close } = await connectTo(location, log);
   const unfinished = `${file}.${randomUUID().slice(0, 8)}.unfinished`;
+  const discard = (): void => rmSync(unfinished, { force: true });
+  process.once("exit", discard);
   try {
+    await removeUnfinished(file);
     await withTransaction(pool, BEGIN_SNAPSHOT, (client) =>
       pipeline(
         backupLines(client),
@@ -66,9 +80,10 @@ export async function writeBackup(location: DatabaseLocation, file: string, log:
     );
     await rename(unfinished, file);
   } catch (error) {
-    await rm(unfinished, { force: true });
+    discard();
     throw asSetupError(error, `Cannot back up to ${file}`);
   } finally {
+    process.off("exit", discard);
     await close();
   }
 }
