@@ -1,5 +1,5 @@
 // What becomes of a request that is under way when the session on the device changes.
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { beginSession } from "@/lib/session/sessionLifecycle";
 import { expect, person, test, type Actor } from "./support";
 import { detour } from "./support/network";
@@ -22,24 +22,26 @@ const replaceSession = (who: Actor): Promise<void> =>
 test("the reply is kept when the same person has signed in afresh", async () => {
   const ann = await signedIn("Ann");
   meanwhile("PATCH /me", () => signIn(ann));
-  await expect(http.patch("/me", { displayName: "Annie" })).resolves.toMatchObject({ displayName: "Annie" });
+  await expect(callApi("PATCH /me", { body: { displayName: "Annie" } })).resolves.toMatchObject({
+    displayName: "Annie",
+  });
 });
 
 test("a read that their old session can no longer make is made with the new one", async () => {
   const ann = await signedIn("Ann");
   meanwhile("GET /me", () => replaceSession(ann));
-  await expect(http.get("/me")).resolves.toMatchObject({ id: ann.id });
+  await expect(callApi("GET /me")).resolves.toMatchObject({ id: ann.id });
 });
 
 test("a write is not, so a late sign-out leaves the new session alone", async () => {
   const ann = await signedIn("Ann");
   meanwhile("POST /auth/sign-out", () => replaceSession(ann));
-  await expect(http.post("/auth/sign-out")).rejects.toMatchObject({ code: "UNAUTHENTICATED" });
-  await expect(http.get("/me")).resolves.toMatchObject({ id: ann.id });
+  await expect(callApi("POST /auth/sign-out")).rejects.toMatchObject({ code: "UNAUTHENTICATED" });
+  await expect(callApi("GET /me")).resolves.toMatchObject({ id: ann.id });
 });
 
 test("the reply is dropped when someone else has signed in", async () => {
   const [, bo] = await Promise.all([signedIn("Ann"), person("Bo")]);
   meanwhile("GET /claims", () => signIn(bo));
-  await expect(http.get("/claims")).rejects.toMatchObject({ code: "CANCELLED" });
+  await expect(callApi("GET /claims")).rejects.toMatchObject({ code: "CANCELLED" });
 });

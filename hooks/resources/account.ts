@@ -1,7 +1,15 @@
-import type { Credentials, Health, LinkProof, Me, MeChanges, PasswordChange, SignedIn } from "@shared/api";
+import {
+  CHANGES,
+  type Credentials,
+  type Health,
+  type LinkProof,
+  type Me,
+  type MeChanges,
+  type PasswordChange,
+  type SignedIn,
+} from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
-import { photoForm } from "@/lib/api/photoForm";
+import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { meQuery, storeMe } from "@/lib/session/meQuery";
@@ -11,30 +19,33 @@ import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import { useUndoChain } from "../mutations/useUndoChain";
 
 export function useHealth(): UseQueryResult<Health> {
-  return useQuery({ queryKey: ["health"], queryFn: ({ signal }) => http.get<Health>("/health", { signal }) });
+  return useQuery({ queryKey: ["health"], queryFn: ({ signal }) => callApi("GET /health", { signal }) });
 }
 
 export function useSignUp(): ApiMutation<Credentials, SignedIn> {
   return useApiMutation({
-    request: (credentials: Credentials, key) => http.create<SignedIn>("/auth/sign-up", credentials, key),
+    request: (credentials: Credentials, key) =>
+      callApi("POST /auth/sign-up", { body: credentials, idempotencyKey: key }),
     onDone: beginSession,
   });
 }
 
 export function useSignIn(): ApiMutation<Credentials, SignedIn> {
   return useApiMutation({
-    request: (credentials: Credentials) => http.post<SignedIn>("/auth/sign-in", credentials),
+    request: (credentials: Credentials) => callApi("POST /auth/sign-in", { body: credentials }),
     onDone: beginSession,
   });
 }
 
 export function useMailSignInLink(): ApiMutation<string> {
-  return useApiMutation({ request: (email: string) => http.post("/auth/magic-link", { email }) });
+  return useApiMutation({
+    request: (email: string) => callApi("POST /auth/magic-link", { body: { email } }),
+  });
 }
 
 export function useRedeemSignInLink(): ApiMutation<LinkProof, SignedIn> {
   return useApiMutation({
-    request: (proof: LinkProof) => http.post<SignedIn>("/auth/magic-link/redeem", proof),
+    request: (proof: LinkProof) => callApi("POST /auth/magic-link/redeem", { body: proof }),
     onDone: async (signedIn) => {
       await beginSession(signedIn);
       passwordOffer.set(!signedIn.user.hasPassword);
@@ -44,20 +55,20 @@ export function useRedeemSignInLink(): ApiMutation<LinkProof, SignedIn> {
 
 /** The device forgets the account at once. The server is told if it can be reached. */
 export function signOutHere(): Promise<void> {
-  if (activeAccount.get()) http.post("/auth/sign-out").catch(() => undefined);
+  if (activeAccount.get()) callApi("POST /auth/sign-out").catch(() => undefined);
   forgetArrival();
   return endSession();
 }
 
 export function useDeleteAccount(): ApiMutation<void> {
-  return useApiMutation({ request: () => endSessionBy(http.delete("/me").then(forgetArrival)) });
+  return useApiMutation({ request: () => endSessionBy(callApi("DELETE /me").then(forgetArrival)) });
 }
 
 export function useChangeMe(): ApiMutation<MeChanges, Me> {
   return useApiMutation({
-    request: (changes: MeChanges) => http.patch<Me>("/me", changes),
+    request: (changes: MeChanges) => callApi("PATCH /me", { body: changes }),
     onDone: storeMe,
-    changes: ({ displayName }) => (displayName ? ["groups", "lists", "children", "events", "activity"] : []),
+    changes: ({ displayName }) => (displayName ? CHANGES.ownPerson : []),
   });
 }
 
@@ -78,25 +89,25 @@ function showSettings(settings: Settings): () => void {
 export function useChangeSettings(): ApiMutation<Settings, Me> {
   const chain = useUndoChain();
   return useApiMutation({
-    request: (settings: Settings) => http.patch<Me>("/me", settings),
+    request: (settings: Settings) => callApi("PATCH /me", { body: settings }),
     optimistic: (settings) => chain(Object.keys(settings).join(), showSettings(settings)),
-    changes: ["me"],
+    changes: CHANGES.me,
   });
 }
 
 export function useChangePassword(): ApiMutation<PasswordChange> {
   return useApiMutation({
-    request: (change: PasswordChange) => http.put("/me/password", change),
-    changes: ["me"],
+    request: (change: PasswordChange) => callApi("PUT /me/password", { body: change }),
+    changes: CHANGES.me,
   });
 }
 
 /** Takes the `uri` from `choosePhoto`, or null to remove the avatar. */
 export function useChangeAvatar(): ApiMutation<string | null, Me> {
   return useApiMutation({
-    request: async (uri: string | null) =>
-      uri ? http.upload<Me>("/me/avatar", await photoForm(uri)) : http.delete<Me>("/me/avatar"),
+    request: (uri: string | null) =>
+      uri ? callApi("PUT /me/avatar", { photo: uri }) : callApi("DELETE /me/avatar"),
     onDone: storeMe,
-    changes: ["groups", "lists", "children"],
+    changes: CHANGES.ownPerson,
   });
 }

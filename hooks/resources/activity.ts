@@ -1,6 +1,6 @@
-import type { ActivityEntry, ActivityPage } from "@shared/api";
+import type { ActivityEntry } from "@shared/api";
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import type { Feed } from "../ui/useOlderPage";
 
 interface GroupFeed extends Feed {
@@ -12,8 +12,8 @@ export function useActivity(groupId: string): UseInfiniteQueryResult<GroupFeed> 
   return useInfiniteQuery({
     queryKey: ["activity", groupId],
     queryFn: ({ pageParam, signal }) =>
-      http.get<ActivityPage>(`/groups/${groupId}/activity`, { params: { cursor: pageParam }, signal }),
-    initialPageParam: null as string | null,
+      callApi("GET /groups/:id/activity", { params: { id: groupId }, query: { cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => ({ entries: pages.flatMap((page) => page.entries), pageCount: pages.length }),
   });

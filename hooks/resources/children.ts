@@ -1,8 +1,7 @@
-import type { Child, ChildInput, ChildrenReply } from "@shared/api";
+import { CHANGES, type Child, type ChildInput } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
-import { MEMBERSHIP_CHANGES } from "./groups";
 
 interface ParentRef {
   childId: string;
@@ -12,41 +11,44 @@ interface ParentRef {
 export function useChildren(): UseQueryResult<Child[]> {
   return useQuery({
     queryKey: ["children"],
-    queryFn: async ({ signal }) => (await http.get<ChildrenReply>("/children", { signal })).children,
+    queryFn: async ({ signal }) => (await callApi("GET /children", { signal })).children,
   });
 }
 
 export function useAddChild(): ApiMutation<ChildInput, Child> {
   return useApiMutation({
-    request: (child: ChildInput, key) => http.create<Child>("/children", child, key),
-    changes: ["children", "groups", "people", "activity"],
+    request: (child: ChildInput, key) => callApi("POST /children", { body: child, idempotencyKey: key }),
+    changes: CHANGES.membership,
   });
 }
 
 export function useEditChild(): ApiMutation<Partial<ChildInput> & { childId: string }, Child> {
   return useApiMutation({
-    request: ({ childId, ...changes }) => http.patch<Child>(`/children/${childId}`, changes),
-    changes: MEMBERSHIP_CHANGES,
+    request: ({ childId, ...changes }) =>
+      callApi("PATCH /children/:id", { params: { id: childId }, body: changes }),
+    changes: CHANGES.membership,
   });
 }
 
 export function useDeleteChild(): ApiMutation<string> {
   return useApiMutation({
-    request: (childId: string) => http.delete(`/children/${childId}`),
-    changes: MEMBERSHIP_CHANGES,
+    request: (childId: string) => callApi("DELETE /children/:id", { params: { id: childId } }),
+    changes: CHANGES.membership,
   });
 }
 
 export function useAddParent(): ApiMutation<ParentRef> {
   return useApiMutation({
-    request: ({ childId, userId }) => http.put(`/children/${childId}/parents/${userId}`),
-    changes: ["children", "groups"],
+    request: ({ childId, userId }) =>
+      callApi("PUT /children/:id/parents/:userId", { params: { id: childId, userId } }),
+    changes: CHANGES.membership,
   });
 }
 
 export function useRemoveParent(): ApiMutation<ParentRef> {
   return useApiMutation({
-    request: ({ childId, userId }) => http.delete(`/children/${childId}/parents/${userId}`),
-    changes: MEMBERSHIP_CHANGES,
+    request: ({ childId, userId }) =>
+      callApi("DELETE /children/:id/parents/:userId", { params: { id: childId, userId } }),
+    changes: CHANGES.membership,
   });
 }

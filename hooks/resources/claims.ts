@@ -1,11 +1,11 @@
-import { isGiverList, type Claim, type ClaimChanges, type ClaimsReply, type MyClaim } from "@shared/api";
+import { CHANGES, isGiverList, type Claim, type ClaimChanges, type MyClaim } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { successHaptic } from "@/lib/device/haptics";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import { useUndoChain } from "../mutations/useUndoChain";
-import { editCachedList, listChanges } from "./lists";
+import { editCachedList } from "./lists";
 import type { WishRef } from "./wishes";
 
 const CLAIMS_KEY = ["claims"];
@@ -13,7 +13,7 @@ const CLAIMS_KEY = ["claims"];
 export function useMyClaims(): UseQueryResult<MyClaim[]> {
   return useQuery({
     queryKey: CLAIMS_KEY,
-    queryFn: async ({ signal }) => (await http.get<ClaimsReply>("/claims", { signal })).claims,
+    queryFn: async ({ signal }) => (await callApi("GET /claims", { signal })).claims,
   });
 }
 
@@ -60,12 +60,13 @@ function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & C
 export function useClaimWish(): ApiMutation<WishRef & { anonymous: boolean }, Claim> {
   return useApiMutation({
     // No idempotency key: repeating one's own claim already changes nothing.
-    request: ({ itemId, anonymous }) => http.post<Claim>(`/items/${itemId}/claim`, { anonymous }),
+    request: ({ itemId, anonymous }) =>
+      callApi("POST /items/:id/claim", { params: { id: itemId }, body: { anonymous } }),
     onDone: (claim, wish) => {
       editClaimOnList(wish, () => claim);
       successHaptic();
     },
-    changes: ({ ownerId }) => listChanges(ownerId),
+    changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
   });
 }
 
@@ -74,19 +75,19 @@ export function useChangeClaim(): ApiMutation<WishRef & ClaimChanges, Claim> {
   const chain = useUndoChain();
   return useApiMutation({
     request: ({ itemId, status, anonymous, changeSeen }) =>
-      http.patch<Claim>(`/items/${itemId}/claim`, { status, anonymous, changeSeen }),
+      callApi("PATCH /items/:id/claim", { params: { id: itemId }, body: { status, anonymous, changeSeen } }),
     optimistic: (change) => chain(change.itemId, showClaimChange(change)),
-    changes: ({ ownerId }) => listChanges(ownerId),
+    changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
   });
 }
 
 export function useUnclaimWish(): ApiMutation<WishRef> {
   return useApiMutation({
-    request: ({ itemId }) => http.delete(`/items/${itemId}/claim`),
+    request: ({ itemId }) => callApi("DELETE /items/:id/claim", { params: { id: itemId } }),
     onDone: (_, wish) => {
       editClaimOnList(wish, () => null);
       editMyClaims((rows) => rows.filter((row) => row.item.id !== wish.itemId));
     },
-    changes: ({ ownerId }) => listChanges(ownerId),
+    changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
   });
 }

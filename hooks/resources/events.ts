@@ -1,35 +1,33 @@
-import type { ChangeKey, EventsReply, GroupEvent, GroupEventInput } from "@shared/api";
+import { CHANGES, type GroupEvent, type GroupEventInput } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
-
-// A group's card shows its next event.
-const OCCASION_CHANGES: ChangeKey[] = ["events", "groups"];
 
 export function useGroupEvents(): UseQueryResult<GroupEvent[]> {
   return useQuery({
     queryKey: ["events"],
-    queryFn: async ({ signal }) => (await http.get<EventsReply>("/events", { signal })).events,
+    queryFn: async ({ signal }) => (await callApi("GET /events", { signal })).events,
   });
 }
 
 export function useAddEvent(): ApiMutation<GroupEventInput, GroupEvent> {
   return useApiMutation({
-    request: (event: GroupEventInput, key) => http.create<GroupEvent>("/events", event, key),
-    changes: OCCASION_CHANGES,
+    request: (event: GroupEventInput, key) => callApi("POST /events", { body: event, idempotencyKey: key }),
+    changes: CHANGES.event,
   });
 }
 
 export function useEditEvent(): ApiMutation<Partial<GroupEventInput> & { eventId: string }, GroupEvent> {
   return useApiMutation({
-    request: ({ eventId, ...changes }) => http.patch<GroupEvent>(`/events/${eventId}`, changes),
-    changes: OCCASION_CHANGES,
+    request: ({ eventId, ...changes }) =>
+      callApi("PATCH /events/:id", { params: { id: eventId }, body: changes }),
+    changes: CHANGES.event,
   });
 }
 
 export function useDeleteEvent(): ApiMutation<string> {
   return useApiMutation({
-    request: (eventId: string) => http.delete(`/events/${eventId}`),
-    changes: OCCASION_CHANGES,
+    request: (eventId: string) => callApi("DELETE /events/:id", { params: { id: eventId } }),
+    changes: CHANGES.event,
   });
 }

@@ -1,12 +1,11 @@
-import type {
-  ChangeKey,
-  Group,
-  GroupOverview,
-  GroupsReply,
-  Invitation,
-  JoinRequest,
-  NewGroup,
-  Role,
+import {
+  CHANGES,
+  type Group,
+  type GroupOverview,
+  type Invitation,
+  type JoinRequest,
+  type NewGroup,
+  type Role,
 } from "@shared/api";
 import {
   skipToken,
@@ -15,24 +14,12 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import { localToday } from "../ui/useToday";
 
 const groupKey = (groupId: string | undefined): QueryKey => ["groups", "one", groupId];
-
-/** Who is in which group decides nearly everything that a person sees. */
-export const MEMBERSHIP_CHANGES: ChangeKey[] = [
-  "groups",
-  "people",
-  "children",
-  "lists",
-  "claims",
-  "events",
-  "activity",
-  "notices",
-];
 
 function storeGroup(group: Group): void {
   appQueryClient.setQueryData(groupKey(group.id), group);
@@ -43,13 +30,15 @@ export function useGroups(): UseQueryResult<GroupOverview[]> {
     // Today is not in the key, or yesterday's copy would be no use offline.
     queryKey: ["groups", "overview"],
     queryFn: async ({ signal }) =>
-      (await http.get<GroupsReply>("/groups", { params: { today: localToday() }, signal })).groups,
+      (await callApi("GET /groups", { query: { today: localToday() }, signal })).groups,
   });
 }
 
 export const groupQuery = (groupId: string | undefined): UseQueryOptions<Group> => ({
   queryKey: groupKey(groupId),
-  queryFn: groupId ? ({ signal }) => http.get<Group>(`/groups/${groupId}`, { signal }) : skipToken,
+  queryFn: groupId
+    ? ({ signal }) => callApi("GET /groups/:id", { params: { id: groupId }, signal })
+    : skipToken,
 });
 
 export function useGroup(groupId: string | undefined): UseQueryResult<Group> {
@@ -58,50 +47,56 @@ export function useGroup(groupId: string | undefined): UseQueryResult<Group> {
 
 export function useCreateGroup(): ApiMutation<NewGroup, Group> {
   return useApiMutation({
-    request: (group: NewGroup, key) => http.create<Group>("/groups", group, key),
+    request: (group: NewGroup, key) => callApi("POST /groups", { body: group, idempotencyKey: key }),
     onDone: storeGroup,
-    changes: ["groups", "people", "children"],
+    changes: CHANGES.membership,
   });
 }
 
 export function useJoinGroup(): ApiMutation<JoinRequest, Group> {
   return useApiMutation({
-    request: (join: JoinRequest, key) => http.create<Group>("/groups/join", join, key),
+    request: (join: JoinRequest, key) => callApi("POST /groups/join", { body: join, idempotencyKey: key }),
     onDone: storeGroup,
-    changes: MEMBERSHIP_CHANGES,
+    changes: CHANGES.membership,
   });
 }
 
 export function useRenameGroup(groupId: string): ApiMutation<string, Group> {
   return useApiMutation({
-    request: (name: string) => http.patch<Group>(`/groups/${groupId}`, { name }),
+    request: (name: string) => callApi("PATCH /groups/:id", { params: { id: groupId }, body: { name } }),
     onDone: storeGroup,
-    changes: ["groups", "events"],
+    changes: CHANGES.group,
   });
 }
 
 export function useDeleteGroup(groupId: string): ApiMutation<void> {
-  return useApiMutation({ request: () => http.delete(`/groups/${groupId}`), changes: MEMBERSHIP_CHANGES });
+  return useApiMutation({
+    request: () => callApi("DELETE /groups/:id", { params: { id: groupId } }),
+    changes: CHANGES.membership,
+  });
 }
 
 export function useRegenerateInvite(groupId: string): ApiMutation<void, Invitation> {
   return useApiMutation<void, Invitation>({
-    request: (_, key) => http.create(`/groups/${groupId}/invite-code`, {}, key),
-    changes: ["groups"],
+    request: (_, key) =>
+      callApi("POST /groups/:id/invite-code", { params: { id: groupId }, idempotencyKey: key }),
+    changes: CHANGES.inviteCode,
   });
 }
 
 export function useChangeRole(groupId: string): ApiMutation<{ userId: string; role: Role }> {
   return useApiMutation({
-    request: ({ userId, role }) => http.patch(`/groups/${groupId}/members/${userId}`, { role }),
-    changes: ["groups", "events"],
+    request: ({ userId, role }) =>
+      callApi("PATCH /groups/:id/members/:userId", { params: { id: groupId, userId }, body: { role } }),
+    changes: CHANGES.group,
   });
 }
 
 /** Takes a user's id. Removing oneself is leaving. */
 export function useRemoveMember(groupId: string): ApiMutation<string> {
   return useApiMutation({
-    request: (userId: string) => http.delete(`/groups/${groupId}/members/${userId}`),
-    changes: MEMBERSHIP_CHANGES,
+    request: (userId: string) =>
+      callApi("DELETE /groups/:id/members/:userId", { params: { id: groupId, userId } }),
+    changes: CHANGES.membership,
   });
 }

@@ -1,4 +1,4 @@
-import { listKey, type ChangeKey, type ReceivedReply, type Wish, type WishList } from "@shared/api";
+import { CHANGES, type Wish, type WishList } from "@shared/api";
 import {
   skipToken,
   useQuery,
@@ -6,7 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { usePreferences } from "@/lib/session/preferences";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
@@ -17,9 +17,6 @@ export type ListView = "default" | "owner";
 
 const wishesKey = (ownerId: string | undefined): QueryKey => ["lists", ownerId, "wishes"];
 
-/** A list, and the counts and claims that follow from it. */
-export const listChanges = (ownerId: string): ChangeKey[] => [listKey(ownerId), "groups", "people", "claims"];
-
 /** For `useQuery`, or for fetching a list ahead with `appQueryClient.prefetchQuery`. */
 export const wishListQuery = (
   ownerId: string | undefined,
@@ -28,7 +25,11 @@ export const wishListQuery = (
   queryKey: [...wishesKey(ownerId), view],
   queryFn: ownerId
     ? ({ signal }) =>
-        http.get<WishList>(`/lists/${ownerId}`, { params: view === "owner" ? { view } : {}, signal })
+        callApi("GET /lists/:ownerId", {
+          params: { ownerId },
+          query: view === "owner" ? { view } : {},
+          signal,
+        })
     : skipToken,
 });
 
@@ -65,13 +66,14 @@ function putInOrder(ownerId: string, itemIds: string[]): void {
 /** Takes the wishes' ids in their new order. */
 export function useReorderWishes(ownerId: string): ApiMutation<string[]> {
   return useApiMutation({
-    request: (itemIds: string[]) => http.put(`/lists/${ownerId}/order`, { itemIds }),
+    request: (itemIds: string[]) =>
+      callApi("PUT /lists/:ownerId/order", { params: { ownerId }, body: { itemIds } }),
     optimistic: (itemIds) => {
       const before = cachedList(ownerId)?.items.map(({ id }) => id) ?? [];
       putInOrder(ownerId, itemIds);
       return () => putInOrder(ownerId, before);
     },
-    changes: [listKey(ownerId)],
+    changes: CHANGES.list(ownerId),
   });
 }
 
@@ -79,21 +81,23 @@ export function useReceivedWishes(ownerId: string): UseQueryResult<Wish[]> {
   return useQuery({
     queryKey: ["lists", ownerId, "received"],
     queryFn: async ({ signal }) =>
-      (await http.get<ReceivedReply>(`/lists/${ownerId}/received`, { signal })).items,
+      (await callApi("GET /lists/:ownerId/received", { params: { ownerId }, signal })).items,
   });
 }
 
 /** Takes the ids of several wishes. */
 export function useMarkReceived(ownerId: string): ApiMutation<string[]> {
   return useApiMutation({
-    request: (itemIds: string[]) => http.put(`/lists/${ownerId}/received`, { itemIds }),
-    changes: listChanges(ownerId),
+    request: (itemIds: string[]) =>
+      callApi("PUT /lists/:ownerId/received", { params: { ownerId }, body: { itemIds } }),
+    changes: CHANGES.ownWish(ownerId),
   });
 }
 
 /** Takes the id of a group shared with the list's owner. */
 export function useNudge(ownerId: string): ApiMutation<string> {
   return useApiMutation({
-    request: (groupId: string, key) => http.create<void>(`/lists/${ownerId}/nudge`, { groupId }, key),
+    request: (groupId: string, key) =>
+      callApi("POST /lists/:ownerId/nudge", { params: { ownerId }, body: { groupId }, idempotencyKey: key }),
   });
 }

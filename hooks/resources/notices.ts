@@ -1,6 +1,6 @@
-import type { Notice, NoticePage } from "@shared/api";
+import { CHANGES, type Notice } from "@shared/api";
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { http } from "@/lib/api/http";
+import { callApi } from "@/lib/api/client";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import type { Feed } from "../ui/useOlderPage";
 
@@ -13,9 +13,8 @@ export interface NoticeFeed extends Feed {
 export function useNotices(): UseInfiniteQueryResult<NoticeFeed> {
   return useInfiniteQuery({
     queryKey: ["notices"],
-    queryFn: ({ pageParam, signal }) =>
-      http.get<NoticePage>("/notices", { params: { cursor: pageParam }, signal }),
-    initialPageParam: null as string | null,
+    queryFn: ({ pageParam, signal }) => callApi("GET /notices", { query: { cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => ({
       notices: pages.flatMap((page) => page.notices),
@@ -28,7 +27,7 @@ export function useNotices(): UseInfiniteQueryResult<NoticeFeed> {
 /** Takes the id of the newest notice that was shown. */
 export function useMarkNoticesRead(): ApiMutation<string> {
   return useApiMutation({
-    request: (upToId: string) => http.put("/notices/read", { upToId }),
-    changes: ["notices"],
+    request: (upToId: string) => callApi("PUT /notices/read", { body: { upToId } }),
+    changes: CHANGES.notices,
   });
 }

@@ -1,8 +1,6 @@
-import type { ChangeKey, IdeaInput, Wish, WishInput } from "@shared/api";
-import { http } from "@/lib/api/http";
-import { photoForm } from "@/lib/api/photoForm";
+import { CHANGES, type ChangeKey, type IdeaInput, type Wish, type WishInput } from "@shared/api";
+import { callApi } from "@/lib/api/client";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
-import { listChanges } from "./lists";
 
 /** One wish or idea, and the list that it is on. */
 export interface WishRef {
@@ -10,40 +8,45 @@ export interface WishRef {
   itemId: string;
 }
 
-const wishChanges = ({ ownerId }: { ownerId: string }): ChangeKey[] => [...listChanges(ownerId), "activity"];
+const wishChanges = ({ ownerId }: { ownerId: string }): ChangeKey[] => CHANGES.ownWish(ownerId);
 
 export function useAddWish(): ApiMutation<WishInput & { ownerId: string }, Wish> {
   return useApiMutation({
-    request: ({ ownerId, ...wish }, key) => http.create<Wish>(`/lists/${ownerId}/items`, wish, key),
+    request: ({ ownerId, ...wish }, key) =>
+      callApi("POST /lists/:ownerId/items", { params: { ownerId }, body: wish, idempotencyKey: key }),
     changes: wishChanges,
   });
 }
 
 export function useAddIdea(): ApiMutation<IdeaInput & { ownerId: string }, Wish> {
   return useApiMutation({
-    request: ({ ownerId, ...idea }, key) => http.create<Wish>(`/lists/${ownerId}/ideas`, idea, key),
+    request: ({ ownerId, ...idea }, key) =>
+      callApi("POST /lists/:ownerId/ideas", { params: { ownerId }, body: idea, idempotencyKey: key }),
     changes: wishChanges,
   });
 }
 
 export function useEditWish(): ApiMutation<WishRef & { changes: Partial<WishInput> }, Wish> {
   return useApiMutation({
-    request: ({ itemId, changes }) => http.patch<Wish>(`/items/${itemId}`, changes),
+    request: ({ itemId, changes }) => callApi("PATCH /items/:id", { params: { id: itemId }, body: changes }),
     changes: wishChanges,
   });
 }
 
 export function useDeleteWish(): ApiMutation<WishRef> {
-  return useApiMutation({ request: ({ itemId }) => http.delete(`/items/${itemId}`), changes: wishChanges });
+  return useApiMutation({
+    request: ({ itemId }) => callApi("DELETE /items/:id", { params: { id: itemId } }),
+    changes: wishChanges,
+  });
 }
 
 /** Takes the `uri` from `choosePhoto`, or null to remove the photo. */
 export function useChangeWishPhoto(): ApiMutation<WishRef & { uri: string | null }, Wish> {
   return useApiMutation({
-    request: async ({ itemId, uri }) =>
+    request: ({ itemId, uri }) =>
       uri
-        ? http.upload<Wish>(`/items/${itemId}/photo`, await photoForm(uri))
-        : http.delete<Wish>(`/items/${itemId}/photo`),
+        ? callApi("PUT /items/:id/photo", { params: { id: itemId }, photo: uri })
+        : callApi("DELETE /items/:id/photo", { params: { id: itemId } }),
     changes: wishChanges,
   });
 }
@@ -52,7 +55,9 @@ export function useChangeWishPhoto(): ApiMutation<WishRef & { uri: string | null
 export function useSetReceived(): ApiMutation<WishRef & { received: boolean }> {
   return useApiMutation({
     request: ({ itemId, received }) =>
-      received ? http.put(`/items/${itemId}/received`) : http.delete(`/items/${itemId}/received`),
+      received
+        ? callApi("PUT /items/:id/received", { params: { id: itemId } })
+        : callApi("DELETE /items/:id/received", { params: { id: itemId } }),
     changes: wishChanges,
   });
 }

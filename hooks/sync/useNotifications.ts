@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useMe } from "@/context/session";
+import { callApi } from "@/lib/api/client";
 import { useIsOffline } from "@/lib/api/connectivity";
-import { http } from "@/lib/api/http";
 import { reportError } from "@/lib/device/crashReports";
 import { announce } from "@/lib/push/announce";
 import { remindOf } from "@/lib/push/remind";
@@ -17,7 +17,7 @@ import { askToNotify, useNotificationPermission } from "./notificationPermission
 
 async function registerDevice(): Promise<void> {
   const pushToken = await pushService.register();
-  if (pushToken) await http.patch("/me", { pushToken });
+  if (pushToken) await callApi("PATCH /me", { body: { pushToken } });
 }
 
 /** The server keeps a token for each session. */

@@ -3,8 +3,8 @@ import { addNetworkStateListener } from "expo-network";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { showToast } from "../ui/toast";
+import { callApi } from "./client";
 import { localFailure } from "./failure";
-import { http } from "./http";
 
 const PROBE_EVERY_MS = 3000;
 
@@ -14,7 +14,7 @@ let probing = false;
 export async function probeServer(): Promise<void> {
   if (probing) return;
   probing = true;
-  await http.get("/health").catch(() => undefined);
+  await callApi("GET /health").catch(() => undefined);
   probing = false;
 }
 

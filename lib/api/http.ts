@@ -38,7 +38,8 @@ function bodyOf({ status, data }: AxiosResponse<unknown>): unknown {
     : localFailure("BAD_REPLY");
 }
 
-async function callServer<T>(config: AxiosRequestConfig): Promise<T> {
+/** Sends a request as the signed-in person, to a path below `/api`. Call it through `callApi`. */
+export async function callServer(config: AxiosRequestConfig): Promise<unknown> {
   if (config.method !== "GET" && !onlineManager.isOnline()) throw localFailure("OFFLINE");
   const sender = activeAccount.get();
   const response = await exchange({
@@ -50,7 +51,7 @@ async function callServer<T>(config: AxiosRequestConfig): Promise<T> {
   // A reply that outlived a sign-out must not reach the next person's screen or cache.
   if (sender && sender.userId !== current?.userId) throw localFailure("CANCELLED");
   try {
-    return bodyOf(response) as T;
+    return bodyOf(response);
   } catch (error) {
     if (sender && failedWith(error, "UNAUTHENTICATED")) {
       // The same person has signed in afresh meanwhile, and a screen is waiting.
@@ -60,19 +61,3 @@ async function callServer<T>(config: AxiosRequestConfig): Promise<T> {
     throw error;
   }
 }
-
-type ReadOptions = Pick<AxiosRequestConfig, "params" | "signal">;
-
-/** The API, with paths below `/api`. Every failure is a `RequestFailure`. */
-export const http = {
-  get: <T>(url: string, options?: ReadOptions): Promise<T> => callServer({ method: "GET", url, ...options }),
-  post: <T = void>(url: string, data?: object): Promise<T> => callServer({ method: "POST", url, data }),
-  /** A POST that makes something; repeated with the same key, it makes nothing twice. */
-  create: <T>(url: string, data: object, key: string): Promise<T> =>
-    callServer({ method: "POST", url, data, headers: { "Idempotency-Key": key } }),
-  put: <T = void>(url: string, data?: object): Promise<T> => callServer({ method: "PUT", url, data }),
-  patch: <T = void>(url: string, data: object): Promise<T> => callServer({ method: "PATCH", url, data }),
-  delete: <T = void>(url: string): Promise<T> => callServer({ method: "DELETE", url }),
-  upload: <T>(url: string, data: FormData): Promise<T> =>
-    callServer({ method: "PUT", url, data, headers: { "Content-Type": "multipart/form-data" } }),
-};

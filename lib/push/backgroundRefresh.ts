@@ -1,8 +1,7 @@
-import type { EventsReply, Me, NoticePage } from "@shared/api";
 import { BackgroundTaskResult } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import { callApi } from "../api/client";
 import { failedWith } from "../api/failure";
-import { http } from "../api/http";
 import { reportError } from "../device/crashReports";
 import { activeAccount } from "../session/activeAccount";
 import { endRefusedSession, followStoredAccount } from "../session/sessionLifecycle";
@@ -14,10 +13,10 @@ async function refresh(): Promise<void> {
   // The system may have started the app for this alone, with no screen.
   await followStoredAccount();
   if (!activeAccount.get()) return;
-  const me = await http.get<Me>("/me");
+  const me = await callApi("GET /me");
   if ((await pushService.permission()) !== "granted") return;
-  await remindOf((await http.get<EventsReply>("/events")).events, me);
-  await announce((await http.get<NoticePage>("/notices")).notices);
+  await remindOf((await callApi("GET /events")).events, me);
+  await announce((await callApi("GET /notices")).notices);
 }
 
 defineTask(REFRESH_TASK, async () => {

@@ -1,12 +1,12 @@
 import type { Me } from "@shared/api";
 import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
-import { http } from "../api/http";
+import { callApi } from "../api/client";
 import { appQueryClient } from "../api/queryCache";
 
 export const meQuery = (userId: string | undefined): UseQueryOptions<Me> =>
   queryOptions<Me>({
     queryKey: ["me", userId],
-    queryFn: ({ signal }) => http.get<Me>("/me", { signal }),
+    queryFn: ({ signal }) => callApi("GET /me", { signal }),
     enabled: userId !== undefined,
   });
 

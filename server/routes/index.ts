@@ -8,7 +8,7 @@ import { newsRoutes } from "./news";
 import { peopleRoutes } from "./people";
 import type { Route } from "./route";
 
-export const ROUTES_BY_TOPIC: Record<string, Route[]> = {
+export const ROUTES_BY_TOPIC = {
   Lists: listRoutes,
   Claims: claimRoutes,
   Groups: groupRoutes,
@@ -17,6 +17,11 @@ export const ROUTES_BY_TOPIC: Record<string, Route[]> = {
   Events: eventRoutes,
   News: newsRoutes,
   Account: accountRoutes,
-};
+} satisfies Record<string, Route[]>;
 
 export const ROUTE_TABLE: Route[] = Object.values(ROUTES_BY_TOPIC).flat();
+
+type AnyRoute = (typeof ROUTES_BY_TOPIC)[keyof typeof ROUTES_BY_TOPIC][number];
+
+/** Each route's request and reply by its name. The app's client is typed from this. */
+export type ApiRoutes = { [Row in AnyRoute as Row["name"]]: NonNullable<Row["types"]> };

@@ -18,12 +18,13 @@ export class WithStatus<Body> {
 
 export type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
-interface Description<Body, Query, Reply> {
+/** `SentBody` and `SentQuery` are what a caller sends; `Body` and `Query` are what is parsed from it. */
+interface Description<Body, Query, Reply, SentBody = unknown, SentQuery = unknown, TakesPhoto = true> {
   summary: string;
-  body?: z.ZodType<Body>;
-  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body, SentBody>;
+  query?: z.ZodType<Query, SentQuery>;
   /** Takes a file in the multipart field `photo`. */
-  takesPhoto?: true;
+  takesPhoto?: TakesPhoto;
   reply?: z.ZodType<Reply>;
   givesPhoto?: true;
   /** Default: 200, or 204 without a reply. */
@@ -56,15 +57,48 @@ export interface Route extends Description<unknown, unknown, unknown> {
   handle: Handler<Visitor, string, unknown, unknown, unknown>;
 }
 
+/** A schema that is declared by its result alone is sent in that form. */
+type Sent<Input, Parsed> = unknown extends Input ? Parsed : Input;
+
+/** What a caller must give. `photo` is the address of a picture on the device. */
+type CallerInput<Params extends string, Body, Query, TakesPhoto> = ([Params] extends [never]
+  ? { params?: never }
+  : { params: Record<Params, string> }) &
+  ([Body] extends [undefined] ? { body?: never } : { body: Body }) &
+  ([Query] extends [undefined]
+    ? { query?: never }
+    : object extends Query
+      ? { query?: Query }
+      : { query: Query }) &
+  (TakesPhoto extends true ? { photo: string } : { photo?: never });
+
+interface TypedRoute<Name extends string, Request, Reply> extends Route {
+  name: Name;
+  /** Never set. It carries the route's types to the app's client. */
+  types?: { request: Request; reply: Reply };
+}
+
 const definer =
   <Who extends Visitor>(needsSession: boolean) =>
-  <Name extends `${Method} /${string}`, Body = undefined, Query = undefined, Reply = void>(
+  <
+    Name extends `${Method} /${string}`,
+    Body = undefined,
+    Query = undefined,
+    Reply = void,
+    SentBody = unknown,
+    SentQuery = unknown,
+    TakesPhoto extends true | undefined = undefined,
+  >(
     name: Name,
-    description: Description<Body, Query, Reply>,
+    description: Description<Body, Query, Reply, SentBody, SentQuery, TakesPhoto>,
     handle: Handler<Who, ParamsOf<Name>, Body, Query, NoInfer<Reply>>,
-  ): Route => {
+  ): TypedRoute<
+    Name,
+    CallerInput<ParamsOf<Name>, Sent<SentBody, Body>, Sent<SentQuery, Query>, TakesPhoto>,
+    Reply
+  > => {
     const [method, path] = name.split(" ") as [Method, string];
-    // The table forgets each route's own types; the dispatcher gives a handler what its schemas parsed.
+    // The dispatcher treats all routes alike, and gives each handler what its own schemas parsed.
     return { ...description, name, method, path, needsSession, handle: handle as Route["handle"] };
   };
 

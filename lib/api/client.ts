@@ -1,0 +1,43 @@
+// eslint-disable-next-line import/no-restricted-paths -- types only, so nothing of the server is bundled
+import type { ApiRoutes } from "@/server/routes";
+import { callServer } from "./http";
+import { photoForm } from "./photoForm";
+
+/** Such as `GET /lists/:ownerId`. */
+export type RouteName = keyof ApiRoutes;
+export type ReplyOf<Name extends RouteName> = ApiRoutes[Name]["reply"];
+
+interface CallOptions {
+  /** A POST that is repeated with the same key makes nothing twice. */
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+}
+
+export type RequestOf<Name extends RouteName> = ApiRoutes[Name]["request"] & CallOptions;
+
+interface AnyRequest extends CallOptions {
+  params?: Record<string, string>;
+  query?: object;
+  body?: object;
+  photo?: string;
+}
+
+type Arguments<Request> = CallOptions extends Request ? [request?: Request] : [request: Request];
+
+/** Calls a route of the server's route table, which gives all the types. Every failure is a `RequestFailure`. */
+export function callApi<Name extends RouteName>(
+  name: Name,
+  ...request: Arguments<RequestOf<Name>>
+): Promise<ReplyOf<Name>>;
+export async function callApi(name: string, request: AnyRequest = {}): Promise<unknown> {
+  const { params = {}, query, body, photo, idempotencyKey, signal } = request;
+  const [method, path = ""] = name.split(" ");
+  return callServer({
+    method,
+    url: path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? "")),
+    params: query,
+    data: photo ? await photoForm(photo) : body,
+    headers: { "Idempotency-Key": idempotencyKey, ...(photo && { "Content-Type": "multipart/form-data" }) },
+    signal,
+  });
+}
