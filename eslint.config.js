@@ -15,11 +15,12 @@ const MAY_IMPORT = {
   constants: [],
   shared: [],
   server: ["shared"],
+  scripts: ["server", "shared", "constants"],
 };
 
 const directions = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   target: folder,
-  from: [...Object.keys(MAY_IMPORT), "scripts", "e2e"].filter(
+  from: [...Object.keys(MAY_IMPORT), "e2e"].filter(
     (other) => ![folder, ...allowed].includes(other),
   ),
   message: `${folder}/ may import ${allowed.join(", ") || "no other folder"}.`,

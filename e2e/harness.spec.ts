@@ -1,12 +1,14 @@
 import { expect, test } from "./support";
 import { PageWatch } from "./support/watch";
 
-test("the watch on every page reports errors and other hosts, but not what was declared", async ({
+test("the watch on every page reports errors and other hosts, and failures that were expected in vain", async ({
   browser,
   server,
 }) => {
   const watch = new PageWatch(server.url);
   watch.expectFailure(404, "/declared.png");
+  watch.expectFailure(500, "/declared.png");
+  watch.allowFailure("network");
   const device = await browser.newContext();
   watch.observe(device);
   // Answered here, so that nothing leaves the browser.
@@ -26,5 +28,6 @@ test("the watch on every page reports errors and other hosts, but not what was d
       expect.stringMatching(/^Uncaught Error: thrown/),
       expect.stringMatching(/^logged/),
     ]);
+  expect(watch.missing).toEqual([{ failure: 500, path: "/declared.png" }]);
   await device.close();
 });

@@ -5,7 +5,7 @@ import { card, dialog, heading, shown } from "./steps";
 test("a parent adds a child to chosen groups, opens their list, edits and deletes them", async ({
   person,
   open,
-  expectFailure,
+  allowFailure,
 }) => {
   const [pat, ann, bo] = [await person("Pat"), await person("Ann"), await person("Bo")];
   const family = await pat.createGroup("Family", [ann]);
@@ -35,7 +35,8 @@ test("a parent adds a child to chosen groups, opens their list, edits and delete
   await expect(shown(page, "Shown in Family and Work")).toBeVisible();
   await expect(card(annPage, "Kitty")).toBeVisible();
 
-  expectFailure(404, "/lists/");
+  // The signal may refetch the list before its screen has closed.
+  allowFailure(404, "/lists/");
   await button(page, "Delete Kitty").click();
   await button(dialog(page, "Delete Kitty's profile?"), "Delete").click();
   await expect(heading(page, "Keep a list for a child")).toBeVisible();

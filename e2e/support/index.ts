@@ -8,17 +8,28 @@ import { PageWatch, type ExpectedFailure } from "./watch";
 export { expect };
 export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
 export { expectAccessible } from "./accessibility";
-export { SCREENS } from "./screens";
+export { SCREENS } from "@/scripts/lib/screens";
 
 interface JourneyFixtures {
   /** Signs someone up through the API. With an empty name, the app will ask for one. */
   person: (name: string) => Promise<Actor>;
   /** Opens an address on a device of the person's own, signed in; with null, signed out. */
   open: (person: Actor | null, path?: string, options?: DeviceOptions) => Promise<Page>;
-  /** Declares a failed request, perhaps to a certain path, as part of this test. */
+  /** Requires a failed request, perhaps to a certain path, by the end of this test. */
   expectFailure: (failure: ExpectedFailure, path?: string) => void;
+  /** For a request that fails or is never sent, as a race decides. Say which race. */
+  allowFailure: (failure: ExpectedFailure, path?: string) => void;
   mailTo: (address: string, nth?: number) => Promise<Mail>;
   watch: PageWatch;
+}
+
+/** Called while the pages are open, since a browser may report a failure after the test's last step. */
+async function awaitExpectedFailures(watch: PageWatch): Promise<void> {
+  if (base.info().status !== "passed") return;
+  await expect
+    .configure({ soft: true })
+    .poll(() => watch.missing, "expected failures that never happened")
+    .toEqual([]);
 }
 
 export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
@@ -43,6 +54,7 @@ export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
   context: async ({ context, watch }, provide) => {
     watch.observe(context);
     await provide(context);
+    await awaitExpectedFailures(watch);
   },
 
   open: async ({ browser, watch }, provide) => {
@@ -55,10 +67,12 @@ export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
       await page.goto(path);
       return page;
     });
+    await awaitExpectedFailures(watch);
     await Promise.all(devices.map((device) => device.close()));
   },
 
   person: ({ server }, provide) => provide((name) => Actor.signUp(server.url, name)),
   expectFailure: ({ watch }, provide) => provide((failure, path) => watch.expectFailure(failure, path)),
+  allowFailure: ({ watch }, provide) => provide((failure, path) => watch.allowFailure(failure, path)),
   mailTo: ({ server }, provide) => provide((address, nth) => waitForMail(server.outbox, address, nth)),
 });

@@ -9,10 +9,19 @@ function isReportOf(failure: ExpectedFailure, consoleText: string): boolean {
     : consoleText.startsWith(`Failed to load resource: the server responded with a status of ${failure}`);
 }
 
+interface Declaration {
+  failure: ExpectedFailure;
+  path: string;
+}
+
+const matches = ({ failure, path }: Declaration, text: string): boolean =>
+  isReportOf(failure, text) && text.includes(path);
+
 /** Collects what no page may ever do: log an error, throw, or contact another host. */
 export class PageWatch {
   private readonly seen: string[] = [];
-  private readonly expected: { failure: ExpectedFailure; path: string }[] = [];
+  private readonly expected: Declaration[] = [];
+  private readonly allowed: Declaration[] = [];
 
   constructor(private readonly serverUrl: string) {}
 
@@ -29,10 +38,18 @@ export class PageWatch {
     this.expected.push({ failure, path });
   }
 
+  allowFailure(failure: ExpectedFailure, path = ""): void {
+    this.allowed.push({ failure, path });
+  }
+
   get problems(): string[] {
-    return this.seen.filter(
-      (text) => !this.expected.some(({ failure, path }) => isReportOf(failure, text) && text.includes(path)),
-    );
+    const declared = [...this.expected, ...this.allowed];
+    return this.seen.filter((text) => !declared.some((declaration) => matches(declaration, text)));
+  }
+
+  /** The expected failures that have not happened. */
+  get missing(): Declaration[] {
+    return this.expected.filter((declaration) => !this.seen.some((text) => matches(declaration, text)));
   }
 
   private checkHost(url: string): void {

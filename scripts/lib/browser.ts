@@ -1,6 +1,13 @@
 import which from "which";
 
-const BROWSER_COMMANDS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
+// The headless shell is the same engine without the windows, which cost more to open than a page of the app.
+const BROWSER_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "google-chrome-stable",
+];
 
 /** The browser in CHROMIUM_PATH or on PATH. With none, Playwright uses its own. */
 export function findBrowser(): string | undefined {

@@ -1,6 +1,6 @@
 import type { BrowserContextOptions } from "@playwright/test";
-import { SCREENS, type ScreenName } from "../../e2e/support/screens";
 import type { Actor } from "./actor";
+import { SCREENS, type ScreenName } from "./screens";
 
 export interface DeviceOptions extends BrowserContextOptions {
   /** Left out: a phone. */

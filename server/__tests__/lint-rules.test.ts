@@ -44,6 +44,7 @@ describe("the lint rules on the shape of the code", () => {
   const cases: [file: string, code: string, refusal: RegExp][] = [
     ["components/Sample.tsx", `export * from "@/server/settings";`, /components\/ may import hooks/],
     ["components/ui/Sample.tsx", `export * from "../lists/gifts";`, /know nothing of the features/],
+    ["scripts/sample.ts", `export * from "../e2e/support/watch";`, /scripts\/ may import server/],
     ["shared/sample.ts", `export * from "express";`, /only date-fns and unicode-segmenter/],
     ["hooks/sample.ts", `export * from "zod";`, /zod is too large/],
     ["components/Sample.tsx", `export const tint = "#FF6B6B";`, /colours from constants/],

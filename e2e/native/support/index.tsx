@@ -6,7 +6,7 @@ import { Dimensions, Linking } from "react-native";
 import { saveAccount } from "@/lib/session/tokenStore";
 import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
 import { Actor } from "@/scripts/lib/actor";
-import { SCREENS, type ScreenName } from "../../support/screens";
+import { SCREENS, type ScreenName } from "@/scripts/lib/screens";
 import { wipeApp } from "./lifecycle";
 import { requests, setConnected } from "./network";
 import { resetCentre } from "./notifications";
