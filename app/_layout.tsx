@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { PlatformRoot } from "@/components/shell/PlatformRoot";
 import { RootNavigator } from "@/components/shell/RootNavigator";
+import { TapGuard } from "@/components/ui/TapGuard";
 import { AppearanceProvider } from "@/context/appearance";
 import { SessionProvider } from "@/context/session";
 import { watchConnectivity } from "@/lib/api/connectivity";
@@ -19,7 +20,9 @@ export default function GiftListApp(): ReactNode {
       <QueryClientProvider client={appQueryClient}>
         <SessionProvider>
           <AppearanceProvider>
-            <RootNavigator />
+            <TapGuard>
+              <RootNavigator />
+            </TapGuard>
           </AppearanceProvider>
         </SessionProvider>
       </QueryClientProvider>

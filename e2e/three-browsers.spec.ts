@@ -117,7 +117,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     );
     expectFailure(409, "/claim");
     await button(bo, "Claim Candle").click();
-    await expect(bo.getByRole("alert")).toHaveText("Already claimed");
+    await expect(bo.getByRole("alert")).toHaveText(/^“.+”: Already claimed$/);
     await expect(wishRow(bo, "Candle")).toContainText("Claimed by Cy");
   });
 

@@ -10,6 +10,7 @@ import { SPACE, WIDTH } from "@/constants/metrics";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { usePendingRedirect } from "@/hooks/ui/usePendingRedirect";
+import { leaveToastsBehind } from "@/lib/ui/toast";
 
 const BAR_HEIGHT = 58;
 
@@ -47,6 +48,13 @@ export default function MainTabs(): ReactNode {
       <Tabs
         // Otherwise a step into the first tab, as from My claims to a list, overwrites the browser's history.
         backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
+        screenListeners={({ navigation, route }) => ({
+          blur: () => {
+            // A form that opens over the tab blurs it too.
+            const { routes, index } = navigation.getState();
+            if (routes[index]?.key !== route.key) leaveToastsBehind();
+          },
+        })}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: palette.accent,

@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { KeyboardScroll } from "@/components/ui/KeyboardScroll";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
+import { ScreenToasts } from "@/components/ui/Overlays";
 import { useIsLargeText, useIsNarrow, useIsShort } from "@/components/ui/screenSize";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { SIGN_IN_COLOURS, RAISED_SHADOW } from "@/constants/palette";
@@ -59,6 +60,7 @@ export function SignInFrame({ title, message, children }: SignInFrameProps): Rea
             {children}
           </View>
         </KeyboardScroll>
+        <ScreenToasts />
       </SafeAreaView>
     </LinearGradient>
   );

@@ -4,7 +4,7 @@ import { useChangeClaim, useClaimWish, useUnclaimWish } from "@/hooks/resources/
 import { useSetReceived, type WishRef } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
-import { showToast } from "@/lib/ui/toast";
+import { showFailure, showToast } from "@/lib/ui/toast";
 
 type GiftFor = Pick<MyClaim, "item" | "recipient">;
 
@@ -30,11 +30,13 @@ export function useClaimActions(): ClaimActions {
   const giving = useSetReceived();
 
   const claim: ClaimActions["claim"] = (gift, anonymous) =>
-    claiming.attempt({ ...wishOf(gift), anonymous }, (made) =>
-      showToast(`You claimed ${quoted(gift.item.title)}${made.anonymous ? " anonymously" : ""}`, {
-        label: "Undo",
-        onPress: () => release(gift),
-      }),
+    void claiming.send({ ...wishOf(gift), anonymous }).then(
+      (made) =>
+        showToast(`You claimed ${quoted(gift.item.title)}${made.anonymous ? " anonymously" : ""}`, {
+          label: "Undo",
+          onPress: () => release(gift),
+        }),
+      (error: unknown) => showFailure(error, () => claim(gift, anonymous), quoted(gift.item.title)),
     );
 
   const release = (gift: GiftFor, undo?: () => void): void =>

@@ -1,31 +1,25 @@
-import type { ReactNode } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TARGET, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
 import { MOST_SCALE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
+import { guardLastTap } from "@/lib/ui/tapGuard";
 import { AppText } from "./AppText";
 import { HasGutters } from "./gutters";
 import { IconButton } from "./IconButton";
 import { useIsWide } from "./screenSize";
+import { TOAST_ROOM } from "./ToastBar";
 
-export interface DialogFrameProps {
+export interface DialogProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** At the bottom of a phone, and in the middle of anything wider. Screens use `Sheet`. */
-export function DialogFrame({
-  title,
-  onClose,
-  children,
-  above,
-}: DialogFrameProps & { above?: ReactNode }): ReactNode {
-  const palette = usePalette();
-  const wide = useIsWide();
-  const insets = useSafeAreaInsets();
+/** The native modal around a `DialogFrame`. Escape and Android's Back close it. */
+export function DialogModal({ title, onClose, children }: DialogProps): ReactNode {
   return (
     <Modal
       transparent
@@ -37,48 +31,81 @@ export function DialogFrame({
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, wide && styles.centred, { backgroundColor: palette.scrim }]}
-      >
-        <View
-          style={[
-            styles.surface,
-            wide ? styles.dialog : { paddingBottom: insets.bottom },
-            { backgroundColor: palette.card, borderColor: palette.hairline },
-          ]}
-        >
-          <View style={[styles.close, { backgroundColor: palette.card }]}>
-            <IconButton icon="close" label="Close" ink="muted" onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.clip}
-            contentContainerStyle={styles.content}
-          >
-            {/* It scrolls too, since a long title in large text can be taller than the screen. */}
-            <AppText kind="heading" level={2} maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.title}>
-              {title}
-            </AppText>
-            <HasGutters value>{children}</HasGutters>
-          </ScrollView>
-        </View>
-        {/* After the surface, so that the web's focus trap starts inside it. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
-      {above}
+      {children}
     </Modal>
   );
 }
 
+interface DialogFrameProps extends DialogProps {
+  /** Stands in the room that is kept free at the top. */
+  above?: ReactNode;
+  /** Another dialog lies over this one. */
+  covered?: boolean;
+}
+
+/** At the bottom of a phone, and in the middle of anything wider. Screens use `Sheet`. */
+export function DialogFrame({ title, onClose, children, above, covered }: DialogFrameProps): ReactNode {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const headroom = insets.top + TOAST_ROOM;
+
+  // Opening and closing both change what lies under the finger.
+  useLayoutEffect(() => {
+    guardLastTap();
+    return guardLastTap;
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal={Platform.OS === "ios" ? !covered : undefined}
+      importantForAccessibility={covered ? "no-hide-descendants" : undefined}
+      style={[StyleSheet.absoluteFill, styles.stage, { backgroundColor: palette.scrim }]}
+    >
+      <View style={styles.above}>
+        <View style={[styles.passTaps, { minHeight: headroom, paddingTop: insets.top }]}>{above}</View>
+      </View>
+      <View
+        style={[
+          styles.surface,
+          wide ? styles.dialog : { paddingBottom: insets.bottom },
+          { backgroundColor: palette.card, borderColor: palette.hairline },
+        ]}
+      >
+        <View style={[styles.close, { backgroundColor: palette.card }]}>
+          <IconButton icon="close" label="Close" ink="muted" onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.clip}
+          contentContainerStyle={styles.content}
+        >
+          {/* It scrolls too, since a long title in large text can be taller than the screen. */}
+          <AppText kind="heading" level={2} maxFontSizeMultiplier={MOST_SCALE.frame} style={styles.title}>
+            {title}
+          </AppText>
+          <HasGutters value>{children}</HasGutters>
+        </ScrollView>
+      </View>
+      {wide && <View style={[styles.below, { flexBasis: headroom }]} />}
+      {/* After the surface, so that the web's focus trap starts inside it. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    </KeyboardAvoidingView>
+  );
+}
+
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  centred: { justifyContent: "center" },
+  stage: { alignItems: "center" },
+  above: { zIndex: 1, flexGrow: 1, alignSelf: "stretch", pointerEvents: "box-none" },
+  passTaps: { pointerEvents: "box-none" },
+  // It gives up its room before the dialog does.
+  below: { flexGrow: 1, flexShrink: 1000, minHeight: SPACE.sm },
   surface: {
     zIndex: 1,
     width: "100%",
     maxWidth: WIDTH.form,
-    maxHeight: "88%",
+    flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: RAISED_SHADOW,

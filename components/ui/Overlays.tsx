@@ -1,31 +1,25 @@
-import { useEffect, useId, type ReactNode } from "react";
-import { createStore, useStoreValue } from "@/lib/utils/store";
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { useLayer, useTopLayer } from "./overlayLayers";
 import { ToastBar } from "./ToastBar";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
-// A native modal covers the app's root, and iOS presents a dialog only from the topmost one. So each modal
-// has a layer, and the newest draws the toast and the confirmation.
-const openLayers = createStore<string[]>([]);
-
-const overlays = (
-  <>
-    <ToastBar />
-    <ConfirmDialog />
-  </>
-);
-
+/** Draws the confirmation while no sheet or form screen is open. */
 export function RootOverlays(): ReactNode {
-  return useStoreValue(openLayers).length === 0 && overlays;
+  return !useTopLayer() && <ConfirmDialog />;
 }
 
+/** Draws the confirmation over a form screen. */
 export function OverlayLayer(): ReactNode {
-  const id = useId();
-  const layers = useStoreValue(openLayers);
+  return useLayer("form") && <ConfirmDialog />;
+}
 
-  useEffect(() => {
-    openLayers.set([...openLayers.get(), id]);
-    return () => openLayers.set(openLayers.get().filter((layer) => layer !== id));
-  }, [id]);
-
-  return layers[layers.length - 1] === id && overlays;
+/** The toasts, at the foot of the screen that is in front. An open sheet shows them instead. */
+export function ScreenToasts(): ReactNode {
+  const focused = useIsFocused();
+  const sheetOpen = useTopLayer()?.kind === "sheet";
+  const marginBottom = Math.max(0, useKeyboardHeight() - useSafeAreaInsets().bottom);
+  return focused && !sheetOpen && <ToastBar style={{ marginBottom }} />;
 }

@@ -8,13 +8,14 @@ import { setWindowTitle } from "@/lib/device/windowTitle";
 import { column } from "./column";
 import { Garland } from "./Garland";
 import { OfflineBanner } from "./OfflineBanner";
+import { ScreenToasts } from "./Overlays";
 import { useIsShort } from "./screenSize";
 import { Snowscape } from "./Snowscape";
 
 /** The edges that a screen must keep clear itself. Inside the tabs, the bar or the rail covers one. */
 export const ScreenEdges = createContext<Edge[]>(["top", "right", "bottom", "left"]);
 
-/** The ground of every screen: the background, Christmas decorations, the safe area and the Offline banner. */
+/** The ground of every screen: the background, Christmas decorations, safe area, Offline banner and toasts. */
 export function ScreenFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const palette = usePalette();
   const edges = use(ScreenEdges);
@@ -33,6 +34,7 @@ export function ScreenFrame({ title, children }: { title: string; children: Reac
         {focused && <OfflineBanner />}
         {festive && !short && <Garland twinkling={focused} />}
         {children}
+        <ScreenToasts />
       </SafeAreaView>
     </LinearGradient>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useId, useLayoutEffect, type ReactNode } from "react";
 import {
   Platform,
   Pressable,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { RADIUS, TARGET } from "@/constants/metrics";
+import { controlPressed, controlReplaced } from "@/lib/ui/tapGuard";
 
 export interface TappableProps extends Omit<
   PressableProps,
@@ -33,7 +34,7 @@ const pressedBySpace = (onPress: () => void): object => ({
   },
 });
 
-/** The base of everything that can be pressed. On the web, the browser draws the keyboard's focus ring. */
+/** The base of everything that can be pressed. A double tap presses it once (see lib/ui/tapGuard.ts). */
 export function Tappable({
   label,
   role = "button",
@@ -43,13 +44,22 @@ export function Tappable({
   style,
   ...rest
 }: TappableProps): ReactNode {
+  const id = useId();
+  // With a new label it is a new control, as when Mark as given becomes Restore.
+  useLayoutEffect(() => () => controlReplaced(id), [id, label]);
+
+  const press = (): void => {
+    controlPressed(id);
+    onPress();
+  };
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       {...(Platform.OS === "web" && role !== "button" && !disabled && pressedBySpace(onPress))}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}

@@ -1,83 +1,94 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { RAISED_SHADOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
-import { currentToast, dismissToast } from "@/lib/ui/toast";
+import { GUARD_MS } from "@/lib/ui/tapGuard";
+import { closeToast, shownToasts, type ToastContent } from "@/lib/ui/toast";
 import { useStoreValue } from "@/lib/utils/store";
 import { AppText } from "./AppText";
 import { column } from "./column";
+import { Icon } from "./Icon";
 import { useIsLargeText } from "./screenSize";
 import { Tappable } from "./Tappable";
-import { useKeyboardHeight } from "./useKeyboardHeight";
 
-const CLEAR_OF_TAB_BAR = 72;
+/** The room that a toast of two lines takes. */
+export const TOAST_ROOM = 76;
 
-/** Draws what `showToast` was last given. Only its action takes touches, so it blocks nothing beneath. */
-export function ToastBar(): ReactNode {
-  const { toast: colours } = usePalette();
-  const toast = useStoreValue(currentToast);
-  const largeText = useIsLargeText();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
-
+/** A toast arrives unasked, so a tap in its first moment was meant for what was there before. */
+function useHasSettled(): boolean {
+  const [settled, setSettled] = useState(false);
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
+    const timer = setTimeout(() => setSettled(true), GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
 
-  if (!toast) return null;
-  const { message, action } = toast;
+function ToastCard({ id, kind, message, action }: ToastContent): ReactNode {
+  const { toast: colours } = usePalette();
+  const largeText = useIsLargeText();
+  const settled = useHasSettled();
   return (
     <View
-      style={[styles.dock, { bottom: insets.bottom + Math.max(CLEAR_OF_TAB_BAR, keyboardHeight + SPACE.md) }]}
+      role="alert"
+      style={[styles.toast, largeText && styles.wrapping, { backgroundColor: colours.ground }]}
     >
-      <View
-        role="alert"
-        style={[styles.toast, largeText && styles.wrapping, { backgroundColor: colours.ground }]}
-      >
-        <View style={[styles.message, largeText ? column.yielding : column.fill]}>
-          <AppText kind="label" style={{ color: colours.text }}>
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <Tappable
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          >
-            <AppText kind="label" style={{ color: colours.action }}>
-              {action.label}
-            </AppText>
-          </Tappable>
-        )}
+      <View style={[styles.message, largeText ? column.yielding : column.fill]}>
+        <AppText kind="label" style={{ color: colours.text }}>
+          {message}
+        </AppText>
       </View>
+      {action && (
+        <Tappable
+          label={action.label}
+          disabled={!settled}
+          style={styles.action}
+          onPress={() => {
+            closeToast(id);
+            action.onPress();
+          }}
+        >
+          <AppText kind="label" style={{ color: colours.action }}>
+            {action.label}
+          </AppText>
+        </Tappable>
+      )}
+      {kind === "keptFailure" && (
+        <Tappable label="Dismiss" disabled={!settled} style={styles.dismiss} onPress={() => closeToast(id)}>
+          <Icon name="close" size={20} color={colours.text} />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+/** Toasts take room of their own in the layout, so they never lie over a control. */
+export function ToastBar({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const toasts = useStoreValue(shownToasts);
+  if (toasts.length === 0) return null;
+  return (
+    <View style={[styles.bar, style]}>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.id} {...toast} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: "absolute",
-    left: SPACE.gutter,
-    right: SPACE.gutter,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
+  bar: { alignItems: "center", gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   toast: {
     flexDirection: "row",
     alignItems: "center",
     width: "100%",
     maxWidth: WIDTH.dialog,
+    minHeight: 48,
     borderRadius: RADIUS.control,
     boxShadow: RAISED_SHADOW,
-    pointerEvents: "box-none",
   },
   wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
-  message: { paddingHorizontal: SPACE.lg, paddingVertical: 14, pointerEvents: "none" },
-  action: { justifyContent: "center", paddingHorizontal: SPACE.lg, pointerEvents: "auto" },
+  message: { paddingHorizontal: SPACE.lg, paddingVertical: 10 },
+  action: { justifyContent: "center", paddingHorizontal: SPACE.lg },
+  dismiss: { alignItems: "center", justifyContent: "center" },
 });

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { appQueryClient } from "../api/queryCache";
 import { pushService } from "../push/service";
 import { answerQuestion } from "../ui/confirmation";
-import { dismissToast } from "../ui/toast";
+import { clearToasts } from "../ui/toast";
 import { closeAccountStorage, eraseAccountStorage } from "./accountStorage";
 import { activeAccount } from "./activeAccount";
 import { forgetPreferences } from "./preferences";
@@ -13,7 +13,7 @@ export async function forgetAccount(): Promise<void> {
   activeAccount.set(null);
   appQueryClient.clear();
   forgetPreferences();
-  dismissToast();
+  clearToasts();
   answerQuestion(false);
   // Whatever else keeps something of an account on the device belongs in this list.
   await Promise.allSettled([

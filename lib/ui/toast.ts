@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from "react-native";
 import { failedWith, failureText, isWorthRetrying } from "../api/failure";
 import { createStore } from "../utils/store";
 
@@ -7,32 +8,71 @@ export interface ToastAction {
 }
 
 export interface ToastContent {
+  id: number;
   message: string;
   action?: ToastAction;
+  /** A failure outlasts later toasts. One that is kept stays until it is acted on or dismissed. */
+  kind: "news" | "failure" | "keptFailure";
 }
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
+const SHOWN_MS = { brief: 4000, long: 8000 };
+const MOST_FAILURES = 2;
 
-export const currentToast = createStore<ToastContent | null>(null);
-let expiry: ReturnType<typeof setTimeout> | undefined;
+/** Newest first: at most one piece of news, and then the failures. */
+export const shownToasts = createStore<ToastContent[]>([]);
+let lastId = 0;
 
-export function dismissToast(): void {
-  clearTimeout(expiry);
-  currentToast.set(null);
+function removeToasts(matches: (toast: ToastContent) => boolean): void {
+  const toasts = shownToasts.get();
+  if (toasts.some(matches)) shownToasts.set(toasts.filter((toast) => !matches(toast)));
+}
+
+export const closeToast = (id: number): void => removeToasts((toast) => toast.id === id);
+
+/** For a change of view, after which a toast could give a claim away. Only kept failures stay. */
+export const dismissToast = (): void => removeToasts(({ kind }) => kind !== "keptFailure");
+
+/** For a change of tab. Only a failure that can still be put right comes along. */
+export const leaveToastsBehind = (): void =>
+  removeToasts(({ kind, action }) => kind === "news" || (kind === "failure" && !action));
+
+export const clearToasts = (): void => shownToasts.set([]);
+
+function addToast(content: Omit<ToastContent, "id">): void {
+  const toast = { ...content, id: ++lastId };
+  const staying = shownToasts
+    .get()
+    .filter(
+      ({ kind, message }) => kind === "keptFailure" || (kind === "failure" && message !== toast.message),
+    );
+  const toasts = [toast, ...staying];
+  const surplus = toasts.filter(({ kind }) => kind === "failure").slice(MOST_FAILURES);
+  shownToasts.set(toasts.filter((shown) => !surplus.includes(shown)));
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  if (toast.kind === "keptFailure") return;
+  setTimeout(
+    () => closeToast(toast.id),
+    toast.kind === "news" && !toast.action ? SHOWN_MS.brief : SHOWN_MS.long,
+  );
 }
 
 export function showToast(message: string, action?: ToastAction): void {
-  clearTimeout(expiry);
-  currentToast.set({ message, action });
-  expiry = setTimeout(dismissToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+  addToast({ kind: "news", message, action });
 }
 
-/** Says why a write failed, with Retry where that could help. */
-export function showFailure(error: unknown, retry?: () => void): void {
+/** `keep` is for a failure whose action holds something that would otherwise be lost. */
+export function showFailureToast(message: string, action?: ToastAction, { keep = false } = {}): void {
+  addToast({ kind: keep ? "keptFailure" : "failure", message, action });
+}
+
+/** Says why a write failed, with Retry where that could help. `subject` names what it was about. */
+export function showFailure(error: unknown, retry?: () => void, subject?: string): void {
   if (failedWith(error, "CANCELLED", "UNAUTHENTICATED")) return;
-  showToast(
-    failureText(error),
+  const reason = failureText(error);
+  // Nothing was sent, so there is nothing to remember once the network is back.
+  if (failedWith(error, "OFFLINE")) return showToast(reason);
+  showFailureToast(
+    subject ? `${subject}: ${reason}` : reason,
     retry && isWorthRetrying(error) ? { label: "Retry", onPress: retry } : undefined,
   );
 }
