@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
 import { listTables, qualified } from "../db/backup/catalogue";
+import { sweepDeleted } from "../db/sweep";
+import { eventually } from "./faults/rig/scratch";
 import { ok } from "./support/http";
 import { useTestServer } from "./support/server";
 
@@ -62,7 +64,8 @@ for (const [what, deletionIn] of Object.entries(DELETIONS)) {
     assert.ok((await tablesHolding(ids)).length >= 5);
 
     await ok(ann, `DELETE ${path}`);
-    assert.deepEqual(await tablesHolding(ids), []);
+    await sweepDeleted(server.backend.db);
+    await eventually(async () => assert.deepEqual(await tablesHolding(ids), []));
     assert.deepEqual(await cy.listOf(bo), bosList);
   });
 }

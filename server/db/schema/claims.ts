@@ -14,7 +14,9 @@ export const claims = pgTable(
     /** The primary key, so one wish has at most one claim. */
     itemId: uuid().primaryKey(),
     /** Copies of the item's own, which the foreign key keeps exact. They let a list's claims be counted alone. */
-    ownerId: uuid().notNull(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => people.id, cascade),
     isCommon: boolean().notNull(),
     claimerId: uuid()
       .notNull()

@@ -20,9 +20,8 @@ export const items = pgTable(
   "items",
   {
     id: randomId(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => people.id, cascade),
+    /** No foreign key: a deleted person's items show to nobody, and are left to `sweep.ts`. */
+    ownerId: uuid().notNull(),
     isIdea: boolean().notNull().default(false),
     /** Who added an idea. */
     authorId: uuid().references(() => accounts.id, setNull),
@@ -82,19 +81,24 @@ export const itemGroups = pgTable(
   ],
 );
 
-/** A wish's photo or a person's avatar, as JPEG. */
+/** A wish's photo or a person's avatar, as JPEG. One that has lost its subject waits for `sweep.ts`. */
 export const photos = pgTable(
   "photos",
   {
     id: randomId(),
     itemId: uuid()
       .unique("photos_item_id_unique")
-      .references(() => items.id, cascade),
+      .references(() => items.id, setNull),
     personId: uuid()
       .unique("photos_person_id_unique")
-      .references(() => people.id, cascade),
+      .references(() => people.id, setNull),
     large: bytes().notNull(),
     thumb: bytes().notNull(),
   },
-  (table) => [check("one_subject", sql`num_nonnulls(${table.itemId}, ${table.personId}) = 1`)],
+  (table) => [
+    check("one_subject", sql`num_nonnulls(${table.itemId}, ${table.personId}) <= 1`),
+    index("photos_unattached_index")
+      .on(table.id)
+      .where(sql`${table.itemId} is null and ${table.personId} is null`),
+  ],
 );

@@ -4,7 +4,7 @@ import { boolean, foreignKey, index, jsonb, pgEnum, pgTable, text, uuid } from "
 import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { items } from "./items";
-import { accounts, people } from "./people";
+import { accounts } from "./people";
 
 export const activityKind = pgEnum("activity_kind", ACTIVITY_KINDS);
 
@@ -35,19 +35,18 @@ export const activities = pgTable(
   ],
 );
 
+/** `userId` and `listOwnerId` have no foreign keys: a deleted person can leave so many that `sweep.ts` takes them. */
 export const notices = pgTable(
   "notices",
   {
     id: randomId(),
-    userId: uuid()
-      .notNull()
-      .references(() => accounts.id, cascade),
+    userId: uuid().notNull(),
     kind: text().$type<NoticeKind>().notNull(),
     message: text().notNull(),
     itemTitle: text(),
     recipientName: text(),
     /** The list concerned. A notice about a claim outlives it; the other kinds show only while it is in sight. */
-    listOwnerId: uuid().references(() => people.id, setNull),
+    listOwnerId: uuid(),
     /** Set on `item_added`, which shows only while that wish is in sight. */
     itemId: uuid().references(() => items.id, cascade),
     /** Set on `claimed_item_changed`. */

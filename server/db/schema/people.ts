@@ -76,3 +76,6 @@ export const childParents = pgTable(
   },
   (table) => [primaryKey({ columns: [table.childId, table.userId] }), index().on(table.userId)],
 );
+
+/** Deleted people whose items and notices `sweep.ts` has yet to delete. A trigger on `people` fills it. */
+export const deletedPeople = pgTable("deleted_people", { id: uuid().primaryKey() });
