@@ -5,7 +5,7 @@ import { WEB_APP_FOLDER } from "./lib/paths";
 import { readJson, readPhotoUpload } from "./middleware/bodies";
 import { dispatch } from "./middleware/dispatch";
 import { answerErrors } from "./middleware/errors";
-import { limitGuesses, limitRequests } from "./middleware/request-limits";
+import { limitPhotos, limitRequests } from "./middleware/request-limits";
 import { noStore, securityHeaders } from "./middleware/security-headers";
 import { identifyCaller, requireSession } from "./middleware/session";
 import { serveWebApp } from "./middleware/web-app";
@@ -13,16 +13,16 @@ import { ROUTE_TABLE } from "./routes";
 import type { Method } from "./routes/route";
 import type { Settings } from "./settings";
 
-function apiRouter(backend: Backend, rateLimitScale: number): Router {
+function apiRouter(backend: Backend): Router {
   const router = Router().use(noStore);
   const identify = identifyCaller(backend.db);
-  const limitAll = limitRequests(rateLimitScale);
+  const limitAll = limitRequests(backend.rateLimitScale);
   for (const route of ROUTE_TABLE) {
     router[route.method.toLowerCase() as Lowercase<Method>](
       route.path,
       ...(route.needsSession ? [identify, limitAll, requireSession] : [limitAll]),
       ...(route.body ? [readJson] : []),
-      ...(route.limit ? limitGuesses(route.limit, backend.db, rateLimitScale) : []),
+      ...(route.limit ? [limitPhotos(backend)] : []),
       ...(route.takesPhoto ? readPhotoUpload : []),
       dispatch(route, backend),
     );
@@ -30,12 +30,12 @@ function apiRouter(backend: Backend, rateLimitScale: number): Router {
   return router.use((_request, _response, next) => next(notFound()));
 }
 
-export const assembleApp = (backend: Backend, { trustedProxyHops, rateLimitScale }: Settings): Express =>
+export const assembleApp = (backend: Backend, { trustedProxyHops }: Settings): Express =>
   express()
     .set("trust proxy", trustedProxyHops)
     .disable("etag")
     .disable("x-powered-by")
     .use(securityHeaders(backend.publicUrl))
-    .use("/api", apiRouter(backend, rateLimitScale))
+    .use("/api", apiRouter(backend))
     .use(serveWebApp(WEB_APP_FOLDER))
     .use(answerErrors(backend));

@@ -13,6 +13,8 @@ export interface Backend {
   log: Log;
   /** The base of links in mail and invitations. */
   publicUrl: string;
+  /** Multiplies every rate limit. */
+  rateLimitScale: number;
   /** Set when a write found the disk full, until the health check can write again. */
   storage: { full: boolean };
 }
@@ -25,6 +27,8 @@ export interface Retry {
 
 /** Someone who need not be signed in. */
 export interface Visitor extends Backend {
+  /** Where the request comes from, for rate limits. */
+  network: string;
   retry?: Retry;
   /** The bearer token as sent, not yet checked. */
   token?: string;

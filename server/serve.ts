@@ -38,6 +38,7 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     log,
     mailer: createMailer(settings, log),
     publicUrl: settings.publicUrl ?? url,
+    rateLimitScale: settings.rateLimitScale,
     storage: { full: false },
   };
   // Socket.IO goes in front of the handlers that it finds, so it comes second.

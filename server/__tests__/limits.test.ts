@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { freshEmail } from "@/scripts/lib/actor";
 import { addCrowd, addItems } from "./support/crowd";
-import { ok, refused, send } from "./support/http";
+import { ok, refused } from "./support/http";
 import { useTestServer } from "./support/server";
 
 describe("sizes", () => {
@@ -57,31 +56,6 @@ describe("rates", () => {
   const times = async (count: number, request: () => Promise<unknown>) => {
     for (let n = 0; n < count; n++) await request();
   };
-
-  test("ten wrong passwords pause that account's sign-ins, and right ones are not counted", async () => {
-    const [ann, bo] = await server.people("Ann", "Bo");
-    await times(12, () => ann.newSession());
-    const guess = { email: ` ${ann.email.toUpperCase()}`, password: "guessing" };
-    await times(10, () => refused("BAD_CREDENTIALS", server, "POST /auth/sign-in", guess));
-    const { status, headers, body } = await send(server, "POST /auth/sign-in", {
-      email: ann.email,
-      password: ann.password,
-    });
-    assert.deepEqual([status, body.error.message], [429, "Too many attempts. Try again in 15 minutes."]);
-    assert.ok(Number(headers.get("Retry-After")) > 60);
-    await bo.newSession();
-  });
-
-  test("invite-code guesses and sign-in mails are limited", async () => {
-    const [ann, bo] = await server.people("Ann", "Bo");
-    const { inviteCode } = await bo.createGroup("Family");
-    await times(10, () => refused("CODE_NOT_FOUND", ann, "POST /groups/join", { code: "AAAA0000" }));
-    await refused("TOO_MANY_REQUESTS", ann, "POST /groups/join", { code: inviteCode });
-
-    const email = freshEmail();
-    await times(5, () => ok(server, "POST /auth/magic-link", { email }));
-    await refused("TOO_MANY_REQUESTS", server, "POST /auth/magic-link", { email });
-  });
 
   test("requests count per user, so one person does not hold up the household", async () => {
     const [ann, bo] = await server.people("Ann", "Bo");

@@ -1,50 +1,45 @@
-import { sql } from "drizzle-orm";
-import type { ClientRateLimitInfo, Options, Store } from "express-rate-limit";
+/** The counts behind the rate limits. They are in the database, so that they hold across servers and restarts. */
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import { digest } from "../lib/secrets";
-import { onlyRow, prepared, type Db } from "./statement";
+import { attempts } from "./schema";
+import { onlyRow, type Db } from "./statement";
 
-const countAttempt = prepared(
-  { keyHash: "text", windowMs: "int" },
-  ({ keyHash, windowMs }) => sql<ClientRateLimitInfo>`
-    insert into attempts as old (key_hash, count, expires_at)
-    values (${keyHash}, 1, now() + ${windowMs} * interval '1 millisecond')
-    on conflict (key_hash) do update set
-      count = case when old.expires_at > now() then old.count + 1 else 1 end,
-      expires_at = case when old.expires_at > now() then old.expires_at else excluded.expires_at end
-    returning count as "totalHits", expires_at as "resetTime"`,
-);
+export type AttemptCount = Pick<typeof attempts.$inferSelect, "count" | "expiresAt">;
 
-const forgive = prepared(
-  { keyHash: "text", all: "boolean" },
-  ({ keyHash, all }) => sql<never>`
-    update attempts set count = case when ${all} then 0 else count - 1 end where key_hash = ${keyHash} and count > 0`,
-);
+const isCurrent = gt(attempts.expiresAt, sql`now()`);
 
-/** Keeps a rate limit's counts in the database, so that they hold across servers and restarts. */
-export class AttemptStore implements Store {
-  private windowMs = 0;
+/** In the order of the keys; undefined where nothing is counted. */
+export async function readAttempts(db: Db, keys: string[]): Promise<(AttemptCount | undefined)[]> {
+  const hashes = keys.map(digest);
+  const rows = await db
+    .select()
+    .from(attempts)
+    .where(and(inArray(attempts.keyHash, hashes), isCurrent));
+  return hashes.map((hash) => rows.find(({ keyHash }) => keyHash === hash));
+}
 
-  constructor(
-    private readonly db: Db,
-    readonly prefix: string,
-  ) {}
+/** The first attempt opens a window of this many minutes. */
+export async function countAttempt(db: Db, key: string, minutes: number): Promise<AttemptCount> {
+  const expiresAt = sql`now() + make_interval(mins => ${minutes})`;
+  const isOpen = sql`${isCurrent} and ${attempts.count} > 0`;
+  return onlyRow(
+    await db
+      .insert(attempts)
+      .values({ keyHash: digest(key), count: 1, expiresAt })
+      .onConflictDoUpdate({
+        target: attempts.keyHash,
+        set: {
+          count: sql`case when ${isOpen} then ${attempts.count} + 1 else 1 end`,
+          expiresAt: sql`case when ${isOpen} then ${attempts.expiresAt} else ${expiresAt} end`,
+        },
+      })
+      .returning(),
+  );
+}
 
-  init({ windowMs }: Options): void {
-    this.windowMs = windowMs;
-  }
-
-  async increment(key: string): Promise<ClientRateLimitInfo> {
-    return onlyRow(
-      await countAttempt(this.db, { keyHash: digest(this.prefix + key), windowMs: this.windowMs }),
-    );
-  }
-
-  async decrement(key: string): Promise<void> {
-    // This runs after the reply, where nobody is left to hear of a failure; the attempt then stays counted.
-    await forgive(this.db, { keyHash: digest(this.prefix + key), all: false }).catch(() => undefined);
-  }
-
-  async resetKey(key: string): Promise<void> {
-    await forgive(this.db, { keyHash: digest(this.prefix + key), all: true });
-  }
+export async function refundAttempt(db: Db, key: string): Promise<void> {
+  await db
+    .update(attempts)
+    .set({ count: sql`${attempts.count} - 1` })
+    .where(and(eq(attempts.keyHash, digest(key)), gt(attempts.count, 0)));
 }

@@ -11,6 +11,17 @@ export class HttpError extends Error {
   }
 }
 
+export class TooManyRequests extends HttpError {
+  readonly retryAfterSeconds: number;
+
+  constructor(until: Date) {
+    const seconds = Math.max(1, Math.ceil((until.getTime() - Date.now()) / 1000));
+    const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : "a minute";
+    super("TOO_MANY_REQUESTS", `Too many attempts. Try again in ${wait}.`);
+    this.retryAfterSeconds = seconds;
+  }
+}
+
 /** The one answer both for what does not exist and for what the caller may not see. */
 export const notFound = (): HttpError => new HttpError("NOT_FOUND", "This is no longer available.");
 

@@ -5,6 +5,7 @@ import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
 import { usualStatus, WithStatus, type Route } from "../routes/route";
 import { anyId } from "../routes/schemas/request";
+import { networkOf } from "./request-limits";
 import { bearerOf } from "./session";
 
 const NO_PHOTO = Buffer.alloc(0);
@@ -58,6 +59,7 @@ export const dispatch =
     const who = {
       ...backend,
       ...response.locals.session,
+      network: networkOf(request),
       token: bearerOf(request),
       retry: retryOf(request, [route.name, params, body]),
     };

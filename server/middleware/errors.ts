@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorReply } from "@shared/api";
 import type { ErrorRequestHandler } from "express";
 import type { Backend } from "../backend";
 import { outageOf } from "../db/outage";
-import { notFound, HttpError } from "../lib/http-error";
+import { notFound, HttpError, TooManyRequests } from "../lib/http-error";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 
@@ -34,6 +34,7 @@ export const answerErrors =
   (error: unknown, request, response, _next) => {
     const { code, message, details } = asHttpError(error, backend, request.route?.path);
     if (response.headersSent) return void response.destroy();
+    if (error instanceof TooManyRequests) response.setHeader("Retry-After", error.retryAfterSeconds);
     const reply: ErrorReply = { error: { code, message, details } };
     response.status(ERROR_STATUS[code]).json(reply);
   };

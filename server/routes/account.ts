@@ -1,18 +1,22 @@
 import { deleteAccount } from "../services/account-closing";
+import { changeEmail } from "../services/email-change";
 import { checkHealth } from "../services/health";
 import { setPassword, signInWithPassword, signUpWithPassword } from "../services/passwords";
 import { setAvatar } from "../services/photos";
 import { editMe, readMe } from "../services/profile";
 import { endOwnSession, renewSession } from "../services/sessions";
-import { mailSignInLink, redeemSignInLink } from "../services/sign-in-links";
+import { redeemSignInLink } from "../services/sign-in-links";
+import { mailSignInLink } from "../services/sign-in-mail";
 import { openRoute, route, WithStatus } from "./route";
 import {
+  emailBody,
   healthReply,
   linkProofBody,
   linkRequestBody,
   meBody,
   meReply,
   passwordBody,
+  redeemedLinkReply,
   signInBody,
   signUpBody,
   signedInReply,
@@ -29,26 +33,25 @@ export const accountRoutes = [
   ),
   openRoute(
     "POST /auth/sign-up",
-    { summary: "Create an account", body: signUpBody, reply: signedInReply, status: 201, limit: "signUps" },
+    { summary: "Create an account", body: signUpBody, reply: signedInReply, status: 201 },
     (visitor, { body }) => signUpWithPassword(visitor, body),
   ),
   openRoute(
     "POST /auth/sign-in",
-    { summary: "Sign in with a password", body: signInBody, reply: signedInReply, limit: "passwords" },
+    { summary: "Sign in with a password", body: signInBody, reply: signedInReply },
     (visitor, { body }) => signInWithPassword(visitor, body),
   ),
   openRoute(
     "POST /auth/magic-link",
-    { summary: "Mail a sign-in link and code", body: linkRequestBody, limit: "mail" },
-    (visitor, { body }) => mailSignInLink(visitor, body.email),
+    { summary: "Mail a sign-in link and code", body: linkRequestBody },
+    (visitor, { body }) => mailSignInLink(visitor, body),
   ),
   openRoute(
     "POST /auth/magic-link/redeem",
     {
       summary: "Sign in with a mailed link or code",
       body: linkProofBody,
-      reply: signedInReply,
-      limit: "signInCodes",
+      reply: redeemedLinkReply,
     },
     (visitor, { body }) => redeemSignInLink(visitor, body),
   ),
@@ -67,8 +70,17 @@ export const accountRoutes = [
   route("DELETE /me", { summary: "Delete my account" }, deleteAccount),
   route(
     "PUT /me/password",
-    { summary: "Set my password, and end my other sessions", body: passwordBody, limit: "passwords" },
+    { summary: "Set my password, and end my other sessions", body: passwordBody },
     (caller, { body }) => setPassword(caller, body),
+  ),
+  route(
+    "PUT /me/email",
+    {
+      summary: "Change my address; it is unproven until a mail to it is redeemed",
+      body: emailBody,
+      reply: meReply,
+    },
+    (caller, { body }) => changeEmail(caller, body),
   ),
   route(
     "PUT /me/avatar",

@@ -2,6 +2,7 @@ import { calendarDate } from "@shared/occurrences";
 import { listGroups, readGroup } from "../services/group-views";
 import { deleteGroup, createGroup, renameGroup, renewInviteCode } from "../services/groups";
 import { assignRole, endMembership, joinByCode } from "../services/members";
+import { limitInviteGuesses } from "../services/rate-limits";
 import { route } from "./route";
 import {
   groupChangesBody,
@@ -27,8 +28,8 @@ export const groupRoutes = [
   ),
   route(
     "POST /groups/join",
-    { summary: "Join a group by its code", body: joinBody, reply: groupReply, limit: "inviteCodes" },
-    (caller, { body }) => joinByCode(caller, body),
+    { summary: "Join a group by its code", body: joinBody, reply: groupReply },
+    (caller, { body }) => limitInviteGuesses(caller, body.code, () => joinByCode(caller, body)),
   ),
   route(
     "GET /groups/:id",

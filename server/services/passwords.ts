@@ -9,9 +9,11 @@ import { accounts, sessions } from "../db/schema";
 import type { Db } from "../db/statement";
 import { invalidField, notSignedIn, HttpError } from "../lib/http-error";
 import { passwordMatches, hashPassword } from "../lib/secrets";
-import { findAccount, createAccount } from "./accounts";
+import { accountsSigningInAs, createAccount, emailTaken, findAccount, type Account } from "./accounts";
 import { readMe } from "./profile";
+import { limitPasswordGuesses, limitSignUps } from "./rate-limits";
 import { endSessions, createSession } from "./sessions";
+import { mailConfirmationLater } from "./sign-in-mail";
 
 const wrongCredentials = (): HttpError =>
   new HttpError("BAD_CREDENTIALS", "That email and password don't match.");
@@ -21,21 +23,33 @@ const signedIn = async (db: Db, userId: string): Promise<SignedIn> => ({
   user: await readMe(db, userId),
 });
 
+async function accountWithPassword(candidates: Account[], password: string): Promise<Account> {
+  // An unknown address takes as long as a known one.
+  if (candidates.length === 0) await passwordMatches(null, password);
+  for (const account of candidates) if (await passwordMatches(account.passwordHash, password)) return account;
+  throw wrongCredentials();
+}
+
 export async function signInWithPassword(
   visitor: Visitor,
   { email, password }: Credentials,
 ): Promise<SignedIn> {
-  const account = await findAccount(visitor.db, email);
-  if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
+  const candidates = await accountsSigningInAs(visitor.db, email);
+  const hashes = candidates.map(({ passwordHash }) => passwordHash);
+  const { id, passwordHash } = await limitPasswordGuesses(visitor, email, hashes, () =>
+    accountWithPassword(candidates, password),
+  );
   return transact(visitor, email, async ({ db }) => {
-    // The password may have been changed or cleared while it was being checked.
-    if ((await findAccount(db, email))?.passwordHash !== account.passwordHash) throw wrongCredentials();
-    return signedIn(db, account.id);
+    // The password or the address may have been changed while it was being checked.
+    const current = (await accountsSigningInAs(db, email)).find((account) => account.id === id);
+    if (current?.passwordHash !== passwordHash) throw wrongCredentials();
+    return signedIn(db, id);
   });
 }
 
 export async function signUpWithPassword(visitor: Visitor, credentials: Credentials): Promise<SignedIn> {
   const { email, password } = credentials;
+  await limitSignUps(visitor, email);
   // The request's own fingerprint would be a fast digest of the password.
   const retry = visitor.retry && { key: visitor.retry.key, fingerprint: "sign-up" };
   const passwordHash = await hashPassword(password);
@@ -43,44 +57,58 @@ export async function signUpWithPassword(visitor: Visitor, credentials: Credenti
   const created = await transact(visitor, email, async ({ db }) => {
     const existing = await findAccount(db, email);
     if (existing && retry && (await recallResult(db, existing.id, retry))) return null;
-    if (existing)
-      throw new HttpError("EMAIL_TAKEN", "There is already an account with this email. Sign in instead.");
+    if (existing) throw emailTaken("Sign in, or choose “Email me a link”.");
     const { id } = await createAccount(db, email, passwordHash);
     if (retry) await rememberResult(db, id, retry, null);
     return signedIn(db, id);
   });
-  return created ?? signInWithPassword(visitor, credentials);
+  if (!created) return signInWithPassword(visitor, credentials);
+  mailConfirmationLater(visitor, email);
+  return created;
 }
 
 /** The session has just redeemed a mailed link, which stands in for a forgotten password. */
 const JUST_PROVEN = gt(sessions.provenAt, sql`now() - make_interval(mins => ${LIMITS.signInLinkMinutes})`);
+
+/** Guards a change to how the caller signs in, and gives their account. `newPassword` passes if it is set already. */
+export async function requireCurrentPassword(
+  caller: Caller,
+  currentPassword: string | undefined,
+  newPassword?: string,
+): Promise<Account> {
+  const [holder] = await caller.db
+    .select({ account: accounts, justProven: JUST_PROVEN })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.userId))
+    .where(eq(sessions.id, caller.sessionId));
+  if (!holder) throw notSignedIn();
+  const { id, passwordHash } = holder.account;
+  if (!passwordHash || holder.justProven) return holder.account;
+
+  const given = [currentPassword, newPassword].filter((password) => password !== undefined);
+  const missing = invalidField("currentPassword", "Enter your current password.");
+  if (given.length === 0) throw missing;
+  await limitPasswordGuesses(caller, id, [passwordHash], async () => {
+    for (const password of given) if (await passwordMatches(passwordHash, password)) return;
+    const message = "That is not your current password.";
+    throw new HttpError("BAD_CREDENTIALS", message, { currentPassword: message });
+  }).catch((error: unknown) => {
+    throw !currentPassword && error instanceof HttpError && error.code === "BAD_CREDENTIALS"
+      ? missing
+      : error;
+  });
+  return holder.account;
+}
 
 export async function setPassword(
   caller: Caller,
   { password, currentPassword }: PasswordChange,
 ): Promise<void> {
   const { userId, sessionId } = caller;
-  const [holder] = await caller.db
-    .select({
-      email: accounts.email,
-      passwordHash: accounts.passwordHash,
-      justProven: JUST_PROVEN,
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
-  if (!holder) throw notSignedIn();
-
-  if (holder.passwordHash && !holder.justProven) {
-    if (!currentPassword) throw invalidField("currentPassword", "Enter your current password.");
-    if (!(await passwordMatches(holder.passwordHash, currentPassword))) {
-      const message = "That is not your current password.";
-      throw new HttpError("BAD_CREDENTIALS", message, { currentPassword: message });
-    }
-  }
-
+  // After a lost reply the new password is the current one, and the retry must pass.
+  const { email } = await requireCurrentPassword(caller, currentPassword, password);
   const passwordHash = await hashPassword(password);
-  const ended = await transact(caller, holder.email, async ({ db }) => {
+  const ended = await transact(caller, email, async ({ db }) => {
     const stillOpen = await db
       .update(sessions)
       .set({ provenAt: null })

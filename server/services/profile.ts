@@ -1,21 +1,33 @@
-import { listKey, type Me, type MeChanges } from "@shared/api";
-import { eq, sql } from "drizzle-orm";
+import { CHANGES, type Me, type MeChanges } from "@shared/api";
+import { eq, isNotNull, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
+import { holds } from "../db/expressions";
 import { accounts, people, sessions } from "../db/schema";
-import { prepared, type Db } from "../db/statement";
+import { qb, statement, type Db } from "../db/statement";
 import { notSignedIn } from "../lib/http-error";
 import { avatarUrlOf, signalClaimerRenamed, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 
-const selectMe = prepared(
-  { userId: "uuid" },
-  ({ userId }) => sql<Me>`
-    select account.id, account.email, account.password_hash is not null as "hasPassword", person.name as "displayName",
-      account.name_locked as "nameLocked", ${avatarUrlOf(sql`person`)} as "avatarUrl", account.background,
-      account.christmas_mode as "christmasMode", account.notify_events as "notifyEvents",
-      account.notify_activity as "notifyActivity"
-    from users account join people person on person.id = account.id where account.id = ${userId}`,
+const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
+  qb
+    .select({
+      id: accounts.id,
+      email: accounts.email,
+      emailProven: accounts.emailProven,
+      needsEmail: accounts.emailDisowned,
+      hasPassword: holds(isNotNull(accounts.passwordHash)),
+      displayName: people.name,
+      nameLocked: accounts.nameLocked,
+      avatarUrl: sql<string | null>`${avatarUrlOf(sql`${people}`)}`,
+      background: accounts.background,
+      christmasMode: accounts.christmasMode,
+      notifyEvents: accounts.notifyEvents,
+      notifyActivity: accounts.notifyActivity,
+    })
+    .from(accounts)
+    .innerJoin(people, eq(people.id, accounts.id))
+    .where(eq(accounts.id, userId)),
 );
 
 export async function readMe(db: Db, userId: string): Promise<Me> {
@@ -26,15 +38,8 @@ export async function readMe(db: Db, userId: string): Promise<Me> {
 
 /** After a new name or avatar: signals everyone who is shown that person. */
 export async function signalPersonChanged({ db, signal }: Change, personId: string): Promise<void> {
-  signal(await viewersOfList(db, personId), [
-    listKey(personId),
-    "activity",
-    "claims",
-    "events",
-    "groups",
-    "people",
-  ]);
-  signal([personId, ...(await coParentsOf(db, personId))], ["children"]);
+  signal(await viewersOfList(db, personId), CHANGES.person(personId));
+  signal([personId, ...(await coParentsOf(db, personId))], CHANGES.children);
 }
 
 export const editMe = (caller: Caller, { displayName, pushToken, ...preferences }: MeChanges): Promise<Me> =>
@@ -46,7 +51,7 @@ export const editMe = (caller: Caller, { displayName, pushToken, ...preferences 
     const accountChanges = { ...preferences, ...(displayName !== undefined && { nameLocked: true }) };
     if (Object.keys(accountChanges).length > 0) {
       await db.update(accounts).set(accountChanges).where(eq(accounts.id, actorId));
-      edit.signal([actorId], ["me"]);
+      edit.signal([actorId], CHANGES.me);
     }
     if (displayName !== undefined) {
       await db.update(people).set({ name: displayName }).where(eq(people.id, actorId));

@@ -1,8 +1,9 @@
 import DataLoader from "dataloader";
-import { and, eq, lt, ne, sql } from "drizzle-orm";
-import type { Caller } from "../backend";
+import { and, eq, gt, lt, ne, sql } from "drizzle-orm";
+import type { Caller, Visitor } from "../backend";
+import { isAmong } from "../db/expressions";
 import { sessions } from "../db/schema";
-import { prepared, type Db } from "../db/statement";
+import { qb, statement, type Db } from "../db/statement";
 import { digest, randomSecret } from "../lib/secrets";
 
 // Longer than a year, so that someone who only comes at Christmas is still signed in.
@@ -13,11 +14,11 @@ export interface SessionHolder {
   sessionId: string;
 }
 
-const selectSessions = prepared(
-  { tokenHashes: "text[]" },
-  ({ tokenHashes }) => sql<SessionHolder & { tokenHash: string }>`
-    select user_id as "userId", id as "sessionId", token_hash as "tokenHash" from sessions
-    where token_hash = any(${tokenHashes}) and expires_at > now()`,
+const selectSessions = statement({ tokenHashes: "text[]" }, ({ tokenHashes }) =>
+  qb
+    .select({ userId: sessions.userId, sessionId: sessions.id, tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(and(isAmong(sessions.tokenHash, tokenHashes), gt(sessions.expiresAt, sql`now()`))),
 );
 
 async function findSessions(db: Db, tokens: readonly string[]): Promise<(SessionHolder | undefined)[]> {
@@ -29,6 +30,10 @@ async function findSessions(db: Db, tokens: readonly string[]): Promise<(Session
 
 export const findSession = async (db: Db, token: string): Promise<SessionHolder | undefined> =>
   (await findSessions(db, [token]))[0];
+
+/** For a route that needs no session, and acts differently with one. */
+export const sessionOfVisitor = async ({ db, token }: Visitor): Promise<SessionHolder | undefined> =>
+  token ? findSession(db, token) : undefined;
 
 /** Looks up the requests that arrive together with one query. Nothing is cached, so a sign-out holds at once. */
 export function sessionFinder(db: Db): (token: string) => Promise<SessionHolder | undefined> {

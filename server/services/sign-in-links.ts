@@ -1,90 +1,128 @@
-import type { LinkProof, SignedIn } from "@shared/api";
+import { CHANGES, type LinkProof, type RedeemedLink } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, ne, or, sql, type SQL } from "drizzle-orm";
 import type { Visitor } from "../backend";
-import { transact } from "../db/change";
-import { accounts, sessions, signInLinks } from "../db/schema";
-import type { Db } from "../db/statement";
+import { transact, type Transaction } from "../db/change";
+import { accounts, people, sessions, signInLinks } from "../db/schema";
+import { onlyRow, type Db } from "../db/statement";
 import { HttpError } from "../lib/http-error";
-import { digest, randomCode, randomSecret } from "../lib/secrets";
-import { findAccount, createAccount } from "./accounts";
+import { digest } from "../lib/secrets";
+import { createAccount, findAccount } from "./accounts";
 import { readMe } from "./profile";
-import { endSessions, findSession, createSession } from "./sessions";
+import { createSession, sessionOfVisitor } from "./sessions";
 
-const isUnexpired = gt(signInLinks.expiresAt, sql`now()`);
+type SignInLink = typeof signInLinks.$inferSelect;
 
-/** The same for known and unknown addresses: the link creates the account if there is none. */
-export async function mailSignInLink({ db, mailer, publicUrl }: Visitor, email: string): Promise<void> {
-  const token = randomSecret();
-  const code = randomCode("0123456789", 6);
-  await db.insert(signInLinks).values({
-    tokenHash: digest(token),
-    email,
-    codeHash: digest(code),
-    expiresAt: sql`now() + make_interval(mins => ${LIMITS.signInLinkMinutes})`,
-  });
-  await mailer.send({
-    to: email,
-    subject: "Sign in to Gift List",
-    text: [
-      `Type this code in Gift List: ${code}`,
-      // In the fragment, the token reaches no log and no other site.
-      `Or open this link:\n${publicUrl}/sign-in/link#${token}`,
-      `Either works once, for ${LIMITS.signInLinkMinutes} minutes.\nIf you did not ask to sign in, ignore this email.`,
-    ].join("\n\n"),
-  });
+const DAY = new Intl.DateTimeFormat("en-GB", { dateStyle: "long" });
+
+const isUsableBy = (retryHash: string | undefined): SQL | undefined =>
+  and(
+    gt(signInLinks.expiresAt, sql`now()`),
+    or(isNull(signInLinks.spentBy), retryHash ? eq(signInLinks.spentBy, retryHash) : undefined),
+  );
+
+async function linkOfToken(
+  db: Db,
+  token: string,
+  isUsable: SQL | undefined,
+): Promise<SignInLink | undefined> {
+  const isThisLink = eq(signInLinks.tokenHash, digest(token));
+  return (await db.select().from(signInLinks).where(and(isThisLink, isUsable)))[0];
 }
 
-/** Finds the link that a proof belongs to. A typed code uses up one try of every open link for the address. */
-async function findLink(db: Db, proof: LinkProof): Promise<typeof signInLinks.$inferSelect | undefined> {
-  if ("token" in proof) {
-    const isThisLink = eq(signInLinks.tokenHash, digest(proof.token));
-    return (await db.select().from(signInLinks).where(and(isThisLink, isUnexpired)))[0];
-  }
-  const tried = await db
+/** A wrong code uses up one try of every open link for the address. With the limit on mail, that bounds guessing. */
+async function linkOfCode(
+  db: Db,
+  { email, code }: { email: string; code: string },
+  isUsable: SQL | undefined,
+): Promise<SignInLink | undefined> {
+  const isOpen = and(
+    eq(signInLinks.email, email),
+    lt(signInLinks.codeTries, LIMITS.signInCodeTries),
+    isUsable,
+  );
+  const [link] = await db
+    .select()
+    .from(signInLinks)
+    .where(and(isOpen, eq(signInLinks.codeHash, digest(code))));
+  if (link) return link;
+  await db
     .update(signInLinks)
     .set({ codeTries: sql`${signInLinks.codeTries} + 1` })
-    .where(
-      and(eq(signInLinks.email, proof.email), lt(signInLinks.codeTries, LIMITS.signInCodeTries), isUnexpired),
-    )
-    .returning();
-  return tried.find(({ codeHash }) => codeHash === digest(proof.code));
+    .where(isOpen);
+  return undefined;
 }
 
-export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Promise<SignedIn> {
-  const spent = new HttpError(
+/** Spends every link to the address. One that came with an `Idempotency-Key` stays for that request's retry. */
+async function spendLinks(
+  db: Db,
+  { email, tokenHash }: SignInLink,
+  retryHash: string | undefined,
+): Promise<void> {
+  const isNotKept = retryHash ? ne(signInLinks.tokenHash, tokenHash) : undefined;
+  await db.delete(signInLinks).where(and(eq(signInLinks.email, email), isNotKept));
+  if (retryHash)
+    await db.update(signInLinks).set({ spentBy: retryHash }).where(eq(signInLinks.tokenHash, tokenHash));
+}
+
+async function whoseAccount(db: Db, userId: string): Promise<HttpError> {
+  const { name, createdAt } = onlyRow(await db.select().from(people).where(eq(people.id, userId)));
+  const account = name ? `An account named ${name}` : "An account";
+  const question = `${account} was made with this address on ${DAY.format(createdAt)}. Is it yours?`;
+  return new HttpError("WHOSE_ACCOUNT", question, { name, createdAt: createdAt.toISOString() });
+}
+
+/** Anyone can sign up with someone else's address, so an unproven account opens only to a person who says it is theirs. */
+async function accountOfMailbox(
+  { db, signal }: Transaction,
+  email: string,
+  answer: LinkProof["existing"],
+  signedInAs: string | undefined,
+): Promise<string> {
+  const holder = await findAccount(db, email);
+  if (holder?.emailProven) return holder.id;
+  if (holder) {
+    if (!answer && holder.id !== signedInAs) throw await whoseAccount(db, holder.id);
+    signal([holder.id], CHANGES.me);
+    if (answer !== "not-mine") return holder.id;
+    await db.update(accounts).set({ emailDisowned: true }).where(eq(accounts.id, holder.id));
+  }
+  return (await createAccount(db, email, null)).id;
+}
+
+export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Promise<RedeemedLink> {
+  const retryHash = visitor.retry && digest(visitor.retry.key);
+  const isUsable = isUsableBy(retryHash);
+  const findLink = (db: Db): Promise<SignInLink | undefined> =>
+    "token" in proof ? linkOfToken(db, proof.token, isUsable) : linkOfCode(db, proof, isUsable);
+
+  const redeem = async (transaction: Transaction): Promise<RedeemedLink | undefined> => {
+    const { db } = transaction;
+    const link = await findLink(db);
+    // Not thrown, so that a wrong code's try is committed.
+    if (!link) return undefined;
+    const carried = await sessionOfVisitor({ ...visitor, db });
+    const userId = await accountOfMailbox(transaction, link.email, proof.existing, carried?.userId);
+    await spendLinks(db, link, retryHash);
+    await db.update(accounts).set({ emailProven: true }).where(eq(accounts.id, userId));
+
+    const token = (carried?.userId === userId && visitor.token) || (await createSession(db, userId));
+    await db
+      .update(sessions)
+      .set({ provenAt: sql`now()` })
+      .where(eq(sessions.tokenHash, digest(token)));
+    const { inviteCode, confirmsEmail } = link;
+    const user = await readMe(db, userId);
+    return { token, user, inviteCode, offerPassword: !confirmsEmail || !user.hasPassword };
+  };
+
+  const email = "token" in proof ? (await findLink(visitor.db))?.email : proof.email;
+  const redeemed = email && (await transact(visitor, email, redeem));
+  if (redeemed) return redeemed;
+  throw new HttpError(
     "BAD_CREDENTIALS",
     "token" in proof
       ? "This link has expired or was already used. Ask for a new one."
       : "That code is wrong or has expired. Check it, or ask for a new one.",
   );
-  const link = await findLink(visitor.db, proof);
-  if (!link) throw spent;
-  const { email } = link;
-
-  const { ended, reply } = await transact(visitor, email, async ({ db }) => {
-    const open = await db.delete(signInLinks).where(eq(signInLinks.email, email)).returning();
-    if (!open.some(({ tokenHash }) => tokenHash === link.tokenHash)) throw spent;
-
-    const account = (await findAccount(db, email)) ?? (await createAccount(db, email, null));
-    const carried = visitor.token && (await findSession(db, visitor.token));
-    const ownToken = carried && carried.userId === account.id ? visitor.token : undefined;
-
-    // Anyone can sign up with someone else's address. Its first proof takes the account back from them.
-    const takesOver = !account.emailProven && !ownToken;
-    const ended = takesOver ? await endSessions(db, account.id) : [];
-    await db
-      .update(accounts)
-      .set({ emailProven: true, ...(takesOver && { passwordHash: null }) })
-      .where(eq(accounts.id, account.id));
-
-    const token = ownToken ?? (await createSession(db, account.id));
-    await db
-      .update(sessions)
-      .set({ provenAt: sql`now()` })
-      .where(eq(sessions.tokenHash, digest(token)));
-    return { ended, reply: { token, user: await readMe(db, account.id) } };
-  });
-  visitor.live.closeSessions(ended);
-  return reply;
 }

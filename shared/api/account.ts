@@ -13,6 +13,10 @@ export type Background = (typeof BACKGROUNDS)[number];
 export interface Me {
   id: string;
   email: string;
+  /** True once a mail to the address has been redeemed. */
+  emailProven: boolean;
+  /** The address turned out to be someone else's. It still signs in with the password, and gets no mail. */
+  needsEmail: boolean;
   hasPassword: boolean;
   /** Empty until the person has chosen one. */
   displayName: string;
@@ -33,11 +37,33 @@ export interface Credentials {
   password: string;
 }
 
-export type LinkProof = { token: string } | { email: string; code: string };
+export interface LinkRequest {
+  email: string;
+  /** An invitation to follow after signing in, on whichever device that happens. */
+  inviteCode?: string;
+}
+
+/** The answer to `WHOSE_ACCOUNT`. */
+export const ACCOUNT_ANSWERS = ["mine", "not-mine"] as const;
+export type AccountAnswer = (typeof ACCOUNT_ANSWERS)[number];
+
+export type LinkProof = ({ token: string } | { email: string; code: string }) & { existing?: AccountAnswer };
 
 export interface SignedIn {
   token: string;
   user: Me;
+}
+
+export interface RedeemedLink extends SignedIn {
+  inviteCode: string | null;
+  /** The person has no password, or may have forgotten it. */
+  offerPassword: boolean;
+}
+
+export interface EmailChange {
+  email: string;
+  /** Not needed just after signing in by mail. */
+  currentPassword?: string;
 }
 
 export interface PasswordChange {

@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   NOT_FOUND: 404,
   CODE_NOT_FOUND: 404,
   EMAIL_TAKEN: 409,
+  WHOSE_ACCOUNT: 409,
   ALREADY_MEMBER: 409,
   ALREADY_CLAIMED: 409,
   ALREADY_PURCHASED: 409,
@@ -28,7 +29,7 @@ export interface ErrorReply {
     code: ErrorCode;
     /** Can be shown as it is. */
     message: string;
-    /** `INVALID_INPUT`: a message by field. `ALREADY_MEMBER`: the `groupId`. */
+    /** `INVALID_INPUT`: a message by field. `ALREADY_MEMBER`: the `groupId`. `WHOSE_ACCOUNT`: its `name` and `createdAt`. */
     details?: Record<string, string>;
   };
 }

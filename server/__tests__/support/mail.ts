@@ -3,9 +3,9 @@ import { join } from "node:path";
 import { simpleParser } from "mailparser";
 
 export async function readSignInMail(source: Parameters<typeof simpleParser>[0]) {
-  const { to, text } = await simpleParser(source);
+  const { to, subject, text } = await simpleParser(source);
   const [link, token] = /http\S+#(\S+)/.exec(text);
-  return { to: to.text, link, token, code: /\b\d{6}\b/.exec(text)[0] };
+  return { to: to.text, subject, link, token, code: /\b\d{6}\b/.exec(text)[0] };
 }
 
 export async function newestMailTo(outbox: string, email: string) {

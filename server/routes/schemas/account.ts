@@ -6,6 +6,7 @@ import {
   readPassword,
   readSignInCode,
 } from "@shared/input/account";
+import { readInviteCode } from "@shared/input/invite";
 import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import * as reply from "./reply";
@@ -14,34 +15,42 @@ import * as request from "./request";
 const opaque = z.string("Must be text.").regex(/^[\x20-\x7e]{1,4096}$/, "Is not a valid token.");
 const EMAIL_FORM = "Trimmed, and compared without case.";
 const email = request.typed(readEmail, EMAIL_FORM);
+const newEmail = request.typed(readNewEmail, EMAIL_FORM);
 const password = request.typed(readPassword, "The account's password.");
 const newPassword = request.typed(
   readNewPassword,
   `${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`,
 );
 
+const currentPassword = z.preprocess((value) => value || undefined, password.optional());
+
 export const signUpBody = request.body<api.Credentials>({
-  email: request.typed(readNewEmail, EMAIL_FORM),
+  email: newEmail,
   password: newPassword,
 });
 export const signInBody = request.body<api.Credentials>({ email, password });
-export const linkRequestBody = request.fields({ email });
+export const linkRequestBody = request.body<api.LinkRequest>({
+  email,
+  inviteCode: request.typed(readInviteCode, "Comes back when the link is redeemed.").optional(),
+});
 export const linkProofBody: z.ZodType<api.LinkProof> = request
   .fields({
     token: opaque.optional(),
     email: email.optional(),
     code: request.typed(readSignInCode, "The six digits from the mail.").optional(),
+    existing: request.oneOf(api.ACCOUNT_ANSWERS).optional().describe("The answer to `WHOSE_ACCOUNT`."),
   })
-  .transform(({ token, email, code }, context) => {
-    if (token) return { token };
-    if (email && code) return { email, code };
+  .transform(({ token, email, code, existing }, context) => {
+    if (token) return { token, existing };
+    if (email && code) return { email, code, existing };
     context.addIssue({ code: "custom", path: ["code"], message: "Send a token, or an email and a code." });
     return z.NEVER;
   });
 export const passwordBody = request.body<api.PasswordChange>({
   password: newPassword,
-  currentPassword: z.preprocess((value) => value || undefined, password.optional()),
+  currentPassword,
 });
+export const emailBody = request.body<api.EmailChange>({ email: newEmail, currentPassword });
 export const meBody = request.partialBody<api.MeChanges>({
   displayName: request.personName,
   background: request.oneOf(api.BACKGROUNDS),
@@ -60,6 +69,8 @@ export const healthReply = reply.object<api.Health>("Health", {
 export const meReply = reply.object<api.Me>("Me", {
   id: reply.id,
   email: reply.text,
+  emailProven: reply.flag,
+  needsEmail: reply.flag,
   hasPassword: reply.flag,
   displayName: reply.text,
   nameLocked: reply.flag,
@@ -70,3 +81,9 @@ export const meReply = reply.object<api.Me>("Me", {
   notifyActivity: reply.flag,
 });
 export const signedInReply = reply.object<api.SignedIn>("SignedIn", { token: reply.text, user: meReply });
+export const redeemedLinkReply = reply.object<api.RedeemedLink>("RedeemedLink", {
+  token: reply.text,
+  user: meReply,
+  inviteCode: reply.optionalText,
+  offerPassword: reply.flag,
+});

@@ -114,6 +114,7 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PATCH /me", { displayName: "New name" }],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "DELETE /me"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PUT /me/password", { password: PASSWORD }],
+  ["ok  403 403 403 403 403 403 403 401", "PUT /me/email", { email: "@owner.email" }],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PUT /me/avatar"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "DELETE /me/avatar"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "POST /auth/sign-out"],

@@ -158,10 +158,14 @@ const WRITES: Record<string, Move> = {
   "DELETE /me/avatar": { weight: 0.2 },
   "POST /auth/sign-out": { weight: 0.2 },
   "POST /auth/magic-link": { weight: 0.2, body: email },
-  "POST /auth/magic-link/redeem": { weight: 0.2, body: ({ actor }) => ({ token: `${actor}.link` }) },
+  "POST /auth/magic-link/redeem": {
+    weight: 0.2,
+    body: ({ actor }) => ({ token: `${actor}.link`, existing: "mine" }),
+  },
   // Hashing a password takes as long as a whole history.
   "POST /auth/sign-up": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
   "POST /auth/sign-in": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
+  "PUT /me/email": { weight: 0, body: (scene) => ({ ...email(scene), currentPassword: PASSWORD }) },
   "PUT /me/password": { weight: 0, body: () => ({ password: PASSWORD, currentPassword: PASSWORD }) },
 };
 
