@@ -38,7 +38,7 @@ export const leaveToastsBehind = (): void =>
 
 export const clearToasts = (): void => shownToasts.set([]);
 
-function addToast(content: Omit<ToastContent, "id">): void {
+function addToast(content: Omit<ToastContent, "id">): number {
   const toast = { ...content, id: ++lastId };
   const staying = shownToasts
     .get()
@@ -49,20 +49,18 @@ function addToast(content: Omit<ToastContent, "id">): void {
   const surplus = toasts.filter(({ kind }) => kind === "failure").slice(MOST_FAILURES);
   shownToasts.set(toasts.filter((shown) => !surplus.includes(shown)));
   AccessibilityInfo.announceForAccessibility(toast.message);
-  if (toast.kind === "keptFailure") return;
-  setTimeout(
-    () => closeToast(toast.id),
-    toast.kind === "news" && !toast.action ? SHOWN_MS.brief : SHOWN_MS.long,
-  );
+  const shownMs = toast.kind === "news" && !toast.action ? SHOWN_MS.brief : SHOWN_MS.long;
+  if (toast.kind !== "keptFailure") setTimeout(() => closeToast(toast.id), shownMs);
+  return toast.id;
 }
 
 export function showToast(message: string, action?: ToastAction): void {
   addToast({ kind: "news", message, action });
 }
 
-/** `keep` is for a failure whose action holds something that would otherwise be lost. */
-export function showFailureToast(message: string, action?: ToastAction, { keep = false } = {}): void {
-  addToast({ kind: keep ? "keptFailure" : "failure", message, action });
+/** `keep` is for a failure whose action holds something that would otherwise be lost. Returns the id. */
+export function showFailureToast(message: string, action?: ToastAction, { keep = false } = {}): number {
+  return addToast({ kind: keep ? "keptFailure" : "failure", message, action });
 }
 
 /** Says why a write failed, with Retry where that could help. `subject` names what it was about. */
