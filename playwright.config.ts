@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { QUIET_BROWSER_FLAGS, findBrowser } from "./scripts/lib/browser";
 
@@ -7,7 +8,7 @@ export default defineConfig({
   // Tests make their own people, so they can share a worker's server in any order.
   fullyParallel: true,
   // Each worker runs a browser and a server.
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,12 +1,12 @@
 // Runs in a process of its own, since the embedded database works in neither test runner's module loader.
 import { startThrowawayServer } from "@/scripts/lib/throwaway-server";
-import { addCrowd } from "@/server/__tests__/support/crowd";
+import * as crowd from "@/server/__tests__/support/crowd";
 
 void startThrowawayServer().then(({ url, outbox, close, pool }) => {
   // The channel also closes when the test runner is killed, so no server is left behind.
   process.once("disconnect", close);
-  process.on("message", ({ groupId, size }: { groupId: string; size: number }) => {
-    void addCrowd(pool, groupId, size).then((ids) => process.send?.(ids));
+  process.on("message", ([name, ...args]: [keyof typeof crowd, ...unknown[]]) => {
+    void crowd[name](pool, ...args).then(() => process.send?.("done"));
   });
   process.send?.({ url, outbox });
 });

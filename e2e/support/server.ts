@@ -1,27 +1,39 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
+import { TEST_NODE_FLAGS } from "@/scripts/lib/test-node";
 import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
 
 export interface ForkedServer extends ThrowawayServer {
   /** Adds "Member 1" and so on to a group, without signing them up. */
   addCrowd(groupId: string, size: number): Promise<void>;
+  /** Puts "Wish 1" and so on, in that order, on an empty list. */
+  addNumberedWishes(ownerId: string, count: number): Promise<void>;
+  /** Makes the person the admin of "Club 1" and so on, joined in that order. */
+  addClubs(personId: string, count: number): Promise<void>;
 }
 
 /** Starts the real server, on a database in memory and a free port. */
 export async function forkServer(): Promise<ForkedServer> {
-  const child = fork(join(__dirname, "server-process.ts"), { execArgv: ["--import", "tsx"] });
+  const child = fork(join(__dirname, "server-process.ts"), {
+    execArgv: [...TEST_NODE_FLAGS, "--import", "tsx"],
+  });
   const exited = once(child, "exit");
   const [address] = await Promise.race([
     once(child, "message"),
     exited.then(() => Promise.reject(new Error("The test server stopped before it was ready."))),
   ]);
+  const seeding =
+    (name: string) =>
+    async (...args: unknown[]) => {
+      child.send([name, ...args]);
+      await once(child, "message");
+    };
   return {
     ...address,
-    addCrowd: async (groupId, size) => {
-      child.send({ groupId, size });
-      await once(child, "message");
-    },
+    addCrowd: seeding("addCrowd"),
+    addNumberedWishes: seeding("addNumberedWishes"),
+    addClubs: seeding("addClubs"),
     close: async () => {
       child.disconnect();
       await exited;

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { version } from "../../package.json";
 import { readSettings } from "../settings";
-import { Command, newPlace, serve } from "./faults/rig/server-process";
+import { Command, initializedPlace, newPlace, serve } from "./faults/rig/server-process";
 
 describe("the gift-list command", () => {
   it("tells its version and its use, whatever the settings", async (t) => {
@@ -49,7 +49,7 @@ describe("the gift-list command", () => {
   });
 
   it("says where its data and mail go, and serves until Ctrl+C", async (t) => {
-    const place = newPlace();
+    const place = await initializedPlace();
     const server = await serve(t, place);
     assert.equal((await fetch(`${server.url}/api/health`)).status, 200);
     const { exitCode, output } = await server.stop("SIGINT");

@@ -9,7 +9,7 @@ import { restoreBackup, writeBackup } from "@/server/db/backup";
 import { SetupError } from "@/server/lib/setup-error";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { quiet, scratchFolder } from "./rig/scratch";
-import { Command, locationOf, newPlace, serve } from "./rig/server-process";
+import { Command, locationOf, initializedPlace, newPlace, serve } from "./rig/server-process";
 
 const FIXTURES = fileURLToPath(new URL("fixtures", import.meta.url));
 const THIS_RELEASE = `${version}.backup`;
@@ -30,7 +30,7 @@ const edited = (edit: (text: string) => string): string =>
   fileHolding(gzipSync(edit(gunzipSync(readFileSync(GOOD)).toString())));
 
 it("gift-list backup and restore move a family to another folder", async (t) => {
-  const [from, to] = [newPlace(), newPlace()];
+  const [from, to] = [await initializedPlace(), newPlace()];
   const [file, again] = [join(scratchFolder(), "first"), join(scratchFolder(), "second")];
   const server = await serve(t, from);
   await settleFamily(server.url);
@@ -55,7 +55,7 @@ for (const name of new Set([
   ...readdirSync(FIXTURES).filter((file) => file.endsWith(".backup")),
 ]))
   it(`restores ${name}`, async (t) => {
-    const place = newPlace();
+    const place = await initializedPlace();
     await restoreBackup(locationOf(place), join(FIXTURES, name), quiet);
     await assertFamilyIsWhole((await serve(t, place)).url);
   });
@@ -81,7 +81,7 @@ describe("a file that cannot be restored", () => {
     });
 
   it("leaves the database as it was when the fault shows half-way", async () => {
-    const location = locationOf(newPlace());
+    const location = locationOf(await initializedPlace());
     const bytes = readFileSync(GOOD);
     const damaged: [string, RegExp][] = [
       [fileHolding(bytes.subarray(0, bytes.length * 0.8)), /damaged or cut short/],

@@ -7,7 +7,7 @@ import type { GiverList, Wish } from "@shared/api";
 import { Actor } from "@/scripts/lib/actor";
 import { healthOf } from "../support/http";
 import { eventually } from "./rig/scratch";
-import { Command, freePort, newPlace, serve } from "./rig/server-process";
+import { Command, freePort, initializedPlace, newPlace, serve } from "./rig/server-process";
 import { watchedDisk } from "./rig/watched-disk";
 
 const ROUNDS = Number(process.env.KILL_ROUNDS ?? 3);
@@ -33,7 +33,7 @@ async function assertKept(giver: Actor, { owner, wishes, claimed }: Acknowledged
 }
 
 it(`kill -9 in mid-write, ${ROUNDS} times, loses nothing that was acknowledged`, async (t) => {
-  const place = newPlace({ PORT: String(await freePort()) });
+  const place = await initializedPlace({ PORT: String(await freePort()) });
   let server = await serve(t, place);
   const giver = await Actor.signUp(server.url, "Bo");
   const rounds: Acknowledged[] = [];
@@ -64,7 +64,7 @@ it(`kill -9 in mid-write, ${ROUNDS} times, loses nothing that was acknowledged`,
 
 it("a write has reached fsync by the time it is acknowledged", async (t) => {
   const disk = watchedDisk();
-  const ann = await Actor.signUp((await serve(t, newPlace(disk.variables))).url, "Ann");
+  const ann = await Actor.signUp((await serve(t, await initializedPlace(disk.variables))).url, "Ann");
   for (let count = 0; count < 10; count++) {
     // Said twice, since the header of a log page can fall inside one.
     const mark = randomUUID();

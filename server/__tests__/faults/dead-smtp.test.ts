@@ -8,13 +8,13 @@ import { createMailer } from "@/server/lib/mail";
 import { readSettings } from "@/server/settings";
 import { healthOf, send } from "../support/http";
 import { eventually, quiet } from "./rig/scratch";
-import { freePort, newPlace, serve } from "./rig/server-process";
+import { freePort, initializedPlace, serve } from "./rig/server-process";
 
 it("a dead mail server gives 503 for mail alone, and mail resumes when it is back", async (t) => {
   const port = await freePort();
   const server = await serve(
     t,
-    newPlace({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "gifts@example.test" }),
+    await initializedPlace({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "gifts@example.test" }),
   );
   const ann = await Actor.signUp(server.url, "Ann");
   const askForLink = () => send({ serverUrl: server.url }, "POST /auth/magic-link", { email: ann.email });

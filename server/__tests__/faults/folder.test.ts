@@ -5,7 +5,7 @@ import { it } from "node:test";
 import { Actor } from "@/scripts/lib/actor";
 import { openDatabase } from "@/server/db/open";
 import { quiet, scratchFolder } from "./rig/scratch";
-import { Command, locationOf, newPlace, serve, type Outcome } from "./rig/server-process";
+import { Command, locationOf, initializedPlace, newPlace, serve, type Outcome } from "./rig/server-process";
 
 function assertRefused({ exitCode, output }: Outcome, message: RegExp): void {
   assert.equal(exitCode, 1);
@@ -39,7 +39,7 @@ it("a folder of another PostgreSQL version is refused, with the way across", asy
 });
 
 it("a database that a newer release has migrated is refused", async (t) => {
-  const place = newPlace();
+  const place = await initializedPlace();
   const { pool, close } = await openDatabase(locationOf(place), quiet);
   await pool.query("insert into drizzle.__drizzle_migrations (hash, created_at) values ('', 9999999999999)");
   await close();

@@ -3,12 +3,12 @@ import { it } from "node:test";
 import { Actor } from "@/scripts/lib/actor";
 import { healthOf, send } from "../support/http";
 import { eventually } from "./rig/scratch";
-import { newPlace, serve } from "./rig/server-process";
+import { initializedPlace, serve } from "./rig/server-process";
 import { watchedDisk } from "./rig/watched-disk";
 
 it("a full disk gives 503, loses nothing, and needs no restart", async (t) => {
   const disk = watchedDisk();
-  const { url } = await serve(t, newPlace(disk.variables));
+  const { url } = await serve(t, await initializedPlace(disk.variables));
   const ann = await Actor.signUp(url, "Ann");
   await ann.addWish("Before");
 

@@ -8,10 +8,10 @@ import { Actor } from "@/scripts/lib/actor";
 import { healthOf } from "../support/http";
 import { listen } from "./rig/live";
 import { eventually } from "./rig/scratch";
-import { freePort, newPlace, serve } from "./rig/server-process";
+import { freePort, initializedPlace, serve } from "./rig/server-process";
 
 it("SIGTERM lets a request finish, closes sockets and the database, and exits with 0", async (t) => {
-  const place = newPlace({ PORT: String(await freePort()) });
+  const place = await initializedPlace({ PORT: String(await freePort()) });
   const server = await serve(t, place);
   const ann = await Actor.signUp(server.url, "Ann");
   const socket = await listen(t, server.url, ann.token);

@@ -18,3 +18,21 @@ export async function addItems(pool: Pool, ownerId: string, count: number, autho
     [ownerId, count, authorId],
   );
 }
+
+export async function addNumberedWishes(pool: Pool, ownerId: string, count: number) {
+  await pool.query(
+    "insert into items (owner_id, is_idea, title, rank) select $1, false, 'Wish ' || n, n from generate_series(1, $2) n",
+    [ownerId, count],
+  );
+}
+
+export async function addClubs(pool: Pool, adminId: string, count: number) {
+  await pool.query(
+    `with clubs as (
+      insert into groups (name, invite_code, created_by)
+      select 'Club ' || n, translate(upper(left(md5($1::uuid::text || n), 8)), '01', 'GH'), $1 from generate_series(1, $2) n
+      returning id)
+    insert into memberships (group_id, person_id, role) select id, $1, 'admin' from clubs`,
+    [adminId, count],
+  );
+}

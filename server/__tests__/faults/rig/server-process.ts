@@ -3,8 +3,10 @@ import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
 import type { TestContext } from "node:test";
 import { fileURLToPath } from "node:url";
+import { TEST_NODE_FLAGS } from "@/scripts/lib/test-node";
 import { locateDatabase, type DatabaseLocation } from "@/server/db/open";
 import { readSettings } from "@/server/settings";
+import { copyBlankDatabase } from "../../support/blank-folder";
 import { scratchFolder } from "./scratch";
 
 export type Variables = Record<string, string>;
@@ -12,9 +14,18 @@ export type Variables = Record<string, string>;
 export type Place = Variables & { DATA_DIR: string };
 
 export const newPlace = (variables: Variables = {}): Place => ({ DATA_DIR: scratchFolder(), ...variables });
+
+/** A new place in which initdb has run, for tests that are not about the first start. */
+export async function initializedPlace(variables: Variables = {}): Promise<Place> {
+  const place = newPlace(variables);
+  await copyBlankDatabase(place.DATA_DIR);
+  return place;
+}
+
 export const locationOf = (place: Place): DatabaseLocation => locateDatabase(readSettings(place));
 
-const CLI = fileURLToPath(new URL("../../../cli.ts", import.meta.url));
+/** The bundle that ships, which `npm run test:server` builds first. */
+const CLI = fileURLToPath(new URL("../../../../dist/server/cli.mjs", import.meta.url));
 const SETTING = /^(HOST|DATA_DIR|DATABASE_URL|PUBLIC_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|NODE_TEST_CONTEXT)$/;
 const inherited = { ...process.env };
 for (const name of Object.keys(inherited)) if (SETTING.test(name)) delete inherited[name];
@@ -32,7 +43,7 @@ export class Command {
 
   constructor(t: TestContext, variables: Place, args: string[] = []) {
     const env = { ...inherited, PORT: "0", LOG_LEVEL: "warn", RATE_LIMIT_SCALE: "1000", ...variables };
-    this.child = spawn(process.execPath, ["--import", "tsx", CLI, ...args], { env });
+    this.child = spawn(process.execPath, [...TEST_NODE_FLAGS, CLI, ...args], { env });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream?.setEncoding("utf8").on("data", (text: string) => (this.output += text));
     this.ended = once(this.child, "close").then(([exitCode]) => ({ exitCode, output: this.output }));
