@@ -1,7 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
-import { RAISED_SHADOW } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
 import { GUARD_MS } from "@/lib/ui/tapGuard";
 import { closeToast, shownToasts, type ToastContent } from "@/lib/ui/toast";
@@ -14,6 +20,7 @@ import { Tappable } from "./Tappable";
 
 /** The room that a toast of two lines takes. */
 export const TOAST_ROOM = 76;
+const MOST_OF_WINDOW = 0.4;
 
 /** A toast arrives unasked, so a tap in its first moment was meant for what was there before. */
 function useHasSettled(): boolean {
@@ -66,18 +73,24 @@ function ToastCard({ id, kind, message, action }: ToastContent): ReactNode {
 /** Toasts take room of their own in the layout, so they never lie over a control. */
 export function ToastBar({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const toasts = useStoreValue(shownToasts);
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
   if (toasts.length === 0) return null;
   return (
-    <View style={[styles.bar, style]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.bar, { maxHeight }, style]}
+      contentContainerStyle={styles.toasts}
+    >
       {toasts.map((toast) => (
         <ToastCard key={toast.id} {...toast} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: "center", gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  toasts: { alignItems: "center", gap: SPACE.xs, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   toast: {
     flexDirection: "row",
     alignItems: "center",
@@ -85,7 +98,6 @@ const styles = StyleSheet.create({
     maxWidth: WIDTH.dialog,
     minHeight: 48,
     borderRadius: RADIUS.control,
-    boxShadow: RAISED_SHADOW,
   },
   wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
   message: { paddingHorizontal: SPACE.lg, paddingVertical: 10 },
