@@ -5,13 +5,14 @@ import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { useChildren } from "@/hooks/resources/children";
 import { useGroups } from "@/hooks/resources/groups";
+import { useLatest } from "@/hooks/ui/useLatest";
 import { ChildForm } from "./ChildForm";
 
 export function ChildEditor(): ReactNode {
   const { childId } = useLocalSearchParams<{ childId?: string }>();
   const children = useChildren();
   const groups = useGroups();
-  const child = children.data?.find(({ id }) => id === childId);
+  const child = useLatest(children.data?.find(({ id }) => id === childId));
   const title = childId ? "Edit child" : "Add a child";
 
   if (groups.data && (child || !childId))

@@ -1,6 +1,7 @@
 import type { Child, GroupOverview } from "@shared/api";
 import { readOptionalDate } from "@shared/input/date";
 import { readPersonName } from "@shared/input/text";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { FewOfMany } from "@/components/ui/FewOfMany";
@@ -8,9 +9,9 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { FormSection } from "@/components/ui/FormSection";
 import { CheckRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
-import { useTicks } from "@/components/ui/useTicks";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useAddChild, useEditChild } from "@/hooks/resources/children";
+import { bindTick, idsOfTicks, ticksFor } from "@/lib/saving/ticks";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { dateAsTyped } from "@/lib/wording/dateWords";
 import { Parents } from "./Parents";
@@ -30,16 +31,26 @@ const backToChildren = (): void => leaveScreen("/children");
 export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
   const addChild = useAddChild();
   const editChild = useEditChild();
-  const { tickedIds, changed, bind } = useTicks(groups, child?.groupIds);
   const form = useTypedForm({
     readers: { name: readPersonName, birthday: readOptionalDate },
     initial: { name: child?.name, birthday: dateAsTyped(child?.birthday) },
-    onSubmit: async (values) => {
-      if (child)
-        await editChild.send({ ...values, childId: child.id, groupIds: changed ? tickedIds : undefined });
-      else await addChild.send({ ...values, groupIds: tickedIds });
-      backToChildren();
+    choices: ticksFor(groups, child?.groupIds),
+    record: {
+      kind: "child",
+      id: child?.id,
+      nameOf: ({ name }) => `${name}'s profile`,
+      reopen: () => router.push({ pathname: "/child", params: { childId: child?.id } }),
+      create: (values, key) =>
+        addChild.send(
+          { name: values.name, birthday: values.birthday, groupIds: idsOfTicks(values, true) },
+          key,
+        ),
+      update: (childId, changes, values) => {
+        const groupIds = idsOfTicks(changes).length > 0 ? idsOfTicks(values, true) : undefined;
+        return editChild.send({ childId, name: changes.name, birthday: changes.birthday, groupIds });
+      },
     },
+    onDone: backToChildren,
   });
   const consequence = child
     ? " Unticking a group releases its members' claims, unless purchased or seen through another group."
@@ -50,12 +61,13 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
       title={title}
       backTo="/children"
       form={form}
-      changed={changed}
       submitTitle={child ? "Save" : "Add child"}
-      // Below the button, because these changes take effect without it.
       footer={
         child && (
-          <Parents child={child} runAndLeave={(request) => form.run(() => request().then(backToChildren))} />
+          <Parents
+            child={child}
+            runAndLeave={(request) => form.run(request, { verb: "given up", onDone: backToChildren })}
+          />
         )
       }
     >
@@ -79,7 +91,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
           explanation={`Ticked groups see this child's name and wishes.${consequence}`}
         >
           <FewOfMany searchLabel="Search groups" choices={groups}>
-            {(group) => <CheckRow key={group.id} title={group.name} {...bind(group.id)} />}
+            {(group) => <CheckRow key={group.id} title={group.name} {...bindTick(form, group.id)} />}
           </FewOfMany>
         </FormSection>
       )}

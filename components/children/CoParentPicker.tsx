@@ -19,10 +19,11 @@ import { coParentQuestion } from "./childWords";
 interface CandidateRowProps {
   person: Recipient;
   hasNamesake: boolean;
+  busy: boolean;
   onPress: () => void;
 }
 
-function CandidateRow({ person, hasNamesake, onPress }: CandidateRowProps): ReactNode {
+function CandidateRow({ person, hasNamesake, busy, onPress }: CandidateRowProps): ReactNode {
   const today = useToday();
   const shared = (useGroups().data ?? []).filter(({ id }) => person.groupIds.includes(id));
   const members = useGroup(hasNamesake ? person.groupIds[0] : undefined).data?.members ?? [];
@@ -33,6 +34,7 @@ function CandidateRow({ person, hasNamesake, onPress }: CandidateRowProps): Reac
       title={person.name}
       detail={member ? `${groupNames}\n${memberInWords(member, members, today)}` : groupNames}
       leading={<PersonAvatar person={person} size={36} />}
+      busy={busy}
       onPress={onPress}
     />
   );
@@ -62,6 +64,7 @@ export function CoParentPicker({ child, onClose }: { child: Child; onClose: () =
             key={person.id}
             person={person}
             hasNamesake={adults.some(({ id, name }) => name === person.name && id !== person.id)}
+            busy={addParent.pendingInput?.userId === person.id}
             onPress={() => void choose(person)}
           />
         )}

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Callout } from "@/components/ui/Callout";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useGroups } from "@/hooks/resources/groups";
+import { useLatest } from "@/hooks/ui/useLatest";
 import { GroupEventCard } from "./GroupEventCard";
 import { GroupEventForm } from "./GroupEventForm";
 import { NeedsGroup } from "./NeedsGroup";
@@ -25,8 +26,7 @@ function ExistingEvent({ eventId }: { eventId: string }): ReactNode {
   const events = useGroupEvents();
   const current = events.data?.find(({ id }) => id === eventId);
   // The form outlasts its event, so that it neither flickers while deleting nor drops what was typed.
-  const [edited, setEdited] = useState(current?.canEdit ? current : undefined);
-  if (current?.canEdit && !edited) setEdited(current);
+  const edited = useLatest(current?.canEdit ? current : undefined);
 
   if (edited) return <GroupEventForm event={edited} firstGroupId={edited.groupId} />;
   return (

@@ -1,6 +1,7 @@
 import { EVENT_TYPES, type Child, type GroupEvent, type GroupEventType } from "@shared/api";
 import { readDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { namesakeInWords } from "@/components/groups/groupWords";
 import { everyoneIn } from "@/components/groups/roster/rosterRows";
@@ -12,6 +13,7 @@ import { FieldGroup } from "@/components/ui/FieldGroup";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
+import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useChildren } from "@/hooks/resources/children";
 import { useAddEvent, useDeleteEvent, useEditEvent } from "@/hooks/resources/events";
@@ -22,11 +24,13 @@ import { askToConfirm } from "@/lib/ui/confirmation";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { dateAsTyped, dateInWords } from "@/lib/wording/dateWords";
 import { ChoiceRow } from "./ChoiceRow";
-import { choicesDiffer, openingChoices, repeatsByDefault, type EventChoices } from "./eventChoices";
+import { repeatsByDefault, storedChoices } from "./eventChoices";
 import { TYPE_LOOKS } from "./eventTypes";
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
 const WHOLE_GROUP = { id: null, name: "Nobody in particular" };
+
+const backToEvents = (): void => leaveScreen("/events");
 
 interface GroupEventFormProps {
   /** Left out for a new event. */
@@ -39,27 +43,30 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
   const add = useAddEvent();
   const edit = useEditEvent();
   const remove = useDeleteEvent();
-  const [opening] = useState(() => openingChoices(event, firstGroupId));
-  const [choices, setChoices] = useState(opening);
   const [yearlyWasSet, setYearlyWasSet] = useState(event !== undefined);
+  const form = useTypedForm({
+    readers: { title: readTitle, date: readDate },
+    initial: { title: event?.title, date: dateAsTyped(event?.date) },
+    choices: storedChoices(event, firstGroupId),
+    record: {
+      kind: "event",
+      id: event?.id,
+      nameOf: ({ title }) => quoted(title),
+      reopen: () =>
+        router.push({ pathname: "/event", params: { eventId: event?.id, groupId: firstGroupId } }),
+      create: add.send,
+      update: (eventId, changes) => edit.send({ ...changes, eventId }),
+    },
+    onDone: backToEvents,
+  });
+  const { choices, choose } = form;
   const groups = useGroups();
   const group = useGroup(choices.groupId);
   const child = useChildren().data?.find(({ id }) => id === choices.personId);
 
-  const form = useTypedForm({
-    readers: { title: readTitle, date: readDate },
-    initial: { title: event?.title, date: dateAsTyped(event?.date) },
-    onSubmit: async (typed) => {
-      const input = { ...typed, ...choices };
-      await (event ? edit.send({ ...input, eventId: event.id }) : add.send(input));
-      leaveScreen("/events");
-    },
-  });
-
   const typedDate = readDate(form.texts.date);
   const fallsOn = (birthday: string): boolean =>
     typedDate.ok && typedDate.value.endsWith(birthday.slice("YYYY".length));
-  const choose = (changes: Partial<EventChoices>): void => setChoices({ ...choices, ...changes });
   const chooseType = (type: GroupEventType): void =>
     choose({ type, yearly: yearlyWasSet ? choices.yearly : repeatsByDefault(type) });
   const takeBirthday = ({ name, birthday }: Child): void => {
@@ -82,7 +89,7 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
       confirmLabel: "Delete",
       destructive: true,
     });
-    if (confirmed) form.run(() => remove.send(id).then(() => leaveScreen("/events")));
+    if (confirmed) form.run(() => remove.send(id), { verb: "deleted", onDone: backToEvents });
   }
 
   return (
@@ -90,7 +97,6 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
       title={event ? "Edit event" : "New event"}
       backTo="/events"
       form={form}
-      changed={choicesDiffer(choices, opening)}
       submitTitle="Save event"
       footer={
         event && (

@@ -5,7 +5,7 @@ export type EventChoices = Pick<GroupEvent, "type" | "yearly" | "groupId" | "per
 
 export const repeatsByDefault = (type: GroupEventType): boolean => type !== "other";
 
-export function openingChoices(event: GroupEvent | undefined, fallbackGroupId: string): EventChoices {
+export function storedChoices(event: GroupEvent | undefined, fallbackGroupId: string): EventChoices {
   const {
     type = "birthday",
     yearly = repeatsByDefault(type),
@@ -14,6 +14,3 @@ export function openingChoices(event: GroupEvent | undefined, fallbackGroupId: s
   } = event ?? {};
   return { type, yearly, groupId, personId };
 }
-
-export const choicesDiffer = (a: EventChoices, b: EventChoices): boolean =>
-  (Object.keys(a) as (keyof EventChoices)[]).some((name) => a[name] !== b[name]);

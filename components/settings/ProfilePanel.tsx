@@ -17,12 +17,14 @@ import { refuseIfOffline } from "@/lib/api/connectivity";
 import { choosePhoto } from "@/lib/device/photoPicker";
 import { showToast } from "@/lib/ui/toast";
 
-function NameForm({ displayName }: { displayName: string }): ReactNode {
+function NameForm(): ReactNode {
+  const { id, displayName } = useMe();
   const changeMe = useChangeMe();
   const form = useTypedForm({
     readers: { displayName: readPersonName },
     initial: { displayName },
-    onSubmit: (changes) => changeMe.send(changes).then(() => showToast("Name saved")),
+    record: { kind: "name", id, nameOf: () => "Your name", update: (_, changes) => changeMe.send(changes) },
+    message: "Name saved",
   });
   return (
     <>
@@ -86,8 +88,7 @@ export function ProfilePanel(): ReactNode {
           ) : null}
         </View>
       </View>
-      {/* The key makes the field follow a name that was changed on another device. */}
-      <NameForm key={displayName} displayName={displayName} />
+      <NameForm />
       <AppText kind="detail" ink="muted">
         Signed in as {email}
       </AppText>

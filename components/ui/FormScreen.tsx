@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation, type Href } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
 import type { FormStatus } from "@/hooks/mutations/useTypedForm";
@@ -16,6 +17,8 @@ import { IconButton } from "./IconButton";
 import { KeyboardScroll } from "./KeyboardScroll";
 import { OverlayLayer } from "./Overlays";
 import { ScreenFrame } from "./ScreenFrame";
+import { useIsShort } from "./screenSize";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 interface ModalScreenProps {
   title: string;
@@ -27,14 +30,17 @@ interface ModalScreenProps {
 interface FormScreenProps extends ModalScreenProps {
   form: FormStatus;
   submitTitle: string;
-  /** Whether something that is not one of the form's text fields has changed, such as a photo. */
-  changed?: boolean;
-  /** Below the button, such as Delete. */
+  /** Below the fields, such as Delete. */
   footer?: ReactNode;
 }
 
 /** The frame of a modal route. By itself it holds a form's spinner or error while its data loads. */
-export function ModalScreen({ title, backTo, children }: ModalScreenProps): ReactNode {
+export function ModalScreen({
+  title,
+  backTo,
+  children,
+  pinned,
+}: ModalScreenProps & { pinned?: ReactNode }): ReactNode {
   const focused = useIsFocused();
   return (
     <ScreenFrame title={title}>
@@ -44,29 +50,42 @@ export function ModalScreen({ title, backTo, children }: ModalScreenProps): Reac
         </AppText>
         <IconButton icon="close" label="Close" onPress={() => leaveScreen(backTo)} />
       </View>
-      <KeyboardScroll contentContainerStyle={[column.form, styles.fields]}>
+      <KeyboardScroll
+        style={pinned ? styles.abovePinned : undefined}
+        contentContainerStyle={[column.form, styles.fields]}
+      >
         <HasGutters value>{children}</HasGutters>
       </KeyboardScroll>
+      {pinned}
       {focused && <OverlayLayer />}
     </ScreenFrame>
   );
 }
 
-/** A modal form with one full-width button. It asks before discarding, except while its own action leaves. */
-export function FormScreen({
-  form,
-  submitTitle,
-  changed = false,
-  footer,
-  children,
-  ...frame
-}: FormScreenProps): ReactNode {
+/** The button and its failure stay in view however long the form is, and above a phone's keyboard. */
+function SubmitBar({ form, title }: { form: FormStatus; title: string }): ReactNode {
+  const covered = useKeyboardHeight() - useSafeAreaInsets().bottom;
+  const lift = useIsShort() ? 0 : Math.max(0, covered);
+  return (
+    <View style={[column.form, styles.bar, { marginBottom: lift }]}>
+      {form.failure !== null && (
+        <ScrollView style={styles.abovePinned}>
+          <Callout ink="danger" text={form.failure} />
+        </ScrollView>
+      )}
+      <ActionButton title={title} busy={form.isBusy} onPress={form.submit} />
+    </View>
+  );
+}
+
+/** A modal form with one button. It asks before discarding. A save that is under way goes on without it. */
+export function FormScreen({ form, submitTitle, footer, children, ...frame }: FormScreenProps): ReactNode {
   const navigation = useNavigation();
 
-  usePreventRemove((form.isDirty || changed) && !form.isBusy && !form.isSaved, ({ data }) => {
+  usePreventRemove(form.isDirty && !form.isBusy, ({ data }) => {
     void askToConfirm({
       title: "Discard your changes?",
-      message: "What you entered here has not been saved.",
+      message: form.standing,
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       destructive: true,
@@ -74,10 +93,8 @@ export function FormScreen({
   });
 
   return (
-    <ModalScreen {...frame}>
+    <ModalScreen {...frame} pinned={<SubmitBar form={form} title={submitTitle} />}>
       {children}
-      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
-      <ActionButton title={submitTitle} busy={form.isBusy} onPress={form.submit} style={styles.submit} />
       {footer}
     </ModalScreen>
   );
@@ -85,6 +102,7 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.md, paddingRight: SPACE.sm },
-  fields: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.section },
-  submit: { marginTop: SPACE.sm },
+  fields: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  abovePinned: { flexGrow: 0 },
+  bar: { maxHeight: "50%", gap: SPACE.sm, paddingVertical: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { SWITCH_THUMB, type Ink } from "@/constants/palette";
 import { usePalette } from "@/context/appearance";
@@ -21,7 +21,7 @@ interface RowContent {
 }
 
 type RowShellProps = RowContent &
-  Pick<TappableProps, "role" | "checked" | "onPress" | "children"> & { ink?: Ink };
+  Pick<TappableProps, "role" | "checked" | "onPress" | "children" | "aria-busy"> & { ink?: Ink };
 type ToggleRowProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void };
 
 function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowShellProps): ReactNode {
@@ -47,12 +47,19 @@ function RowShell({ title, detail, icon, leading, ink, children, ...rest }: RowS
 
 /** A row that leads somewhere, or with `chevron={false}` does something. */
 export function LinkRow(
-  props: RowContent & { onPress: () => void; destructive?: boolean; chevron?: boolean },
+  props: RowContent & { onPress: () => void; destructive?: boolean; chevron?: boolean; busy?: boolean },
 ): ReactNode {
-  const { destructive, chevron = !destructive, ...rest } = props;
+  const { destructive, chevron = !destructive, busy, onPress, ...rest } = props;
+  const palette = usePalette();
   return (
-    <RowShell ink={destructive ? "danger" : undefined} {...rest}>
-      {chevron && <Icon name="chevron-forward" size={18} ink="muted" />}
+    <RowShell
+      ink={destructive ? "danger" : undefined}
+      aria-busy={busy}
+      onPress={() => !busy && onPress()}
+      {...rest}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette.muted} />}
+      {chevron && !busy && <Icon name="chevron-forward" size={18} ink="muted" />}
     </RowShell>
   );
 }

@@ -1,10 +1,13 @@
 import type { Wish } from "@shared/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
+import type { RunAction } from "@/hooks/mutations/useTypedForm";
 import { useDeleteWish, useSetReceived } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
+import { leaveScreen } from "@/lib/ui/navigation";
 import type { ItemKind } from "./editorSubject";
 import { quoted } from "./quoted";
 
@@ -14,8 +17,7 @@ interface EditorFooterProps {
   item: Wish;
   /** Unsaved edits, which marking it as received would drop. */
   hasEdits: boolean;
-  run: (action: () => Promise<unknown>) => void;
-  onDone: (message: string) => void;
+  run: RunAction;
 }
 
 // The same whether or not it is claimed, since other words would tell the owner.
@@ -24,10 +26,16 @@ const DELETION_WARNING: Record<ItemKind, string> = {
   idea: "It is removed for every giver. If anyone else has claimed it, they will be told.",
 };
 
-export function EditorFooter({ ownerId, kind, item, hasEdits, run, onDone }: EditorFooterProps): ReactNode {
+export function EditorFooter({ ownerId, kind, item, hasEdits, run }: EditorFooterProps): ReactNode {
   const deleteWish = useDeleteWish();
   const setReceived = useSetReceived();
   const target = { ownerId, itemId: item.id };
+  const runAndLeave = (verb: string, action: () => Promise<unknown>): void =>
+    run(action, {
+      verb,
+      message: `${quoted(item.title)} ${verb}`,
+      onDone: () => leaveScreen(listAddress(ownerId)),
+    });
 
   async function askToDelete(): Promise<void> {
     if (refuseIfOffline()) return;
@@ -37,15 +45,11 @@ export function EditorFooter({ ownerId, kind, item, hasEdits, run, onDone }: Edi
       confirmLabel: `Delete ${kind}`,
       destructive: true,
     });
-    if (confirmed) run(() => deleteWish.send(target).then(() => onDone(`${quoted(item.title)} deleted`)));
+    if (confirmed) runAndLeave("deleted", () => deleteWish.send(target));
   }
 
   const markReceived = (): void =>
-    run(() =>
-      setReceived
-        .send({ ...target, received: true })
-        .then(() => onDone(`${quoted(item.title)} marked as received`)),
-    );
+    runAndLeave("marked as received", () => setReceived.send({ ...target, received: true }));
 
   return (
     <View>

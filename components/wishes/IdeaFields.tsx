@@ -4,7 +4,7 @@ import { whoSeesTheName } from "@/components/claims/claimWords";
 import { Callout } from "@/components/ui/Callout";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { usePreferences } from "@/lib/session/preferences";
-import type { Draft } from "./useWishSaver";
+import type { WishChoices } from "./useWishForm";
 
 export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
   return (
@@ -18,8 +18,8 @@ export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
 
 interface IdeaKindFieldProps {
   owner: Person;
-  claim: Draft["claim"];
-  onChange: (claim: Draft["claim"]) => void;
+  claim: WishChoices["claim"];
+  onChange: (claim: WishChoices["claim"]) => void;
   disabled: boolean;
 }
 

@@ -9,12 +9,12 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { choosePhoto } from "@/lib/device/photoPicker";
-import type { Draft } from "./useWishSaver";
+import type { WishChoices } from "./useWishForm";
 
 interface PhotoFieldProps {
   savedPath: string | null;
-  choice: Draft["photo"];
-  onChange: (choice: Draft["photo"]) => void;
+  choice: WishChoices["photo"];
+  onChange: (choice: WishChoices["photo"]) => void;
 }
 
 export function PhotoField({ savedPath, choice, onChange }: PhotoFieldProps): ReactNode {

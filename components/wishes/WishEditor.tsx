@@ -1,33 +1,29 @@
-import { isGiverList, type WishList } from "@shared/api";
-import { useState, type ReactNode } from "react";
+import { isGiverList, type Wish, type WishList } from "@shared/api";
+import type { ReactNode } from "react";
 import type { EditorParams } from "@/components/lists/addresses";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { Spinner } from "@/components/ui/Spinner";
 import { useShownList } from "@/hooks/resources/lists";
-import { editorTitle, type EditorSubject } from "./editorSubject";
+import { useLatest } from "@/hooks/ui/useLatest";
+import { editorTitle } from "./editorSubject";
 import { WishForm } from "./WishForm";
 
-function subjectIn(list: WishList, { itemId, kind }: EditorParams): EditorSubject | undefined {
-  const { owner } = list;
-  if (!itemId) return { owner, kind: kind ?? "wish" };
-  const idea = isGiverList(list) && list.ideas.find(({ id }) => id === itemId);
-  if (idea) return { owner, kind: "idea", item: idea };
-  const wish = list.items.find(({ id }) => id === itemId);
-  return wish && { owner, kind: "wish", item: wish };
-}
+const ideasOn = (list: WishList | undefined): Wish[] => (list && isGiverList(list) ? list.ideas : []);
 
-/** Loads what is to be edited, and then holds on to it: no later refetch touches the form. */
 export function WishEditor(params: EditorParams): ReactNode {
   const list = useShownList(params.ownerId);
-  const [held, setHeld] = useState<EditorSubject>();
-  const subject = held ?? (list.data && subjectIn(list.data, params));
-  if (subject && !held) setHeld(subject);
-  if (subject) return <WishForm subject={subject} />;
+  const isEdited = ({ id }: Wish): boolean => id === params.itemId;
+  const owner = useLatest(list.data?.owner);
+  const idea = useLatest(ideasOn(list.data).find(isEdited));
+  const wish = useLatest(list.data?.items.find(isEdited));
+  const item = idea ?? wish;
+  const kind = idea ? "idea" : wish ? "wish" : (params.kind ?? "wish");
+  if (owner && (item || !params.itemId)) return <WishForm subject={{ owner, kind, item }} />;
 
   return (
-    <ModalScreen title={editorTitle(params.kind ?? "wish", params.itemId !== undefined)} backTo="/my-list">
+    <ModalScreen title={editorTitle(kind, params.itemId !== undefined)} backTo="/my-list">
       <Loaded query={list}>
         {() =>
           list.isFetching ? (

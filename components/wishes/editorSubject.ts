@@ -2,7 +2,7 @@ import type { OwnWish, Person, Wish } from "@shared/api";
 
 export type ItemKind = "wish" | "idea";
 
-/** What the editor is open on, as it was on opening. */
+/** What the editor is open on. */
 export interface EditorSubject {
   owner: Person;
   kind: ItemKind;

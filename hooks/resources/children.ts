@@ -1,6 +1,7 @@
 import { CHANGES, type Child, type ChildInput } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
+import { storeRow } from "../mutations/storeRow";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 
 interface ParentRef {
@@ -26,6 +27,24 @@ export function useEditChild(): ApiMutation<Partial<ChildInput> & { childId: str
   return useApiMutation({
     request: ({ childId, ...changes }) =>
       callApi("PATCH /children/:id", { params: { id: childId }, body: changes }),
+    onDone: (child) => storeRow(["children"], child),
+    changes: CHANGES.membership,
+  });
+}
+
+/** Shows some of the viewer's children in a group, and takes others out of it. */
+export function useShowChildren(): ApiMutation<{ groupId: string; shownIds: string[]; hiddenIds: string[] }> {
+  return useApiMutation({
+    request: async ({ groupId, shownIds, hiddenIds }) => {
+      for (const { id, groupIds } of (await callApi("GET /children")).children) {
+        const isShown = groupIds.includes(groupId);
+        if (!(isShown ? hiddenIds : shownIds).includes(id)) continue;
+        const body = {
+          groupIds: isShown ? groupIds.filter((other) => other !== groupId) : [...groupIds, groupId],
+        };
+        await callApi("PATCH /children/:id", { params: { id }, body });
+      }
+    },
     changes: CHANGES.membership,
   });
 }

@@ -1,6 +1,7 @@
 import { CHANGES, type GroupEvent, type GroupEventInput } from "@shared/api";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
+import { storeRow } from "../mutations/storeRow";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 
 export function useGroupEvents(): UseQueryResult<GroupEvent[]> {
@@ -21,6 +22,7 @@ export function useEditEvent(): ApiMutation<Partial<GroupEventInput> & { eventId
   return useApiMutation({
     request: ({ eventId, ...changes }) =>
       callApi("PATCH /events/:id", { params: { id: eventId }, body: changes }),
+    onDone: (event) => storeRow(["events"], event),
     changes: CHANGES.event,
   });
 }

@@ -16,7 +16,7 @@ import {
 } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
-import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
+import { useApiMutation, usePendingInputs, type ApiMutation } from "../mutations/useApiMutation";
 import { localToday } from "../ui/useToday";
 
 const groupKey = (groupId: string | undefined): QueryKey => ["groups", "one", groupId];
@@ -61,9 +61,9 @@ export function useJoinGroup(): ApiMutation<JoinRequest, Group> {
   });
 }
 
-export function useRenameGroup(groupId: string): ApiMutation<string, Group> {
+export function useRenameGroup(): ApiMutation<{ groupId: string; name: string }, Group> {
   return useApiMutation({
-    request: (name: string) => callApi("PATCH /groups/:id", { params: { id: groupId }, body: { name } }),
+    request: ({ groupId, name }) => callApi("PATCH /groups/:id", { params: { id: groupId }, body: { name } }),
     onDone: storeGroup,
     changes: CHANGES.group,
   });
@@ -71,6 +71,7 @@ export function useRenameGroup(groupId: string): ApiMutation<string, Group> {
 
 export function useDeleteGroup(groupId: string): ApiMutation<void> {
   return useApiMutation({
+    name: `delete ${groupId}`,
     request: () => callApi("DELETE /groups/:id", { params: { id: groupId } }),
     changes: CHANGES.membership,
   });
@@ -78,14 +79,21 @@ export function useDeleteGroup(groupId: string): ApiMutation<void> {
 
 export function useRegenerateInvite(groupId: string): ApiMutation<void, Invitation> {
   return useApiMutation<void, Invitation>({
-    request: (_, key) =>
-      callApi("POST /groups/:id/invite-code", { params: { id: groupId }, idempotencyKey: key }),
+    name: `regenerate ${groupId}`,
+    // No idempotency key: a repeat must give a code that works, and one more does no harm.
+    request: () => callApi("POST /groups/:id/invite-code", { params: { id: groupId } }),
+    onDone: (invitation) =>
+      void appQueryClient.setQueryData<Group>(
+        groupKey(groupId),
+        (group) => group && { ...group, ...invitation },
+      ),
     changes: CHANGES.inviteCode,
   });
 }
 
 export function useChangeRole(groupId: string): ApiMutation<{ userId: string; role: Role }> {
   return useApiMutation({
+    name: `role in ${groupId}`,
     request: ({ userId, role }) =>
       callApi("PATCH /groups/:id/members/:userId", { params: { id: groupId, userId }, body: { role } }),
     changes: CHANGES.group,
@@ -95,8 +103,26 @@ export function useChangeRole(groupId: string): ApiMutation<{ userId: string; ro
 /** Takes a user's id. Removing oneself is leaving. */
 export function useRemoveMember(groupId: string): ApiMutation<string> {
   return useApiMutation({
+    name: `remove from ${groupId}`,
     request: (userId: string) =>
       callApi("DELETE /groups/:id/members/:userId", { params: { id: groupId, userId } }),
     changes: CHANGES.membership,
   });
+}
+
+interface GroupProgress {
+  isRegenerating: boolean;
+  isDeleting: boolean;
+  isChanging: (userId: string) => boolean;
+}
+
+/** What is under way in a group, whichever screen began it. */
+export function useGroupProgress(groupId: string): GroupProgress {
+  const roles = usePendingInputs<{ userId: string }>(`role in ${groupId}`);
+  const removals = usePendingInputs<string>(`remove from ${groupId}`);
+  return {
+    isRegenerating: usePendingInputs(`regenerate ${groupId}`).length > 0,
+    isDeleting: usePendingInputs(`delete ${groupId}`).length > 0,
+    isChanging: (userId) => removals.includes(userId) || roles.some((change) => change.userId === userId),
+  };
 }

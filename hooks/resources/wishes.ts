@@ -1,6 +1,7 @@
-import { CHANGES, type ChangeKey, type IdeaInput, type Wish, type WishInput } from "@shared/api";
+import { CHANGES, isGiverList, type ChangeKey, type IdeaInput, type Wish, type WishInput } from "@shared/api";
 import { callApi } from "@/lib/api/client";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
+import { editCachedList } from "./lists";
 
 /** One wish or idea, and the list that it is on. */
 export interface WishRef {
@@ -9,6 +10,17 @@ export interface WishRef {
 }
 
 const wishChanges = ({ ownerId }: { ownerId: string }): ChangeKey[] => CHANGES.ownWish(ownerId);
+
+/** So that an editor that opens before the refetch starts from what was saved. A wish's place stays as listed. */
+function storeWish(ownerId: string, saved: Wish): void {
+  const merge = <Row extends Wish>(row: Row): Row =>
+    row.id === saved.id ? { ...row, ...saved, position: row.position } : row;
+  editCachedList(ownerId, (list) =>
+    isGiverList(list)
+      ? { ...list, items: list.items.map(merge), ideas: list.ideas.map(merge) }
+      : { ...list, items: list.items.map(merge) },
+  );
+}
 
 export function useAddWish(): ApiMutation<WishInput & { ownerId: string }, Wish> {
   return useApiMutation({
@@ -29,6 +41,7 @@ export function useAddIdea(): ApiMutation<IdeaInput & { ownerId: string }, Wish>
 export function useEditWish(): ApiMutation<WishRef & { changes: Partial<WishInput> }, Wish> {
   return useApiMutation({
     request: ({ itemId, changes }) => callApi("PATCH /items/:id", { params: { id: itemId }, body: changes }),
+    onDone: (wish, { ownerId, changes }) => storeWish(ownerId, { ...changes, ...wish }),
     changes: wishChanges,
   });
 }
@@ -47,6 +60,7 @@ export function useChangeWishPhoto(): ApiMutation<WishRef & { uri: string | null
       uri
         ? callApi("PUT /items/:id/photo", { params: { id: itemId }, photo: uri })
         : callApi("DELETE /items/:id/photo", { params: { id: itemId } }),
+    onDone: (wish, { ownerId }) => wish && storeWish(ownerId, wish),
     changes: wishChanges,
   });
 }

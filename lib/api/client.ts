@@ -1,6 +1,7 @@
 // eslint-disable-next-line import/no-restricted-paths -- types only, so nothing of the server is bundled
 import type { ApiRoutes } from "@/server/routes";
 import { callServer } from "./http";
+import { sendDeletion } from "./idempotencyKeys";
 import { photoForm } from "./photoForm";
 
 /** Such as `GET /lists/:ownerId`. */
@@ -32,12 +33,14 @@ export function callApi<Name extends RouteName>(
 export async function callApi(name: string, request: AnyRequest = {}): Promise<unknown> {
   const { params = {}, query, body, photo, idempotencyKey, signal } = request;
   const [method, path = ""] = name.split(" ");
-  return callServer({
+  const url = path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? ""));
+  const config = {
     method,
-    url: path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? "")),
+    url,
     params: query,
     data: photo ? await photoForm(photo) : body,
     headers: { "Idempotency-Key": idempotencyKey, ...(photo && { "Content-Type": "multipart/form-data" }) },
     signal,
-  });
+  };
+  return method === "DELETE" ? sendDeletion(url, () => callServer(config)) : callServer(config);
 }

@@ -63,9 +63,24 @@ test("a retry with the same Idempotency-Key creates nothing twice, and keys are 
   const add = (who, title) => send(who, `POST /lists/${who.id}/items`, { title }, key);
   const [first, retry] = await Promise.all([add(ann, "Mug"), add(ann, "Mug")]);
   assert.deepEqual([retry.status, retry.body], [201, first.body]);
-  assert.equal((await add(ann, "Another wish")).status, 400);
+  const edited = await add(ann, "Another wish");
+  assert.deepEqual([edited.status, edited.body.error.details.createdId], [400, first.body.id]);
   assert.equal((await add(bo, "Mug")).status, 201);
   assert.deepEqual(titles((await ann.listOf(ann)).items), ["Mug"]);
+});
+
+test("two different requests that race with one Idempotency-Key make one thing", async () => {
+  const { ann, group } = await family();
+  const add = ({ id }) =>
+    send(
+      ann,
+      "POST /events",
+      { groupId: id, title: "Party", date: "2030-05-01", type: "other", yearly: false },
+      { "Idempotency-Key": "one-form" },
+    );
+  const replies = await Promise.all([group, await ann.createGroup("Work")].map(add));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 400]);
+  assert.equal((await ok(ann, "GET /events")).events.length, 1);
 });
 
 test("an idea is for givers only, and passes from its author to its claimer", async () => {

@@ -9,6 +9,7 @@ import { SearchableList } from "@/components/ui/SearchableList";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
+import { useGroupProgress } from "@/hooks/resources/groups";
 import { useToday } from "@/hooks/ui/useToday";
 import { memberInWords, namesakeInWords } from "../groupWords";
 import { LeaveRow } from "./LeaveRow";
@@ -26,6 +27,7 @@ interface MemberRowProps {
 function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
   const isViewer = member.id === useMe().id;
   const today = useToday();
+  const { isChanging } = useGroupProgress(group.id);
   const role = member.role === "admin" ? "Admin" : "Member";
   const hasNamesake = namesakeInWords(member, group.members) !== undefined;
   return (
@@ -34,6 +36,7 @@ function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
         title={isViewer ? `${member.name} (you)` : member.name}
         detail={hasNamesake ? `${role}\n${memberInWords(member, group.members, today)}` : role}
         leading={<PersonAvatar person={member} size={36} />}
+        busy={isChanging(member.id)}
         onPress={onPress}
       />
     </RowGroup>
@@ -42,6 +45,7 @@ function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
 
 export function GroupSettings({ group }: { group: Group }): ReactNode {
   const { regenerate, dissolve } = useGroupActions(group);
+  const { isRegenerating, isDeleting } = useGroupProgress(group.id);
   const [renaming, setRenaming] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const chosen = group.members.find(({ id }) => id === chosenId);
@@ -54,7 +58,8 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
         <LinkRow
           icon="share-outline"
           title="Share invite code"
-          detail={spacedInviteCode(group.inviteCode ?? "")}
+          detail={isRegenerating ? "Getting the new code…" : spacedInviteCode(group.inviteCode ?? "")}
+          disabled={isRegenerating}
           chevron={false}
           onPress={() => shareInvitation(group)}
         />
@@ -63,12 +68,13 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
           title="Regenerate code"
           detail="The old one stops working"
           chevron={false}
+          busy={isRegenerating}
           onPress={regenerate}
         />
       </RowGroup>
       <RowGroup>
         {group.members.length > 1 && <LeaveRow group={group} />}
-        <LinkRow destructive icon="trash-outline" title="Delete group" onPress={dissolve} />
+        <LinkRow destructive icon="trash-outline" title="Delete group" busy={isDeleting} onPress={dissolve} />
       </RowGroup>
       <SectionHeading title="Members" />
     </View>

@@ -8,8 +8,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Panel } from "@/components/ui/Panel";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
+import { Spinner } from "@/components/ui/Spinner";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { QR_PLATE } from "@/constants/palette";
+import { useGroupProgress } from "@/hooks/resources/groups";
 import { copyText } from "@/lib/device/clipboard";
 import { shareInvitation } from "./shareInvitation";
 
@@ -17,6 +19,7 @@ const ON_THIS_COMPUTER = /^https?:\/\/(?:localhost|127(?:\.\d+){3}|\[::1\])[:/]/
 
 export function InviteCard({ group }: { group: Group }): ReactNode {
   const { inviteCode, inviteUrl } = group;
+  if (useGroupProgress(group.id).isRegenerating) return <Spinner />;
   if (!inviteCode || !inviteUrl) return null;
   return (
     <>

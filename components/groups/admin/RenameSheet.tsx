@@ -5,15 +5,22 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
+import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useRenameGroup } from "@/hooks/resources/groups";
 
 export function RenameSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
-  const renameGroup = useRenameGroup(group.id);
+  const renameGroup = useRenameGroup();
   const form = useTypedForm({
     readers: { name: readGroupName },
     initial: { name: group.name },
-    onSubmit: ({ name }) => renameGroup.send(name).then(onClose),
+    record: {
+      kind: "group",
+      id: group.id,
+      nameOf: ({ name }) => `The name ${quoted(name)}`,
+      update: (groupId, _, { name }) => renameGroup.send({ groupId, name }),
+    },
+    onDone: onClose,
   });
   return (
     <Sheet visible title="Rename the group" onClose={onClose}>

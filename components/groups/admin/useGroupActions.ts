@@ -7,6 +7,7 @@ import {
   useRegenerateInvite,
   useRemoveMember,
 } from "@/hooks/resources/groups";
+import { useIsStillHere } from "@/hooks/ui/useIsStillHere";
 import { localToday } from "@/hooks/ui/useToday";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm, type Question } from "@/lib/ui/confirmation";
@@ -26,6 +27,7 @@ export interface GroupActions {
 /** Each asks first, and says what will happen. `onAgreed` closes whatever offered the action. */
 export function useGroupActions(group: Group, onAgreed?: () => void): GroupActions {
   const me = useMe();
+  const isStillHere = useIsStillHere();
   const regenerateInvite = useRegenerateInvite(group.id);
   const removeMember = useRemoveMember(group.id);
   const changeRole = useChangeRole(group.id);
@@ -41,12 +43,18 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
   };
 
   const goHome = (news: string): void => {
-    backToGroups();
+    if (isStillHere()) backToGroups();
     showToast(news);
   };
 
   const regenerateAfter = (question: Question): void =>
     askThen(question, () => regenerateInvite.attempt(undefined, () => showToast("The group has a new code")));
+
+  const offerNewCode = (member: GroupMember): void => {
+    const ask = (): void => regenerateAfter(questions.regenerationOffer(member));
+    if (isStillHere()) ask();
+    else showToast(`${member.name} was removed`, { label: "New code", onPress: ask });
+  };
 
   const dissolve = (): void =>
     askThen(questions.deletionQuestion(group), () =>
@@ -58,7 +66,7 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
     regenerate: () => regenerateAfter(questions.REGENERATION_QUESTION),
     remove: (member) =>
       askThen(questions.removalQuestion(member, group, localToday()), () =>
-        removeMember.attempt(member.id, () => regenerateAfter(questions.regenerationOffer(member))),
+        removeMember.attempt(member.id, () => offerNewCode(member)),
       ),
     switchRole: (member) => {
       const userId = member.id;
@@ -69,7 +77,7 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
       askThen(questions.demotionQuestion(member, userId === me.id), () =>
         changeRole.attempt(
           { userId, role: "member" },
-          () => userId === me.id && leaveScreen(groupAddress(group.id)),
+          () => userId === me.id && isStillHere() && leaveScreen(groupAddress(group.id)),
         ),
       );
     },
@@ -79,7 +87,11 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
         return askThen(questions.SUCCESSOR_QUESTION, () =>
           router.navigate(groupPageAddress(group.id, "settings")),
         );
-      askThen(question, () => removeMember.attempt(me.id, () => goHome(`You left ${group.name}`)));
+      askThen(question, () => {
+        // The menu that offered it has closed, so no row can show the progress.
+        showToast(`Leaving ${group.name}…`);
+        removeMember.attempt(me.id, () => goHome(`You left ${group.name}`));
+      });
     },
   };
 }

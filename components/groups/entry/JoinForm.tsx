@@ -1,16 +1,16 @@
 import { readInviteCode, tidyInviteCode } from "@shared/input/invite";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
-import { useTicks } from "@/components/ui/useTicks";
 import { FONT, MOST_SCALE } from "@/constants/typography";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { useChildren } from "@/hooks/resources/children";
 import { useJoinGroup } from "@/hooks/resources/groups";
 import { failedWith } from "@/lib/api/failure";
+import { useChildTicks } from "./useChildTicks";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 
@@ -18,19 +18,29 @@ import { WhatTheySee } from "./WhatTheySee";
 export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
   const joinGroup = useJoinGroup();
   const enterGroup = useEnterGroup();
-  const childTicks = useTicks(useChildren().data);
+  const { ticks, childIdsIn, amend } = useChildTicks();
   const [known, setKnown] = useState<{ code: string; groupId?: string }>();
   const form = useTypedForm({
     readers: { code: readInviteCode },
     initial: { code: tidyInviteCode(linkedCode ?? "") },
     fieldOfFailure: { CODE_NOT_FOUND: "code", ALREADY_MEMBER: "code" },
-    onSubmit: async ({ code }) => {
-      const group = await joinGroup.send({ code, childIds: childTicks.tickedIds }).catch((error: unknown) => {
-        if (failedWith(error, "ALREADY_MEMBER")) setKnown({ code, groupId: error.details.groupId });
-        throw error;
-      });
-      enterGroup(group.id);
+    choices: ticks,
+    record: {
+      // An invitation's form must not take up the code of another.
+      kind: `membership ${linkedCode ?? ""}`,
+      identity: "code",
+      nameOf: () => "Your membership",
+      reopen: () =>
+        router.push(linkedCode ? { pathname: "/join/[code]", params: { code: linkedCode } } : "/join"),
+      create: (values, key) =>
+        joinGroup.send({ code: values.code, childIds: childIdsIn(values) }, key).catch((error: unknown) => {
+          if (failedWith(error, "ALREADY_MEMBER"))
+            setKnown({ code: values.code, groupId: error.details.groupId });
+          throw error;
+        }),
+      update: amend,
     },
+    onDone: enterGroup,
   });
   const ownGroupId = known?.code === form.texts.code ? known.groupId : undefined;
 
@@ -58,7 +68,7 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
       {ownGroupId !== undefined && (
         <ActionButton title="Open that group" look="outline" onPress={() => enterGroup(ownGroupId)} />
       )}
-      <WhatTheySee childTicks={childTicks} />
+      <WhatTheySee form={form} />
     </FormScreen>
   );
 }

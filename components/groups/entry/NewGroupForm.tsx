@@ -1,24 +1,34 @@
 import { readGroupName } from "@shared/input/text";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
-import { useTicks } from "@/components/ui/useTicks";
+import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { useChildren } from "@/hooks/resources/children";
-import { useCreateGroup } from "@/hooks/resources/groups";
+import { useCreateGroup, useRenameGroup } from "@/hooks/resources/groups";
+import { useChildTicks } from "./useChildTicks";
 import { useEnterGroup } from "./useEnterGroup";
 import { WhatTheySee } from "./WhatTheySee";
 
 export function NewGroupForm(): ReactNode {
   const createGroup = useCreateGroup();
+  const renameGroup = useRenameGroup();
   const enterGroup = useEnterGroup();
-  const childTicks = useTicks(useChildren().data);
+  const { ticks, childIdsIn, amend } = useChildTicks();
   const form = useTypedForm({
     readers: { name: readGroupName },
-    onSubmit: async ({ name }) => {
-      const group = await createGroup.send({ name, childIds: childTicks.tickedIds });
-      enterGroup(group.id);
+    choices: ticks,
+    record: {
+      kind: "group",
+      nameOf: ({ name }) => quoted(name),
+      reopen: () => router.push("/new-group"),
+      create: (values, key) => createGroup.send({ name: values.name, childIds: childIdsIn(values) }, key),
+      update: async (groupId, changes) => {
+        await amend(groupId, changes);
+        if (changes.name) await renameGroup.send({ groupId, name: changes.name });
+      },
     },
+    onDone: enterGroup,
   });
   return (
     <FormScreen title="Create a group" form={form} submitTitle="Create group">
@@ -31,7 +41,7 @@ export function NewGroupForm(): ReactNode {
         autoFocus
         {...form.field("name")}
       />
-      <WhatTheySee childTicks={childTicks} />
+      <WhatTheySee form={form} />
     </FormScreen>
   );
 }

@@ -4,19 +4,23 @@ import { Callout } from "@/components/ui/Callout";
 import { FormSection } from "@/components/ui/FormSection";
 import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { CheckRow, RowGroup } from "@/components/ui/Rows";
-import { Spinner } from "@/components/ui/Spinner";
-import type { Ticks } from "@/components/ui/useTicks";
+import type { TypedForm } from "@/hooks/mutations/useTypedForm";
 import { useChildren } from "@/hooks/resources/children";
+import { bindTick, type Ticks } from "@/lib/saving/ticks";
 
 /** Said before creating or joining, with the viewer's children to untick. */
-export function WhatTheySee({ childTicks }: { childTicks: Ticks }): ReactNode {
+export function WhatTheySee({
+  form,
+}: {
+  form: Pick<TypedForm<object, Ticks>, "choices" | "choose">;
+}): ReactNode {
   const { data: children = [], isPending, isLoadingError, refetch } = useChildren();
   return (
     <FormSection
       title="What this group will see"
       explanation="Your name, your picture and your wishes, except any that you limit to other groups. Never your email address or your other groups."
     >
-      {isPending && <Spinner />}
+      {isPending && <Callout text="Any children of yours are shown too. Wait a moment to choose." />}
       {isLoadingError && (
         <Callout
           ink="warning"
@@ -27,7 +31,7 @@ export function WhatTheySee({ childTicks }: { childTicks: Ticks }): ReactNode {
       {children.length > 0 && (
         <RowGroup>
           {children.map((child) => {
-            const tick = childTicks.bind(child.id);
+            const tick = bindTick(form, child.id);
             return (
               <CheckRow
                 key={child.id}

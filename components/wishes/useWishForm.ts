@@ -1,0 +1,54 @@
+import type { IdeaInput, OwnWish } from "@shared/api";
+import { readLink } from "@shared/input/link";
+import { readNote, readPrice, readTitle } from "@shared/input/text";
+import { listAddress, openEditor } from "@/components/lists/addresses";
+import { useTypedForm, type TypedForm } from "@/hooks/mutations/useTypedForm";
+import { useAddIdea, useAddWish, useChangeWishPhoto, useEditWish } from "@/hooks/resources/wishes";
+import { leaveScreen } from "@/lib/ui/navigation";
+import type { EditorSubject } from "./editorSubject";
+import { quoted } from "./quoted";
+
+const READERS = { title: readTitle, url: readLink, priceText: readPrice, note: readNote };
+
+export interface WishChoices {
+  groupIds: OwnWish["groupIds"];
+  /** For a new idea that is already bought. */
+  claim: IdeaInput["claim"];
+  /** A picked photo's address, null to remove the photo, or undefined to keep it. */
+  photo: string | null | undefined;
+}
+
+export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typeof READERS, WishChoices> {
+  const ownerId = owner.id;
+  const addWish = useAddWish();
+  const addIdea = useAddIdea();
+  const editWish = useEditWish();
+  const changePhoto = useChangeWishPhoto();
+  const choices: WishChoices = { groupIds: item?.groupIds ?? null, claim: undefined, photo: undefined };
+
+  return useTypedForm({
+    readers: READERS,
+    initial: item,
+    choices,
+    record: {
+      kind: `${kind} for ${ownerId}`,
+      id: item?.id,
+      // The idea's recipient may be looking at the phone by the time it fails.
+      nameOf: ({ title }) => (kind === "wish" ? quoted(title) : "Your idea"),
+      reopen: () => openEditor({ ownerId, itemId: item?.id, ...(kind === "idea" && { kind }) }),
+      create: ({ groupIds, claim, photo: _, ...text }, key) =>
+        kind === "idea"
+          ? addIdea.send({ ownerId, ...text, claim }, key)
+          : addWish.send({ ownerId, ...text, groupIds }, key),
+      update: (itemId, changes) => editWish.send({ ownerId, itemId, changes }),
+      attachment: {
+        field: "photo",
+        write: async (itemId, { photo }) =>
+          photo !== undefined && changePhoto.send({ ownerId, itemId, uri: photo }),
+        warning: `The ${kind} is saved, but its photo is not.`,
+      },
+    },
+    message: kind === "wish" ? "Wish saved" : "Idea saved",
+    onDone: () => leaveScreen(listAddress(ownerId)),
+  });
+}
