@@ -1,8 +1,9 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
-import { TEST_NODE_FLAGS } from "@/scripts/lib/test-node";
 import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
+// Jest loads this file before its path aliases.
+import { TEST_NODE_FLAGS } from "../../scripts/lib/test-node";
 
 export interface ForkedServer extends ThrowawayServer {
   /** Adds "Member 1" and so on to a group, without signing them up. */
