@@ -22,7 +22,7 @@ Usage
 Settings, as environment variables
   PORT               Port to listen on (3000)
   HOST               Address to listen on (127.0.0.1; 0.0.0.0 lets other devices in)
-  DATA_DIR           Folder of the embedded database and the outbox (your user's data folder)
+  DATA_DIR           Folder of the embedded database, the outbox and uploads (your user's data folder)
   DATABASE_URL       PostgreSQL to use in place of the embedded database
   PUBLIC_URL         Address that links in mail and invites begin with (the listening address)
   SMTP_URL           Server to send mail through (none: mail is written to the outbox)

@@ -7,6 +7,7 @@ import { drain, listenOn } from "./lib/listener";
 import { openLive } from "./lib/live";
 import type { Log } from "./lib/log";
 import { createMailer } from "./lib/mail";
+import { removeAbandonedUploads, UPLOAD_LIFETIME_MS } from "./middleware/photo-upload";
 import { findSession } from "./services/sessions";
 import type { Settings } from "./settings";
 
@@ -43,7 +44,9 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
   };
   // Socket.IO goes in front of the handlers that it finds, so it comes second.
   live.attach(httpServer.on("request", assembleApp(backend, settings)));
-  const stopUpkeep = startUpkeep(database, log);
+  const stopUpkeep = startUpkeep(database, log, [
+    { name: "uploads", everyMs: UPLOAD_LIFETIME_MS, run: () => removeAbandonedUploads(settings.dataDir) },
+  ]);
 
   return {
     url,

@@ -1,7 +1,14 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { mkdirSync, readdirSync, utimesSync, writeFileSync } from "node:fs";
+import { IncomingMessage, request } from "node:http";
+import { join } from "node:path";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { crc32 } from "node:zlib";
 import sharp from "sharp";
+import { removeAbandonedUploads } from "../middleware/photo-upload";
+import { eventually, scratchFolder } from "./faults/rig/scratch";
 import { ok, photoForm, refused, send } from "./support/http";
 import { useTestServer } from "./support/server";
 
@@ -9,6 +16,15 @@ const server = useTestServer();
 const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: "teal" } });
 const fetchPhoto = (who, url: string) => send(who, `GET ${url.replace("/api", "")}`);
+
+/** One pixel, under a header that gives another size. */
+async function pngClaiming(width: number, height: number, options = {}) {
+  const png = await picture(1, 1).png(options).toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
 
 async function wishOfAnn() {
   const [ann, bo, stranger] = await server.people("Ann", "Bo", "Stranger");
@@ -69,14 +85,71 @@ test("a huge file and a pixel bomb are refused by name", async () => {
     /20 MB/,
   );
 
-  const bomb = await picture(1, 1).png().toBuffer();
-  bomb.writeUInt32BE(60_000, 16);
-  bomb.writeUInt32BE(60_000, 20);
-  bomb.writeUInt32BE(crc32(bomb.subarray(12, 29)), 29);
+  const bomb = await pngClaiming(60_000, 60_000);
   assert.match((await refused("TOO_LARGE", ann, upload, photoForm(bomb))).message, /100 megapixels/);
 });
 
-test("an avatar needs the same sight as its person's list", async () => {
+test("an image that would take too much memory is refused as that, and not as damaged", async () => {
+  const { ann, upload } = await wishOfAnn();
+  const jpeg = await picture(8, 8).jpeg({ progressive: true }).toBuffer();
+  jpeg.writeUInt32BE(9000 * 0x10001, jpeg.indexOf(Buffer.from([0xff, 0xc2])) + 5);
+  for (const [bytes, kind] of [
+    [await pngClaiming(10_000, 10_000, { progressive: true }), "interlaced PNG of 10000 × 10000"],
+    [await pngClaiming(4_000_000, 4), "PNG of 4000000 × 4"],
+    [jpeg, "progressive JPEG of 9000 × 9000"],
+  ] as const) {
+    const { message } = await refused("TOO_LARGE", ann, upload, photoForm(bytes));
+    assert.match(message, new RegExp(`^This ${kind} pixels would take too much memory`));
+  }
+  for (const format of ["gif", "avif"] as const)
+    await ok(ann, upload, photoForm(await picture(16, 16).toFormat(format).toBuffer()));
+});
+
+test("stalled uploads wait on disk, hold up only their sender, and leave nothing behind", async (t) => {
+  const { ann, bo, upload } = await wishOfAnn();
+  const waiting = () => readdirSync(join(server.outbox, "../uploads")).length;
+  const timers = t.mock.method(IncomingMessage.prototype, "setTimeout");
+  const stalled = Array.from({ length: 10 }, () => {
+    const sending = request(`${server.serverUrl}/api/me/avatar`, {
+      method: "PUT",
+      headers: { Authorization: `Bearer ${ann.token}`, "Content-Type": "multipart/form-data; boundary=x" },
+    }).on("error", () => {});
+    sending.write(
+      '--x\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nThe beginning',
+    );
+    return sending;
+  });
+  await eventually(() => assert.equal(waiting(), 10));
+
+  const photo = await picture(9, 9).png().toBuffer();
+  assert.match(
+    (await refused("TOO_MANY_REQUESTS", ann, upload, photoForm(photo))).message,
+    /already uploading 10/,
+  );
+  await ok(bo, "PUT /me/avatar", photoForm(photo));
+
+  const answered = Promise.any(stalled.map((sending) => once(sending, "response")));
+  (timers.mock.calls[0]!.this as IncomingMessage).socket.setTimeout(1);
+  const [answer] = await answered;
+  assert.match(await text(answer), /stalled for 30 seconds/);
+  await eventually(() => assert.equal(waiting(), 9));
+
+  for (const sending of stalled) sending.destroy();
+  await eventually(() => assert.equal(waiting(), 0));
+  await ok(ann, upload, photoForm(photo));
+  await eventually(() => assert.equal(waiting(), 0));
+});
+
+test("an upload that a crash left behind is removed once it is an hour old", async () => {
+  const dataDir = scratchFolder();
+  mkdirSync(join(dataDir, "uploads"));
+  for (const name of ["old", "recent"]) writeFileSync(join(dataDir, "uploads", name), "");
+  utimesSync(join(dataDir, "uploads/old"), 0, 0);
+  await removeAbandonedUploads(dataDir);
+  assert.deepEqual(readdirSync(join(dataDir, "uploads")), ["recent"]);
+});
+
+test("an avatar shows only to those who see its person's list", async () => {
   const { ann, bo, stranger } = await wishOfAnn();
   const { avatarUrl } = await ok(ann, "PUT /me/avatar", photoForm(await picture(50, 50).webp().toBuffer()));
   assert.equal((await bo.listOf(ann)).owner.avatarUrl, avatarUrl);

@@ -46,7 +46,7 @@ const EMBEDDED_CHORES: Chore[] = [
 ];
 
 /** Runs each chore now and then at its interval. Returns a function that stops them. */
-export function startUpkeep({ pool, kind }: Database, log: Log): () => void {
+export function startUpkeep({ pool, kind }: Database, log: Log, others: Chore[] = []): () => void {
   const db = dbOn(pool);
   const stop = new AbortController();
 
@@ -57,13 +57,14 @@ export function startUpkeep({ pool, kind }: Database, log: Log): () => void {
         await run(db, stop.signal);
         failing = false;
       } catch (error) {
-        if (!failing && !stop.signal.aborted) log.warn({ error, chore: name }, "database upkeep failed");
+        if (!failing && !stop.signal.aborted) log.warn({ error, chore: name }, "upkeep failed");
         failing = true;
       }
       await pause(everyMs, undefined, { signal: stop.signal, ref: false }).catch(() => {});
     }
   }
 
-  for (const chore of kind === "postgres" ? CHORES : [...CHORES, ...EMBEDDED_CHORES]) void repeat(chore);
+  for (const chore of [...CHORES, ...(kind === "postgres" ? [] : EMBEDDED_CHORES), ...others])
+    void repeat(chore);
   return () => stop.abort();
 }

@@ -8,7 +8,6 @@ import { anyId } from "../routes/schemas/request";
 import { networkOf } from "./request-limits";
 import { bearerOf } from "./session";
 
-const NO_PHOTO = Buffer.alloc(0);
 const LONGEST_RETRY_KEY = 255;
 
 function parse(schema: z.ZodType, input: unknown): unknown {
@@ -63,7 +62,7 @@ export const dispatch =
       token: bearerOf(request),
       retry: retryOf(request, [route.name, params, body]),
     };
-    const result = await route.handle(who, { params, body, query, photo: request.file?.buffer ?? NO_PHOTO });
+    const result = await route.handle(who, { params, body, query, photo: request.file?.path ?? "" });
     if (result instanceof WithStatus) send(response, result.status, result.body);
     else send(response, usualStatus(route), result);
   };

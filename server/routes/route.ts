@@ -38,7 +38,8 @@ interface RouteInput<Params extends string, Body, Query> {
   params: Record<Params, string>;
   body: Body;
   query: Query;
-  photo: Buffer;
+  /** The path of the uploaded file. */
+  photo: string;
 }
 
 type Handler<Who, Params extends string, Body, Query, Reply> = (

@@ -28,10 +28,10 @@ async function replacePhoto(
 }
 
 /** Null removes the photo. */
-export async function setItemPhoto(caller: Caller, itemId: string, file: Buffer | null): Promise<Wish> {
+export async function setItemPhoto(caller: Caller, itemId: string, path: string | null): Promise<Wish> {
   // Checked before the costly decoding, and again under the lock.
   await requireEditableItem(caller.db, caller.userId, itemId);
-  const jpegs = file && (await reencode(file));
+  const jpegs = path === null ? null : await reencode(path);
   return change(caller, itemId, async (edit) => {
     const item = await requireEditableItem(edit.db, edit.actorId, itemId);
     const replaced = await replacePhoto(edit.db, { itemId }, jpegs);
@@ -41,8 +41,8 @@ export async function setItemPhoto(caller: Caller, itemId: string, file: Buffer 
 }
 
 /** Null removes the avatar. */
-export async function setAvatar(caller: Caller, file: Buffer | null): Promise<Me> {
-  const jpegs = file && (await reencode(file));
+export async function setAvatar(caller: Caller, path: string | null): Promise<Me> {
+  const jpegs = path === null ? null : await reencode(path);
   return change(caller, caller.userId, async (edit) => {
     const { db, actorId } = edit;
     const replaced = await replacePhoto(db, { personId: actorId }, jpegs);
