@@ -21,6 +21,45 @@ test("the feed shows joins, wishes and children, and nothing of claims, ideas or
   );
 });
 
+test("the feed tells a parent from a child of the same name, and hides a parent outside the group", async () => {
+  const [sam, bo, cy] = await server.people("Sam", "Bo", "Cy");
+  const family = await sam.createGroup("Family", [bo]);
+  await sam.createGroup("Home", [cy]);
+  const child = await sam.addChild("Sam");
+  await ok(sam, `PUT /children/${child.id}/parents/${cy.id}`);
+  await sam.addWish("Kite", child);
+  await cy.addWish("Ball", child);
+
+  const { entries } = await ok(bo, `GET /groups/${family.id}/activity`);
+  assert.deepEqual(
+    entries.slice(0, 3).map(({ subjectName, actorId, listOwner }) => [subjectName, actorId, listOwner.id]),
+    [
+      ["Ball", child.id, child.id],
+      ["Kite", sam.id, child.id],
+      ["Sam", sam.id, child.id],
+    ],
+  );
+});
+
+test("a cursor that this server cannot have written is refused", async () => {
+  const [ann] = await server.people("Ann");
+  const group = await ann.createGroup("Family");
+  const times = [
+    `2027-01-01T00:00:00.${"1".repeat(500)}Z`,
+    "2027-02-30T00:00:00.000Z",
+    "2027-01-01T24:00:00.000Z",
+    "2027-01-01T00:00:00.000-99:00",
+    "0000-01-01T00:00:00.000Z",
+    "infinity",
+  ];
+  const time = "2027-01-01T00:00:00.000Z";
+  const cursors = ["7", time, `${time}_7`, `${time}_${ann.id}_`, ...times.map((bad) => `${bad}_${ann.id}`)];
+  for (const path of ["/notices", `/groups/${group.id}/activity`]) {
+    await ok(ann, `GET ${path}?cursor=${time}_${ann.id}`);
+    for (const cursor of cursors) await refused("INVALID_INPUT", ann, `GET ${path}?cursor=${cursor}`);
+  }
+});
+
 test("feed and notices come 30 a page, also when the last row shown is deleted meanwhile", async () => {
   const [ann, bo] = await server.people("Ann", "Bo");
   const group = await bo.createGroup("Family", [ann]);
@@ -38,7 +77,6 @@ test("feed and notices come 30 a page, also when the last row shown is deleted m
   );
   assert.equal(older.nextCursor, null);
   assert.equal((await ok(bo, `GET /notices?cursor=${inbox.nextCursor}`)).notices.length, 4);
-  await refused("INVALID_INPUT", bo, "GET /notices?cursor=7");
 
   await ok(bo, "PUT /notices/read", { upToId: inbox.notices[1].id });
   assert.equal((await ok(bo, "GET /notices")).unreadCount, 1);

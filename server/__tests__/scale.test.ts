@@ -57,6 +57,8 @@ test("a thousand ideas that go among 2,000 people bring the givers out of the da
   const query = t.mock.method(Client.prototype, "query");
   await ok(ann, `DELETE /groups/${group.id}/members/${bo.id}`);
   const results = await Promise.all(query.mock.calls.map(({ result }) => result));
-  const giverIds = results.flatMap((result) => result?.rows ?? []).flatMap((row) => row.giverIds ?? []);
+  const giverIds = results
+    .flatMap((result) => result?.rows ?? [])
+    .flatMap((row) => Object.values(row).filter(Array.isArray).flat());
   assert.equal(giverIds.length, 1998);
 });

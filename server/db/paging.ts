@@ -3,7 +3,9 @@
  * did not, and it still works when that row is deleted.
  */
 import { LIMITS } from "@shared/limits";
-import { sql, type SQL } from "drizzle-orm";
+import { desc, eq, sql, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { qb, type Placeholders } from "./statement";
 
 export interface Cursor {
   beforeTime: string | null;
@@ -12,18 +14,23 @@ export interface Cursor {
 
 export const FIRST_PAGE: Cursor = { beforeTime: null, beforeId: null };
 
-export const CURSOR_SIGNATURE = { beforeTime: "timestamptz", beforeId: "uuid" } as const;
+export const CURSOR_PARAMETERS = { beforeTime: "timestamptz?", beforeId: "uuid?" } as const;
 
-/** The end of a `where` clause, with the order and limit. It fetches one row more than a page. */
-export const pageAfter = (
-  table: SQL,
-  row: SQL,
-  { beforeTime, beforeId }: Record<keyof Cursor, SQL>,
-): SQL => sql`
-  (${row}.created_at, ${row}.seq) < (
-    coalesce(${beforeTime}, 'infinity'),
-    coalesce((select seq from ${table} where id = ${beforeId}), ${sql.raw(String(Number.MAX_SAFE_INTEGER))}))
-  order by ${row}.created_at desc, ${row}.seq desc limit ${sql.raw(String(LIMITS.pageSize + 1))}`;
+/** One row more than a page, which tells whether another page follows. */
+export const PAGE_LIMIT = LIMITS.pageSize + 1;
+
+type PagedTable = PgTable & Record<"id" | "createdAt" | "seq", PgColumn>;
+
+export const newestFirst = (table: PagedTable): SQL[] => [desc(table.createdAt), desc(table.seq)];
+
+export function isAfterCursor(
+  table: PagedTable,
+  { beforeTime, beforeId }: Placeholders<typeof CURSOR_PARAMETERS>,
+): SQL {
+  const lastSeq = qb.select({ seq: table.seq }).from(table).where(eq(table.id, beforeId));
+  return sql`(${table.createdAt}, ${table.seq})
+    < (coalesce(${beforeTime}, 'infinity'), coalesce(${lastSeq}, ${Number.MAX_SAFE_INTEGER}))`;
+}
 
 export function toPage<Row extends { id: string; createdAt: string }>(
   fetched: Row[],

@@ -3,7 +3,7 @@ import { Column, is, SQL, type DriverValueDecoder, type SQLWrapper } from "drizz
 
 export type Field = Column | SQL | SQL.Aliased;
 export type Selection = Record<string, Field>;
-export type Decoder = DriverValueDecoder<unknown, unknown>;
+export type Decoder<T = unknown> = DriverValueDecoder<T, unknown>;
 
 /** The fields of a select, or those that a write returns. */
 export function selectionOf(query: SQLWrapper): Selection {
@@ -22,6 +22,7 @@ export function decoderOf(field: Field): Decoder {
 export function rowReader(
   selection: Selection,
   decoderFor: (field: Field) => Decoder,
+  nullValue: string | null = null,
 ): (values: unknown[]) => Record<string, unknown> {
   const fields = Object.entries(selection).map(([name, field]) => ({ name, decoder: decoderFor(field) }));
   const nulls = Object.fromEntries(fields.map(({ name }) => [name, null]));
@@ -30,7 +31,7 @@ export function rowReader(
     let index = 0;
     for (const { name, decoder } of fields) {
       const value = values[index++];
-      if (value !== null) row[name] = decoder.mapFromDriverValue(value);
+      if (value !== nullValue) row[name] = decoder.mapFromDriverValue(value);
     }
     return row;
   };

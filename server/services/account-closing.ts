@@ -1,49 +1,71 @@
-import { eq, sql } from "drizzle-orm";
+import { CHANGES } from "@shared/api";
+import { and, desc, eq, inArray, ne, notExists, notInArray, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
-import { childParents, memberships } from "../db/schema";
-import { prepared } from "../db/statement";
+import { childParents, groups, items, memberships } from "../db/schema";
+import type { Db } from "../db/statement";
 import { tellClaimers, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
-import { erasePeople, groupsOf, ROSTER_KEYS, settleRosters } from "./rosters";
+import { erasePeople, groupsOf, settleRosters } from "./rosters";
 import { endSessions } from "./sessions";
 
-const selectOnlyChildren = prepared(
-  { parent: "uuid" },
-  ({ parent }) => sql<{ id: string }>`
-    select own.child_id as id from child_parents own where own.user_id = ${parent} and not exists (
-      select from child_parents other where other.child_id = own.child_id and other.user_id <> ${parent})`,
-);
+function childrenWithNoOtherParent(db: Db, parentId: string): Promise<{ id: string }[]> {
+  const other = alias(childParents, "other");
+  const otherParents = db
+    .select({})
+    .from(other)
+    .where(and(eq(other.childId, childParents.childId), ne(other.userId, parentId)));
+  return db
+    .select({ id: childParents.childId })
+    .from(childParents)
+    .where(and(eq(childParents.userId, parentId), notExists(otherParents)));
+}
 
-const keepGroupsGoverned = prepared(
-  { groupIds: "uuid[]" },
-  ({ groupIds }) => sql<never>`
-    with heirs as (
-      select distinct on (group_id) group_id, person_id from memberships
-      where group_id = any(${groupIds}) and role <> 'child' order by group_id, role = 'admin' desc, seq
-    ), promoted as (
-      update memberships set role = 'admin' where (group_id, person_id) in (select * from heirs)
-    )
-    delete from groups where id = any(${groupIds}) and id not in (select group_id from heirs)`,
-);
+/** Where a group has no admin left, its longest-standing member becomes one. A group with no member is deleted. */
+async function replaceLostAdmins(db: Db, groupIds: string[]): Promise<void> {
+  const member = alias(memberships, "member");
+  const successors = db
+    .selectDistinctOn([member.groupId], { groupId: member.groupId, personId: member.personId })
+    .from(member)
+    .where(and(inArray(member.groupId, groupIds), ne(member.role, "child")))
+    .orderBy(member.groupId, desc(eq(member.role, "admin")), member.seq);
+  const withAdmin = await db
+    .update(memberships)
+    .set({ role: "admin" })
+    .where(inArray(sql`(${memberships.groupId}, ${memberships.personId})`, successors))
+    .returning({ id: memberships.groupId });
+  await db.delete(groups).where(
+    and(
+      inArray(groups.id, groupIds),
+      notInArray(
+        groups.id,
+        withAdmin.map(({ id }) => id),
+      ),
+    ),
+  );
+}
 
 /** Deletes an account with its wishes, claims and memberships, and the children who have no other parent. */
 export async function deleteAccount(caller: Caller): Promise<void> {
   const ended = await change(caller, ALL_VISIBILITY, async (closing) => {
     const { db, actorId: userId } = closing;
     const groupIds = await groupsOf(db, userId);
-    const orphanIds = (await selectOnlyChildren(db, { parent: userId })).map(({ id }) => id);
+    const orphanIds = (await childrenWithNoOtherParent(db, userId)).map(({ id }) => id);
     const owners = [userId, ...orphanIds];
-    closing.signal([...(await viewersOfList(db, userId)), ...(await coParentsOf(db, userId))], ROSTER_KEYS);
+    closing.signal(
+      [...(await viewersOfList(db, userId)), ...(await coParentsOf(db, userId))],
+      CHANGES.membership,
+    );
 
     // The lists go first, so that their claimers hear of a removal and not of a release.
     await tellClaimers(closing, "claimed_item_removed", { ownerIds: owners });
-    await db.execute(sql`delete from items where owner_id in ${owners}`);
+    await db.delete(items).where(inArray(items.ownerId, owners));
 
     await db.delete(memberships).where(eq(memberships.personId, userId));
     await db.delete(childParents).where(eq(childParents.userId, userId));
     await settleRosters(closing, { groupIds, people: [userId], departure: { userId, groupId: null } });
-    await keepGroupsGoverned(db, { groupIds });
+    await replaceLostAdmins(db, groupIds);
 
     const sessionIds = await endSessions(db, userId);
     await erasePeople(db, owners);

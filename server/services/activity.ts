@@ -1,80 +1,103 @@
 /** The three things that a group hears of, each as an entry in its feed and as one notice per person. */
-import type { ActivityEntry, ActivityPage } from "@shared/api";
-import { sql, type SQL } from "drizzle-orm";
+import type { ActivityPage } from "@shared/api";
+import { eq, isNull, ne } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import type { Change } from "../db/change";
-import { isoTime, jsonRow } from "../db/json";
-import { CURSOR_SIGNATURE, pageAfter, toPage, type Cursor } from "../db/paging";
-import { prepared } from "../db/statement";
+import { allOf, anyOf, coalesce, bulkInsert, isAmong, isoTime } from "../db/expressions";
+import { CURSOR_PARAMETERS, isAfterCursor, newestFirst, PAGE_LIMIT, toPage, type Cursor } from "../db/paging";
+import { activities, groups, items, memberships, people } from "../db/schema";
+import { onlyRow, qb, statement } from "../db/statement";
+import { sendNotices } from "../notices";
 import { isInGroup, isOpenWish, showsInGroup } from "../visibility";
-import { roleIn } from "./rosters";
+import { groupsOf, roleIn } from "./rosters";
 
-/** For sentences, where a name that is not chosen yet would leave a hole. */
-export const spokenName = (person: SQL): SQL => sql`coalesce(nullif(${person}.name, ''), 'Someone')`;
+const insertEntries = bulkInsert(activities, ["groupId", "personId", "actorId", "kind", "itemId"]);
 
-const insertArrival = prepared(
-  { actor: "uuid", kind: "text", person: "uuid", groupIds: "uuid[]" },
-  ({ actor, kind, person, groupIds }) => sql<never>`
-    with entries as (
-      insert into activities (group_id, person_id, actor_id, kind)
-      select unnest(${groupIds}), ${person}, ${actor}, ${kind}::activity_kind
-    )
-    insert into notices (user_id, kind, message, list_owner_id)
-    select distinct on (reader.id) reader.id, ${kind},
-      case ${kind} when 'member_joined' then format('%s joined %s.', ${spokenName(sql`arrival`)}, circle.name)
-        else format('%s was added to %s.', arrival.name, circle.name) end, ${person}
-    from memberships place join users reader on reader.id = place.person_id join groups circle on circle.id = place.group_id
-    join people arrival on arrival.id = ${person}
-    where place.group_id = any(${groupIds}) and reader.notify_activity and reader.id <> ${actor}
-    order by reader.id, place.seq`,
+/** Each member of these groups once, with the name of the one that they joined first. */
+const selectReaders = statement({ personId: "uuid", groupIds: "uuid[]" }, ({ personId, groupIds }) =>
+  qb
+    .selectDistinctOn([memberships.personId], {
+      userId: memberships.personId,
+      groupName: groups.name,
+      personName: people.name,
+      listOwnerId: people.id,
+    })
+    .from(memberships)
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .innerJoin(people, eq(people.id, personId))
+    .where(allOf(isAmong(memberships.groupId, groupIds), ne(memberships.role, "child")))
+    .orderBy(memberships.personId, memberships.seq),
 );
 
 export async function reportArrival(
-  { db, actorId }: Change,
+  change: Change,
   kind: "member_joined" | "child_added",
-  person: string,
+  personId: string,
   groupIds: string[],
 ): Promise<void> {
-  await insertArrival(db, { actor: actorId, kind, person, groupIds });
+  const { db, actorId } = change;
+  await insertEntries(
+    db,
+    groupIds.map((groupId) => ({ groupId, personId, actorId, kind })),
+  );
+  await sendNotices(change, kind, await selectReaders(db, { personId, groupIds }));
 }
 
-// An entry goes to every group of the owner's. Which of them show it is decided on reading, as the audience may change.
-const insertWish = prepared(
-  { actor: "uuid", itemId: "uuid", readerIds: "uuid[]" },
-  ({ actor, itemId, readerIds }) => sql<never>`
-    with entries as (
-      insert into activities (group_id, person_id, actor_id, kind, item_id)
-      select place.group_id, place.person_id, ${actor}, 'item_added', wish.id
-      from items wish join memberships place on place.person_id = wish.owner_id where wish.id = ${itemId}
+const selectNewWish = statement({ itemId: "uuid" }, ({ itemId }) =>
+  qb
+    .select({ itemId: items.id, itemTitle: items.title, listOwnerId: people.id, recipientName: people.name })
+    .from(items)
+    .innerJoin(people, eq(people.id, items.ownerId))
+    .where(eq(items.id, itemId)),
+);
+
+/** Every group of the owner's gets an entry. Which of them show it is decided on reading, as the audience may change. */
+export async function reportWish(change: Change, itemId: string, readerIds: string[]): Promise<void> {
+  const { db, actorId } = change;
+  const kind = "item_added";
+  const wish = onlyRow(await selectNewWish(db, { itemId }));
+  const personId = wish.listOwnerId;
+  const groupIds = await groupsOf(db, personId);
+  await insertEntries(
+    db,
+    groupIds.map((groupId) => ({ groupId, personId, actorId, kind, itemId })),
+  );
+  await sendNotices(
+    change,
+    kind,
+    readerIds.map((userId) => ({ ...wish, userId })),
+  );
+}
+
+// A parent outside the group is not named: the child takes their place as the actor.
+const selectEntries = statement({ group: "uuid", ...CURSOR_PARAMETERS }, ({ group, ...cursor }) => {
+  const actor = alias(people, "actor");
+  return qb
+    .select({
+      id: activities.id,
+      kind: activities.kind,
+      actorId: coalesce(actor.id, people.id),
+      actorName: coalesce(actor.name, people.name),
+      subjectName: coalesce(items.title, people.name),
+      createdAt: isoTime(activities.createdAt),
+      ownerId: people.id,
+      ownerName: people.name,
+    })
+    .from(activities)
+    .innerJoin(people, eq(people.id, activities.personId))
+    .leftJoin(actor, allOf(eq(actor.id, activities.actorId), isInGroup(actor.id, group)))
+    .leftJoin(items, eq(items.id, activities.itemId))
+    .where(
+      allOf(
+        eq(activities.groupId, group),
+        anyOf(isNull(items.id), allOf(isOpenWish(items), showsInGroup(group, items))),
+        isAfterCursor(activities, cursor),
+      ),
     )
-    insert into notices (user_id, kind, message, item_title, recipient_name, list_owner_id, item_id)
-    select reader.id, 'item_added', format('%s has a new wish.', ${spokenName(sql`owner`)}),
-      wish.title, owner.name, owner.id, wish.id
-    from items wish join people owner on owner.id = wish.owner_id join users reader on reader.id = any(${readerIds})
-    where wish.id = ${itemId} and reader.notify_activity and reader.id <> ${actor}`,
-);
-
-export async function reportWish(
-  { db, actorId }: Change,
-  itemId: string,
-  readerIds: string[],
-): Promise<void> {
-  await insertWish(db, { actor: actorId, itemId, readerIds });
-}
-
-// A parent outside the group is not named: the child stands in for them.
-const selectEntries = prepared(
-  { group: "uuid", ...CURSOR_SIGNATURE },
-  ({ group, ...cursor }) => sql<ActivityEntry>`
-    select entry.id, entry.kind, coalesce(actor.name, owner.name) as "actorName",
-      coalesce(wish.title, owner.name) as "subjectName", ${jsonRow(sql`select owner.id, owner.name`)} as "listOwner",
-      ${isoTime(sql`entry.created_at`)} as "createdAt"
-    from activities entry join people owner on owner.id = entry.person_id
-    left join people actor on actor.id = entry.actor_id and ${isInGroup(sql`actor.id`, group)}
-    left join items wish on wish.id = entry.item_id
-    where entry.group_id = ${group} and (wish.id is null or (${isOpenWish(sql`wish`)} and ${showsInGroup(group, sql`wish`)}))
-      and ${pageAfter(sql`activities`, sql`entry`, cursor)}`,
-);
+    .orderBy(...newestFirst(activities))
+    .limit(PAGE_LIMIT);
+});
 
 export async function readActivity(
   { db, userId }: Caller,
@@ -83,5 +106,9 @@ export async function readActivity(
 ): Promise<ActivityPage> {
   await roleIn(db, group, userId);
   const { rows, nextCursor } = toPage(await selectEntries(db, { group, ...cursor }));
-  return { entries: rows, nextCursor };
+  const entries = rows.map(({ ownerId, ownerName, ...entry }) => ({
+    ...entry,
+    listOwner: { id: ownerId, name: ownerName },
+  }));
+  return { entries, nextCursor };
 }

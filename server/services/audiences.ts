@@ -1,7 +1,8 @@
+import { CHANGES } from "@shared/api";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { itemGroups, items } from "../db/schema";
-import { audienceViews, settleClaims, whoNotices, wishKeys, type ItemAccess } from "../visibility";
+import { audienceViews, settleClaims, viewersAffectedBy, type ItemAccess } from "../visibility";
 import { chosenAmong, commonGroups } from "./rosters";
 
 type WishRef = Pick<ItemAccess, "id" | "ownerId">;
@@ -29,7 +30,9 @@ export async function setAudience(
 
 /** For a wish that others may have seen and claimed. Needs an `ALL_VISIBILITY` change. */
 export async function changeAudience(edit: Change, wish: WishRef, groupIds: string[] | null): Promise<void> {
-  const affected = await whoNotices(audienceViews(edit.db, wish.id), () => setAudience(edit, wish, groupIds));
-  edit.signal(affected, wishKeys(wish.ownerId));
+  const affected = await viewersAffectedBy(audienceViews(edit.db, wish.id), () =>
+    setAudience(edit, wish, groupIds),
+  );
+  edit.signal(affected, CHANGES.wish(wish.ownerId));
   await settleClaims(edit, [wish.ownerId]);
 }

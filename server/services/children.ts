@@ -1,33 +1,52 @@
-import type { Child, ChildInput } from "@shared/api";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { CHANGES, type Child, type ChildInput } from "@shared/api";
+import { and, eq, ne } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
-import { jsonList } from "../db/json";
-import { children, people } from "../db/schema";
-import { onlyRow, prepared, type Db } from "../db/statement";
+import { coalesce, when } from "../db/expressions";
+import { packedRows } from "../db/packed";
+import { childParents, children, people } from "../db/schema";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { avatarUrlOf, seesList, sharedGroups, tellClaimers, viewersOfList } from "../visibility";
 import { setChildGroups } from "./child-groups";
 import { makeParent, requireParent } from "./parents";
 import { signalPersonChanged } from "./profile";
-import { erasePeople, ROSTER_KEYS } from "./rosters";
+import { erasePeople } from "./rosters";
 
-const selectChildren = prepared(
-  { viewer: "uuid", only: "uuid" },
-  ({ viewer, only }) => sql<Child>`
-    select child.id, person.name, child.birthday::text,
-      array(select user_id from child_parents where child_id = child.id order by seq) as "parentIds",
-      ${jsonList(sql`
-        select parent.id, parent.type, parent.name,
-          case when ${seesList(viewer, sql`parent.id`)} then ${avatarUrlOf(sql`parent`)} end as "avatarUrl"
-        from child_parents link join people parent on parent.id = link.user_id
-        where link.child_id = child.id order by link.seq`)} as parents,
-      ${sharedGroups(viewer, sql`child.id`)} as "groupIds"
-    from child_parents own join children child on child.id = own.child_id join people person on person.id = child.id
-    where own.user_id = ${viewer} and child.id = coalesce(${only}, child.id) order by child.seq`,
-);
+const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, only }) => {
+  const link = alias(childParents, "link");
+  const parent = alias(people, "parent");
+  const parents = qb
+    .select({
+      id: parent.id,
+      type: parent.type,
+      name: parent.name,
+      avatarUrl: when(seesList(viewer, parent.id), avatarUrlOf(parent)),
+    })
+    .from(link)
+    .innerJoin(parent, eq(parent.id, link.userId))
+    .where(eq(link.childId, children.id))
+    .orderBy(link.seq);
+  return qb
+    .select({
+      id: children.id,
+      name: people.name,
+      birthday: children.birthday,
+      parents: packedRows(parents),
+      groupIds: sharedGroups(viewer, children.id),
+    })
+    .from(childParents)
+    .innerJoin(children, eq(children.id, childParents.childId))
+    .innerJoin(people, eq(people.id, children.id))
+    .where(and(eq(childParents.userId, viewer), eq(children.id, coalesce(only, children.id))))
+    .orderBy(children.seq);
+});
 
-export const readChildren = (db: Db, viewer: string, only: string | null = null): Promise<Child[]> =>
-  selectChildren(db, { viewer, only });
+export const readChildren = async (db: Db, viewer: string, only: string | null = null): Promise<Child[]> =>
+  (await selectChildren(db, { viewer, only })).map((child) => ({
+    ...child,
+    parentIds: child.parents.map(({ id }) => id),
+  }));
 
 export const addChild = (caller: Caller, { name, birthday, groupIds }: ChildInput): Promise<Child> =>
   change(caller, ALL_VISIBILITY, async (addition) => {
@@ -49,7 +68,7 @@ export const editChild = (
   change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const parentIds = await requireParent(db, actorId, id);
-    // Groups first: whoever loses sight keeps the name as it was.
+    // Groups first: whoever can no longer see the child must not learn the new name.
     if (groupIds) await setChildGroups(edit, id, groupIds);
     if (name !== undefined) {
       const renamed = await db
@@ -60,7 +79,7 @@ export const editChild = (
     }
     if (birthday !== undefined) {
       await db.update(children).set({ birthday }).where(eq(children.id, id));
-      edit.signal(parentIds, ["children"]);
+      edit.signal(parentIds, CHANGES.children);
     }
     return onlyRow(await readChildren(db, actorId, id));
   });
@@ -68,7 +87,7 @@ export const editChild = (
 export const deleteChild = (caller: Caller, id: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (removal) => {
     await requireParent(removal.db, removal.actorId, id);
-    removal.signal(await viewersOfList(removal.db, id), ROSTER_KEYS);
+    removal.signal(await viewersOfList(removal.db, id), CHANGES.membership);
     await tellClaimers(removal, "claimed_item_removed", { ownerIds: [id] });
     await erasePeople(removal.db, [id]);
   });

@@ -1,3 +1,4 @@
+import { CHANGES } from "@shared/api";
 import { and, eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
@@ -5,7 +6,7 @@ import { accounts, childParents } from "../db/schema";
 import { forbidden, notFound, HttpError } from "../lib/http-error";
 import { requireListAccess } from "../visibility";
 import { makeParent, requireParent } from "./parents";
-import { commonGroups, ROSTER_KEYS, settleRosters } from "./rosters";
+import { commonGroups, settleRosters } from "./rosters";
 
 async function settleParenthood(
   edit: Change,
@@ -15,8 +16,8 @@ async function settleParenthood(
 ): Promise<void> {
   // The child stands under that parent in just the groups that hold them both.
   await settleRosters(edit, { groupIds: await commonGroups(edit.db, userId, childId), people: [childId] });
-  edit.signal(parentIds, ["children"]);
-  edit.signal([userId], ROSTER_KEYS);
+  edit.signal(parentIds, CHANGES.children);
+  edit.signal([userId], CHANGES.membership);
 }
 
 export const addCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>

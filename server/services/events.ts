@@ -1,22 +1,34 @@
-import type { GroupEvent, GroupEventInput } from "@shared/api";
+import { CHANGES, type GroupEvent, type GroupEventInput } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
-import { events } from "../db/schema";
-import { onlyRow, prepared, type Db } from "../db/statement";
+import { allOf, anyOf, coalesce, holds } from "../db/expressions";
+import { events, groups, memberships, people } from "../db/schema";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, invalidField, limitReached } from "../lib/http-error";
 import { groupsOf, membersOf, roleIn } from "./rosters";
 
-const selectEvents = prepared(
-  { viewer: "uuid", only: "uuid" },
-  ({ viewer, only }) => sql<GroupEvent>`
-    select event.id, event.group_id as "groupId", circle.name as "groupName", event.title, event.date::text, event.type,
-      event.yearly, event.person_id as "personId", person.name as "personName",
-      own.role = 'admin' or event.created_by is not distinct from ${viewer} as "canEdit"
-    from memberships own join events event on event.group_id = own.group_id join groups circle on circle.id = own.group_id
-    left join people person on person.id = event.person_id
-    where own.person_id = ${viewer} and event.id = coalesce(${only}, event.id) order by event.date, event.seq`,
+const selectEvents = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, only }) =>
+  qb
+    .select({
+      id: events.id,
+      groupId: events.groupId,
+      groupName: groups.name,
+      title: events.title,
+      date: events.date,
+      type: events.type,
+      yearly: events.yearly,
+      personId: events.personId,
+      personName: people.name,
+      canEdit: holds(anyOf(eq(memberships.role, "admin"), eq(events.createdBy, viewer))),
+    })
+    .from(memberships)
+    .innerJoin(events, eq(events.groupId, memberships.groupId))
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .leftJoin(people, eq(people.id, events.personId))
+    .where(allOf(eq(memberships.personId, viewer), eq(events.id, coalesce(only, events.id))))
+    .orderBy(events.date, events.seq),
 );
 
 export const readEvents = (db: Db, viewer: string, only: string | null = null): Promise<GroupEvent[]> =>
@@ -35,14 +47,14 @@ async function requirePersonIn(db: Db, groupId: string, personId?: string | null
   }
 }
 
-async function openToEdit({ db, actorId }: Change, id: string): Promise<GroupEvent> {
+async function requireEditableEvent({ db, actorId }: Change, id: string): Promise<GroupEvent> {
   const event = found(await readEvents(db, actorId, id));
   if (!event.canEdit) throw forbidden("Only the person who added this event, or an admin, can change it.");
   return event;
 }
 
 async function signalMembers({ db, signal }: Change, groupIds: string[]): Promise<void> {
-  signal(await membersOf(db, groupIds), ["events", "groups"]);
+  signal(await membersOf(db, groupIds), CHANGES.event);
 }
 
 export const addEvent = (caller: Caller, input: GroupEventInput): Promise<GroupEvent> =>
@@ -62,7 +74,7 @@ export const editEvent = (
   changes: Partial<GroupEventInput>,
 ): Promise<GroupEvent> =>
   change(caller, id, async (edit) => {
-    const before = await openToEdit(edit, id);
+    const before = await requireEditableEvent(edit, id);
     const { groupId, personId } = { ...before, ...changes };
     if (groupId !== before.groupId) await requireRoomIn(edit, groupId);
     await requirePersonIn(edit.db, groupId, personId);
@@ -76,7 +88,7 @@ export const editEvent = (
 
 export const deleteEvent = (caller: Caller, id: string): Promise<void> =>
   change(caller, id, async (removal) => {
-    const { groupId } = await openToEdit(removal, id);
+    const { groupId } = await requireEditableEvent(removal, id);
     await removal.db.delete(events).where(eq(events.id, id));
     await signalMembers(removal, [groupId]);
   });

@@ -1,4 +1,4 @@
-import type { Group, Invitation, NewGroup } from "@shared/api";
+import { CHANGES, type Group, type Invitation, type NewGroup } from "@shared/api";
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@shared/input/invite";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
@@ -8,7 +8,7 @@ import { onlyRow, type Db } from "../db/statement";
 import { randomCode } from "../lib/secrets";
 import { bringChildren } from "./child-groups";
 import { invitationOf, readGroup } from "./group-views";
-import { membersOf, requireAdmin, ROSTER_KEYS, settleRosters } from "./rosters";
+import { membersOf, requireAdmin, settleRosters } from "./rosters";
 
 async function unusedCode(db: Db): Promise<string> {
   const code = randomCode(INVITE_ALPHABET, INVITE_LENGTH);
@@ -16,13 +16,13 @@ async function unusedCode(db: Db): Promise<string> {
 }
 
 export const createGroup = (caller: Caller, { name, childIds }: NewGroup): Promise<Group> =>
-  change(caller, ALL_VISIBILITY, async (founding) => {
-    const { db, actorId } = founding;
+  change(caller, ALL_VISIBILITY, async (creation) => {
+    const { db, actorId } = creation;
     const values = { name, inviteCode: await unusedCode(db), createdBy: actorId };
     const { id } = onlyRow(await db.insert(groups).values(values).returning({ id: groups.id }));
     await db.insert(memberships).values({ groupId: id, personId: actorId, role: "admin" });
-    await bringChildren(founding, id, childIds);
-    founding.signal([actorId], ROSTER_KEYS);
+    await bringChildren(creation, id, childIds);
+    creation.signal([actorId], CHANGES.membership);
     return readGroup(caller, db, id);
   });
 
@@ -31,7 +31,7 @@ export const renameGroup = (caller: Caller, groupId: string, name: string | unde
     await requireAdmin(edit, groupId);
     if (name !== undefined) {
       await edit.db.update(groups).set({ name }).where(eq(groups.id, groupId));
-      edit.signal(await membersOf(edit.db, [groupId]), ["events", "groups"]);
+      edit.signal(await membersOf(edit.db, [groupId]), CHANGES.group);
     }
     return readGroup(caller, edit.db, groupId);
   });
@@ -41,7 +41,7 @@ export const renewInviteCode = (caller: Caller, groupId: string): Promise<Invita
     await requireAdmin(edit, groupId);
     const inviteCode = await unusedCode(edit.db);
     await edit.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
-    edit.signal(await membersOf(edit.db, [groupId], "admin"), ["groups"]);
+    edit.signal(await membersOf(edit.db, [groupId], "admin"), CHANGES.inviteCode);
     return invitationOf(caller.publicUrl, inviteCode);
   });
 
@@ -53,5 +53,5 @@ export const deleteGroup = (caller: Caller, groupId: string): Promise<void> =>
     const members = await membersOf(db, [groupId]);
     await db.delete(groups).where(eq(groups.id, groupId));
     await settleRosters(removal, { groupIds: [], people: members });
-    removal.signal(members, ROSTER_KEYS);
+    removal.signal(members, CHANGES.membership);
   });

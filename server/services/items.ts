@@ -1,43 +1,43 @@
 /** What wishes and ideas have in common: being added, edited and deleted. */
-import type { Wish, WishInput, WishText } from "@shared/api";
-import { eq, sql } from "drizzle-orm";
+import { CHANGES, type Wish, type WishInput, type WishText } from "@shared/api";
+import { and, eq, max, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { items } from "../db/schema";
-import { onlyRow, prepared } from "../db/statement";
+import { onlyRow } from "../db/statement";
 import { invalidField } from "../lib/http-error";
-import {
-  claimKeys,
-  requireEditableItem,
-  readWish,
-  tellClaimers,
-  watchersOfItems,
-  wishKeys,
-  type ItemAccess,
-} from "../visibility";
+import { requireEditableItem, readWish, tellClaimers, watchersOfItems, type ItemAccess } from "../visibility";
 import { changeAudience } from "./audiences";
 
 type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
 
-const insertLast = prepared(
-  { owner: "uuid", author: "uuid", title: "text", url: "text", note: "text", priceText: "text" },
-  ({ owner, author, title, url, note, priceText }) => sql<ItemRef>`
-    insert into items (owner_id, is_idea, author_id, title, url, note, price_text, rank, created_at, updated_at)
-    select ${owner}, ${author} is not null, ${author}, ${title}, ${url}, ${note}, ${priceText},
-      coalesce(max(rank) + 1, 0), statement_timestamp(), statement_timestamp()
-    from items where owner_id = ${owner} and is_idea = (${author} is not null)
-    returning id, owner_id as "ownerId", is_idea as "isIdea"`,
-);
-
-/** With an author, the item is an idea. */
+/** Adds an item at the end of its list. With an author, it is an idea. */
 export async function appendItem(
   { db }: Change,
-  owner: string,
-  author: string | null,
+  ownerId: string,
+  authorId: string | null,
   text: WishText,
 ): Promise<ItemRef> {
-  const { title, url = null, note = null, priceText = null } = text;
-  return onlyRow(await insertLast(db, { owner, author, title, url, note, priceText }));
+  const isIdea = authorId !== null;
+  const lastRank = db
+    .select({ rank: max(items.rank) })
+    .from(items)
+    .where(and(eq(items.ownerId, ownerId), eq(items.isIdea, isIdea)));
+  const now = sql`statement_timestamp()`;
+  return onlyRow(
+    await db
+      .insert(items)
+      .values({
+        ...text,
+        ownerId,
+        authorId,
+        isIdea,
+        rank: sql`coalesce(${lastRank} + 1, 0)`,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .returning({ id: items.id, ownerId: items.ownerId, isIdea: items.isIdea }),
+  );
 }
 
 /** Signals everyone who knows the item, and gives their ids. */
@@ -46,7 +46,7 @@ export async function signalWatchers(
   { id, ownerId, isIdea }: ItemRef,
 ): Promise<string[]> {
   const watcherIds = await watchersOfItems(db, [id]);
-  signal(watcherIds, isIdea ? claimKeys(ownerId) : wishKeys(ownerId));
+  signal(watcherIds, isIdea ? CHANGES.claim(ownerId) : CHANGES.wish(ownerId));
   return watcherIds;
 }
 
@@ -72,7 +72,7 @@ export const editItem = (
   change(caller, groupIds === undefined ? itemId : ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const item = await requireEditableItem(db, actorId, itemId);
-    // The audience first: whoever loses sight keeps the title as it was.
+    // The audience first: whoever can no longer see the wish must not learn the new title.
     if (groupIds !== undefined) {
       if (item.isIdea && groupIds)
         throw invalidField("groupIds", "An idea is shown to every giver of the list.");

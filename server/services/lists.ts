@@ -1,9 +1,11 @@
-import { listKey, type Wish, type WishInput, type WishList } from "@shared/api";
+import { CHANGES, type Wish, type WishInput, type WishList } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
-import { prepared } from "../db/statement";
+import { items } from "../db/schema";
+import { qb, statement } from "../db/statement";
 import { limitReached, type HttpError } from "../lib/http-error";
 import {
   isOpenWish,
@@ -12,7 +14,7 @@ import {
   readGiverList,
   readOwnerList,
   readWish,
-  whoNotices,
+  viewersAffectedBy,
 } from "../visibility";
 import { reportWish } from "./activity";
 import { setAudience } from "./audiences";
@@ -41,22 +43,31 @@ export const addWish = (caller: Caller, ownerId: string, { groupIds, ...text }: 
   });
 
 // The open wishes trade ranks among themselves, so a received one comes back where it was.
-const updateRanks = prepared(
-  { owner: "uuid", itemIds: "uuid[]" },
-  ({ owner, itemIds }) => sql<never>`
-    with open as (select wish.id, wish.rank from items wish where wish.owner_id = ${owner} and ${isOpenWish(sql`wish`)})
-    update items set rank = placed.rank
-    from unnest(
-      array(select id from open order by array_position(${itemIds}, id), rank),
-      array(select rank from open order by rank)) placed (id, rank)
-    where items.id = placed.id and items.rank <> placed.rank`,
-);
+const updateRanks = statement({ owner: "uuid", itemIds: "uuid[]" }, ({ owner, itemIds }) => {
+  const wish = alias(items, "wish");
+  const ranked = qb
+    .select({
+      id: wish.id,
+      newRank:
+        sql`(array_agg(${wish.rank}) over (order by ${wish.rank} rows between unbounded preceding and unbounded following))
+        [row_number() over (order by array_position(${itemIds}, ${wish.id}), ${wish.rank})]`.as("new_rank"),
+    })
+    .from(wish)
+    .where(and(eq(wish.ownerId, owner), isOpenWish(wish)))
+    .as("ranked");
+  return qb
+    .update(items)
+    .set({ rank: sql`${ranked.newRank}` })
+    .from(ranked)
+    .where(and(eq(items.id, ranked.id), ne(items.rank, ranked.newRank)));
+});
 
 /** Unknown ids are ignored, and wishes left out follow in their order. */
 export const reorderWishes = (caller: Caller, owner: string, itemIds: string[]): Promise<void> =>
   change(caller, owner, async ({ db, actorId, signal }) => {
     await requireManagedList(db, actorId, owner);
-    signal(await whoNotices(orderViews(db, owner), () => updateRanks(db, { owner, itemIds })), [
-      listKey(owner),
-    ]);
+    signal(
+      await viewersAffectedBy(orderViews(db, owner), () => updateRanks(db, { owner, itemIds })),
+      CHANGES.list(owner),
+    );
   });

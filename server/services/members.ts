@@ -1,4 +1,4 @@
-import type { Group, JoinRequest, Role } from "@shared/api";
+import { CHANGES, type Group, type JoinRequest, type Role } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
@@ -9,9 +9,9 @@ import { limitReached, HttpError } from "../lib/http-error";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
-import { membersOf, requireAdmin, roleIn, ROSTER_KEYS, settleRosters } from "./rosters";
+import { membersOf, requireAdmin, roleIn, settleRosters } from "./rosters";
 
-const isPlace = (groupId: string, personId: string): SQL | undefined =>
+const isMembership = (groupId: string, personId: string): SQL | undefined =>
   and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
 
 export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Promise<Group> =>
@@ -46,7 +46,7 @@ export const assignRole = (caller: Caller, groupId: string, userId: string, role
     await requireAdmin(edit, groupId);
     if ((await roleIn(db, groupId, userId)) === role) return;
     if (role === "member") await requireAnotherAdmin(db, groupId, userId);
-    await db.update(memberships).set({ role }).where(isPlace(groupId, userId));
+    await db.update(memberships).set({ role }).where(isMembership(groupId, userId));
     edit.signal(await membersOf(db, [groupId]), ["groups"]);
     edit.signal([userId], ["events"]);
   });
@@ -58,7 +58,7 @@ export const endMembership = (caller: Caller, groupId: string, userId: string): 
     if (userId !== removal.actorId) await requireAdmin(removal, groupId);
     await roleIn(db, groupId, userId);
     await requireAnotherAdmin(db, groupId, userId);
-    await db.delete(memberships).where(isPlace(groupId, userId));
+    await db.delete(memberships).where(isMembership(groupId, userId));
     await settleRosters(removal, { groupIds: [groupId], people: [userId], departure: { userId, groupId } });
-    removal.signal([userId], ROSTER_KEYS);
+    removal.signal([userId], CHANGES.membership);
   });

@@ -1,31 +1,41 @@
+import { CHANGES } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { and, eq, gt, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
-import { nudges } from "../db/schema";
-import { prepared } from "../db/statement";
+import { holds, idArray, isAmong, when } from "../db/expressions";
+import { accounts, childParents, nudges, people } from "../db/schema";
+import { qb, statement } from "../db/statement";
 import { forbidden, HttpError } from "../lib/http-error";
+import { sendNotices } from "../notices";
 import { requireListAccess, seesList } from "../visibility";
-import { spokenName } from "./activity";
 import { chosenAmong, commonGroups } from "./rosters";
 
 // A child's nudge goes to the parents. One who shares no group with the sender is not told the name.
-const insertNotices = prepared(
-  { sender: "uuid", owner: "uuid" },
-  ({ sender, owner }) => sql<{ id: string }>`
-    insert into notices (user_id, kind, message, recipient_name, list_owner_id)
-    select reader.id, 'nudged', format('%s would love more ideas on %s wish list.',
-        case when ${seesList(sql`reader.id`, sender)} then ${spokenName(sql`sender`)} else 'Someone' end,
-        case when reader.id = owner.id then 'your' else owner.name || '''s' end),
-      owner.name, owner.id
-    from users reader, people sender, people owner
-    where sender.id = ${sender} and owner.id = ${owner} and reader.id <> ${sender}
-      and reader.id = any(array(select user_id from child_parents where child_id = ${owner}) || ${owner})
-    returning user_id as id`,
-);
+const selectReaders = statement({ senderId: "uuid", ownerId: "uuid" }, ({ senderId, ownerId }) => {
+  const sender = alias(people, "sender");
+  const parents = qb
+    .select({ id: childParents.userId })
+    .from(childParents)
+    .where(eq(childParents.childId, ownerId));
+  return qb
+    .select({
+      userId: accounts.id,
+      listOwnerId: people.id,
+      recipientName: people.name,
+      senderName: when(seesList(accounts.id, senderId), sender.name),
+      isOwnList: holds(eq(accounts.id, ownerId)),
+    })
+    .from(accounts)
+    .innerJoin(people, eq(people.id, ownerId))
+    .innerJoin(sender, eq(sender.id, senderId))
+    .where(isAmong(accounts.id, sql`${idArray(parents)} || ${ownerId}`));
+});
 
 export const nudgeOwner = (caller: Caller, ownerId: string, groupId: string): Promise<void> =>
-  change(caller, caller.userId, async ({ db, actorId, signal }) => {
+  change(caller, caller.userId, async (nudging) => {
+    const { db, actorId } = nudging;
     const { wishCount } = await requireListAccess(db, actorId, ownerId);
     chosenAmong(await commonGroups(db, actorId, ownerId), [groupId]);
     if (ownerId === actorId) throw forbidden("You can't nudge yourself.");
@@ -38,9 +48,6 @@ export const nudgeOwner = (caller: Caller, ownerId: string, groupId: string): Pr
     }
 
     await db.insert(nudges).values({ fromId: actorId, toId: ownerId, groupId });
-    const told = await insertNotices(db, { sender: actorId, owner: ownerId });
-    signal(
-      told.map(({ id }) => id),
-      ["notices"],
-    );
+    const readers = await selectReaders(db, { senderId: actorId, ownerId });
+    nudging.signal(await sendNotices(nudging, "nudged", readers), CHANGES.notices);
   });

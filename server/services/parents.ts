@@ -1,7 +1,7 @@
 import { LIMITS } from "@shared/limits";
-import { eq, sql } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import { childParents } from "../db/schema";
-import { prepared, type Db } from "../db/statement";
+import type { Db } from "../db/statement";
 import { forbidden, limitReached } from "../lib/http-error";
 import { requireListAccess } from "../visibility";
 
@@ -24,16 +24,15 @@ async function parentsOf(db: Db, childId: string): Promise<string[]> {
   return links.map(({ userId }) => userId);
 }
 
-const selectCoParents = prepared(
-  { person: "uuid" },
-  ({ person }) => sql<{ id: string }>`
-    select distinct user_id as id from child_parents
-    where child_id = any(array(select child_id from child_parents where user_id = ${person}) || ${person})`,
-);
-
 /** The parents of a child, or all who have a child with a user. */
-export const coParentsOf = async (db: Db, person: string): Promise<string[]> =>
-  (await selectCoParents(db, { person })).map(({ id }) => id);
+export async function coParentsOf(db: Db, personId: string): Promise<string[]> {
+  const childIds = [personId, ...(await childrenOf(db, personId))];
+  const parents = await db
+    .selectDistinct({ id: childParents.userId })
+    .from(childParents)
+    .where(inArray(childParents.childId, childIds));
+  return parents.map(({ id }) => id);
+}
 
 /** Gives the child's parents, of whom the user must be one. */
 export async function requireParent(db: Db, userId: string, childId: string): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { CHANGES, type Me, type MeChanges } from "@shared/api";
-import { eq, isNotNull, sql } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { holds } from "../db/expressions";
@@ -19,7 +19,7 @@ const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
       hasPassword: holds(isNotNull(accounts.passwordHash)),
       displayName: people.name,
       nameLocked: accounts.nameLocked,
-      avatarUrl: sql<string | null>`${avatarUrlOf(sql`${people}`)}`,
+      avatarUrl: avatarUrlOf(people),
       background: accounts.background,
       christmasMode: accounts.christmasMode,
       notifyEvents: accounts.notifyEvents,

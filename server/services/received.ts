@@ -1,16 +1,15 @@
+import { CHANGES } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { items } from "../db/schema";
 import {
-  claimKeys,
   requireItemAccess,
   requireManagedList,
   requireOwnClaim,
   tellClaimers,
   watchersOfItems,
-  wishKeys,
   type ItemAccess,
 } from "../visibility";
 import { requireRoomForIdea } from "./ideas";
@@ -18,7 +17,7 @@ import { signalWatchers } from "./items";
 import { listIsFull } from "./lists";
 
 /** A wish is marked by its owner or a parent; an idea by its claimer. */
-async function openToMark(marking: Change, itemId: string): Promise<ItemAccess> {
+async function requireMarkableItem(marking: Change, itemId: string): Promise<ItemAccess> {
   const item = await requireItemAccess(marking.db, marking.actorId, itemId);
   if (item.isIdea) await requireOwnClaim(marking, itemId);
   else await requireManagedList(marking.db, marking.actorId, item.ownerId);
@@ -36,7 +35,7 @@ async function receive(
     .from(items)
     .where(and(which, isNull(items.receivedAt)));
   const itemIds = open.map(({ id }) => id);
-  marking.signal(await watchersOfItems(db, itemIds), isIdea ? claimKeys(ownerId) : wishKeys(ownerId));
+  marking.signal(await watchersOfItems(db, itemIds), isIdea ? CHANGES.claim(ownerId) : CHANGES.wish(ownerId));
   await db
     .update(items)
     .set({ receivedAt: sql`statement_timestamp()` })
@@ -46,7 +45,7 @@ async function receive(
 
 export const markReceived = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, itemId, async (marking) =>
-    receive(marking, await openToMark(marking, itemId), eq(items.id, itemId)),
+    receive(marking, await requireMarkableItem(marking, itemId), eq(items.id, itemId)),
   );
 
 /** Ids that are not open wishes of this list are ignored. */
@@ -60,7 +59,7 @@ export const markManyReceived = (caller: Caller, ownerId: string, itemIds: strin
 export const restoreReceived = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (restoring) => {
     const { db, actorId } = restoring;
-    const item = await openToMark(restoring, itemId);
+    const item = await requireMarkableItem(restoring, itemId);
     if ((await db.$count(items, and(eq(items.id, itemId), isNotNull(items.receivedAt)))) === 0) return;
 
     if (item.isIdea) await requireRoomForIdea(db, item.ownerId);

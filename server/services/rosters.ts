@@ -1,34 +1,28 @@
 /** Who is in which group, and what follows when that changes. */
-import { CLAIM_NOTICE_KINDS, type ChangeKey, type Role } from "@shared/api";
-import { and, eq, inArray, ne, notInArray, sql } from "drizzle-orm";
+import { CHANGES, CLAIM_NOTICE_KINDS, type Role } from "@shared/api";
+import { and, eq, inArray, isNotNull, ne, not, notExists, notInArray } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { memberships, notices, people } from "../db/schema";
-import { onlyRow, prepared, type Db } from "../db/statement";
+import { isAmong, NO_TABLE } from "../db/expressions";
+import { childParents, events, memberships, notices, people } from "../db/schema";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, notFound } from "../lib/http-error";
 import { isInGroup, settleClaims, sharedGroups, type Departure } from "../visibility";
 
-/** What a change of membership can touch. Everyone gets all of it, so the keys say nothing about claims. */
-export const ROSTER_KEYS: ChangeKey[] = [
-  "activity",
-  "children",
-  "events",
-  "groups",
-  "lists",
-  "notices",
-  "people",
-];
-
 const isAccount = ne(memberships.role, "child");
 
-const selectRole = prepared(
-  { groupId: "uuid", userId: "uuid" },
-  ({ groupId, userId }) => sql<{ role: Role }>`
-    select role from memberships where group_id = ${groupId} and person_id = ${userId} and role <> 'child'`,
+const selectRole = statement({ groupId: "uuid", userId: "uuid" }, ({ groupId, userId }) =>
+  qb
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.groupId, groupId), eq(memberships.personId, userId))),
 );
 
 /** To anyone outside it, a group does not exist. */
-export const roleIn = async (db: Db, groupId: string, userId: string): Promise<Role> =>
-  found(await selectRole(db, { groupId, userId })).role;
+export async function roleIn(db: Db, groupId: string, userId: string): Promise<Role> {
+  const { role } = found(await selectRole(db, { groupId, userId }));
+  if (role === "child") throw notFound();
+  return role;
+}
 
 export async function requireAdmin({ db, actorId }: Change, groupId: string): Promise<void> {
   if ((await roleIn(db, groupId, actorId)) !== "admin")
@@ -36,17 +30,16 @@ export async function requireAdmin({ db, actorId }: Change, groupId: string): Pr
 }
 
 export async function groupsOf(db: Db, personId: string): Promise<string[]> {
-  const places = await db
+  const rows = await db
     .select({ id: memberships.groupId })
     .from(memberships)
     .where(eq(memberships.personId, personId))
     .orderBy(memberships.seq);
-  return places.map(({ id }) => id);
+  return rows.map(({ id }) => id);
 }
 
-const selectCommonGroups = prepared(
-  { viewer: "uuid", other: "uuid" },
-  ({ viewer, other }) => sql<{ ids: string[] }>`select ${sharedGroups(viewer, other)} as ids`,
+const selectCommonGroups = statement({ viewer: "uuid", other: "uuid" }, ({ viewer, other }) =>
+  qb.select({ ids: sharedGroups(viewer, other) }).from(NO_TABLE),
 );
 
 export const commonGroups = async (db: Db, viewer: string, other: string): Promise<string[]> =>
@@ -69,28 +62,42 @@ export function chosenAmong(allowed: string[], chosen: string[] = allowed): stri
 }
 
 export async function erasePeople(db: Db, personIds: string[]): Promise<void> {
-  // News of them would show to nobody, and still hold their name. A claimer keeps the word that a gift is gone.
+  // Notices about them would show to nobody, yet hold their name. Notices about claims stay with the claimer.
   await db
     .delete(notices)
     .where(and(inArray(notices.listOwnerId, personIds), notInArray(notices.kind, [...CLAIM_NOTICE_KINDS])));
   await db.delete(people).where(inArray(people.id, personIds));
 }
 
-const unlinkUnaccompanied = prepared(
-  { groupIds: "uuid[]" },
-  ({ groupIds }) => sql<{ id: string }>`
-    delete from memberships place where place.group_id = any(${groupIds}) and place.role = 'child' and not exists (
-      select from child_parents link
-      where link.child_id = place.person_id and ${isInGroup(sql`link.user_id`, sql`place.group_id`)})
-    returning place.person_id as id`,
-);
+const unlinkChildrenWithoutParent = statement({ groupIds: "uuid[]" }, ({ groupIds }) => {
+  const parentsInGroup = qb
+    .select({})
+    .from(childParents)
+    .where(
+      and(
+        eq(childParents.childId, memberships.personId),
+        isInGroup(childParents.userId, memberships.groupId),
+      ),
+    );
+  return qb
+    .delete(memberships)
+    .where(
+      and(isAmong(memberships.groupId, groupIds), eq(memberships.role, "child"), notExists(parentsInGroup)),
+    )
+    .returning({ id: memberships.personId });
+});
 
-const clearAbsentFromEvents = prepared(
-  { groupIds: "uuid[]" },
-  ({ groupIds }) => sql<never>`
-    update events event set person_id = null
-    where event.group_id = any(${groupIds}) and event.person_id is not null
-      and not ${isInGroup(sql`event.person_id`, sql`event.group_id`)}`,
+const clearAbsentFromEvents = statement({ groupIds: "uuid[]" }, ({ groupIds }) =>
+  qb
+    .update(events)
+    .set({ personId: null })
+    .where(
+      and(
+        isAmong(events.groupId, groupIds),
+        isNotNull(events.personId),
+        not(isInGroup(events.personId, events.groupId)),
+      ),
+    ),
 );
 
 interface RosterChange {
@@ -107,8 +114,8 @@ export async function settleRosters(
   { groupIds, people, departure }: RosterChange,
 ): Promise<void> {
   const { db } = change;
-  const unlinked = await unlinkUnaccompanied(db, { groupIds });
+  const unlinked = await unlinkChildrenWithoutParent(db, { groupIds });
   await clearAbsentFromEvents(db, { groupIds });
   await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], departure);
-  change.signal([change.actorId, ...(await membersOf(db, groupIds))], ROSTER_KEYS);
+  change.signal([change.actorId, ...(await membersOf(db, groupIds))], CHANGES.membership);
 }

@@ -1,14 +1,13 @@
 /** What one viewer may do with one list or item. Whatever they may not see is not found. */
 import type { Wish } from "@shared/api";
-import { sql } from "drizzle-orm";
-import { preparedPacks } from "../db/packed";
-import { onlyRow, prepared, type Db } from "../db/statement";
+import { eq, exists, sql, type SQL } from "drizzle-orm";
+import { allOf, anyOf, holds, NO_TABLE } from "../db/expressions";
+import { items, photos } from "../db/schema";
+import { qb, statement, type Db } from "../db/statement";
 import { forbidden, found } from "../lib/http-error";
 import { positionFor, wishCount } from "./counts";
-import { editsItem, knowsItem, managesList, seesList } from "./rules";
+import { editsItem, knowsItem, managesList, seesList, type Id } from "./rules";
 import { WISH_COLUMNS, wishOf } from "./shapes";
-
-const item = sql`item`;
 
 export interface ListAccess {
   manages: boolean;
@@ -16,11 +15,11 @@ export interface ListAccess {
   wishCount: number;
 }
 
-const selectList = prepared(
-  { viewer: "uuid", owner: "uuid" },
-  ({ viewer, owner }) => sql<ListAccess>`
-    select ${managesList(viewer, owner)} as manages, ${wishCount(viewer, owner)} as "wishCount"
-    where ${seesList(viewer, owner)}`,
+const selectList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) =>
+  qb
+    .select({ manages: holds(managesList(viewer, owner)), wishCount: wishCount(viewer, owner) })
+    .from(NO_TABLE)
+    .where(seesList(viewer, owner)),
 );
 
 export const requireListAccess = async (db: Db, viewer: string, owner: string): Promise<ListAccess> =>
@@ -39,45 +38,60 @@ export interface ItemAccess {
   canEdit: boolean;
 }
 
-const selectItem = prepared(
-  { viewer: "uuid", itemId: "uuid" },
-  ({ viewer, itemId }) => sql<ItemAccess>`
-    select item.id, item.owner_id as "ownerId", item.is_idea as "isIdea", ${editsItem(viewer, item)} as "canEdit"
-    from items item where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
+const isKnownItem = (viewer: Id, itemId: Id): SQL => allOf(eq(items.id, itemId), knowsItem(viewer, items));
+
+const selectItem = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) =>
+  qb
+    .select({
+      id: items.id,
+      ownerId: items.ownerId,
+      isIdea: items.isIdea,
+      canEdit: holds(editsItem(viewer, items)),
+    })
+    .from(items)
+    .where(isKnownItem(viewer, itemId)),
 );
 
 export const requireItemAccess = async (db: Db, viewer: string, itemId: string): Promise<ItemAccess> =>
   found(await selectItem(db, { viewer, itemId }));
 
 export async function requireEditableItem(db: Db, viewer: string, itemId: string): Promise<ItemAccess> {
-  const opened = await requireItemAccess(db, viewer, itemId);
-  if (opened.canEdit) return opened;
+  const item = await requireItemAccess(db, viewer, itemId);
+  if (item.canEdit) return item;
   throw forbidden(
-    opened.isIdea ? "This idea is someone else's to change." : "Only the list's owner can change a wish.",
+    item.isIdea ? "This idea is someone else's to change." : "Only the list's owner can change a wish.",
   );
 }
 
-const selectWish = preparedPacks({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) => ({
-  packs: {
-    wishes: {
-      columns: { ...WISH_COLUMNS, position: positionFor(viewer, item) },
-      from: sql`items item where item.id = ${itemId} and ${knowsItem(viewer, item)}`,
-    },
-  },
-}));
+const selectWish = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) =>
+  qb
+    .select({ ...WISH_COLUMNS, position: positionFor(viewer, items) })
+    .from(items)
+    .where(isKnownItem(viewer, itemId)),
+);
 
 export async function readWish(db: Db, viewer: string, itemId: string): Promise<Wish> {
-  const fields = found(onlyRow(await selectWish(db, { viewer, itemId })).wishes);
-  return wishOf(fields, Number(fields.position));
+  const row = found(await selectWish(db, { viewer, itemId }));
+  return wishOf(row, row.position);
 }
 
-const selectPhoto = prepared(
-  { viewer: "uuid", itemId: "uuid", personId: "uuid", thumb: "boolean" },
-  ({ viewer, itemId, personId, thumb }) => sql<{ jpeg: Buffer }>`
-    select case when ${thumb} then photo.thumb else photo.large end as jpeg from photos photo
-    where (photo.person_id = ${personId} and ${seesList(viewer, personId)})
-      or (photo.item_id = ${itemId} and exists (
-        select from items item where item.id = ${itemId} and ${knowsItem(viewer, item)}))`,
+const selectPhoto = statement(
+  { viewer: "uuid", itemId: "uuid?", personId: "uuid?", thumb: "boolean" },
+  ({ viewer, itemId, personId, thumb }) =>
+    qb
+      .select({
+        jpeg: sql`case when ${thumb} then ${photos.thumb} else ${photos.large} end`.mapWith(photos.large),
+      })
+      .from(photos)
+      .where(
+        anyOf(
+          allOf(eq(photos.personId, personId), seesList(viewer, personId)),
+          allOf(
+            eq(photos.itemId, itemId),
+            exists(qb.select({}).from(items).where(isKnownItem(viewer, itemId))),
+          ),
+        ),
+      ),
 );
 
 export type PhotoSubject = { itemId: string } | { personId: string };

@@ -1,50 +1,54 @@
-import type { ClaimNoticeKind } from "@shared/api";
-import { sql } from "drizzle-orm";
+import { CHANGES, type ClaimNoticeKind } from "@shared/api";
+import { eq, isNotNull, isNull, ne } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { prepared } from "../db/statement";
+import { allOf, anyOf, coalesce, holds, isAmong } from "../db/expressions";
+import { items, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb, statement } from "../db/statement";
+import { sendNotices } from "../notices";
 
-/** They name neither the gift nor the person, so they are safe on a lock screen. */
-const MESSAGES: Record<ClaimNoticeKind, string> = {
-  claimed_item_removed: "An item you claimed was removed.",
-  claimed_item_changed: "An item you claimed was changed.",
-  claimed_item_received: "An item you claimed was marked as received.",
-  claimed_item_restored: "An item you claimed is back on its list.",
-  claim_released: "One of your claims was released, because you can no longer see the item.",
-};
-
-// One statement whether or not there is a claim, so that an owner's edit runs the same steps either way.
-const insertNotices = prepared(
-  { actor: "uuid", kind: "text", message: "text", itemIds: "uuid[]", ownerIds: "uuid[]" },
-  ({ actor, kind, message, itemIds, ownerIds }) => {
-    const isEdit = sql`${kind} = 'claimed_item_changed'`;
-    return sql<{ claimerId: string }>`
-      with touched as (
-        select claim.item_id, claim.claimer_id, claim.seq, item.owner_id,
-          coalesce(claim.kept_title, item.title) as title, coalesce(claim.kept_recipient, person.name) as recipient
-        from items item join claims claim on claim.item_id = item.id join people person on person.id = item.owner_id
-        where (item.id = any(${itemIds}) or item.owner_id = any(${ownerIds}))
-          and not (${isEdit} and claim.kept_title is not null)
-      ), flagged as (
-        update claims set changed = true
-        where ${isEdit} and item_id in (select item_id from touched where claimer_id <> ${actor})
-      ), told as (
-        insert into notices (user_id, kind, message, item_title, recipient_name, list_owner_id)
-        select claimer_id, ${kind}, ${message}, title, recipient, owner_id from touched
-        where claimer_id <> ${actor} order by seq
-      )
-      select distinct claimer_id as "claimerId" from touched`;
-  },
+const selectClaimers = statement({ itemIds: "uuid[]", ownerIds: "uuid[]" }, ({ itemIds, ownerIds }) =>
+  qb
+    .select({
+      userId: claims.claimerId,
+      listOwnerId: items.ownerId,
+      itemTitle: coalesce(claims.keptTitle, items.title),
+      recipientName: coalesce(claims.keptRecipient, people.name),
+      isHidden: holds(isNotNull(claims.keptTitle)),
+    })
+    .from(items)
+    .innerJoin(claims, eq(claims.itemId, items.id))
+    .innerJoin(people, eq(people.id, items.ownerId))
+    .where(anyOf(isAmong(items.id, itemIds), isAmong(items.ownerId, ownerIds)))
+    .orderBy(claims.seq),
 );
 
-/** Leaves a notice for whoever claimed these items, or anything on these lists, unless it was their own doing. */
+const markChanged = statement({ actor: "uuid", itemIds: "uuid[]" }, ({ actor, itemIds }) =>
+  qb
+    .update(claims)
+    .set({ changed: true })
+    .where(allOf(isAmong(claims.itemId, itemIds), ne(claims.claimerId, actor), isNull(claims.keptTitle))),
+);
+
+/**
+ * Leaves a notice for whoever claimed these items, or anything on these lists, unless it was their own doing.
+ * It runs the same statements whether or not there is a claim, so that an owner's edit takes as long either way.
+ */
 export async function tellClaimers(
-  { db, actorId, signal }: Change,
+  change: Change,
   kind: ClaimNoticeKind,
   { itemIds = [], ownerIds = [] }: { itemIds?: string[]; ownerIds?: string[] },
 ): Promise<void> {
-  const told = await insertNotices(db, { actor: actorId, kind, message: MESSAGES[kind], itemIds, ownerIds });
+  const { db, actorId, signal } = change;
+  const isEdit = kind === "claimed_item_changed";
+  // An edit is no news to someone who can no longer see the wish.
+  const told = (await selectClaimers(db, { itemIds, ownerIds })).filter(
+    ({ isHidden }) => !(isEdit && isHidden),
+  );
+  if (isEdit) await markChanged(db, { actor: actorId, itemIds });
+  await sendNotices(change, kind, told);
   signal(
-    told.map(({ claimerId }) => claimerId),
-    ["claims", "groups", "notices", "people"],
+    told.map(({ userId }) => userId),
+    CHANGES.claimedWish,
   );
 }

@@ -1,14 +1,15 @@
-import type { Claim, ClaimChanges, ClaimStatus } from "@shared/api";
-import { sql } from "drizzle-orm";
+import { CHANGES, type Claim, type ClaimChanges } from "@shared/api";
+import { eq, isNotNull, ne, not, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { jsonRow } from "../db/json";
-import { prepared } from "../db/statement";
+import { allOf, holds, scalar, when } from "../db/expressions";
+import { items, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb, statement } from "../db/statement";
 import { forbidden, found, notFound, HttpError } from "../lib/http-error";
 import { dropAbandonedIdeas } from "./release";
 import { giversOf } from "./rules";
-import { claimKeys } from "./watchers";
 
-const item = sql`item`;
+type Terms = Pick<Claim, "status" | "anonymous">;
 
 interface ClaimContext {
   ownerId: string;
@@ -16,30 +17,39 @@ interface ClaimContext {
   received: boolean;
   actorName: string;
   giverIds: string[];
-  claim: { mine: boolean; status: ClaimStatus; anonymous: boolean } | null;
+  claim: (Terms & { mine: boolean }) | null;
 }
 
-const selectStanding = prepared(
-  { viewer: "uuid", itemId: "uuid" },
-  ({ viewer, itemId }) => sql<ClaimContext>`
-    select item.owner_id as "ownerId", item.is_idea as "isIdea", item.received_at is not null as received,
-      (select name from people where id = ${viewer}) as "actorName",
-      case when item.owner_id <> ${viewer} then to_json(${giversOf(item)}) else '[]' end as "giverIds",
-      case when item.owner_id <> ${viewer} then ${jsonRow(sql`
-        select claimer_id = ${viewer} as mine, status, anonymous from claims where item_id = item.id`)} end as claim
-    from items item where item.id = ${itemId}`,
-);
+const selectContext = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) => {
+  const isGiver = ne(items.ownerId, viewer);
+  return qb
+    .select({
+      ownerId: items.ownerId,
+      isIdea: items.isIdea,
+      received: holds(isNotNull(items.receivedAt)),
+      actorName: people.name,
+      giverIds: when(isGiver, giversOf(items)),
+      claimerId: claims.claimerId,
+      status: claims.status,
+      anonymous: claims.anonymous,
+    })
+    .from(items)
+    .innerJoin(people, eq(people.id, viewer))
+    .leftJoin(claims, eq(claims.itemId, when(isGiver, items.id)))
+    .where(eq(items.id, itemId));
+});
 
-/** The way into every claim route. For an owner the claim is not even read. */
-async function standingOf({ db, actorId }: Change, itemId: string): Promise<ClaimContext> {
-  const standing = found(await selectStanding(db, { viewer: actorId, itemId }));
-  if (standing.ownerId === actorId && !standing.isIdea)
+/** Every claim route starts here. For an owner the claim is not even read. */
+async function requireGiver({ db, actorId }: Change, itemId: string): Promise<ClaimContext> {
+  const { claimerId, status, anonymous, giverIds, ...item } = found(
+    await selectContext(db, { viewer: actorId, itemId }),
+  );
+  if (item.ownerId === actorId && !item.isIdea)
     throw new HttpError("OWN_ITEM", "You can't claim your own wish.");
-  if (!standing.giverIds.includes(actorId) && !standing.claim?.mine) throw notFound();
-  return standing;
+  const mine = claimerId === actorId;
+  if (!giverIds || !(mine || giverIds.includes(actorId))) throw notFound();
+  return { ...item, giverIds, claim: status && { mine, status, anonymous: anonymous === true } };
 }
-
-type Terms = Pick<Claim, "status" | "anonymous">;
 
 const ownClaim = ({ actorId }: Change, { actorName }: ClaimContext, { status, anonymous }: Terms): Claim => ({
   status,
@@ -48,24 +58,29 @@ const ownClaim = ({ actorId }: Change, { actorName }: ClaimContext, { status, an
   claimer: { id: actorId, name: actorName },
 });
 
-async function standingOfClaimer(change: Change, itemId: string): Promise<ClaimContext & { claim: Terms }> {
-  const { claim, ...standing } = await standingOf(change, itemId);
+async function requireClaimer(change: Change, itemId: string): Promise<ClaimContext & { claim: Terms }> {
+  const { claim, ...context } = await requireGiver(change, itemId);
   if (!claim) throw notFound();
   if (!claim.mine) throw forbidden("Only the person who claimed this can change the claim.");
-  return { ...standing, claim };
+  return { ...context, claim };
 }
 
 function signalGivers({ signal, actorId }: Change, { giverIds, ownerId }: ClaimContext): void {
-  signal([...giverIds, actorId], claimKeys(ownerId));
-  signal([actorId], ["claims"]);
+  signal([...giverIds, actorId], CHANGES.claim(ownerId));
+  signal([actorId], CHANGES.myClaims);
 }
 
-const insertClaim = prepared(
-  { viewer: "uuid", itemId: "uuid", anonymous: "boolean", status: "text" },
-  ({ viewer, itemId, anonymous, status }) => sql<{ placed: true }>`
-    insert into claims (item_id, owner_id, is_common, claimer_id, anonymous, status)
-    select id, owner_id, is_common, ${viewer}, ${anonymous}, ${status}::claim_status from items where id = ${itemId}
-    on conflict do nothing returning true as placed`,
+const insertClaim = statement(
+  { itemId: "uuid", claimerId: "uuid", anonymous: "boolean", status: claims.status },
+  (claim) => {
+    const ofItem = (column: typeof items.ownerId | typeof items.isCommon): SQL =>
+      scalar(qb.select({ column }).from(items).where(eq(items.id, claim.itemId)));
+    return qb
+      .insert(claims)
+      .values({ ...claim, ownerId: ofItem(items.ownerId), isCommon: ofItem(items.isCommon) })
+      .onConflictDoNothing()
+      .returning({ itemId: claims.itemId });
+  },
 );
 
 export interface ClaimOutcome {
@@ -75,53 +90,49 @@ export interface ClaimOutcome {
 }
 
 export async function placeClaim(change: Change, itemId: string, terms: Terms): Promise<ClaimOutcome> {
-  const standing = await standingOf(change, itemId);
-  if (standing.claim?.mine) return { claim: ownClaim(change, standing, standing.claim), isNew: false };
-  if (standing.received) throw forbidden("This wish has already been received.");
+  const context = await requireGiver(change, itemId);
+  if (context.claim?.mine) return { claim: ownClaim(change, context, context.claim), isNew: false };
+  if (context.received) throw forbidden("This wish has already been received.");
 
-  const [placed] = await insertClaim(change.db, { viewer: change.actorId, itemId, ...terms });
+  const [placed] = await insertClaim(change.db, { claimerId: change.actorId, itemId, ...terms });
   if (!placed) throw new HttpError("ALREADY_CLAIMED", "Already claimed");
-  signalGivers(change, standing);
-  return { claim: ownClaim(change, standing, terms), isNew: true };
+  signalGivers(change, context);
+  return { claim: ownClaim(change, context, terms), isNew: true };
 }
 
-const updateClaim = prepared(
-  { itemId: "uuid", anonymous: "boolean", status: "text", changeSeen: "boolean" },
-  ({ itemId, anonymous, status, changeSeen }) => sql<never>`
-    update claims set anonymous = ${anonymous}, status = ${status}::claim_status, changed = changed and not ${changeSeen}
-    where item_id = ${itemId}`,
+const updateClaim = statement(
+  { itemId: "uuid", anonymous: "boolean", status: claims.status, changeSeen: "boolean" },
+  ({ itemId, anonymous, status, changeSeen }) =>
+    qb
+      .update(claims)
+      .set({ anonymous, status, changed: allOf(claims.changed, not(changeSeen)) })
+      .where(eq(claims.itemId, itemId)),
 );
 
 export async function reviseClaim(change: Change, itemId: string, changes: ClaimChanges): Promise<Claim> {
-  const standing = await standingOfClaimer(change, itemId);
-  const {
-    status = standing.claim.status,
-    anonymous = standing.claim.anonymous,
-    changeSeen = false,
-  } = changes;
+  const context = await requireClaimer(change, itemId);
+  const { status = context.claim.status, anonymous = context.claim.anonymous, changeSeen = false } = changes;
   await updateClaim(change.db, { itemId, anonymous, status, changeSeen });
 
-  if (status !== standing.claim.status || anonymous !== standing.claim.anonymous)
-    signalGivers(change, standing);
-  else if (changeSeen) change.signal([change.actorId], ["claims"]);
-  return ownClaim(change, standing, { status, anonymous });
+  if (status !== context.claim.status || anonymous !== context.claim.anonymous) signalGivers(change, context);
+  else if (changeSeen) change.signal([change.actorId], CHANGES.myClaims);
+  return ownClaim(change, context, { status, anonymous });
 }
 
-const deleteClaim = prepared(
-  { itemId: "uuid" },
-  ({ itemId }) => sql<never>`delete from claims where item_id = ${itemId}`,
+const deleteClaim = statement({ itemId: "uuid" }, ({ itemId }) =>
+  qb.delete(claims).where(eq(claims.itemId, itemId)),
 );
 
 export async function withdrawClaim(change: Change, itemId: string): Promise<void> {
-  const standing = await standingOfClaimer(change, itemId);
-  if (standing.claim.status === "purchased") {
+  const context = await requireClaimer(change, itemId);
+  if (context.claim.status === "purchased") {
     throw new HttpError("ALREADY_PURCHASED", "This is marked as purchased. Mark it as not purchased first.");
   }
   await deleteClaim(change.db, { itemId });
-  if (standing.isIdea) await dropAbandonedIdeas(change, { itemIds: [itemId] });
-  signalGivers(change, standing);
+  if (context.isIdea) await dropAbandonedIdeas(change, { itemIds: [itemId] });
+  signalGivers(change, context);
 }
 
 export async function requireOwnClaim(change: Change, itemId: string): Promise<void> {
-  await standingOfClaimer(change, itemId);
+  await requireClaimer(change, itemId);
 }

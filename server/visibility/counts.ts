@@ -1,29 +1,72 @@
 /**
- * What one viewer may count on a list that they see. Common wishes are counted from an index alone; only
- * limited ones, which are few, need the rule.
+ * What one viewer may count on a list that they see. Wishes shown in every group are counted from an index
+ * alone; only limited ones, which are few, need the rule.
  */
-import { sql, type SQL } from "drizzle-orm";
-import { isListedFor } from "./rules";
+import { eq, isNull, lt, ne, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { AS_NUMBER } from "../db/decoders";
+import { allOf, anyOf, countRows, expression, holds, scalar, when } from "../db/expressions";
+import { items } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb } from "../db/statement";
+import { isListedFor, type Id, type ItemTable } from "./rules";
 
-const limitedWishes = (viewer: SQL, owner: SQL): SQL =>
-  sql`items counted where counted.owner_id = ${owner} and counted.limited and ${isListedFor(viewer, sql`counted`)}`;
+const counted = alias(items, "counted_item");
+const claim = alias(claims, "counted_claim");
 
-export const wishCount = (viewer: SQL, owner: SQL, only: SQL = sql`true`): SQL => sql`(
-  (select count(*) from items counted where counted.owner_id = ${owner} and counted.is_common and ${only})
-  + (select count(*) from ${limitedWishes(viewer, owner)} and ${only}))::int`;
+const plus = (a: SQL<number>, b: SQL<number>): SQL<number> => expression(sql`(${a} + ${b})`, AS_NUMBER);
+
+const countLimited = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
+  countRows(counted, allOf(eq(counted.ownerId, owner), counted.limited, isListedFor(viewer, counted), only));
+
+const countWishes = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
+  plus(
+    countRows(counted, allOf(eq(counted.ownerId, owner), counted.isCommon, only)),
+    countLimited(viewer, owner, only),
+  );
+
+export const wishCount = (viewer: Id, owner: Id): SQL<number> => countWishes(viewer, owner, sql`true`);
 
 /** How many of those are claimed. For the owner it is null, and claims are not read. */
-export const claimedCount = (viewer: SQL, owner: SQL): SQL => sql`case when ${viewer} <> ${owner} then
-  (select count(*) from claims taken where taken.owner_id = ${owner} and taken.is_common)
-  + (select count(*) from ${limitedWishes(viewer, owner)}
-      and (select true from claims taken where taken.item_id = counted.id)) end`;
+export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
+  // Not `exists`, which the planner may turn into a join that starts from everyone's claims.
+  const isClaimed = scalar(
+    qb
+      .select({ found: holds(sql`true`) })
+      .from(claim)
+      .where(eq(claim.itemId, counted.id)),
+  );
+  return when(
+    ne(viewer, owner),
+    plus(
+      countRows(claim, allOf(eq(claim.ownerId, owner), claim.isCommon)),
+      countLimited(viewer, owner, isClaimed),
+    ),
+  );
+}
 
-/** How many of its kind the viewer finds before an item. */
-export const positionFor = (viewer: SQL, item: SQL): SQL => sql`case
-  when ${item}.is_idea then (select count(*) from items counted where counted.owner_id = ${item}.owner_id
-    and counted.is_idea and counted.rank < ${item}.rank and counted.received_at is null)
-  else ${wishCount(viewer, sql`${item}.owner_id`, sql`counted.rank < ${item}.rank`)} end`;
+/** How many wishes the viewer finds before a wish, or ideas before an idea. */
+export function positionFor(viewer: Id, item: ItemTable): SQL<number> {
+  const isBefore = lt(counted.rank, item.rank);
+  const ideas = countRows(
+    counted,
+    allOf(eq(counted.ownerId, item.ownerId), counted.isIdea, isBefore, isNull(counted.receivedAt)),
+  );
+  const wishes = countWishes(viewer, item.ownerId, isBefore);
+  return expression(sql`case when ${item.isIdea} then ${ideas} else ${wishes} end`, AS_NUMBER);
+}
 
-/** The viewer's claims that are not given yet, as `gift`. */
-export const giftsBy = (viewer: SQL): SQL => sql`claims gift where gift.claimer_id = ${viewer}
-  and (gift.is_common or (select received_at is null from items where id = gift.item_id))`;
+/** Whether a row of `claims` is the viewer's and not given yet. */
+export const isOpenClaimOf = (viewer: Id): SQL =>
+  allOf(
+    eq(claims.claimerId, viewer),
+    anyOf(
+      claims.isCommon,
+      scalar(
+        qb
+          .select({ open: holds(isNull(counted.receivedAt)) })
+          .from(counted)
+          .where(eq(counted.id, claims.itemId)),
+      ),
+    ),
+  );

@@ -1,76 +1,78 @@
-import type { Claim, ClaimStatus, GiverList } from "@shared/api";
-import { sql } from "drizzle-orm";
-import { isTrue, preparedPacks } from "../db/packed";
-import { onlyRow, type Db } from "../db/statement";
+import type { Claim, GiverList } from "@shared/api";
+import { eq, isNull, ne, not, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { allOf, holds, when } from "../db/expressions";
+import { packedRows } from "../db/packed";
+import { items, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { audienceOf, editsItem, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
-import { byRank, groupIdsOf, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
+import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const item = sql`item`;
+const claimer = alias(people, "claimer");
 
-const prepareList = (asParent: boolean) =>
-  preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
-    const isParent = sql.raw(String(asParent));
-    return {
-      onlyIf: asParent
-        ? isParentOf(viewer, owner)
-        : sql`${viewer} <> ${owner} and not ${isParentOf(viewer, owner)} and ${seesList(viewer, owner)}`,
-      packs: {
-        owners: { columns: PERSON_COLUMNS, from: sql`people person where person.id = ${owner}` },
-        items: {
-          columns: {
-            ...WISH_COLUMNS,
-            canEditIdea: sql`case when item.is_idea then ${editsItem(viewer, item, isParent)} end`,
-            audience: asParent ? audienceOf(viewer, item) : sql`null`,
-          },
-          from: sql`items item
-            where item.owner_id = ${owner} and item.received_at is null and ${showsTo(viewer, item, isParent)}`,
-        },
-        // A claim reaches the reply only on one of the items above.
-        claims: {
-          columns: {
-            itemId: sql`claim.item_id`,
-            status: sql`claim.status`,
-            anonymous: sql`claim.anonymous`,
-            claimerId: sql`giver.id`,
-            claimerName: sql`giver.name`,
-          },
-          from: sql`claims claim left join people giver
-            on giver.id = case when ${seesClaimer(viewer, sql`claim`, isParent)} then claim.claimer_id end
-            where claim.owner_id = ${owner}`,
-        },
-      },
-    };
+/** Parents and other givers get a statement each, so that no row has to ask which the viewer is. */
+const listStatement = (asParent: boolean) =>
+  statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+    const isParent = sql`${asParent}`;
+    const itemRows = qb
+      .select({
+        ...WISH_COLUMNS,
+        rank: items.rank,
+        /** Null for a wish. */
+        canEditIdea: when(items.isIdea, holds(editsItem(viewer, items, isParent))),
+        groupIds: when(isParent, audienceOf(viewer, items)),
+      })
+      .from(items)
+      .where(allOf(eq(items.ownerId, owner), isNull(items.receivedAt), showsTo(viewer, items, isParent)));
+    // A claim reaches the reply only on one of the items above.
+    const claimRows = qb
+      .select({
+        itemId: claims.itemId,
+        status: claims.status,
+        anonymous: claims.anonymous,
+        claimerId: claimer.id,
+        claimerName: claimer.name,
+      })
+      .from(claims)
+      .leftJoin(claimer, eq(claimer.id, when(seesClaimer(viewer, claims, isParent), claims.claimerId)))
+      .where(eq(claims.ownerId, owner));
+    const isAllowed = asParent
+      ? isParentOf(viewer, owner)
+      : allOf(ne(viewer, owner), not(isParentOf(viewer, owner)), seesList(viewer, owner));
+    return qb
+      .select({ ...PERSON_COLUMNS, itemRows: packedRows(itemRows), claimRows: packedRows(claimRows) })
+      .from(people)
+      .where(allOf(eq(people.id, owner), isAllowed));
   });
 
-const selectAsGiver = prepareList(false);
-const selectAsParent = prepareList(true);
+const selectAsGiver = listStatement(false);
+const selectAsParent = listStatement(true);
 
 /** Someone else's list, with its claims and ideas. */
 export async function readGiverList(db: Db, viewer: string, owner: string): Promise<GiverList> {
   const [asGiver] = await selectAsGiver(db, { viewer, owner });
-  const { owners, items, claims } = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
+  const person = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
 
   const claimOn = new Map<string, Claim>();
-  for (const { itemId, status, anonymous, claimerId, claimerName } of claims) {
+  for (const { itemId, status, anonymous, claimerId, claimerName } of person.claimRows) {
     claimOn.set(itemId, {
-      status: status as ClaimStatus,
-      anonymous: isTrue(anonymous),
+      status,
+      anonymous,
       mine: claimerId === viewer,
-      claimer: claimerId ? { id: claimerId, name: claimerName } : null,
+      claimer: claimerId === null || claimerName === null ? null : { id: claimerId, name: claimerName },
     });
   }
 
-  const list: GiverList = { owner: personOf(onlyRow(owners)), items: [], ideas: [] };
-  for (const fields of items.sort(byRank)) {
-    const claim = claimOn.get(fields.id) ?? null;
-    if (fields.canEditIdea) {
-      list.ideas.push(
-        Object.assign(wishOf(fields, list.ideas.length), { claim, canEdit: isTrue(fields.canEditIdea) }),
-      );
+  const list: GiverList = { owner: personOf(person), items: [], ideas: [] };
+  for (const row of person.itemRows.sort(byRank)) {
+    const claim = claimOn.get(row.id) ?? null;
+    if (row.canEditIdea === null) {
+      const groupIds = asGiver ? undefined : row.groupIds;
+      list.items.push(Object.assign(wishOf(row, list.items.length), { claim, groupIds }));
     } else {
-      const groupIds = asGiver ? undefined : groupIdsOf(fields);
-      list.items.push(Object.assign(wishOf(fields, list.items.length), { claim, groupIds }));
+      list.ideas.push(Object.assign(wishOf(row, list.ideas.length), { claim, canEdit: row.canEditIdea }));
     }
   }
   return list;

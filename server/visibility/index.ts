@@ -32,11 +32,9 @@ export { avatarUrlOf } from "./shapes";
 export { readGroupTallies, readPeople, readRoster } from "./summaries";
 export {
   audienceViews,
-  claimKeys,
   orderViews,
   signalClaimerRenamed,
   viewersOfList,
   watchersOfItems,
-  whoNotices,
-  wishKeys,
+  viewersAffectedBy,
 } from "./watchers";

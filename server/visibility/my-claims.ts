@@ -1,80 +1,89 @@
-import type { ClaimsReply, ClaimStatus, MyClaim } from "@shared/api";
-import { sql } from "drizzle-orm";
-import { isTrue, preparedPacks } from "../db/packed";
-import { onlyRow, type Db } from "../db/statement";
+import type { ClaimsReply, MyClaim } from "@shared/api";
+import { eq, isNotNull } from "drizzle-orm";
+import { holds, isoTime, NO_TABLE, when } from "../db/expressions";
+import { packedRows } from "../db/packed";
+import { items, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { positionFor } from "./counts";
 import { byName, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const selectMyClaims = preparedPacks({ viewer: "uuid" }, ({ viewer }) => ({
-  packs: {
-    claims: {
-      columns: {
-        ...WISH_COLUMNS,
-        ...PERSON_COLUMNS,
-        position: positionFor(viewer, sql`item`),
-        since: sql`person.created_at`,
-        isIdea: sql`item.is_idea`,
-        received: sql`item.received_at is not null`,
-        status: sql`claim.status`,
-        anonymous: sql`claim.anonymous`,
-        changed: sql`claim.changed`,
-        seq: sql`claim.seq`,
-        keptTitle: sql`claim.kept_title`,
-        keptRecipient: sql`claim.kept_recipient`,
-        keptSince: sql`case when claim.kept_title is not null then claim.created_at end`,
-      },
-      from: sql`claims claim join items item on item.id = claim.item_id join people person on person.id = claim.owner_id
-        where claim.claimer_id = ${viewer}`,
-    },
-  },
-}));
+const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
+  const rows = qb
+    .select({
+      ...WISH_COLUMNS,
+      ...PERSON_COLUMNS,
+      position: positionFor(viewer, items),
+      since: isoTime(people.createdAt),
+      isIdea: items.isIdea,
+      received: holds(isNotNull(items.receivedAt)),
+      status: claims.status,
+      anonymous: claims.anonymous,
+      changed: claims.changed,
+      seq: claims.seq,
+      keptTitle: claims.keptTitle,
+      keptRecipient: claims.keptRecipient,
+      keptSince: when(isNotNull(claims.keptTitle), isoTime(claims.createdAt)),
+    })
+    .from(claims)
+    .innerJoin(items, eq(items.id, claims.itemId))
+    .innerJoin(people, eq(people.id, claims.ownerId))
+    .where(eq(claims.claimerId, viewer));
+  return qb.select({ rows: packedRows(rows) }).from(NO_TABLE);
+});
 
-type ClaimFields = Awaited<ReturnType<typeof selectMyClaims>>[number]["claims"][number];
+type ClaimRow = Awaited<ReturnType<typeof selectMyClaims>>[number]["rows"][number];
 
-/** A claim without kept words is in sight: every loss of sight releases it or keeps them (see release.ts). */
-function asLastSeen(fields: ClaimFields): ClaimFields {
-  if (!fields.keptTitle) return fields;
-  const withheld = {
-    url: "",
-    note: "",
-    priceText: "",
-    photoVersion: "",
-    avatarUrl: "",
-    editedAt: "",
-    position: "0",
-  };
+/**
+ * A purchase whose wish the claimer can no longer see, or null while they can (see release.ts). Only what is
+ * named here is shown, so a new field of a wish or a person fails to compile until it is given a value.
+ */
+function asLastSeen({
+  id,
+  personId,
+  type,
+  keptTitle,
+  keptRecipient,
+  keptSince,
+}: ClaimRow): Pick<MyClaim, "item" | "recipient"> | null {
+  if (keptTitle === null || keptRecipient === null || keptSince === null) return null;
   return {
-    ...fields,
-    ...withheld,
-    title: fields.keptTitle,
-    name: fields.keptRecipient,
-    createdAt: fields.keptSince,
+    item: {
+      id,
+      title: keptTitle,
+      url: null,
+      note: null,
+      priceText: null,
+      photoUrl: null,
+      position: 0,
+      createdAt: keptSince,
+      updatedAt: keptSince,
+    },
+    recipient: { id: personId, type, name: keptRecipient, avatarUrl: null },
   };
 }
 
-function myClaimOf(fields: ClaimFields): MyClaim {
-  const received = isTrue(fields.received);
-  const given = received && (isTrue(fields.isIdea) || fields.status === "purchased");
+function myClaimOf(row: ClaimRow): MyClaim {
+  const { status, anonymous, received, changed, isIdea } = row;
+  const lastSeen = asLastSeen(row);
+  const given = received && (isIdea || status === "purchased");
   return {
-    item: wishOf(fields, Number(fields.position)),
-    recipient: personOf(fields),
-    status: fields.status as ClaimStatus,
-    anonymous: isTrue(fields.anonymous),
+    item: lastSeen?.item ?? wishOf(row, row.position),
+    recipient: lastSeen?.recipient ?? personOf(row),
+    status,
+    anonymous,
     given,
     noLongerNeeded: received && !given,
-    changed: isTrue(fields.changed),
-    isIdea: isTrue(fields.isIdea),
-    inSight: !fields.keptTitle,
+    changed,
+    isIdea,
+    inSight: !lastSeen,
   };
 }
 
 /** By recipient, and then in the order of claiming. */
 export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply> {
-  const { claims } = onlyRow(await selectMyClaims(db, { viewer }));
-  return {
-    claims: claims
-      .map(asLastSeen)
-      .sort((a, b) => byName(a, b) || Number(a.seq) - Number(b.seq))
-      .map(myClaimOf),
-  };
+  const { rows } = onlyRow(await selectMyClaims(db, { viewer }));
+  // Sorting by a hidden recipient's present name would tell of a change of name.
+  for (const row of rows) row.name = row.keptRecipient ?? row.name;
+  return { claims: rows.sort((a, b) => byName(a, b) || a.seq - b.seq).map(myClaimOf) };
 }

@@ -1,49 +1,49 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { sql } from "drizzle-orm";
-import { preparedPacks } from "../db/packed";
-import { onlyRow, type Db } from "../db/statement";
+import { desc, eq, isNotNull, not } from "drizzle-orm";
+import { allOf, NO_TABLE } from "../db/expressions";
+import { packedRows } from "../db/packed";
+import { items, people } from "../db/schema";
+import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { audienceOf, isOpenWish, managesList } from "./rules";
-import { byRank, groupIdsOf, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
+import { PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const item = sql`item`;
-
-const selectOwnerList = preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => ({
-  onlyIf: managesList(viewer, owner),
-  packs: {
-    owners: { columns: PERSON_COLUMNS, from: sql`people person where person.id = ${owner}` },
-    wishes: {
-      columns: { ...WISH_COLUMNS, audience: audienceOf(viewer, item) },
-      from: sql`items item where item.owner_id = ${owner} and ${isOpenWish(item)}`,
-    },
-  },
-}));
+const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+  const wishes = qb
+    .select({ ...WISH_COLUMNS, groupIds: audienceOf(viewer, items) })
+    .from(items)
+    .where(allOf(eq(items.ownerId, owner), isOpenWish(items)))
+    .orderBy(items.rank);
+  return qb
+    .select({ ...PERSON_COLUMNS, wishes: packedRows(wishes) })
+    .from(people)
+    .where(allOf(eq(people.id, owner), managesList(viewer, owner)));
+});
 
 export async function readOwnerList(db: Db, viewer: string, owner: string): Promise<OwnerList> {
-  const { owners, wishes } = found(await selectOwnerList(db, { viewer, owner }));
+  const person = found(await selectOwnerList(db, { viewer, owner }));
   return {
-    owner: personOf(onlyRow(owners)),
-    items: wishes
-      .sort(byRank)
-      .map((fields, position) => Object.assign(wishOf(fields, position), { groupIds: groupIdsOf(fields) })),
+    owner: personOf(person),
+    items: person.wishes.map((row, position) =>
+      Object.assign(wishOf(row, position), { groupIds: row.groupIds }),
+    ),
   };
 }
 
-const selectReceived = preparedPacks({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => ({
-  onlyIf: managesList(viewer, owner),
-  packs: {
-    wishes: {
-      columns: { ...WISH_COLUMNS, receivedAt: sql`extract(epoch from item.received_at)` },
-      from: sql`items item where item.owner_id = ${owner} and not item.is_idea and item.received_at is not null`,
-    },
-  },
-}));
+const selectReceived = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+  const wishes = qb
+    .select(WISH_COLUMNS)
+    .from(items)
+    .where(allOf(eq(items.ownerId, owner), not(items.isIdea), isNotNull(items.receivedAt)))
+    .orderBy(desc(items.receivedAt), items.rank);
+  return qb
+    .select({ wishes: packedRows(wishes) })
+    .from(NO_TABLE)
+    .where(managesList(viewer, owner));
+});
 
 /** The most recently received first. */
 export async function readReceived(db: Db, viewer: string, owner: string): Promise<ReceivedReply> {
-  const { wishes } = found(await selectReceived(db, { viewer, owner }));
-  return {
-    items: wishes.sort((a, b) => Number(b.receivedAt) - Number(a.receivedAt) || byRank(a, b)).map(wishOf),
-  };
+  return { items: found(await selectReceived(db, { viewer, owner })).wishes.map(wishOf) };
 }

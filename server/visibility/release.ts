@@ -1,12 +1,14 @@
-/** What happens to claims and ideas when people lose sight of a wish. */
-import { sql, type SQL } from "drizzle-orm";
+/** What happens to claims and ideas when people can no longer see a wish. */
+import { CHANGES } from "@shared/api";
+import { eq, isNotNull, isNull, not, notExists, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
-import { prepared } from "../db/statement";
+import { allOf, anyOf, holds, idArray, isAmong, when } from "../db/expressions";
+import { items, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb, statement } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
 import { giversOf, isInGroup, onePerAudience, seesItem, seesList } from "./rules";
-import { claimKeys } from "./watchers";
-
-const item = sql`item`;
 
 /** Someone who left or was removed from a group, or from all of them by closing their account. */
 export interface Departure {
@@ -14,100 +16,125 @@ export interface Departure {
   groupId: string | null;
 }
 
-interface Review {
-  itemId: string;
-  claimerId: string;
-  fate: "release" | "keep" | "regain" | null;
-}
-
-const reviewClaims = prepared(
-  { people: "uuid[]", leaver: "uuid", leftGroup: "uuid" },
-  ({ people, leaver, leftGroup }) => {
-    const claimer = sql`claim.claimer_id`;
-    const owner = sql`item.owner_id`;
-    return sql<Review>`
-      select claim.item_id as "itemId", claim.claimer_id as "claimerId", case
-        when ${seesItem(claimer, item)} then case when claim.kept_title is not null then 'regain' end
-        when claim.kept_title is null then
-          case when claim.status = 'purchased' and ${claimer} is distinct from ${leaver} then 'keep' else 'release' end
-        when ${claimer} = ${leaver} and not ${seesList(claimer, owner)}
-          and (${leftGroup} is null or ${isInGroup(owner, leftGroup)}) then 'release'
-      end as fate
-      from claims claim join items item on item.id = claim.item_id
-      where claim.item_id = any(array(
-        select item_id from claims where claimer_id = any(${people})
-        union select id from items where owner_id = any(${people})))`;
+const selectAffectedClaims = statement(
+  { personIds: "uuid[]", leaver: "uuid?", leftGroup: "uuid?" },
+  ({ personIds, leaver, leftGroup }) => {
+    const theirClaim = alias(claims, "their_claim");
+    const theirItem = alias(items, "their_item");
+    const claimedOrOwned = qb
+      .select({ id: theirClaim.itemId })
+      .from(theirClaim)
+      .where(isAmong(theirClaim.claimerId, personIds))
+      .union(qb.select({ id: theirItem.id }).from(theirItem).where(isAmong(theirItem.ownerId, personIds)));
+    const leftOwner = allOf(
+      not(seesList(claims.claimerId, items.ownerId)),
+      anyOf(isNull(leftGroup), isInGroup(items.ownerId, leftGroup)),
+    );
+    return qb
+      .select({
+        itemId: claims.itemId,
+        claimerId: claims.claimerId,
+        status: claims.status,
+        isVisible: holds(seesItem(claims.claimerId, items)),
+        isKept: holds(isNotNull(claims.keptTitle)),
+        /** Set on the leaver's claims: whether they have just left the last group shared with the owner. */
+        leftOwner: when(eq(claims.claimerId, leaver), holds(leftOwner)),
+      })
+      .from(claims)
+      .innerJoin(items, eq(items.id, claims.itemId))
+      .where(isAmong(claims.itemId, idArray(claimedOrOwned)));
   },
 );
 
-const keepWords = prepared(
-  { keep: "uuid[]", regain: "uuid[]" },
-  ({ keep, regain }) => sql<never>`
-    update claims claim
-    set kept_title = case when item.id = any(${keep}) then item.title end,
-      kept_recipient = case when item.id = any(${keep}) then person.name end
-    from items item join people person on person.id = item.owner_id
-    where item.id = claim.item_id and claim.item_id = any(${keep} || ${regain})`,
-);
+type AffectedClaim = Awaited<ReturnType<typeof selectAffectedClaims>>[number];
 
-interface Gone {
-  ownerId: string;
-  giverIds: string[];
+/** `keep` freezes the title and name as last seen, and `regain` shows the live wish again. */
+type Outcome = "release" | "keep" | "regain" | "unchanged";
+
+function outcomeOf(claim: AffectedClaim, departure?: Departure): Outcome {
+  if (claim.isVisible) return claim.isKept ? "regain" : "unchanged";
+  if (claim.isKept) return claim.leftOwner ? "release" : "unchanged";
+  return claim.status === "purchased" && claim.claimerId !== departure?.userId ? "keep" : "release";
 }
 
-/** Runs a deletion that returns the items concerned, and gives their givers. */
-const withGivers = (deletion: SQL): SQL<Gone> => sql`
-  with gone as (${deletion} returning item.*)
-  select item.owner_id as "ownerId", ${giversOf(item)} as "giverIds" from ${onePerAudience(sql`gone`)} item`;
-
-const deleteClaims = prepared({ itemIds: "uuid[]" }, ({ itemIds }) =>
-  withGivers(sql`
-    delete from claims claim using items item where claim.item_id = any(${itemIds}) and item.id = claim.item_id`),
+const updateKeptText = statement({ keep: "uuid[]", regain: "uuid[]" }, ({ keep, regain }) =>
+  qb
+    .update(claims)
+    .set({
+      keptTitle: when(isAmong(items.id, keep), items.title),
+      keptRecipient: when(isAmong(items.id, keep), people.name),
+    })
+    .from(items)
+    .innerJoin(people, eq(people.id, items.ownerId))
+    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, sql`${keep} || ${regain}`))),
 );
 
-const deleteIdeas = prepared({ people: "uuid[]", itemIds: "uuid[]" }, ({ people, itemIds }) =>
-  withGivers(sql`
-    delete from items item
-    where item.is_idea
-      and (item.id = any(${itemIds}) or item.author_id = any(${people}) or item.owner_id = any(${people}))
-      and not exists (select from claims claim where claim.item_id = item.id)
-      and (item.received_at is not null or not ${seesList(sql`item.author_id`, sql`item.owner_id`)})`),
-);
+const GIVER_COLUMNS = { ownerId: items.ownerId, giverIds: giversOf(items) };
 
-function signalGone({ signal }: Change, gone: Gone[]): void {
-  for (const { ownerId, giverIds } of gone) signal(giverIds, claimKeys(ownerId));
+// The select beside a deletion still sees the deleted rows, and so finds who could see them.
+const deleteClaims = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
+  const gone = qb.$with("gone").as(qb.delete(claims).where(isAmong(claims.itemId, itemIds)));
+  return qb
+    .with(gone)
+    .select(GIVER_COLUMNS)
+    .from(items)
+    .where(isAmong(items.id, onePerAudience(itemIds)));
+});
+
+const deleteIdeas = statement({ personIds: "uuid[]", itemIds: "uuid[]" }, ({ personIds, itemIds }) => {
+  const isAbandoned = allOf(
+    items.isIdea,
+    anyOf(isAmong(items.id, itemIds), isAmong(items.authorId, personIds), isAmong(items.ownerId, personIds)),
+    notExists(qb.select({}).from(claims).where(eq(claims.itemId, items.id))),
+    anyOf(isNotNull(items.receivedAt), not(seesList(items.authorId, items.ownerId))),
+  );
+  const gone = qb.$with("gone").as(qb.delete(items).where(isAbandoned).returning({ id: items.id }));
+  const goneIds = idArray(qb.select({ id: gone.id }).from(gone));
+  return qb
+    .with(gone)
+    .select(GIVER_COLUMNS)
+    .from(items)
+    .where(isAmong(items.id, onePerAudience(goneIds)));
+});
+
+function signalGivers({ signal }: Change, lists: { ownerId: string; giverIds: string[] }[]): void {
+  for (const { ownerId, giverIds } of lists) signal(giverIds, CHANGES.claim(ownerId));
 }
 
-/** Deletes the unclaimed ideas that nobody looks after: given ones, and those whose author lost sight of the list. */
+/** Deletes the unclaimed ideas that nobody looks after: given ones, and those whose author no longer sees the list. */
 export async function dropAbandonedIdeas(
   change: Change,
-  { people = [], itemIds = [] }: { people?: string[]; itemIds?: string[] },
+  { personIds = [], itemIds = [] }: { personIds?: string[]; itemIds?: string[] },
 ): Promise<void> {
-  signalGone(change, await deleteIdeas(change.db, { people, itemIds }));
+  signalGivers(change, await deleteIdeas(change.db, { personIds, itemIds }));
 }
 
 /**
  * Call after any change to what these people see, or to who sees their lists, inside an `ALL_VISIBILITY` change.
- * A claim whose wish went out of sight is released. A purchase stays, with the words as last seen, unless its
- * claimer is the one who departed.
+ * A claim is released when its claimer no longer sees the wish. A purchase stays, with the title and name as
+ * last seen, unless its claimer is the one who departed.
  */
-export async function settleClaims(change: Change, people: string[], departure?: Departure): Promise<void> {
+export async function settleClaims(
+  change: Change,
+  personIds: string[],
+  departure?: Departure,
+): Promise<void> {
   const { db } = change;
-  const reviews = await reviewClaims(db, {
-    people,
+  const affected = await selectAffectedClaims(db, {
+    personIds,
     leaver: departure?.userId ?? null,
     leftGroup: departure?.groupId ?? null,
   });
-  const itemsTo = (fate: Review["fate"]): string[] =>
-    reviews.filter((review) => review.fate === fate).map(({ itemId }) => itemId);
+  const itemsTo = (outcome: Outcome): string[] =>
+    affected.filter((claim) => outcomeOf(claim, departure) === outcome).map(({ itemId }) => itemId);
   const released = itemsTo("release");
 
-  await keepWords(db, { keep: itemsTo("keep"), regain: itemsTo("regain") });
+  await updateKeptText(db, { keep: itemsTo("keep"), regain: itemsTo("regain") });
   await tellClaimers(change, "claim_released", { itemIds: released });
-  signalGone(change, await deleteClaims(db, { itemIds: released }));
-  await dropAbandonedIdeas(change, { people, itemIds: released });
+  signalGivers(change, await deleteClaims(db, { itemIds: released }));
+  await dropAbandonedIdeas(change, { personIds, itemIds: released });
   change.signal(
-    reviews.filter(({ fate }) => fate).map(({ claimerId }) => claimerId),
-    ["claims"],
+    affected.filter((claim) => outcomeOf(claim, departure) !== "unchanged").map(({ claimerId }) => claimerId),
+    CHANGES.myClaims,
   );
 }

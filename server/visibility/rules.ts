@@ -1,113 +1,219 @@
 /**
  * Who sees what, as SQL conditions. Every query that needs one of these rules is built from them.
- * `item` is the alias of a row of `items`; aliases that start with `s_` belong to this file.
+ * A person or group is given as a column or placeholder, and an item as the `items` table or an alias of it.
+ * Aliases that start with `rule_` belong to this file.
  */
-import { sql, type SQL } from "drizzle-orm";
+import {
+  eq,
+  exists,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { AS_IDS } from "../db/decoders";
+import {
+  allOf,
+  anyOf,
+  coalesce,
+  idArray,
+  idTable,
+  isAmong,
+  scalar,
+  when,
+  expression,
+} from "../db/expressions";
+import { accounts, childParents, itemGroups, items, memberships } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { qb } from "../db/statement";
 
-/** Pairs of a viewer and a list that they may open: their own, their children's, and those in their groups. */
-const sightlines = (only: (viewer: SQL, owner: SQL) => SQL): SQL => sql`
-  select s_mine.person_id as viewer_id, s_theirs.person_id as owner_id
-  from memberships s_mine join memberships s_theirs on s_theirs.group_id = s_mine.group_id
-  where s_mine.role <> 'child' and ${only(sql`s_mine.person_id`, sql`s_theirs.person_id`)}
-  union all
-  select s_link.user_id, s_link.child_id from child_parents s_link
-  where ${only(sql`s_link.user_id`, sql`s_link.child_id`)}
-  union all
-  select s_self.id, s_self.id from users s_self where ${only(sql`s_self.id`, sql`s_self.id`)}`;
+export type Id = SQLWrapper;
+export type ItemTable = Record<keyof typeof items.$inferSelect, Column>;
+export type ClaimTable = Pick<
+  Record<keyof typeof claims.$inferSelect, Column>,
+  "anonymous" | "claimerId" | "ownerId"
+>;
 
-export const seesList = (viewer: SQL, owner: SQL): SQL =>
-  sql`exists (${sightlines((who, whose) => sql`${who} = ${viewer} and ${whose} = ${owner}`)})`;
+const mine = alias(memberships, "rule_mine");
+const theirs = alias(memberships, "rule_theirs");
+const member = alias(memberships, "rule_member");
+const parent = alias(childParents, "rule_parent");
+const self = alias(accounts, "rule_self");
+const chosen = alias(itemGroups, "rule_chosen");
+const claim = alias(claims, "rule_claim");
 
-/** A table of `viewer_id`. */
-export const viewersOf = (owner: SQL): SQL =>
-  sql`(select distinct viewer_id from (${sightlines((_, whose) => sql`${whose} = ${owner}`)}) s_lines)`;
+interface ListAccessPair {
+  viewer: Column;
+  owner: Column;
+}
 
-/** A table of `owner_id`. */
-export const listsOpenTo = (viewer: SQL): SQL =>
-  sql`(select distinct owner_id from (${sightlines((who) => sql`${who} = ${viewer}`)}) s_lines)`;
+/** One side of the pairs of a viewer and a list that they may open: those in their groups, their children's, their own. */
+function listAccessPairs(side: keyof ListAccessPair, only: (pair: ListAccessPair) => SQL): SQL {
+  const inGroup = { viewer: mine.personId, owner: theirs.personId };
+  const asParent = { viewer: parent.userId, owner: parent.childId };
+  const own = { viewer: self.id, owner: self.id };
+  const ways = [
+    qb
+      .select({ id: inGroup[side] })
+      .from(mine)
+      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
+      .where(allOf(ne(mine.role, "child"), only(inGroup))),
+    qb.select({ id: asParent[side] }).from(parent).where(only(asParent)),
+    qb.select({ id: own[side] }).from(self).where(only(own)),
+  ];
+  return sql`(${sql.join(ways, sql` union all `)})`;
+}
 
-export const isInGroup = (person: SQL, group: SQL): SQL =>
-  sql`exists (select from memberships s_in where s_in.group_id = ${group} and s_in.person_id = ${person})`;
+const distinctIds = (ids: SQL): SQL<string[]> =>
+  expression(sql`array(select distinct * from ${ids} rule_ids)`, AS_IDS);
 
-/** An array of the groups that both are in, in the order in which the viewer joined them. */
-export const sharedGroups = (viewer: SQL, owner: SQL): SQL => sql`array(
-  select s_mine.group_id from memberships s_mine join memberships s_theirs on s_theirs.group_id = s_mine.group_id
-  where s_mine.person_id = ${viewer} and s_theirs.person_id = ${owner} order by s_mine.seq)`;
+export const seesList = (viewer: Id, owner: Id): SQL =>
+  exists(listAccessPairs("owner", (pair) => allOf(eq(pair.viewer, viewer), eq(pair.owner, owner))));
 
-export const isParentOf = (viewer: SQL, owner: SQL): SQL =>
-  sql`exists (select from child_parents s_parent where s_parent.child_id = ${owner} and s_parent.user_id = ${viewer})`;
+/** Everyone who may open the owner's list. */
+export const viewersOf = (owner: Id): SQL<string[]> =>
+  distinctIds(listAccessPairs("viewer", (pair) => eq(pair.owner, owner)));
 
-/** Here and below, a query that has settled `isParent` already passes its answer, and saves the lookups. */
-export const managesList = (viewer: SQL, owner: SQL, isParent: SQL = isParentOf(viewer, owner)): SQL =>
-  sql`(${viewer} = ${owner} or ${isParent})`;
+/** The owners of the lists that the viewer may open. */
+export const listsOpenTo = (viewer: Id): SQL<string[]> =>
+  distinctIds(listAccessPairs("owner", (pair) => eq(pair.viewer, viewer)));
+
+export const isInGroup = (person: Id, group: Id): SQL =>
+  exists(
+    qb
+      .select({})
+      .from(member)
+      .where(allOf(eq(member.groupId, group), eq(member.personId, person))),
+  );
+
+/** The groups that both are in, in the order in which the viewer joined them. */
+export const sharedGroups = (viewer: Id, owner: Id): SQL<string[]> =>
+  idArray(
+    qb
+      .select({ id: mine.groupId })
+      .from(mine)
+      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
+      .where(allOf(eq(mine.personId, viewer), eq(theirs.personId, owner)))
+      .orderBy(mine.seq),
+  );
+
+export const isParentOf = (viewer: Id, owner: Id): SQL =>
+  exists(
+    qb
+      .select({})
+      .from(parent)
+      .where(allOf(eq(parent.childId, owner), eq(parent.userId, viewer))),
+  );
+
+/** Here and below, a query that already knows `isParent` passes it in, and saves the lookups. */
+export const managesList = (viewer: Id, owner: Id, isParent: SQL = isParentOf(viewer, owner)): SQL =>
+  anyOf(eq(viewer, owner), isParent);
 
 /** The groups that a limited wish was chosen for and that the viewer is in. */
-const chosenGroups = (viewer: SQL, item: SQL): SQL => sql`
-  select s_chosen.group_id from item_groups s_chosen
-  join memberships s_reader on s_reader.group_id = s_chosen.group_id and s_reader.person_id = ${viewer}
-  where s_chosen.item_id = ${item}.id`;
+const chosenGroups = (viewer: Id, item: ItemTable) =>
+  qb
+    .select({ id: chosen.groupId })
+    .from(chosen)
+    .innerJoin(member, allOf(eq(member.groupId, chosen.groupId), eq(member.personId, viewer)))
+    .where(eq(chosen.itemId, item.id));
 
 /** A wish's `groupIds`, for its owner or a parent. */
-export const audienceOf = (viewer: SQL, item: SQL): SQL =>
-  sql`case when ${item}.limited then array(${chosenGroups(viewer, item)} order by s_reader.seq) end`;
+export const audienceOf = (viewer: Id, item: ItemTable): SQL<string[] | null> =>
+  when(item.limited, idArray(chosenGroups(viewer, item).orderBy(member.seq)));
 
 /** For one of the owner's groups. */
-export const showsInGroup = (group: SQL, item: SQL): SQL => sql`(not ${item}.limited or exists (
-  select from item_groups s_shown where s_shown.item_id = ${item}.id and s_shown.group_id = ${group}))`;
+export const showsInGroup = (group: Id, item: ItemTable): SQL =>
+  anyOf(
+    not(item.limited),
+    exists(
+      qb
+        .select({})
+        .from(chosen)
+        .where(allOf(eq(chosen.itemId, item.id), eq(chosen.groupId, group))),
+    ),
+  );
 
 /** For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience. */
-export const showsTo = (viewer: SQL, item: SQL, isParent?: SQL): SQL => sql`case
-  when ${item}.is_idea then ${item}.owner_id <> ${viewer}
-  when ${item}.limited then ${managesList(viewer, sql`${item}.owner_id`, isParent)} or exists (${chosenGroups(viewer, item)})
+export const showsTo = (viewer: Id, item: ItemTable, isParent?: SQL): SQL => sql`case
+  when ${item.isIdea} then ${ne(item.ownerId, viewer)}
+  when ${item.limited} then ${anyOf(managesList(viewer, item.ownerId, isParent), exists(chosenGroups(viewer, item)))}
   else true end`;
 
-export const seesItem = (viewer: SQL, item: SQL): SQL =>
-  sql`(${showsTo(viewer, item)} and ${seesList(viewer, sql`${item}.owner_id`)})`;
+export const seesItem = (viewer: Id, item: ItemTable): SQL =>
+  allOf(showsTo(viewer, item), seesList(viewer, item.ownerId));
 
-export const isOpenWish = (item: SQL): SQL => sql`(not ${item}.is_idea and ${item}.received_at is null)`;
+export const isOpenWish = (item: ItemTable): SQL => allOf(not(item.isIdea), isNull(item.receivedAt));
 
 /** For someone who sees the list: the wishes that they find on it, and that count. */
-export const isListedFor = (viewer: SQL, item: SQL): SQL =>
-  sql`(${isOpenWish(item)} and ${showsTo(viewer, item)})`;
+export const isListedFor = (viewer: Id, item: ItemTable): SQL =>
+  allOf(isOpenWish(item), showsTo(viewer, item));
 
-/** Once received, an item is of concern only to those who manage its list and to its claimer. */
-const stillConcerns = (viewer: SQL, item: SQL): SQL => sql`case
-  when ${item}.received_at is null then true
-  when ${managesList(viewer, sql`${item}.owner_id`)} then true
-  else exists (select from claims s_held where s_held.item_id = ${item}.id and s_held.claimer_id = ${viewer}) end`;
+const claimerOf = (item: ItemTable): SQL<string | null> =>
+  scalar(qb.select({ id: claim.claimerId }).from(claim).where(eq(claim.itemId, item.id)));
+
+/** A received item is hidden from everyone but those who manage its list and its claimer. */
+const isOpenOrKeptFor = (viewer: Id, item: ItemTable): SQL => sql`case
+  when ${isNull(item.receivedAt)} then true
+  when ${managesList(viewer, item.ownerId)} then true
+  else ${eq(claimerOf(item), viewer)} end`;
 
 /** Whether the item exists at all, as far as the viewer can tell. */
-export const knowsItem = (viewer: SQL, item: SQL): SQL =>
-  sql`(${seesItem(viewer, item)} and ${stillConcerns(viewer, item)})`;
+export const knowsItem = (viewer: Id, item: ItemTable): SQL =>
+  allOf(seesItem(viewer, item), isOpenOrKeptFor(viewer, item));
 
-/** A table of `viewer_id`: everyone who knows the item. */
-export const watchersOf = (item: SQL): SQL => sql`(
-  select s_viewer.viewer_id from ${viewersOf(sql`${item}.owner_id`)} s_viewer
-  where ${showsTo(sql`s_viewer.viewer_id`, item)} and ${stillConcerns(sql`s_viewer.viewer_id`, item)})`;
+function viewersWhoKnow(item: ItemTable, only: (viewer: Id) => SQL): SQL<string[]> {
+  const { table, id } = idTable(viewersOf(item.ownerId), "rule_viewer");
+  return idArray(
+    qb
+      .select({ id })
+      .from(table)
+      .where(allOf(only(id), showsTo(id, item), isOpenOrKeptFor(id, item))),
+  );
+}
 
-/** Of a table of items, one from each lot that has the same watchers. A large group then costs once a list. */
-export const onePerAudience = (items: SQL): SQL => sql`(
-  select distinct on (owner_id, is_idea,
-    case when limited then array(select group_id from item_groups where item_id = s_lot.id order by group_id) end,
-    case when received_at is not null then array(select claimer_id from claims where item_id = s_lot.id) end
-  ) * from (select * from ${items}) s_lot)`;
+/** Everyone who knows the item. */
+export const watchersOf = (item: ItemTable): SQL<string[]> => viewersWhoKnow(item, () => sql`true`);
 
-/** An array of those who may learn of a claim on the item: its watchers without its owner. */
-export const giversOf = (item: SQL): SQL =>
-  sql`array(select s_giver.viewer_id from ${watchersOf(item)} s_giver where s_giver.viewer_id <> ${item}.owner_id)`;
+/** Those who may learn of a claim on the item: its watchers without its owner. */
+export const giversOf = (item: ItemTable): SQL<string[]> =>
+  viewersWhoKnow(item, (id) => ne(id, item.ownerId));
+
+/** Drops the items that must have the same watchers as another, so that watchers are worked out once for them all. */
+export function onePerAudience(itemIds: SQLWrapper): SQL<string[]> {
+  const item = alias(items, "rule_item");
+  const groups = qb
+    .select({ id: chosen.groupId })
+    .from(chosen)
+    .where(eq(chosen.itemId, item.id))
+    .orderBy(chosen.groupId);
+  const audience = [
+    item.ownerId,
+    item.isIdea,
+    when(item.limited, idArray(groups)),
+    isNull(item.receivedAt),
+    when(isNotNull(item.receivedAt), claimerOf(item)),
+  ];
+  return idArray(qb.selectDistinctOn(audience, { id: item.id }).from(item).where(isAmong(item.id, itemIds)));
+}
 
 /** For a giver who sees the claim. */
 export const seesClaimer = (
-  viewer: SQL,
-  claim: SQL,
-  isParent: SQL = isParentOf(viewer, sql`${claim}.owner_id`),
-): SQL => sql`(not ${claim}.anonymous or ${claim}.claimer_id = ${viewer} or ${isParent})`;
+  viewer: Id,
+  { anonymous, claimerId, ownerId }: ClaimTable,
+  isParent: SQL = isParentOf(viewer, ownerId),
+): SQL => anyOf(not(anonymous), eq(claimerId, viewer), isParent);
 
 /** An idea is its author's until someone claims it, and then its claimer's. Parents may always edit. */
-export const editsItem = (
-  viewer: SQL,
-  item: SQL,
-  isParent: SQL = isParentOf(viewer, sql`${item}.owner_id`),
-): SQL => sql`(
-  ${isParent} or ${viewer} is not distinct from case when not ${item}.is_idea then ${item}.owner_id else coalesce(
-    (select s_held.claimer_id from claims s_held where s_held.item_id = ${item}.id), ${item}.author_id) end)`;
+export function editsItem(
+  viewer: Id,
+  item: ItemTable,
+  isParent: SQL = isParentOf(viewer, item.ownerId),
+): SQL {
+  const editor = sql`case when ${item.isIdea} then ${coalesce(claimerOf(item), item.authorId)} else ${item.ownerId} end`;
+  return anyOf(isParent, sql`${viewer} is not distinct from ${editor}`);
+}

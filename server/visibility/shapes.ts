@@ -1,61 +1,62 @@
 /** The API's shapes, built field by field, so that a new column never reaches a reply by itself. */
-import type { Person, Wish } from "@shared/api";
-import { sql, type SQL } from "drizzle-orm";
-import { idsIn, timeIn, type Fields } from "../db/packed";
+import type { Person, Wish, WishText } from "@shared/api";
+import { isNotNull, ne, sql, type Column, type SQL } from "drizzle-orm";
+import { AS_TEXT } from "../db/decoders";
+import { expression, isoTime, when, type RowOf } from "../db/expressions";
+import { items, people } from "../db/schema";
 
-export const avatarUrlOf = (person: SQL): SQL => sql`case when ${person}.photo_version is not null
-  then concat('/api/people/', ${person}.id, '/avatar?v=', ${person}.photo_version) end`;
+export const avatarUrlOf = ({ id, photoVersion }: { id: Column; photoVersion: Column }): SQL<string | null> =>
+  when(
+    isNotNull(photoVersion),
+    expression(sql`concat('/api/people/', ${id}, '/avatar?v=', ${photoVersion})`, AS_TEXT),
+  );
 
-/** Of a row of `people` that is called `person`. */
 export const PERSON_COLUMNS = {
-  personId: sql`person.id`,
-  type: sql`person.type`,
-  name: sql`person.name`,
-  avatarUrl: avatarUrlOf(sql`person`),
+  personId: people.id,
+  type: people.type,
+  name: people.name,
+  avatarUrl: avatarUrlOf(people),
 };
 
-export const personOf = ({ personId, type, name, avatarUrl }: Fields<typeof PERSON_COLUMNS>): Person => ({
+export const personOf = ({ personId, type, name, avatarUrl }: RowOf<typeof PERSON_COLUMNS>): Person => ({
   id: personId,
-  type: type as Person["type"],
+  type,
   name,
-  avatarUrl: avatarUrl || null,
+  avatarUrl,
 });
 
-/** Of a row of `items` that is called `item`. */
+/** A field that people type is saved to the column of the same name, so each must have one. */
+const TEXT_COLUMNS = {
+  title: items.title,
+  url: items.url,
+  note: items.note,
+  priceText: items.priceText,
+} satisfies { [Field in keyof Required<WishText>]: (typeof items)[Field] };
+
 export const WISH_COLUMNS = {
-  id: sql`item.id`,
-  title: sql`item.title`,
-  url: sql`item.url`,
-  note: sql`item.note`,
-  priceText: sql`item.price_text`,
-  photoVersion: sql`item.photo_version`,
-  createdAt: sql`item.created_at`,
-  editedAt: sql`nullif(item.updated_at, item.created_at)`,
-  rank: sql`item.rank`,
+  id: items.id,
+  ...TEXT_COLUMNS,
+  photoVersion: items.photoVersion,
+  createdAt: isoTime(items.createdAt),
+  editedAt: when(ne(items.updatedAt, items.createdAt), isoTime(items.updatedAt)),
 };
 
-export function wishOf(fields: Fields<typeof WISH_COLUMNS>, position: number): Wish {
-  const createdAt = timeIn(fields.createdAt);
-  return {
-    id: fields.id,
-    title: fields.title,
-    url: fields.url || null,
-    note: fields.note || null,
-    priceText: fields.priceText || null,
-    photoUrl: fields.photoVersion ? `/api/items/${fields.id}/photo?v=${fields.photoVersion}` : null,
-    position,
-    createdAt,
-    updatedAt: fields.editedAt ? timeIn(fields.editedAt) : createdAt,
-  };
-}
+export const wishOf = (row: RowOf<typeof WISH_COLUMNS>, position: number): Wish => ({
+  id: row.id,
+  title: row.title,
+  url: row.url,
+  note: row.note,
+  priceText: row.priceText,
+  photoUrl: row.photoVersion && `/api/items/${row.id}/photo?v=${row.photoVersion}`,
+  position,
+  createdAt: row.createdAt,
+  updatedAt: row.editedAt ?? row.createdAt,
+});
 
-export const groupIdsOf = ({ audience }: { audience: string }): string[] | null =>
-  audience ? idsIn(audience) : null;
-
-export const byRank = (a: { rank: string }, b: { rank: string }): number => Number(a.rank) - Number(b.rank);
+export const byRank = (a: { rank: number }, b: { rank: number }): number => a.rank - b.rank;
 
 const collator = new Intl.Collator("en");
 
-/** People of one name keep their order through the time of their creation. */
+/** People of one name are in the order in which they were created. */
 export const byName = (a: { name: string; since: string }, b: { name: string; since: string }): number =>
   collator.compare(a.name, b.name) || Number(a.since > b.since) - Number(a.since < b.since);

@@ -1,90 +1,93 @@
 /** People and groups with the counts that one viewer may know. */
 import type { GroupMember, PeopleReply, Role, Summary } from "@shared/api";
-import { sql, type SQL } from "drizzle-orm";
-import { idsIn, preparedPacks, timeIn, type Fields } from "../db/packed";
-import { onlyRow, prepared, type Db } from "../db/statement";
+import { count, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { allOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
+import { packedRows } from "../db/packed";
+import { childParents, groups, memberships, people } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { claimedCount, giftsBy, wishCount } from "./counts";
-import { isInGroup, listsOpenTo, sharedGroups } from "./rules";
+import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
+import { isInGroup, listsOpenTo, sharedGroups, type Id } from "./rules";
 import { byName, PERSON_COLUMNS, personOf } from "./shapes";
 
-const personId = sql`person.id`;
-
-type SummaryColumns = typeof PERSON_COLUMNS & { wishes: SQL; claimed: SQL };
-
-const summaryColumns = (viewer: SQL): SummaryColumns => ({
+const summaryColumns = (viewer: Id) => ({
   ...PERSON_COLUMNS,
-  wishes: wishCount(viewer, personId),
-  claimed: claimedCount(viewer, personId),
+  itemCount: wishCount(viewer, people.id),
+  claimedCount: claimedCount(viewer, people.id),
 });
 
-const giftsPack = (viewer: SQL): { columns: { ownerId: SQL }; from: SQL } => ({
-  columns: { ownerId: sql`gift.owner_id` },
-  from: giftsBy(viewer),
-});
+/** One row for each of the viewer's claims that is not given yet. */
+const giftRecipients = (viewer: Id) =>
+  qb.select({ id: claims.ownerId }).from(claims).where(isOpenClaimOf(viewer));
 
-function summariser(
-  viewer: string,
-  gifts: { ownerId: string }[],
-): (fields: Fields<SummaryColumns>) => Summary {
+function summariser(recipientIds: string[]): (row: RowOf<ReturnType<typeof summaryColumns>>) => Summary {
   const giftCounts = new Map<string, number>();
-  for (const { ownerId } of gifts) giftCounts.set(ownerId, (giftCounts.get(ownerId) ?? 0) + 1);
-  return (fields) => {
-    const itemCount = Number(fields.wishes);
-    if (fields.personId === viewer) return Object.assign(personOf(fields), { itemCount });
-    return Object.assign(personOf(fields), {
+  for (const id of recipientIds) giftCounts.set(id, (giftCounts.get(id) ?? 0) + 1);
+  return (row) => {
+    const { itemCount, claimedCount } = row;
+    if (claimedCount === null) return Object.assign(personOf(row), { itemCount });
+    return Object.assign(personOf(row), {
       itemCount,
-      availableCount: itemCount - Number(fields.claimed),
-      myClaimCount: giftCounts.get(fields.personId) ?? 0,
+      availableCount: itemCount - claimedCount,
+      myClaimCount: giftCounts.get(row.personId) ?? 0,
     });
   };
 }
 
-const selectPeople = preparedPacks({ viewer: "uuid" }, ({ viewer }) => ({
-  packs: {
-    gifts: giftsPack(viewer),
-    people: {
-      columns: {
-        ...summaryColumns(viewer),
-        since: sql`person.created_at`,
-        groupIds: sharedGroups(viewer, personId),
-      },
-      from: sql`${listsOpenTo(viewer)} seen join people person on person.id = seen.owner_id where person.id <> ${viewer}`,
-    },
-  },
-}));
+const selectPeople = statement({ viewer: "uuid" }, ({ viewer }) =>
+  qb
+    .select({
+      recipientIds: idArray(giftRecipients(viewer)),
+      rows: packedRows(
+        qb
+          .select({
+            ...summaryColumns(viewer),
+            since: isoTime(people.createdAt),
+            groupIds: sharedGroups(viewer, people.id),
+          })
+          .from(people)
+          .where(allOf(isAmong(people.id, listsOpenTo(viewer)), ne(people.id, viewer))),
+      ),
+    })
+    .from(NO_TABLE),
+);
 
 export async function readPeople(db: Db, viewer: string): Promise<PeopleReply> {
-  const { gifts, people } = onlyRow(await selectPeople(db, { viewer }));
-  const summaryOf = summariser(viewer, gifts);
+  const { recipientIds, rows } = onlyRow(await selectPeople(db, { viewer }));
+  const summaryOf = summariser(recipientIds);
   return {
-    people: people
-      .sort(byName)
-      .map((fields) => Object.assign(summaryOf(fields), { groupIds: idsIn(fields.groupIds) })),
+    people: rows.sort(byName).map((row) => Object.assign(summaryOf(row), { groupIds: row.groupIds })),
   };
 }
 
-const selectRoster = preparedPacks({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) => ({
-  onlyIf: isInGroup(viewer, group),
-  packs: {
-    groups: {
-      columns: { name: sql`name`, inviteCode: sql`invite_code` },
-      from: sql`groups where id = ${group}`,
-    },
-    gifts: giftsPack(viewer),
-    places: {
-      columns: {
-        ...summaryColumns(viewer),
-        role: sql`place.role`,
-        joinedAt: sql`place.joined_at`,
-        seq: sql`place.seq`,
-        parentIds: sql`case when place.role = 'child'
-          then array(select link.user_id from child_parents link where link.child_id = person.id) end`,
-      },
-      from: sql`memberships place join people person on person.id = place.person_id where place.group_id = ${group}`,
-    },
-  },
-}));
+const selectRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) => {
+  const parents = qb
+    .select({ id: childParents.userId })
+    .from(childParents)
+    .where(eq(childParents.childId, people.id));
+  const rows = qb
+    .select({
+      ...summaryColumns(viewer),
+      role: memberships.role,
+      joinedAt: isoTime(memberships.joinedAt),
+      seq: memberships.seq,
+      parentIds: when(eq(memberships.role, "child"), idArray(parents)),
+    })
+    .from(memberships)
+    .innerJoin(people, eq(people.id, memberships.personId))
+    .where(eq(memberships.groupId, group));
+  return qb
+    .select({
+      name: groups.name,
+      inviteCode: groups.inviteCode,
+      recipientIds: idArray(giftRecipients(viewer)),
+      rows: packedRows(rows),
+    })
+    .from(groups)
+    .where(allOf(eq(groups.id, group), isInGroup(viewer, group)));
+});
 
 export interface Roster {
   name: string;
@@ -95,19 +98,20 @@ export interface Roster {
 
 /** Members in the order of joining, each with those of their children who are in the group. */
 export async function readRoster(db: Db, viewer: string, group: string): Promise<Roster> {
-  const { groups, gifts, places } = found(await selectRoster(db, { viewer, group }));
-  const summaryOf = summariser(viewer, gifts);
-  places.sort((a, b) => Number(a.seq) - Number(b.seq));
+  const { name, inviteCode, recipientIds, rows } = found(await selectRoster(db, { viewer, group }));
+  const summaryOf = summariser(recipientIds);
+  rows.sort((a, b) => a.seq - b.seq);
 
   const members = new Map<string, GroupMember>();
-  for (const place of places.filter(({ role }) => role !== "child")) {
-    const standing = { role: place.role as Role, joinedAt: timeIn(place.joinedAt), children: [] };
-    members.set(place.personId, Object.assign(summaryOf(place), standing));
+  for (const row of rows) {
+    const { role, joinedAt } = row;
+    if (role !== "child")
+      members.set(row.personId, Object.assign(summaryOf(row), { role, joinedAt, children: [] }));
   }
-  for (const place of places) {
-    for (const parentId of idsIn(place.parentIds)) members.get(parentId)?.children.push(summaryOf(place));
+  for (const row of rows) {
+    for (const parentId of row.parentIds ?? []) members.get(parentId)?.children.push(summaryOf(row));
   }
-  return { ...onlyRow(groups), role: members.get(viewer)?.role ?? "member", members: [...members.values()] };
+  return { name, inviteCode, role: members.get(viewer)?.role ?? "member", members: [...members.values()] };
 }
 
 export interface GroupTally {
@@ -119,17 +123,36 @@ export interface GroupTally {
   total: number;
 }
 
-const selectGroupTallies = prepared(
-  { viewer: "uuid" },
-  ({ viewer }) => sql<GroupTally>`
-    select circle.id, circle.name, own.role, tally."memberCount", tally.covered, tally.total
-    from memberships own join groups circle on circle.id = own.group_id
-    cross join lateral (
-      select count(*) filter (where place.role <> 'child')::int as "memberCount", count(*)::int - 1 as total,
-        count(*) filter (where place.person_id in (select gift.owner_id from ${giftsBy(viewer)}))::int as covered
-      from memberships place where place.group_id = own.group_id) tally
-    where own.person_id = ${viewer} order by own.seq`,
-);
+const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
+  const own = alias(memberships, "own");
+  const countWhere = (condition: SQL): SQL<number> =>
+    sql`${count()} filter (where ${condition})`.mapWith(Number);
+  const tally = qb
+    .select({
+      memberCount: countWhere(ne(memberships.role, "child")).as("member_count"),
+      covered: countWhere(inArray(memberships.personId, giftRecipients(viewer))).as("covered"),
+      total: countWhere(ne(memberships.personId, viewer)).as("total"),
+    })
+    .from(memberships)
+    .where(eq(memberships.groupId, own.groupId))
+    .as("tally");
+  return qb
+    .select({
+      id: groups.id,
+      name: groups.name,
+      role: own.role,
+      memberCount: tally.memberCount,
+      covered: tally.covered,
+      total: tally.total,
+    })
+    .from(own)
+    .innerJoin(groups, eq(groups.id, own.groupId))
+    .crossJoinLateral(tally)
+    .where(eq(own.personId, viewer))
+    .orderBy(own.seq);
+});
 
-export const readGroupTallies = (db: Db, viewer: string): Promise<GroupTally[]> =>
-  selectGroupTallies(db, { viewer });
+export const readGroupTallies = async (db: Db, viewer: string): Promise<GroupTally[]> =>
+  (await selectGroupTallies(db, { viewer })).flatMap(({ role, ...tally }) =>
+    role === "child" ? [] : { ...tally, role },
+  );

@@ -1,8 +1,12 @@
 /** Whose view a change touches, and so who is signalled. */
-import { listKey, type ChangeKey } from "@shared/api";
-import { sql } from "drizzle-orm";
+import { CHANGES } from "@shared/api";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { prepared, type Db } from "../db/statement";
+import { AS_IDS, AS_TEXT } from "../db/decoders";
+import { allOf, expression, idArray, idTable, isAmong, NO_TABLE, when } from "../db/expressions";
+import { items } from "../db/schema";
+import { claims } from "../db/schema/claims";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import {
   audienceOf,
   giversOf,
@@ -16,68 +20,80 @@ import {
   watchersOf,
 } from "./rules";
 
-const item = sql`item`;
-const watcher = sql`watcher.viewer_id`;
+const watcher = idTable(watchersOf(items), "watcher");
 
-/** What a claim or an idea can change. */
-export const claimKeys = (ownerId: string): ChangeKey[] => [listKey(ownerId), "groups", "people"];
-
-/** What a wish can change. Everyone gets the same keys, so they say nothing about its claim. */
-export const wishKeys = (ownerId: string): ChangeKey[] => [...claimKeys(ownerId), "activity", "notices"];
-
-const selectItemWatchers = prepared(
-  { itemIds: "uuid[]" },
-  ({ itemIds }) => sql<{ id: string }>`
-    select distinct ${watcher} as id from ${onePerAudience(sql`items where id = any(${itemIds})`)} item
-    cross join lateral ${watchersOf(item)} watcher`,
+const selectItemWatchers = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+  qb
+    .selectDistinct({ id: watcher.id })
+    .from(items)
+    .crossJoin(watcher.table)
+    .where(isAmong(items.id, onePerAudience(itemIds))),
 );
 
 export const watchersOfItems = async (db: Db, itemIds: string[]): Promise<string[]> =>
   (await selectItemWatchers(db, { itemIds })).map(({ id }) => id);
 
-const selectListViewers = prepared(
-  { owner: "uuid" },
-  ({ owner }) => sql<{ id: string }>`select viewer_id as id from ${viewersOf(owner)} watcher`,
+const selectListViewers = statement({ owner: "uuid" }, ({ owner }) =>
+  qb.select({ ids: viewersOf(owner) }).from(NO_TABLE),
 );
 
 export const viewersOfList = async (db: Db, owner: string): Promise<string[]> =>
-  (await selectListViewers(db, { owner })).map(({ id }) => id);
+  onlyRow(await selectListViewers(db, { owner })).ids;
 
-const selectNameReaders = prepared({ claimer: "uuid" }, ({ claimer }) => {
-  const claimedAlike = sql`items where id = any(claim.item_ids)`;
-  return sql<{ id: string; ownerId: string }>`
-    select distinct reader.id, item.owner_id as "ownerId"
-    from (
-      select claimer_id, owner_id, anonymous, array_agg(item_id) as item_ids from claims
-      where claimer_id = ${claimer} group by claimer_id, owner_id, anonymous) claim
-    cross join lateral ${onePerAudience(claimedAlike)} item cross join lateral unnest(${giversOf(item)}) reader (id)
-    where ${seesClaimer(sql`reader.id`, sql`claim`)}`;
+const selectNameReaders = statement({ claimer: "uuid" }, ({ claimer }) => {
+  const claimed = (anonymous: boolean): SQL<string[]> =>
+    onePerAudience(
+      idArray(
+        qb
+          .select({ id: claims.itemId })
+          .from(claims)
+          .where(allOf(eq(claims.claimerId, claimer), eq(claims.anonymous, anonymous))),
+      ),
+    );
+  const giver = idTable(giversOf(items), "giver");
+  return qb
+    .selectDistinct({ id: giver.id, ownerId: items.ownerId })
+    .from(items)
+    .innerJoin(claims, eq(claims.itemId, items.id))
+    .crossJoin(giver.table)
+    .where(
+      allOf(isAmong(items.id, sql`${claimed(true)} || ${claimed(false)}`), seesClaimer(giver.id, claims)),
+    );
 });
 
 /** Signals those who read the actor's name on a claim, whatever their group. */
 export async function signalClaimerRenamed({ db, actorId, signal }: Change): Promise<void> {
   for (const { id, ownerId } of await selectNameReaders(db, { claimer: actorId }))
-    signal([id], [listKey(ownerId)]);
+    signal([id], CHANGES.list(ownerId));
 }
 
 /** Viewers who see the same, with a digest of what they see. */
 interface View {
   viewerIds: string[];
-  seen: string | null;
+  seen: string;
 }
 
 export type Views = () => Promise<View[]>;
 
-const selectOrderViews = prepared(
-  { owner: "uuid" },
-  ({ owner }) => sql<View>`
-    select alike.ids as "viewerIds", (
-      select md5(string_agg(item.id::text, '' order by item.rank)) from items item
-      where item.owner_id = ${owner} and ${isListedFor(sql`alike.ids[1]`, item)}) as seen
-    from (
-      select array_agg(${watcher}) as ids from ${viewersOf(owner)} watcher
-      group by ${managesList(watcher, owner)}, ${sharedGroups(watcher, owner)}) alike`,
-);
+const selectOrderViews = statement({ owner: "uuid" }, ({ owner }) => {
+  const viewer = idTable(viewersOf(owner), "viewer");
+  // Viewers with the same rights and groups see the same wishes, so the first stands for them all.
+  const alike = qb
+    .select({ viewerIds: expression(sql`array_agg(${viewer.id})`, AS_IDS).as("viewer_ids") })
+    .from(viewer.table)
+    .groupBy(managesList(viewer.id, owner), sharedGroups(viewer.id, owner))
+    .as("alike");
+  const order = idArray(
+    qb
+      .select({ id: items.id })
+      .from(items)
+      .where(allOf(eq(items.ownerId, owner), isListedFor(sql`${alike.viewerIds}[1]`, items)))
+      .orderBy(items.rank),
+  );
+  return qb
+    .select({ viewerIds: alike.viewerIds, seen: expression(sql`md5(${order}::text)`, AS_TEXT) })
+    .from(alike);
+});
 
 /** The order in which each viewer finds a list. */
 export const orderViews =
@@ -85,13 +101,18 @@ export const orderViews =
   () =>
     selectOrderViews(db, { owner });
 
-const selectAudienceViews = prepared({ itemId: "uuid" }, ({ itemId }) => {
-  const owner = sql`item.owner_id`;
-  return sql<View>`
-    select array[${watcher}] as "viewerIds", concat(
-      array(select id from unnest(${sharedGroups(watcher, owner)}) shared (id) where ${showsInGroup(sql`shared.id`, item)}),
-      case when ${managesList(watcher, owner)} then ${audienceOf(watcher, item)} end) as seen
-    from items item cross join lateral ${watchersOf(item)} watcher where item.id = ${itemId}`;
+const selectAudienceViews = statement({ itemId: "uuid" }, ({ itemId }) => {
+  const group = idTable(sharedGroups(watcher.id, items.ownerId), "shared_group");
+  const shownIn = idArray(qb.select({ id: group.id }).from(group.table).where(showsInGroup(group.id, items)));
+  const audience = when(managesList(watcher.id, items.ownerId), audienceOf(watcher.id, items));
+  return qb
+    .select({
+      viewerIds: expression(sql`array[${watcher.id}]`, AS_IDS),
+      seen: expression(sql`concat(${shownIn}, ${audience})`, AS_TEXT),
+    })
+    .from(items)
+    .crossJoin(watcher.table)
+    .where(eq(items.id, itemId));
 });
 
 /** In which of their own groups each viewer finds a wish. */
@@ -100,9 +121,9 @@ export const audienceViews =
   () =>
     selectAudienceViews(db, { itemId });
 
-/** Makes an edit that may be invisible to some viewers, and gives those who can tell. */
-export async function whoNotices(views: Views, edit: () => Promise<unknown>): Promise<string[]> {
-  const look = async (): Promise<Map<string, string | null>> =>
+/** Makes an edit that may be invisible to some viewers, and gives those whose view it changed. */
+export async function viewersAffectedBy(views: Views, edit: () => Promise<unknown>): Promise<string[]> {
+  const look = async (): Promise<Map<string, string>> =>
     new Map((await views()).flatMap(({ viewerIds, seen }) => viewerIds.map((id) => [id, seen] as const)));
   const before = await look();
   await edit();

@@ -1,11 +1,7 @@
 import type { Person } from "./people";
 
-export interface Wish {
+export interface Wish extends Required<WishText> {
   id: string;
-  title: string;
-  url: string | null;
-  note: string | null;
-  priceText: string | null;
   /** A path on the server; it needs the session. See `thumbnailOf`. */
   photoUrl: string | null;
   /** From 0, among what the viewer can see. */
@@ -62,6 +58,7 @@ export interface ReceivedReply {
   items: Wish[];
 }
 
+/** What people type about a wish or idea. A field added here fails to compile wherever it must be handled. */
 export interface WishText {
   title: string;
   url?: string | null;

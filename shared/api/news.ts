@@ -17,6 +17,8 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 export interface ActivityEntry {
   id: string;
   kind: ActivityKind;
+  /** Where the actor is not in the group, such as a child's other parent, this and the name are the list owner's. */
+  actorId: string;
   actorName: string;
   /** The wish's title, or the name of the member or child. */
   subjectName: string;

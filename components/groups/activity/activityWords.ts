@@ -1,10 +1,10 @@
 import type { ActivityEntry } from "@shared/api";
 import { quoted } from "@/components/wishes/quoted";
 
-export function entryInWords({ kind, actorName, subjectName, listOwner }: ActivityEntry): string {
+export function entryInWords({ kind, actorId, actorName, subjectName, listOwner }: ActivityEntry): string {
   if (kind === "member_joined") return `${subjectName} joined the group`;
   // The server puts the child in place of a parent who is not in this group.
-  const byOwner = actorName === listOwner.name;
+  const byOwner = actorId === listOwner.id;
   if (kind === "child_added")
     return byOwner
       ? `${subjectName} was added to the group`

@@ -6,7 +6,8 @@ import * as request from "./request";
 
 export const noticesReadBody = request.fields({ upToId: request.anyId });
 
-const cursorParts = z.tuple([z.iso.datetime().startsWith("2"), request.anyId]);
+// Exactly the form that `toPage` writes: the database refuses some times that ISO 8601 allows.
+const cursorParts = z.tuple([z.iso.datetime({ precision: 3 }).startsWith("2"), request.anyId]);
 export const cursorQuery = request.fields({
   cursor: z
     .string("Must be text.")
@@ -26,6 +27,7 @@ export const activityReply = reply.object<api.ActivityPage>("Activity", {
     reply.object<api.ActivityEntry>("ActivityEntry", {
       id: reply.id,
       kind: z.enum(api.ACTIVITY_KINDS),
+      actorId: reply.id,
       actorName: reply.text,
       subjectName: reply.text,
       listOwner: reply.named,

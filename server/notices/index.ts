@@ -1,0 +1,55 @@
+/** The only place that creates notices. Callers say what happened and to whom; who is spared is decided here. */
+import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
+import { not } from "drizzle-orm";
+import type { Change } from "../db/change";
+import { allOf, bulkInsert, isAmong } from "../db/expressions";
+import { accounts, notices } from "../db/schema";
+import { qb, statement, type Db } from "../db/statement";
+import { NOTICE_WORDING, type NoticeFacts } from "./wording";
+
+/** The columns that a caller may fill. */
+const DETAILS = ["userId", "listOwnerId", "itemId", "itemTitle", "recipientName"] as const;
+
+type NoticeDetails = Pick<typeof notices.$inferInsert, (typeof DETAILS)[number]>;
+
+export type NoticeDraft<Kind extends NoticeKind> = NoticeDetails & NoticeFacts[Kind];
+
+const insertNotices = bulkInsert(notices, ["kind", "message", ...DETAILS]);
+
+const selectOptedOut = statement({ userIds: "uuid[]" }, ({ userIds }) =>
+  qb
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(allOf(isAmong(accounts.id, userIds), not(accounts.notifyActivity))),
+);
+
+async function optedOutOf(db: Db, kind: NoticeKind, userIds: string[]): Promise<string[]> {
+  if (!ACTIVITY_KINDS.some((activity) => activity === kind)) return [];
+  return (await selectOptedOut(db, { userIds })).map(({ id }) => id);
+}
+
+/**
+ * Stores the notices in the order given, and gives the users who got one. Nobody is told of their own doing.
+ * The insert runs even with no drafts, so that an owner's edit takes as long with a claim as without.
+ */
+export async function sendNotices<Kind extends NoticeKind>(
+  { db, actorId }: Change,
+  kind: Kind,
+  drafts: NoticeDraft<Kind>[],
+): Promise<string[]> {
+  const spared = new Set([
+    actorId,
+    ...(await optedOutOf(
+      db,
+      kind,
+      drafts.map(({ userId }) => userId),
+    )),
+  ]);
+  const sent = drafts.filter(({ userId }) => !spared.has(userId));
+  const toRow = (details: NoticeDetails, message: string) => ({ ...details, kind, message });
+  await insertNotices(
+    db,
+    sent.map((draft) => toRow(draft, NOTICE_WORDING[kind](draft))),
+  );
+  return sent.map(({ userId }) => userId);
+}

@@ -1,0 +1,29 @@
+/** What each kind of notice says. A kind that is missing here fails to compile. */
+import type { ClaimNoticeKind, NoticeKind } from "@shared/api";
+
+/** What each kind's sentence is made from. */
+export interface NoticeFacts extends Record<ClaimNoticeKind, object> {
+  member_joined: { personName: string; groupName: string };
+  child_added: { personName: string; groupName: string };
+  item_added: { recipientName: string };
+  /** The sender's name is null for a reader who may not learn it. */
+  nudged: { senderName: string | null; recipientName: string; isOwnList: boolean };
+}
+
+/** A new account has no name until the app asks for it. */
+const orSomeone = (name: string | null): string => name || "Someone";
+
+export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) => string } = {
+  // These name neither the gift nor the person, so they are safe on a lock screen.
+  claimed_item_removed: () => "An item you claimed was removed.",
+  claimed_item_changed: () => "An item you claimed was changed.",
+  claimed_item_received: () => "An item you claimed was marked as received.",
+  claimed_item_restored: () => "An item you claimed is back on its list.",
+  claim_released: () => "One of your claims was released, because you can no longer see the item.",
+
+  member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,
+  child_added: ({ personName, groupName }) => `${personName} was added to ${groupName}.`,
+  item_added: ({ recipientName }) => `${orSomeone(recipientName)} has a new wish.`,
+  nudged: ({ senderName, recipientName, isOwnList }) =>
+    `${orSomeone(senderName)} would love more ideas on ${isOwnList ? "your" : `${recipientName}'s`} wish list.`,
+};
