@@ -5,6 +5,8 @@ import { quickAdd, savedTitles, wishRow } from "./support/lists";
 
 const banner = (page: Page) => page.getByRole("status").filter({ hasText: /Offline$/ });
 
+const stored = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
+
 /** Bo has claimed Ann's mug, and nobody has claimed Cy's kite. */
 async function shopping(person: (name: string) => Promise<Actor>): Promise<{ ann: Actor; bo: Actor }> {
   const [ann, bo, cy] = await Promise.all([person("Ann"), person("Bo"), person("Cy")]);
@@ -23,8 +25,8 @@ async function shopping(person: (name: string) => Promise<Actor>): Promise<{ ann
 
 /** Waits until what is fetched ahead has come, data and screens alike. */
 async function settle(page: Page): Promise<void> {
-  // The people are fetched last, and a screen's script leaves the head once it has loaded.
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('"queryKey":["people"]'));
+  // The roster is fetched last, and a screen's script leaves the head once it has loaded.
+  await expect.poll(() => stored(page)).toContain('"queryKey":["groups","one"');
   await expect(page.locator("head > script[src]")).toHaveCount(0);
 }
 
@@ -86,6 +88,7 @@ test("deleting a child is refused offline before it is asked about", async ({
 }) => {
   const pat = await person("Pat");
   await pat.addChild("Kit");
+  await pat.createGroup("Family");
   const page = await open(pat, "/children");
   await settle(page);
   // A request may set out before the app notices that it is offline.
@@ -119,4 +122,49 @@ test("a server that cannot be reached counts as offline, and one with a full dis
   await expect(banner(page)).toBeHidden();
   await quickAdd(page, "Atlas");
   await expect.poll(() => savedTitles(bo)).toEqual(["Boots", "Atlas"]);
+});
+
+test("behind a proxy that answers 502 the app is offline, and it recovers by itself", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const { bo } = await shopping(person);
+  const page = await open(bo, "/my-list");
+  await settle(page);
+  expectFailure(502);
+  await page.route("**/api/**", (route) => route.fulfill({ status: 502, body: "Bad Gateway" }));
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(wishRow(page, "Boots")).toBeVisible();
+  await expect(page.getByText("This may be out of date.")).toBeHidden();
+
+  await page.unroute("**/api/**");
+  await expect(banner(page)).toBeHidden();
+});
+
+test("lists that are not on screen follow claims and removals, and an empty one is kept too", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const [ann, bo, cy, di] = await Promise.all(["Ann", "Bo", "Cy", "Di"].map(person));
+  const group = await ann.createGroup("Family", [bo, cy, di]);
+  const scarf = await ann.addWish("Scarf");
+  await bo.claim(await cy.addWish("Kite"));
+  const page = await open(bo, "/settings");
+  await settle(page);
+  expect(await stored(page)).toContain(`["lists","${cy.id}"`);
+
+  await di.claim(scarf);
+  await expect.poll(() => stored(page)).toContain(`"claimer":{"id":"${di.id}"`);
+  await ann.call("DELETE", `/groups/${group.id}/members/${cy.id}`);
+  await expect.poll(() => stored(page)).not.toContain(`["lists","${cy.id}"`);
+
+  expectFailure("network");
+  await page.context().setOffline(true);
+  await control(page, "tab", "Groups").click();
+  await control(page, "button", /^Family/).click();
+  await control(page, "button", /^Di/).click();
+  await expect(page.getByText("Di hasn't added anything.")).toBeVisible();
 });

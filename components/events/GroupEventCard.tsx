@@ -9,7 +9,7 @@ import { useIsLargeText } from "@/components/ui/screenSize";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
-import { useToday } from "@/hooks/ui/useToday";
+import { useFirstReminderDate, useToday } from "@/hooks/ui/useToday";
 import { dayOf, shortMonthOf, weekdayOf, whenInWords } from "@/lib/wording/dateWords";
 import { reminderNotes, type ReminderNote } from "./agenda";
 import { TYPE_LOOKS } from "./eventTypes";
@@ -31,6 +31,7 @@ export function GroupEventCard({ event, onPress }: { event: GroupEvent; onPress?
   const palette = usePalette();
   const largeText = useIsLargeText();
   const today = useToday();
+  const firstReminderDate = useFirstReminderDate();
   const { notifyEvents } = useMe();
   const nextDate = nextOccurrence(event, today);
   const date = nextDate ?? event.date;
@@ -39,7 +40,7 @@ export function GroupEventCard({ event, onPress }: { event: GroupEvent; onPress?
   const when = `${weekdayOf(date)}, ${whenInWords(date, today).replace(/^on /, "")}`;
   const about = [event.groupName, event.personName ?? (event.type !== "other" && typeName)];
   const facts = [...about, event.yearly && "Yearly"].filter(Boolean).join(" · ");
-  const reminders = notifyEvents ? reminderNotes(event, today) : [];
+  const reminders = notifyEvents ? reminderNotes(event, today, firstReminderDate) : [];
   const label = [event.title, when, facts, ...reminders.map(({ text }) => text)].join(". ");
   const press = onPress ? { onPress, label } : {};
   const mostLines = onPress && (largeText ? 3 : 2);

@@ -34,10 +34,10 @@ export function agendaLines(events: GroupEvent[], today: string): AgendaLine[] {
   ];
 }
 
-/** The reminders of an event's next occurrence. Counted from midnight, so that today's stays in view all day. */
-export function reminderNotes(event: GroupEvent, today: string): ReminderNote[] {
+/** The reminders still to come for an event's next date, those from `firstReminderDate` on. */
+export function reminderNotes(event: GroupEvent, today: string, firstReminderDate: string): ReminderNote[] {
   const nextDate = nextOccurrence(event, today);
-  return remindersFor([event], parseISO(today))
+  return remindersFor([event], parseISO(firstReminderDate))
     .filter((reminder) => reminder.event.nextDate === nextDate)
     .map(({ at }) => {
       const date = calendarDate(at);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/metrics";
+import { useIsOffline } from "@/lib/api/connectivity";
 import { failedWith } from "@/lib/api/failure";
 import { ActionButton } from "./ActionButton";
 import { Callout } from "./Callout";
@@ -36,6 +37,7 @@ const notAvailable = (
 export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedProps<Data>): ReactNode {
   const { data, error, isFetching } = query;
   const gutter = useMissingGutter();
+  const offline = useIsOffline();
   const retry = (): void => void query.refetch();
 
   if (data === undefined) {
@@ -48,7 +50,7 @@ export function Loaded<Data>({ query, gone = notAvailable, children }: LoadedPro
     );
   }
   // The Offline banner already explains an unreachable server.
-  const outdated = error !== null && !failedWith(error, "UNREACHABLE", "CANCELLED");
+  const outdated = error !== null && !offline && !failedWith(error, "UNREACHABLE", "CANCELLED");
   return (
     <>
       {outdated && (

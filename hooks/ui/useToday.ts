@@ -1,4 +1,5 @@
 import { calendarDate } from "@shared/occurrences";
+import { firstReminderDate } from "@shared/reminders";
 import { useSyncExternalStore } from "react";
 
 const CHECK_EVERY_MS = 60_000;
@@ -13,4 +14,9 @@ export const localToday = (): string => calendarDate(new Date());
 /** The device's calendar date, `YYYY-MM-DD`. It moves on at midnight. */
 export function useToday(): string {
   return useSyncExternalStore(watchClock, localToday);
+}
+
+/** Today until 09:00, and then tomorrow. */
+export function useFirstReminderDate(): string {
+  return useSyncExternalStore(watchClock, () => firstReminderDate(new Date()));
 }

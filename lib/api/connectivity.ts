@@ -3,20 +3,10 @@ import { addNetworkStateListener } from "expo-network";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { showToast } from "../ui/toast";
-import { callApi } from "./client";
 import { localFailure } from "./failure";
+import { probeServer } from "./transport";
 
 const PROBE_EVERY_MS = 3000;
-
-let probing = false;
-
-/** Any answer puts the app back online, and no answer takes it offline: `http` sees to both. */
-export async function probeServer(): Promise<void> {
-  if (probing) return;
-  probing = true;
-  await callApi("GET /health").catch(() => undefined);
-  probing = false;
-}
 
 /** Tells the query client when the app is in front, and when the server can be reached. */
 export function watchConnectivity(): () => void {

@@ -2,9 +2,9 @@ import type { ChangeKey, LiveMessages } from "@shared/api";
 import { focusManager } from "@tanstack/react-query";
 import { io, type Socket } from "socket.io-client";
 import { createThrottle } from "../utils/throttle";
-import { probeServer } from "./connectivity";
 import { queryKeyOf, refetchChanged, refetchEverything, appQueryClient } from "./queryCache";
 import { serverAddress } from "./serverAddress";
+import { probeServer } from "./transport";
 
 const REDIAL_MS = 5000;
 

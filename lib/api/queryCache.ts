@@ -7,7 +7,7 @@ export const appQueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, query) => {
       reportError(error);
-      // What the viewer has lost sight of must not stay readable as stale data.
+      // What the viewer may no longer see must not stay readable as stale data.
       if (failedWith(error, "NOT_FOUND", "FORBIDDEN")) query.setState({ data: undefined, dataUpdatedAt: 0 });
     },
   }),
@@ -32,11 +32,16 @@ export const queryKeyOf = (key: ChangeKey): QueryKey =>
 
 const waiting = new Set<ChangeKey>();
 let holds = 0;
+let wideChanges = 0;
+
+/** Goes up whenever it may have changed whose lists the person can see. */
+export const wideChangeCount = (): number => wideChanges;
 
 /** Fetches again what is on screen, and marks the rest as stale. */
 export function refetchChanged(keys: ChangeKey[]): void {
   keys.forEach((key) => waiting.add(key));
   if (holds > 0) return;
+  if (waiting.has("lists")) wideChanges += 1;
   for (const key of waiting) {
     const queryKey = queryKeyOf(key);
     // A first load that is under way may predate the change, and invalidating alone would let it finish.
@@ -49,12 +54,13 @@ export function refetchChanged(keys: ChangeKey[]): void {
 
 /** For when changes may have gone unsignalled. */
 export function refetchEverything(): void {
-  // A first load under way may predate them. Restarting it would keep the screen empty, so it finishes first.
-  for (const { queryKey, state, promise } of appQueryClient
-    .getQueryCache()
-    .findAll({ fetchStatus: "fetching" }))
-    if (state.data === undefined)
-      promise?.then(() => appQueryClient.invalidateQueries({ queryKey, exact: true })).catch(() => undefined);
+  wideChanges += 1;
+  // Invalidating restarts neither a first load nor a prefetch, and their replies may predate the changes.
+  for (const query of appQueryClient.getQueryCache().findAll({ fetchStatus: "fetching" }))
+    if (query.state.data === undefined || !query.isActive())
+      query.promise
+        ?.then(() => appQueryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }))
+        .catch(() => undefined);
   void appQueryClient.invalidateQueries();
 }
 

@@ -135,3 +135,17 @@ test("one person's birthday entered in two groups reminds once", () => {
   assert.equal(count(kit, birthday("2015-12-09", { personId: "twin", title: kit.title })), 4);
   assert.equal(count(kit, occasion("2027-12-09", { personId: "kit" })), 4);
 });
+
+test("one occasion reminds once across groups, and each title within a group keeps its reminder", () => {
+  const onTheDay = (...events: GroupEvent[]) =>
+    remindersFor(events, new Date("2027-12-08T12:00")).map(({ event }) => event.title);
+  const forKit = (title: string, groupId = "family") =>
+    birthday("2027-12-09", { personId: "kit", title, groupId, yearly: false });
+
+  assert.deepEqual(onTheDay(forKit("Lunch"), forKit("Party")), ["Lunch", "Party"]);
+  assert.deepEqual(onTheDay(forKit("Kit", "cousins"), forKit("Lunch"), forKit("Party")), ["Lunch", "Party"]);
+  assert.deepEqual(onTheDay(forKit("Lunch"), forKit("Party", "cousins")), ["Lunch"]);
+  assert.deepEqual(onTheDay(forKit("Party"), forKit("party")), ["Party"]);
+  const fair = (groupId: string) => occasion("2027-12-09", { title: "Fair", groupId });
+  assert.deepEqual(onTheDay(fair("family"), fair("cousins")), ["Fair"]);
+});
