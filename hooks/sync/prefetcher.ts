@@ -89,7 +89,8 @@ export function createPrefetcher(): (interests: Interests) => () => void {
   return (interests) => {
     let running = true;
     const userId = activeAccount.get()?.userId;
-    const isWanted = (): boolean => running && activeAccount.get()?.userId === userId && focusManager.isFocused();
+    const isWanted = (): boolean =>
+      running && activeAccount.get()?.userId === userId && focusManager.isFocused();
     const throttled = createThrottle<null>({
       start: () => void inTurn(() => round(interests, isWanted)),
       isUnderWay: () => inTurn.activeCount > 0,

@@ -10,25 +10,25 @@ export interface OlderPage {
   fetch: () => void;
 }
 
-/** Cutting a refresh short would lose its news. */
+/** Lets a refetch finish first. Cancelling it would lose the newest entries. */
 const AFTER_ANY_REFRESH = { cancelRefetch: false };
 
-/** The way to a feed's next page, until the oldest is in. */
+/** Loads a feed's next page. Undefined once the oldest page has been loaded. */
 export function useOlderPage(feed: UseInfiniteQueryResult<Feed>): OlderPage | undefined {
   const { data, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = feed;
   const pageCount = data?.pageCount ?? 0;
   const [wantedCount, setWantedCount] = useState(0);
-  const isOwed = hasNextPage && pageCount < wantedCount && !error;
+  const isWanted = hasNextPage && pageCount < wantedCount && !error;
 
-  // A feed has one request at a time, so a page that gave way to a refresh is asked for again.
+  // A feed has one request at a time, so a page that a refetch cancelled is asked for again.
   useEffect(() => {
-    if (isOwed && !isFetching) void fetchNextPage(AFTER_ANY_REFRESH);
-  }, [isOwed, isFetching, fetchNextPage]);
+    if (isWanted && !isFetching) void fetchNextPage(AFTER_ANY_REFRESH);
+  }, [isWanted, isFetching, fetchNextPage]);
 
   function fetch(): void {
     setWantedCount(pageCount + 1);
     void fetchNextPage(AFTER_ANY_REFRESH);
   }
 
-  return hasNextPage ? { isComing: isOwed || isFetchingNextPage, fetch } : undefined;
+  return hasNextPage ? { isComing: isWanted || isFetchingNextPage, fetch } : undefined;
 }

@@ -1,4 +1,4 @@
-import type { ChangeKey, LiveMessages } from "@shared/api";
+import { CHANGES, type ChangeKey, type LiveMessages } from "@shared/api";
 import { focusManager } from "@tanstack/react-query";
 import { io, type Socket } from "socket.io-client";
 import { createThrottle } from "../utils/throttle";
@@ -6,7 +6,7 @@ import { queryKeyOf, refetchChanged, refetchEverything, appQueryClient } from ".
 import { serverAddress } from "./serverAddress";
 import { probeServer } from "./transport";
 
-const REDIAL_MS = 5000;
+const RECONNECT_MS = 5000;
 
 /** Keeps the cache current until the result is called. */
 export function listenForChanges(token: string): () => void {
@@ -15,16 +15,16 @@ export function listenForChanges(token: string): () => void {
     auth: { token },
     forceNew: true,
   });
-  let redial: ReturnType<typeof setTimeout> | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  // The server turned us away, and Socket.IO will not try again. If the session has ended, a request says so.
+  // Socket.IO does not reconnect once the server has refused it. Reading the account shows if the session ended.
   const checkSession = (): void => {
-    refetchChanged(["me"]);
-    clearTimeout(redial);
-    redial = setTimeout(() => socket.connect(), REDIAL_MS);
+    refetchChanged(CHANGES.me);
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_MS);
   };
 
-  // Each refetch cancels the one before, so in a busy group none would finish.
+  // Throttled, because each refetch cancels the one before: in a busy group none would finish.
   const refetchSoon = createThrottle<ChangeKey>({
     start: (key) => refetchChanged([key]),
     isUnderWay: (key) => appQueryClient.isFetching({ queryKey: queryKeyOf(key) }) > 0,
@@ -48,7 +48,7 @@ export function listenForChanges(token: string): () => void {
 
   return () => {
     stopWatchingFocus();
-    clearTimeout(redial);
+    clearTimeout(reconnectTimer);
     socket.disconnect();
   };
 }

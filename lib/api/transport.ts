@@ -65,7 +65,7 @@ export async function exchange(config: AxiosRequestConfig): Promise<AxiosRespons
   try {
     return await request(config);
   } catch (error) {
-    if (failedWith(error, "BAD_REPLY", "TIMEOUT")) void probeServer();
+    if (failedWith(error, "BAD_REPLY")) void probeServer();
     throw error;
   } finally {
     clearTimeout(slow);

@@ -11,7 +11,7 @@ export interface GroupEventInput {
   personId?: string | null;
 }
 
-/** What the API and the screens call an event. */
+/** Named so because `Event` is the DOM's. */
 export interface GroupEvent extends Required<GroupEventInput> {
   id: string;
   groupName: string;

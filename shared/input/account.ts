@@ -4,11 +4,13 @@ import { accept, reject, type Reader } from "./reading";
 import { asOneLine, asPlainLine, characterCount } from "./text";
 
 const ADDRESS = /^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\]./]+\.)+[^\s@<>(),;:"\\[\]./]+$/;
+// "Ann <ann@example.test>", or the address in round or square brackets or in quotes.
 const IN_BRACKETS = /^[^<>]*<([^<>]+)>[.,;]?$|^[^@]*[(["]([^()[\]"]+)[)\]"][.,;]?$/;
+// A dot at the start, doubled or before the @; ASCII punctuation after the @; any other punctuation or emoji.
 const STRAY = new RegExp(`^\\.|\\.(?=[.@])|[!-,:-?^\`{-~](?!.*@)|[${WIDE_MARKS}][\\udc00-\\udfff]?`);
 // Either a sentence goes on, as in "ann@example.test. Thanks", or a keyboard has split "example.co. uk".
 const GOES_ON = /@[^\s.@]+(?:\.[^\s.@]+)+\. \S/;
-// The dot is what lower case leaves of the İ that a Turkish keyboard begins with.
+// Turkish keyboards capitalise a first i as İ, whose lower case is i with an invisible extra dot.
 const UNSEEN = new RegExp(`[${HIDDEN}]|i\\u0307`);
 
 /**
@@ -53,7 +55,7 @@ export const readNewPassword: Reader<string> = (typed) => {
   return readPassword(typed);
 };
 
-// GiftSummary alone, unlike the digits in a pasted mail's date, address or link.
+// Six digits that stand alone, unlike the digits in a pasted mail's date, address or link.
 const CODE_AMONG_WORDS = /(?:^|[\s:])["“'‘(*]?(\d{3}[ -]?\d{3})(?![\w@])/;
 const BETWEEN_DIGITS = new RegExp(`[${MARKS}]`, "g");
 

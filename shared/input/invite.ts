@@ -11,21 +11,25 @@ const CODE = /^[A-Z0-9]{8}$/;
 const HALF = `[${INVITE_ALPHABET}]{4}`;
 const HALVES = `(${HALF}(?: ?[-–] ?| )?${HALF})(?![A-Za-z0-9])`;
 
-/** The surest sign first, because two short words such as "they sent" also spell a code. */
-const SIGNS_OF_A_CODE = [
+/** Where a code may be in a message, the surest first: two short words such as "they sent" also spell one. */
+const CODE_PATTERNS = [
   // Mail filters wrap a link in their own, with its slashes escaped.
   /(?:\/|%2F)join(?:\/|%2F)([a-z0-9]{8})(?![a-z0-9])/gi,
+  // After "code:", or the "app:" of our own invitation.
   new RegExp(`\\b(?:code|app): ?[*_"“'‘]?${HALVES}`, "gi"),
+  // In capitals.
   new RegExp(`\\b${HALVES}`, "g"),
+  // One word with a digit in it.
   new RegExp(`\\b(?=[a-z]{0,7}\\d)(${HALF}${HALF})\\b`, "gi"),
+  // After "code" or "code is".
   new RegExp(`\\bcode(?: is:?)? [*_"“'‘]?${HALVES}`, "gi"),
 ];
 
 const compact = (text: string): string => text.replace(SEPARATORS, "").toUpperCase();
 
 function codeInMessage(text: string): string | undefined {
-  for (const sign of SIGNS_OF_A_CODE) {
-    const [code, other] = new Set([...text.matchAll(sign)].map(([, found = ""]) => compact(found)));
+  for (const pattern of CODE_PATTERNS) {
+    const [code, other] = new Set([...text.matchAll(pattern)].map(([, found = ""]) => compact(found)));
     if (code && !other) return code;
   }
   return undefined;

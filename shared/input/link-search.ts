@@ -1,3 +1,4 @@
+// Not linkify-it or linkifyjs: they take emoji and chat markup next to a link for part of it, or miss the link.
 import { HIDDEN, PICTURES, WIDE_MARKS } from "./marks";
 
 export interface FoundLink {
@@ -7,18 +8,22 @@ export interface FoundLink {
   after: string;
 }
 
-// Also mistyped, or pasted after one that was typed.
+// "https://", also as "https//", "https:/", "https:// " or "http://https://".
 const SCHEME = "(?:(https?)(?::?//|:/) ?){1,2}";
+// One part of a host name: up to 63 letters, digits or hyphens, in any script.
 const LABEL = `[^\\s!-,./:-@[-\`{-~${WIDE_MARKS}\\udc00-\\udfff]{1,63}`;
 // Without a scheme, "www." or a path marks a link among other words. Otherwise "St.Ives" would be one.
-const HOST_START = `(^|[\\s(<[*_~|\`'":${WIDE_MARKS}\\udc00-\\udfff])(?=www\\.|(?:${LABEL}\\.){1,8}([a-z]{2,24})/)`;
-// It stops at Markdown's "](", after which the link proper follows.
+const BARE_HOST = `www\\.|(?:${LABEL}\\.){1,8}([a-z]{2,24})/`;
+// The start of the line, a space, an opening mark or an emoji.
+const BEFORE_HOST = `^|[\\s(<[*_~|\`'":${WIDE_MARKS}\\udc00-\\udfff]`;
+// Runs to a space, a quote, an emoji, CJK punctuation, or the "](" between a Markdown link's label and address.
 const BODY = `(?:(?!\\]\\()[^\\s<>"\`“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}])+`;
-const LINKS = new RegExp(`(?:${SCHEME}|${HOST_START})(${BODY})`, "gi");
+// Captures the scheme, the mark before a bare host, that host's ending (such as "com"), and the body.
+const LINKS = new RegExp(`(?:${SCHEME}|(${BEFORE_HOST})(?=${BARE_HOST}))(${BODY})`, "gi");
 
 const SENTENCE_END = new RegExp(`[.,;:!?'’*~|،؛؟।${HIDDEN}]`);
 const OPENER_OF: Record<string, string> = { ")": "(", "）": "（", "}": "{" };
-// A link inside another, as in a redirect, follows one of these signs.
+// A second link with no space before it. After one of = / ? # : it is part of the first, as in a redirect.
 const NEXT_LINK = /([^=/?#:])https?:\/\/.*/i;
 const FULL_WIDTH_LINK = /(?:https?：|ｈｔｔｐ|ｗｗｗ．)\S*/gi;
 
@@ -73,6 +78,7 @@ export function findLink(line: string): FoundLink | null {
   return best ? asFound(text, best) : null;
 }
 
+// A whole line that is a host with an optional path, perhaps in brackets or quotes. "12.50" and "e.g." are not.
 const HOST_ALONE = new RegExp(
   `^[(<["'“‘/]{0,2}((?:${LABEL}\\.)+(?=[^\\d.]{2})${LABEL})([:/?#]\\S*|[.,!)>\\]"'”’]{0,3})$`,
 );

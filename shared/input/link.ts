@@ -5,10 +5,12 @@ import { accept, reject, type Reader, type Reading } from "./reading";
 import { asOneLine, characterCount, firstCharacters } from "./text";
 
 const OTHER_SCHEME = /^(?:javascript|data|vbscript|file|blob):\S/i;
+// Empty, "www" alone, two dots in a row, or a mark that no host has.
 const NO_HOST = /^(?:www)?\.?$|\.\.|[!-,;=]/;
 const ELLIPSIS = /^(?:…|\.{3})/;
 // After a break in a link comes a piece of a query or a long path. "S/M" and "black/white" are only words.
 const REST_OF_LINK = /^ (?:> )?(?!https?:|www\.)[\w.~+/?&-]{0,200}(?:\w=\w|%[\dA-F]{2}|(?:-\w+){3})/;
+// A link that ends in a hyphen or a dot, and goes on after a space: "www. shop.example/mug".
 const REST_OF_PATH = /^(?:-|.\.) [a-z][\w.-]+\//;
 const NOT_A_LINK = "Enter a web link, such as https://shop.example/mug.";
 
