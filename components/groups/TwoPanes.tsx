@@ -1,11 +1,12 @@
-import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ListPane } from "@/components/lists/ListPane";
 import { column } from "@/components/ui/column";
+import { PaneScroll } from "@/components/ui/LongList";
 import { BackAction } from "@/components/ui/ScreenHeader";
 import { PaneWidth, useIsWide } from "@/components/ui/screenSize";
 import { usePalette } from "@/context/appearance";
+import { useCloseList, useDropSpareTwin, usePaneMemories } from "./usePanes";
 
 const SIDE = { least: 320, most: 420, share: 0.35 };
 
@@ -19,36 +20,35 @@ interface TwoPanesProps {
   children: ReactNode;
 }
 
-export const showBeside = (personId: string | undefined): void => router.setParams({ person: personId });
-
 /** People on the left and a list on the right. Where only one fits, an open list covers the people. */
 export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps): ReactNode {
   const palette = usePalette();
-  const navigation = useNavigation();
+  const closeList = useCloseList();
+  useDropSpareTwin();
+  const memories = usePaneMemories();
   const wide = useIsWide();
   const width = Math.min(
     SIDE.most,
     Math.max(SIDE.least, Math.round(useWindowDimensions().width * SIDE.share)),
   );
 
-  // A list opened in a group lies over this same screen. One opened by link, or on Groups, has no such twin.
-  const closeList = (): void => {
-    const [top, beneath] = [...(navigation.getState()?.routes ?? [])].reverse();
-    if (top?.name === beneath?.name) router.back();
-    else showBeside(undefined);
-  };
-
   return (
     <View style={styles.panes}>
       {(wide || !personId) && (
         <View style={wide ? [styles.side, { width, borderColor: palette.hairline }] : column.fill}>
-          <PaneWidth value={wide ? width : null}>{children}</PaneWidth>
+          <PaneWidth value={wide ? width : null}>
+            <PaneScroll value={memories.people}>{children}</PaneScroll>
+          </PaneWidth>
         </View>
       )}
       {(wide || personId !== undefined) && (
         <View style={column.fill}>
           <BackAction value={wide ? null : closeList}>
-            {personId ? <ListPane key={personId} ownerId={personId} groupId={groupId} /> : resting}
+            {personId ? (
+              <ListPane key={personId} ownerId={personId} groupId={groupId} />
+            ) : (
+              <PaneScroll value={memories.resting}>{resting}</PaneScroll>
+            )}
           </BackAction>
         </View>
       )}

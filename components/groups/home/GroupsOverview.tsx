@@ -2,11 +2,9 @@ import type { GroupOverview } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
-import { useIsWide } from "@/components/ui/screenSize";
 import { SearchableList } from "@/components/ui/SearchableList";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Spinner } from "@/components/ui/Spinner";
@@ -15,7 +13,7 @@ import { useGroupEvents } from "@/hooks/resources/events";
 import { usePeople } from "@/hooks/resources/people";
 import { groupAddress } from "../addresses";
 import { PersonCard } from "../PersonCard";
-import { showBeside } from "../TwoPanes";
+import { useOpenList } from "../usePanes";
 import { GroupCard } from "./GroupCard";
 import { homeRows, type HomeRow } from "./homeRows";
 import { PeopleRow } from "./PeopleRow";
@@ -27,14 +25,11 @@ interface GroupsOverviewProps {
 
 /** The row of people above the group cards, with a search through both. */
 export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): ReactNode {
-  const wide = useIsWide();
+  const openPerson = useOpenList((person) => ({ pathname: "/", params: { person } }));
   const { data: people = [], isFetched, isLoadingError, refetch } = usePeople();
   const events = useGroupEvents();
   // Events decide the order of the people, and nothing should move once it can be tapped.
   if (!isFetched || !events.isFetched) return <Spinner />;
-
-  const openPerson = (personId: string): void =>
-    wide ? showBeside(personId) : router.push(listAddress(personId));
 
   const openGroup = (groupId: string): void => {
     const staysOpen = people.some(({ id, groupIds }) => id === selectedId && groupIds.includes(groupId));

@@ -10,10 +10,10 @@ import { ActivityFeed } from "../activity/ActivityFeed";
 import { backToGroups } from "../addresses";
 import { GroupGone } from "../GroupGone";
 import { TwoPanes } from "../TwoPanes";
+import { useShowBeside } from "../usePanes";
 import { GroupMenu } from "./GroupMenu";
 import { Roster } from "./Roster";
 import { everyoneIn } from "./rosterRows";
-import { useShowInGroup } from "./useShowInGroup";
 
 interface GroupPanesProps {
   group: Group;
@@ -22,7 +22,7 @@ interface GroupPanesProps {
 }
 
 function GroupPanes({ group, personId, renderRoster }: GroupPanesProps): ReactNode {
-  const showList = useShowInGroup();
+  const showList = useShowBeside();
   const everyone = everyoneIn(group);
   const selectedId = everyone.find(({ id }) => id === personId)?.id;
   const childCount = everyone.length - group.members.length;

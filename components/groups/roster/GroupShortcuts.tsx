@@ -9,7 +9,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { groupPageAddress } from "../addresses";
-import { useShowInGroup } from "./useShowInGroup";
+import { useShowBeside } from "../usePanes";
 
 function Shortcut({
   title,
@@ -37,7 +37,7 @@ function Shortcut({
 
 export function GroupShortcuts({ group: { id, role } }: { group: Group }): ReactNode {
   const wide = useIsWide();
-  const showList = useShowInGroup();
+  const showList = useShowBeside();
   // With two panes, the feed is what shows when no list does.
   const openActivity = (): void =>
     wide ? showList(undefined) : router.push(groupPageAddress(id, "activity"));

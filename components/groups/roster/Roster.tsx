@@ -9,7 +9,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
-import { useIsWide } from "@/components/ui/screenSize";
 import { SearchableList } from "@/components/ui/SearchableList";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
@@ -19,9 +18,9 @@ import { Coverage } from "../Coverage";
 import { coverageOf } from "../coverageOf";
 import { namesakeInWords, parenthoodInWords } from "../groupWords";
 import { PersonCard } from "../PersonCard";
+import { useOpenList } from "../usePanes";
 import { GroupShortcuts } from "./GroupShortcuts";
 import { everyoneIn, rosterRows, type RosterRow } from "./rosterRows";
-import { useShowInGroup } from "./useShowInGroup";
 
 function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
   return (
@@ -67,15 +66,10 @@ function NamesakePrompt({ members }: Pick<Group, "members">): ReactNode {
 export function Roster({ group, selectedId }: { group: Group; selectedId: string | undefined }): ReactNode {
   const me = useMe();
   const palette = usePalette();
-  const wide = useIsWide();
-  const showList = useShowInGroup();
+  const openPerson = useOpenList((personId) => groupAddress(group.id, personId));
   const everyone = everyoneIn(group);
   const coverage = coverageOf(everyone, [me.id, ...useHiddenChildren()]);
   const isAdmin = group.role === "admin";
-
-  // Pushed at the address that two panes use, so that a rotation needs no navigation.
-  const openPerson = (personId: string): void =>
-    wide ? showList(personId) : router.push(groupAddress(group.id, personId));
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
     [namesakeInWords(member, group.members), hasChildElsewhere && parenthoodInWords(member)]
@@ -109,7 +103,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
           <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
           {coverage.total > 0 && (
-            <View style={styles.standing}>
+            <View style={styles.coverage}>
               <View style={column.yielding}>
                 <Coverage coverage={coverage} />
               </View>
@@ -125,7 +119,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
-  standing: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
+  coverage: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
   prompt: { gap: SPACE.xs },
   invite: { marginTop: SPACE.sm },
   underParent: { paddingLeft: SPACE.section },
