@@ -1,5 +1,5 @@
 import { CHANGES, type Child, type ChildInput } from "@shared/api";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { storeRow } from "../mutations/storeRow";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
@@ -9,11 +9,13 @@ interface ParentRef {
   userId: string;
 }
 
+export const childrenQuery: UseQueryOptions<Child[]> = {
+  queryKey: ["children"],
+  queryFn: async ({ signal }) => (await callApi("GET /children", { signal })).children,
+};
+
 export function useChildren(): UseQueryResult<Child[]> {
-  return useQuery({
-    queryKey: ["children"],
-    queryFn: async ({ signal }) => (await callApi("GET /children", { signal })).children,
-  });
+  return useQuery(childrenQuery);
 }
 
 export function useAddChild(): ApiMutation<ChildInput, Child> {

@@ -25,13 +25,15 @@ function storeGroup(group: Group): void {
   appQueryClient.setQueryData(groupKey(group.id), group);
 }
 
+export const groupsQuery: UseQueryOptions<GroupOverview[]> = {
+  // Today is not in the key, or yesterday's copy would be no use offline.
+  queryKey: ["groups", "overview"],
+  queryFn: async ({ signal }) =>
+    (await callApi("GET /groups", { query: { today: localToday() }, signal })).groups,
+};
+
 export function useGroups(): UseQueryResult<GroupOverview[]> {
-  return useQuery({
-    // Today is not in the key, or yesterday's copy would be no use offline.
-    queryKey: ["groups", "overview"],
-    queryFn: async ({ signal }) =>
-      (await callApi("GET /groups", { query: { today: localToday() }, signal })).groups,
-  });
+  return useQuery(groupsQuery);
 }
 
 export const groupQuery = (groupId: string | undefined): UseQueryOptions<Group> => ({

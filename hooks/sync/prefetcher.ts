@@ -1,4 +1,4 @@
-import type { GroupEvent, GroupOverview, MyClaim, Recipient } from "@shared/api";
+import type { GroupEvent, MyClaim } from "@shared/api";
 import { focusManager, type FetchQueryOptions, type Query } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { MOST_OFFLINE_LISTS, offlineListOwners } from "@/lib/api/offlineLists";
@@ -6,7 +6,8 @@ import { appQueryClient, wideChangeCount } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { currentPreferences } from "@/lib/session/preferences";
 import { createThrottle } from "@/lib/utils/throttle";
-import { groupQuery } from "../resources/groups";
+import { childrenQuery } from "../resources/children";
+import { groupQuery, groupsQuery } from "../resources/groups";
 import { wishListQuery, type ListView } from "../resources/lists";
 import { peopleQuery } from "../resources/people";
 import { localToday } from "../ui/useToday";
@@ -15,12 +16,11 @@ const MOST_GROUPS = 10;
 /** Every claim changes the counts in rosters, which can be long. They wait this long, as does a failed fetch. */
 const PAUSE_MS = 60_000;
 
+/** What decides which lists come first. */
 interface Interests {
+  myId: string;
   claims: MyClaim[];
-  /** The person's own list and their children's. */
-  managedIds: string[];
   events: GroupEvent[];
-  groups: GroupOverview[];
 }
 
 const cache = appQueryClient.getQueryCache();
@@ -47,6 +47,8 @@ function otherOpenedLists(wanted: string[]): string[] {
   return kept;
 }
 
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
 const viewOf = (ownerId: string, managedIds: string[]): ListView =>
   managedIds.includes(ownerId) && currentPreferences().surprisesHiddenFor?.includes(ownerId)
     ? "owner"
@@ -57,7 +59,7 @@ export function createPrefetcher(): (interests: Interests) => () => void {
   /** For each query, `wideChangeCount` when it was last fetched here. A wide change ends its pause. */
   const fetchedAt = new Map<string, number>();
 
-  async function refresh<Data>(options: FetchQueryOptions<Data>, pauseMs = 0): Promise<void> {
+  async function refresh<Data>(options: FetchQueryOptions<Data>, pauseMs: number): Promise<void> {
     const key = JSON.stringify(options.queryKey);
     const state = appQueryClient.getQueryState(options.queryKey);
     if (state?.data !== undefined && !state.isInvalidated) return;
@@ -70,27 +72,36 @@ export function createPrefetcher(): (interests: Interests) => () => void {
     await appQueryClient.prefetchQuery(options);
   }
 
-  async function round({ groups, ...interests }: Interests, isWanted: () => boolean): Promise<void> {
-    if (isWanted()) await refresh(peopleQuery, PAUSE_MS);
-    const people = appQueryClient.getQueryData<Recipient[]>(peopleQuery.queryKey);
-    if (!people || !isWanted()) return;
+  async function round({ myId, claims, events }: Interests, isWanted: () => boolean): Promise<void> {
+    const changesAtStart = wideChangeCount();
+    // After a wide change, whom the person can see must be read again. That change starts another round.
+    const current = async <Data>(
+      options: FetchQueryOptions<Data>,
+      pauseMs = 0,
+    ): Promise<Data | undefined> => {
+      if (!isWanted() || wideChangeCount() !== changesAtStart) return undefined;
+      await refresh(options, pauseMs);
+      return appQueryClient.getQueryData<Data>(options.queryKey);
+    };
+    const groups = await current(groupsQuery);
+    const children = await current(childrenQuery);
+    const people = await current(peopleQuery, PAUSE_MS);
+    if (!groups || !children || !people) return;
 
-    const { managedIds } = interests;
-    const groupIds = groups.map(({ id }) => id);
-    dropUnless(offScreen("lists"), 1, [...managedIds, ...people.map(({ id }) => id)]);
-    dropUnless(offScreen("groups", "one"), 2, groupIds);
+    const managedIds = [myId, ...idsOf(children)];
+    dropUnless(offScreen("lists"), 1, [...managedIds, ...idsOf(people)]);
+    dropUnless(offScreen("groups", "one"), 2, idsOf(groups));
 
-    const wanted = offlineListOwners({ ...interests, people, today: localToday() });
+    const wanted = offlineListOwners({ managedIds, people, claims, events, today: localToday() });
     for (const ownerId of [...wanted, ...otherOpenedLists(wanted)])
-      if (isWanted()) await refresh(wishListQuery(ownerId, viewOf(ownerId, managedIds)));
-    for (const id of groupIds.slice(0, MOST_GROUPS)) if (isWanted()) await refresh(groupQuery(id), PAUSE_MS);
+      await current(wishListQuery(ownerId, viewOf(ownerId, managedIds)));
+    for (const { id } of groups.slice(0, MOST_GROUPS)) await current(groupQuery(id), PAUSE_MS);
   }
 
   return (interests) => {
     let running = true;
-    const userId = activeAccount.get()?.userId;
     const isWanted = (): boolean =>
-      running && activeAccount.get()?.userId === userId && focusManager.isFocused();
+      running && activeAccount.get()?.userId === interests.myId && focusManager.isFocused();
     const throttled = createThrottle<null>({
       start: () => void inTurn(() => round(interests, isWanted)),
       isUnderWay: () => inTurn.activeCount > 0,
