@@ -8,9 +8,9 @@ import { withTransaction } from "./transaction";
 
 /**
  * The scope of a change to who sees what. It runs alone, while every other write waits, so no claim can
- * slip in between a loss of sight and the release that follows. Such changes are rare and short.
+ * slip in between a wish being hidden and the release that follows. Such changes are rare and short.
  */
-export const ALL_VISIBILITY = Symbol("all sight");
+export const ALL_VISIBILITY = Symbol("all visibility");
 
 /** Writes that name the same scope, such as a wish's id, run one after another on every server. */
 export type Scope = string | typeof ALL_VISIBILITY;

@@ -45,9 +45,9 @@ export const notices = pgTable(
     message: text().notNull(),
     itemTitle: text(),
     recipientName: text(),
-    /** The list concerned. A notice about a claim outlives it; the other kinds show only while it is in sight. */
+    /** The list concerned. A notice about a claim outlives it; the other kinds show only while the reader can open it. */
     listOwnerId: uuid(),
-    /** Set on `item_added`, which shows only while that wish is in sight. */
+    /** Set on `item_added`, which shows only while the reader can see that wish. */
     itemId: uuid().references(() => items.id, cascade),
     /** Set on `claimed_item_changed`. */
     changes: jsonb().$type<WishChange[]>(),
