@@ -20,9 +20,7 @@ const MAY_IMPORT = {
 
 const directions = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   target: folder,
-  from: [...Object.keys(MAY_IMPORT), "e2e"].filter(
-    (other) => ![folder, ...allowed].includes(other),
-  ),
+  from: [...Object.keys(MAY_IMPORT), "e2e"].filter((other) => ![folder, ...allowed].includes(other)),
   message: `${folder}/ may import ${allowed.join(", ") || "no other folder"}.`,
 }));
 

@@ -16,7 +16,8 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     locale: "en-GB",
-    launchOptions: { executablePath: findBrowser(), args: QUIET_BROWSER_FLAGS },
+    // With one process for all tabs of a device, only its first tab compiles the app.
+    launchOptions: { executablePath: findBrowser(), args: [...QUIET_BROWSER_FLAGS, "--process-per-site"] },
     // Requests that pass through one cannot be held or failed by a test.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

@@ -25,7 +25,7 @@ test("acceptance check 8: an event ten days ahead shows its two reminders in Eve
 }) => {
   const ann = await person("Ann");
   await ann.createGroup("Family");
-  const page = await open(ann, "/events", { timezoneId: "Europe/London" });
+  const page = await open(ann, "about:blank", { timezoneId: "Europe/London" });
   await showEventsAt(page, "2027-05-10T12:00Z");
   await saveEvent(page, "Housewarming", "2027-05-20", "Other");
 
@@ -68,7 +68,7 @@ for (const { date, now, zones, days } of DATE_CASES) {
     test(`a yearly ${date} reminds on ${days.join(" and ")} in ${timezoneId}`, async ({ person, open }) => {
       const ann = await person("Ann");
       await ann.createGroup("Family");
-      const page = await open(ann, "/events", { timezoneId });
+      const page = await open(ann, "about:blank", { timezoneId });
       await showEventsAt(page, now);
       await saveEvent(page, "Big day", date);
 
@@ -94,7 +94,7 @@ test("events are sorted by next occurrence, and promise no reminder after its ti
   await add("Anniversary", "2001-05-09", true);
   await add("Midsummer", "2020-06-21", true);
   await add("Picnic", "2027-05-10", false);
-  const page = await open(ann, "/events", { timezoneId: "Europe/London" });
+  const page = await open(ann, "about:blank", { timezoneId: "Europe/London" });
   await showEventsAt(page, "2027-05-10T07:30Z");
 
   await expect(

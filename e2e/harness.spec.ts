@@ -31,3 +31,21 @@ test("the watch on every page reports errors and other hosts, and failures that 
   expect(watch.missing).toEqual([{ failure: 500, path: "/declared.png" }]);
   await device.close();
 });
+
+test("a device is lent again with nothing of the last test on it, or not at all", async ({ devices }) => {
+  const options = { serviceWorkers: "block" } as const;
+  const first = await devices.borrow(options);
+  const page = await first.newPage();
+  await page.goto("/manifest.webmanifest");
+  await page.evaluate(`localStorage.left = document.cookie = "left=behind"`);
+  await devices.takeAllBack();
+
+  expect(await devices.borrow(options)).toBe(first);
+  expect(page.isClosed()).toBe(true);
+  expect(await first.storageState()).toEqual({ cookies: [], origins: [] });
+
+  await first.clock.setFixedTime(0);
+  await devices.takeAllBack();
+  expect(await devices.borrow(options)).not.toBe(first);
+  await devices.takeAllBack();
+});

@@ -3,51 +3,43 @@ import { test } from "./support/circle";
 import { button } from "./support/controls";
 import { addWishes, chip, claimFirstTime, goWithoutSignals, wishRow } from "./support/lists";
 
-test("acceptance check 1: a claim is hidden from the owner", async ({
-  circle: { ann, bo, annsList },
-  open,
-}) => {
+test("acceptance checks 1 to 3: who sees a claim", async ({ circle: { ann, bo, cy, annsList }, open }) => {
   await ann.addWish("Blue mug");
-  const giver = await open(bo, annsList);
-  await button(giver, "Claim Blue mug").click();
-  await expect(giver.getByRole("dialog")).toContainText("Ann won't see that it is claimed");
-  await expectAccessible(giver);
-  await button(giver, "Claim with my name").click();
-  await expect(wishRow(giver, "Blue mug")).toContainText("Claimed by you");
+  const bosPage = await open(bo, annsList);
 
-  // Her own tab, and the address that givers use, also with a filter added.
-  const owner = await open(ann, "about:blank");
-  for (const path of ["/my-list", annsList, `${annsList}?view=giver&filter=claimed`]) {
-    await owner.goto(path);
-    await expect(wishRow(owner, "Blue mug")).toHaveAccessibleName("Blue mug");
-    expect(await owner.getByRole("main").ariaSnapshot()).not.toMatch(/claim|available|purchased|\bBo\b/i);
-  }
-});
+  await test.step("acceptance check 1: a claim is hidden from the owner", async () => {
+    await button(bosPage, "Claim Blue mug").click();
+    await expect(bosPage.getByRole("dialog")).toContainText("Ann won't see that it is claimed");
+    await expectAccessible(bosPage);
+    await button(bosPage, "Claim with my name").click();
+    await expect(wishRow(bosPage, "Blue mug")).toContainText("Claimed by you");
 
-test("acceptance check 2: a named claim is visible to others", async ({
-  circle: { ann, bo, cy, annsList },
-  open,
-}) => {
-  await ann.addWish("Blue mug");
-  await claimFirstTime(await open(bo, annsList), "Blue mug");
-  const other = await open(cy, annsList);
-  await expect(other.getByText("Claimed by Bo", { exact: true })).toBeVisible();
-  await expect(button(other, "Claim Blue mug")).toBeHidden();
-  await expectAccessible(other);
-});
+    // Her own tab, and the address that givers use, also with a filter added.
+    const owner = await open(ann, "about:blank");
+    for (const path of ["/my-list", annsList, `${annsList}?view=giver&filter=claimed`]) {
+      await owner.goto(path);
+      await expect(wishRow(owner, "Blue mug")).toHaveAccessibleName("Blue mug");
+      expect(await owner.getByRole("main").ariaSnapshot()).not.toMatch(/claim|available|purchased|\bBo\b/i);
+    }
+  });
 
-test("acceptance check 3: an anonymous claim shows no name", async ({
-  circle: { ann, bo, cy, annsList },
-  open,
-}) => {
-  await ann.addWish("Blue mug");
-  await claimFirstTime(await open(cy, annsList), "Blue mug", "anonymous");
-  const other = await open(bo, annsList);
-  await expect(other.getByText("Claimed", { exact: true })).toBeVisible();
-  await expect(wishRow(other, "Blue mug")).toHaveAccessibleName("Blue mug, Claimed anonymously");
-  await wishRow(other, "Blue mug").click();
-  await expect(other.getByRole("dialog").getByRole("img", { name: "Claimed anonymously" })).toBeVisible();
-  await expect(other.getByText(/\bCy\b/).filter({ visible: true })).toHaveCount(0);
+  const cysPage = await open(cy, annsList);
+
+  await test.step("acceptance check 2: a named claim is visible to others", async () => {
+    await expect(cysPage.getByText("Claimed by Bo", { exact: true })).toBeVisible();
+    await expect(button(cysPage, "Claim Blue mug")).toBeHidden();
+    await expectAccessible(cysPage);
+  });
+
+  await test.step("acceptance check 3: an anonymous claim shows no name", async () => {
+    await ann.addWish("Scarf");
+    await claimFirstTime(cysPage, "Scarf", "anonymous");
+    await expect(bosPage.getByText("Claimed", { exact: true })).toBeVisible();
+    await expect(wishRow(bosPage, "Scarf")).toHaveAccessibleName("Scarf, Claimed anonymously");
+    await wishRow(bosPage, "Scarf").click();
+    await expect(bosPage.getByRole("dialog").getByRole("img", { name: "Claimed anonymously" })).toBeVisible();
+    await expect(bosPage.getByText(/\bCy\b/).filter({ visible: true })).toHaveCount(0);
+  });
 });
 
 test("acceptance check 4: a parent sees who claimed a child's wish", async ({

@@ -21,9 +21,10 @@ async function expectOnlyNearbyRows(page: Page): Promise<void> {
 test("a list of 1,000 wishes draws only the rows near the screen", async ({
   circle: { ann, bo, annsList },
   open,
+  server,
 }) => {
   test.slow();
-  for (let nth = 1; nth <= LIMITS.wishesPerList; nth += 1) await ann.addWish(`Wish ${nth}`);
+  await server.addNumberedWishes(ann.id, LIMITS.wishesPerList);
 
   const giver = await open(bo, annsList);
   await textbox(giver, "Search this list").pressSequentially("wish 777");

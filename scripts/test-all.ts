@@ -50,10 +50,13 @@ async function runSideBySide(stages: Stage[], atOnce: number): Promise<string[]>
 async function testAll(release: boolean): Promise<void> {
   const failures = await runSideBySide(QUICK, availableParallelism());
   // Each suite has workers of its own, and a second suite fills the time that they spend waiting.
-  if (failures.length === 0) failures.push(...(await runSideBySide([...SUITES, ...(release ? RELEASE : [])], 2)));
+  if (failures.length === 0)
+    failures.push(...(await runSideBySide([...SUITES, ...(release ? RELEASE : [])], 2)));
 
   if (failures.length > 0) process.exitCode = 1;
-  console.log(["", ...failures, `== ${failures.length > 0 ? "Failed" : "Passed"} in ${secondsSince(0)}`].join("\n\n"));
+  console.log(
+    ["", ...failures, `== ${failures.length > 0 ? "Failed" : "Passed"} in ${secondsSince(0)}`].join("\n\n"),
+  );
 }
 
 void testAll(process.argv.includes("--release"));

@@ -22,10 +22,12 @@ async function scrollToReach(from: Locator, target: Locator): Promise<void> {
 test("someone in 500 groups gets only the cards near the screen, and search finds any", async ({
   person,
   open,
+  server,
 }) => {
   const ann = await person("Ann");
-  for (let n = 1; n <= 500; n++)
-    await ann.call("POST", "/groups", { name: n === 321 ? "Café Zoë" : `Club ${n}` });
+  await server.addClubs(ann.id, 500);
+  const { groups } = await ann.call("GET", "/groups");
+  await ann.call("PATCH", `/groups/${groups[320].id}`, { name: "Café Zoë" });
   const page = await open(ann);
   const cards = button(page, /^Club \d+,/);
   await expectOnlyNearbyRows(cards);

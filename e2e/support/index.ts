@@ -1,6 +1,7 @@
-import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import { test as base, expect, type Page } from "@playwright/test";
 import { Actor } from "@/scripts/lib/actor";
 import { deviceOf, type DeviceOptions } from "@/scripts/lib/device";
+import { DevicePool } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
 import { forkServer, type ForkedServer } from "./server";
 import { PageWatch, type ExpectedFailure } from "./watch";
@@ -32,7 +33,7 @@ async function awaitExpectedFailures(watch: PageWatch): Promise<void> {
     .toEqual([]);
 }
 
-export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
+export const test = base.extend<JourneyFixtures, { server: ForkedServer; devices: DevicePool }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
@@ -57,18 +58,23 @@ export const test = base.extend<JourneyFixtures, { server: ForkedServer }>({
     await awaitExpectedFailures(watch);
   },
 
-  open: async ({ browser, watch }, provide) => {
-    const devices: BrowserContext[] = [];
+  devices: [
+    ({ browser, server }, provide) => provide(new DevicePool(browser, server.url)),
+    { scope: "worker" },
+  ],
+
+  // Devices are reused by their options, so any option that a file sets with `test.use` must be named here.
+  open: async ({ devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions }, provide) => {
+    const ofFile = { serviceWorkers, timezoneId, locale, hasTouch, permissions };
     await provide(async (person, path = "/", options) => {
-      const device = await browser.newContext(await deviceOf(person, options));
-      devices.push(device);
+      const device = await devices.borrow({ ...ofFile, ...(await deviceOf(person, options)) });
       watch.observe(device);
       const page = await device.newPage();
       await page.goto(path);
       return page;
     });
     await awaitExpectedFailures(watch);
-    await Promise.all(devices.map((device) => device.close()));
+    await devices.takeAllBack();
   },
 
   person: ({ server }, provide) => provide((name) => Actor.signUp(server.url, name)),

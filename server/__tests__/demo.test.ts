@@ -1,0 +1,14 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { seedSample } from "@/scripts/demo/seed";
+import { useTestServer } from "./support/server";
+
+const server = useTestServer();
+
+test("the demo's sample goes into an empty server", async () => {
+  const { maya, rose } = (await seedSample(server.serverUrl)).people;
+  const { items, ideas } = await maya.listOf(rose);
+  assert.equal(typeof items[0].photoUrl, "string");
+  assert.equal(items[0].claim.claimer.name, "Uncle Jack");
+  assert.equal(ideas.length, 1);
+});
