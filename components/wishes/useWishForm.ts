@@ -43,8 +43,7 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
       update: (itemId, changes) => editWish.send({ ownerId, itemId, changes }),
       attachment: {
         field: "photo",
-        write: async (itemId, { photo }) =>
-          photo !== undefined && changePhoto.send({ ownerId, itemId, uri: photo }),
+        write: (itemId, { photo = null }) => changePhoto.send({ ownerId, itemId, uri: photo }),
         warning: `The ${kind} is saved, but its photo is not.`,
       },
     },

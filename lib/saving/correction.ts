@@ -1,9 +1,18 @@
-/** Whether an edit keeps at least half of a text, and so corrects it and does not replace it. */
+const LETTERS = /^\p{L}{1,2}$/u;
+
+/**
+ * Whether one edit corrects a text, and does not replace it. It must keep half, and only add, only remove, or
+ * swap a letter or two within a word: a second link from the same shop, pasted over the first, is another wish.
+ */
 export function isCorrection(before: string, after: string): boolean {
   const most = Math.min(before.length, after.length);
   let start = 0;
   while (start < most && before[start] === after[start]) start += 1;
   let end = 0;
   while (start + end < most && before[before.length - 1 - end] === after[after.length - 1 - end]) end += 1;
-  return (start + end) * 2 >= before.length;
+  if ((start + end) * 2 < before.length) return false;
+  if (start + end === most) return true;
+  const swapped = [before, after].map((text) => text.slice(start, text.length - end));
+  const neighbours = before.charAt(start - 1) + before.charAt(before.length - end);
+  return !before.includes("/") && swapped.every((part) => LETTERS.test(part)) && /\p{L}/u.test(neighbours);
 }

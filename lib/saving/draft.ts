@@ -49,7 +49,7 @@ export const shownEntries = ({ confirmed, edits }: DraftState, stored: Entries):
 });
 
 export const hasEdits = (state: DraftState, stored: Entries): boolean =>
-  Object.entries(state.edits).some(([name, entry]) => differs(state, stored, name, entry));
+  Object.entries(state.edits).some(([name, entry]) => name in stored && differs(state, stored, name, entry));
 
 /** The server refuses a key that has made something already, and says what. */
 function madeEarlier(error: unknown): { id: string } {

@@ -31,6 +31,8 @@ export const openSaves = createStore<Save[]>([]);
 /** A form that is in front shows its draft's failure itself. Any other failure has a toast. */
 const formsInView = new Set<{ draft: Draft }>();
 const toastIds = new Map<Draft, number>();
+/** By subject: drafts that were given up while the server may hold their changes. */
+const abandoned = new Map<string, Draft>();
 
 export const isDraftInView = (draft: Draft): boolean => [...formsInView].some((form) => form.draft === draft);
 
@@ -57,14 +59,25 @@ export function showDraft(draft: Draft): () => void {
 
 /** For a form that closes. Whoever saw its failure and left has given the draft up. */
 export function leaveDraft(draft: Draft): void {
-  if (!saveOf(draft)?.failure || toastIds.has(draft)) return;
+  const save = saveOf(draft);
+  if (!save?.failure || toastIds.has(draft)) return;
   forgetSave(draft);
   draft.discard();
+  if (draft.state.get().unsure.length > 0) abandoned.set(save.subject, draft);
+}
+
+/**
+ * The draft that a form takes up. A record has one, so that no older save can overtake a newer one. A form for a
+ * new record takes up only one that failed: a save that is under way belongs to the record before.
+ */
+export function draftLeftFor(subject: string, isNew: boolean): Draft | undefined {
+  const left = openSaves.get().find((save) => save.subject === subject && (!isNew || save.failure));
+  return left?.draft ?? (isNew ? undefined : abandoned.get(subject));
 }
 
 function failureInWords({ draft, job: { name, verb } }: Save, error: unknown): string {
   const { warning, unanswered } = draft.state.get();
-  if (warning) return `${name}: ${warning}`;
+  if (warning) return `${name}: ${failedWith(error, "OFFLINE") ? warning : failureText(error)}`;
   const isUnsure =
     failedWith(error, "UNREACHABLE", "TIMEOUT", "BAD_REPLY") ||
     (failedWith(error, "OFFLINE") && unanswered.length > 0);
@@ -124,6 +137,8 @@ shownToasts.watch(() =>
 // Nothing that one person typed stays for the next.
 let typistId = activeAccount.get()?.userId;
 activeAccount.watch(() => {
-  if (activeAccount.get()?.userId !== typistId) openSaves.get().forEach(({ draft }) => forgetSave(draft));
+  if (activeAccount.get()?.userId === typistId) return;
   typistId = activeAccount.get()?.userId;
+  openSaves.get().forEach(({ draft }) => forgetSave(draft));
+  abandoned.clear();
 });

@@ -79,6 +79,16 @@ test("a field that is put back after a lost reply is sent, although it looks unc
   assert.equal(form.wishes[0].isPublic, false);
 });
 
+test("a change that was discarded after a lost reply is put right by the next save", async () => {
+  const form = wishForm({ title: "Ring", isPublic: false });
+  form.edit({ isPublic: true });
+  await assert.rejects(form.save("replyLost"));
+  form.draft.discard();
+  assert.ok(!form.isDirty());
+  await form.save();
+  assert.equal(form.wishes[0].isPublic, false);
+});
+
 test("only changed fields are sent, and the others follow the server", async () => {
   const form = wishForm({ title: "Boots" });
   form.edit({ title: "Boots 40", isPublic: false });
@@ -139,6 +149,10 @@ test("whatever the line loses, the last save leaves one wish, as the form shows 
 });
 
 test("a correction keeps most of a text, and other words replace it", () => {
-  for (const after of ["C three", "C thr", "A C thre"]) assert.ok(isCorrection("C thre", after), after);
+  for (const after of ["C three", "C thr", "A C thre", "C trhe"])
+    assert.ok(isCorrection("C thre", after), after);
   for (const after of ["", "C", "Boots", "Cake"]) assert.ok(!isCorrection("C thre", after), after);
+  assert.ok(!isCorrection("Wish 1", "Wish 2"));
+  assert.ok(!isCorrection("Red mug", "Red cup"));
+  assert.ok(!isCorrection("https://shop.example/dp/xa", "https://shop.example/dp/xb"));
 });
