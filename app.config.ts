@@ -1,16 +1,20 @@
-import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 import { version } from "./package.json";
 import { firebaseFiles, hasFirebase } from "./scripts/lib/firebase-files";
 
 const APP_ID = "app.giftlist";
 const isRelease = process.env.BUILD_PROFILE === "release";
 
-if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith("https://"))
-  throw new Error("A release talks only to HTTPS. Set EXPO_PUBLIC_API_URL to the server's https:// address.");
-
-/** What libraries declare for features that the app does not use: Wi-Fi details, remote push, icon badges. */
+/** What libraries declare for features that the app does not use: storage, Wi-Fi details, remote push, badges. */
 const UNUSED_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.ACCESS_WIFI_STATE",
   "com.google.android.c2dm.permission.RECEIVE",
   "android.permission.READ_APP_BADGE",
@@ -35,9 +39,26 @@ const DEVELOPMENT_PERMISSIONS = ["android.permission.SYSTEM_ALERT_WINDOW"];
 const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
   "@react-native-firebase/app",
   "@react-native-firebase/crashlytics",
-  // Firebase comes through Swift Package Manager, which cannot be linked statically.
-  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
 ];
+
+const IOS_BUILD_PROPERTIES = {
+  // An app built with Xcode 27 does not launch without it.
+  enableSceneSupport: true,
+  // Firebase comes through Swift Package Manager, which cannot be linked statically.
+  ...(hasFirebase && { useFrameworks: "dynamic" }),
+};
+
+function requireHttps<NativeFile>(file: NativeFile): NativeFile {
+  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith("https://"))
+    throw new Error(
+      "A release talks only to HTTPS. Set EXPO_PUBLIC_API_URL to the server's https:// address.",
+    );
+  return file;
+}
+
+/** Checked when the native files are written: EAS first reads this config without its stored variables. */
+const withHttpsServer: ConfigPlugin = (config) =>
+  withAndroidManifest(withInfoPlist(config, requireHttps), requireHttps);
 
 /** expo-notifications always adds this entitlement, which local notifications do not need. */
 const withoutRemotePush: ConfigPlugin = (config) =>
@@ -55,9 +76,7 @@ const withoutLocalNetwork: ConfigPlugin = (config) =>
     return file;
   });
 
-const appConfig: ExpoConfig = {
-  name: "Gift List",
-  slug: "gift-list",
+const SETTINGS: Omit<ExpoConfig, "name" | "slug"> = {
   scheme: "giftlist",
   version,
   orientation: "default",
@@ -109,10 +128,14 @@ const appConfig: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: "#D34247" }],
     "expo-background-task",
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
+    ["expo-build-properties", { ios: IOS_BUILD_PROPERTIES }],
   ],
-  extra: { hasFirebase },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-// Applied ahead of `plugins`, these edit the native files last.
-export default withoutRemotePush(isRelease ? withoutLocalNetwork(appConfig) : appConfig);
+/** Builds on app.json, where `eas init` writes the project's id and owner. */
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
+  const app = { ...(config as ExpoConfig), ...SETTINGS, extra: { ...config.extra, hasFirebase } };
+  // Applied ahead of `plugins`, these edit the native files last.
+  return withoutRemotePush(isRelease ? withHttpsServer(withoutLocalNetwork(app)) : app);
+}

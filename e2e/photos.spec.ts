@@ -23,6 +23,19 @@ test("a picture with a transparent ground is shown on white, not on black", asyn
   expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
 });
 
+test("a 24-megapixel photo needs no canvas that an older iPhone would refuse", async ({ person, open }) => {
+  const page = await open(await person("Ann"), "/settings");
+  await page.evaluate(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (this: HTMLCanvasElement, kind: "2d") {
+      return this.width * this.height > 4096 * 4096 ? null : getContext.call(this, kind);
+    } as typeof getContext;
+  });
+  const create = { width: 6000, height: 4000, channels: 3, background: "teal" } as const;
+  await pickPhoto(page, await sharp({ create }).jpeg().toBuffer());
+  await expect(control(page, "button", "Remove photo")).toBeVisible();
+});
+
 test("a HEIC photo that the browser cannot read is named as the cause", async ({ person, open }) => {
   const page = await open(await person("Ann"), "/settings");
   await pickPhoto(page, Buffer.from("\0\0\0\x18ftypheic"), "heic");

@@ -28,7 +28,9 @@ function installInto(folder, which) {
 }
 
 const installed = linkLeftByGlobalInstall();
-if (installed) {
+if (process.env.EAS_BUILD)
+  console.log("Not building the server and the web app: a phone build needs neither.");
+else if (installed) {
   unlinkSync(installed);
   mkdirSync(installed);
   installInto(".", "--include=dev");

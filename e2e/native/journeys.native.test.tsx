@@ -1,10 +1,13 @@
 // Many journeys share this file, because each file loads the whole app afresh.
 import { describe, jest } from "@jest/globals";
+import { fireEvent } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
-import { BackHandler, Platform, Share } from "react-native";
+import { BackHandler, Modal, Platform, Share, View } from "react-native";
+import { TapGuard } from "@/components/ui/TapGuard";
 import { appQueryClient } from "@/lib/api/queryCache";
+import { askToConfirm } from "@/lib/ui/confirmation";
 import {
   SAMPLE_PASSWORD,
   expect,
@@ -30,7 +33,7 @@ import { centre } from "./support/notifications";
 
 jest.mock("expo-haptics");
 jest.mock("expo-image-picker", () => ({
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
   launchImageLibraryAsync: jest.fn(),
 }));
 
@@ -135,18 +138,49 @@ describe("lists and groups", () => {
     );
   });
 
-  test("with photo access denied, a wish is saved without a photo", async () => {
+  test("the picker opens without library access; if the system refuses it, the wish has no photo", async () => {
     const ann = await person("Ann");
     await launch(ann, "/my-list");
     await press("New wish");
     await typeInto("Title", "Kite");
+    const picker = jest.mocked(ImagePicker.launchImageLibraryAsync);
+    picker
+      .mockResolvedValueOnce({ canceled: true, assets: null })
+      .mockRejectedValueOnce(new Error("Restricted"));
+    await press("Add a photo");
+    await waitFor(() => expect(picker).toHaveBeenCalled());
+    expect(screen.queryByText(/may not use your photos/)).toBeNull();
     await press("Add a photo");
     await screen.findByText(/may not use your photos/);
     await press("Save");
 
     await screen.findByRole("button", { name: /^Kite/ });
     expect((await ann.listOf(ann)).items).toMatchObject([{ title: "Kite", photoUrl: null }]);
-    expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  });
+
+  test("a question is asked inside the sheet's own modal, and Back answers it first", async () => {
+    const { bo, group } = await family();
+    await launch(bo, `/groups/${group.id}`);
+    await press("More options");
+    const answer = askToConfirm({ title: "Really?", confirmLabel: "Yes" });
+    await heading("Really?");
+    expect(screen.queryByRole("button", { name: /^Leave/ })).toBeNull();
+
+    screen.UNSAFE_getByType(Modal).props.onRequestClose();
+    expect(await answer).toBe(false);
+    await screen.findByRole("button", { name: /^Leave/ });
+  });
+
+  test("a second touch on the spot just pressed is kept from the controls, and one beside it is not", async () => {
+    await launch(await person("Ann"));
+    const create = await screen.findByRole("button", { name: "Create a group" });
+    const root = screen.UNSAFE_getByType(TapGuard).findByType(View);
+    const isKept = (pageX: number) =>
+      root.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY: 300 } });
+
+    expect(isKept(100)).toBe(false);
+    fireEvent.press(create);
+    expect([isKept(110), isKept(150)]).toEqual([true, false]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import type { DateTriggerInput } from "expo-notifications";
+import { AndroidImportance, type DateTriggerInput } from "expo-notifications";
 import { Linking } from "react-native";
 import "@/lib/push/backgroundRefresh";
 import { currentPreferences } from "@/lib/session/preferences";
@@ -48,7 +48,10 @@ test("acceptance check 8: an event ten days ahead is reminded of at 09:00 in thr
     "Today · Family",
   ]);
   for (const { trigger } of centre.scheduled)
-    expect(centre.channels).toContain((trigger as DateTriggerInput).channelId);
+    // Below HIGH, Android shows no banner.
+    expect(centre.channels[(trigger as DateTriggerInput).channelId!]?.importance).toBe(
+      AndroidImportance.HIGH,
+    );
 });
 
 test("reminders follow other people's changes, and my own switch", async () => {

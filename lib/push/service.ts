@@ -30,7 +30,8 @@ async function createChannels(): Promise<void> {
   for (const [id, name] of Object.entries(CHANNEL_NAMES))
     await Notifications.setNotificationChannelAsync(id, {
       name,
-      importance: Notifications.AndroidImportance.DEFAULT,
+      // Anything lower shows no banner.
+      importance: Notifications.AndroidImportance.HIGH,
     });
 }
 

@@ -1,8 +1,14 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { describe, test } from "node:test";
+import { copyFile, mkdtemp, readFile, rm, symlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { describe, test, type TestContext } from "node:test";
 import { promisify } from "node:util";
+import { modifyConfigAsync } from "expo/config";
+import reactNative from "react-native/package.json";
 import eas from "../../eas.json";
+import packageFile from "../../package.json";
 import { EXPO_CLI, EXPO_ENV } from "../lib/expo";
 
 type Variables = Record<string, string>;
@@ -18,10 +24,22 @@ const WITH_FIREBASE = {
 // Whatever the developer has set up must not count.
 const BARE = { BUILD_PROFILE: "", GOOGLE_SERVICES_JSON: "absent", GOOGLE_SERVICE_INFO_PLIST: "absent" };
 
-async function ask(tool: string, args: string[], variables: Variables) {
+async function run(args: string[], variables: Variables, cwd?: string): Promise<string> {
   const env = { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: "1", ...BARE, ...variables };
-  const { stdout } = await promisify(execFile)(process.execPath, [tool, ...args, "--json"], { env });
-  return JSON.parse(stdout);
+  return (await promisify(execFile)(process.execPath, args, { env, cwd })).stdout;
+}
+
+const ask = async (tool: string, args: string[], variables: Variables, cwd?: string) =>
+  JSON.parse(await run([tool, ...args, "--json"], variables, cwd));
+
+/** For tools that write into the project. */
+async function scratchProject(t: TestContext): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), "gift-list-phone-"));
+  t.after(() => rm(folder, { recursive: true }));
+  for (const file of ["package.json", "app.json", "app.config.ts"]) await copyFile(file, join(folder, file));
+  for (const linked of ["node_modules", "assets", "scripts"])
+    await symlink(resolve(linked), join(folder, linked), "junction");
+  return folder;
 }
 
 /** Runs every config plugin, and gives the native files as they would be written. */
@@ -71,21 +89,18 @@ for (const withFirebase of [false, true])
         ["NSPhotoLibraryUsageDescription"],
       );
       assert.deepEqual(infoPlist.UIBackgroundModes.sort(), ["fetch", "processing"]);
-      // Up to Android 12 the image picker asks for both kinds of storage access.
-      assert.deepEqual(build.asked, [
-        "INTERNET",
-        "READ_EXTERNAL_STORAGE",
-        "SCHEDULE_EXACT_ALARM",
-        "VIBRATE",
-        "WRITE_EXTERNAL_STORAGE",
-      ]);
-      for (const name of ["CAMERA", "RECORD_AUDIO", "SYSTEM_ALERT_WINDOW"])
+      assert.deepEqual(build.asked, ["INTERNET", "SCHEDULE_EXACT_ALARM", "VIBRATE"]);
+      for (const name of ["CAMERA", "READ_EXTERNAL_STORAGE", "RECORD_AUDIO", "SYSTEM_ALERT_WINDOW"])
         assert.ok(build.blocked.includes(name), name);
     });
 
     test("allows no plain HTTP", () => {
       assert.deepEqual(infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
       assert.notEqual(application.$["android:usesCleartextTraffic"], "true");
+    });
+
+    test("declares the scene that Xcode 27 requires", () => {
+      assert.match(JSON.stringify(infoPlist.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
     });
 
     test("runs on tablets, and rotates", () => {
@@ -98,6 +113,30 @@ for (const withFirebase of [false, true])
 test("a release is refused unless its server's address is https", async () => {
   for (const address of ["", "http://gifts.example.test"])
     await assert.rejects(generate({ ...RELEASE, EXPO_PUBLIC_API_URL: address }), /only to HTTPS/);
+});
+
+test("EAS can store its project id, and read a release's config before it has the variables", async (t) => {
+  const project = await scratchProject(t);
+  const linking = { owner: "family", extra: { eas: { projectId: "an-id" } } };
+  assert.equal((await modifyConfigAsync(project, linking, { skipPlugins: true })).type, "success");
+  const { owner, extra } = await ask(EXPO_CLI, ["config"], { ...RELEASE, EXPO_PUBLIC_API_URL: "" }, project);
+  assert.deepEqual([owner, extra.eas.projectId], ["family", "an-id"]);
+});
+
+test("an install on EAS builds neither the server nor the web app", async () => {
+  assert.match(await run(["scripts/prepare.mjs"], { ...RELEASE, EAS_BUILD: "true" }), /^Not building/);
+});
+
+test("writing the native projects leaves package.json as it was", async (t) => {
+  const project = await scratchProject(t);
+  await run(["--import", "tsx", "scripts/phone-projects.ts", "--platform", "ios"], RELEASE, project);
+  const read = (file: string) => readFile(join(project, file), "utf8");
+  assert.equal(await read("package.json"), await readFile("package.json", "utf8"));
+  assert.match(await read("ios/GiftList/AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
+});
+
+test("the package allows only the Node versions that React Native does", () => {
+  assert.equal(packageFile.engines.node, reactNative.engines.node);
 });
 
 test("a development build can find Metro on the local network", async () => {

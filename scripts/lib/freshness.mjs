@@ -8,7 +8,15 @@ const CLIENT = ["app", "components", "hooks", "context", "lib", "constants", "as
 
 /** @type {Record<Part, string[]>} */
 const SOURCES = {
-  web: [...COMMON, ...CLIENT, "index.web.ts", "app.config.ts", "babel.config.js", "metro.config.js"],
+  web: [
+    ...COMMON,
+    ...CLIENT,
+    "index.web.ts",
+    "app.json",
+    "app.config.ts",
+    "babel.config.js",
+    "metro.config.js",
+  ],
   server: [...COMMON, "server"],
 };
 

@@ -1,5 +1,9 @@
 // Stands in for the system's notification centre, behind the functions of expo-notifications that the app calls.
-import type { NotificationRequestInput, NotificationResponse } from "expo-notifications";
+import type {
+  NotificationChannelInput,
+  NotificationRequestInput,
+  NotificationResponse,
+} from "expo-notifications";
 import { AndroidImportance } from "expo-notifications/build/NotificationChannelManager.types";
 import { SchedulableTriggerInputTypes } from "expo-notifications/build/Notifications.types";
 import { parseTrigger } from "expo-notifications/build/scheduleNotificationAsync";
@@ -12,7 +16,7 @@ const untouched = () => ({
   /** What the person will say to the system's prompt. */
   answer: "granted" as "granted" | "denied",
   prompts: 0,
-  channels: [] as string[],
+  channels: {} as Record<string, NotificationChannelInput>,
   scheduled: [] as Request[],
   delivered: [] as Request[],
   lastTap: null as NotificationResponse | null,
@@ -42,11 +46,12 @@ export const expoNotifications = {
   SchedulableTriggerInputTypes,
   AndroidImportance,
   setNotificationHandler: () => undefined,
-  setNotificationChannelAsync: async (id: string) => void centre.channels.push(id),
+  setNotificationChannelAsync: async (id: string, channel: NotificationChannelInput) =>
+    void (centre.channels[id] = channel),
   getPermissionsAsync: async () => permissionStatus(),
   requestPermissionsAsync: async () => {
     // Android 13 shows no prompt to an app without a channel.
-    if (Platform.OS === "ios" || centre.channels.length > 0) {
+    if (Platform.OS === "ios" || Object.keys(centre.channels).length > 0) {
       centre.prompts += 1;
       centre.permission = centre.answer;
     }
