@@ -14,9 +14,9 @@ import { useGiftSummary } from "./useGiftSummary";
 interface PersonCardProps {
   person: Summary;
   isAdmin?: boolean;
-  /** Its place then says that it is a child's. */
+  /** Indented under a parent, which already shows that this is a child. */
   underParent?: boolean;
-  /** A last line, for what the name and the place leave unsaid. */
+  /** An extra line, such as "Parent of Kit". */
   remark?: string;
   selected: boolean;
   onOpen: (personId: string) => void;
@@ -26,7 +26,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
   const { person, isAdmin, underParent, remark, selected, onOpen } = props;
   const isChild = person.type === "child";
   // Initials only repeat the name.
-  const showsPortrait = !useIsLargeText() || person.avatarUrl !== null;
+  const showsAvatar = !useIsLargeText() || person.avatarUrl !== null;
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
   const { wishes, gifts, spoken } = useGiftSummary(person, name);
   return (
@@ -37,7 +37,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
       onPress={() => onOpen(person.id)}
       style={styles.card}
     >
-      {showsPortrait && <PersonAvatar person={person} size={isChild ? 40 : 48} />}
+      {showsAvatar && <PersonAvatar person={person} size={isChild ? 40 : 48} />}
       <View style={[column.fill, styles.words]}>
         <View style={styles.title}>
           <AppText kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>

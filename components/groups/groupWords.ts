@@ -7,25 +7,25 @@ import { inSeries } from "@/lib/wording/words";
 export const coverageInWords = ({ covered, total }: GroupOverview["coverage"]): string =>
   `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
 
-const PLACES = ["First", "Second", "Third", "Fourth"];
+const ORDINALS = ["First", "Second", "Third", "Fourth"];
 
-// Every row in view asks, and comparing a large group's names anew each time would drop frames.
+// Cached, because normalising a large group's names again for every row would drop frames.
 const comparableNames = new WeakMap<GroupMember[], string[]>();
 
 function namesakesOf({ name }: GroupMember, members: GroupMember[]): GroupMember[] {
   const names = comparableNames.get(members) ?? members.map((other) => asSearchable(other.name));
   comparableNames.set(members, names);
-  const sought = asSearchable(name);
-  return members.filter((_, index) => names[index] === sought);
+  const wanted = asSearchable(name);
+  return members.filter((_, index) => names[index] === wanted);
 }
 
-/** "Second Sam to join", or nothing for a name that only one member has. Members come as they joined. */
+/** "Second Sam to join", or nothing for a name that only one member has. Members are in joining order. */
 export function namesakeInWords(member: GroupMember, members: GroupMember[]): string | undefined {
   const namesakes = namesakesOf(member, members);
   if (namesakes.length < 2) return undefined;
   const place = namesakes.findIndex(({ id }) => id === member.id);
-  return place < PLACES.length
-    ? `${PLACES[place]} ${member.name} to join`
+  return place < ORDINALS.length
+    ? `${ORDINALS[place]} ${member.name} to join`
     : `${member.name} number ${place + 1} to join`;
 }
 

@@ -12,11 +12,11 @@ interface GiftSummary {
   spoken: string;
 }
 
-/** Where a giver stands with someone. It keeps quiet about a child who may be looking at this device. */
+/** A giver's summary of someone's list. It leaves out claims for a child whose surprises are hidden. */
 export function useGiftSummary(person: Summary, name: string = person.name): GiftSummary {
-  const discreet = useHiddenChildren().includes(person.id);
-  const wishes = wishesInWords(person.itemCount, discreet ? undefined : person.availableCount);
-  const mine = discreet ? 0 : (person.myClaimCount ?? 0);
+  const hidesSurprises = useHiddenChildren().includes(person.id);
+  const wishes = wishesInWords(person.itemCount, hidesSurprises ? undefined : person.availableCount);
+  const mine = hidesSurprises ? 0 : (person.myClaimCount ?? 0);
   const gifts = mine === 0 ? null : `You have ${mine === 1 ? "a gift" : `${mine} gifts`}`;
   return { wishes: inOneLine(wishes), gifts, spoken: [name, ...wishes, gifts].filter(Boolean).join(", ") };
 }

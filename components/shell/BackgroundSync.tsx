@@ -2,7 +2,7 @@ import { useLiveUpdates } from "@/hooks/sync/useLiveUpdates";
 import { useNotifications } from "@/hooks/sync/useNotifications";
 import { usePrefetch } from "@/hooks/sync/usePrefetch";
 
-/** What the app does behind the screens while someone is signed in. Apart, so that it redraws none of them. */
+/** Background work while someone is signed in. It is its own component, so that it redraws no screen. */
 export function BackgroundSync(): null {
   useLiveUpdates();
   useNotifications();

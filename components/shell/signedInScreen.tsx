@@ -2,7 +2,7 @@ import * as screens from "./signedInScreens";
 
 type Screens = typeof screens;
 
-/** On a phone a screen is simply there. The web twin downloads it, with a spinner unless it is `unseen`. */
+/** A phone has every screen in its bundle. The web version downloads it, with a spinner unless it is `unseen`. */
 export const signedInScreen = <Name extends keyof Screens>(
   name: Name,
   _options?: { unseen: boolean },

@@ -12,7 +12,7 @@ interface AppTextProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-const LESSER_SCALES: Partial<Record<TypeStyle, number>> = {
+const HEADING_MAX_SCALES: Partial<Record<TypeStyle, number>> = {
   title: MOST_SCALE.frame,
   heading: MOST_SCALE.heading,
 };
@@ -28,7 +28,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={LESSER_SCALES[kind] ?? MOST_SCALE.text}
+      maxFontSizeMultiplier={HEADING_MAX_SCALES[kind] ?? MOST_SCALE.text}
       {...(level && { role: "heading", "aria-level": level })}
       style={[styles.text, TYPE[kind], { color: palette[ink] }, centered && styles.centered, style]}
       {...rest}
@@ -37,7 +37,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Without a least width, one long word pushes its neighbours off a browser's screen.
+  // Without a minimum width, one long word pushes its neighbours off a browser's screen.
   text: { minWidth: 0 },
   centered: { textAlign: "center" },
 });

@@ -21,7 +21,7 @@ export function CalendarField(props: CalendarFieldProps): ReactNode {
         placeholder="25 Dec 2027"
         autoCorrect={false}
         trailing={
-          // On the web the calendar is a download.
+          // On the web the calendar is downloaded on first use, so it needs a connection.
           <IconButton
             icon="calendar-outline"
             label="Open the calendar"

@@ -96,7 +96,7 @@ export function DialogFrame({ title, onClose, children, above, covered }: Dialog
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: "center" },
+  stage: { zIndex: 1, alignItems: "center" },
   above: { zIndex: 1, flexGrow: 1, alignSelf: "stretch", pointerEvents: "box-none" },
   passTaps: { pointerEvents: "box-none" },
   // It gives up its room before the dialog does.

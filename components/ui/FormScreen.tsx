@@ -8,6 +8,8 @@ import { MOST_SCALE } from "@/constants/typography";
 import type { FormStatus } from "@/hooks/mutations/useTypedForm";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import { leaveScreen } from "@/lib/ui/navigation";
+import { shownToasts } from "@/lib/ui/toast";
+import { useStoreValue } from "@/lib/utils/store";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Callout } from "./Callout";
@@ -65,7 +67,9 @@ export function ModalScreen({
 /** The button and its failure stay in view however long the form is, and above a phone's keyboard. */
 function SubmitBar({ form, title }: { form: FormStatus; title: string }): ReactNode {
   const covered = useKeyboardHeight() - useSafeAreaInsets().bottom;
-  const lift = useIsShort() ? 0 : Math.max(0, covered);
+  // Toasts lie beneath the bar, and clear the keyboard themselves.
+  const hasToasts = useStoreValue(shownToasts).length > 0;
+  const lift = useIsShort() || hasToasts ? 0 : Math.max(0, covered);
   return (
     <View style={[column.form, styles.bar, { marginBottom: lift }]}>
       {form.failure !== null && (

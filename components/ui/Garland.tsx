@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, Animated, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePalette } from "@/context/appearance";
 
-const SWAG_WIDTH = 44;
+const LOOP_WIDTH = 44;
 const TWINKLES = 2;
 const FADE = { duration: 900, useNativeDriver: Platform.OS !== "web" };
 
@@ -27,15 +27,15 @@ function useTwinkle(active: boolean): Animated.Value {
 /** Christmas lights along the top of a page. They have a row of their own, so they cover nothing. */
 export function Garland({ twinkling }: { twinkling: boolean }): ReactNode {
   const { coral, gold, turquoise } = usePalette().decoration;
-  const swags = Math.ceil(useWindowDimensions().width / SWAG_WIDTH);
+  const loops = Math.ceil(useWindowDimensions().width / LOOP_WIDTH);
   const glow = useTwinkle(twinkling);
   return (
     <View aria-hidden testID="garland" style={styles.garland}>
-      {Array.from({ length: swags }, (_, index) => {
+      {Array.from({ length: loops }, (_, index) => {
         const colour = [coral, gold, turquoise][index % 3];
         const light = { backgroundColor: colour, boxShadow: `0 1px 6px ${colour}` };
         return (
-          <View key={index} style={styles.swag}>
+          <View key={index} style={styles.loop}>
             <View style={[styles.wire, { borderColor: turquoise }]} />
             <View style={[styles.socket, { backgroundColor: turquoise }]} />
             <Animated.View style={[styles.bulb, light, index % 2 === 0 && { opacity: glow }]} />
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
-  swag: { width: SWAG_WIDTH, alignItems: "center" },
+  loop: { width: LOOP_WIDTH, alignItems: "center" },
   // The bottom of a circle that is mostly above the edge.
   wire: { width: 64, height: 64, marginTop: -55, borderWidth: 1.5, borderRadius: 32 },
   socket: { width: 4, height: 3 },

@@ -26,7 +26,7 @@ function sortCells(): void {
 document.addEventListener("keydown", (event) => event.key === "Tab" && sortCells(), { capture: true });
 
 export function ListCell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactNode {
-  // The web reports a layout a timer late. If the list has shrunk by then, the earlier handler would throw.
+  // On the web, onLayout fires after a delay. If the list has shrunk by then, the earlier handler would throw.
   const currentHandler = useRef(onLayout);
   useLayoutEffect(() => {
     currentHandler.current = onLayout;

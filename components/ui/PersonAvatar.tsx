@@ -13,7 +13,7 @@ interface PersonAvatarProps {
 }
 
 /** From the id, so that a person keeps their colour and two of one name mostly differ. */
-function groundFor(id: string): string | undefined {
+function avatarColour(id: string): string | undefined {
   const sum = [...id].reduce((total, character) => total + character.charCodeAt(0), 0);
   return AVATAR_TINTS.grounds[sum % AVATAR_TINTS.grounds.length];
 }
@@ -23,7 +23,7 @@ export function PersonAvatar({ person, size = 48 }: PersonAvatarProps): ReactNod
   return (
     <View
       aria-hidden
-      style={[styles.disc, { width: size, height: size, backgroundColor: groundFor(person.id) }]}
+      style={[styles.disc, { width: size, height: size, backgroundColor: avatarColour(person.id) }]}
     >
       <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.38 }]}>
         {initialsOf(person.name)}

@@ -15,7 +15,7 @@ import { Snowscape } from "./Snowscape";
 /** The edges that a screen must keep clear itself. Inside the tabs, the bar or the rail covers one. */
 export const ScreenEdges = createContext<Edge[]>(["top", "right", "bottom", "left"]);
 
-/** The ground of every screen: the background, Christmas decorations, safe area, Offline banner and toasts. */
+/** The frame of every screen: the background, Christmas decorations, safe area, Offline banner and toasts. */
 export function ScreenFrame({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const palette = usePalette();
   const edges = use(ScreenEdges);

@@ -5,6 +5,6 @@ export const SEARCH_FROM = 12;
 
 /** A test for whether a name holds what was typed, whatever its case and accents. */
 export function nameMatcher(search: string): (named: { name: string }) => boolean {
-  const sought = asSearchable(search.trim());
-  return ({ name }) => sought === "" || asSearchable(name).includes(sought);
+  const wanted = asSearchable(search.trim());
+  return ({ name }) => wanted === "" || asSearchable(name).includes(wanted);
 }

@@ -6,15 +6,15 @@ const LARGE_TEXT_FROM = 1.3;
 const ROOMY_FROM = 360;
 const TALL_FROM = 480;
 
-/** With a phone's text set this large, what only decorates gives its room to words. */
+/** With a phone's text set this large, decoration is left out to make room for words. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
 }
 
-/** For what stands in the side pane, which has far less room than the window. */
+/** The width of the side pane, whose content has far less room than the window. */
 export const PaneWidth = createContext<number | null>(null);
 
-/** A line holds few words: on the smallest phones, in a slim pane, and in large text. */
+/** True where lines are short: on the smallest phones, in a slim pane, and in large text. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return (use(PaneWidth) ?? width) < ROOMY_FROM || fontScale >= LARGE_TEXT_FROM;

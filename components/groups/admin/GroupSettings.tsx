@@ -50,7 +50,7 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
   const [chosenId, setChosenId] = useState<string>();
   const chosen = group.members.find(({ id }) => id === chosenId);
 
-  // All of it comes before the members, whose end may be two thousand rows away.
+  // The settings come before the members, since there may be two thousand of those.
   const header = (
     <View style={styles.header}>
       <RowGroup>

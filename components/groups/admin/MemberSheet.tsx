@@ -25,7 +25,7 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   const today = useToday();
   const { switchRole, remove } = useGroupActions(group, onClose);
   const demotion = isViewer ? "Step down as admin" : "Remove admin rights";
-  const requireListAccess = (): void => {
+  const openList = (): void => {
     onClose();
     router.push(listAddress(member.id));
   };
@@ -35,7 +35,7 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
       {!isViewer && namesakeInWords(member, group.members) !== undefined && (
         <Callout
           text={`Not sure which ${member.name} this is? Look at their wishes, or ask them to change their name.`}
-          action={<ActionButton title="Open list" look="quiet" compact onPress={requireListAccess} />}
+          action={<ActionButton title="Open list" look="quiet" compact onPress={openList} />}
         />
       )}
       {isLastAdmin(group, member.id) ? (

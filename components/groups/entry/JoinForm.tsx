@@ -26,7 +26,7 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
     fieldOfFailure: { CODE_NOT_FOUND: "code", ALREADY_MEMBER: "code" },
     choices: ticks,
     record: {
-      // An invitation's form must not take up the code of another.
+      // One invitation's form must not start with the code typed for another.
       kind: `membership ${linkedCode ?? ""}`,
       identity: "code",
       nameOf: () => "Your membership",

@@ -15,7 +15,7 @@ import { useToday } from "@/hooks/ui/useToday";
 import { useGiftSummary } from "../useGiftSummary";
 import { inGivingOrder } from "./homeRows";
 
-const PORTRAIT_SIZE = 56;
+const AVATAR_SIZE = 56;
 const FACE_WIDTH = 78;
 const NAME_LINES = 2;
 
@@ -26,7 +26,7 @@ interface Choosing {
 
 const useFontScale = (): number => Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_SCALE.frame);
 
-/** The first word, then the rest. Left to wrap, a word wider than the portrait would break in the middle. */
+/** The first word, then the rest. Left to wrap, a word wider than the avatar would break in the middle. */
 function linesOf(name: string): string[] {
   const [first = "", ...rest] = name.split(" ");
   return [first, rest.join(" ")].filter(Boolean);
@@ -45,7 +45,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
       style={[styles.face, { width }]}
     >
       <View style={[styles.ring, selected && { borderColor: palette.fill }]}>
-        <PersonAvatar person={person} size={PORTRAIT_SIZE} />
+        <PersonAvatar person={person} size={AVATAR_SIZE} />
         {gifts !== null && (
           <View style={[styles.tick, { backgroundColor: palette.success, borderColor: palette.card }]}>
             <Icon name="checkmark" size={14} ink="onFill" />
@@ -74,7 +74,7 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
 export function PeopleRow({ people, ...choosing }: Choosing & { people: Recipient[] }): ReactNode {
   const upcoming = upcomingEvents(useGroupEvents().data ?? [], useToday());
   const fontScale = useFontScale();
-  const height = PORTRAIT_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
+  const height = AVATAR_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
   return (
     <View role="group" aria-label="People" style={[styles.row, { height }]}>
       <LongList

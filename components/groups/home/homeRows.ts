@@ -23,7 +23,7 @@ export function homeRows(groups: GroupOverview[], people: Recipient[], search: s
 
 /**
  * Those with an event coming first, then those who have wishes, each by name as the server sent them.
- * Claims play no part, so nobody moves away from under the finger.
+ * Claims do not affect the order, so nobody moves after a claim.
  */
 export function inGivingOrder(people: Recipient[], upcoming: UpcomingEvent[]): Recipient[] {
   const soonest = new Map(upcoming.map(({ personId }, place) => [personId, place] as const).reverse());

@@ -41,7 +41,7 @@ function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
   );
 }
 
-/** Only the namesakes themselves can make it plain whose list is whose. */
+/** Asks a member who shares a name with another to add a surname or a picture. */
 function NamesakePrompt({ members }: Pick<Group, "members">): ReactNode {
   const myId = useMe().id;
   const me = members.find(({ id }) => id === myId);

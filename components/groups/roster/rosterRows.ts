@@ -16,7 +16,7 @@ export function everyoneIn({ members }: Group): Summary[] {
   return [...new Map(people.map((person) => [person.id, person])).values()];
 }
 
-/** The viewer, then the others as they joined. A child stands once, under the first of their parents. */
+/** The viewer, then the others in joining order. A child appears once, under the first of their parents. */
 export function rosterRows({ members }: Group, viewerId: string, search: string): RosterRow[] {
   const placed = new Set<string>();
   const matches = nameMatcher(search);
