@@ -76,6 +76,14 @@ export class DevicePool {
     while (this.idle.length > MOST_IDLE) await this.idle.shift()!.context.close();
   }
 
+  /** After a failed test. Playwright describes a closing context's first tab, which must be the app's. */
+  async closeLent(): Promise<void> {
+    for (const { context, keeper } of this.lent.splice(0)) {
+      await keeper.close();
+      await context.close();
+    }
+  }
+
   private async create(kind: string, options: BrowserContextOptions): Promise<Device> {
     const context = await this.browser.newContext(options);
     const keeper = await context.newPage();

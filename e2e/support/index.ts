@@ -74,7 +74,7 @@ export const test = base.extend<JourneyFixtures, { server: ForkedServer; devices
       return page;
     });
     await awaitExpectedFailures(watch);
-    await devices.takeAllBack();
+    await (base.info().status === "passed" ? devices.takeAllBack() : devices.closeLent());
   },
 
   person: ({ server }, provide) => provide((name) => Actor.signUp(server.url, name)),
