@@ -1,10 +1,10 @@
 import type { NativeIntent } from "expo-router";
-import { noteOpenedLink } from "@/lib/session/pendingRedirect";
+import { dispatchSession } from "@/lib/session/store";
 
 /** Sees every link that opens the phone app, before the guards can turn it away. */
 const intent: Required<Pick<NativeIntent, "redirectSystemPath">> = {
   redirectSystemPath: ({ path }) => {
-    noteOpenedLink(path);
+    dispatchSession({ type: "linkOpened", link: path });
     return path;
   },
 };

@@ -6,13 +6,13 @@ import { EmptyView } from "@/components/ui/EmptyView";
 import { ScreenBody } from "@/components/ui/ScreenBody";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { useSessionState } from "@/context/session";
-import { dropDestination } from "@/lib/session/pendingRedirect";
+import { dispatchSession } from "@/lib/session/store";
 
 export default function UnknownAddressRoute(): ReactNode {
   const { status } = useSessionState();
   const goHome = (): void => {
     // Otherwise signing in would lead back here.
-    dropDestination();
+    dispatchSession({ type: "redirectRequested", path: null });
     router.dismissTo(HOME_ADDRESS[status]);
   };
   return (

@@ -5,7 +5,8 @@ import { SignInFrame } from "@/components/auth/SignInFrame";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { TextField } from "@/components/ui/TextField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { signOutHere, useChangeMe } from "@/hooks/resources/account";
+import { useChangeMe } from "@/hooks/resources/account";
+import { signOutHere } from "@/lib/session/lifecycle";
 
 export default function NamePromptRoute(): ReactNode {
   const changeMe = useChangeMe();

@@ -2,9 +2,9 @@ import type { Me } from "@shared/api";
 import { useQuery } from "@tanstack/react-query";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { activeAccount } from "@/lib/session/activeAccount";
+import { watchSession } from "@/lib/session/lifecycle";
 import { meQuery } from "@/lib/session/meQuery";
-import { keepDestination, openedLink, restoreDestination } from "@/lib/session/pendingRedirect";
-import { watchSession } from "@/lib/session/sessionLifecycle";
+import { dispatchSession, useSessionField } from "@/lib/session/store";
 import { useStoreValue } from "@/lib/utils/store";
 
 export type SessionState =
@@ -22,22 +22,19 @@ function deriveSession(signedOut: boolean, me: Me | undefined, error: Error | nu
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useStoreValue(activeAccount);
-  const link = useStoreValue(openedLink);
+  const link = useSessionField("openedLink");
   const { data, error, isFetchedAfterMount } = useQuery(meQuery(account?.userId));
   const session = deriveSession(account === null, data, error);
   const { status } = session;
   const confirmed = status === "ready" && isFetchedAfterMount && !error;
 
-  useEffect(() => {
-    void restoreDestination();
-    return watchSession();
-  }, []);
+  useEffect(() => watchSession(), []);
 
   // A link waits for sign-in, also when a stored session turns out to have ended.
   useEffect(() => {
-    const mustWait = status === "signedOut" || status === "needsName";
-    if (link && mustWait) keepDestination(link);
-    if (link && (mustWait || confirmed)) openedLink.set(null);
+    if (!link) return;
+    if (status === "signedOut" || status === "needsName") dispatchSession({ type: "linkNeedsSignIn" });
+    else if (confirmed) dispatchSession({ type: "linkShown" });
   }, [link, status, confirmed]);
 
   return <SessionScope value={session}>{children}</SessionScope>;

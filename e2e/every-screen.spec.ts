@@ -71,6 +71,8 @@ const VISITS: Record<string, Visit> = {
   "join/index": { address: () => "/join", shows: "Invite code", wayBack: "Close" },
   "join/[code]": { address: () => "/join/ABCD2345", shows: "invited", wayBack: "Close" },
   password: { address: () => "/password", shows: "New password", wayBack: "Close" },
+  email: { address: () => "/email", shows: "New email", wayBack: "Close" },
+  "confirm-email": { address: () => "/confirm-email", shows: "Six-digit code", wayBack: "Close" },
   "+not-found": { address: () => "/no-such-page", shows: "nothing here", wayBack: "Back to the start" },
   "sign-in/index": { address: () => "/sign-in", shows: "Password", as: "nobody" },
   "sign-in/link": {

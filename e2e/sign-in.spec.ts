@@ -1,4 +1,7 @@
+import type { Page } from "@playwright/test";
 import { SAMPLE_PASSWORD, expect, expectAccessible, freshEmail, test } from "./support";
+import { control } from "./support/controls";
+import { tracesIn } from "./support/traces";
 
 test("someone new signs up, gives a name, signs out and signs in again", async ({ open }) => {
   const email = freshEmail();
@@ -56,18 +59,39 @@ test("a session outlasts a reload", async ({ person, open }) => {
   await expect(page.getByText(ann.email)).toBeVisible();
 });
 
-test("a mailed link signs its owner in, after one tap", async ({ person, open, mailTo }) => {
-  const ann = await person("Ann");
-  const page = await open(null);
-  await page.getByRole("button", { name: "Email me a link" }).click();
-  await page.getByRole("textbox", { name: "Email" }).fill(ann.email);
-  await page.getByRole("button", { name: "Send the link" }).click();
+const sessionOn = (page: Page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem("gift-list.account")!).token as string);
 
-  const { link, code } = await mailTo(ann.email);
-  expect(code).toMatch(/^\d{6}$/);
-  const otherDevice = await open(null, link);
-  await otherDevice.getByRole("button", { name: "Continue", exact: true }).click();
-  await expect(otherDevice.getByText("Finish signing in")).toBeHidden();
-  await otherDevice.goto("/settings");
-  await expect(otherDevice.getByText(ann.email)).toBeVisible();
+const statusOf = async (page: Page, token: string) =>
+  (await page.request.get("/api/me", { headers: { Authorization: `Bearer ${token}` } })).status();
+
+test("a link that switches accounts ends the session that it replaces", async ({ person, open, mailTo }) => {
+  const [ann, email] = [await person("Ann"), freshEmail()];
+  await ann.call("POST", "/auth/magic-link", { email });
+  const page = await open(ann, (await mailTo(email)).link);
+  const annsSession = await sessionOn(page);
+  await control(page, "button", "Continue").click();
+  await expect(control(page, "textbox", "Your name")).toBeVisible();
+  await expect.poll(() => statusOf(page, annsSession)).toBe(401);
+});
+
+test("a sign-out that cannot reach the server keeps no token, and ends the session after a restart", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const page = await open(await person("Ann"), "/settings");
+  const token = await sessionOn(page);
+  expectFailure("network", "/auth/revoke");
+  await page.route("**/api/auth/revoke", (route) => route.abort());
+  const attempt = page.waitForEvent("requestfailed", (request) => request.url().endsWith("/revoke"));
+  await control(page, "button", "Sign out").click();
+  await attempt;
+  expect(await tracesIn(page, [token])).toEqual([]);
+  expect(await statusOf(page, token)).toBe(200);
+
+  await page.close();
+  const restarted = await page.context().newPage();
+  await restarted.goto("/");
+  await expect.poll(() => statusOf(restarted, token)).toBe(401);
 });

@@ -24,7 +24,7 @@ function apiRouter(backend: Backend, dataDir: string): Router {
       route.path,
       ...(route.needsSession ? [identify, limitAll, requireSession] : [limitAll]),
       ...(route.body ? [readJson] : []),
-      ...(route.limit ? [limitPhotos(backend)] : []),
+      ...(route.takesPhoto ? [limitPhotos(backend)] : []),
       route.takesPhoto ? withPhoto(dispatch(route, backend)) : dispatch(route, backend),
     );
   }

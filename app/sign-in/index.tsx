@@ -1,15 +1,24 @@
 import { useState, type ReactNode } from "react";
 import { EnterCodeStep, RequestLinkStep } from "@/components/auth/MailSteps";
 import { PasswordStep } from "@/components/auth/PasswordStep";
+import { dispatchSession, useSessionField } from "@/lib/session/store";
 
-type SignInStep = "password" | "mail" | "code";
+const awaitCode = (email: string | null): void => dispatchSession({ type: "codeSent", email });
 
 export default function SignInRoute(): ReactNode {
-  const [{ step, email }, setProgress] = useState({ step: "password" as SignInStep, email: "" });
-  const goTo = (next: SignInStep) => (typed: string) => setProgress({ step: next, email: typed });
+  const codeSentTo = useSessionField("codeSentTo");
+  const isSigningIn = useSessionField("account") !== null;
+  // The code step stays up while the account's data loads.
+  const [codeFor, setCodeFor] = useState(codeSentTo);
+  if (codeSentTo !== codeFor && !isSigningIn) setCodeFor(codeSentTo);
 
-  if (step === "code") return <EnterCodeStep email={email} onBack={goTo("mail")} />;
-  if (step === "mail")
-    return <RequestLinkStep email={email} onBack={goTo("password")} onSent={goTo("code")} />;
-  return <PasswordStep email={email} onUseMail={goTo("mail")} />;
+  const [{ byMail, email }, setChoice] = useState({ byMail: false, email: "" });
+  const choose = (byMail: boolean) => (typed: string) => {
+    setChoice({ byMail, email: typed });
+    awaitCode(null);
+  };
+
+  if (codeFor) return <EnterCodeStep email={codeFor} onBack={choose(true)} />;
+  if (byMail) return <RequestLinkStep email={email} onBack={choose(false)} onSent={awaitCode} />;
+  return <PasswordStep email={email} onUseMail={choose(true)} />;
 }

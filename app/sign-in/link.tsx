@@ -3,12 +3,12 @@ import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { FormEnd } from "@/components/auth/FormEnd";
 import { SignInFrame } from "@/components/auth/SignInFrame";
+import { useRedemption } from "@/components/auth/useRedemption";
 import { HOME_ADDRESS } from "@/components/shell/homeAddress";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { useSessionState } from "@/context/session";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { useRedeemSignInLink } from "@/hooks/resources/account";
 import { failedWith } from "@/lib/api/failure";
 import { openOutside } from "@/lib/device/outsideLinks";
 
@@ -21,18 +21,19 @@ export default function MailedLinkRoute(): ReactNode {
   const params = useLocalSearchParams<{ "#"?: string; token?: string }>();
   const token = params["#"] ?? params.token ?? "";
   const { status, me } = useSessionState();
-  const redeem = useRedeemSignInLink();
+  const { redeem, questionStep, isSignedIn } = useRedemption();
   const [spentToken, setSpentToken] = useState<string>();
   const form = useTypedForm({
     readers: {},
     onSubmit: () =>
-      redeem.send({ token }).catch((error: unknown) => {
+      redeem({ token }).catch((error: unknown) => {
         if (failedWith(error, "BAD_CREDENTIALS")) setSpentToken(token);
         throw error;
       }),
   });
 
-  if (form.isSaved) return <Redirect href={HOME_ADDRESS[status]} />;
+  if (isSignedIn) return <Redirect href={HOME_ADDRESS[status]} />;
+  if (questionStep) return questionStep;
 
   const otherWay = {
     title: me ? "Stay signed in as I am" : "Sign in another way",

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { TextField } from "@/components/ui/TextField";
 import type { FieldBinding } from "@/hooks/mutations/useTypedForm";
 
-export function EmailField(binding: FieldBinding): ReactNode {
+export function EmailField(props: FieldBinding & { label?: string }): ReactNode {
   return (
     <TextField
       label="Email"
@@ -11,7 +11,7 @@ export function EmailField(binding: FieldBinding): ReactNode {
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
-      {...binding}
+      {...props}
     />
   );
 }

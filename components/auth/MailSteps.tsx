@@ -3,13 +3,14 @@ import { LIMITS } from "@shared/limits";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { TextField } from "@/components/ui/TextField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { useHealth, useMailSignInLink, useRedeemSignInLink } from "@/hooks/resources/account";
-import { showToast } from "@/lib/ui/toast";
+import { useHealth, useMailSignInLink } from "@/hooks/resources/account";
+import { CodeField } from "./CodeField";
 import { EmailField } from "./EmailField";
 import { FormEnd } from "./FormEnd";
+import { ResendButton } from "./ResendButton";
 import { SignInFrame } from "./SignInFrame";
+import { useRedemption } from "./useRedemption";
 
 interface MailStepProps {
   email: string;
@@ -37,6 +38,14 @@ export function RequestLinkStep({
     initial: { email },
     onSubmit: (values) => mailLink.send(values.email).then(() => onSent(values.email)),
   });
+
+  const skipToCode = (): void => {
+    const address = readEmail(form.texts.email);
+    // Submitting shows what is wrong with the address.
+    if (address.ok) onSent(address.value);
+    else form.submit();
+  };
+
   return (
     <SignInFrame
       title="Sign in by email"
@@ -45,6 +54,7 @@ export function RequestLinkStep({
       <NoMailNote />
       <EmailField {...form.field("email")} />
       <FormEnd form={form} submitTitle="Send the link">
+        <ActionButton title="I already have a code" look="quiet" compact onPress={skipToCode} />
         <ActionButton title="Use a password" look="quiet" compact onPress={() => onBack(form.texts.email)} />
       </FormEnd>
     </SignInFrame>
@@ -52,35 +62,22 @@ export function RequestLinkStep({
 }
 
 export function EnterCodeStep({ email, onBack }: MailStepProps): ReactNode {
-  const mailLink = useMailSignInLink();
-  const redeem = useRedeemSignInLink();
+  const { redeem, questionStep } = useRedemption();
   const form = useTypedForm({
     readers: { code: readSignInCode },
     fieldOfFailure: { BAD_CREDENTIALS: "code" },
-    onSubmit: ({ code }) => redeem.send({ email, code }),
+    onSubmit: ({ code }) => redeem({ email, code }),
   });
+  if (questionStep) return questionStep;
   return (
     <SignInFrame
       title="Check your email"
       message={`Open the link sent to ${email}, or type its code here. Both work for ${LIMITS.signInLinkMinutes} minutes.`}
     >
       <NoMailNote />
-      <TextField
-        label="Six-digit code"
-        icon="key-outline"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        {...form.field("code")}
-      />
+      <CodeField {...form.field("code")} />
       <FormEnd form={form} submitTitle="Continue">
-        <ActionButton
-          title="Send it again"
-          look="quiet"
-          compact
-          busy={mailLink.isPending}
-          onPress={() => mailLink.attempt(email, () => showToast("A new link and code are on their way."))}
-        />
+        <ResendButton email={email} />
         <ActionButton title="Use another address" look="quiet" compact onPress={() => onBack(email)} />
       </FormEnd>
     </SignInFrame>

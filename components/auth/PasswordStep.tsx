@@ -6,8 +6,7 @@ import { Callout } from "@/components/ui/Callout";
 import { PasswordField } from "@/components/ui/PasswordField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useSignIn, useSignUp } from "@/hooks/resources/account";
-import { destination } from "@/lib/session/pendingRedirect";
-import { useStoreValue } from "@/lib/utils/store";
+import { useSessionField } from "@/lib/session/store";
 import { EmailField } from "./EmailField";
 import { FormEnd } from "./FormEnd";
 import { SignInFrame } from "./SignInFrame";
@@ -18,7 +17,7 @@ interface PasswordStepProps {
 }
 
 export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode {
-  const invited = useStoreValue(destination)?.startsWith("/join/") ?? false;
+  const invited = useSessionField("pendingRedirect")?.startsWith("/join/") ?? false;
   const [choseSignUp, setChoseSignUp] = useState<boolean>();
   const isNew = choseSignUp ?? invited;
   const signIn = useSignIn();

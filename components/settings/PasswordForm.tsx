@@ -1,5 +1,4 @@
-import { readNewPassword, readPassword } from "@shared/input/account";
-import { accept, type Reader } from "@shared/input/reading";
+import { readNewPassword } from "@shared/input/account";
 import { LIMITS } from "@shared/limits";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
@@ -11,11 +10,7 @@ import { useMe } from "@/context/session";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useChangePassword } from "@/hooks/resources/account";
 import { leaveScreen } from "@/lib/ui/navigation";
-import { showToast } from "@/lib/ui/toast";
-
-/** Only the server knows whether it is needed: just after a sign-in by mail it is not. */
-const readCurrentPassword: Reader<string | undefined> = (typed) =>
-  typed ? readPassword(typed) : accept(undefined);
+import { CurrentPasswordField, readCurrentPassword } from "./CurrentPasswordField";
 
 export function PasswordForm(): ReactNode {
   const { offer } = useLocalSearchParams<{ offer?: string }>();
@@ -25,15 +20,18 @@ export function PasswordForm(): ReactNode {
   const form = useTypedForm({
     readers: { currentPassword: readCurrentPassword, password: readNewPassword },
     fieldOfFailure: hadPassword ? { BAD_CREDENTIALS: "currentPassword" } : {},
-    onSubmit: async (change) => {
-      await changePassword.send(change);
-      showToast("Password saved");
-      leaveScreen("/settings");
-    },
+    onSubmit: changePassword.send,
+    message: "Password saved",
+    onDone: () => leaveScreen("/settings"),
   });
+  // The mail stands in for the current password, unless the offer has waited too long.
+  const [asksCurrent, setAsksCurrent] = useState(hadPassword && !offer);
+  if (!asksCurrent && form.field("currentPassword").error) setAsksCurrent(true);
+
+  const changeTitle = offer ? "Forgot your password?" : "Change password";
   return (
     <FormScreen
-      title={hadPassword ? "Change password" : "Set a password"}
+      title={hadPassword ? changeTitle : "Set a password"}
       backTo="/settings"
       form={form}
       submitTitle="Save password"
@@ -41,16 +39,10 @@ export function PasswordForm(): ReactNode {
     >
       <AppText ink="muted">
         {hadPassword
-          ? "Your other devices will be signed out."
+          ? "A new password signs your other devices out."
           : "With a password you can sign in without waiting for an email."}
       </AppText>
-      {hadPassword && (
-        <PasswordField
-          label="Current password"
-          hint="Forgot it? Sign out, choose “Email me a link”, then leave this empty."
-          {...form.field("currentPassword")}
-        />
-      )}
+      {asksCurrent && <CurrentPasswordField {...form.field("currentPassword")} />}
       <PasswordField
         label="New password"
         isNew

@@ -5,7 +5,8 @@ import { LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TabScreen } from "@/components/ui/Screens";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useMe } from "@/context/session";
-import { signOutHere, useChangeSettings } from "@/hooks/resources/account";
+import { useCanConfirmEmail, useChangeSettings } from "@/hooks/resources/account";
+import { signOutHere } from "@/lib/session/lifecycle";
 import { BackgroundSwatches } from "./BackgroundSwatches";
 import { DeleteAccountRow } from "./DeleteAccountRow";
 import { ProfilePanel } from "./ProfilePanel";
@@ -13,6 +14,7 @@ import { ProfilePanel } from "./ProfilePanel";
 export function SettingsScreen(): ReactNode {
   const me = useMe();
   const { attempt: change } = useChangeSettings();
+  const canConfirmEmail = useCanConfirmEmail(me);
   return (
     <TabScreen title="Settings">
       <ProfilePanel />
@@ -58,6 +60,20 @@ export function SettingsScreen(): ReactNode {
 
       <SectionHeading title="Account" />
       <RowGroup>
+        {canConfirmEmail && (
+          <LinkRow
+            icon="mail-open-outline"
+            title="Confirm email"
+            detail="So that it can get you back in"
+            onPress={() => router.push("/confirm-email")}
+          />
+        )}
+        <LinkRow
+          icon="mail-outline"
+          title="Change email"
+          detail={me.needsEmail ? "This address is someone else's" : undefined}
+          onPress={() => router.push("/email")}
+        />
         <LinkRow
           icon="key-outline"
           title={me.hasPassword ? "Change password" : "Set a password"}

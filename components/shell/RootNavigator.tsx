@@ -13,7 +13,17 @@ import { useAppFonts } from "./useAppFonts";
 
 const BackgroundSync = signedInScreen("BackgroundSync", { unseen: true });
 
-const FORMS = ["new-group", "join/index", "join/[code]", "wish", "event", "child", "password"];
+const FORMS = [
+  "new-group",
+  "join/index",
+  "join/[code]",
+  "wish",
+  "event",
+  "child",
+  "password",
+  "email",
+  "confirm-email",
+];
 
 /** Which screens exist follows from the session alone, so no screen redirects to another. */
 export function RootNavigator(): ReactNode {

@@ -2,8 +2,8 @@ import { type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { LoadFailure } from "@/components/ui/LoadFailure";
 import { Spinner } from "@/components/ui/Spinner";
-import { signOutHere } from "@/hooks/resources/account";
 import { refetchChanged } from "@/lib/api/queryCache";
+import { signOutHere } from "@/lib/session/lifecycle";
 import { BareScreen } from "./BareScreen";
 
 /** Shown while there is a session and nothing is known yet about its owner. */

@@ -15,6 +15,8 @@ export { WishListScreen } from "@/components/lists/WishListScreen";
 export { MyListScreen } from "@/components/lists/MyListScreen";
 export { ReceivedScreen } from "@/components/lists/ReceivedScreen";
 export { NoticesScreen } from "@/components/notices/NoticesScreen";
+export { ConfirmEmailForm } from "@/components/settings/ConfirmEmailForm";
+export { EmailForm } from "@/components/settings/EmailForm";
 export { PasswordForm } from "@/components/settings/PasswordForm";
 export { SettingsScreen } from "@/components/settings/SettingsScreen";
 export { BackgroundSync } from "@/components/shell/BackgroundSync";

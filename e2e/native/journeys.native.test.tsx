@@ -190,7 +190,8 @@ describe("sessions", () => {
     await ann.call("POST", "/auth/magic-link", { email: ann.email });
     await launch(null, `/sign-in/link?token=${await mailedToken(ann.email)}`);
     await press("Continue");
-    expect(await heading("Set a password")).toBeOnTheScreen();
+    await press("Yes, it's mine");
+    expect(await heading("Forgot your password?")).toBeOnTheScreen();
   });
 
   test("signing out leaves nothing in the keychain, storage, image cache or notifications", async () => {

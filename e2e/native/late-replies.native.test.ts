@@ -1,6 +1,6 @@
 // What becomes of a request that is under way when the session on the device changes.
 import { callApi } from "@/lib/api/client";
-import { beginSession } from "@/lib/session/sessionLifecycle";
+import { beginSession } from "@/lib/session/lifecycle";
 import { expect, person, test, type Actor } from "./support";
 import { detour } from "./support/network";
 

@@ -61,6 +61,8 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     "join/index": ["/join", "Kit"],
     "join/[code]": ["/join/ABCD2345", "Kit"],
     password: ["/password", "Save password"],
+    email: ["/email", "Save email"],
+    "confirm-email": ["/confirm-email", "Send it again"],
     "sign-in/link": ["/sign-in/link?token=unknown", "Finish signing in"],
     "+not-found": ["/nowhere", "There's nothing here"],
   };

@@ -1,25 +1,40 @@
 import {
   CHANGES,
   type Credentials,
+  type EmailChange,
   type Health,
   type LinkProof,
   type Me,
   type MeChanges,
   type PasswordChange,
+  type RedeemedLink,
   type SignedIn,
 } from "@shared/api";
+import { readInviteCode } from "@shared/input/invite";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
+import { beginSession, deleteOwnAccount } from "@/lib/session/lifecycle";
 import { meQuery, storeMe } from "@/lib/session/meQuery";
-import { forgetArrival, passwordOffer } from "@/lib/session/pendingRedirect";
-import { beginSession, endSession, endSessionBy } from "@/lib/session/sessionLifecycle";
+import { sessionStore } from "@/lib/session/store";
+import { showToast } from "@/lib/ui/toast";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import { useUndoChain } from "../mutations/useUndoChain";
 
-export function useHealth(): UseQueryResult<Health> {
-  return useQuery({ queryKey: ["health"], queryFn: ({ signal }) => callApi("GET /health", { signal }) });
+export function useHealth(enabled = true): UseQueryResult<Health> {
+  return useQuery({
+    queryKey: ["health"],
+    queryFn: ({ signal }) => callApi("GET /health", { signal }),
+    enabled,
+  });
+}
+
+/** Nobody is asked to confirm an address on a server that sends no mail. */
+export function useCanConfirmEmail({ emailProven, needsEmail }: Me): boolean {
+  const isUnconfirmed = !emailProven && !needsEmail;
+  const sendsMail = useHealth(isUnconfirmed).data?.mail ?? false;
+  return isUnconfirmed && sendsMail;
 }
 
 export function useSignUp(): ApiMutation<Credentials, SignedIn> {
@@ -37,31 +52,41 @@ export function useSignIn(): ApiMutation<Credentials, SignedIn> {
   });
 }
 
+/** The invitation that is waiting for a sign-in goes with the mail, whose link may open in another browser. */
+function waitingInviteCode(): string | undefined {
+  const path = sessionStore.get().pendingRedirect;
+  const code = path?.startsWith("/join/") ? readInviteCode(path) : undefined;
+  return code?.ok ? code.value : undefined;
+}
+
 export function useMailSignInLink(): ApiMutation<string> {
   return useApiMutation({
-    request: (email: string) => callApi("POST /auth/magic-link", { body: { email } }),
+    request: (email: string) =>
+      callApi("POST /auth/magic-link", { body: { email, inviteCode: waitingInviteCode() } }),
   });
 }
 
-export function useRedeemSignInLink(): ApiMutation<LinkProof, SignedIn> {
+export function useRedeemSignInLink(): ApiMutation<LinkProof, RedeemedLink> {
   return useApiMutation({
-    request: (proof: LinkProof) => callApi("POST /auth/magic-link/redeem", { body: proof }),
-    onDone: async (signedIn) => {
-      await beginSession(signedIn);
-      passwordOffer.set(!signedIn.user.hasPassword);
+    request: (proof: LinkProof, key) =>
+      callApi("POST /auth/magic-link/redeem", { body: proof, idempotencyKey: key }),
+    onDone: async (redeemed) => {
+      await beginSession(redeemed);
+      if (!redeemed.offerPassword) showToast("Email confirmed");
     },
   });
 }
 
-/** The device forgets the account at once. The server is told if it can be reached. */
-export function signOutHere(): Promise<void> {
-  if (activeAccount.get()) callApi("POST /auth/sign-out").catch(() => undefined);
-  forgetArrival();
-  return endSession();
+export function useChangeEmail(): ApiMutation<EmailChange, Me> {
+  return useApiMutation({
+    request: (change: EmailChange) => callApi("PUT /me/email", { body: change }),
+    onDone: storeMe,
+    changes: CHANGES.me,
+  });
 }
 
 export function useDeleteAccount(): ApiMutation<void> {
-  return useApiMutation({ request: () => endSessionBy(callApi("DELETE /me").then(forgetArrival)) });
+  return useApiMutation({ request: deleteOwnAccount });
 }
 
 export function useChangeMe(): ApiMutation<MeChanges, Me> {

@@ -7,8 +7,8 @@ import { announce } from "@/lib/push/announce";
 import { remindOf } from "@/lib/push/remind";
 import { pushService } from "@/lib/push/service";
 import { activeAccount } from "@/lib/session/activeAccount";
-import { destination } from "@/lib/session/pendingRedirect";
 import { usePreferences } from "@/lib/session/preferences";
+import { dispatchSession } from "@/lib/session/store";
 import { useStoreValue } from "@/lib/utils/store";
 import { useGroupEvents } from "../resources/events";
 import { useGroups } from "../resources/groups";
@@ -62,5 +62,8 @@ export function useNotifications(): void {
   useFirstPrompt();
   useReminders();
   useAnnouncements();
-  useEffect(() => pushService.onMessage(({ path }) => destination.set(path)), []);
+  useEffect(
+    () => pushService.onMessage(({ path }) => dispatchSession({ type: "redirectRequested", path })),
+    [],
+  );
 }

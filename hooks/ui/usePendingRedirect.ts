@@ -1,22 +1,23 @@
 import { router, type Href } from "expo-router";
 import { useEffect } from "react";
-import { destination, dropDestination, passwordOffer } from "@/lib/session/pendingRedirect";
+import { useMe } from "@/context/session";
+import { dispatchSession, useSessionField } from "@/lib/session/store";
 import { showToast } from "@/lib/ui/toast";
-import { useStoreValue } from "@/lib/utils/store";
 
 const offerPassword = (): void => router.push({ pathname: "/password", params: { offer: "1" } });
 
-/** Once signed in and named, opens the link that was waiting, and offers a password to whoever has none. */
+/** Once signed in and named, opens the link that was waiting, and offers a password after a sign-in by mail. */
 export function usePendingRedirect(): void {
-  const path = useStoreValue(destination);
-  const offering = useStoreValue(passwordOffer);
+  const path = useSessionField("pendingRedirect");
+  const offering = useSessionField("passwordOffer");
+  const { hasPassword } = useMe();
 
   useEffect(() => {
     if (!path && !offering) return;
-    dropDestination();
-    passwordOffer.set(false);
+    dispatchSession({ type: "arrived" });
     if (!path) return offerPassword();
     router.navigate(path as Href);
-    if (offering) showToast("You have no password yet.", { label: "Set one", onPress: offerPassword });
-  }, [path, offering]);
+    const message = hasPassword ? "Forgot your password?" : "You have no password yet.";
+    if (offering) showToast(message, { label: "Set one", onPress: offerPassword });
+  }, [path, offering, hasPassword]);
 }

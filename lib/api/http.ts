@@ -1,7 +1,8 @@
 import type { ErrorReply } from "@shared/api";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
-import { activeAccount, bearerHeader, refusedToken } from "../session/activeAccount";
+import { activeAccount, bearerHeader } from "../session/activeAccount";
+import { dispatchSession } from "../session/store";
 import { failedWith, localFailure, RequestFailure } from "./failure";
 import { exchange } from "./transport";
 
@@ -28,7 +29,7 @@ export async function callServer(config: AxiosRequestConfig): Promise<unknown> {
     if (sender && failedWith(error, "UNAUTHENTICATED")) {
       // The same person has signed in afresh meanwhile, and a screen is waiting.
       if (config.method === "GET" && sender.token !== current?.token) return callServer(config);
-      refusedToken.set(sender.token);
+      dispatchSession({ type: "tokenRefused", token: sender.token });
     }
     throw error;
   }

@@ -4,7 +4,7 @@ import { callApi } from "../api/client";
 import { failedWith } from "../api/failure";
 import { reportError } from "../device/crashReports";
 import { activeAccount } from "../session/activeAccount";
-import { endRefusedSession, followStoredAccount } from "../session/sessionLifecycle";
+import { followStoredAccount } from "../session/lifecycle";
 import { announce } from "./announce";
 import { remindOf } from "./remind";
 import { pushService, REFRESH_TASK } from "./service";
@@ -24,7 +24,7 @@ defineTask(REFRESH_TASK, async () => {
     await refresh();
     return BackgroundTaskResult.Success;
   } catch (error) {
-    if (failedWith(error, "UNAUTHENTICATED")) await endRefusedSession();
+    if (failedWith(error, "UNAUTHENTICATED")) await followStoredAccount();
     reportError(error);
     return BackgroundTaskResult.Failed;
   }

@@ -1,14 +1,7 @@
-import { createStore } from "../utils/store";
+import { activeAccountOf } from "./reducer";
+import { sessionView } from "./store";
 
-export interface Account {
-  userId: string;
-  token: string;
-}
-
-/** Who is signed in on this device: undefined until storage has been read, null for nobody. */
-export const activeAccount = createStore<Account | null | undefined>(undefined);
-
-/** The last token that the server answered with `UNAUTHENTICATED`. */
-export const refusedToken = createStore<string | null>(null);
+/** Who the screens and requests act for: undefined during start-up, null for nobody. */
+export const activeAccount = sessionView(activeAccountOf);
 
 export const bearerHeader = (token: string): Record<string, string> => ({ Authorization: `Bearer ${token}` });

@@ -11,6 +11,8 @@ export interface Preferences {
   askedToNotify?: boolean;
   /** The `createdAt` of the newest notice that this device has dealt with. */
   announcedUntil?: string;
+  /** The address whose reminder to confirm it was dismissed. */
+  emailReminderDismissedFor?: string;
   deviceToken?: string;
 }
 

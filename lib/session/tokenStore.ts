@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
-import type { Account } from "./activeAccount";
+import type { Account } from "./reducer";
 
 const TOKEN_KEY = "gift-list.token";
 // The iOS keychain outlives a reinstall and AsyncStorage does not, so a token counts only beside its user id.

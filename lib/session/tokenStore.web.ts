@@ -1,4 +1,4 @@
-import type { Account } from "./activeAccount";
+import type { Account } from "./reducer";
 
 const ACCOUNT_KEY = "gift-list.account";
 

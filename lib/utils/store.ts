@@ -23,6 +23,6 @@ export function createStore<T>(initial: T): Store<T> {
   };
 }
 
-export function useStoreValue<T>(store: Store<T>): T {
+export function useStoreValue<T>(store: Omit<Store<T>, "set">): T {
   return useSyncExternalStore(store.watch, store.get);
 }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { test } from "node:test";
 import { freshEmail } from "@/scripts/lib/actor";
@@ -57,6 +58,19 @@ test("two devices stay signed in, and signing out ends one with its socket", asy
   await assert.rejects(server.listen({ id: ann.id, ...tablet }), /UNAUTHENTICATED/);
   await ok(ann, "PATCH /me", { christmasMode: true });
   assert.deepEqual(await phoneLive.heard(), [["me"]]);
+});
+
+test("a token's digest ends its session with its socket, and signs nobody in", async () => {
+  const [ann] = await server.people("Ann");
+  const tablet = device(await ann.newSession());
+  const closed = once((await server.listen({ id: ann.id, ...tablet })).socket, "disconnect");
+  const tokenHash = createHash("sha256").update(tablet.token).digest("hex");
+  await refused("UNAUTHENTICATED", device({ token: tokenHash }), "GET /me");
+  await ok(server, "POST /auth/revoke", { tokenHash });
+  await closed;
+  await ok(server, "POST /auth/revoke", { tokenHash });
+  await refused("UNAUTHENTICATED", tablet, "GET /me");
+  await ok(ann, "GET /me");
 });
 
 test("changing the password needs the current one, and ends the other sessions", async () => {

@@ -26,8 +26,6 @@ export const limitRequests = (scale: number): RequestHandler =>
       next(new TooManyRequests((request as AugmentedRequest).rateLimit?.resetTime ?? new Date())),
   });
 
-export type GuessLimit = "photos";
-
 /** Comes before the upload is read. */
 export const limitPhotos =
   (backend: Backend): RequestHandler =>

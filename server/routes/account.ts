@@ -4,7 +4,7 @@ import { checkHealth } from "../services/health";
 import { setPassword, signInWithPassword, signUpWithPassword } from "../services/passwords";
 import { setAvatar } from "../services/photos";
 import { editMe, readMe } from "../services/profile";
-import { endOwnSession, renewSession } from "../services/sessions";
+import { endOwnSession, renewSession, revokeSession } from "../services/sessions";
 import { redeemSignInLink } from "../services/sign-in-links";
 import { mailSignInLink } from "../services/sign-in-mail";
 import { openRoute, route, WithStatus } from "./route";
@@ -17,6 +17,7 @@ import {
   meReply,
   passwordBody,
   redeemedLinkReply,
+  revokeBody,
   signInBody,
   signUpBody,
   signedInReply,
@@ -56,6 +57,14 @@ export const accountRoutes = [
     (visitor, { body }) => redeemSignInLink(visitor, body),
   ),
   route("POST /auth/sign-out", { summary: "End this device's session" }, endOwnSession),
+  openRoute(
+    "POST /auth/revoke",
+    {
+      summary: "End a session by its token's digest, so that a device need not keep the token",
+      body: revokeBody,
+    },
+    (visitor, { body }) => revokeSession(visitor, body.tokenHash),
+  ),
 
   route("GET /me", { summary: "Read my account, and renew this session", reply: meReply }, async (caller) => {
     // Reading must go on working while the disk is full.
@@ -84,7 +93,7 @@ export const accountRoutes = [
   ),
   route(
     "PUT /me/avatar",
-    { summary: "Set my avatar", takesPhoto: true, limit: "photos", reply: meReply },
+    { summary: "Set my avatar", takesPhoto: true, reply: meReply },
     (caller, { photo }) => setAvatar(caller, photo),
   ),
   route("DELETE /me/avatar", { summary: "Remove my avatar", reply: meReply }, (caller) =>

@@ -22,7 +22,7 @@ export const itemRoutes = [
   ),
   route(
     "PUT /items/:id/photo",
-    { summary: "Set an item's photo", takesPhoto: true, limit: "photos", reply: wishReply },
+    { summary: "Set an item's photo", takesPhoto: true, reply: wishReply },
     (caller, { params, photo }) => setItemPhoto(caller, params.id, photo),
   ),
   route(

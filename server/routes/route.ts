@@ -1,6 +1,5 @@
 import type { z } from "zod";
 import type { Caller, Visitor } from "../backend";
-import type { GuessLimit } from "../middleware/request-limits";
 
 type ParamsOf<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamsOf<Rest>
@@ -29,8 +28,6 @@ interface Description<Body, Query, Reply, SentBody = unknown, SentQuery = unknow
   givesPhoto?: true;
   /** Default: 200, or 204 without a reply. */
   status?: 201;
-  /** What is counted, besides the requests themselves. */
-  limit?: GuessLimit;
 }
 
 interface RouteInput<Params extends string, Body, Query> {

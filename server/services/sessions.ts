@@ -72,3 +72,12 @@ export async function endOwnSession({ db, live, sessionId }: Caller): Promise<vo
   await db.delete(sessions).where(eq(sessions.id, sessionId));
   live.closeSessions([sessionId]);
 }
+
+/** Answers alike whether or not there was such a session. */
+export async function revokeSession({ db, live }: Visitor, tokenHash: string): Promise<void> {
+  const ended = await db
+    .delete(sessions)
+    .where(eq(sessions.tokenHash, tokenHash))
+    .returning({ id: sessions.id });
+  if (ended.length > 0) live.closeSessions(ended.map(({ id }) => id));
+}

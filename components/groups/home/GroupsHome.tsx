@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ListPane } from "@/components/lists/ListPane";
 import { NoticeBell } from "@/components/notices/NoticeBell";
+import { EmailReminder } from "@/components/settings/EmailReminder";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { PlusButton } from "@/components/ui/IconButton";
@@ -55,6 +56,7 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
             </>
           }
         />
+        <EmailReminder />
         <ScreenBody scroll={!hasGroups}>
           <Loaded query={query}>
             {(groups) =>

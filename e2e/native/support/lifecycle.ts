@@ -3,9 +3,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { cleanup } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
-import { activeAccount } from "@/lib/session/activeAccount";
-import { forgetArrival } from "@/lib/session/pendingRedirect";
-import { endSession } from "@/lib/session/sessionLifecycle";
+import { followStoredAccount } from "@/lib/session/lifecycle";
+import { INITIAL_SESSION } from "@/lib/session/reducer";
+import { sessionStore } from "@/lib/session/store";
+import { eraseAccount } from "@/lib/session/tokenStore";
 import { registeredTasks } from "./backgroundTasks";
 import { keychain } from "./keychain";
 import { centre } from "./notifications";
@@ -19,10 +20,12 @@ export function moveAppTo(state: AppStateStatus): void {
 /** Leaves the app as it is before its first start. Loading its modules afresh would take many seconds. */
 export async function wipeApp(): Promise<void> {
   cleanup();
-  await endSession();
+  // Not a sign-out, which would end the session on the server too. The first call waits for work under way.
+  await followStoredAccount();
+  await eraseAccount();
+  await followStoredAccount();
   await AsyncStorage.clear();
-  activeAccount.set(undefined);
-  forgetArrival();
+  sessionStore.set(INITIAL_SESSION);
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);
   jest.mocked(AppState.addEventListener).mockClear();

@@ -51,6 +51,9 @@ export const passwordBody = request.body<api.PasswordChange>({
   currentPassword,
 });
 export const emailBody = request.body<api.EmailChange>({ email: newEmail, currentPassword });
+export const revokeBody = request.fields({
+  tokenHash: z.hash("sha256", { error: "Must be the token's SHA-256, in hex." }).toLowerCase(),
+});
 export const meBody = request.partialBody<api.MeChanges>({
   displayName: request.personName,
   background: request.oneOf(api.BACKGROUNDS),

@@ -121,6 +121,7 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
 
   // Open to all, and a session is no shortcut
   ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "GET /health"],
+  ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "POST /auth/revoke", { tokenHash: "0".repeat(64) }],
   ["409 409 409 409 409 409 409 409 409", "POST /auth/sign-up", { email: "@owner.email", password: PASSWORD }],
   ["401 401 401 401 401 401 401 401 401", "POST /auth/sign-in", { email: "@owner.email", password: PASSWORD }],
   ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "POST /auth/magic-link", { email: "@owner.email" }],

@@ -1,0 +1,39 @@
+/** What this device holds about an account, apart from its token. */
+import { Image } from "expo-image";
+import { appQueryClient } from "../api/queryCache";
+import { keepCacheIn } from "../api/storedCache";
+import { pushService } from "../push/service";
+import { answerQuestion } from "../ui/confirmation";
+import { clearToasts } from "../ui/toast";
+import { closeAccountStorage, eraseAccountStorage, openAccountStorage } from "./accountStorage";
+import { forgetPreferences, restorePreferences } from "./preferences";
+
+let loaded: { userId: string; stopStoringCache: () => void } | undefined;
+
+export async function forgetDeviceData(): Promise<void> {
+  loaded?.stopStoringCache();
+  loaded = undefined;
+  closeAccountStorage();
+  appQueryClient.clear();
+  forgetPreferences();
+  clearToasts();
+  answerQuestion(false);
+  // Whatever else keeps something of an account on the device belongs in this list.
+  await Promise.allSettled([
+    eraseAccountStorage(),
+    pushService.forget(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}
+
+/** Erases everyone else's first. */
+export async function loadDeviceData(userId: string): Promise<void> {
+  if (loaded?.userId === userId) return;
+  if (loaded) await forgetDeviceData();
+  // A sign-out that was cut short may have left something behind.
+  await eraseAccountStorage(userId);
+  const storage = openAccountStorage(userId);
+  const [stopStoringCache] = await Promise.all([keepCacheIn(storage), restorePreferences(storage)]);
+  loaded = { userId, stopStoringCache };
+}

@@ -1,0 +1,84 @@
+/** Carries out what the reducer decides. Only this file touches the stored token and the account's data. */
+import type { Me, RedeemedLink, SignedIn } from "@shared/api";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import pLimit from "p-limit";
+import { callApi } from "../api/client";
+import { showToast } from "../ui/toast";
+import { forgetDeviceData, loadDeviceData } from "./deviceData";
+import { storeMe } from "./meQuery";
+import type { Account, SessionEffects, SessionEvent } from "./reducer";
+import { queueRevocation, sendRevocations } from "./revocations";
+import { restoreSignInProgress, storeSignInProgress } from "./signInProgress";
+import { dispatchSession, sessionStore, sessionView } from "./store";
+import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./tokenStore";
+
+/** Storage is read and written one turn at a time, so one person's erasure never meets the next one's data. */
+const inTurn = pLimit(1);
+
+async function storeEffects(account: Account | null, effects: SessionEffects): Promise<void> {
+  // A full disk must not stand in the way of a sign-out.
+  await Promise.allSettled(effects.revokeTokens.map(queueRevocation));
+  if (effects.storeAccount) await (account ? saveAccount(account) : eraseAccount());
+}
+
+/** Brings the device in line with the state as it is by now. `me` saves a request after a sign-in. */
+async function syncDevice(me?: Me): Promise<void> {
+  const { account, effects } = sessionStore.get();
+  dispatchSession({ type: "effectsTaken" });
+  await Promise.all([
+    storeEffects(account, effects),
+    account ? loadDeviceData(account.userId) : forgetDeviceData(),
+  ]);
+  if (me && me.id === account?.userId) storeMe(me);
+  if (account) dispatchSession({ type: "accountLoaded", userId: account.userId });
+  if (effects.explainSignOut) showToast("You've been signed out. Sign in again to carry on.");
+  void sendRevocations();
+}
+
+function changeSession(event: SessionEvent, me?: Me): Promise<void> {
+  dispatchSession(event);
+  return inTurn(() => syncDevice(me));
+}
+
+/** Takes up the stored account, and acts on a refusal of it. */
+export const followStoredAccount = (): Promise<void> =>
+  inTurn(async () => {
+    // A keystore that cannot be read means signing in again.
+    dispatchSession({ type: "storageRead", account: await loadAccount().catch(() => null) });
+    await syncDevice();
+  });
+
+export const beginSession = ({ token, user, ...link }: SignedIn | RedeemedLink): Promise<void> =>
+  changeSession({ type: "signedIn", account: { userId: user.id, token }, ...link }, user);
+
+/** Forgets the account at once, in every open tab. The server is told as soon as it can be reached. */
+export const signOutHere = (): Promise<void> => changeSession({ type: "signedOut" });
+
+export async function deleteOwnAccount(): Promise<void> {
+  const userId = sessionStore.get().account?.userId;
+  if (!userId) return;
+  dispatchSession({ type: "deletionStarted", userId });
+  try {
+    await callApi("DELETE /me");
+  } catch (error) {
+    dispatchSession({ type: "deletionFailed", userId });
+    throw error;
+  }
+  await changeSession({ type: "deletionFinished", userId });
+}
+
+const refusalIsDue = sessionView(({ isRefused, isDeleting }) => isRefused && !isDeleting);
+
+/** Restores the stored session, and then follows other tabs, the server's refusals and the connection. */
+export function watchSession(): () => void {
+  const stops = [
+    storeSignInProgress(),
+    watchStoredAccount(() => void followStoredAccount()),
+    refusalIsDue.watch(() => void (refusalIsDue.get() && followStoredAccount())),
+    onlineManager.subscribe((isOnline) => void (isOnline && sendRevocations())),
+    focusManager.subscribe((isInFront) => void (isInFront && sendRevocations())),
+  ];
+  void inTurn(restoreSignInProgress);
+  void followStoredAccount();
+  return () => stops.forEach((stop) => stop());
+}

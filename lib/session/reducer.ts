@@ -1,0 +1,172 @@
+/** All that the app knows about its session, and every way in which that changes. Pure: no storage, no network. */
+import type { RedeemedLink } from "@shared/api";
+import { invitePath } from "@shared/input/invite";
+
+export interface Account {
+  userId: string;
+  token: string;
+}
+
+/** What a change leaves for `lifecycle.ts` to do. */
+export interface SessionEffects {
+  /** `account` is newer than what is stored. */
+  storeAccount: boolean;
+  /** Sessions that this device has left, and the server still honours. */
+  revokeTokens: string[];
+  /** The server ended the session, and the person should hear so. */
+  explainSignOut: boolean;
+}
+
+export interface SessionModel {
+  /** Who is signed in. Screens and requests go by `activeAccountOf`. */
+  account: Account | null;
+  /** Whose data the device holds ready: undefined until start-up is over, null for nobody's. */
+  loadedUserId: string | null | undefined;
+  /** The server answered the account's token with `UNAUTHENTICATED`. */
+  isRefused: boolean;
+  isDeleting: boolean;
+  /** The path that opened the app, until it is known whether its screen could be shown. */
+  openedLink: string | null;
+  /** Where to go once signed in and named. */
+  pendingRedirect: string | null;
+  passwordOffer: boolean;
+  /** The address that a sign-in code is on its way to. */
+  codeSentTo: string | null;
+  effects: SessionEffects;
+}
+
+export type SignInProgress = Pick<SessionModel, "pendingRedirect" | "codeSentTo">;
+
+export type SessionEvent =
+  | ({ type: "signedIn"; account: Account } & Partial<Pick<RedeemedLink, "inviteCode" | "offerPassword">>)
+  | { type: "signedOut" }
+  /** At start-up, after another tab has written, and before acting on a refusal. */
+  | { type: "storageRead"; account: Account | null }
+  | { type: "accountLoaded"; userId: string }
+  | { type: "tokenRefused"; token: string }
+  | { type: "deletionStarted" | "deletionFailed" | "deletionFinished"; userId: string }
+  | { type: "effectsTaken" }
+  | { type: "linkOpened"; link: string | null }
+  | { type: "linkShown" | "linkNeedsSignIn" }
+  | { type: "redirectRequested"; path: string | null }
+  | { type: "arrived" }
+  | { type: "codeSent"; email: string | null }
+  | ({ type: "progressRestored" } & Partial<SignInProgress>);
+
+const NO_EFFECTS: SessionEffects = { storeAccount: false, revokeTokens: [], explainSignOut: false };
+
+export const INITIAL_SESSION: SessionModel = {
+  account: null,
+  loadedUserId: undefined,
+  isRefused: false,
+  isDeleting: false,
+  openedLink: null,
+  pendingRedirect: null,
+  passwordOffer: false,
+  codeSentTo: null,
+  effects: NO_EFFECTS,
+};
+
+/** Undefined during start-up. Null also between two people, while the first one's data is being erased. */
+export function activeAccountOf({ account, loadedUserId }: SessionModel): Account | null | undefined {
+  if (loadedUserId === undefined) return undefined;
+  return account?.userId === loadedUserId ? account : null;
+}
+
+const NOT_WORTH_RETURNING_TO = /^\/(?:$|\?|sign-in|welcome|expo-development-client)/;
+
+/** The in-app path of `https://host/join/X`, `giftlist://join/X` or Expo Go's form. */
+function pathOfLink(link: string | null): string | null {
+  if (!link) return null;
+  const path = link.replace(/^(?:https?:\/\/[^/]*|exps?:\/\/[^/]*\/--|[\w+.-]+:)?[/\\]*/, "/");
+  return NOT_WORTH_RETURNING_TO.test(path) ? null : path;
+}
+
+/** A new token for the same person keeps their data. */
+function withAccount(state: SessionModel, account: Account | null): SessionModel {
+  if (account && account.token === state.account?.token) return state;
+  if (account && account.userId === state.account?.userId) return { ...state, account, isRefused: false };
+  const isStartingUp = account !== null && state.loadedUserId === undefined;
+  return {
+    ...state,
+    account,
+    loadedUserId: isStartingUp ? undefined : null,
+    isRefused: false,
+    isDeleting: false,
+    passwordOffer: false,
+    codeSentTo: account ? null : state.codeSentTo,
+  };
+}
+
+/** A change made on this device: it is to be stored, and the session that it leaves behind is to end. */
+function replaceAccount(state: SessionModel, account: Account | null): SessionModel {
+  const { effects } = state;
+  const left = state.account && state.account.token !== account?.token ? [state.account.token] : [];
+  return {
+    ...withAccount(state, account),
+    effects: { storeAccount: true, revokeTokens: [...effects.revokeTokens, ...left], explainSignOut: false },
+  };
+}
+
+/** The server has ended the session already. */
+const loseAccount = (state: SessionModel, explainSignOut: boolean): SessionModel => ({
+  ...withAccount(state, null),
+  effects: { ...state.effects, storeAccount: true, explainSignOut },
+});
+
+/** Whoever signs in next starts afresh. */
+const NO_PROGRESS = { openedLink: null, pendingRedirect: null, codeSentTo: null };
+
+function followStorage(state: SessionModel, stored: Account | null): SessionModel {
+  // What was read is about to be overwritten.
+  if (state.effects.storeAccount) return state;
+  // Another tab may have signed in afresh since the refused request left, and then the refusal is void.
+  const next = withAccount(state, stored);
+  // A deletion causes refusals before its own reply arrives.
+  return next.isRefused && !next.isDeleting ? loseAccount(next, true) : next;
+}
+
+export function reduceSession(state: SessionModel, event: SessionEvent): SessionModel {
+  if ("userId" in event && event.userId !== state.account?.userId) return state;
+  switch (event.type) {
+    case "signedIn":
+      return {
+        ...replaceAccount(state, event.account),
+        pendingRedirect: event.inviteCode ? invitePath(event.inviteCode) : state.pendingRedirect,
+        passwordOffer: event.offerPassword ?? false,
+      };
+    case "signedOut":
+      return { ...replaceAccount(state, null), ...NO_PROGRESS };
+    case "storageRead":
+      return followStorage(state, event.account);
+    case "accountLoaded":
+      return { ...state, loadedUserId: event.userId };
+    case "tokenRefused":
+      return event.token === state.account?.token ? { ...state, isRefused: true } : state;
+    case "deletionStarted":
+    case "deletionFailed":
+      return { ...state, isDeleting: event.type === "deletionStarted" };
+    case "deletionFinished":
+      return { ...loseAccount(state, false), ...NO_PROGRESS };
+    case "effectsTaken":
+      return { ...state, effects: NO_EFFECTS };
+    case "linkOpened":
+      return { ...state, openedLink: pathOfLink(event.link) };
+    case "linkShown":
+      return { ...state, openedLink: null };
+    case "linkNeedsSignIn":
+      return { ...state, openedLink: null, pendingRedirect: state.openedLink ?? state.pendingRedirect };
+    case "redirectRequested":
+      return { ...state, pendingRedirect: event.path };
+    case "arrived":
+      return { ...state, pendingRedirect: null, passwordOffer: false };
+    case "codeSent":
+      return { ...state, codeSentTo: event.email };
+    case "progressRestored":
+      return {
+        ...state,
+        pendingRedirect: state.pendingRedirect ?? event.pendingRedirect ?? null,
+        codeSentTo: state.account ? null : (state.codeSentTo ?? event.codeSentTo ?? null),
+      };
+  }
+}
