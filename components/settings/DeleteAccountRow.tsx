@@ -10,7 +10,6 @@ import { SPACE } from "@/constants/metrics";
 import { useDeleteAccount } from "@/hooks/resources/account";
 import { useChildren } from "@/hooks/resources/children";
 import { refuseIfOffline } from "@/lib/api/connectivity";
-import { showToast } from "@/lib/ui/toast";
 
 function Consequence({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -64,7 +63,7 @@ export function DeleteAccountRow(): ReactNode {
           confirmLabel="Delete my account"
           destructive
           busy={deletion.isPending}
-          onConfirm={() => deletion.attempt(undefined, () => showToast("Your account was deleted."))}
+          onConfirm={() => deletion.attempt()}
           onCancel={() => setAsking(false)}
         />
       </Sheet>

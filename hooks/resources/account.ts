@@ -12,7 +12,9 @@ import {
 } from "@shared/api";
 import { readInviteCode } from "@shared/input/invite";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useRef } from "react";
 import { callApi } from "@/lib/api/client";
+import { failedWith, isWorthRetrying } from "@/lib/api/failure";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { beginSession, deleteOwnAccount } from "@/lib/session/lifecycle";
@@ -121,10 +123,23 @@ export function useChangeSettings(): ApiMutation<Settings, Me> {
 }
 
 export function useChangePassword(): ApiMutation<PasswordChange> {
-  return useApiMutation({
-    request: (change: PasswordChange) => callApi("PUT /me/password", { body: change }),
-    changes: CHANGES.me,
-  });
+  // A change that got no answer may have gone through, which makes its password the current one.
+  const unanswered = useRef(new Set<string>());
+
+  async function request(change: PasswordChange, untried = [...unanswered.current]): Promise<void> {
+    try {
+      await callApi("PUT /me/password", { body: change });
+    } catch (error) {
+      if (isWorthRetrying(error)) unanswered.current.add(change.password);
+      const [currentPassword, ...rest] = untried;
+      const needsCurrent =
+        failedWith(error, "BAD_CREDENTIALS", "INVALID_INPUT") && error.details.currentPassword;
+      if (!needsCurrent || !currentPassword) throw error;
+      await request({ ...change, currentPassword }, rest);
+    }
+  }
+
+  return useApiMutation({ request: (change: PasswordChange) => request(change), changes: CHANGES.me });
 }
 
 /** Takes the `uri` from `choosePhoto`, or null to remove the avatar. */

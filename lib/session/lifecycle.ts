@@ -3,6 +3,7 @@ import type { Me, RedeemedLink, SignedIn } from "@shared/api";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { callApi } from "../api/client";
+import { failedWith, isWorthRetrying } from "../api/failure";
 import { showToast } from "../ui/toast";
 import { forgetDeviceData, loadDeviceData } from "./deviceData";
 import { storeMe } from "./meQuery";
@@ -14,6 +15,11 @@ import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./to
 
 /** Storage is read and written one turn at a time, so one person's erasure never meets the next one's data. */
 const inTurn = pLimit(1);
+
+const EXPLANATIONS = {
+  refused: "You've been signed out. Sign in again to carry on.",
+  deleted: "Your account was deleted.",
+};
 
 async function storeEffects(account: Account | null, effects: SessionEffects): Promise<void> {
   // A full disk must not stand in the way of a sign-out.
@@ -31,7 +37,7 @@ async function syncDevice(me?: Me): Promise<void> {
   ]);
   if (me && me.id === account?.userId) storeMe(me);
   if (account) dispatchSession({ type: "accountLoaded", userId: account.userId });
-  if (effects.explainSignOut) showToast("You've been signed out. Sign in again to carry on.");
+  if (effects.explain) showToast(EXPLANATIONS[effects.explain]);
   void sendRevocations();
 }
 
@@ -55,19 +61,24 @@ export const beginSession = ({ token, user, ...link }: SignedIn | RedeemedLink):
 export const signOutHere = (): Promise<void> => changeSession({ type: "signedOut" });
 
 export async function deleteOwnAccount(): Promise<void> {
-  const userId = sessionStore.get().account?.userId;
-  if (!userId) return;
+  const { account, deletion: earlier } = sessionStore.get();
+  if (!account) return;
+  const { userId } = account;
   dispatchSession({ type: "deletionStarted", userId });
   try {
     await callApi("DELETE /me");
   } catch (error) {
-    dispatchSession({ type: "deletionFailed", userId });
-    throw error;
+    const mayHaveWorked = earlier !== null || isWorthRetrying(error);
+    // After a lost reply, the retry finds the session gone with the account.
+    if (!mayHaveWorked || !failedWith(error, "UNAUTHENTICATED")) {
+      dispatchSession({ type: "deletionFailed", userId, mayHaveWorked });
+      throw error;
+    }
   }
   await changeSession({ type: "deletionFinished", userId });
 }
 
-const refusalIsDue = sessionView(({ isRefused, isDeleting }) => isRefused && !isDeleting);
+const refusalIsDue = sessionView(({ isRefused, deletion }) => isRefused && deletion !== "underWay");
 
 /** Restores the stored session, and then follows other tabs, the server's refusals and the connection. */
 export function watchSession(): () => void {

@@ -13,8 +13,8 @@ export interface SessionEffects {
   storeAccount: boolean;
   /** Sessions that this device has left, and the server still honours. */
   revokeTokens: string[];
-  /** The server ended the session, and the person should hear so. */
-  explainSignOut: boolean;
+  /** Why the server ended the session, which the person should hear. */
+  explain: "refused" | "deleted" | null;
 }
 
 export interface SessionModel {
@@ -24,7 +24,8 @@ export interface SessionModel {
   loadedUserId: string | null | undefined;
   /** The server answered the account's token with `UNAUTHENTICATED`. */
   isRefused: boolean;
-  isDeleting: boolean;
+  /** An unanswered deletion may have gone through, until the account is seen again. */
+  deletion: "underWay" | "unanswered" | null;
   /** The path that opened the app, until it is known whether its screen could be shown. */
   openedLink: string | null;
   /** Where to go once signed in and named. */
@@ -44,7 +45,8 @@ export type SessionEvent =
   | { type: "storageRead"; account: Account | null }
   | { type: "accountLoaded"; userId: string }
   | { type: "tokenRefused"; token: string }
-  | { type: "deletionStarted" | "deletionFailed" | "deletionFinished"; userId: string }
+  | { type: "deletionStarted" | "deletionFinished" | "accountSeen"; userId: string }
+  | { type: "deletionFailed"; userId: string; mayHaveWorked: boolean }
   | { type: "effectsTaken" }
   | { type: "linkOpened"; link: string | null }
   | { type: "linkShown" | "linkNeedsSignIn" }
@@ -53,13 +55,13 @@ export type SessionEvent =
   | { type: "codeSent"; email: string | null }
   | ({ type: "progressRestored" } & Partial<SignInProgress>);
 
-const NO_EFFECTS: SessionEffects = { storeAccount: false, revokeTokens: [], explainSignOut: false };
+const NO_EFFECTS: SessionEffects = { storeAccount: false, revokeTokens: [], explain: null };
 
 export const INITIAL_SESSION: SessionModel = {
   account: null,
   loadedUserId: undefined,
   isRefused: false,
-  isDeleting: false,
+  deletion: null,
   openedLink: null,
   pendingRedirect: null,
   passwordOffer: false,
@@ -92,7 +94,7 @@ function withAccount(state: SessionModel, account: Account | null): SessionModel
     account,
     loadedUserId: isStartingUp ? undefined : null,
     isRefused: false,
-    isDeleting: false,
+    deletion: null,
     passwordOffer: false,
     codeSentTo: account ? null : state.codeSentTo,
   };
@@ -104,18 +106,23 @@ function replaceAccount(state: SessionModel, account: Account | null): SessionMo
   const left = state.account && state.account.token !== account?.token ? [state.account.token] : [];
   return {
     ...withAccount(state, account),
-    effects: { storeAccount: true, revokeTokens: [...effects.revokeTokens, ...left], explainSignOut: false },
+    effects: { storeAccount: true, revokeTokens: [...effects.revokeTokens, ...left], explain: null },
   };
 }
 
 /** The server has ended the session already. */
-const loseAccount = (state: SessionModel, explainSignOut: boolean): SessionModel => ({
+const loseAccount = (state: SessionModel, explain: SessionEffects["explain"]): SessionModel => ({
   ...withAccount(state, null),
-  effects: { ...state.effects, storeAccount: true, explainSignOut },
+  effects: { ...state.effects, storeAccount: true, explain },
 });
 
 /** Whoever signs in next starts afresh. */
 const NO_PROGRESS = { openedLink: null, pendingRedirect: null, codeSentTo: null };
+
+const afterDeletion = (state: SessionModel): SessionModel => ({
+  ...loseAccount(state, "deleted"),
+  ...NO_PROGRESS,
+});
 
 function followStorage(state: SessionModel, stored: Account | null): SessionModel {
   // What was read is about to be overwritten.
@@ -123,7 +130,8 @@ function followStorage(state: SessionModel, stored: Account | null): SessionMode
   // Another tab may have signed in afresh since the refused request left, and then the refusal is void.
   const next = withAccount(state, stored);
   // A deletion causes refusals before its own reply arrives.
-  return next.isRefused && !next.isDeleting ? loseAccount(next, true) : next;
+  if (!next.isRefused || next.deletion === "underWay") return next;
+  return next.deletion ? afterDeletion(next) : loseAccount(next, "refused");
 }
 
 export function reduceSession(state: SessionModel, event: SessionEvent): SessionModel {
@@ -144,10 +152,13 @@ export function reduceSession(state: SessionModel, event: SessionEvent): Session
     case "tokenRefused":
       return event.token === state.account?.token ? { ...state, isRefused: true } : state;
     case "deletionStarted":
+      return { ...state, deletion: "underWay" };
     case "deletionFailed":
-      return { ...state, isDeleting: event.type === "deletionStarted" };
+      return { ...state, deletion: event.mayHaveWorked ? "unanswered" : null };
+    case "accountSeen":
+      return state.deletion === "unanswered" ? { ...state, deletion: null } : state;
     case "deletionFinished":
-      return { ...loseAccount(state, false), ...NO_PROGRESS };
+      return afterDeletion(state);
     case "effectsTaken":
       return { ...state, effects: NO_EFFECTS };
     case "linkOpened":

@@ -33,7 +33,7 @@ test("start-up lasts until the stored account's data is loaded, and writes nothi
 test("a sign-out holds at once, and leaves its session to be revoked", () => {
   const state = after(asAnn, { type: "signedOut" }, { type: "signedOut" });
   assert.equal(activeAccountOf(state), null);
-  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [ANN.token], explainSignOut: false });
+  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [ANN.token], explain: null });
 });
 
 test("a switch revokes the first session, and nobody is active until the second one's data is loaded", () => {
@@ -65,7 +65,7 @@ test("another tab's change is followed, and left to that tab to store and revoke
 test("a refusal signs out with an explanation, and keeps the link that was opened", () => {
   const state = after(asAnn, { type: "linkOpened", link: "/claims" }, refuse(ANN), read(ANN));
   assert.equal(activeAccountOf(state), null);
-  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [], explainSignOut: true });
+  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [], explain: "refused" });
   assert.equal(after(state, { type: "linkNeedsSignIn" }).pendingRedirect, "/claims");
 });
 
@@ -80,14 +80,23 @@ test("the refusals that a deletion causes wait for its reply", () => {
   assert.equal(activeAccountOf(deleting), ANN);
 
   const deleted = after(deleting, { type: "deletionFinished", userId: "ann" });
-  assert.deepEqual([deleted.account, deleted.effects.explainSignOut], [null, false]);
-  const replyLost = after(deleting, { type: "deletionFailed", userId: "ann" }, read(ANN));
-  assert.deepEqual([replyLost.account, replyLost.effects.explainSignOut], [null, true]);
+  assert.deepEqual([deleted.account, deleted.effects.explain], [null, "deleted"]);
+});
+
+test("a refusal after an unanswered deletion means that it worked, unless the account was seen since", () => {
+  const unanswered = after(
+    asAnn,
+    { type: "deletionStarted", userId: "ann" },
+    { type: "deletionFailed", userId: "ann", mayHaveWorked: true },
+  );
+  assert.equal(after(unanswered, refuse(ANN), read(ANN)).effects.explain, "deleted");
+  const seen = after(unanswered, { type: "accountSeen", userId: "ann" });
+  assert.equal(after(seen, refuse(ANN), read(ANN)).effects.explain, "refused");
 });
 
 test("a deletion that ends late does not sign out the next person", () => {
   const asBo = after(asAnn, { type: "deletionStarted", userId: "ann" }, signIn(BO), loaded(BO));
-  assert.equal(asBo.isDeleting, false);
+  assert.equal(asBo.deletion, null);
   assert.equal(activeAccountOf(after(asBo, { type: "deletionFinished", userId: "ann" })), BO);
 });
 
