@@ -194,7 +194,8 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await expect(claimRow(bo, "Blue mug")).toBeVisible();
 
     await button(ann, "Received wishes").click();
-    await button(ann, "Restore Blue mug").click();
+    await button(ann, "Put back Blue mug").click();
+    await button(ann, /^Restore/).click();
     await expect(claimRow(bo, "Blue mug")).toBeHidden();
     await expect(ann.getByText(/Bird feeder|Head torch|Claimed|\b(Bo|Cy)\b/)).toHaveCount(0);
   });

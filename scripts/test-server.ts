@@ -53,7 +53,7 @@ const options = args.filter((arg) => arg.startsWith("-"));
 const filters = args.filter((arg) => !arg.startsWith("-"));
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-const asked = globSync("{server,shared,constants,lib,scripts}/**/__tests__/**/*.test.ts")
+const asked = globSync("{server,shared,components,constants,lib,scripts}/**/__tests__/**/*.test.ts")
   .filter((file) => filters.length === 0 || filters.some((filter) => file.includes(filter)))
   .sort();
 const leftOut = onPostgres ? [] : asked.filter(needsPostgres);

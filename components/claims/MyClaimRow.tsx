@@ -13,7 +13,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
 import { openOutside } from "@/lib/device/outsideLinks";
 import { CardSlice } from "./CardSlice";
-import { flagsOf, priceAndShop } from "./claimWords";
+import { flagsOf, priceAndShop, titleOf } from "./claimWords";
 
 interface MyClaimRowProps {
   claim: MyClaim;
@@ -24,13 +24,14 @@ interface MyClaimRowProps {
 
 export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowProps): ReactNode {
   const { item } = claim;
+  const title = titleOf(claim);
   const largeText = useIsLargeText();
   const purchased = claim.status === "purchased";
   const facts = priceAndShop(claim);
   const flags = flagsOf(claim);
   // In large text the words take the row, and the photo and the link wait in the sheet.
   const shopLink = claim.given || claim.noLongerNeeded || largeText ? null : item.url;
-  const spoken = [item.title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
+  const spoken = [title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
   return (
     <CardSlice isLast={isLast}>
       <View style={styles.row}>
@@ -40,7 +41,7 @@ export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowPro
           </View>
         ) : (
           <RoundCheck
-            label={`${item.title} purchased`}
+            label={`${title} purchased`}
             checked={purchased}
             onChange={(checked) => onPurchased(claim, checked)}
           />
@@ -53,7 +54,7 @@ export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowPro
               numberOfLines={largeText ? 3 : 2}
               style={purchased && !claim.given && styles.struck}
             >
-              {item.title}
+              {title}
             </AppText>
             {facts ? (
               <AppText kind="detail" ink="muted" numberOfLines={1}>
@@ -81,7 +82,7 @@ export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowPro
           <IconButton
             icon="open-outline"
             ink="accent"
-            label={`Open ${item.title} at ${hostOf(shopLink)}`}
+            label={`Open ${title} at ${hostOf(shopLink)}`}
             onPress={() => openOutside(shopLink)}
           />
         ) : null}

@@ -9,7 +9,7 @@ import { Loaded } from "@/components/ui/Loaded";
 import { TabScreen } from "@/components/ui/Screens";
 import { Spinner } from "@/components/ui/Spinner";
 import { SPACE } from "@/constants/metrics";
-import { useMyClaims } from "@/hooks/resources/claims";
+import { useMyGifts } from "@/hooks/resources/claims";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { usePeople } from "@/hooks/resources/people";
 import { leftToBuyInWords } from "./claimWords";
@@ -35,14 +35,15 @@ const nothingClaimed = (
 );
 
 export function MyClaimsScreen(): ReactNode {
-  const claims = useMyClaims();
+  const claims = useMyGifts();
   const { shown, reveal } = useShownClaims(claims.data);
   const people = usePeople();
   const events = useGroupEvents();
   const [filter, setFilter] = useState<ClaimFilter>("all");
   // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
   const orderKnown = [people, events].every(({ data, isFetched }) => data !== undefined || isFetched);
-  const isEmpty = claims.data !== undefined && shown.length === 0;
+  const hasGifts = shown.claims.length + shown.records.length > 0;
+  const isEmpty = claims.data !== undefined && !hasGifts;
   const hiddenNote = reveal && (
     <View style={styles.note}>
       <Callout
@@ -55,11 +56,7 @@ export function MyClaimsScreen(): ReactNode {
   );
 
   return (
-    <TabScreen
-      title="My claims"
-      subtitle={shown.length > 0 ? leftToBuyInWords(shown) : undefined}
-      scroll={isEmpty}
-    >
+    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(shown) : undefined} scroll={isEmpty}>
       {isEmpty && hiddenNote}
       <Loaded query={claims}>
         {() =>
@@ -71,7 +68,7 @@ export function MyClaimsScreen(): ReactNode {
                 <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
               </View>
               {orderKnown ? (
-                <ShoppingLines key={filter} claims={shown} filter={filter} header={hiddenNote} />
+                <ShoppingLines key={filter} gifts={shown} filter={filter} header={hiddenNote} />
               ) : (
                 <Spinner />
               )}

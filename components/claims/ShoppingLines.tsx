@@ -1,4 +1,4 @@
-import type { MyClaim } from "@shared/api";
+import type { ClaimsReply } from "@shared/api";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -9,7 +9,9 @@ import { useToday } from "@/hooks/ui/useToday";
 import { ClaimSheet } from "./ClaimSheet";
 import { MyClaimRow } from "./MyClaimRow";
 import { RecipientHead } from "./RecipientHead";
-import { shoppingLines, type ClaimFilter } from "./shoppingList";
+import { RecordRow } from "./RecordRow";
+import { RecordSheet } from "./RecordSheet";
+import { shoppingLines, type ClaimFilter, type ShoppingLine } from "./shoppingList";
 import { useClaimActions, type ClaimActions } from "./useClaimActions";
 
 const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof EmptyView>> = {
@@ -28,13 +30,13 @@ const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof EmptyView>> = {
 };
 
 interface ShoppingLinesProps {
-  claims: MyClaim[];
+  gifts: ClaimsReply;
   filter: ClaimFilter;
   header?: ReactElement;
 }
 
 /** The claims under one filter. Mount it afresh for another, which also lets ticked rows go. */
-export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): ReactNode {
+export function ShoppingLines({ gifts, filter, header }: ShoppingLinesProps): ReactNode {
   const today = useToday();
   const people = usePeople();
   const events = useGroupEvents();
@@ -52,16 +54,26 @@ export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): R
     actions.setGiven(claim, ...rest);
   };
   const lines = shoppingLines({
-    claims,
+    ...gifts,
     filter,
     lingering,
     today,
     people: people.data ?? [],
     events: events.data ?? [],
   });
-  const opened = claims.find(({ item }) => item.id === openId);
+  const opened = gifts.claims.find(({ item }) => item.id === openId);
+  const openedRecord = gifts.records.find(({ id }) => id === openId);
   // Once its claim is gone the sheet stays shut, even if Undo brings the claim back.
-  if (openId && !opened) setOpenId(null);
+  if (openId && !opened && !openedRecord) setOpenId(null);
+
+  function renderLine(line: ShoppingLine): ReactElement {
+    if (line.kind === "recipient") return <RecipientHead line={line} today={today} />;
+    if (line.kind === "record")
+      return <RecordRow record={line.record} isLast={line.isLast} onOpen={setOpenId} />;
+    return (
+      <MyClaimRow claim={line.claim} isLast={line.isLast} onPurchased={setPurchased} onOpen={setOpenId} />
+    );
+  }
 
   return (
     <>
@@ -71,18 +83,7 @@ export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): R
         getItemType={({ kind }) => kind}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyView {...NONE_MATCH[filter]} />}
-        renderItem={({ item: line }) =>
-          line.kind === "recipient" ? (
-            <RecipientHead line={line} today={today} />
-          ) : (
-            <MyClaimRow
-              claim={line.claim}
-              isLast={line.isLast}
-              onPurchased={setPurchased}
-              onOpen={setOpenId}
-            />
-          )
-        }
+        renderItem={({ item }) => renderLine(item)}
       />
       {opened && (
         <ClaimSheet
@@ -91,6 +92,7 @@ export function ShoppingLines({ claims, filter, header }: ShoppingLinesProps): R
           onClose={() => setOpenId(null)}
         />
       )}
+      {openedRecord && <RecordSheet record={openedRecord} onClose={() => setOpenId(null)} />}
     </>
   );
 }

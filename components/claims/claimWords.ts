@@ -1,4 +1,4 @@
-import type { MyClaim, Person } from "@shared/api";
+import type { ClaimsReply, MyClaim, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { IconName } from "@/components/ui/Icon";
 import type { Ink } from "@/constants/palette";
@@ -23,6 +23,9 @@ export function flagsOf(claim: MyClaim): ClaimFlag[] {
   return flags.filter((flag) => flag !== false);
 }
 
+/** A purchase keeps the title that it had when bought. */
+export const titleOf = ({ purchasedAs, item }: MyClaim): string => purchasedAs ?? item.title;
+
 /** "£24 · shop.example" */
 export const priceAndShop = ({ item }: MyClaim): string =>
   [item.priceText, item.url && hostOf(item.url)].filter(Boolean).join(" · ");
@@ -32,7 +35,7 @@ export function whoSeesTheName(anonymous: boolean, recipient: Person): string {
   return recipient.type === "child" ? "Only the parents see your name" : "Other givers don't see your name";
 }
 
-export function leftToBuyInWords(claims: MyClaim[]): string {
-  const { purchased, total } = progressOf(claims);
+export function leftToBuyInWords(gifts: ClaimsReply): string {
+  const { purchased, total } = progressOf(gifts);
   return total > purchased ? `${total - purchased} still to buy` : "Nothing left to buy";
 }

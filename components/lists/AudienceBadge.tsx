@@ -1,8 +1,9 @@
+import type { Audience } from "@shared/api";
 import type { ReactNode } from "react";
 import { Tag } from "@/components/ui/Tag";
-import { audienceMark } from "./listWords";
+import { audienceMark, isPrivate } from "./listWords";
 
-export function AudienceBadge({ groupIds }: { groupIds: string[] }): ReactNode {
-  const icon = groupIds.length === 0 ? "lock-closed-outline" : "people-outline";
-  return <Tag text={audienceMark(groupIds) ?? ""} icon={icon} ink="warning" />;
+export function AudienceBadge({ audience }: { audience: Audience }): ReactNode {
+  const icon = isPrivate(audience) ? "lock-closed-outline" : "people-outline";
+  return <Tag text={audienceMark(audience) ?? ""} icon={icon} ink="warning" />;
 }

@@ -14,15 +14,15 @@ import { WishCard } from "./WishCard";
 
 interface GiftRowProps {
   gift: Gift;
-  /** It is free, but a claimed idea sounds like the same thing. */
+  /** Another claimed gift sounds like the same thing. */
   mayBeDouble: boolean;
+  /** It was edited after the viewer claimed it. */
+  changed: boolean;
   busy: boolean;
   onOpen: (gift: Gift) => void;
   onClaim: (gift: Gift) => void;
   onPurchased: (gift: Gift, purchased: boolean) => void;
 }
-
-const DOUBLE_WARNING = "May be a double";
 
 function PurchasedCheck({ gift, onPurchased }: Pick<GiftRowProps, "gift" | "onPurchased">): ReactNode {
   const purchased = gift.claim?.status === "purchased";
@@ -47,14 +47,17 @@ function PurchasedCheck({ gift, onPurchased }: Pick<GiftRowProps, "gift" | "onPu
 }
 
 /** A wish or an idea as a giver sees it. */
-export function GiftRow({ gift, mayBeDouble, busy, onOpen, onClaim, onPurchased }: GiftRowProps): ReactNode {
+export function GiftRow(props: GiftRowProps): ReactNode {
+  const { gift, mayBeDouble, changed, busy, onOpen, onClaim, onPurchased } = props;
   const { claim } = gift;
   const audience = audienceOf(gift);
+  const warning = (changed && "Changed") || (mayBeDouble && "May be a double");
 
   function badges(): ReactNode {
-    if (claim) return <ClaimBadge claim={claim} />;
-    if (mayBeDouble) return <Tag text={DOUBLE_WARNING} icon="alert-circle-outline" ink="warning" />;
-    return audience && <AudienceBadge groupIds={audience} />;
+    // On the viewer's own claim, the check beside a warning still shows whose it is.
+    if (warning) return <Tag text={warning} icon="alert-circle-outline" ink="warning" />;
+    if (claim) return <ClaimBadge claim={claim} brief={gift.note !== null} />;
+    return audience && <AudienceBadge audience={audience} />;
   }
 
   function action(): ReactNode {
@@ -69,9 +72,7 @@ export function GiftRow({ gift, mayBeDouble, busy, onOpen, onClaim, onPurchased 
       wish={gift}
       isIdea={isIdea(gift)}
       badges={badges()}
-      state={[audienceMark(audience), claimState(claim), mayBeDouble && DOUBLE_WARNING]
-        .filter(Boolean)
-        .join(", ")}
+      state={[audienceMark(audience), claimState(claim), warning].filter(Boolean).join(", ")}
       press={{ onPress: () => onOpen(gift) }}
       action={action()}
       remark={isPurchasedByAnother(gift) ? "Purchased" : undefined}

@@ -13,6 +13,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Sheet } from "@/components/ui/Sheet";
 import { quoted } from "@/components/wishes/quoted";
 import { SPACE, TARGET } from "@/constants/metrics";
+import { useMyClaims } from "@/hooks/resources/claims";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { changePreferences, usePreferences } from "@/lib/session/preferences";
 import { FirstClaim } from "./FirstClaim";
@@ -74,7 +75,8 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   const { list, asParent = false, besideFilters, header, empty, ...surround } = props;
   const { owner } = list;
   const gifts = giftsOf(list);
-  const doubleOf = doubleFinder(list.ideas);
+  const doubleOf = doubleFinder(gifts).ofGift;
+  const myClaims = new Map(useMyClaims().data?.map((held) => [held.item.id, held]));
   const { filter, chooseFilter, shown } = useGiftFilter(gifts);
   const actions = useClaimActions();
   const forOwner = (item: Gift) => ({ item, recipient: owner });
@@ -132,6 +134,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             <GiftRow
               gift={gift}
               mayBeDouble={doubleOf(gift) !== undefined}
+              changed={gift.claim?.mine === true && myClaims.get(gift.id)?.changed === true}
               busy={actions.isBusy(gift.id)}
               onClaim={claim}
               onPurchased={(bought, purchased) => actions.setPurchased(forOwner(bought), purchased)}
@@ -150,6 +153,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
             <GiftDetail
               gift={opened}
               double={doubleOf(opened)}
+              held={myClaims.get(opened.id)}
               owner={owner}
               asParent={asParent}
               actions={actions}

@@ -120,7 +120,7 @@ function CompactCard(props: WishCardProps): ReactNode {
                   kind="detail"
                   ink="muted"
                   numberOfLines={1}
-                  style={[styles.note, { lineHeight: height / scale }]}
+                  style={[styles.note, Boolean(action) && styles.neededNote, { lineHeight: height / scale }]}
                 >
                   {noteOf(wish)}
                 </AppText>
@@ -196,6 +196,7 @@ const styles = StyleSheet.create({
   lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
   badges: { flexDirection: "row", maxWidth: "100%", paddingTop: 2 },
   note: { flexGrow: 1, flexBasis: 170 },
+  neededNote: { flexBasis: 48 },
   actionBeside: {
     position: "absolute",
     top: 0,

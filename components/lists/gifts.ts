@@ -1,4 +1,4 @@
-import type { Claim, GiverList, GiverWish, Idea, MyClaim, Person } from "@shared/api";
+import type { Audience, Claim, GiverList, GiverWish, Idea, MyClaim, Person } from "@shared/api";
 
 /** What a giver can claim: a wish, or another giver's idea. */
 export type Gift = GiverWish | Idea;
@@ -11,8 +11,13 @@ export const isPurchasedByAnother = ({ claim }: Gift): boolean =>
 
 export const giftsOf = ({ items, ideas }: GiverList): Gift[] => [...items, ...ideas];
 
-/** The viewer's claim on a gift that is on a list, as My claims would hold it. */
-export const asMyClaim = (gift: Gift, { status, anonymous }: Claim, recipient: Person): MyClaim => ({
+/** The viewer's claim on a gift that is on a list. `held` is its row in My claims, which may come later. */
+export const asMyClaim = (
+  gift: Gift,
+  { status, anonymous }: Claim,
+  recipient: Person,
+  held?: MyClaim,
+): MyClaim => ({
   item: gift,
   recipient,
   status,
@@ -21,8 +26,10 @@ export const asMyClaim = (gift: Gift, { status, anonymous }: Claim, recipient: P
   inSight: true,
   given: false,
   noLongerNeeded: false,
-  changed: false,
+  changed: held?.changed ?? false,
+  purchasedAs: held?.purchasedAs ?? null,
 });
 
-/** Only a parent is told which groups see a wish. */
-export const audienceOf = (gift: Gift): string[] | null => (isIdea(gift) ? null : (gift.groupIds ?? null));
+/** Only a parent is told which groups see a wish. Nothing for one that they all see. */
+export const audienceOf = (gift: Gift): Audience | undefined =>
+  isIdea(gift) || !gift.groupIds ? undefined : { groupIds: gift.groupIds, inOtherGroups: gift.inOtherGroups };

@@ -1,23 +1,33 @@
-import type { Idea } from "@shared/api";
-import { asSearchable } from "@shared/input/text";
-import type { Gift } from "./gifts";
+import { comparableTitle, soundAlike } from "@shared/similar-titles";
+import { quoted } from "@/components/wishes/quoted";
+import { isIdea, type Gift } from "./gifts";
 
-/** Between spaces, so that only whole words match. */
-const wordsOf = (title: string): string =>
-  ` ${asSearchable(title)
-    .split(/[\s.,;:!?()"“”-]+/)
-    .filter(Boolean)
-    .join(" ")} `;
+export interface DoubleFinder {
+  /** For a gift that is free or the viewer's own. Two wishes are never doubles: their owner wants both. */
+  ofGift: (gift: Gift) => Gift | undefined;
+  ofNewIdea: (title: string) => Gift | undefined;
+}
 
 /**
- * Finds the claimed idea, if any, whose title holds a free gift's or is part of it. An owner cannot know
- * what was bought off the list, and may wish for it later.
+ * Finds a claimed gift that sounds like the same thing. An owner cannot know what was bought off the list,
+ * and a giver who adds an idea may not have read it all.
  */
-export function doubleFinder(ideas: Idea[]): (gift: Gift) => Idea | undefined {
-  const taken = ideas.filter(({ claim }) => claim).map((idea) => ({ idea, words: wordsOf(idea.title) }));
-  return ({ title, claim }) => {
-    if (claim) return undefined;
-    const wanted = wordsOf(title);
-    return taken.find(({ words }) => words.includes(wanted) || wanted.includes(words))?.idea;
+export function doubleFinder(gifts: Gift[]): DoubleFinder {
+  const taken = gifts
+    .filter(({ claim }) => claim)
+    .map((gift) => ({ gift, words: comparableTitle(gift.title) }));
+  const find = (title: string, counts: (other: Gift) => boolean): Gift | undefined => {
+    const wanted = comparableTitle(title);
+    return taken.find(({ gift, words }) => counts(gift) && soundAlike(words, wanted))?.gift;
+  };
+  return {
+    ofNewIdea: (title) => find(title, () => true),
+    ofGift: (gift) =>
+      gift.claim && !gift.claim.mine
+        ? undefined
+        : find(gift.title, (other) => (isIdea(gift) || isIdea(other)) && !(gift.claim && other.claim?.mine)),
   };
 }
+
+export const doubleInWords = (double: Gift): string =>
+  `The ${isIdea(double) ? "idea" : "wish"} ${quoted(double.title)} is already claimed. Check that it is not the same gift.`;

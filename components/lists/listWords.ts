@@ -1,4 +1,4 @@
-import { isGiverList, type Claim, type OwnWish, type Wish, type WishList } from "@shared/api";
+import { isGiverList, type Audience, type Claim, type Wish, type WishList } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import { nameMatcher } from "@/components/ui/nameSearch";
 import { counted, inOneLine } from "@/lib/wording/words";
@@ -32,11 +32,15 @@ export function claimState(claim: Claim | null): string {
   return claimWords(claim).spoken + (claim.status === "purchased" ? ", purchased" : "");
 }
 
+export const isPrivate = ({ groupIds, inOtherGroups }: Audience): boolean =>
+  groupIds?.length === 0 && !inOtherGroups;
+
 /** Nothing for a wish that every group sees. */
-export function audienceMark(groupIds: OwnWish["groupIds"] | undefined): string | undefined {
-  if (!groupIds) return undefined;
-  if (groupIds.length === 0) return "Private";
-  return `${counted(groupIds.length, "group")} only`;
+export function audienceMark(audience: Audience | undefined): string | undefined {
+  if (!audience?.groupIds) return undefined;
+  if (isPrivate(audience)) return "Private";
+  if (!audience.inOtherGroups) return `${counted(audience.groupIds.length, "group")} only`;
+  return audience.groupIds.length === 0 ? "Other parent's group" : "Some groups only";
 }
 
 /** A test for whether a wish holds every word typed, in any of its fields. */

@@ -13,6 +13,7 @@ import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useMe } from "@/context/session";
 import { pastDayInWords } from "@/lib/wording/dateWords";
+import { changeInWords } from "./changeWords";
 
 type KindLook = { icon: IconName; ink: Ink };
 
@@ -21,12 +22,14 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   claimed_item_changed: { icon: "create-outline", ink: "warning" },
   claimed_item_received: { icon: "checkmark-done", ink: "success" },
   claimed_item_restored: { icon: "arrow-undo-outline", ink: "success" },
+  claimed_item_wished_again: { icon: "gift-outline", ink: "success" },
+  claimed_item_doubled: { icon: "copy-outline", ink: "warning" },
   claim_released: { icon: "lock-closed-outline", ink: "warning" },
   member_joined: { icon: "person-add-outline", ink: "child" },
   child_added: { icon: "happy-outline", ink: "child" },
   item_added: { icon: "gift-outline", ink: "accent" },
   nudged: { icon: "hand-right-outline", ink: "accent" },
-};
+} satisfies Record<NoticeKind, KindLook>;
 /** For kinds that a newer server sends. */
 const PLAIN_LOOK: KindLook = { icon: "notifications-outline", ink: "muted" };
 
@@ -51,10 +54,11 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
   const listOwnerId = isSurprise ? null : notice.listOwnerId;
   const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
   const gift = isSurprise ? "Switch off Hide surprises to see which." : giftInWords(notice);
+  const changes = isSurprise ? [] : (notice.changes ?? []).map(changeInWords);
   const day = pastDayInWords(notice.createdAt, today);
   const link = listOwnerId
     ? {
-        label: [isNew && "New:", message, gift && `${gift}.`, day].filter(Boolean).join(" "),
+        label: [isNew && "New:", message, gift && `${gift}.`, ...changes, day].filter(Boolean).join(" "),
         onPress: (): void =>
           listOwnerId === me.id ? router.navigate("/my-list") : router.push(listAddress(listOwnerId)),
       }
@@ -65,6 +69,11 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
       <View style={styles.words}>
         <AppText kind={isNew ? "strong" : "body"}>{message}</AppText>
         {gift ? <AppText kind="detail">{gift}</AppText> : null}
+        {changes.map((change) => (
+          <AppText key={change} kind="detail" ink="muted">
+            {change}
+          </AppText>
+        ))}
         <View style={styles.foot}>
           {isNew && <Tag text="New" ink="accent" />}
           <AppText kind="detail" ink="muted">

@@ -1,12 +1,26 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard, Platform } from "react-native";
-import { answerQuestion, openQuestion } from "@/lib/ui/confirmation";
+import { answerQuestion, openQuestion, type Question } from "@/lib/ui/confirmation";
 import { useStoreValue } from "@/lib/utils/store";
 import { AppText } from "./AppText";
 import { ConfirmButtons } from "./ConfirmButtons";
 import { DialogFrame, DialogModal } from "./DialogFrame";
+import { CheckRow, RowGroup } from "./Rows";
 
 const decline = (): void => answerQuestion(false);
+
+function QuestionOption({ label, onChange }: NonNullable<Question["option"]>): ReactNode {
+  const [checked, setChecked] = useState(false);
+  const tick = (next: boolean): void => {
+    setChecked(next);
+    onChange(next);
+  };
+  return (
+    <RowGroup>
+      <CheckRow title={label} checked={checked} onChange={tick} />
+    </RowGroup>
+  );
+}
 
 /** Draws the question that `askToConfirm` has open. */
 export function ConfirmDialog({ inSheet = false }: { inSheet?: boolean }): ReactNode {
@@ -16,10 +30,11 @@ export function ConfirmDialog({ inSheet = false }: { inSheet?: boolean }): React
   }, [question]);
   if (!question) return null;
 
-  const { title, message, confirmLabel, cancelLabel, destructive } = question;
+  const { title, message, option, confirmLabel, cancelLabel, destructive } = question;
   const dialog = (
     <DialogFrame title={title} onClose={decline}>
       {message ? <AppText ink="muted">{message}</AppText> : null}
+      {option && <QuestionOption {...option} />}
       <ConfirmButtons
         confirmLabel={confirmLabel}
         cancelLabel={cancelLabel}

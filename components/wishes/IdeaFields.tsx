@@ -1,8 +1,11 @@
-import type { Person } from "@shared/api";
+import { isGiverList, type Person } from "@shared/api";
 import type { ReactNode } from "react";
 import { whoSeesTheName } from "@/components/claims/claimWords";
+import { giftsOf } from "@/components/lists/gifts";
+import { doubleFinder, doubleInWords } from "@/components/lists/likelyDoubles";
 import { Callout } from "@/components/ui/Callout";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
+import { useShownList } from "@/hooks/resources/lists";
 import { usePreferences } from "@/lib/session/preferences";
 import type { WishChoices } from "./useWishForm";
 
@@ -11,9 +14,16 @@ export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
     <Callout
       ink="success"
       icon="eye-off-outline"
-      text={`${owner.name} never sees this. Everyone else who can see the list does, in any group, but not who added it.`}
+      text={`${owner.name} never sees this. Everyone else who can see the list does, in any group.`}
     />
   );
+}
+
+/** Shows while a new idea's title sounds like something on the list that is claimed already. */
+export function DoubleWarning({ ownerId, title }: { ownerId: string; title: string }): ReactNode {
+  const list = useShownList(ownerId).data;
+  const double = list && isGiverList(list) && doubleFinder(giftsOf(list)).ofNewIdea(title);
+  return double && <Callout ink="warning" icon="alert-circle-outline" text={doubleInWords(double)} />;
 }
 
 interface IdeaKindFieldProps {
@@ -31,7 +41,7 @@ export function IdeaKindField({ owner, claim, onChange, disabled }: IdeaKindFiel
       <CheckRow
         role="radio"
         title="A suggestion"
-        detail="Any giver can claim it."
+        detail="Any giver can claim it. Nobody sees who added it."
         checked={!claim}
         disabled={disabled}
         onChange={() => onChange(undefined)}

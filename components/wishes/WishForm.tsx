@@ -8,7 +8,7 @@ import { openOutside } from "@/lib/device/outsideLinks";
 import { AudienceField } from "./AudienceField";
 import { EditorFooter } from "./EditorFooter";
 import { editorTitle, type EditorSubject } from "./editorSubject";
-import { IdeaAudience, IdeaKindField } from "./IdeaFields";
+import { DoubleWarning, IdeaAudience, IdeaKindField } from "./IdeaFields";
 import { PhotoField } from "./PhotoField";
 import { useWishForm } from "./useWishForm";
 
@@ -33,6 +33,9 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
     >
       {kind === "idea" && <IdeaAudience owner={owner} />}
       <TextField label="Title" placeholder="What is it?" autoFocus={!item} {...form.field("title")} />
+      {kind === "idea" && !item && !form.mayExist && (
+        <DoubleWarning ownerId={owner.id} title={form.texts.title} />
+      )}
       {kind === "idea" && !item && (
         <IdeaKindField
           owner={owner}
@@ -74,8 +77,8 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
       {kind === "wish" && (
         <AudienceField
           owner={owner}
-          groupIds={choices.groupIds}
-          onChange={(groupIds) => choose({ groupIds })}
+          audience={choices.audience}
+          onChange={(audience) => choose({ audience })}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import type { OwnWish, Person, Wish } from "@shared/api";
+import type { Audience, Person, Wish } from "@shared/api";
 
 export type ItemKind = "wish" | "idea";
 
@@ -7,7 +7,7 @@ export interface EditorSubject {
   owner: Person;
   kind: ItemKind;
   /** Left out for a new one. */
-  item?: Wish & Partial<Pick<OwnWish, "groupIds">>;
+  item?: Wish & Partial<Audience>;
 }
 
 export const editorTitle = (kind: ItemKind, exists: boolean): string => `${exists ? "Edit" : "New"} ${kind}`;

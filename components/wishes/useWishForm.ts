@@ -1,4 +1,4 @@
-import type { IdeaInput, OwnWish } from "@shared/api";
+import type { Audience, IdeaInput, WishText } from "@shared/api";
 import { readLink } from "@shared/input/link";
 import { readNote, readPrice, readTitle } from "@shared/input/text";
 import { listAddress, openEditor } from "@/components/lists/addresses";
@@ -8,10 +8,14 @@ import { leaveScreen } from "@/lib/ui/navigation";
 import type { EditorSubject } from "./editorSubject";
 import { quoted } from "./quoted";
 
-const READERS = { title: readTitle, url: readLink, priceText: readPrice, note: readNote };
+const READERS = { title: readTitle, url: readLink, priceText: readPrice, note: readNote } satisfies Record<
+  keyof WishText,
+  unknown
+>;
 
 export interface WishChoices {
-  groupIds: OwnWish["groupIds"];
+  /** One choice, because its two parts must be sent together. */
+  audience: Audience;
   /** For a new idea that is already bought. */
   claim: IdeaInput["claim"];
   /** A picked photo's address, null to remove the photo, or undefined to keep it. */
@@ -24,7 +28,8 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
   const addIdea = useAddIdea();
   const editWish = useEditWish();
   const changePhoto = useChangeWishPhoto();
-  const choices: WishChoices = { groupIds: item?.groupIds ?? null, claim: undefined, photo: undefined };
+  const audience = { groupIds: item?.groupIds ?? null, inOtherGroups: item?.inOtherGroups ?? false };
+  const choices: WishChoices = { audience, claim: undefined, photo: undefined };
 
   return useTypedForm({
     readers: READERS,
@@ -36,11 +41,12 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
       // The idea's recipient may be looking at the phone by the time it fails.
       nameOf: ({ title }) => (kind === "wish" ? quoted(title) : "Your idea"),
       reopen: () => openEditor({ ownerId, itemId: item?.id, ...(kind === "idea" && { kind }) }),
-      create: ({ groupIds, claim, photo: _, ...text }, key) =>
+      create: ({ audience: { groupIds }, claim, photo: _, ...text }, key) =>
         kind === "idea"
           ? addIdea.send({ ownerId, ...text, claim }, key)
           : addWish.send({ ownerId, ...text, groupIds }, key),
-      update: (itemId, changes) => editWish.send({ ownerId, itemId, changes }),
+      update: (itemId, { audience: chosen, ...text }) =>
+        editWish.send({ ownerId, itemId, changes: { ...text, ...chosen } }),
       attachment: {
         field: "photo",
         write: (itemId, { photo = null }) => changePhoto.send({ ownerId, itemId, uri: photo }),

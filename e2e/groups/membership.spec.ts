@@ -70,16 +70,44 @@ test("names that differ only in an accent or in case are numbered too", async ({
   await expect(shown(await open(zoe, `/groups/${group.id}`), "Second zoe to join")).toBeVisible();
 });
 
-test("someone who leaves with a gift bought is warned of a double", async ({
-  circle: { ann, bo, group },
+test("a leaver is told what stays and what turns private, and can release a purchase and keep its record", async ({
+  circle: { ann, bo, cy, group },
   open,
+  allowFailure,
 }) => {
   await bo.claim(await ann.addWish("Atlas"), { purchased: true });
+  await bo.addWish({ title: "Socks", groupIds: [group.id] });
+  // The signal may refetch the group before its screen has closed.
+  allowFailure(404);
   const page = await open(bo, `/groups/${group.id}`);
   await askToLeave(page);
-  await expect(dialog(page, "Leave Family?")).toContainText(
-    "“Atlas” for Ann. Someone else could buy the same",
-  );
+  await expect(dialog(page, "Leave Family?")).toContainText("nobody buys it again: “Atlas” for Ann.");
+  await expect(dialog(page, "Leave Family?")).toContainText("“Socks” will become Private.");
+  await page.getByRole("checkbox", { name: "Release my purchases" }).click();
+  await expectAccessible(page);
+  await button(page, "Leave").click();
+  await expect(button(page, "Create a group")).toBeVisible();
+  expect((await cy.listOf(ann)).items[0]?.claim).toBeNull();
+
+  await page.getByRole("tab", { name: "My claims" }).click();
+  await expect(button(page, "Details of Atlas, Purchased, no longer claimed")).toBeVisible();
+});
+
+test("a lone admin's Leave spares a group that someone joins while she is asked", async ({
+  person,
+  open,
+  expectFailure,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const group = await ann.createGroup("Family");
+  const page = await open(ann, `/groups/${group.id}`);
+  await askToLeave(page);
+  await expect(dialog(page, "Delete Family?")).toContainText("You are its only member.");
+  await bo.call("POST", "/groups/join", { code: group.inviteCode });
+  expectFailure(409);
+  await button(page, "Delete").click();
+  await expect(page.getByRole("alert")).toContainText("Someone has just joined");
+  expect((await bo.call<Group>("GET", `/groups/${group.id}`)).members).toHaveLength(2);
 });
 
 test("the last admin can neither leave nor step down until someone else is an admin", async ({

@@ -1,5 +1,6 @@
+import type { ClaimsReply } from "@shared/api";
 import { button, control } from "../support/controls";
-import { noteChanges, tapping } from "./steps";
+import { inDialog, noteChanges, tapping } from "./steps";
 import { untried, write, type Cast } from "./write";
 
 /** Bo wishes for a mug, and changes its note meanwhile. */
@@ -10,6 +11,18 @@ async function bosMug({ ann, bo }: Cast, { claimed = false } = {}) {
     at: `/lists/${bo.id}`,
     stored: async () => (await ann.listOf(bo)).items[0]!.claim?.status ?? "free",
     meanwhile: noteChanges(bo, mug),
+  };
+}
+
+/** Ann bought an atlas that Bo has since deleted. */
+async function annsRecord({ ann, bo }: Cast) {
+  const atlas = await bo.addWish("Atlas");
+  await ann.claim(atlas, { purchased: true });
+  await bo.call("DELETE", `/items/${atlas.id}`);
+  return {
+    at: "/claims",
+    stored: async () => (await ann.call<ClaimsReply>("GET", "/claims")).records.map(({ given }) => given),
+    meanwhile: noteChanges(bo, await bo.addWish("Mug")),
   };
 }
 
@@ -30,6 +43,18 @@ export const CLAIM_WRITES = [
     reach: tapping(cast.page, /^Mug,/),
     control: button(cast.page, "Unclaim"),
     wanted: () => "free",
+  })),
+  write("PATCH /records/:id", "Given", async (cast) => ({
+    ...(await annsRecord(cast)),
+    reach: tapping(cast.page, /^Details of Atlas/),
+    control: control(cast.page, "checkbox", "Given"),
+    wanted: () => [true],
+  })),
+  write("DELETE /records/:id", "Remove", async (cast) => ({
+    ...(await annsRecord(cast)),
+    reach: tapping(cast.page, /^Details of Atlas/, "Remove"),
+    control: inDialog(cast.page, "Remove"),
+    wanted: () => [],
   })),
   untried(
     "PUT /notices/read",

@@ -131,8 +131,21 @@ export const WISH_WRITES = [
     return {
       ...list,
       at: `/received/${ann.id}`,
-      control: button(page, "Restore Boots"),
+      reach: tapping(page, "Put back Boots"),
+      control: button(page, /^Restore/),
       wanted: () => ["Boots", "Mug"],
+    };
+  }),
+  write("POST /items/:id/wish-again", "Wish for it again", async (cast) => {
+    const { boots, ...list } = await twoWishes(cast);
+    const { page, ann } = cast;
+    await ann.call("PUT", `/items/${boots.id}/received`);
+    return {
+      ...list,
+      at: `/received/${ann.id}`,
+      reach: tapping(page, "Put back Boots"),
+      control: button(page, /^Wish for it again/),
+      wanted: () => ["Mug", "Boots"],
     };
   }),
   write("POST /lists/:ownerId/nudge", "a nudge", async ({ page, ann, bo, group }) => ({

@@ -1,5 +1,12 @@
-import { CHANGES, isGiverList, type Claim, type ClaimChanges, type MyClaim } from "@shared/api";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  CHANGES,
+  isGiverList,
+  type Claim,
+  type ClaimChanges,
+  type ClaimsReply,
+  type MyClaim,
+} from "@shared/api";
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { successHaptic } from "@/lib/device/haptics";
@@ -10,12 +17,16 @@ import type { WishRef } from "./wishes";
 
 const CLAIMS_KEY = ["claims"];
 
-export function useMyClaims(): UseQueryResult<MyClaim[]> {
-  return useQuery({
-    queryKey: CLAIMS_KEY,
-    queryFn: async ({ signal }) => (await callApi("GET /claims", { signal })).claims,
-  });
-}
+const MY_GIFTS = queryOptions({
+  queryKey: CLAIMS_KEY,
+  queryFn: ({ signal }) => callApi("GET /claims", { signal }),
+});
+
+/** Claims, and the records of purchases whose claim is gone. */
+export const useMyGifts = (): UseQueryResult<ClaimsReply> => useQuery(MY_GIFTS);
+
+export const useMyClaims = (): UseQueryResult<MyClaim[]> =>
+  useQuery({ ...MY_GIFTS, select: ({ claims }) => claims });
 
 function editClaimOnList({ ownerId, itemId }: WishRef, edit: (claim: Claim | null) => Claim | null): void {
   const editRow = <Row extends { id: string; claim: Claim | null }>(row: Row): Row =>
@@ -25,10 +36,13 @@ function editClaimOnList({ ownerId, itemId }: WishRef, edit: (claim: Claim | nul
   );
 }
 
-function editMyClaims(edit: (rows: MyClaim[]) => MyClaim[]): void {
+export function editMyGifts(edit: (gifts: ClaimsReply) => ClaimsReply): void {
   void appQueryClient.cancelQueries({ queryKey: CLAIMS_KEY });
-  appQueryClient.setQueryData<MyClaim[]>(CLAIMS_KEY, (rows) => rows && edit(rows));
+  appQueryClient.setQueryData(MY_GIFTS.queryKey, (gifts) => gifts && edit(gifts));
 }
+
+const editMyClaims = (edit: (rows: MyClaim[]) => MyClaim[]): void =>
+  editMyGifts((gifts) => ({ ...gifts, claims: edit(gifts.claims) }));
 
 /** Shows a change on the list and in My claims at once, and returns what undoes it in both. */
 function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & ClaimChanges): () => void {

@@ -4,6 +4,7 @@ import {
   type GroupOverview,
   type Invitation,
   type JoinRequest,
+  type Losses,
   type NewGroup,
   type Role,
 } from "@shared/api";
@@ -71,10 +72,29 @@ export function useRenameGroup(): ApiMutation<{ groupId: string; name: string },
   });
 }
 
-export function useDeleteGroup(groupId: string): ApiMutation<void> {
+interface LossesAsked {
+  /** Who would go. Deleting the group costs the viewer the same as leaving it. */
+  userId: string;
+  toDelete?: boolean;
+}
+
+/** Asked afresh before each confirmation, and never cached. */
+export function useForeseeLosses(groupId: string): ApiMutation<LossesAsked, Losses> {
+  return useApiMutation({
+    name: `losses in ${groupId}`,
+    request: ({ userId }) =>
+      callApi("GET /groups/:id/members/:userId/losses", { params: { id: groupId, userId } }),
+  });
+}
+
+export function useDeleteGroup(groupId: string): ApiMutation<{ ifAlone: boolean }> {
   return useApiMutation({
     name: `delete ${groupId}`,
-    request: () => callApi("DELETE /groups/:id", { params: { id: groupId } }),
+    request: ({ ifAlone }) =>
+      callApi("DELETE /groups/:id", {
+        params: { id: groupId },
+        query: { ifAlone: ifAlone ? "true" : undefined },
+      }),
     changes: CHANGES.membership,
   });
 }
@@ -102,12 +122,15 @@ export function useChangeRole(groupId: string): ApiMutation<{ userId: string; ro
   });
 }
 
-/** Takes a user's id. Removing oneself is leaving. */
-export function useRemoveMember(groupId: string): ApiMutation<string> {
+/** Removing oneself is leaving. */
+export function useRemoveMember(groupId: string): ApiMutation<{ userId: string; purchases?: "release" }> {
   return useApiMutation({
     name: `remove from ${groupId}`,
-    request: (userId: string) =>
-      callApi("DELETE /groups/:id/members/:userId", { params: { id: groupId, userId } }),
+    request: ({ userId, purchases }) =>
+      callApi("DELETE /groups/:id/members/:userId", {
+        params: { id: groupId, userId },
+        query: { purchases },
+      }),
     changes: CHANGES.membership,
   });
 }
@@ -121,10 +144,12 @@ interface GroupProgress {
 /** What is under way in a group, whichever screen began it. */
 export function useGroupProgress(groupId: string): GroupProgress {
   const roles = usePendingInputs<{ userId: string }>(`role in ${groupId}`);
-  const removals = usePendingInputs<string>(`remove from ${groupId}`);
+  const removals = usePendingInputs<{ userId: string }>(`remove from ${groupId}`);
+  const asked = usePendingInputs<LossesAsked>(`losses in ${groupId}`);
+  const changes = [...roles, ...removals, ...asked.filter(({ toDelete }) => !toDelete)];
   return {
     isRegenerating: usePendingInputs(`regenerate ${groupId}`).length > 0,
-    isDeleting: usePendingInputs(`delete ${groupId}`).length > 0,
-    isChanging: (userId) => removals.includes(userId) || roles.some((change) => change.userId === userId),
+    isDeleting: usePendingInputs(`delete ${groupId}`).length > 0 || asked.some(({ toDelete }) => toDelete),
+    isChanging: (userId) => changes.some((change) => change.userId === userId),
   };
 }

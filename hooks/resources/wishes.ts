@@ -65,6 +65,15 @@ export function useChangeWishPhoto(): ApiMutation<WishRef & { uri: string | null
   });
 }
 
+/** Adds a fresh, free copy of a received wish. */
+export function useWishAgain(): ApiMutation<WishRef, Wish> {
+  return useApiMutation({
+    request: ({ itemId }, key) =>
+      callApi("POST /items/:id/wish-again", { params: { id: itemId }, idempotencyKey: key }),
+    changes: wishChanges,
+  });
+}
+
 /** Marks a wish as received, or an idea as given; `received: false` restores it. */
 export function useSetReceived(): ApiMutation<WishRef & { received: boolean }> {
   return useApiMutation({

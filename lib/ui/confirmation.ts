@@ -4,6 +4,8 @@ export interface Question {
   title: string;
   /** What will happen. */
   message?: string;
+  /** A tick box, unticked at first. */
+  option?: { label: string; onChange: (checked: boolean) => void };
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;

@@ -8,13 +8,21 @@ import { qb, statement, type Db } from "../db/statement";
 import { NOTICE_WORDING, type NoticeFacts } from "./wording";
 
 /** The columns that a caller may fill. */
-const DETAILS = ["userId", "listOwnerId", "itemId", "itemTitle", "recipientName"] as const;
+const DETAILS = [
+  "userId",
+  "listOwnerId",
+  "itemId",
+  "itemTitle",
+  "recipientName",
+  "changes",
+  "senderId",
+] as const;
 
 type NoticeDetails = Pick<typeof notices.$inferInsert, (typeof DETAILS)[number]>;
 
 export type NoticeDraft<Kind extends NoticeKind> = NoticeDetails & NoticeFacts[Kind];
 
-const insertNotices = bulkInsert(notices, ["kind", "message", ...DETAILS]);
+const insertNotices = bulkInsert(notices, ["kind", "message", "read", ...DETAILS]);
 
 const selectOptedOut = statement({ userIds: "uuid[]" }, ({ userIds }) =>
   qb
@@ -28,8 +36,11 @@ async function optedOutOf(db: Db, kind: NoticeKind, userIds: string[]): Promise<
   return (await selectOptedOut(db, { userIds })).map(({ id }) => id);
 }
 
+/** No claim goes without a notice, even by its claimer's own doing. */
+const SENT_TO_ACTOR: NoticeKind[] = ["claim_released", "claimed_item_removed"];
+
 /**
- * Stores the notices in the order given, and gives the users who got one. Nobody is told of their own doing.
+ * Stores the notices in the order given, and gives the users who got one. The actor is spared most kinds.
  * The insert runs even with no drafts, so that an owner's edit takes as long with a claim as without.
  */
 export async function sendNotices<Kind extends NoticeKind>(
@@ -38,7 +49,7 @@ export async function sendNotices<Kind extends NoticeKind>(
   drafts: NoticeDraft<Kind>[],
 ): Promise<string[]> {
   const spared = new Set([
-    actorId,
+    ...(SENT_TO_ACTOR.includes(kind) ? [] : [actorId]),
     ...(await optedOutOf(
       db,
       kind,
@@ -46,7 +57,13 @@ export async function sendNotices<Kind extends NoticeKind>(
     )),
   ]);
   const sent = drafts.filter(({ userId }) => !spared.has(userId));
-  const toRow = (details: NoticeDetails, message: string) => ({ ...details, kind, message });
+  const toRow = (details: NoticeDetails, message: string) => ({
+    ...details,
+    kind,
+    message,
+    // Someone who has just deleted a gift needs no bell for it.
+    read: kind === "claimed_item_removed" && details.userId === actorId,
+  });
   await insertNotices(
     db,
     sent.map((draft) => toRow(draft, NOTICE_WORDING[kind](draft))),

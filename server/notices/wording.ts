@@ -19,6 +19,8 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
   claimed_item_changed: () => "An item you claimed was changed.",
   claimed_item_received: () => "An item you claimed was marked as received.",
   claimed_item_restored: () => "An item you claimed is back on its list.",
+  claimed_item_wished_again: () => "An item you claimed was received, and is now wished for again.",
+  claimed_item_doubled: () => "Someone else may be giving the same thing as an item you claimed.",
   claim_released: () => "One of your claims was released, because you can no longer see the item.",
 
   member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,

@@ -1,7 +1,7 @@
-import { claimItem, editClaim, unclaimItem } from "../services/claims";
+import { claimItem, editClaim, editRecord, removeRecord, unclaimItem } from "../services/claims";
 import { readMyClaims } from "../visibility";
 import { route, WithStatus } from "./route";
-import { claimBody, claimChangesBody, claimReply, claimsReply } from "./schemas/claims";
+import { claimBody, claimChangesBody, claimReply, claimsReply, recordChangesBody } from "./schemas/claims";
 
 export const claimRoutes = [
   route(
@@ -30,5 +30,13 @@ export const claimRoutes = [
     "DELETE /items/:id/claim",
     { summary: "Unclaim an item that is not purchased" },
     (caller, { params }) => unclaimItem(caller, params.id),
+  ),
+  route(
+    "PATCH /records/:id",
+    { summary: "Mark my record of a purchase as given or not", body: recordChangesBody },
+    (caller, { params, body }) => editRecord(caller, params.id, body.given),
+  ),
+  route("DELETE /records/:id", { summary: "Remove my record of a purchase" }, (caller, { params }) =>
+    removeRecord(caller, params.id),
   ),
 ];

@@ -1,15 +1,18 @@
 import { calendarDate } from "@shared/occurrences";
 import { listGroups, readGroup } from "../services/group-views";
 import { deleteGroup, createGroup, renameGroup, renewInviteCode } from "../services/groups";
-import { assignRole, endMembership, joinByCode } from "../services/members";
+import { assignRole, endMembership, foreseeLosses, joinByCode } from "../services/members";
 import { limitInviteGuesses } from "../services/rate-limits";
 import { route } from "./route";
 import {
+  deletionQuery,
   groupChangesBody,
   groupReply,
   groupsReply,
   invitationReply,
   joinBody,
+  leavingQuery,
+  lossesReply,
   newGroupBody,
   roleBody,
   todayQuery,
@@ -41,8 +44,10 @@ export const groupRoutes = [
     { summary: "Rename a group (admin)", body: groupChangesBody, reply: groupReply },
     (caller, { params, body }) => renameGroup(caller, params.id, body.name),
   ),
-  route("DELETE /groups/:id", { summary: "Delete a group (admin)" }, (caller, { params }) =>
-    deleteGroup(caller, params.id),
+  route(
+    "DELETE /groups/:id",
+    { summary: "Delete a group (admin)", query: deletionQuery },
+    (caller, { params, query }) => deleteGroup(caller, params.id, query.ifAlone === "true"),
   ),
   route(
     "POST /groups/:id/invite-code",
@@ -56,7 +61,17 @@ export const groupRoutes = [
   ),
   route(
     "DELETE /groups/:id/members/:userId",
-    { summary: "Remove a member (admin), or leave" },
-    (caller, { params }) => endMembership(caller, params.id, params.userId),
+    { summary: "Remove a member (admin), or leave", query: leavingQuery },
+    (caller, { params, query }) =>
+      endMembership(caller, params.id, params.userId, query.purchases === "release"),
+  ),
+  route(
+    "GET /groups/:id/members/:userId/losses",
+    {
+      summary:
+        "What I would lose by removing this member (admin) or, with my own id, by leaving or deleting the group",
+      reply: lossesReply,
+    },
+    (caller, { params }) => foreseeLosses(caller, params.id, params.userId),
   ),
 ];

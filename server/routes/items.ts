@@ -1,6 +1,7 @@
 import { deleteItem, editItem } from "../services/items";
 import { setItemPhoto } from "../services/photos";
 import { markReceived, restoreReceived } from "../services/received";
+import { wishAgain } from "../services/wishing-again";
 import { readPhoto } from "../visibility";
 import { route } from "./route";
 import { sizeQuery, wishChangesBody, wishReply } from "./schemas/items";
@@ -39,5 +40,10 @@ export const itemRoutes = [
     "DELETE /items/:id/received",
     { summary: "Put it back on the list, with its claim" },
     (caller, { params }) => restoreReceived(caller, params.id),
+  ),
+  route(
+    "POST /items/:id/wish-again",
+    { summary: "Add a fresh, unclaimed copy of a received wish", reply: wishReply, status: 201 },
+    (caller, { params }) => wishAgain(caller, params.id),
   ),
 ];

@@ -5,9 +5,9 @@ import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
 import { childParents, groups, items, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
-import { tellClaimers, viewersOfList } from "../visibility";
+import { viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
-import { erasePeople, groupsOf, settleRosters } from "./rosters";
+import { erasePeople, groupsOf, retirePeople, settleRosters } from "./rosters";
 import { endSessions } from "./sessions";
 
 function childrenWithNoOtherParent(db: Db, parentId: string): Promise<{ id: string }[]> {
@@ -59,12 +59,16 @@ export async function deleteAccount(caller: Caller): Promise<void> {
     );
 
     // The lists go first, so that their claimers hear of a removal and not of a release.
-    await tellClaimers(closing, "claimed_item_removed", { ownerIds: owners });
+    await retirePeople(closing, owners);
     await db.delete(items).where(inArray(items.ownerId, owners));
 
     await db.delete(memberships).where(eq(memberships.personId, userId));
     await db.delete(childParents).where(eq(childParents.userId, userId));
-    await settleRosters(closing, { groupIds, people: [userId], departure: { userId, groupId: null } });
+    await settleRosters(closing, {
+      groupIds,
+      people: [userId],
+      departure: { userId, groupId: null, how: "closedAccount" },
+    });
     await replaceLostAdmins(db, groupIds);
 
     const sessionIds = await endSessions(db, userId);

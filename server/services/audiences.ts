@@ -1,4 +1,4 @@
-import { CHANGES } from "@shared/api";
+import { CHANGES, type Audience } from "@shared/api";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { itemGroups, items } from "../db/schema";
@@ -7,11 +7,11 @@ import { chosenAmong, commonGroups } from "./rosters";
 
 type WishRef = Pick<ItemAccess, "id" | "ownerId">;
 
-/** Null shows a wish in all groups. A parent chooses only among their own groups, and leaves the others as they are. */
+/** A parent chooses among their own groups. Another parent's stay as they are, unless the wish is made private. */
 export async function setAudience(
   { db, actorId }: Change,
   wish: WishRef,
-  groupIds: string[] | null,
+  { groupIds, inOtherGroups = Boolean(groupIds?.length) }: Audience,
 ): Promise<void> {
   const { id: itemId, ownerId } = wish;
   const choosable = await commonGroups(db, actorId, ownerId);
@@ -23,16 +23,29 @@ export async function setAudience(
     .where(eq(items.id, itemId));
   await db
     .delete(itemGroups)
-    .where(and(eq(itemGroups.itemId, itemId), groupIds ? inArray(itemGroups.groupId, choosable) : undefined));
+    .where(
+      and(
+        eq(itemGroups.itemId, itemId),
+        groupIds && inOtherGroups ? inArray(itemGroups.groupId, choosable) : undefined,
+      ),
+    );
   if (chosen.length > 0)
     await db.insert(itemGroups).values(chosen.map((groupId) => ({ itemId, groupId, ownerId })));
 }
 
-/** For a wish that others may have seen and claimed. Needs an `ALL_VISIBILITY` change. */
-export async function changeAudience(edit: Change, wish: WishRef, groupIds: string[] | null): Promise<void> {
+/**
+ * For a wish that others may have seen and claimed. Needs an `ALL_VISIBILITY` change.
+ * `editText` is told only to claimers who see the wish both before and after.
+ */
+export async function changeAudience(
+  edit: Change,
+  wish: WishRef,
+  audience: Audience,
+  editText: () => Promise<void>,
+): Promise<void> {
   const affected = await viewersAffectedBy(audienceViews(edit.db, wish.id), () =>
-    setAudience(edit, wish, groupIds),
+    setAudience(edit, wish, audience),
   );
   edit.signal(affected, CHANGES.wish(wish.ownerId));
-  await settleClaims(edit, [wish.ownerId]);
+  await settleClaims(edit, [wish.ownerId], { meanwhile: editText });
 }

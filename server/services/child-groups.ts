@@ -1,6 +1,7 @@
 import { and, eq, inArray } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { memberships } from "../db/schema";
+import { signallingOtherParents } from "../visibility";
 import { reportArrival } from "./activity";
 import { childrenOf } from "./parents";
 import { chosenAmong, groupsOf, settleRosters } from "./rosters";
@@ -31,10 +32,12 @@ export async function setChildGroups(change: Change, childId: string, chosen?: s
   const wanted = new Set(chosenAmong(ownGroupIds, chosen));
   const unwanted = ownGroupIds.filter((id) => !wanted.has(id));
 
-  const unlinked = await db
-    .delete(memberships)
-    .where(and(eq(memberships.personId, childId), inArray(memberships.groupId, unwanted)))
-    .returning({ id: memberships.groupId });
+  const unlinked = await signallingOtherParents(change, unwanted, () =>
+    db
+      .delete(memberships)
+      .where(and(eq(memberships.personId, childId), inArray(memberships.groupId, unwanted)))
+      .returning({ id: memberships.groupId }),
+  );
   const linked = await linkChild(change, childId, [...wanted]);
   await settleRosters(change, { groupIds: [...linked, ...unlinked.map(({ id }) => id)], people: [childId] });
 }

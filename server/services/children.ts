@@ -7,11 +7,11 @@ import { coalesce, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { childParents, children, people } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
-import { avatarUrlOf, seesList, sharedGroups, tellClaimers, viewersOfList } from "../visibility";
+import { avatarUrlOf, seesList, sharedGroups, viewersOfList } from "../visibility";
 import { setChildGroups } from "./child-groups";
 import { makeParent, requireParent } from "./parents";
 import { signalPersonChanged } from "./profile";
-import { erasePeople } from "./rosters";
+import { erasePeople, retirePeople } from "./rosters";
 
 const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, only }) => {
   const link = alias(childParents, "link");
@@ -88,6 +88,6 @@ export const deleteChild = (caller: Caller, id: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (removal) => {
     await requireParent(removal.db, removal.actorId, id);
     removal.signal(await viewersOfList(removal.db, id), CHANGES.membership);
-    await tellClaimers(removal, "claimed_item_removed", { ownerIds: [id] });
+    await retirePeople(removal, [id]);
     await erasePeople(removal.db, [id]);
   });

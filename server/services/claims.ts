@@ -1,7 +1,14 @@
 import type { Claim, ClaimChanges } from "@shared/api";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
-import { placeClaim, reviseClaim, withdrawClaim, type ClaimOutcome } from "../visibility";
+import {
+  deleteRecord,
+  placeClaim,
+  reviseClaim,
+  setRecordGiven,
+  withdrawClaim,
+  type ClaimOutcome,
+} from "../visibility";
 
 export const claimItem = (caller: Caller, itemId: string, anonymous: boolean): Promise<ClaimOutcome> =>
   change(caller, itemId, (claiming) => placeClaim(claiming, itemId, { anonymous, status: "claimed" }));
@@ -11,3 +18,9 @@ export const editClaim = (caller: Caller, itemId: string, changes: ClaimChanges)
 
 export const unclaimItem = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, itemId, (removal) => withdrawClaim(removal, itemId));
+
+export const editRecord = (caller: Caller, id: string, given: boolean): Promise<void> =>
+  change(caller, id, (edit) => setRecordGiven(edit, id, given));
+
+export const removeRecord = (caller: Caller, id: string): Promise<void> =>
+  change(caller, id, (removal) => deleteRecord(removal, id));

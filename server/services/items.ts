@@ -1,12 +1,27 @@
 /** What wishes and ideas have in common: being added, edited and deleted. */
-import { CHANGES, type Wish, type WishInput, type WishText } from "@shared/api";
+import {
+  CHANGEABLE_FIELDS,
+  CHANGES,
+  type Wish,
+  type WishChange,
+  type WishInput,
+  type WishText,
+} from "@shared/api";
 import { and, eq, max, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { items } from "../db/schema";
 import { onlyRow } from "../db/statement";
 import { invalidField } from "../lib/http-error";
-import { requireEditableItem, readWish, tellClaimers, watchersOfItems, type ItemAccess } from "../visibility";
+import {
+  requireEditableItem,
+  readWish,
+  retitleOwnPurchase,
+  tellClaimers,
+  tellOfEdit,
+  watchersOfItems,
+  type ItemAccess,
+} from "../visibility";
 import { changeAudience } from "./audiences";
 
 type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
@@ -55,33 +70,44 @@ export async function reviseItem(
   edit: Change,
   item: ItemRef,
   values: Partial<typeof items.$inferInsert>,
+  changes: WishChange[],
 ): Promise<void> {
   await edit.db
     .update(items)
     .set({ ...values, updatedAt: sql`clock_timestamp()` })
     .where(eq(items.id, item.id));
-  await tellClaimers(edit, "claimed_item_changed", { itemIds: [item.id] });
+  await tellOfEdit(edit, item.id, changes);
   await signalWatchers(edit, item);
+}
+
+async function editText(edit: Change, item: ItemRef, text: Partial<WishText>): Promise<void> {
+  const before = await readWish(edit.db, edit.actorId, item.id);
+  const changes = CHANGEABLE_FIELDS.flatMap((field): WishChange[] => {
+    if (field === "photo") return [];
+    const [was, now] = [before[field], text[field]];
+    return now === undefined || now === was ? [] : [{ field, was, now }];
+  });
+  if (changes.length === 0) return;
+  await reviseItem(edit, item, text, changes);
+  if (item.isIdea && text.title && text.title !== before.title)
+    await retitleOwnPurchase(edit, item.id, text.title);
 }
 
 export const editItem = (
   caller: Caller,
   itemId: string,
-  { groupIds, ...text }: Partial<WishInput>,
+  { groupIds, inOtherGroups, ...text }: Partial<WishInput>,
 ): Promise<Wish> =>
   change(caller, groupIds === undefined ? itemId : ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const item = await requireEditableItem(db, actorId, itemId);
-    // The audience first: whoever can no longer see the wish must not learn the new title.
-    if (groupIds !== undefined) {
-      if (item.isIdea && groupIds)
-        throw invalidField("groupIds", "An idea is shown to every giver of the list.");
-      await changeAudience(edit, item, groupIds);
-    }
-    const before = await readWish(db, actorId, itemId);
-    const differs = Object.entries(text).some(([field, value]) => before[field as keyof WishText] !== value);
-    if (!differs) return before;
-    await reviseItem(edit, item, text);
+    if (item.isIdea && groupIds)
+      throw invalidField("groupIds", "An idea is shown to every giver of the list.");
+    if (groupIds === undefined && inOtherGroups !== undefined)
+      throw invalidField("inOtherGroups", "Send it together with groupIds.");
+
+    if (groupIds === undefined) await editText(edit, item, text);
+    else await changeAudience(edit, item, { groupIds, inOtherGroups }, () => editText(edit, item, text));
     return readWish(db, actorId, itemId);
   });
 

@@ -30,14 +30,18 @@ export async function readList({ db, userId }: Caller, ownerId: string, asOwner:
   return readOwnerList(db, userId, ownerId);
 }
 
-export const addWish = (caller: Caller, ownerId: string, { groupIds, ...text }: WishInput): Promise<Wish> =>
+export const addWish = (
+  caller: Caller,
+  ownerId: string,
+  { groupIds, inOtherGroups, ...text }: WishInput,
+): Promise<Wish> =>
   change(caller, ownerId, async (addition) => {
     const { db, actorId } = addition;
     const { wishCount } = await requireManagedList(db, actorId, ownerId);
     if (wishCount >= LIMITS.wishesPerList) throw listIsFull();
 
     const wish = await appendItem(addition, ownerId, null, text);
-    if (groupIds) await setAudience(addition, wish, groupIds);
+    if (groupIds) await setAudience(addition, wish, { groupIds, inOtherGroups });
     await reportWish(addition, wish.id, await signalWatchers(addition, wish));
     return readWish(db, actorId, wish.id);
   });

@@ -1,15 +1,16 @@
-import { CHANGES, type Group, type JoinRequest, type Role } from "@shared/api";
+import { CHANGES, type Group, type JoinRequest, type Losses, type Role } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
 import { limitReached, HttpError } from "../lib/http-error";
+import { lossesBy, type Departure } from "../visibility";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
-import { membersOf, requireAdmin, roleIn, settleRosters } from "./rosters";
+import { membersOf, requireAdmin, roleIn, settleRosters, unlinkChildrenWithoutParent } from "./rosters";
 
 const isMembership = (groupId: string, personId: string): SQL | undefined =>
   and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
@@ -47,18 +48,52 @@ export const assignRole = (caller: Caller, groupId: string, userId: string, role
     if ((await roleIn(db, groupId, userId)) === role) return;
     if (role === "member") await requireAnotherAdmin(db, groupId, userId);
     await db.update(memberships).set({ role }).where(isMembership(groupId, userId));
-    edit.signal(await membersOf(db, [groupId]), ["groups"]);
-    edit.signal([userId], ["events"]);
+    edit.signal(await membersOf(db, [groupId]), CHANGES.group);
   });
 
+/** Anyone may leave, and an admin may remove anyone. Only a leaver has a say over their purchases. */
+async function requireDeparture(
+  removal: Change,
+  groupId: string,
+  userId: string,
+  releasePurchases: boolean,
+): Promise<Departure> {
+  const isLeaving = userId === removal.actorId;
+  if (!isLeaving) await requireAdmin(removal, groupId);
+  await roleIn(removal.db, groupId, userId);
+  if (!isLeaving) return { userId, groupId, how: "removed" };
+  return { userId, groupId, how: releasePurchases ? "leftAndReleased" : "left" };
+}
+
 /** Removes a member. Removing oneself is leaving. */
-export const endMembership = (caller: Caller, groupId: string, userId: string): Promise<void> =>
+export const endMembership = (
+  caller: Caller,
+  groupId: string,
+  userId: string,
+  releasePurchases: boolean,
+): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (removal) => {
     const { db } = removal;
-    if (userId !== removal.actorId) await requireAdmin(removal, groupId);
-    await roleIn(db, groupId, userId);
+    const departure = await requireDeparture(removal, groupId, userId, releasePurchases);
     await requireAnotherAdmin(db, groupId, userId);
     await db.delete(memberships).where(isMembership(groupId, userId));
-    await settleRosters(removal, { groupIds: [groupId], people: [userId], departure: { userId, groupId } });
+    await settleRosters(removal, { groupIds: [groupId], people: [userId], departure });
     removal.signal([userId], CHANGES.membership);
+  });
+
+/**
+ * Ends the membership, looks, and takes it back, so that the answer comes from the real rules. Deleting a group
+ * costs the caller the same as leaving it.
+ */
+export const foreseeLosses = (caller: Caller, groupId: string, userId: string): Promise<Losses> =>
+  change(caller, ALL_VISIBILITY, async (trial) => {
+    const { db } = trial;
+    const departure = await requireDeparture(trial, groupId, userId, false);
+    await db.execute(sql`savepoint trial`);
+    const losses = await lossesBy(trial, departure, async () => {
+      await db.delete(memberships).where(isMembership(groupId, userId));
+      await unlinkChildrenWithoutParent(db, { groupIds: [groupId] });
+    });
+    await db.execute(sql`rollback to savepoint trial`);
+    return losses;
   });

@@ -39,6 +39,7 @@ const selectNotices = statement({ viewer: "uuid", ...CURSOR_PARAMETERS }, ({ vie
       itemTitle: notices.itemTitle,
       recipientName: notices.recipientName,
       listOwnerId: when(listIsVisible(viewer), notices.listOwnerId),
+      changes: notices.changes,
       read: notices.read,
       createdAt: isoTime(notices.createdAt),
     })

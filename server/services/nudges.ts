@@ -24,6 +24,7 @@ const selectReaders = statement({ senderId: "uuid", ownerId: "uuid" }, ({ sender
       userId: accounts.id,
       listOwnerId: people.id,
       recipientName: people.name,
+      senderId: when(seesList(accounts.id, senderId), sender.id),
       senderName: when(seesList(accounts.id, senderId), sender.name),
       isOwnList: holds(eq(accounts.id, ownerId)),
     })

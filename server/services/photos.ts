@@ -1,4 +1,4 @@
-import type { Me, Wish } from "@shared/api";
+import { CHANGES, type Me, type Wish } from "@shared/api";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
@@ -35,7 +35,7 @@ export async function setItemPhoto(caller: Caller, itemId: string, path: string 
   return change(caller, itemId, async (edit) => {
     const item = await requireEditableItem(edit.db, edit.actorId, itemId);
     const replaced = await replacePhoto(edit.db, { itemId }, jpegs);
-    if (replaced) await reviseItem(edit, item, replaced);
+    if (replaced) await reviseItem(edit, item, replaced, [{ field: "photo", was: null, now: null }]);
     return readWish(edit.db, edit.actorId, itemId);
   });
 }
@@ -49,7 +49,7 @@ export async function setAvatar(caller: Caller, path: string | null): Promise<Me
     if (replaced) {
       await db.update(people).set(replaced).where(eq(people.id, actorId));
       await signalPersonChanged(edit, actorId);
-      edit.signal([actorId], ["me"]);
+      edit.signal([actorId], CHANGES.me);
     }
     return readMe(db, actorId);
   });

@@ -6,7 +6,15 @@ import { isAmong, NO_TABLE } from "../db/expressions";
 import { childParents, events, memberships, notices, people } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, notFound } from "../lib/http-error";
-import { isInGroup, settleClaims, sharedGroups, type Departure } from "../visibility";
+import {
+  forgetRecipients,
+  isInGroup,
+  settleClaims,
+  sharedGroups,
+  signallingOtherParents,
+  tellClaimers,
+  type Departure,
+} from "../visibility";
 
 const isAccount = ne(memberships.role, "child");
 
@@ -69,7 +77,7 @@ export async function erasePeople(db: Db, personIds: string[]): Promise<void> {
   await db.delete(people).where(inArray(people.id, personIds));
 }
 
-const unlinkChildrenWithoutParent = statement({ groupIds: "uuid[]" }, ({ groupIds }) => {
+export const unlinkChildrenWithoutParent = statement({ groupIds: "uuid[]" }, ({ groupIds }) => {
   const parentsInGroup = qb
     .select({})
     .from(childParents)
@@ -100,6 +108,15 @@ const clearAbsentFromEvents = statement({ groupIds: "uuid[]" }, ({ groupIds }) =
     ),
 );
 
+/** The first step of deleting people, while they are still in their groups: what others hold of them goes. */
+export async function retirePeople(deletion: Change, personIds: string[]): Promise<void> {
+  await tellClaimers(deletion, "claimed_item_removed", { ownerIds: personIds });
+  await forgetRecipients(deletion, personIds);
+  await deletion.db
+    .delete(events)
+    .where(and(inArray(events.personId, personIds), eq(events.type, "birthday")));
+}
+
 interface RosterChange {
   /** The groups that gained or lost someone. */
   groupIds: string[];
@@ -114,8 +131,10 @@ export async function settleRosters(
   { groupIds, people, departure }: RosterChange,
 ): Promise<void> {
   const { db } = change;
-  const unlinked = await unlinkChildrenWithoutParent(db, { groupIds });
+  const unlinked = await signallingOtherParents(change, groupIds, () =>
+    unlinkChildrenWithoutParent(db, { groupIds }),
+  );
   await clearAbsentFromEvents(db, { groupIds });
-  await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], departure);
+  await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], { departure });
   change.signal([change.actorId, ...(await membersOf(db, groupIds))], CHANGES.membership);
 }

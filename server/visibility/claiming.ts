@@ -6,6 +6,8 @@ import { items, people } from "../db/schema";
 import { claims } from "../db/schema/claims";
 import { qb, statement } from "../db/statement";
 import { forbidden, found, notFound, HttpError } from "../lib/http-error";
+import { tellOfDouble } from "./claimer-notices";
+import { syncPurchase } from "./purchases";
 import { dropAbandonedIdeas } from "./release";
 import { giversOf } from "./rules";
 
@@ -13,6 +15,7 @@ type Terms = Pick<Claim, "status" | "anonymous">;
 
 interface ClaimContext {
   ownerId: string;
+  title: string;
   isIdea: boolean;
   received: boolean;
   actorName: string;
@@ -25,6 +28,7 @@ const selectContext = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, i
   return qb
     .select({
       ownerId: items.ownerId,
+      title: items.title,
       isIdea: items.isIdea,
       received: holds(isNotNull(items.receivedAt)),
       actorName: people.name,
@@ -96,6 +100,8 @@ export async function placeClaim(change: Change, itemId: string, terms: Terms): 
 
   const [placed] = await insertClaim(change.db, { claimerId: change.actorId, itemId, ...terms });
   if (!placed) throw new HttpError("ALREADY_CLAIMED", "Already claimed");
+  if (terms.status === "purchased") await syncPurchase(change.db, itemId);
+  if (context.isIdea) await tellOfDouble(change, context);
   signalGivers(change, context);
   return { claim: ownClaim(change, context, terms), isNew: true };
 }
@@ -113,6 +119,7 @@ export async function reviseClaim(change: Change, itemId: string, changes: Claim
   const context = await requireClaimer(change, itemId);
   const { status = context.claim.status, anonymous = context.claim.anonymous, changeSeen = false } = changes;
   await updateClaim(change.db, { itemId, anonymous, status, changeSeen });
+  if (status !== context.claim.status) await syncPurchase(change.db, itemId);
 
   if (status !== context.claim.status || anonymous !== context.claim.anonymous) signalGivers(change, context);
   else if (changeSeen) change.signal([change.actorId], CHANGES.myClaims);

@@ -7,7 +7,7 @@ import { items, people } from "../db/schema";
 import { claims } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { audienceOf, editsItem, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
+import { audienceOf, editsItem, isInOtherGroups, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
 import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const claimer = alias(people, "claimer");
@@ -23,6 +23,7 @@ const listStatement = (asParent: boolean) =>
         /** Null for a wish. */
         canEditIdea: when(items.isIdea, holds(editsItem(viewer, items, isParent))),
         groupIds: when(isParent, audienceOf(viewer, items)),
+        inOtherGroups: when(isParent, holds(isInOtherGroups(viewer, items))),
       })
       .from(items)
       .where(allOf(eq(items.ownerId, owner), isNull(items.receivedAt), showsTo(viewer, items, isParent)));
@@ -70,7 +71,8 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
     const claim = claimOn.get(row.id) ?? null;
     if (row.canEditIdea === null) {
       const groupIds = asGiver ? undefined : row.groupIds;
-      list.items.push(Object.assign(wishOf(row, list.items.length), { claim, groupIds }));
+      const inOtherGroups = row.inOtherGroups || undefined;
+      list.items.push(Object.assign(wishOf(row, list.items.length), { claim, groupIds, inOtherGroups }));
     } else {
       list.ideas.push(Object.assign(wishOf(row, list.ideas.length), { claim, canEdit: row.canEditIdea }));
     }

@@ -11,12 +11,22 @@ export {
   readWish,
 } from "./access";
 export type { ItemAccess, PhotoSubject } from "./access";
-export { tellClaimers } from "./claimer-notices";
+export { tellClaimers, tellOfEdit } from "./claimer-notices";
 export { placeClaim, requireOwnClaim, reviseClaim, withdrawClaim } from "./claiming";
 export type { ClaimOutcome } from "./claiming";
 export { readGiverList } from "./giver-list";
+export { lossesBy } from "./losses";
 export { readMyClaims } from "./my-claims";
+export { signallingOtherParents } from "./other-groups";
 export { readOwnerList, readReceived } from "./owner-list";
+export {
+  deleteRecord,
+  forgetRecipients,
+  retitleOwnPurchase,
+  setPurchasesGiven,
+  setRecordGiven,
+  syncPurchase,
+} from "./purchases";
 export { settleClaims } from "./release";
 export type { Departure } from "./release";
 export {

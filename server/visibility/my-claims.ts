@@ -1,11 +1,12 @@
 import type { ClaimsReply, MyClaim } from "@shared/api";
 import { eq, isNotNull } from "drizzle-orm";
-import { holds, isoTime, NO_TABLE, when } from "../db/expressions";
+import { allOf, holds, isoTime, NO_TABLE, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { claims, purchases } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { positionFor } from "./counts";
+import { isGiven, isRecordOf } from "./purchases";
 import { byName, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
@@ -17,6 +18,8 @@ const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
       since: isoTime(people.createdAt),
       isIdea: items.isIdea,
       received: holds(isNotNull(items.receivedAt)),
+      given: holds(isGiven),
+      purchasedAs: purchases.title,
       status: claims.status,
       anonymous: claims.anonymous,
       changed: claims.changed,
@@ -28,8 +31,15 @@ const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
     .from(claims)
     .innerJoin(items, eq(items.id, claims.itemId))
     .innerJoin(people, eq(people.id, claims.ownerId))
+    .leftJoin(purchases, allOf(eq(purchases.itemId, claims.itemId), eq(purchases.giverId, viewer)))
     .where(eq(claims.claimerId, viewer));
-  return qb.select({ rows: packedRows(rows) }).from(NO_TABLE);
+  const { id, title, recipientId, recipientName, given } = purchases;
+  const records = qb
+    .select({ id, title, recipientId, recipientName, given })
+    .from(purchases)
+    .where(isRecordOf(viewer))
+    .orderBy(purchases.seq);
+  return qb.select({ rows: packedRows(rows), records: packedRows(records) }).from(NO_TABLE);
 });
 
 type ClaimRow = Awaited<ReturnType<typeof selectMyClaims>>[number]["rows"][number];
@@ -64,9 +74,8 @@ function asLastSeen({
 }
 
 function myClaimOf(row: ClaimRow): MyClaim {
-  const { status, anonymous, received, changed, isIdea } = row;
+  const { status, anonymous, received, given, changed, isIdea, purchasedAs } = row;
   const lastSeen = asLastSeen(row);
-  const given = received && (isIdea || status === "purchased");
   return {
     item: lastSeen?.item ?? wishOf(row, row.position),
     recipient: lastSeen?.recipient ?? personOf(row),
@@ -74,16 +83,17 @@ function myClaimOf(row: ClaimRow): MyClaim {
     anonymous,
     given,
     noLongerNeeded: received && !given,
-    changed,
+    changed: changed && !given,
     isIdea,
     inSight: !lastSeen,
+    purchasedAs,
   };
 }
 
 /** By recipient, and then in the order of claiming. */
 export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply> {
-  const { rows } = onlyRow(await selectMyClaims(db, { viewer }));
+  const { rows, records } = onlyRow(await selectMyClaims(db, { viewer }));
   // Sorting by a hidden recipient's present name would tell of a change of name.
   for (const row of rows) row.name = row.keptRecipient ?? row.name;
-  return { claims: rows.sort((a, b) => byName(a, b) || a.seq - b.seq).map(myClaimOf) };
+  return { claims: rows.sort((a, b) => byName(a, b) || a.seq - b.seq).map(myClaimOf), records };
 }

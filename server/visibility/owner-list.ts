@@ -1,17 +1,21 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import type { OwnerList, ReceivedReply } from "@shared/api";
 import { desc, eq, isNotNull, not } from "drizzle-orm";
-import { allOf, NO_TABLE } from "../db/expressions";
+import { allOf, holds, NO_TABLE } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { audienceOf, isOpenWish, managesList } from "./rules";
+import { audienceOf, isInOtherGroups, isOpenWish, managesList } from "./rules";
 import { PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
   const wishes = qb
-    .select({ ...WISH_COLUMNS, groupIds: audienceOf(viewer, items) })
+    .select({
+      ...WISH_COLUMNS,
+      groupIds: audienceOf(viewer, items),
+      inOtherGroups: holds(isInOtherGroups(viewer, items)),
+    })
     .from(items)
     .where(allOf(eq(items.ownerId, owner), isOpenWish(items)))
     .orderBy(items.rank);
@@ -26,7 +30,10 @@ export async function readOwnerList(db: Db, viewer: string, owner: string): Prom
   return {
     owner: personOf(person),
     items: person.wishes.map((row, position) =>
-      Object.assign(wishOf(row, position), { groupIds: row.groupIds }),
+      Object.assign(wishOf(row, position), {
+        groupIds: row.groupIds,
+        inOtherGroups: row.inOtherGroups || undefined,
+      }),
     ),
   };
 }

@@ -1,19 +1,21 @@
 /** What happens to claims and ideas when people can no longer see a wish. */
 import { CHANGES } from "@shared/api";
-import { eq, isNotNull, isNull, not, notExists, sql } from "drizzle-orm";
+import { eq, isNotNull, isNull, ne, not, notExists } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { allOf, anyOf, holds, idArray, isAmong, when } from "../db/expressions";
 import { items, people } from "../db/schema";
 import { claims } from "../db/schema/claims";
-import { qb, statement } from "../db/statement";
+import { qb, statement, type Db } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
+import { isGiven, isPaidFor } from "./purchases";
 import { giversOf, isInGroup, onePerAudience, seesItem, seesList } from "./rules";
 
 /** Someone who left or was removed from a group, or from all of them by closing their account. */
 export interface Departure {
   userId: string;
   groupId: string | null;
+  how: "left" | "leftAndReleased" | "removed" | "closedAccount";
 }
 
 const selectAffectedClaims = statement(
@@ -34,7 +36,8 @@ const selectAffectedClaims = statement(
       .select({
         itemId: claims.itemId,
         claimerId: claims.claimerId,
-        status: claims.status,
+        isPaidFor: holds(isPaidFor),
+        isGiven: holds(isGiven),
         isVisible: holds(seesItem(claims.claimerId, items)),
         isKept: holds(isNotNull(claims.keptTitle)),
         /** Set on the leaver's claims: whether they have just left the last group shared with the owner. */
@@ -48,25 +51,57 @@ const selectAffectedClaims = statement(
 
 type AffectedClaim = Awaited<ReturnType<typeof selectAffectedClaims>>[number];
 
+export const affectedClaims = (
+  db: Db,
+  personIds: string[],
+  departure?: Departure,
+): Promise<AffectedClaim[]> =>
+  selectAffectedClaims(db, {
+    personIds,
+    leaver: departure?.userId ?? null,
+    leftGroup: departure?.groupId ?? null,
+  });
+
 /** `keep` freezes the title and name as last seen, and `regain` shows the live wish again. */
 type Outcome = "release" | "keep" | "regain" | "unchanged";
 
-function outcomeOf(claim: AffectedClaim, departure?: Departure): Outcome {
-  if (claim.isVisible) return claim.isKept ? "regain" : "unchanged";
-  if (claim.isKept) return claim.leftOwner ? "release" : "unchanged";
-  return claim.status === "purchased" && claim.claimerId !== departure?.userId ? "keep" : "release";
+/** Money already spent keeps a claim, except in these cases. Its record stays with the giver even then. */
+function givesUpPurchase(claim: AffectedClaim, departure?: Departure): boolean {
+  if (claim.claimerId !== departure?.userId) return false;
+  const { how } = departure;
+  return (
+    how === "closedAccount" ||
+    (how === "leftAndReleased" && !claim.isGiven) ||
+    (how === "removed" && claim.leftOwner === true)
+  );
 }
 
-const updateKeptText = statement({ keep: "uuid[]", regain: "uuid[]" }, ({ keep, regain }) =>
+export function outcomeOf(claim: AffectedClaim, departure?: Departure): Outcome {
+  if (claim.isVisible) return claim.isKept ? "regain" : "unchanged";
+  const givesUp = givesUpPurchase(claim, departure);
+  if (claim.isKept) return givesUp && claim.leftOwner ? "release" : "unchanged";
+  return claim.isPaidFor && !givesUp ? "keep" : "release";
+}
+
+const keepText = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+  qb
+    .update(claims)
+    .set({ keptTitle: items.title, keptRecipient: people.name })
+    .from(items)
+    .innerJoin(people, eq(people.id, items.ownerId))
+    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, itemIds))),
+);
+
+const dropKeptText = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
   qb
     .update(claims)
     .set({
-      keptTitle: when(isAmong(items.id, keep), items.title),
-      keptRecipient: when(isAmong(items.id, keep), people.name),
+      keptTitle: null,
+      keptRecipient: null,
+      changed: anyOf(claims.changed, ne(claims.keptTitle, items.title)),
     })
     .from(items)
-    .innerJoin(people, eq(people.id, items.ownerId))
-    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, sql`${keep} || ${regain}`))),
+    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, itemIds))),
 );
 
 const GIVER_COLUMNS = { ownerId: items.ownerId, giverIds: giversOf(items) };
@@ -109,30 +144,34 @@ export async function dropAbandonedIdeas(
   signalGivers(change, await deleteIdeas(change.db, { personIds, itemIds }));
 }
 
+interface Settling {
+  departure?: Departure;
+  /** An edit to make when some have lost the wish and others have yet to regain it, so that neither is told of it. */
+  meanwhile?: () => Promise<void>;
+}
+
 /**
  * Call after any change to what these people see, or to who sees their lists, inside an `ALL_VISIBILITY` change.
  * A claim is released when its claimer no longer sees the wish. A purchase stays, with the title and name as
- * last seen, unless its claimer is the one who departed.
+ * last seen, unless `givesUpPurchase` says otherwise.
  */
 export async function settleClaims(
   change: Change,
   personIds: string[],
-  departure?: Departure,
+  { departure, meanwhile }: Settling = {},
 ): Promise<void> {
   const { db } = change;
-  const affected = await selectAffectedClaims(db, {
-    personIds,
-    leaver: departure?.userId ?? null,
-    leftGroup: departure?.groupId ?? null,
-  });
+  const affected = await affectedClaims(db, personIds, departure);
   const itemsTo = (outcome: Outcome): string[] =>
     affected.filter((claim) => outcomeOf(claim, departure) === outcome).map(({ itemId }) => itemId);
   const released = itemsTo("release");
 
-  await updateKeptText(db, { keep: itemsTo("keep"), regain: itemsTo("regain") });
+  await keepText(db, { itemIds: itemsTo("keep") });
   await tellClaimers(change, "claim_released", { itemIds: released });
   signalGivers(change, await deleteClaims(db, { itemIds: released }));
   await dropAbandonedIdeas(change, { personIds, itemIds: released });
+  await meanwhile?.();
+  await dropKeptText(db, { itemIds: itemsTo("regain") });
   change.signal(
     affected.filter((claim) => outcomeOf(claim, departure) !== "unchanged").map(({ claimerId }) => claimerId),
     CHANGES.myClaims,

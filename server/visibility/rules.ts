@@ -126,6 +126,21 @@ const chosenGroups = (viewer: Id, item: ItemTable) =>
 export const audienceOf = (viewer: Id, item: ItemTable): SQL<string[] | null> =>
   when(item.limited, idArray(chosenGroups(viewer, item).orderBy(member.seq)));
 
+/** Whether a limited wish shows in a group that the viewer is not in, as a child's can through another parent. */
+export const isInOtherGroups = (viewer: Id, item: ItemTable): SQL =>
+  allOf(
+    item.limited,
+    exists(
+      qb
+        .select({})
+        .from(chosen)
+        .where(allOf(eq(chosen.itemId, item.id), not(isInGroup(viewer, chosen.groupId)))),
+    ),
+  );
+
+export const isPrivate = (item: ItemTable): SQL =>
+  allOf(item.limited, not(exists(qb.select({}).from(chosen).where(eq(chosen.itemId, item.id)))));
+
 /** For one of the owner's groups. */
 export const showsInGroup = (group: Id, item: ItemTable): SQL =>
   anyOf(
@@ -136,6 +151,23 @@ export const showsInGroup = (group: Id, item: ItemTable): SQL =>
         .from(chosen)
         .where(allOf(eq(chosen.itemId, item.id), eq(chosen.groupId, group))),
     ),
+  );
+
+/** Whether an account's wish shows in a group that has another member. */
+export const isShownToOthers = (item: ItemTable): SQL =>
+  exists(
+    qb
+      .select({})
+      .from(mine)
+      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
+      .where(
+        allOf(
+          eq(mine.personId, item.ownerId),
+          showsInGroup(mine.groupId, item),
+          ne(theirs.personId, item.ownerId),
+          ne(theirs.role, "child"),
+        ),
+      ),
   );
 
 /** For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience. */

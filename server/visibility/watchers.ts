@@ -10,6 +10,7 @@ import { onlyRow, qb, statement, type Db } from "../db/statement";
 import {
   audienceOf,
   giversOf,
+  isInOtherGroups,
   isListedFor,
   managesList,
   onePerAudience,
@@ -105,10 +106,11 @@ const selectAudienceViews = statement({ itemId: "uuid" }, ({ itemId }) => {
   const group = idTable(sharedGroups(watcher.id, items.ownerId), "shared_group");
   const shownIn = idArray(qb.select({ id: group.id }).from(group.table).where(showsInGroup(group.id, items)));
   const audience = when(managesList(watcher.id, items.ownerId), audienceOf(watcher.id, items));
+  const elsewhere = when(managesList(watcher.id, items.ownerId), isInOtherGroups(watcher.id, items));
   return qb
     .select({
       viewerIds: expression(sql`array[${watcher.id}]`, AS_IDS),
-      seen: expression(sql`concat(${shownIn}, ${audience})`, AS_TEXT),
+      seen: expression(sql`concat(${shownIn}, ${audience}, ${elsewhere})`, AS_TEXT),
     })
     .from(items)
     .crossJoin(watcher.table)

@@ -52,3 +52,20 @@ export interface Invitation {
   inviteCode: string;
   inviteUrl: string;
 }
+
+export interface GiftAtStake {
+  /** The item's. */
+  id: string;
+  title: string;
+  recipientName: string;
+}
+
+/** What a leave or a removal would cost the person who asks. It never holds anyone else's claims. */
+export interface Losses {
+  /** These are released. */
+  claims: GiftAtStake[];
+  /** These go out of view but stay claimed, unless a leaver chooses to release them. */
+  purchases: GiftAtStake[];
+  /** Their own wishes that nobody would see any more. */
+  wishes: { id: string; title: string; becomesPrivate: boolean }[];
+}

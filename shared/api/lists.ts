@@ -22,10 +22,15 @@ export interface Claim {
   claimer: { id: string; name: string } | null;
 }
 
-export interface OwnWish extends Wish {
-  /** Null: shown in all groups. Empty: private. */
+/** Which groups see a wish, as its owner or a parent knows it. */
+export interface Audience {
+  /** The chosen groups that the viewer is in. Null: all groups. Empty, and with no other groups: private. */
   groupIds: string[] | null;
+  /** On a child's wish: it also shows in a group that only another parent is in. A reply leaves out false. */
+  inOtherGroups?: boolean;
 }
+
+export interface OwnWish extends Wish, Audience {}
 
 /** What an owner gets. It has no place for a claim or an idea. */
 export interface OwnerList {
@@ -33,10 +38,9 @@ export interface OwnerList {
   items: OwnWish[];
 }
 
-export interface GiverWish extends Wish {
+/** Only a parent of the list's owner gets the audience. */
+export interface GiverWish extends Wish, Partial<Audience> {
   claim: Claim | null;
-  /** Only for a parent of the list's owner. */
-  groupIds?: string[] | null;
 }
 
 export interface Idea extends Wish {
@@ -66,9 +70,7 @@ export interface WishText {
   priceText?: string | null;
 }
 
-export interface WishInput extends WishText {
-  groupIds?: string[] | null;
-}
+export interface WishInput extends WishText, Partial<Audience> {}
 
 export interface IdeaInput extends WishText {
   claim?: { anonymous: boolean; status: ClaimStatus };
@@ -96,8 +98,23 @@ export interface MyClaim {
   isIdea: boolean;
   /** False for a purchase whose wish is now hidden: only the title and the name remain, as they were. */
   inSight: boolean;
+  /** The title that it had when it was purchased or given. Null before that. */
+  purchasedAs: string | null;
+}
+
+/** A purchase whose claim is gone. It stays until its giver removes it. */
+export interface GiftRecord {
+  id: string;
+  /** As it was when bought. */
+  title: string;
+  /** Both are null once that person is deleted. */
+  recipientId: string | null;
+  recipientName: string | null;
+  given: boolean;
 }
 
 export interface ClaimsReply {
   claims: MyClaim[];
+  /** Oldest first. */
+  records: GiftRecord[];
 }

@@ -1,3 +1,5 @@
+import type { WishText } from "./lists";
+
 export const ACTIVITY_KINDS = ["member_joined", "item_added", "child_added"] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
@@ -7,6 +9,8 @@ export const CLAIM_NOTICE_KINDS = [
   "claimed_item_changed",
   "claimed_item_received",
   "claimed_item_restored",
+  "claimed_item_wished_again",
+  "claimed_item_doubled",
   "claim_released",
 ] as const;
 export type ClaimNoticeKind = (typeof CLAIM_NOTICE_KINDS)[number];
@@ -32,11 +36,17 @@ export interface ActivityPage {
   nextCursor: string | null;
 }
 
-export const CHANGEABLE_FIELDS = ["title", "url", "note", "priceText", "photo"] as const;
+const TEXT_FIELDS: { [Field in keyof Required<WishText>]: Field } = {
+  title: "title",
+  url: "url",
+  note: "note",
+  priceText: "priceText",
+};
+export const CHANGEABLE_FIELDS = [...Object.values(TEXT_FIELDS), "photo" as const];
 
 /** One field of a claimed wish, before and after an edit. For the photo, both are null. */
 export interface WishChange {
-  field: (typeof CHANGEABLE_FIELDS)[number];
+  field: keyof WishText | "photo";
   was: string | null;
   now: string | null;
 }
@@ -50,6 +60,8 @@ export interface Notice {
   recipientName: string | null;
   /** The list that the notice leads to, while the viewer can open it. */
   listOwnerId: string | null;
+  /** Set on `claimed_item_changed`. */
+  changes: WishChange[] | null;
   read: boolean;
   createdAt: string;
 }

@@ -44,7 +44,7 @@ function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
 }
 
 export function GroupSettings({ group }: { group: Group }): ReactNode {
-  const { regenerate, dissolve } = useGroupActions(group);
+  const { regenerate, confirmDeletion } = useGroupActions(group);
   const { isRegenerating, isDeleting } = useGroupProgress(group.id);
   const [renaming, setRenaming] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
@@ -74,7 +74,13 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
       </RowGroup>
       <RowGroup>
         {group.members.length > 1 && <LeaveRow group={group} />}
-        <LinkRow destructive icon="trash-outline" title="Delete group" busy={isDeleting} onPress={dissolve} />
+        <LinkRow
+          destructive
+          icon="trash-outline"
+          title="Delete group"
+          busy={isDeleting}
+          onPress={confirmDeletion}
+        />
       </RowGroup>
       <SectionHeading title="Members" />
     </View>

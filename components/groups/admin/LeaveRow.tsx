@@ -1,23 +1,15 @@
 import type { Group } from "@shared/api";
 import type { ReactNode } from "react";
 import { LinkRow } from "@/components/ui/Rows";
-import { useChildren } from "@/hooks/resources/children";
-import { useMyClaims } from "@/hooks/resources/claims";
-import { usePeople } from "@/hooks/resources/people";
-import { claimsAtStake, leavingQuestion } from "./questions";
+import { useMe } from "@/context/session";
+import { useGroupProgress } from "@/hooks/resources/groups";
 import { useGroupActions } from "./useGroupActions";
 
 export function LeaveRow({ group, onMoveOn }: { group: Group; onMoveOn?: () => void }): ReactNode {
+  const me = useMe();
   const { leave } = useGroupActions(group, onMoveOn);
-  const claims = useMyClaims().data ?? [];
-  const people = usePeople().data ?? [];
-  const ownChildIds = (useChildren().data ?? []).map(({ id }) => id);
+  const { isChanging } = useGroupProgress(group.id);
   return (
-    <LinkRow
-      destructive
-      icon="exit-outline"
-      title="Leave group"
-      onPress={() => leave(leavingQuestion(group, claimsAtStake(group.id, claims, people, ownChildIds)))}
-    />
+    <LinkRow destructive icon="exit-outline" title="Leave group" busy={isChanging(me.id)} onPress={leave} />
   );
 }

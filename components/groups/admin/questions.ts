@@ -1,4 +1,4 @@
-import type { Group, GroupMember, MyClaim, Recipient } from "@shared/api";
+import type { Group, GiftAtStake, GroupMember, Losses } from "@shared/api";
 import { quoted } from "@/components/wishes/quoted";
 import type { Question } from "@/lib/ui/confirmation";
 import { inSeries } from "@/lib/wording/words";
@@ -7,42 +7,61 @@ import { memberInWords } from "../groupWords";
 export const isLastAdmin = ({ members }: Group, userId: string): boolean =>
   members.every(({ id, role }) => (role === "admin") === (id === userId));
 
-/** The viewer's open claims for people whom they know through this group alone. */
-export function claimsAtStake(
-  groupId: string,
-  claims: MyClaim[],
-  people: Recipient[],
-  ownChildIds: string[],
-): MyClaim[] {
-  const onlyHere = new Set(
-    people.filter(({ groupIds }) => groupIds.length === 1 && groupIds[0] === groupId).map(({ id }) => id),
+/** An owner can have hundreds of wishes, and can look them up. Claims are all named, as they are about to go. */
+const MOST_WISHES_NAMED = 5;
+
+const giftsInWords = (gifts: GiftAtStake[]): string =>
+  inSeries(
+    gifts.map(({ title, recipientName }) => `${quoted(title)} for ${recipientName}`),
+    gifts.length,
   );
-  return claims.filter(
-    ({ recipient: { id }, given }) => !given && onlyHere.has(id) && !ownChildIds.includes(id),
-  );
+
+/** One paragraph for each kind of loss that the viewer has. */
+function lossesInWords({ claims, purchases, wishes }: Losses): string[] {
+  const isOne = claims.length === 1;
+  const titlesOf = (turnPrivate: boolean): string =>
+    inSeries(
+      wishes.flatMap(({ title, becomesPrivate }) => (becomesPrivate === turnPrivate ? quoted(title) : [])),
+      MOST_WISHES_NAMED,
+    );
+  return [
+    claims.length > 0 &&
+      `Your ${isOne ? "claim" : "claims"} on ${giftsInWords(claims)} ${isOne ? "is" : "are"} released.`,
+    purchases.length > 0 &&
+      `What you purchased stays yours, so nobody buys it again: ${giftsInWords(purchases)}.`,
+    titlesOf(true) && `On your list, ${titlesOf(true)} will become Private.`,
+    titlesOf(false) && `Nobody will see ${titlesOf(false)} on your list any more.`,
+  ].flatMap((paragraph) => paragraph || []);
 }
 
-export function leavingQuestion({ name }: Group, atStake: MyClaim[]): Question {
-  const gifts = inSeries(atStake.map(({ item, recipient }) => `${quoted(item.title)} for ${recipient.name}`));
-  const warning = atStake.some(({ status }) => status === "purchased")
-    ? " Someone else could buy the same, so tell another giver what you have bought."
-    : "";
-  return {
-    title: `Leave ${name}?`,
-    message:
-      "You and its members stop seeing each other's lists, unless you share another group.\n\n" +
-      `Your claims on wishes that you can no longer see are released, even purchased ones${gifts && `: ${gifts}`}.${warning}\n\n` +
-      "To come back you'll need an invitation.",
-    confirmLabel: "Leave",
-    destructive: true,
-  };
-}
+const inParagraphs = (...paragraphs: string[]): string => paragraphs.join("\n\n");
 
-export const deletionQuestion = ({ name }: Group): Question => ({
+export const leavingQuestion = (
+  { name }: Group,
+  losses: Losses,
+  onRelease: (release: boolean) => void,
+): Question => ({
+  title: `Leave ${name}?`,
+  message: inParagraphs(
+    "You and its members stop seeing each other's lists, unless you share another group. To come back you'll need an invitation.",
+    ...lossesInWords(losses),
+  ),
+  option:
+    losses.purchases.length > 0
+      ? { label: "Release my purchases for others to buy", onChange: onRelease }
+      : undefined,
+  confirmLabel: "Leave",
+  destructive: true,
+});
+
+export const deletionQuestion = ({ name, members }: Group, losses: Losses): Question => ({
   title: `Delete ${name}?`,
-  message:
-    "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list.\n\n" +
-    "Claims between people who share no other group are released, unless already purchased.",
+  message: inParagraphs(
+    members.length === 1
+      ? "You are its only member. The group, its events and its activity are deleted for good. You keep your list."
+      : "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list and their purchases. Other claims on wishes that go out of view are released.",
+    ...lossesInWords(losses),
+  ),
   confirmLabel: "Delete",
   destructive: true,
 });
@@ -65,12 +84,19 @@ export const regenerationOffer = ({ name }: GroupMember): Question => ({
   cancelLabel: "Keep the code",
 });
 
-export const removalQuestion = (member: GroupMember, { members }: Group, today: string): Question => ({
+export const removalQuestion = (
+  member: GroupMember,
+  { members }: Group,
+  losses: Losses,
+  today: string,
+): Question => ({
   title: `Remove ${member.name}?`,
-  message:
-    `${memberInWords(member, members, today)}\n\n` +
+  message: inParagraphs(
+    memberInWords(member, members, today),
     "They lose this group at once, and their claims on wishes that they can no longer see are released." +
-    (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
+      (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
+    ...lossesInWords(losses),
+  ),
   confirmLabel: "Remove",
   destructive: true,
 });

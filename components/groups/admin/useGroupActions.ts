@@ -1,9 +1,10 @@
-import type { Group, GroupMember } from "@shared/api";
+import type { Group, GroupMember, Losses } from "@shared/api";
 import { router } from "expo-router";
 import { useMe } from "@/context/session";
 import {
   useChangeRole,
   useDeleteGroup,
+  useForeseeLosses,
   useRegenerateInvite,
   useRemoveMember,
 } from "@/hooks/resources/groups";
@@ -20,8 +21,8 @@ export interface GroupActions {
   regenerate: () => void;
   remove: (member: GroupMember) => void;
   switchRole: (member: GroupMember) => void;
-  dissolve: () => void;
-  leave: (question: Question) => void;
+  confirmDeletion: () => void;
+  leave: () => void;
 }
 
 /** Each asks first, and says what will happen. `onAgreed` closes whatever offered the action. */
@@ -32,6 +33,7 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
   const removeMember = useRemoveMember(group.id);
   const changeRole = useChangeRole(group.id);
   const deleteGroup = useDeleteGroup(group.id);
+  const foreseeLosses = useForeseeLosses(group.id);
 
   const askThen = (question: Question, act: () => void): void => {
     if (refuseIfOffline()) return;
@@ -40,6 +42,16 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
       onAgreed?.();
       act();
     });
+  };
+
+  /** The question names what the viewer would lose, which only the server can tell. */
+  const askWithLosses = (
+    asked: Parameters<typeof foreseeLosses.attempt>[0],
+    questionOf: (losses: Losses) => Question,
+    act: () => void,
+  ): void => {
+    if (!foreseeLosses.isPending)
+      foreseeLosses.attempt(asked, (losses) => isStillHere() && askThen(questionOf(losses), act));
   };
 
   const goHome = (news: string): void => {
@@ -56,17 +68,25 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
     else showToast(`${member.name} was removed`, { label: "New code", onPress: ask });
   };
 
-  const dissolve = (): void =>
-    askThen(questions.deletionQuestion(group), () =>
-      deleteGroup.attempt(undefined, () => goHome(`${group.name} was deleted`)),
+  const confirmDeletion = (toLeave: boolean): void =>
+    askWithLosses(
+      { userId: me.id, toDelete: !toLeave },
+      (losses) => questions.deletionQuestion(group, losses),
+      () =>
+        // Asked as its only member, she has not agreed to take the group from someone who joins meanwhile.
+        deleteGroup.attempt({ ifAlone: group.members.length === 1 }, () =>
+          goHome(`${group.name} was deleted`),
+        ),
     );
 
   return {
-    dissolve,
+    confirmDeletion: () => confirmDeletion(false),
     regenerate: () => regenerateAfter(questions.REGENERATION_QUESTION),
     remove: (member) =>
-      askThen(questions.removalQuestion(member, group, localToday()), () =>
-        removeMember.attempt(member.id, () => offerNewCode(member)),
+      askWithLosses(
+        { userId: member.id },
+        (losses) => questions.removalQuestion(member, group, losses, localToday()),
+        () => removeMember.attempt({ userId: member.id }, () => offerNewCode(member)),
       ),
     switchRole: (member) => {
       const userId = member.id;
@@ -81,16 +101,21 @@ export function useGroupActions(group: Group, onAgreed?: () => void): GroupActio
         ),
       );
     },
-    leave: (question) => {
-      if (group.members.length === 1) return dissolve();
+    leave: () => {
+      if (group.members.length === 1) return confirmDeletion(true);
       if (questions.isLastAdmin(group, me.id))
         return askThen(questions.SUCCESSOR_QUESTION, () =>
           router.navigate(groupPageAddress(group.id, "settings")),
         );
-      askThen(question, () => {
+      let releases = false;
+      const questionOf = (losses: Losses): Question =>
+        questions.leavingQuestion(group, losses, (ticked) => (releases = ticked));
+      askWithLosses({ userId: me.id }, questionOf, () => {
         // The menu that offered it has closed, so no row can show the progress.
         showToast(`Leaving ${group.name}…`);
-        removeMember.attempt(me.id, () => goHome(`You left ${group.name}`));
+        removeMember.attempt({ userId: me.id, purchases: releases ? "release" : undefined }, () =>
+          goHome(`You left ${group.name}`),
+        );
       });
     },
   };

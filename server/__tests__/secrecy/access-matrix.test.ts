@@ -1,6 +1,7 @@
 /** Every route against every kind of person. The expected answers are in access/rows.ts. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { sweepDeleted } from "../../db/sweep";
 import { ROUTE_TABLE } from "../../routes";
 import { useTestServer } from "../support/server";
 import { ROWS } from "./access/rows";
@@ -15,7 +16,8 @@ import { World } from "./worlds/world";
 const server = useTestServer();
 
 const STATE = SETTING_UP.map(stepOf).reduce(advance, CAST);
-const TABLES = "people users child_parents groups memberships items item_groups photos claims events notices";
+const TABLES =
+  "people users child_parents groups memberships items item_groups photos claims purchases events notices";
 
 function hiddenFrom(viewer: Label, state: State) {
   const own = groupsWith(state, viewer);
@@ -89,6 +91,7 @@ for (const [answers, request, body] of ROWS) {
       const step = stepOf([viewer, request, body]);
       if (!unchanged) {
         await server.backend.pool.query("delete from groups; delete from people");
+        await sweepDeleted(server.backend.db);
         unchanged = { world: await setScene(step.route), data: await storedData() };
       }
       const { world, data } = unchanged;

@@ -8,8 +8,9 @@ import { diceFrom } from "./histories/dice";
 import { stepOf, type Line } from "./histories/lines";
 import { candidatesFor, histories, type Turn } from "./histories/turns";
 import { advance, isAllowed, RULES } from "./model/advance";
+import { assertLossesForetold, assertNothingVanished } from "./model/giver-checks";
 import { expectedView, servedView } from "./model/served-view";
-import { itemOf, seesList, type Label, type State, type Step } from "./model/state";
+import { itemOf, purchaseOf, seesList, type Label, type State, type Step } from "./model/state";
 import { listenAs } from "./worlds/listener";
 import { forHistories } from "./worlds/runs";
 import { describeStep, World } from "./worlds/world";
@@ -19,6 +20,7 @@ const server = useTestServer();
 const RELEASED = "a claim is released";
 const KEPT = "a purchase is kept out of sight";
 const REGAINED = "a kept purchase is back in sight";
+const RECORDED = "a purchase outlives its claim";
 
 /** Purchases have the most rules about them, so every history starts with some. */
 const buying = (seed: number): Turn[] =>
@@ -31,8 +33,11 @@ const buying = (seed: number): Turn[] =>
 function fatesOfClaims(before: State, after: State, { route }: Step) {
   return before.items.flatMap(({ id, claim }) => {
     const item = itemOf(after, id);
-    if (!claim || !item || route.endsWith("/claim")) return [];
-    if (!item.claim) return [RELEASED];
+    if (!claim || route.endsWith("/claim")) return [];
+    if (!item?.claim) {
+      const isRecorded = purchaseOf(before, id) && after.users.includes(claim.by);
+      return [...(item ? [RELEASED] : []), ...(isRecorded ? [RECORDED] : [])];
+    }
     if (item.claim.keptTitle === claim.keptTitle) return [];
     return [claim.keptTitle ? REGAINED : KEPT];
   });
@@ -42,6 +47,7 @@ async function assertViews(world: World, state: State) {
   const served = await Promise.all(state.users.map((user) => servedView(world, user)));
   for (const [index, user] of state.users.entries())
     assert.deepEqual({ [user]: served[index] }, { [user]: expectedView(state, user) });
+  return new Map(state.users.map((user, index) => [user, served[index]]));
 }
 
 /** A change of view is signalled, with bare keys that name no list out of the user's sight. */
@@ -69,10 +75,12 @@ async function playAgainstModel(cast: State, moves: ((state: State) => Step | un
   let state = cast;
 
   try {
+    let views = await assertViews(world, state);
     for (const move of moves) {
       const step = move(state);
       if (!step || !(step.route in RULES)) continue;
       story.push(describeStep(step));
+      if (isAllowed(state, step)) await assertLossesForetold(world, state, step);
       const { status, text } = await world.perform(step);
       assert.equal(status < 300, isAllowed(state, step), `The server answered ${status} ${text}`);
       if (status >= 300) continue;
@@ -80,8 +88,12 @@ async function playAgainstModel(cast: State, moves: ((state: State) => Step | un
       const before = state;
       state = advance(before, step);
       fates.push(...fatesOfClaims(before, state, step));
-      await assertViews(world, state);
-      for (const user of state.users) assertSignals(user, await listeners.get(user)!.heard(), before, state);
+      const viewsBefore = views;
+      views = await assertViews(world, state);
+      for (const user of state.users) {
+        assertNothingVanished(user, step, viewsBefore.get(user)!, views.get(user)!);
+        assertSignals(user, await listeners.get(user)!.heard(), before, state);
+      }
     }
     await assertViews(world, state);
   } catch (error) {
@@ -103,7 +115,7 @@ test("everyone sees what the rules say, and is signalled when that changes", asy
     });
     return playAgainstModel(drawCast(diceFrom(castSeed), focus), moves);
   });
-  assertCovered({ [RELEASED]: 0.25 });
+  assertCovered({ [RELEASED]: 0.25, [RECORDED]: 0.1 });
 });
 
 // Turns of events that are too rare for a short run to be sure of meeting them.
@@ -129,7 +141,55 @@ test("a purchase kept out of sight outlasts a revert, and is whole again when si
   assert.deepEqual(fates, [KEPT, REGAINED]);
 });
 
-test("a kept purchase goes when its claimer leaves the last group shared with the owner", async () => {
+test("a leaver's purchase stays unless they release it, and then only they can remove its record", async () => {
+  const fates = await playLines([
+    ...BOUGHT_AND_HIDDEN.slice(0, 2),
+    [ANN, "PATCH /items/@boots", { title: "Bicycle" }],
+    [BO, "DELETE /groups/@family/members/@bo"],
+    [BO, "POST /groups/join", { code: "@family.code" }],
+    [BO, "DELETE /groups/@family/members/@bo?purchases=release"],
+    [ANN, "DELETE /records/@bo.record"],
+    [BO, "PATCH /records/@bo.record", { given: true }],
+    [ANN, "DELETE /me"],
+    [BO, "DELETE /records/@bo.record"],
+  ]);
+  assert.deepEqual(fates, [KEPT, REGAINED, RELEASED, RECORDED]);
+});
+
+test("a given gift outlasts a fresh wish for it, a leave and its recipient", async () => {
+  const fates = await playLines([
+    ...BOUGHT_AND_HIDDEN.slice(0, 2),
+    [ANN, "PUT /items/@boots/received"],
+    [ANN, "POST /items/@boots/wish-again", undefined, "@again"],
+    [CY, "POST /items/@again/claim", { anonymous: false }],
+    [BO, "DELETE /groups/@family/members/@bo?purchases=release"],
+    [ANN, "DELETE /me"],
+  ]);
+  assert.deepEqual(fates, [KEPT, RECORDED]);
+});
+
+test("a parent is told when a wish stops showing in a group that only the other parent is in", async () => {
+  const limitToInLaws: Line = [CY, "PATCH /items/@kite", { groupIds: ["@inlaws"] }];
+  await playLines([
+    [CY, "POST /groups", { name: "In-laws" }, "@inlaws"],
+    limitToInLaws,
+    [ANN, "PATCH /items/@kite", { groupIds: ["@family"] }],
+    [ANN, "PATCH /items/@kite", { groupIds: [], inOtherGroups: true }],
+    [ANN, "PATCH /items/@kite", { groupIds: [] }],
+    limitToInLaws,
+    [CY, "PATCH /children/@kit", { groupIds: ["@family"] }],
+    [CY, "PATCH /children/@kit", { groupIds: ["@family", "@inlaws"] }],
+    limitToInLaws,
+    [DI, "POST /groups/join", { code: "@inlaws.code" }],
+    [CY, "PATCH /groups/@inlaws/members/@di", { role: "admin" }],
+    [DI, "DELETE /groups/@inlaws/members/@cy"],
+    [CY, "POST /groups/join", { code: "@inlaws.code" }],
+    limitToInLaws,
+    [DI, "DELETE /groups/@inlaws"],
+  ]);
+});
+
+test("a kept purchase becomes a record when its claimer is removed from the last group shared with the owner", async () => {
   const fates = await playLines([
     ...BOUGHT_AND_HIDDEN,
     [ANN, "POST /groups", { name: "Club" }, "@club"],
@@ -137,7 +197,7 @@ test("a kept purchase goes when its claimer leaves the last group shared with th
     [BO, "DELETE /groups/@family/members/@bo"],
     [ANN, "DELETE /groups/@club/members/@bo"],
   ]);
-  assert.deepEqual(fates, [KEPT, RELEASED]);
+  assert.deepEqual(fates, [KEPT, RELEASED, RECORDED]);
 });
 
 test("an idea outlives its author's sight only while it is claimed, and a purchase survives an unlinking", async () => {
@@ -155,5 +215,5 @@ test("an idea outlives its author's sight only while it is claimed, and a purcha
     [ANN, "DELETE /groups/@family/members/@bo"],
     [CY, "DELETE /items/@scarf/claim"],
   ]);
-  assert.deepEqual(fates, [KEPT, REGAINED]);
+  assert.deepEqual(fates, [KEPT, REGAINED, RECORDED]);
 });

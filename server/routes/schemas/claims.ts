@@ -12,6 +12,8 @@ export const claimChangesBody = request.partialBody<api.ClaimChanges>({
   changeSeen: z.literal(true, "Must be true."),
 });
 
+export const recordChangesBody = request.fields({ given: request.flag });
+
 export const claimReply = reply.object<api.Claim>("Claim", {
   status: z.enum(api.CLAIM_STATUSES),
   anonymous: reply.flag,
@@ -33,6 +35,18 @@ export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {
       inSight: reply.flag.describe(
         "False for a purchase whose wish is now hidden: only the title and name remain.",
       ),
+      purchasedAs: reply.optionalText.describe("The title that it had when it was purchased or given."),
     }),
   ),
+  records: z
+    .array(
+      reply.object<api.GiftRecord>("GiftRecord", {
+        id: reply.id,
+        title: reply.text.describe("As it was when bought."),
+        recipientId: reply.id.nullable(),
+        recipientName: reply.optionalText.describe("Null once that person is deleted."),
+        given: reply.flag,
+      }),
+    )
+    .describe("Purchases whose claim is gone."),
 });

@@ -23,6 +23,42 @@ export const todayQuery = request.fields({
   today: request.date.optional().describe("The device's date, for `nextEvent`. Default: the server's."),
 });
 
+export const leavingQuery = request.fields({
+  purchases: request
+    .oneOf(["keep", "release"])
+    .optional()
+    .describe("On leaving: `release` frees the caller's purchases that go out of view. Default: `keep`."),
+});
+export const deletionQuery = request.fields({
+  ifAlone: request
+    .oneOf(["true", "false"])
+    .optional()
+    .describe("`true` answers 409 `LAST_ADMIN` if the group has another member."),
+});
+
+const giftsAtStake = z.array(
+  reply.object<api.GiftAtStake>("GiftAtStake", {
+    id: reply.id,
+    title: reply.text,
+    recipientName: reply.text,
+  }),
+);
+export const lossesReply = reply.object<api.Losses>("Losses", {
+  claims: giftsAtStake.describe("The caller's claims that are released."),
+  purchases: giftsAtStake.describe(
+    "The caller's purchases that go out of view, and stay unless released on leaving.",
+  ),
+  wishes: z
+    .array(
+      reply.part<api.Losses["wishes"][number]>({
+        id: reply.id,
+        title: reply.text,
+        becomesPrivate: reply.flag,
+      }),
+    )
+    .describe("The caller's own wishes that nobody would see any more."),
+});
+
 const role = z.enum(api.ROLES);
 export const groupReply = reply.object<api.Group>("Group", {
   id: reply.id,

@@ -15,6 +15,11 @@ export const wishTextFields: FieldsOf<api.WishText> = {
 const inputFields: FieldsOf<api.WishInput> = {
   ...wishTextFields,
   groupIds: request.ids.nullish().describe("The groups that see the wish. Null: all. Empty: private."),
+  inOtherGroups: request.flag
+    .optional()
+    .describe(
+      "With `groupIds` on a child's wish: whether it stays in the groups that only another parent is in. Default: true, unless `groupIds` is empty.",
+    ),
 };
 export const wishBody = request.body<api.WishInput>(inputFields);
 export const wishChangesBody = request.partialBody<api.WishInput>(inputFields);

@@ -28,16 +28,26 @@ export const viewQuery = request.fields({
   view: z.unknown().optional().describe("`owner` gives a parent the list as the child would see it."),
 }) as z.ZodType<{ view?: unknown }, { view?: "owner" }>;
 
-const audience = z.array(reply.id).nullable().describe("Null: all groups. Empty: private.");
+const groupIds = z
+  .array(reply.id)
+  .nullable()
+  .describe("Null: all groups. Empty, without `inOtherGroups`: private.");
+const inOtherGroups = reply.flag
+  .optional()
+  .describe("True on a child's wish that is limited to a group that only another parent is in.");
 const ownerList = reply.object<api.OwnerList>("OwnerList", {
   owner: person,
-  items: z.array(reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds: audience })),
+  items: z.array(reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds, inOtherGroups })),
 });
 const claimedFields = { ...wishFields, claim: claimReply.nullable() };
 const giverList = reply.object<api.GiverList>("GiverList", {
   owner: person,
   items: z.array(
-    reply.object<api.GiverWish>("GiverWish", { ...claimedFields, groupIds: audience.optional() }),
+    reply.object<api.GiverWish>("GiverWish", {
+      ...claimedFields,
+      groupIds: groupIds.optional(),
+      inOtherGroups,
+    }),
   ),
   ideas: z.array(reply.object<api.Idea>("Idea", { ...claimedFields, canEdit: reply.flag })),
 });

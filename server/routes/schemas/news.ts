@@ -45,6 +45,15 @@ export const noticesReply = reply.object<api.NoticePage>("Notices", {
       itemTitle: reply.optionalText,
       recipientName: reply.optionalText,
       listOwnerId: reply.id.nullable(),
+      changes: z
+        .array(
+          reply.object<api.WishChange>("WishChange", {
+            field: z.enum(api.CHANGEABLE_FIELDS),
+            was: reply.optionalText,
+            now: reply.optionalText,
+          }),
+        )
+        .nullable(),
       read: reply.flag,
       createdAt: reply.time,
     }),

@@ -53,6 +53,9 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["403 ok  403 403 403 404 404 404 401", "PUT /items/@bought/received"],
   ["404 404 404 404 404 404 404 404 401", "PUT /items/@idea/received"],
   ["ok  403 404 404 404 404 404 404 401", "DELETE /items/@received/received"],
+  ["ok  403 404 404 404 404 404 404 401", "POST /items/@received/wish-again"],
+  ["403 403 403 403 403 403 404 404 401", "POST /items/@claimed/wish-again"],
+  ["404 403 403 403 403 403 404 404 401", "POST /items/@idea/wish-again"],
 
   // Claims
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /claims"],
@@ -69,6 +72,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["own ok  403 403 403 403 404 404 401", "DELETE /items/@claimed/claim"],
   ["own 404 404 404 404 404 404 404 401", "DELETE /items/@free/claim"],
   ["403 ok  403 403 403 404 404 404 401", "DELETE /items/@toy/claim"],
+  ["404 ok  404 404 404 404 404 404 401", "PATCH /records/@claimer.record", { given: true }],
+  ["404 ok  404 404 404 404 404 404 401", "DELETE /records/@claimer.record"],
 
   // Groups
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /groups"],
@@ -80,12 +85,15 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["ok  ok  ok  ok  ok  404 404 404 401", "GET /groups/@family/activity"],
   ["403 403 403 ok  403 404 404 404 401", "PATCH /groups/@family", NAME],
   ["403 403 403 ok  403 404 404 404 401", "DELETE /groups/@family"],
+  ["403 403 403 409 403 404 404 404 401", "DELETE /groups/@family?ifAlone=true"],
   ["403 403 403 ok  403 404 404 404 401", "POST /groups/@family/invite-code"],
   ["403 403 403 ok  403 404 404 404 401", "PATCH /groups/@family/members/@fellow", { role: "admin" }],
   ["403 403 403 404 403 404 404 404 401", "PATCH /groups/@family/members/@kit", { role: "admin" }],
   ["403 403 ok  ok  403 404 404 404 401", "DELETE /groups/@family/members/@fellow"],
   ["403 403 403 409 403 404 404 404 401", "DELETE /groups/@family/members/@admin"],
   ["403 403 403 404 403 404 404 404 401", "DELETE /groups/@family/members/@stranger"],
+  ["403 ok  403 ok  403 404 404 404 401", "GET /groups/@family/members/@claimer/losses"],
+  ["403 403 403 404 403 404 404 404 401", "GET /groups/@family/members/@stranger/losses"],
 
   // People and children
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /people"],

@@ -30,11 +30,13 @@ export const CAST: State = {
     wish("@limited", "@owner", ["@family"]),
     wish("@private", "@owner", []),
     wish("@received", "@owner"),
+    wish("@deleted", "@owner"),
     wish("@toy", "@kit"),
   ],
   events: [],
   nudges: [],
-  toldOfRelease: [],
+  purchases: [],
+  toldOfLoss: [],
 };
 
 export const EVENT = {
@@ -57,6 +59,10 @@ export const SETTING_UP: Line[] = [
     { title: "Bought", claim: { anonymous: true, status: "claimed" } },
     "@bought",
   ],
+  ["@claimer", "POST /items/@deleted/claim", { anonymous: true }],
+  ["@claimer", "PATCH /items/@deleted/claim", { status: "purchased" }],
+  ["@owner", "DELETE /items/@deleted"],
+  ["@claimer", "GET /claims"],
   ["@fellow", "POST /events", EVENT, "@event"],
   ["@removed", "POST /items/@free/claim", { anonymous: false }],
   ["@admin", "DELETE /groups/@family/members/@removed"],

@@ -23,7 +23,8 @@ export function drawCast(dice: Dice, focus: Label): State {
     items: [],
     events: [],
     nudges: [],
-    toldOfRelease: [],
+    purchases: [],
+    toldOfLoss: [],
   };
 
   for (const [id, roster] of Object.entries(rosters).filter(([, roster]) => roster.length > 0)) {
@@ -63,5 +64,6 @@ export const SMALL_FAMILY: State = {
   ],
   events: [],
   nudges: [],
-  toldOfRelease: [],
+  purchases: [],
+  toldOfLoss: [],
 };

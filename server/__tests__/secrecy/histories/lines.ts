@@ -7,7 +7,7 @@ export type Line = [actor: Label, request: string, body?: unknown, creates?: Lab
 export function stepOf([actor, request, body, creates]: Line): Step {
   const [address, query] = request.split("?");
   for (const { name: route } of ROUTE_TABLE) {
-    const match = new RegExp(`^${route.replace(/:(\w+)/g, "(?<$1>@\\w+)")}$`).exec(address);
+    const match = new RegExp(`^${route.replace(/:(\w+)/g, "(?<$1>@[\\w.]+)")}$`).exec(address);
     if (match) return { number: 0, actor, route, params: { ...match.groups }, query, body, creates };
   }
   throw new Error(`There is no route for ${request}`);

@@ -5,6 +5,7 @@ import type { Setting } from "./turns";
 
 function labelsOf(kind: string, state: State): Label[] {
   if (kind === "lists" || kind === "people") return everyone(state);
+  if (kind === "members") return state.users;
   if (kind === "children") return Object.keys(state.parents);
   return state[kind].map(({ id }) => id);
 }
@@ -29,5 +30,6 @@ export const glance = (setting: Setting, dice: Dice): Step[] =>
     if (step.params.ownerId) step.params.ownerId = focus;
     if (route.includes("/groups/:id"))
       step.params.id = dice.pick(groupsWith(state, observer)) ?? step.params.id;
+    if (step.params.userId && dice.chance(0.5)) step.params.userId = observer;
     return step;
   });

@@ -1,5 +1,6 @@
 /** How to make up a request to each route. The routes themselves come from the server's table. */
 import { ROUTE_TABLE } from "../../../routes";
+import { RECORD } from "../model/list-rules";
 import { CODE } from "../model/people-rules";
 import { everyone, groupsWith, isParent, type Label, type State, type Step } from "../model/state";
 import type { Dice } from "./dice";
@@ -38,6 +39,7 @@ const PARAMETERS: Record<string, (scene: Scene) => Label> = {
   people: aPerson,
   groups: aGroup,
   items: anItem,
+  records: (scene) => (scene.dice.chance(0.8) ? scene.actor : anyOf(scene, scene.state.users)) + RECORD,
   members: (scene) => anyOf(scene, scene.state.users),
   parents: (scene) => anyOf(scene, scene.state.users),
   children: (scene) => anyOf(scene, Object.keys(scene.state.parents)),
@@ -57,10 +59,16 @@ function childIds({ dice, state, actor }: Scene) {
   return dice.chance(0.4) ? { childIds: dice.some(own) } : {};
 }
 
+const sometimes =
+  (query: string) =>
+  ({ dice }: Scene) =>
+    dice.chance(0.4) ? query : undefined;
+
 interface Move {
   /** How often a history draws it. Zero: only the tour of every route makes it. */
   weight: number;
   body?: (scene: Scene) => unknown;
+  query?: (scene: Scene) => string | undefined;
   /** The stem of the label of what it creates. */
   creates?: string;
 }
@@ -97,12 +105,15 @@ const WRITES: Record<string, Move> = {
     },
   },
   "DELETE /items/:id/claim": { weight: 2 },
+  "PATCH /records/:id": { weight: 0.5, body: ({ dice }) => ({ given: dice.chance(0.7) }) },
+  "DELETE /records/:id": { weight: 0.5 },
 
   "PATCH /items/:id": {
     weight: 9,
     body(scene) {
       const groupIds = scene.dice.chance(0.25) ? null : someGroups(scene);
-      return scene.dice.pick([title(scene), { groupIds }, { ...title(scene), groupIds }]);
+      const audience = { groupIds, inOtherGroups: scene.dice.pick([undefined, undefined, true, false]) };
+      return scene.dice.pick([title(scene), audience, { ...title(scene), ...audience }]);
     },
   },
   "DELETE /items/:id": { weight: 3 },
@@ -110,17 +121,18 @@ const WRITES: Record<string, Move> = {
   "DELETE /items/:id/photo": { weight: 1 },
   "PUT /items/:id/received": { weight: 3 },
   "DELETE /items/:id/received": { weight: 3 },
+  "POST /items/:id/wish-again": { weight: 2, creates: "wish" },
 
   "POST /groups": { weight: 1, creates: "group", body: (scene) => ({ ...name(scene), ...childIds(scene) }) },
   "POST /groups/join": { weight: 3, body: (scene) => ({ code: aGroup(scene) + CODE, ...childIds(scene) }) },
   "PATCH /groups/:id": { weight: 1, body: name },
-  "DELETE /groups/:id": { weight: 0.7 },
+  "DELETE /groups/:id": { weight: 0.7, query: sometimes("ifAlone=true") },
   "POST /groups/:id/invite-code": { weight: 0.5 },
   "PATCH /groups/:id/members/:userId": {
     weight: 1.5,
     body: ({ dice }) => ({ role: dice.pick(["admin", "member"]) }),
   },
-  "DELETE /groups/:id/members/:userId": { weight: 4 },
+  "DELETE /groups/:id/members/:userId": { weight: 4, query: sometimes("purchases=release") },
 
   "POST /children": {
     weight: 1,
@@ -189,5 +201,5 @@ export function drawStep(route: string, scene: Scene): Step {
   const move = WRITES[route];
   if (!move) return { number, actor, route, params, query: dice.pick(QUERIES) };
   const creates = move.creates && `@${move.creates}${number}`;
-  return { number, actor, route, params, body: move.body?.(scene), creates };
+  return { number, actor, route, params, query: move.query?.(scene), body: move.body?.(scene), creates };
 }

@@ -73,6 +73,7 @@ const SHIFTING = {
   "DELETE /children/:id/parents/:userId": 1.5,
   "DELETE /groups/:id": 1,
   "POST /groups": 1,
+  "DELETE /items/:id": 1,
   "DELETE /me": 0.7,
 };
 const ROUTE_WEIGHTS = {

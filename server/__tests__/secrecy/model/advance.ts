@@ -4,7 +4,10 @@ import {
   everyone,
   groupsWith,
   hasSightOf,
+  isGiven,
+  isPaidFor,
   itemOf,
+  purchaseOf,
   seesList,
   type ModelItem,
   type State,
@@ -17,18 +20,42 @@ export const RULES = { ...LIST_RULES, ...PEOPLE_RULES };
 export const isAllowed = (state: State, step: Step) =>
   !(step.route in RULES) || Boolean(RULES[step.route](state, step));
 
-function settleClaim(before: State, state: State, item: ModelItem, { route, params, actor }: Step) {
+function settleClaim(before: State, state: State, item: ModelItem, { route, params, actor, query }: Step) {
   const claim = item.claim!;
   if (!state.users.includes(claim.by)) return delete item.claim;
   if (hasSightOf(state, claim.by, item)) return delete claim.keptTitle;
 
   const departed = route === "DELETE /groups/:id/members/:userId" && params.userId === claim.by;
   const lostTheList = seesList(before, claim.by, item.owner) && !seesList(state, claim.by, item.owner);
-  const stays =
-    claim.keptTitle === undefined ? claim.status === "purchased" && !departed : !(departed && lostTheList);
-  if (stays) return (claim.keptTitle ??= itemOf(before, item.id)!.title);
-  if (claim.by !== actor) state.toldOfRelease.push(claim.by);
-  return delete item.claim;
+  const choseToRelease = actor === claim.by && query === "purchases=release" && !isGiven(item);
+  const wasCutOff = actor !== claim.by && lostTheList;
+  const givesUp = departed && (choseToRelease || wasCutOff);
+  if (claim.keptTitle === undefined ? givesUp || !isPaidFor(item) : givesUp && lostTheList)
+    return delete item.claim;
+  claim.keptTitle ??= itemOf(before, item.id)!.title;
+}
+
+/** A purchase is recorded with its title of the day, and only its giver takes it back. */
+function settlePurchases(state: State) {
+  state.purchases = state.purchases.filter((purchase) => {
+    const item = itemOf(state, purchase.item);
+    if (!everyone(state).includes(purchase.owner!)) delete purchase.owner;
+    if (item?.claim) purchase.given = isGiven(item);
+    else delete purchase.item;
+    return state.users.includes(purchase.by) && (!item?.claim || isPaidFor(item));
+  });
+  for (const item of state.items.filter((item) => isPaidFor(item) && !purchaseOf(state, item.id))) {
+    const { by, keptTitle = item.title } = item.claim!;
+    state.purchases.push({ by, item: item.id, owner: item.owner, title: keptTitle, given: isGiven(item) });
+  }
+}
+
+function tellOfLosses(before: State, state: State, { route }: Step) {
+  if (route === "DELETE /items/:id/claim") return;
+  for (const item of before.items) {
+    if (item.claim && !isGiven(item) && !itemOf(state, item.id)?.claim)
+      state.toldOfLoss.push({ user: item.claim.by, title: item.claim.keptTitle ?? item.title });
+  }
 }
 
 /** What must hold after every step. It is applied to everything, where the server works out what was touched. */
@@ -45,6 +72,12 @@ function settle(before: State, state: State, step: Step) {
   state.items = state.items.filter(
     ({ author, owner, claim, received }) => !author || claim || (!received && seesList(state, author, owner)),
   );
+  state.events = state.events.filter(({ birthdayOf }) => !birthdayOf || everyone(state).includes(birthdayOf));
+  for (const event of state.events)
+    if (event.birthdayOf && !groupsWith(state, event.birthdayOf).includes(event.group))
+      delete event.birthdayOf;
+  settlePurchases(state);
+  tellOfLosses(before, state, step);
 }
 
 /** The state after a step. A refused step changes nothing. */

@@ -5,9 +5,12 @@ import {
   knowsOf,
   manages,
   mayEdit,
+  purchaseOf,
+  recordsOf,
   seesList,
   wishesListed,
   type ModelItem,
+  type ModelPurchase,
   type State,
   type Step,
 } from "./state";
@@ -21,6 +24,16 @@ const onItem =
   (state, step) => {
     const item = itemOf(state, step.params.id);
     return item && Boolean(may(state, step, item)) && (() => effect(item, step, state));
+  };
+
+/** The label of a user's oldest record is the user's own with this ending. */
+export const RECORD = ".record";
+
+const onRecord =
+  (effect: (record: ModelPurchase, step: Step, state: State) => unknown): Rule =>
+  (state, step) => {
+    const [record] = recordsOf(state, step.actor);
+    return step.params.id === step.actor + RECORD && record && (() => effect(record, step, state));
   };
 
 const edits = (state: State, { actor }: Step, item: ModelItem) => mayEdit(state, actor, item);
@@ -68,12 +81,14 @@ export const LIST_RULES: Record<string, Rule> = {
     (state, { actor, body }, item) =>
       mayEdit(state, actor, item) &&
       (item.author ? !body.groupIds : allAmong(groupsWith(state, actor, item.owner), body.groupIds)),
-    (item, { actor, body: { title, groupIds }, number }, state) => {
+    (item, { actor, body: { title, groupIds, inOtherGroups = groupIds?.length > 0 }, number }, state) => {
       if (title) Object.assign(item, { title, edition: number });
+      const ownPurchase = item.author && item.claim?.by === actor && purchaseOf(state, item.id);
+      if (title && ownPurchase) ownPurchase.title = title;
       if (groupIds === undefined) return;
-      // A parent leaves alone the groups that only the other parent is in.
+      // Short of Private, a parent leaves alone the groups that only the other parent is in.
       const others = (item.audience ?? []).filter((group) => !groupsWith(state, actor).includes(group));
-      item.audience = groupIds && [...others, ...groupIds];
+      item.audience = groupIds && [...(inOtherGroups ? others : []), ...groupIds];
     },
   ),
   "DELETE /items/:id": onItem(edits, (item, _, state) => (state.items = without(state.items, item))),
@@ -86,6 +101,11 @@ export const LIST_RULES: Record<string, Rule> = {
   ),
   "PUT /items/:id/received": onItem(marks, (item) => (item.received = true)),
   "DELETE /items/:id/received": onItem(marks, (item) => (item.received = false)),
+  "POST /items/:id/wish-again": onItem(
+    (state, { actor }, item) => item.received && !item.author && manages(state, actor, item.owner),
+    ({ owner, title, audience, hasPhoto }, { creates }, state) =>
+      state.items.push({ id: creates!, owner, title, audience, hasPhoto }),
+  ),
 
   "POST /items/:id/claim": onItem(
     (state, { actor }, item) =>
@@ -102,4 +122,7 @@ export const LIST_RULES: Record<string, Rule> = {
     (state, step, item) => holdsClaim(state, step, item) && item.claim!.status === "claimed",
     (item) => delete item.claim,
   ),
+
+  "PATCH /records/:id": onRecord((record, { body }) => (record.given = body.given)),
+  "DELETE /records/:id": onRecord((record, _, state) => (state.purchases = without(state.purchases, record))),
 };

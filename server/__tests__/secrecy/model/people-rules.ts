@@ -69,6 +69,7 @@ export const PEOPLE_RULES: Record<string, Rule> = {
   "POST /groups/:id/invite-code": (state, step) => governed(state, step) && nothing,
   "DELETE /groups/:id": (state, step) => {
     const group = governed(state, step);
+    if (step.query === "ifAlone=true" && group?.members.length !== 1) return;
     return group && (() => (state.groups = without(state.groups, group)));
   },
 
@@ -119,7 +120,10 @@ export const PEOPLE_RULES: Record<string, Rule> = {
 
   "POST /events": (state, { actor, body, creates }) =>
     groupsWith(state, actor, body.personId ?? actor).includes(body.groupId) &&
-    (() => state.events.push({ id: creates!, group: body.groupId, creator: actor })),
+    (() => {
+      const birthdayOf = body.type === "birthday" ? body.personId : undefined;
+      state.events.push({ id: creates!, group: body.groupId, creator: actor, birthdayOf });
+    }),
   "PATCH /events/:id": (state, step) => editableEvent(state, step) && nothing,
   "DELETE /events/:id": (state, step) => {
     const event = editableEvent(state, step);

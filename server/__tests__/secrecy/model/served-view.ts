@@ -1,4 +1,5 @@
 /** A person's view in one form from two sources: as the server's replies give it, and as the model expects it. */
+import assert from "node:assert/strict";
 import type { World } from "../worlds/world";
 import type { Label, State } from "./state";
 import { viewOf } from "./view";
@@ -7,10 +8,22 @@ const keyedBy = <Row>(rows: Row[], entry: (row: Row) => [string, unknown]) =>
   Object.fromEntries(rows.map(entry));
 
 export function expectedView(state: State, viewer: Label) {
-  const { groups, lists, claims } = viewOf(state, viewer);
+  const { groups, lists, claims, records } = viewOf(state, viewer);
   const open = (items, ideas: boolean) => items.filter((item) => !item.received && item.isIdea === ideas);
-  const row = ({ id, title, hasPhoto, claim, audience, isIdea, canEdit }, position: number) => {
-    return { id, title, position, hasPhoto, claim, audience, canEdit: isIdea ? canEdit : undefined };
+  const row = (
+    { id, title, hasPhoto, claim, audience, inOtherGroups, isIdea, canEdit },
+    position: number,
+  ) => {
+    return {
+      id,
+      title,
+      position,
+      hasPhoto,
+      claim,
+      audience,
+      inOtherGroups,
+      canEdit: isIdea ? canEdit : undefined,
+    };
   };
   return {
     groups: keyedBy(groups, ({ id, ...roster }) => [id, roster]),
@@ -30,7 +43,8 @@ export function expectedView(state: State, viewer: Label) {
       { wishes: open(items, false).map(row), ideas: open(items, true).map(row) },
     ]),
     claims: keyedBy(claims, ({ id, ...claim }) => [id, claim]),
-    releaseNotices: state.toldOfRelease.filter((user) => user === viewer).length,
+    records,
+    lossNotices: state.toldOfLoss.flatMap(({ user, title }) => (user === viewer ? title : [])).sort(),
   };
 }
 
@@ -39,8 +53,8 @@ export async function servedView(world: World, viewer: Label) {
     const { text } = await world.perform({ number: 0, actor: viewer, route, params, query });
     return { ...JSON.parse(world.names.blank(text)), nextCursor: JSON.parse(text).nextCursor };
   };
-  const row = ({ id, title, position, photoUrl, claim, groupIds, canEdit }) => ({
-    ...{ id, title, position, hasPhoto: photoUrl !== null, canEdit },
+  const row = ({ id, title, position, photoUrl, claim, groupIds, inOtherGroups, canEdit }) => ({
+    ...{ id, title, position, hasPhoto: photoUrl !== null, inOtherGroups, canEdit },
     claim: claim && { ...claim, claimer: claim.claimer?.id ?? null },
     audience: groupIds && groupIds.sort(),
   });
@@ -60,15 +74,17 @@ export async function servedView(world: World, viewer: Label) {
     ];
   }
 
-  async function countReleases(cursor?: string) {
+  async function readLossNotices(cursor?: string) {
     const { notices, nextCursor } = await read("GET /notices", {}, cursor && `cursor=${cursor}`);
-    const count = notices.filter(({ kind }) => kind === "claim_released").length;
-    return count + (nextCursor ? await countReleases(nextCursor) : 0);
+    const titles = notices
+      .filter(({ kind }) => kind === "claim_released" || kind === "claimed_item_removed")
+      .map(({ itemTitle }) => itemTitle);
+    return [...titles, ...(nextCursor ? await readLossNotices(nextCursor) : [])].sort();
   }
 
-  const [{ groups }, { people }, { claims }, releaseNotices] = await Promise.all([
+  const [{ groups }, { people }, { claims, records }, lossNotices] = await Promise.all([
     ...["GET /groups", "GET /people", "GET /claims"].map((route) => read(route)),
-    countReleases(),
+    readLossNotices(),
   ]);
   return {
     groups: Object.fromEntries(await Promise.all(groups.map(readRoster))),
@@ -77,18 +93,26 @@ export async function servedView(world: World, viewer: Label) {
       { itemCount, availableCount, myClaimCount },
     ]),
     lists: Object.fromEntries(await Promise.all([viewer, ...people.map(({ id }) => id)].map(readList))),
-    claims: keyedBy<any>(claims, ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded }) => [
-      item.id,
-      {
-        owner: recipient.id,
-        title: item.title,
-        status,
-        anonymous,
-        inSight,
-        given,
-        received: given || noLongerNeeded,
-      },
-    ]),
-    releaseNotices,
+    claims: keyedBy<any>(
+      claims,
+      ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded, purchasedAs }) => [
+        item.id,
+        {
+          owner: recipient.id,
+          title: item.title,
+          status,
+          anonymous,
+          inSight,
+          given,
+          received: given || noLongerNeeded,
+          purchasedAs,
+        },
+      ],
+    ),
+    records: records.map(({ title, recipientId, recipientName, given }) => {
+      assert.equal(recipientName === null, recipientId === null);
+      return { title, owner: recipientId, given };
+    }),
+    lossNotices,
   };
 }

@@ -27,6 +27,17 @@ export interface ModelItem {
   claim?: ModelClaim;
 }
 
+/** A gift that was purchased or given, as its giver keeps it. */
+export interface ModelPurchase {
+  by: Label;
+  /** Unset once the claim is gone. */
+  item?: Label;
+  /** Unset once the recipient is deleted. */
+  owner?: Label;
+  title: string;
+  given: boolean;
+}
+
 export interface ModelGroup {
   id: Label;
   founder: Label;
@@ -43,10 +54,12 @@ export interface State {
   groups: ModelGroup[];
   /** In the order of their lists. */
   items: ModelItem[];
-  events: { id: Label; group: Label; creator: Label }[];
+  events: { id: Label; group: Label; creator: Label; birthdayOf?: Label }[];
   nudges: string[];
-  /** One entry for each notice of a released claim. */
-  toldOfRelease: Label[];
+  /** Oldest first. */
+  purchases: ModelPurchase[];
+  /** One entry for each notice of a claim that went. */
+  toldOfLoss: { user: Label; title: string }[];
 }
 
 /** One request, with labels wherever an id, a code or an address goes. */
@@ -96,6 +109,18 @@ export function mayEdit(state: State, user: Label, item: ModelItem) {
   if (!item.author) return manages(state, user, item.owner);
   return isParent(state, user, item.owner) || user === (item.claim?.by ?? item.author);
 }
+
+export const isGiven = ({ received, author, claim }: ModelItem) =>
+  Boolean(claim && received && (author || claim.status === "purchased"));
+
+export const isPaidFor = (item: ModelItem) => item.claim?.status === "purchased" || isGiven(item);
+
+export const purchaseOf = (state: State, item: Label) =>
+  state.purchases.find((purchase) => purchase.item === item);
+
+/** A user's purchases whose claim is gone. */
+export const recordsOf = (state: State, user: Label) =>
+  state.purchases.filter(({ by, item }) => by === user && !item);
 
 export const wishesListed = (state: State, viewer: Label, owner: Label) =>
   state.items.filter(

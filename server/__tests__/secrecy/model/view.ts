@@ -5,6 +5,8 @@ import {
   knowsOf,
   manages,
   mayEdit,
+  purchaseOf,
+  recordsOf,
   seesList,
   type Label,
   type ModelItem,
@@ -36,6 +38,8 @@ function itemSeen(state: State, viewer: Label, item: ModelItem) {
     isIdea: Boolean(author),
     canEdit: mayEdit(state, viewer, item),
     audience: !author && manages(state, viewer, owner) ? (chosen?.sort() ?? null) : undefined,
+    inOtherGroups:
+      (manages(state, viewer, owner) && audience && audience.length > chosen!.length) || undefined,
     claim: claimSeen(state, viewer, item),
   };
 }
@@ -69,5 +73,7 @@ export const viewOf = (state: State, viewer: Label) => ({
       inSight: claim!.keptTitle === undefined,
       given: received && (Boolean(author) || claim!.status === "purchased"),
       received,
+      purchasedAs: purchaseOf(state, id)?.title ?? null,
     })),
+  records: recordsOf(state, viewer).map(({ title, owner = null, given }) => ({ title, owner, given })),
 });

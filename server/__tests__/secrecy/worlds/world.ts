@@ -3,6 +3,7 @@ import type { Letter } from "../../../lib/mail";
 import { ROUTE_TABLE } from "../../../routes";
 import { createSession } from "../../../services/sessions";
 import type { TestServer } from "../../support/server";
+import { RECORD } from "../model/list-rules";
 import { CODE } from "../model/people-rules";
 import type { Label, State, Step } from "../model/state";
 import { StepClock } from "./clock";
@@ -91,6 +92,7 @@ export class World {
     if (creates) names.bind(creates, body.id);
     if (body.inviteCode && (creates ?? params.id)) names.bind((creates ?? params.id) + CODE, body.inviteCode);
     if (body.token) names.bind(`${actor}.token`, body.token);
+    if (body.records?.length > 0) names.bind(actor + RECORD, body.records[0].id);
     if (body.notices?.length > 0) names.bind(`${actor}.notice`, body.notices[0].id);
     if (route === "POST /auth/sign-out")
       names.bind(`${actor}.token`, await createSession(this.server.backend.db, names.of(actor)));
