@@ -1,3 +1,3 @@
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default signedInScreen("ConfirmEmailForm");
+export default signedInScreen((screens) => screens.ConfirmEmailForm);

@@ -1,3 +1,3 @@
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default signedInScreen("NewGroupForm");
+export default signedInScreen((screens) => screens.NewGroupForm);

@@ -1,3 +1,3 @@
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default signedInScreen("PasswordForm");
+export default signedInScreen((screens) => screens.PasswordForm);

@@ -4,7 +4,7 @@ import type { EditorParams } from "@/components/lists/addresses";
 import { signedInScreen } from "@/components/shell/signedInScreen";
 import { useMe } from "@/context/session";
 
-const WishEditor = signedInScreen("WishEditor");
+const WishEditor = signedInScreen((screens) => screens.WishEditor);
 
 export default function WishRoute(): ReactNode {
   const me = useMe();

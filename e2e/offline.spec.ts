@@ -118,6 +118,7 @@ test("a server that cannot be reached counts as offline, and one with a full dis
   expectFailure(503, "/api/health");
   const json = { ok: false, mail: false, problems: ["storage"] };
   await page.route("**/api/health", (route) => route.fulfill({ status: 503, json }));
+  await page.waitForResponse("**/api/health");
   await page.unroute("**/api/**");
   await expect(banner(page)).toBeHidden();
   await quickAdd(page, "Atlas");

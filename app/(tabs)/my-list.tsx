@@ -1,3 +1,3 @@
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default signedInScreen("MyListScreen");
+export default signedInScreen((screens) => screens.MyListScreen);

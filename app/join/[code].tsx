@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-const JoinForm = signedInScreen("JoinForm");
+const JoinForm = signedInScreen((screens) => screens.JoinForm);
 
 export default function InviteLinkRoute(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();

@@ -11,7 +11,7 @@ import { signedInScreen } from "./signedInScreen";
 import { StartUpScreen } from "./StartUpScreen";
 import { useAppFonts } from "./useAppFonts";
 
-const BackgroundSync = signedInScreen("BackgroundSync", { unseen: true });
+const BackgroundSync = signedInScreen((screens) => screens.BackgroundSync, { invisible: true });
 
 const FORMS = [
   "new-group",

@@ -1,3 +1,4 @@
+import { CHANGES } from "@shared/api";
 import { type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { LoadFailure } from "@/components/ui/LoadFailure";
@@ -11,7 +12,7 @@ export function StartUpScreen({ error }: { error: Error | null }): ReactNode {
   return (
     <BareScreen>
       {error ? (
-        <LoadFailure error={error} onRetry={() => refetchChanged(["me"])}>
+        <LoadFailure error={error} onRetry={() => refetchChanged(CHANGES.me)}>
           <ActionButton title="Sign out" look="quiet" onPress={() => void signOutHere()} />
         </LoadFailure>
       ) : (

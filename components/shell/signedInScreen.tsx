@@ -1,9 +1,10 @@
 import * as screens from "./signedInScreens";
 
-type Screens = typeof screens;
-
-/** A phone has every screen in its bundle. The web version downloads it, with a spinner unless it is `unseen`. */
-export const signedInScreen = <Name extends keyof Screens>(
-  name: Name,
-  _options?: { unseen: boolean },
-): Screens[Name] => screens[name];
+/**
+ * A screen that needs a session. Phones have it in their bundle. The web downloads it after sign-in, and
+ * shows a spinner meanwhile unless it is `invisible`.
+ */
+export const signedInScreen = <Screen,>(
+  pick: (all: typeof screens) => Screen,
+  _options?: { invisible: boolean },
+): Screen => pick(screens);

@@ -20,17 +20,17 @@ onlineManager.subscribe(fetchScreens);
 /** A full load also finds the new files after the server was upgraded. */
 const reload = (): void => window.location.reload();
 
-export function signedInScreen<Name extends keyof Screens>(
-  name: Name,
-  { unseen = false } = {},
-): Screens[Name] {
-  return function DownloadedScreen(props: object): ReactNode {
+export function signedInScreen<Props extends object>(
+  pick: (all: Screens) => ComponentType<Props>,
+  { invisible = false } = {},
+): ComponentType<Props> {
+  return function DownloadedScreen(props: Props): ReactNode {
     const screens = useStoreValue(download);
     if (screens === null || screens === "failed") {
-      if (unseen) return null;
+      if (invisible) return null;
       return screens ? <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} /> : <Spinner />;
     }
-    const Screen = screens[name] as ComponentType;
+    const Screen = pick(screens);
     return <Screen {...props} />;
-  } as Screens[Name];
+  };
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-const GroupsHome = signedInScreen("GroupsHome");
+const GroupsHome = signedInScreen((screens) => screens.GroupsHome);
 
 export default function GroupsRoute(): ReactNode {
   const { person } = useLocalSearchParams<{ person?: string }>();

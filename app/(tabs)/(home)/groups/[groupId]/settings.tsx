@@ -1,3 +1,3 @@
 import { signedInScreen } from "@/components/shell/signedInScreen";
 
-export default signedInScreen("GroupSettingsScreen");
+export default signedInScreen((screens) => screens.GroupSettingsScreen);
