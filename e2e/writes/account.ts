@@ -93,17 +93,29 @@ export const ACCOUNT_WRITES = [
       meanwhile: settingChanges(cast),
     };
   }),
+  write("PUT /me/email", "an address", async (cast) => ({
+    at: "/email",
+    reach: () => cast.page.getByLabel("Current password", { exact: true }).fill(cast.ann.password),
+    field: textbox(cast.page, "New email"),
+    words: [freshEmail(), freshEmail()],
+    control: button(cast.page, "Save email"),
+    stored: async () => (await me(cast)).email,
+    wanted: (email) => email,
+    meanwhile: settingChanges(cast),
+  })),
   write("DELETE /me", "an account", async ({ page, ann, bo, group }) => ({
     at: "/settings",
     reach: tapping(page, "Delete account"),
     control: button(page, "Delete my account"),
+    settlesAs: page.getByText("Your account was deleted."),
     stored: async () =>
       (await bo.call<Group>("GET", `/groups/${group.id}`)).members.some(({ id }) => id === ann.id),
     wanted: () => false,
     meanwhile: noteChanges(bo, await bo.addWish("Mug")),
   })),
+  untried("POST /auth/sign-out", "The app signs out through POST /auth/revoke."),
   untried(
-    "POST /auth/sign-out",
+    "POST /auth/revoke",
     "The device signs out at once, and tells the server by itself until it has heard.",
   ),
   write(

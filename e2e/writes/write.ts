@@ -37,6 +37,8 @@ export interface Scene {
   meanwhile?: { edit: () => Promise<unknown>; read: () => Promise<unknown> };
   /** Without a field: how to try again. Left out, the failure's Retry. */
   retry?: () => Promise<unknown>;
+  /** Where the app finds out by itself that a write without a reply has worked: what it then shows. */
+  settlesAs?: Locator;
   /** How to leave the screen, where closing it or changing tab does not. */
   leave?: () => Promise<unknown>;
   /** Other writes that the same tap rightly sends. */
