@@ -2,7 +2,7 @@
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const sources = "\\.[jt]sx?$";
-  const [transformer, { caller }] = preset.transform[sources];
+  const [, { caller }] = preset.transform[sources];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -10,10 +10,10 @@ function projectFor(platform) {
     modulePathIgnorePatterns: ["<rootDir>/dist/"],
     transform: {
       [sources]: [
-        transformer,
+        "<rootDir>/e2e/native/support/transformer.js",
         {
           // Screens are compiled as they are for a phone, and Jest cannot run import() as it stands.
-          caller: { ...caller, supportsReactCompiler: true },
+          caller: { ...caller, engine: "hermes", supportsReactCompiler: true },
           plugins: ["@babel/plugin-transform-dynamic-import"],
         },
       ],
@@ -32,7 +32,8 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
-  maxWorkers: 2,
+  // A second worker would compile the whole app again.
+  maxWorkers: 1,
   // Failures are repeated at the end, where a cut log still has them.
   reporters: [["default", { summaryThreshold: 0 }]],
   // The first screen of a file waits for the whole app to be compiled.
