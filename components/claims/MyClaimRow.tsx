@@ -10,6 +10,7 @@ import { useIsLargeText } from "@/components/ui/screenSize";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
+import { quoted } from "@/components/wishes/quoted";
 import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
 import { openOutside } from "@/lib/device/outsideLinks";
 import { CardSlice } from "./CardSlice";
@@ -27,7 +28,8 @@ export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowPro
   const title = titleOf(claim);
   const largeText = useIsLargeText();
   const purchased = claim.status === "purchased";
-  const facts = priceAndShop(claim);
+  // The price and shop of a renamed wish may be another thing's.
+  const facts = title === item.title ? priceAndShop(claim) : `Now ${quoted(item.title)}`;
   const flags = flagsOf(claim);
   // In large text the words take the row, and the photo and the link wait in the sheet.
   const shopLink = claim.given || claim.noLongerNeeded || largeText ? null : item.url;

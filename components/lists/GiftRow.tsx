@@ -56,7 +56,7 @@ export function GiftRow(props: GiftRowProps): ReactNode {
   function badges(): ReactNode {
     // On the viewer's own claim, the check beside a warning still shows whose it is.
     if (warning) return <Tag text={warning} icon="alert-circle-outline" ink="warning" />;
-    if (claim) return <ClaimBadge claim={claim} brief={gift.note !== null} />;
+    if (claim) return <ClaimBadge claim={claim} />;
     return audience && <AudienceBadge audience={audience} />;
   }
 

@@ -79,8 +79,9 @@ test("a leaver is told what stays and what turns private, and can release a purc
   await bo.addWish({ title: "Socks", groupIds: [group.id] });
   // The signal may refetch the group before its screen has closed.
   allowFailure(404);
-  const page = await open(bo, `/groups/${group.id}`);
-  await askToLeave(page);
+  await ann.call("PATCH", `/groups/${group.id}/members/${bo.id}`, { role: "admin" });
+  const page = await open(bo, `/groups/${group.id}/settings`);
+  await button(page, "Leave group").click();
   await expect(dialog(page, "Leave Family?")).toContainText("nobody buys it again: “Atlas” for Ann.");
   await expect(dialog(page, "Leave Family?")).toContainText("“Socks” will become Private.");
   await page.getByRole("checkbox", { name: "Release my purchases" }).click();

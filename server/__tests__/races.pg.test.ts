@@ -105,6 +105,12 @@ race("a claim against a child's unlinking", [
 ]);
 race("a purchase against a narrowed audience", [boBuys, bootsGoPrivate], [boClaims]);
 race("a purchase against an unclaim", [boBuys, ["@bo", "DELETE /items/@boots/claim"]], [boClaims]);
+race("a purchase against the wish's deletion", [boBuys, ["@ann", "DELETE /items/@boots"]], [boClaims]);
+race(
+  "a purchase against the wish's renaming",
+  [boBuys, ["@ann", "PATCH /items/@boots", { title: "Bicycle" }]],
+  [boClaims],
+);
 race("a claimed idea against its author's removal", [
   ["@bo", "POST /lists/@ann/ideas", { title: "Scarf", claim: { ...NAMED, status: "purchased" } }, "@scarf"],
   boIsRemoved,

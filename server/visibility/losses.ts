@@ -54,9 +54,10 @@ export async function lossesBy(
 
   const releasing: Departure = { ...departure, how: "leftAndReleased" };
   const kinds = new Map<string, "claims" | "purchases">();
-  for (const claim of await affectedClaims(db, [actorId], departure)) {
+  // Claims on the actor's own list are not read, so the time that this takes says nothing about them.
+  for (const claim of await affectedClaims(db, { claimerIds: [actorId], ownerIds: [] }, departure)) {
     const outcome = outcomeOf(claim, departure);
-    if (claim.claimerId !== actorId || claim.isGiven) continue;
+    if (claim.isGiven) continue;
     if (outcome === "release") kinds.set(claim.itemId, "claims");
     else if (outcome === "keep" || outcomeOf(claim, releasing) === "release")
       kinds.set(claim.itemId, "purchases");

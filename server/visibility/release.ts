@@ -19,15 +19,15 @@ export interface Departure {
 }
 
 const selectAffectedClaims = statement(
-  { personIds: "uuid[]", leaver: "uuid?", leftGroup: "uuid?" },
-  ({ personIds, leaver, leftGroup }) => {
+  { claimerIds: "uuid[]", ownerIds: "uuid[]", leaver: "uuid?", leftGroup: "uuid?" },
+  ({ claimerIds, ownerIds, leaver, leftGroup }) => {
     const theirClaim = alias(claims, "their_claim");
     const theirItem = alias(items, "their_item");
     const claimedOrOwned = qb
       .select({ id: theirClaim.itemId })
       .from(theirClaim)
-      .where(isAmong(theirClaim.claimerId, personIds))
-      .union(qb.select({ id: theirItem.id }).from(theirItem).where(isAmong(theirItem.ownerId, personIds)));
+      .where(isAmong(theirClaim.claimerId, claimerIds))
+      .union(qb.select({ id: theirItem.id }).from(theirItem).where(isAmong(theirItem.ownerId, ownerIds)));
     const leftOwner = allOf(
       not(seesList(claims.claimerId, items.ownerId)),
       anyOf(isNull(leftGroup), isInGroup(items.ownerId, leftGroup)),
@@ -53,11 +53,11 @@ type AffectedClaim = Awaited<ReturnType<typeof selectAffectedClaims>>[number];
 
 export const affectedClaims = (
   db: Db,
-  personIds: string[],
+  whose: { claimerIds: string[]; ownerIds: string[] },
   departure?: Departure,
 ): Promise<AffectedClaim[]> =>
   selectAffectedClaims(db, {
-    personIds,
+    ...whose,
     leaver: departure?.userId ?? null,
     leftGroup: departure?.groupId ?? null,
   });
@@ -161,7 +161,7 @@ export async function settleClaims(
   { departure, meanwhile }: Settling = {},
 ): Promise<void> {
   const { db } = change;
-  const affected = await affectedClaims(db, personIds, departure);
+  const affected = await affectedClaims(db, { claimerIds: personIds, ownerIds: personIds }, departure);
   const itemsTo = (outcome: Outcome): string[] =>
     affected.filter((claim) => outcomeOf(claim, departure) === outcome).map(({ itemId }) => itemId);
   const released = itemsTo("release");
