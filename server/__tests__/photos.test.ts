@@ -62,9 +62,11 @@ test("a bad image gets a message that names the cause, and the wish stays as it 
   const jpeg = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
     .jpeg()
     .toBuffer();
+  const heavy = await picture(2000, 2000).jpeg().toBuffer();
   for (const [bytes, cause] of [
     [Buffer.alloc(0), /empty/],
     [jpeg.subarray(0, jpeg.length / 2), /damaged or incomplete/],
+    [heavy.subarray(0, heavy.length / 2), /damaged or incomplete/],
     [jpeg.subarray(0, 20), /damaged or incomplete/],
     [Buffer.from("A shopping list, not a photo"), /not a JPEG/],
     [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), /not a JPEG/],

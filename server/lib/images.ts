@@ -1,30 +1,15 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
 import { stat } from "node:fs/promises";
 import { LIMITS } from "@shared/limits";
-import pLimit, { type LimitFunction } from "p-limit";
-import type { Metadata, Sharp as Image } from "sharp";
+import pLimit from "p-limit";
+import type { Metadata } from "sharp";
 import { invalidField, HttpError } from "./http-error";
 import { decodingCost } from "./image-memory";
+import { LARGE_PIXELS, openImage, shrink, type Jpegs } from "./shrink";
+import { entryPoint } from "./worker-entry";
 
-export interface Jpegs {
-  large: Buffer;
-  thumb: Buffer;
-}
-
-const LARGE_PIXELS = 1600;
-const THUMB_PIXELS = 192;
-const DECODERS = ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((format) => `VipsForeignLoad${format}File`);
-
-type Sharp = (typeof import("sharp"))["default"];
-let loading: Promise<Sharp> | undefined;
-
-/** Loaded with the first photo, which keeps it out of the start-up time. */
-const loadSharp = (): Promise<Sharp> =>
-  (loading ??= import("sharp").then(({ default: sharp }) => {
-    sharp.cache(false);
-    sharp.block({ operation: ["VipsForeignLoad"] });
-    sharp.unblock({ operation: [...DECODERS, "VipsForeignLoadJpegBuffer"] });
-    return sharp;
-  }));
+export type { Jpegs };
 
 const badPhoto = (message: string): HttpError => invalidField("photo", message);
 
@@ -39,7 +24,7 @@ function explain({ message }: Error): HttpError {
   return badPhoto("That image is damaged or incomplete.");
 }
 
-const MOST_DECODING_BYTES = 220e6;
+const MOST_DECODING_BYTES = 160e6;
 /** The app shrinks a photo before sending it, so its photos are all light. */
 const LIGHT = { pixels: LARGE_PIXELS ** 2, bytes: 48e6 };
 
@@ -48,7 +33,7 @@ const lightQueue = pLimit(1);
 const heavyQueue = pLimit(1);
 
 /** Refuses an image that is past a limit. */
-function queueFor(metadata: Metadata): LimitFunction {
+function weigh(metadata: Metadata): "light" | "heavy" {
   const { width, height, compression } = metadata;
   if (width * height > LIMITS.photoPixels)
     throw new HttpError("TOO_LARGE", `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
@@ -59,28 +44,28 @@ function queueFor(metadata: Metadata): LimitFunction {
       "TOO_LARGE",
       `This ${kind} of ${width} × ${height} pixels would take too much memory to open. Make it smaller first.`,
     );
-  return width * height <= LIGHT.pixels && bytes <= LIGHT.bytes ? lightQueue : heavyQueue;
+  return width * height <= LIGHT.pixels && bytes <= LIGHT.bytes ? "light" : "heavy";
 }
 
-async function shrink(sharp: Sharp, image: Image): Promise<Jpegs> {
-  const large = await image
-    .autoOrient()
-    .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
-    .toBuffer();
-  return {
-    large,
-    thumb: await sharp(large).resize(THUMB_PIXELS, THUMB_PIXELS).jpeg({ quality: 80 }).toBuffer(),
-  };
+/** The server's own process would keep much of the memory after each heavy image, and so go on growing. */
+async function shrinkInChildProcess(path: string): Promise<Jpegs> {
+  const { file, execArgv } = entryPoint("shrink", import.meta.url);
+  const child = fork(file, [path], {
+    execArgv,
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "ignore", "ipc"],
+  });
+  let outcome = new Error("The process was ended, as it is when memory runs out.") as Jpegs | Error;
+  child.on("message", (sent: Jpegs | Error) => (outcome = sent));
+  await once(child, "close");
+  if (outcome instanceof Error) throw outcome;
+  return outcome;
 }
 
 /** Upright JPEGs with no metadata, whatever the file was called. */
 export async function reencode(path: string): Promise<Jpegs> {
   if ((await stat(path)).size === 0) throw badPhoto("That file is empty.");
-  const sharp = await loadSharp();
-  const image = sharp(path, { limitInputPixels: false, failOn: "error" });
   const fail = (error: Error): Promise<never> => Promise.reject(explain(error));
-  const inTurn = queueFor(await image.metadata().catch(fail));
-  return inTurn(() => shrink(sharp, image)).catch(fail);
+  const weight = weigh(await (await openImage(path)).metadata().catch(fail));
+  return (weight === "light" ? lightQueue(shrink, path) : heavyQueue(shrinkInChildProcess, path)).catch(fail);
 }

@@ -1,6 +1,6 @@
 import { Worker } from "node:worker_threads";
+import { entryPoint } from "../../lib/worker-entry";
 import { EngineStopped } from "../outage";
-import { entryPoint } from "./entry";
 import type { EngineSetup, FromEngine, ToEngine } from "./messages";
 
 export interface Listener {
@@ -19,7 +19,7 @@ export class EngineThread {
   private reason = new EngineStopped("The embedded database is closed.");
 
   constructor(setup: EngineSetup) {
-    const { file, execArgv } = entryPoint("engine");
+    const { file, execArgv } = entryPoint("engine", import.meta.url);
     this.worker = new Worker(file, { workerData: setup, execArgv });
     this.worker.on("error", (error: Error) => (this.reason = new EngineStopped(error.message)));
     this.ended = new Promise((resolve) => this.worker.once("exit", () => resolve(this.reason)));
