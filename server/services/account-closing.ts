@@ -3,9 +3,9 @@ import { and, desc, eq, inArray, ne, notExists, notInArray, sql } from "drizzle-
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
-import { childParents, groups, items, memberships } from "../db/schema";
+import { childParents, groups, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
-import { viewersOfList } from "../visibility";
+import { deleteClaimsOnList, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 import { erasePeople, groupsOf, retirePeople, settleRosters } from "./rosters";
 import { endSessions } from "./sessions";
@@ -60,7 +60,8 @@ export async function deleteAccount(caller: Caller): Promise<void> {
 
     // The lists go first, so that their claimers hear of a removal and not of a release.
     await retirePeople(closing, owners);
-    await db.delete(items).where(inArray(items.ownerId, owners));
+    await erasePeople(db, orphanIds);
+    await deleteClaimsOnList(db, userId);
 
     await db.delete(memberships).where(eq(memberships.personId, userId));
     await db.delete(childParents).where(eq(childParents.userId, userId));
@@ -72,7 +73,7 @@ export async function deleteAccount(caller: Caller): Promise<void> {
     await replaceLostAdmins(db, groupIds);
 
     const sessionIds = await endSessions(db, userId);
-    await erasePeople(db, owners);
+    await erasePeople(db, [userId]);
     return sessionIds;
   });
   caller.live.closeSessions(ended);

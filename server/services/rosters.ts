@@ -1,9 +1,9 @@
 /** Who is in which group, and what follows when that changes. */
-import { CHANGES, CLAIM_NOTICE_KINDS, type Role } from "@shared/api";
-import { and, eq, inArray, isNotNull, ne, not, notExists, notInArray } from "drizzle-orm";
+import { CHANGES, type Role } from "@shared/api";
+import { and, eq, inArray, isNotNull, ne, not, notExists } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { isAmong, NO_TABLE } from "../db/expressions";
-import { childParents, events, memberships, notices, people } from "../db/schema";
+import { childParents, events, memberships, people } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, notFound } from "../lib/http-error";
 import {
@@ -69,11 +69,8 @@ export function chosenAmong(allowed: string[], chosen: string[] = allowed): stri
   return valid;
 }
 
+/** Their claims and memberships go at once. Their items and notices then show to nobody, and `sweep.ts` takes them. */
 export async function erasePeople(db: Db, personIds: string[]): Promise<void> {
-  // Notices about them would show to nobody, yet hold their name. Notices about claims stay with the claimer.
-  await db
-    .delete(notices)
-    .where(and(inArray(notices.listOwnerId, personIds), notInArray(notices.kind, [...CLAIM_NOTICE_KINDS])));
   await db.delete(people).where(inArray(people.id, personIds));
 }
 

@@ -12,6 +12,7 @@ export {
 } from "./access";
 export type { ItemAccess, PhotoSubject } from "./access";
 export { tellClaimers, tellOfEdit } from "./claimer-notices";
+export { deleteClaimsOnList } from "./deleted-lists";
 export { placeClaim, requireOwnClaim, reviseClaim, withdrawClaim } from "./claiming";
 export type { ClaimOutcome } from "./claiming";
 export { readGiverList } from "./giver-list";
