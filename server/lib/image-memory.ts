@@ -33,8 +33,8 @@ export function decodingCost(image: Metadata): DecodingCost {
     // Grey and palette images are widened on the way, so every PNG counts as four channels.
     const rowBytes = width * 4 * (isDeep ? 2 : 1);
     const rows = Math.min(BUFFERED_ROWS, 2 * height + 100) + (isProgressive ? height : 0);
-    return { kind: isProgressive ? "interlaced PNG" : "PNG", bytes: rowBytes * rows };
+    return { kind: isProgressive ? "interlaced PNG" : "PNG", bytes: OVERHEAD_BYTES + rowBytes * rows };
   }
-  if (format === "heif") return whole("AVIF", isDeep ? 24 : 15);
+  if (format === "heif") return whole("AVIF", isDeep ? 24 : 16);
   return whole(format === "gif" ? "GIF" : "WebP", 5);
 }

@@ -24,7 +24,7 @@ function explain({ message }: Error): HttpError {
   return badPhoto("That image is damaged or incomplete.");
 }
 
-const MOST_DECODING_BYTES = 160e6;
+const MOST_DECODING_BYTES = 140e6;
 /** The app shrinks a photo before sending it, so its photos are all light. */
 const LIGHT = { pixels: LARGE_PIXELS ** 2, bytes: 48e6 };
 
