@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { listKey } from "@shared/api";
 import sharp from "sharp";
 import { listTables, qualified } from "../db/backup/catalogue";
 import { sweepDeleted } from "../db/sweep";
@@ -69,3 +70,32 @@ for (const [what, deletionIn] of Object.entries(DELETIONS)) {
     assert.deepEqual(await cy.listOf(bo), bosList);
   });
 }
+
+test("a group too large to delete at once ends like a small one", async () => {
+  const [ann, bo, cy, dee] = await server.people("Ann", "Bo", "Cy", "Dee");
+  const group = await ann.createGroup("Firm", [bo, cy]);
+  // These ids sort last, which puts Bo and Cy in the first step.
+  await server.backend.pool.query(
+    `with persons as (
+        insert into people (id, type, name)
+        select overlay(gen_random_uuid()::text placing 'ffffffff' from 1)::uuid, 'user', 'Member'
+        from generate_series(1, 160) returning id),
+      accounts as (insert into users (id, email) select id, id || '@example.test' from persons)
+    insert into memberships (group_id, person_id, role) select $1, id, 'member' from persons`,
+    [group.id],
+  );
+  await ann.createGroup("Family", [dee]);
+  await bo.claim(await ann.addWish("Mug"));
+  await cy.claim(await ann.addWish("Atlas"), { purchased: true });
+  const { heard } = await server.listen(dee);
+  await heard();
+
+  await ok(ann, `DELETE /groups/${group.id}`);
+  assert.deepEqual(await tablesHolding([group.id]), []);
+  assert.deepEqual(
+    (await dee.listOf(ann)).items.map(({ claim }) => claim?.status),
+    [undefined, "purchased"],
+  );
+  assert.ok((await heard()).flat().includes(listKey(ann.id)));
+  assert.equal((await ok(bo, "GET /notices")).notices[0].kind, "claim_released");
+});

@@ -1,6 +1,7 @@
 import { calendarDate } from "@shared/occurrences";
+import { deleteGroup } from "../services/group-deletion";
 import { listGroups, readGroup } from "../services/group-views";
-import { deleteGroup, createGroup, renameGroup, renewInviteCode } from "../services/groups";
+import { createGroup, renameGroup, renewInviteCode } from "../services/groups";
 import { assignRole, endMembership, foreseeLosses, joinByCode } from "../services/members";
 import { limitInviteGuesses } from "../services/rate-limits";
 import { route } from "./route";

@@ -5,12 +5,10 @@ import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
-import { HttpError } from "../lib/http-error";
 import { randomCode } from "../lib/secrets";
-import { signallingOtherParents } from "../visibility";
 import { bringChildren } from "./child-groups";
 import { invitationOf, readGroup } from "./group-views";
-import { membersOf, requireAdmin, settleRosters } from "./rosters";
+import { membersOf, requireAdmin } from "./rosters";
 
 async function unusedCode(db: Db): Promise<string> {
   const code = randomCode(INVITE_ALPHABET, INVITE_LENGTH);
@@ -45,18 +43,4 @@ export const renewInviteCode = (caller: Caller, groupId: string): Promise<Invita
     await edit.db.update(groups).set({ inviteCode }).where(eq(groups.id, groupId));
     edit.signal(await membersOf(edit.db, [groupId], "admin"), CHANGES.inviteCode);
     return invitationOf(caller.publicUrl, inviteCode);
-  });
-
-/** `ifAlone` is for the only member's leave, which must not take the group from someone who has just joined. */
-export const deleteGroup = (caller: Caller, groupId: string, ifAlone: boolean): Promise<void> =>
-  change(caller, ALL_VISIBILITY, async (removal) => {
-    const { db } = removal;
-    await requireAdmin(removal, groupId);
-    // Only members claim or add ideas, so settling theirs settles the children's lists too.
-    const members = await membersOf(db, [groupId]);
-    if (ifAlone && members.length > 1)
-      throw new HttpError("LAST_ADMIN", "Someone has just joined, so the group was not deleted.");
-    await signallingOtherParents(removal, [groupId], () => db.delete(groups).where(eq(groups.id, groupId)));
-    await settleRosters(removal, { groupIds: [], people: members });
-    removal.signal(members, CHANGES.membership);
   });

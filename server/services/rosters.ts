@@ -120,18 +120,20 @@ interface RosterChange {
   /** Those who came or went. */
   people: string[];
   departure?: Departure;
+  /** See `settleClaims`. */
+  signalLater?: string[];
 }
 
 /** The last step of every change of membership or parenthood. */
 export async function settleRosters(
   change: Change,
-  { groupIds, people, departure }: RosterChange,
+  { groupIds, people, departure, signalLater }: RosterChange,
 ): Promise<void> {
   const { db } = change;
   const unlinked = await signallingOtherParents(change, groupIds, () =>
     unlinkChildrenWithoutParent(db, { groupIds }),
   );
   await clearAbsentFromEvents(db, { groupIds });
-  await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], { departure });
+  await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], { departure, signalLater });
   change.signal([change.actorId, ...(await membersOf(db, groupIds))], CHANGES.membership);
 }

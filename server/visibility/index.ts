@@ -28,7 +28,7 @@ export {
   setRecordGiven,
   syncPurchase,
 } from "./purchases";
-export { settleClaims } from "./release";
+export { settleClaims, signalReleased } from "./release";
 export type { Departure } from "./release";
 export {
   isInGroup,

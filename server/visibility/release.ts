@@ -106,16 +106,18 @@ const dropKeptText = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
 
 const GIVER_COLUMNS = { ownerId: items.ownerId, giverIds: giversOf(items) };
 
-// The select beside a deletion still sees the deleted rows, and so finds who could see them.
-const deleteClaims = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
-  const gone = qb.$with("gone").as(qb.delete(claims).where(isAmong(claims.itemId, itemIds)));
-  return qb
-    .with(gone)
+const deleteClaims = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+  qb.delete(claims).where(isAmong(claims.itemId, itemIds)),
+);
+
+const selectGivers = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+  qb
     .select(GIVER_COLUMNS)
     .from(items)
-    .where(isAmong(items.id, onePerAudience(itemIds)));
-});
+    .where(isAmong(items.id, onePerAudience(itemIds))),
+);
 
+// The select beside the deletion still sees the deleted rows, and so finds who could see them.
 const deleteIdeas = statement({ personIds: "uuid[]", itemIds: "uuid[]" }, ({ personIds, itemIds }) => {
   const isAbandoned = allOf(
     items.isIdea,
@@ -136,6 +138,10 @@ function signalGivers({ signal }: Change, lists: { ownerId: string; giverIds: st
   for (const { ownerId, giverIds } of lists) signal(giverIds, CHANGES.claim(ownerId));
 }
 
+export async function signalReleased(change: Change, itemIds: string[]): Promise<void> {
+  signalGivers(change, await selectGivers(change.db, { itemIds }));
+}
+
 /** Deletes the unclaimed ideas that nobody looks after: given ones, and those whose author no longer sees the list. */
 export async function dropAbandonedIdeas(
   change: Change,
@@ -148,6 +154,8 @@ interface Settling {
   departure?: Departure;
   /** An edit to make when some have lost the wish and others have yet to regain it, so that neither is told of it. */
   meanwhile?: () => Promise<void>;
+  /** Collects the items whose claims were released, for a caller that will pass them to `signalReleased`. */
+  signalLater?: string[];
 }
 
 /**
@@ -158,7 +166,7 @@ interface Settling {
 export async function settleClaims(
   change: Change,
   personIds: string[],
-  { departure, meanwhile }: Settling = {},
+  { departure, meanwhile, signalLater }: Settling = {},
 ): Promise<void> {
   const { db } = change;
   const affected = await affectedClaims(db, { claimerIds: personIds, ownerIds: personIds }, departure);
@@ -168,7 +176,9 @@ export async function settleClaims(
 
   await keepText(db, { itemIds: itemsTo("keep") });
   await tellClaimers(change, "claim_released", { itemIds: released });
-  signalGivers(change, await deleteClaims(db, { itemIds: released }));
+  await deleteClaims(db, { itemIds: released });
+  if (signalLater) for (const id of released) signalLater.push(id);
+  else await signalReleased(change, released);
   await dropAbandonedIdeas(change, { personIds, itemIds: released });
   await meanwhile?.();
   await dropKeptText(db, { itemIds: itemsTo("regain") });
