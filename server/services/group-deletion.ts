@@ -35,7 +35,10 @@ async function takeStep(
     await settleRosters(removal, { groupIds: [], people: members });
     return true;
   }
-  const people = members.filter((id) => id !== actorId).slice(0, MEMBERS_PER_STEP);
+  const people = members
+    .filter((id) => id !== actorId)
+    .sort()
+    .slice(0, MEMBERS_PER_STEP);
   await db
     .delete(memberships)
     .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, people)));
