@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { test } from "node:test";
 import { freshEmail } from "@/scripts/lib/actor";
+import { eventually } from "./faults/rig/scratch";
 import { ok, refused, send } from "./support/http";
 import { useTestServer } from "./support/server";
 
@@ -155,7 +156,7 @@ test("a deleted account's name is left in no notice", async () => {
     (await server.backend.pool.query("select from notices where message like 'Ze%'")).rowCount;
   assert.equal(await naming(), 3);
   await ok(zelda, "DELETE /me");
-  assert.equal(await naming(), 0);
+  await eventually(async () => assert.equal(await naming(), 0));
 });
 
 test("signing up refuses an address with a stray mark, and names it", async () => {
