@@ -25,7 +25,7 @@ export const claims = pgTable(
     status: claimStatus().notNull().default("claimed"),
     /** The wish was edited after it was claimed. */
     changed: boolean().notNull().default(false),
-    /** Set while a purchase outlives its claimer's sight of the wish: the words as they last saw them. */
+    /** Set while a purchase is hidden from its claimer: the title and name as they last saw them. */
     keptTitle: text(),
     keptRecipient: text(),
     createdAt: stamp(),
