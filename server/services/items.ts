@@ -55,15 +55,21 @@ export async function appendItem(
   );
 }
 
-/** Signals everyone who knows the item, and gives their ids. */
-export async function signalWatchers(
-  { db, signal }: Change,
-  { id, ownerId, isIdea }: ItemRef,
+/** Signals everyone who can see these items of one list, and gives their ids. */
+export async function signalWatchersOfMany(
+  { db, actorId, signal }: Change,
+  { ownerId, isIdea }: Pick<ItemRef, "ownerId" | "isIdea">,
+  itemIds: string[],
 ): Promise<string[]> {
-  const watcherIds = await watchersOfItems(db, [id]);
+  const watcherIds = await watchersOfItems(db, itemIds);
   signal(watcherIds, isIdea ? CHANGES.claim(ownerId) : CHANGES.wish(ownerId));
+  // A parent may be the claimer too, and gets no notice of their own edit to refresh My claims.
+  if (watcherIds.includes(actorId)) signal([actorId], CHANGES.myClaims);
   return watcherIds;
 }
+
+export const signalWatchers = (change: Change, item: ItemRef): Promise<string[]> =>
+  signalWatchersOfMany(change, item, [item.id]);
 
 /** For a change of words or photo. Order and audience leave `updatedAt` alone, since not every viewer sees those. */
 export async function reviseItem(

@@ -1,4 +1,3 @@
-import { CHANGES } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
@@ -11,11 +10,10 @@ import {
   setPurchasesGiven,
   syncPurchase,
   tellClaimers,
-  watchersOfItems,
   type ItemAccess,
 } from "../visibility";
 import { requireRoomForIdea } from "./ideas";
-import { signalWatchers } from "./items";
+import { signalWatchers, signalWatchersOfMany } from "./items";
 import { listIsFull } from "./lists";
 
 /** A wish is marked by its owner or a parent; an idea by its claimer. */
@@ -48,7 +46,7 @@ async function receive(
     .from(items)
     .where(and(which, isNull(items.receivedAt)));
   const itemIds = open.map(({ id }) => id);
-  marking.signal(await watchersOfItems(db, itemIds), isIdea ? CHANGES.claim(ownerId) : CHANGES.wish(ownerId));
+  await signalWatchersOfMany(marking, { ownerId, isIdea }, itemIds);
   await db
     .update(items)
     .set({ receivedAt: sql`statement_timestamp()` })
