@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
 import { ChipStrip } from "@/components/ui/ChipStrip";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { Loaded } from "@/components/ui/Loaded";
@@ -15,7 +14,6 @@ import { usePeople } from "@/hooks/resources/people";
 import { leftToBuyInWords } from "./claimWords";
 import { ShoppingLines } from "./ShoppingLines";
 import type { ClaimFilter } from "./shoppingList";
-import { useShownClaims } from "./useShownClaims";
 
 const FILTERS: { value: ClaimFilter; label: string }[] = [
   { value: "all", label: "All" },
@@ -36,28 +34,17 @@ const nothingClaimed = (
 
 export function MyClaimsScreen(): ReactNode {
   const claims = useMyGifts();
-  const { shown, reveal } = useShownClaims(claims.data);
+  const gifts = claims.data ?? { claims: [], records: [] };
   const people = usePeople();
   const events = useGroupEvents();
   const [filter, setFilter] = useState<ClaimFilter>("all");
   // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
   const orderKnown = [people, events].every(({ data, isFetched }) => data !== undefined || isFetched);
-  const hasGifts = shown.claims.length + shown.records.length > 0;
+  const hasGifts = gifts.claims.length + gifts.records.length > 0;
   const isEmpty = claims.data !== undefined && !hasGifts;
-  const hiddenNote = reveal && (
-    <View style={styles.note}>
-      <Callout
-        ink="child"
-        icon="eye-off-outline"
-        text="Hide surprises is on, so that child is left out here."
-        action={<ActionButton title="Show" look="quiet" compact onPress={reveal} />}
-      />
-    </View>
-  );
 
   return (
-    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(shown) : undefined} scroll={isEmpty}>
-      {isEmpty && hiddenNote}
+    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(gifts) : undefined} scroll={isEmpty}>
       <Loaded query={claims}>
         {() =>
           isEmpty ? (
@@ -67,11 +54,7 @@ export function MyClaimsScreen(): ReactNode {
               <View style={styles.filters}>
                 <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
               </View>
-              {orderKnown ? (
-                <ShoppingLines key={filter} gifts={shown} filter={filter} header={hiddenNote} />
-              ) : (
-                <Spinner />
-              )}
+              {orderKnown ? <ShoppingLines key={filter} gifts={gifts} filter={filter} /> : <Spinner />}
             </>
           )
         }
@@ -81,6 +64,5 @@ export function MyClaimsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { marginBottom: SPACE.md },
   filters: { marginBottom: SPACE.sm },
 });

@@ -32,11 +32,10 @@ const NONE_MATCH: Record<ClaimFilter, ComponentProps<typeof EmptyView>> = {
 interface ShoppingLinesProps {
   gifts: ClaimsReply;
   filter: ClaimFilter;
-  header?: ReactElement;
 }
 
 /** The claims under one filter. Mount it afresh for another, which also lets ticked rows go. */
-export function ShoppingLines({ gifts, filter, header }: ShoppingLinesProps): ReactNode {
+export function ShoppingLines({ gifts, filter }: ShoppingLinesProps): ReactNode {
   const today = useToday();
   const people = usePeople();
   const events = useGroupEvents();
@@ -81,7 +80,6 @@ export function ShoppingLines({ gifts, filter, header }: ShoppingLinesProps): Re
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        ListHeaderComponent={header}
         ListEmptyComponent={<EmptyView {...NONE_MATCH[filter]} />}
         renderItem={({ item }) => renderLine(item)}
       />

@@ -14,7 +14,7 @@ import { useIsNarrow } from "@/components/ui/screenSize";
 import { Spinner } from "@/components/ui/Spinner";
 import { useMe } from "@/context/session";
 import { useChildren } from "@/hooks/resources/children";
-import { useShownList } from "@/hooks/resources/lists";
+import { useWishList } from "@/hooks/resources/lists";
 import { useSystemBack } from "@/hooks/ui/useSystemBack";
 import { openEditor } from "./addresses";
 import { GiverFooter } from "./GiverFooter";
@@ -22,7 +22,6 @@ import { GiverRows } from "./GiverRows";
 import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
 import { NudgeButton, explainsNudge } from "./Nudge";
-import { SurprisesSwitch } from "./SurprisesSwitch";
 
 interface ListPaneProps {
   ownerId: string;
@@ -54,7 +53,7 @@ function AddIdea({ onPress }: { onPress: () => void }): ReactNode {
 
 export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): ReactNode {
   const isMine = useMe().id === ownerId;
-  const query = useShownList(ownerId);
+  const query = useWishList(ownerId);
   const children = useChildren();
   const child = children.data?.find(({ id }) => id === ownerId);
   const manages = isMine || child !== undefined;
@@ -94,7 +93,6 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         actions={list && addButton}
       />
       {switcher}
-      {child && <SurprisesSwitch childId={child.id} />}
       {/* Keyed, so that a filter or a half-typed wish never carries over to another list. */}
       <ScreenBody key={ownerId} scroll={false}>
         <Loaded query={query} gone={gone}>

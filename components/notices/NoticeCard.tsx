@@ -1,8 +1,7 @@
-import { isAboutClaim, type Notice, type NoticeKind } from "@shared/api";
+import { type Notice, type NoticeKind } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { listAddress } from "@/components/lists/addresses";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -48,13 +47,10 @@ interface NoticeCardProps {
 
 export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode {
   const me = useMe();
-  const hiddenIds = useHiddenChildren();
-  const isSurprise = isAboutClaim(notice) && hiddenIds.some((id) => id === notice.listOwnerId);
-  const { message } = notice;
-  const listOwnerId = isSurprise ? null : notice.listOwnerId;
+  const { message, listOwnerId } = notice;
   const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
-  const gift = isSurprise ? "Switch off Hide surprises to see which." : giftInWords(notice);
-  const changes = isSurprise ? [] : (notice.changes ?? []).map(changeInWords);
+  const gift = giftInWords(notice);
+  const changes = (notice.changes ?? []).map(changeInWords);
   const day = pastDayInWords(notice.createdAt, today);
   const link = listOwnerId
     ? {

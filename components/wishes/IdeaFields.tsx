@@ -5,7 +5,7 @@ import { giftsOf } from "@/components/lists/gifts";
 import { doubleFinder, doubleInWords } from "@/components/lists/likelyDoubles";
 import { Callout } from "@/components/ui/Callout";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
-import { useShownList } from "@/hooks/resources/lists";
+import { useWishList } from "@/hooks/resources/lists";
 import { usePreferences } from "@/lib/session/preferences";
 import type { WishChoices } from "./useWishForm";
 
@@ -21,7 +21,7 @@ export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
 
 /** Shows while a new idea's title sounds like something on the list that is claimed already. */
 export function DoubleWarning({ ownerId, title }: { ownerId: string; title: string }): ReactNode {
-  const list = useShownList(ownerId).data;
+  const list = useWishList(ownerId).data;
   const double = list && isGiverList(list) && doubleFinder(giftsOf(list)).ofNewIdea(title);
   return double && <Callout ink="warning" icon="alert-circle-outline" text={doubleInWords(double)} />;
 }

@@ -5,7 +5,7 @@ import { EmptyView } from "@/components/ui/EmptyView";
 import { ModalScreen } from "@/components/ui/FormScreen";
 import { Loaded } from "@/components/ui/Loaded";
 import { Spinner } from "@/components/ui/Spinner";
-import { useShownList } from "@/hooks/resources/lists";
+import { useWishList } from "@/hooks/resources/lists";
 import { useLatest } from "@/hooks/ui/useLatest";
 import { editorTitle } from "./editorSubject";
 import { WishForm } from "./WishForm";
@@ -13,7 +13,7 @@ import { WishForm } from "./WishForm";
 const ideasOn = (list: WishList | undefined): Wish[] => (list && isGiverList(list) ? list.ideas : []);
 
 export function WishEditor(params: EditorParams): ReactNode {
-  const list = useShownList(params.ownerId);
+  const list = useWishList(params.ownerId);
   const isEdited = ({ id }: Wish): boolean => id === params.itemId;
   const owner = useLatest(list.data?.owner);
   const idea = useLatest(ideasOn(list.data).find(isEdited));

@@ -8,48 +8,29 @@ import {
 } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
-import { usePreferences } from "@/lib/session/preferences";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
-import { useChildren } from "./children";
-
-/** "owner" is a child's list as the child may see it, for a parent who hands over the phone. */
-export type ListView = "default" | "owner";
 
 const wishesKey = (ownerId: string | undefined): QueryKey => ["lists", ownerId, "wishes"];
 
 /** For `useQuery`, or for fetching a list ahead with `appQueryClient.prefetchQuery`. */
-export const wishListQuery = (
-  ownerId: string | undefined,
-  view: ListView = "default",
-): UseQueryOptions<WishList> => ({
-  queryKey: [...wishesKey(ownerId), view],
+export const wishListQuery = (ownerId: string | undefined): UseQueryOptions<WishList> => ({
+  queryKey: wishesKey(ownerId),
   queryFn: ownerId
-    ? ({ signal }) =>
-        callApi("GET /lists/:ownerId", {
-          params: { ownerId },
-          query: view === "owner" ? { view } : {},
-          signal,
-        })
+    ? ({ signal }) => callApi("GET /lists/:ownerId", { params: { ownerId }, signal })
     : skipToken,
 });
 
-/** A list as this device shows it: the child's own view while a parent has surprises hidden. */
-export function useShownList(ownerId: string): UseQueryResult<WishList> {
-  const hidden = usePreferences().surprisesHiddenFor?.includes(ownerId);
-  const children = useChildren().data;
-  // Someone who is no longer a parent would be refused that view.
-  const mayBeParent = children?.some(({ id }) => id === ownerId) ?? true;
-  return useQuery(wishListQuery(ownerId, hidden && mayBeParent ? "owner" : "default"));
+export function useWishList(ownerId: string): UseQueryResult<WishList> {
+  return useQuery(wishListQuery(ownerId));
 }
 
-const cachedList = (ownerId: string): WishList | undefined =>
-  appQueryClient.getQueriesData<WishList>({ queryKey: wishesKey(ownerId) }).find(([, list]) => list)?.[1];
+const cachedList = (ownerId: string): WishList | undefined => appQueryClient.getQueryData(wishesKey(ownerId));
 
-/** Edits every cached view of a list, and drops any fetch under way, whose reply would be older. */
+/** Edits the cached list, and drops any fetch under way, whose reply would be older. */
 export function editCachedList(ownerId: string, edit: (list: WishList) => WishList): void {
-  const filter = { queryKey: wishesKey(ownerId) };
-  void appQueryClient.cancelQueries(filter);
-  appQueryClient.setQueriesData<WishList>(filter, (list) => list && edit(list));
+  const queryKey = wishesKey(ownerId);
+  void appQueryClient.cancelQueries({ queryKey });
+  appQueryClient.setQueryData<WishList>(queryKey, (list) => list && edit(list));
 }
 
 function putInOrder(ownerId: string, itemIds: string[]): void {

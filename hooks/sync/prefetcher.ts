@@ -4,11 +4,10 @@ import pLimit from "p-limit";
 import { MOST_OFFLINE_LISTS, offlineListOwners } from "@/lib/api/offlineLists";
 import { appQueryClient, wideChangeCount } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
-import { currentPreferences } from "@/lib/session/preferences";
 import { createThrottle } from "@/lib/utils/throttle";
 import { childrenQuery } from "../resources/children";
 import { groupQuery, groupsQuery } from "../resources/groups";
-import { wishListQuery, type ListView } from "../resources/lists";
+import { wishListQuery } from "../resources/lists";
 import { peopleQuery } from "../resources/people";
 import { localToday } from "../ui/useToday";
 
@@ -49,11 +48,6 @@ function otherOpenedLists(wanted: string[]): string[] {
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-const viewOf = (ownerId: string, managedIds: string[]): ListView =>
-  managedIds.includes(ownerId) && currentPreferences().surprisesHiddenFor?.includes(ownerId)
-    ? "owner"
-    : "default";
-
 /** Gives a function that prefetches, again after each change, until its result is called. */
 export function createPrefetcher(): (interests: Interests) => () => void {
   /** For each query, `wideChangeCount` when it was last fetched here. A wide change ends its pause. */
@@ -93,8 +87,7 @@ export function createPrefetcher(): (interests: Interests) => () => void {
     dropUnless(offScreen("groups", "one"), 2, idsOf(groups));
 
     const wanted = offlineListOwners({ managedIds, people, claims, events, today: localToday() });
-    for (const ownerId of [...wanted, ...otherOpenedLists(wanted)])
-      await current(wishListQuery(ownerId, viewOf(ownerId, managedIds)));
+    for (const ownerId of [...wanted, ...otherOpenedLists(wanted)]) await current(wishListQuery(ownerId));
     for (const { id } of groups.slice(0, MOST_GROUPS)) await current(groupQuery(id), PAUSE_MS);
   }
 

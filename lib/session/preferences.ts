@@ -5,8 +5,6 @@ import { currentAccountStorage, type AccountStorage } from "./accountStorage";
 export interface Preferences {
   /** Unset until the first claim has asked. */
   claimAnonymously?: boolean;
-  /** The children whose lists are shown as the child would see them. */
-  surprisesHiddenFor?: string[];
   /** Whether the system's prompt for notifications has been shown. */
   askedToNotify?: boolean;
   /** The `createdAt` of the newest notice that this device has dealt with. */

@@ -29,7 +29,7 @@ function removeToasts(matches: (toast: ToastContent) => boolean): void {
 
 export const closeToast = (id: number): void => removeToasts((toast) => toast.id === id);
 
-/** For a change of view, after which a toast could give a claim away. Only kept failures stay. */
+/** Only kept failures stay. */
 export const dismissToast = (): void => removeToasts(({ kind }) => kind !== "keptFailure");
 
 /** For a change of tab. Only a failure that can still be put right comes along. */

@@ -2,18 +2,15 @@ import type { GroupOverview } from "@shared/api";
 import { nextOccurrence } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
 import { SPACE } from "@/constants/metrics";
-import { usePeople } from "@/hooks/resources/people";
 import { useToday } from "@/hooks/ui/useToday";
 import { whenInWords } from "@/lib/wording/dateWords";
 import { counted } from "@/lib/wording/words";
 import { Coverage } from "../Coverage";
-import { coverageOf } from "../coverageOf";
 import { coverageInWords } from "../groupWords";
 
 /** The date is worked out again, since a copy kept for offline use may be days old. */
@@ -22,18 +19,8 @@ function nextEventInWords({ nextEvent }: GroupOverview, today: string): string |
   return date ? `${nextEvent.title} ${whenInWords(date, today)}` : null;
 }
 
-/** The server's count would tell a child, while surprises are hidden, whether there is a gift for them. */
-function useShownCoverage({ id, coverage }: GroupOverview): GroupOverview["coverage"] {
-  const hiddenIds = useHiddenChildren();
-  const people = usePeople().data ?? [];
-  if (hiddenIds.length === 0) return coverage;
-  const inGroup = people.filter(({ groupIds }) => groupIds.includes(id));
-  return coverageOf(inGroup, hiddenIds);
-}
-
 export function GroupCard({ group, onOpen }: { group: GroupOverview; onOpen: () => void }): ReactNode {
-  const { name, memberCount } = group;
-  const coverage = useShownCoverage(group);
+  const { name, memberCount, coverage } = group;
   const members = counted(memberCount, "member");
   const nextEvent = nextEventInWords(group, useToday());
   const spoken = [name, members, nextEvent, coverage.total > 0 && coverageInWords(coverage)];

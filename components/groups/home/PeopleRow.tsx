@@ -12,7 +12,7 @@ import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useToday } from "@/hooks/ui/useToday";
-import { useGiftSummary } from "../useGiftSummary";
+import { giftSummaryOf } from "../giftSummary";
 import { inGivingOrder } from "./homeRows";
 
 const AVATAR_SIZE = 56;
@@ -34,7 +34,7 @@ function linesOf(name: string): string[] {
 
 function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
-  const { gifts, spoken } = useGiftSummary(person);
+  const { gifts, spoken } = giftSummaryOf(person);
   const width = FACE_WIDTH * useFontScale();
   const selected = person.id === selectedId;
   return (

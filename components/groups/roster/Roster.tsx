@@ -2,7 +2,6 @@ import type { Group, GroupMember } from "@shared/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -68,7 +67,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const palette = usePalette();
   const openPerson = useOpenList((personId) => groupAddress(group.id, personId));
   const everyone = everyoneIn(group);
-  const coverage = coverageOf(everyone, [me.id, ...useHiddenChildren()]);
+  const coverage = coverageOf(everyone, me.id);
   const isAdmin = group.role === "admin";
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>

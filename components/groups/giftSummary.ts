@@ -1,5 +1,4 @@
 import type { Summary } from "@shared/api";
-import { useHiddenChildren } from "@/components/children/useHiddenChildren";
 import { wishesInWords } from "@/components/lists/listWords";
 import { inOneLine } from "@/lib/wording/words";
 
@@ -12,11 +11,10 @@ interface GiftSummary {
   spoken: string;
 }
 
-/** A giver's summary of someone's list. It leaves out claims for a child whose surprises are hidden. */
-export function useGiftSummary(person: Summary, name: string = person.name): GiftSummary {
-  const hidesSurprises = useHiddenChildren().includes(person.id);
-  const wishes = wishesInWords(person.itemCount, hidesSurprises ? undefined : person.availableCount);
-  const mine = hidesSurprises ? 0 : (person.myClaimCount ?? 0);
+/** A giver's summary of someone's list. */
+export function giftSummaryOf(person: Summary, name: string = person.name): GiftSummary {
+  const wishes = wishesInWords(person.itemCount, person.availableCount);
+  const mine = person.myClaimCount ?? 0;
   const gifts = mine === 0 ? null : `You have ${mine === 1 ? "a gift" : `${mine} gifts`}`;
   return { wishes: inOneLine(wishes), gifts, spoken: [name, ...wishes, gifts].filter(Boolean).join(", ") };
 }
