@@ -1,7 +1,7 @@
 import { addYears } from "date-fns/addYears";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import type { GroupEvent, UpcomingEvent } from "./api";
+import type { GroupEvent } from "./api";
 
 type Dated = Pick<GroupEvent, "date" | "yearly">;
 
@@ -20,7 +20,10 @@ export function nextOccurrence({ date, yearly }: Dated, today: string): string |
 }
 
 /** The events that are still to come, soonest first. */
-export function upcomingEvents(events: GroupEvent[], today: string): UpcomingEvent[] {
+export function upcomingEvents<Event extends Dated>(
+  events: Event[],
+  today: string,
+): (Event & { nextDate: string })[] {
   return events
     .flatMap((event) => {
       const nextDate = nextOccurrence(event, today);

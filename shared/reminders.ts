@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { parseISO } from "date-fns/parseISO";
 import type { GroupEvent, UpcomingEvent } from "./api";
+import { mergeOccasions } from "./occasions";
 import { calendarDate, upcomingEvents } from "./occurrences";
 
 export interface Reminder {
@@ -14,36 +15,13 @@ const DAYS_AHEAD: Record<Reminder["kind"], number> = { week: 7, day: 0 };
 
 const morningOf = (date: string): Date => parseISO(`${date}T09:00`);
 
-const titleOf = ({ title }: GroupEvent): string => title.toLowerCase();
-
-const firstOfEachTitle = (events: UpcomingEvent[]): UpcomingEvent[] =>
-  events.filter((event) => event === events.find((other) => titleOf(other) === titleOf(event)));
-
-/**
- * Events on one date about one person, or of one title where they name nobody, are one occasion and remind
- * once. But where a single group has them under different titles, each title keeps its reminder.
- */
-function withoutRepeats(events: UpcomingEvent[]): UpcomingEvent[] {
-  const occasions = new Map<string, UpcomingEvent[]>();
-  for (const event of events) {
-    const key = `${event.nextDate} ${event.personId ?? titleOf(event)}`;
-    occasions.set(key, [...(occasions.get(key) ?? []), event]);
-  }
-  return [...occasions.values()].flatMap((alike) => {
-    const apart = alike.filter((a) =>
-      alike.some((b) => a.groupId === b.groupId && titleOf(a) !== titleOf(b)),
-    );
-    return apart.length > 0 ? firstOfEachTitle(apart) : alike.slice(0, 1);
-  });
-}
-
 /** The date of the next 09:00 on this device's clock: the first day on which a reminder can still come. */
 export const firstReminderDate = (now: Date): string =>
   calendarDate(morningOf(calendarDate(now)) > now ? now : addDays(now, 1));
 
 function remindersOfKind(kind: Reminder["kind"], events: GroupEvent[], firstMorning: Date): Reminder[] {
   const upcoming = upcomingEvents(events, calendarDate(addDays(firstMorning, DAYS_AHEAD[kind])));
-  return withoutRepeats(upcoming).map((event) => ({
+  return mergeOccasions(upcoming).map(([event]) => ({
     event,
     kind,
     at: addDays(morningOf(event.nextDate), -DAYS_AHEAD[kind]),

@@ -64,6 +64,7 @@ function asLastSeen({
       url: null,
       note: null,
       priceText: null,
+      price: null,
       photoUrl: null,
       position: 0,
       createdAt: keptSince,

@@ -1,5 +1,6 @@
 /** The API's shapes, built field by field, so that a new column never reaches a reply by itself. */
 import type { Person, Wish, WishText } from "@shared/api";
+import { priceIn } from "@shared/prices";
 import { isNotNull, ne, sql, type Column, type SQL } from "drizzle-orm";
 import { AS_TEXT } from "../db/decoders";
 import { expression, isoTime, when, type RowOf } from "../db/expressions";
@@ -47,6 +48,7 @@ export const wishOf = (row: RowOf<typeof WISH_COLUMNS>, position: number): Wish 
   url: row.url,
   note: row.note,
   priceText: row.priceText,
+  price: priceIn(row.priceText),
   photoUrl: row.photoVersion && `/api/items/${row.id}/photo?v=${row.photoVersion}`,
   position,
   createdAt: row.createdAt,

@@ -1,7 +1,15 @@
 import type { Person } from "./people";
 
+export interface Price {
+  amount: number;
+  /** An ISO 4217 code, or a sign that several currencies share, such as "kr". Null when none was written. */
+  currency: string | null;
+}
+
 export interface Wish extends Required<WishText> {
   id: string;
+  /** Read from `priceText`, where that is unambiguous. */
+  price: Price | null;
   /** A path on the server; it needs the session. See `thumbnailOf`. */
   photoUrl: string | null;
   /** From 0, among what the viewer can see. */

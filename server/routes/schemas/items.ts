@@ -2,6 +2,7 @@ import * as api from "@shared/api";
 import { readLink } from "@shared/input/link";
 import { readNote, readPrice } from "@shared/input/text";
 import { LIMITS } from "@shared/limits";
+import { z } from "zod";
 import type { FieldsOf } from "./fields";
 import * as reply from "./reply";
 import * as request from "./request";
@@ -26,12 +27,20 @@ export const wishChangesBody = request.partialBody<api.WishInput>(inputFields);
 
 export const sizeQuery = request.fields({ size: request.oneOf(["large", "thumb"]).default("large") });
 
+export const priceReply = reply.object<api.Price>("Price", {
+  amount: z.number().nonnegative().describe("The low end of a range."),
+  currency: reply.optionalText.describe(
+    "An ISO 4217 code (a plain `$` is USD), or `kr` or `Rs`. Null when none was written.",
+  ),
+});
+
 export const wishFields: FieldsOf<api.Wish> = {
   id: reply.id,
   title: reply.text,
   url: reply.optionalText,
   note: reply.optionalText,
   priceText: reply.optionalText,
+  price: priceReply.nullable().describe("Read from `priceText`, where that is unambiguous."),
   photoUrl: reply.optionalText.describe("A path on this server. Append `&size=thumb` for the thumbnail."),
   position: reply.count.describe("From 0, among what the viewer can see."),
   createdAt: reply.time,
