@@ -15,6 +15,8 @@ export interface Backend {
   publicUrl: string;
   /** Multiplies every rate limit. */
   rateLimitScale: number;
+  /** The least time that a write takes, unless it is a giver's. */
+  writePaddingMs: number;
   /** Set when a write found the disk full, until the health check can write again. */
   storage: { full: boolean };
 }

@@ -29,6 +29,7 @@ Settings, as environment variables
   MAIL_FROM          Sender of mail, needed with SMTP_URL
   TRUST_PROXY        Number of proxies in front of the server (off)
   RATE_LIMIT_SCALE   Multiplies every limit on the rate of requests (1)
+  WRITE_PADDING_MS   Least time that an edit takes, so that its time gives no claim away (30)
   LOG_LEVEL          debug, info, warn, error or silent (info)`;
 
 const misuse = (problem: string): SetupError => new SetupError(`${problem} See gift-list --help.`);

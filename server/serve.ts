@@ -40,6 +40,7 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     mailer: createMailer(settings, log),
     publicUrl: settings.publicUrl ?? url,
     rateLimitScale: settings.rateLimitScale,
+    writePaddingMs: settings.writePaddingMs,
     storage: { full: false },
   };
   // Socket.IO goes in front of the handlers that it finds, so it comes second.

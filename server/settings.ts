@@ -17,6 +17,7 @@ export interface Settings {
   mailFrom: string;
   trustedProxyHops: number;
   rateLimitScale: number;
+  writePaddingMs: number;
   logLevel: LogLevel;
 }
 
@@ -60,6 +61,7 @@ const environment = z
       .number("must be a number above 0")
       .positive("must be a number above 0")
       .default(1),
+    WRITE_PADDING_MS: wholeNumber("must be a number of milliseconds from 0 to 1000", 1000).default(30),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
   })
   .refine((set) => !set.SMTP_URL || set.MAIL_FROM, { path: ["MAIL_FROM"], error: "is needed with SMTP_URL" });
@@ -79,6 +81,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     mailFrom: data.MAIL_FROM ?? "Gift List <gift-list@localhost>",
     trustedProxyHops: data.TRUST_PROXY,
     rateLimitScale: data.RATE_LIMIT_SCALE,
+    writePaddingMs: data.WRITE_PADDING_MS,
     logLevel: data.LOG_LEVEL,
   };
 }

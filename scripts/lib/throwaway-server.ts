@@ -21,6 +21,7 @@ export async function startThrowawayServer(
     PORT: "0",
     LOG_LEVEL: "error",
     RATE_LIMIT_SCALE: "1000",
+    WRITE_PADDING_MS: "0",
     ...variables,
     DATA_DIR: dataDir,
   });

@@ -31,6 +31,7 @@ describe("the gift-list command", () => {
       MAIL_FROM: ["Gift List", "Gift List <@>"],
       TRUST_PROXY: ["true"],
       RATE_LIMIT_SCALE: ["0", "1,5"],
+      WRITE_PADDING_MS: ["-1", "30ms"],
       LOG_LEVEL: ["loud"],
     };
     for (const [name, values] of Object.entries(wrong))

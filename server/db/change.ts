@@ -1,6 +1,7 @@
 import type { ChangeKey } from "@shared/api";
 import type { PoolClient } from "pg";
 import type { Backend, Caller } from "../backend";
+import { startPadding } from "../lib/padding";
 import { digest } from "../lib/secrets";
 import { recallResult, rememberResult } from "./retries";
 import { dbOn, type Db } from "./statement";
@@ -23,6 +24,8 @@ export interface Transaction {
 
 export interface Change extends Transaction {
   actorId: string;
+  /** Lets the reply go at once. Only for an actor who may see every claim that the change touches. */
+  skipPadding: () => void;
 }
 
 const VISIBILITY_LOCK = 0;
@@ -41,35 +44,72 @@ function dbOf(connection: PoolClient): Db {
   return db;
 }
 
-export async function transact<Result>(
-  { pool, live }: Backend,
+type Signals = Map<string, Set<ChangeKey>>;
+
+/** Gives the result once it is committed, with the signals that are then due. */
+async function commit<Result>(
+  { pool }: Backend,
   scope: Scope,
   work: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  const keysByUser = new Map<string, Set<ChangeKey>>();
+): Promise<{ result: Result; signals: Signals }> {
+  const signals: Signals = new Map();
   const signal: Transaction["signal"] = (userIds, keys) => {
-    for (const userId of userIds)
-      keysByUser.set(userId, new Set([...(keysByUser.get(userId) ?? []), ...keys]));
+    for (const userId of userIds) signals.set(userId, new Set([...(signals.get(userId) ?? []), ...keys]));
   };
-
   const result = await withTransaction(pool, beginSql(scope), (connection) =>
     work({ db: dbOf(connection), signal }),
   );
-  live.announce(keysByUser);
+  return { result, signals };
+}
+
+/** A write that has nothing to do with lists, such as a sign-in. */
+export async function transact<Result>(
+  backend: Backend,
+  scope: Scope,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const { result, signals } = await commit(backend, scope, work);
+  backend.live.announce(signals);
   return result;
 }
 
-/** A signed-in person's write. A retry with the same `Idempotency-Key` gets the first result again. */
-export const change = <Result>(
+async function onceOnly<Result>(
+  { userId, retry }: Caller,
+  db: Db,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const earlier = retry && (await recallResult<Result>(db, userId, retry));
+  if (earlier) return earlier.result;
+  const result = await work();
+  if (retry) await rememberResult(db, userId, retry, result);
+  return result;
+}
+
+/**
+ * A signed-in person's write. A retry with the same `Idempotency-Key` gets the first result again.
+ * The caller's reply, refusal and signal are padded (see lib/padding.ts), with no lock or connection held.
+ */
+export async function change<Result>(
   caller: Caller,
   scope: Scope,
   work: (change: Change) => Promise<Result>,
-): Promise<Result> =>
-  transact(caller, scope, async (transaction) => {
-    const { userId, retry } = caller;
-    const earlier = retry && (await recallResult<Result>(transaction.db, userId, retry));
-    if (earlier) return earlier.result;
-    const result = await work({ ...transaction, actorId: userId });
-    if (retry) await rememberResult(transaction.db, userId, retry, result);
+): Promise<Result> {
+  const { userId: actorId, live, writePaddingMs } = caller;
+  // A change to who sees what takes about twice as many statements.
+  const padding = startPadding(writePaddingMs * (scope === ALL_VISIBILITY ? 2 : 1));
+  let isPadded = writePaddingMs > 0;
+  const skipPadding = (): void => void (isPadded = false);
+  const held: Signals = new Map();
+  try {
+    const { result, signals } = await commit(caller, scope, (transaction) =>
+      onceOnly(caller, transaction.db, () => work({ ...transaction, actorId, skipPadding })),
+    );
+    const ownKeys = isPadded && signals.get(actorId);
+    if (ownKeys && signals.delete(actorId)) held.set(actorId, ownKeys);
+    live.announce(signals);
     return result;
-  });
+  } finally {
+    if (isPadded) await padding();
+    live.announce(held);
+  }
+}

@@ -80,7 +80,8 @@ export async function reviseItem(
 ): Promise<void> {
   await edit.db
     .update(items)
-    .set({ ...values, updatedAt: sql`clock_timestamp()` })
+    // The transaction's start, since the present moment would tell how long claims took to settle.
+    .set({ ...values, updatedAt: sql`greatest(now(), ${items.updatedAt} + interval '1 millisecond')` })
     .where(eq(items.id, item.id));
   await tellOfEdit(edit, item.id, changes);
   await signalWatchers(edit, item);

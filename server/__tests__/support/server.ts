@@ -21,7 +21,13 @@ export async function startTestServer(variables: Record<string, string> = {}) {
       if (JSON.parse(line).level >= 50) process.stderr.write(line);
     },
   });
-  const settings = readSettings({ PORT: "0", DATA_DIR: dataDir, RATE_LIMIT_SCALE: "1000", ...variables });
+  const settings = readSettings({
+    PORT: "0",
+    DATA_DIR: dataDir,
+    RATE_LIMIT_SCALE: "1000",
+    WRITE_PADDING_MS: "0",
+    ...variables,
+  });
   const { url, backend, close } = await startServer(settings, location, log);
   const sockets: { close(): unknown }[] = [];
 

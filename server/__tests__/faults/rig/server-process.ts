@@ -42,7 +42,14 @@ export class Command {
   private readonly child: ChildProcess;
 
   constructor(t: TestContext, variables: Place, args: string[] = []) {
-    const env = { ...inherited, PORT: "0", LOG_LEVEL: "warn", RATE_LIMIT_SCALE: "1000", ...variables };
+    const env = {
+      ...inherited,
+      PORT: "0",
+      LOG_LEVEL: "warn",
+      RATE_LIMIT_SCALE: "1000",
+      WRITE_PADDING_MS: "0",
+      ...variables,
+    };
     this.child = spawn(process.execPath, [...TEST_NODE_FLAGS, CLI, ...args], { env });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream?.setEncoding("utf8").on("data", (text: string) => (this.output += text));
