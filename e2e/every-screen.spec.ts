@@ -10,6 +10,7 @@ import { control } from "./support/controls";
 interface World {
   maya: Actor;
   groupId: string;
+  inviteCode: string | null;
   roseId: string;
   lilyId: string;
   wishId: string;
@@ -69,7 +70,11 @@ const VISITS: Record<string, Visit> = {
   event: { address: ({ groupId }) => `/event?groupId=${groupId}`, shows: "Repeats yearly", wayBack: "Close" },
   "new-group": { address: () => "/new-group", shows: "Lily", wayBack: "Close" },
   "join/index": { address: () => "/join", shows: "Invite code", wayBack: "Close" },
-  "join/[code]": { address: () => "/join/ABCD2345", shows: "invited", wayBack: "Close" },
+  "join/[code]": {
+    address: ({ inviteCode }) => `/join/${inviteCode}`,
+    shows: "invited to “The Bennetts”",
+    wayBack: "Close",
+  },
   password: { address: () => "/password", shows: "New password", wayBack: "Close" },
   email: { address: () => "/email", shows: "New email", wayBack: "Close" },
   "confirm-email": { address: () => "/confirm-email", shows: "Six-digit code", wayBack: "Close" },
@@ -92,6 +97,7 @@ async function seedWorld(serverUrl: string): Promise<World> {
   return {
     maya,
     groupId: groups.family.id,
+    inviteCode: groups.family.inviteCode,
     roseId: rose.id,
     lilyId: children.lily.id,
     wishId: wish.id,

@@ -2,13 +2,13 @@ import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/
 import { LIMITS } from "@shared/limits";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
 import { PasswordField } from "@/components/ui/PasswordField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useSignIn, useSignUp } from "@/hooks/resources/account";
 import { useSessionField } from "@/lib/session/store";
 import { EmailField } from "./EmailField";
 import { FormEnd } from "./FormEnd";
+import { InvitationNote } from "./InvitationNote";
 import { SignInFrame } from "./SignInFrame";
 
 interface PasswordStepProps {
@@ -17,9 +17,9 @@ interface PasswordStepProps {
 }
 
 export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode {
-  const invited = useSessionField("pendingRedirect")?.startsWith("/join/") ?? false;
+  const inviteCode = /^\/join\/([^/?#]+)/.exec(useSessionField("pendingRedirect") ?? "")?.[1];
   const [choseSignUp, setChoseSignUp] = useState<boolean>();
-  const isNew = choseSignUp ?? invited;
+  const isNew = choseSignUp ?? inviteCode !== undefined;
   const signIn = useSignIn();
   const signUp = useSignUp();
   const form = useTypedForm({
@@ -36,12 +36,8 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
 
   return (
     <SignInFrame title={isNew ? "Create your account" : "Welcome back"}>
-      {invited && (
-        <Callout
-          ink="child"
-          icon="mail-open-outline"
-          text={`You've been invited to a group. ${isNew ? "Sign up" : "Sign in"} to join it.`}
-        />
+      {inviteCode !== undefined && (
+        <InvitationNote code={inviteCode} next={`${isNew ? "Sign up" : "Sign in"} to join it.`} />
       )}
       <EmailField {...form.field("email")} />
       <PasswordField

@@ -21,6 +21,7 @@ test("acceptance check 6: a code in lowercase joins the group, and the feed says
   const field = page.getByRole("textbox", { name: "Invite code" });
   await field.pressSequentially(group.inviteCode!.toLowerCase().replace(/^..../, "$& "));
   await expect(field).toHaveValue(group.inviteCode!);
+  await expect(shown(page, "This code is for “Family”.")).toBeVisible();
   await expectAccessible(page);
   await field.press("Enter");
 
@@ -50,6 +51,7 @@ test("acceptance check 7: a regenerated code makes the old one not found", async
   await expect(codeRow).not.toContainText(group.inviteCode!.replace(/^..../, "$& "));
 
   expectFailure(404, "/groups/join");
+  expectFailure(404, "/invitations/");
   const page = await open(bo, "/join");
   await joinWith(page, group.inviteCode!);
   await expect(page.getByRole("alert")).toHaveText("Code not found");
@@ -128,7 +130,7 @@ test("joining shows my children ticked, and one that is unticked stays out", asy
   await expect(card(page, "Lou")).toHaveCount(0);
 });
 
-test("an invite link leads through sign-up to a first claim within seven taps", async ({ person, open }) => {
+test("an invite link leads through sign-up to a first claim in six taps", async ({ person, open }) => {
   const ann = await person("Ann");
   await ann.addWish("Blue mug");
   const [group, cy] = [await ann.createGroup("Family"), await person("Cy")];
@@ -137,11 +139,14 @@ test("an invite link leads through sign-up to a first claim within seven taps", 
   let taps = 0;
   const tap = (target: Locator) => target.click().then(() => taps++);
 
+  await expect(shown(page, "You've been invited to “Family”.")).toBeVisible();
   await page.getByRole("textbox", { name: "Email" }).fill(freshEmail());
   await page.getByLabel("Password", { exact: true }).fill(SAMPLE_PASSWORD);
   await tap(button(page, "Sign up"));
   await page.getByRole("textbox", { name: "Your name" }).fill("Bo");
   await tap(button(page, "Continue"));
+  await expect(heading(page, "Join a group")).toBeVisible();
+  await expect(shown(page, "You've been invited to “Family”.")).toBeVisible();
   await tap(button(page, "Join group"));
   await expect(page).toHaveURL(`/groups/${group.id}`);
   await tap(card(page, "Ann"));
@@ -149,5 +154,5 @@ test("an invite link leads through sign-up to a first claim within seven taps", 
   await tap(button(page, "Claim with my name"));
 
   await expect.poll(async () => (await cy.listOf(ann)).items[0]?.claim).not.toBeNull();
-  expect(taps).toBeLessThanOrEqual(7);
+  expect(taps).toBe(6);
 });

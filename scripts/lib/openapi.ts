@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { version } from "@/package.json";
 import { ROUTES_BY_TOPIC } from "@/server/routes";
-import { usualStatus, type Route } from "@/server/routes/route";
+import { isIdParameter, usualStatus, type Route } from "@/server/routes/route";
 import { errorReply } from "@/server/routes/schemas/errors";
 
 type Json = Record<string, unknown>;
@@ -26,11 +26,11 @@ function withoutPattern({ jsonSchema }: { jsonSchema: z.core.JSONSchema.BaseSche
 }
 
 function parametersOf({ method, path, query }: Route): Json[] {
-  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name = ""]) => ({
     name,
     in: "path",
     required: true,
-    schema: { type: "string", format: "uuid" },
+    schema: { type: "string", format: isIdParameter(name) ? "uuid" : undefined },
   }));
   const inQuery = Object.entries((query && inputSchema(query).properties) ?? {}).map(([name, schema]) => ({
     name,

@@ -23,6 +23,17 @@ test("the creator is the admin, and only admins get the code", async () => {
   assert.deepEqual([again.message, again.details], ["Already a member", { groupId: group.id }]);
 });
 
+test("an invitation names its group to someone with no account, and nothing else", async () => {
+  const [ann] = await server.people("Ann");
+  const { id, inviteCode } = await ann.createGroup("Family");
+  const stranger = { serverUrl: server.serverUrl };
+  for (const typed of [inviteCode, inviteCode.toLowerCase().replace(/..../, "$&%20")])
+    assert.deepEqual(await ok(stranger, `GET /invitations/${typed}`), { groupName: "Family" });
+  await ok(ann, `POST /groups/${id}/invite-code`);
+  for (const typed of [inviteCode, id, "%00"])
+    await refused("CODE_NOT_FOUND", stranger, `GET /invitations/${typed}`);
+});
+
 test("a regenerated code ends the old one", async () => {
   const [ann, bo] = await server.people("Ann", "Bo");
   const group = await ann.createGroup("Family");

@@ -82,6 +82,16 @@ test("trying a replaced invite code again and again is one guess, and ten differ
   await refused("TOO_MANY_REQUESTS", cy, JOIN, { code });
 });
 
+test("looking up an invitation counts as a guess, and stops no neighbour from joining", async () => {
+  const [ann, bo] = await server.people("Ann", "Bo");
+  const { inviteCode: code } = await ann.createGroup("Family");
+  const stranger = { serverUrl: server.serverUrl };
+  await atOnce(20, () => ok(stranger, `GET /invitations/${code}`));
+  await atOnce(10, (n) => refused("CODE_NOT_FOUND", stranger, `GET /invitations/${wrongCode(n).code}`));
+  await refused("TOO_MANY_REQUESTS", stranger, `GET /invitations/${code}`);
+  await ok(bo, JOIN, { code });
+});
+
 test("a hundred wrong guesses on a network leave each neighbour two tries", async () => {
   const [ann, bo, cy] = await server.people("Ann", "Bo", "Cy");
   const { inviteCode: code } = await ann.createGroup("Family");

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Backend, Retry } from "../backend";
 import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
-import { usualStatus, WithStatus, type Route } from "../routes/route";
+import { isIdParameter, usualStatus, WithStatus, type Route } from "../routes/route";
 import { anyId } from "../routes/schemas/request";
 import { networkOf } from "./request-limits";
 import { bearerOf } from "./session";
@@ -21,7 +21,7 @@ function parse(schema: z.ZodType, input: unknown): unknown {
 function pathIdsOf(request: Request): Record<string, string> {
   const ids: Record<string, string> = {};
   for (const [name, value] of Object.entries(request.params)) {
-    const { data } = anyId.safeParse(value);
+    const data = isIdParameter(name) ? anyId.safeParse(value).data : String(value);
     if (!data) throw notFound();
     ids[name] = data;
   }

@@ -2,14 +2,16 @@ import { calendarDate } from "@shared/occurrences";
 import { deleteGroup } from "../services/group-deletion";
 import { listGroups, readGroup } from "../services/group-views";
 import { createGroup, renameGroup, renewInviteCode } from "../services/groups";
+import { previewInvitation } from "../services/invitations";
 import { assignRole, endMembership, foreseeLosses, joinByCode } from "../services/members";
 import { limitInviteGuesses } from "../services/rate-limits";
-import { route } from "./route";
+import { openRoute, route } from "./route";
 import {
   deletionQuery,
   groupChangesBody,
   groupReply,
   groupsReply,
+  invitationPreviewReply,
   invitationReply,
   joinBody,
   leavingQuery,
@@ -29,6 +31,14 @@ export const groupRoutes = [
     "POST /groups",
     { summary: "Create a group", body: newGroupBody, reply: groupReply, status: 201 },
     (caller, { body }) => createGroup(caller, body),
+  ),
+  openRoute(
+    "GET /invitations/:code",
+    {
+      summary: "Name the group of an invite code; a wrong one counts as a guess",
+      reply: invitationPreviewReply,
+    },
+    (visitor, { params }) => previewInvitation(visitor, params.code),
   ),
   route(
     "POST /groups/join",

@@ -31,7 +31,7 @@ interface Description<Body, Query, Reply, SentBody = unknown, SentQuery = unknow
 }
 
 interface RouteInput<Params extends string, Body, Query> {
-  /** Every path parameter is an id. */
+  /** Ids, but see `isIdParameter`. */
   params: Record<Params, string>;
   body: Body;
   query: Query;
@@ -99,6 +99,9 @@ const definer =
     // The dispatcher treats all routes alike, and gives each handler what its own schemas parsed.
     return { ...description, name, method, path, needsSession, handle: handle as Route["handle"] };
   };
+
+/** An invite code is the one path parameter that is no id. Its handler gets it as it was sent. */
+export const isIdParameter = (name: string): boolean => name !== "code";
 
 export const route = definer<Caller>(true);
 export const openRoute = definer<Visitor>(false);

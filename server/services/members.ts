@@ -3,13 +3,14 @@ import { LIMITS } from "@shared/limits";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
-import { groups, memberships } from "../db/schema";
+import { memberships } from "../db/schema";
 import type { Db } from "../db/statement";
 import { limitReached, HttpError } from "../lib/http-error";
 import { lossesBy, type Departure } from "../visibility";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
+import { groupWithCode } from "./invitations";
 import { membersOf, requireAdmin, roleIn, settleRosters, unlinkChildrenWithoutParent } from "./rosters";
 
 const isMembership = (groupId: string, personId: string): SQL | undefined =>
@@ -18,10 +19,7 @@ const isMembership = (groupId: string, personId: string): SQL | undefined =>
 export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Promise<Group> =>
   change(caller, ALL_VISIBILITY, async (joining) => {
     const { db, actorId } = joining;
-    const [group] = await db.select({ id: groups.id }).from(groups).where(eq(groups.inviteCode, code));
-    if (!group) throw new HttpError("CODE_NOT_FOUND", "Code not found");
-
-    const groupId = group.id;
+    const { id: groupId } = await groupWithCode(db, code);
     const members = await membersOf(db, [groupId]);
     if (members.includes(actorId)) throw new HttpError("ALREADY_MEMBER", "Already a member", { groupId });
     if (members.length >= LIMITS.membersPerGroup)

@@ -126,9 +126,14 @@ export function limitPasswordGuesses<Result>(
   return limitGuesses(visitor, { wrong: "BAD_CREDENTIALS", guesser, target }, check);
 }
 
+/** Without a session the network is the guesser. That stops only its look-ups, and neighbours can still join. */
 export const limitInviteGuesses = <Result>(
-  caller: Caller,
+  who: Visitor | Caller,
   code: string,
   check: () => Promise<Result>,
 ): Promise<Result> =>
-  limitGuesses(caller, { wrong: "CODE_NOT_FOUND", guesser: caller.userId, value: code }, check);
+  limitGuesses(
+    who,
+    { wrong: "CODE_NOT_FOUND", guesser: "userId" in who ? who.userId : who.network, value: code },
+    check,
+  );

@@ -53,6 +53,11 @@ export interface Invitation {
   inviteUrl: string;
 }
 
+/** All that a code tells someone who has not joined. */
+export interface InvitationPreview {
+  groupName: string;
+}
+
 export interface GiftAtStake {
   /** The item's. */
   id: string;

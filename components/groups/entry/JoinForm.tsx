@@ -2,13 +2,14 @@ import { readInviteCode, tidyInviteCode } from "@shared/input/invite";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { InvitationNote } from "@/components/auth/InvitationNote";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
 import { FONT, MOST_SCALE } from "@/constants/typography";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useJoinGroup } from "@/hooks/resources/groups";
+import { useInvitationPreview } from "@/hooks/resources/invitations";
 import { failedWith } from "@/lib/api/failure";
 import { useChildTicks } from "./useChildTicks";
 import { useEnterGroup } from "./useEnterGroup";
@@ -43,16 +44,19 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
     onDone: enterGroup,
   });
   const ownGroupId = known?.code === form.texts.code ? known.groupId : undefined;
+  const isLinked = linkedCode !== undefined && form.texts.code === tidyInviteCode(linkedCode);
+  const groupName = useInvitationPreview(form.texts.code).data?.groupName;
+  const typingHint = groupName
+    ? `This code is for “${groupName}”.`
+    : "Type its 8 characters, or paste the whole invitation.";
 
   return (
     // A code is not worth a question about discarding it.
     <FormScreen title="Join a group" form={{ ...form, isDirty: false }} submitTitle="Join group">
-      {linkedCode !== undefined && (
-        <AppText ink="muted">{"You've been invited to share wish lists."}</AppText>
-      )}
+      {isLinked && <InvitationNote code={form.texts.code} />}
       <TextField
         label="Invite code"
-        hint={linkedCode === undefined ? "Type its 8 characters, or paste the whole invitation." : undefined}
+        hint={isLinked ? undefined : typingHint}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

@@ -96,3 +96,6 @@ export const invitationReply = reply.object<api.Invitation>("Invitation", {
   inviteCode: reply.text,
   inviteUrl: reply.text,
 });
+export const invitationPreviewReply = reply.object<api.InvitationPreview>("InvitationPreview", {
+  groupName: reply.text,
+});

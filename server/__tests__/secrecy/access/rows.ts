@@ -129,6 +129,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
 
   // Open to all, and a session is no shortcut
   ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "GET /health"],
+  ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "GET /invitations/@family.code"],
+  ["404 404 404 404 404 404 404 404 404", "GET /invitations/@unknown.code"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "POST /auth/revoke", { tokenHash: "0".repeat(64) }],
   ["409 409 409 409 409 409 409 409 409", "POST /auth/sign-up", { email: "@owner.email", password: PASSWORD }],
   ["401 401 401 401 401 401 401 401 401", "POST /auth/sign-in", { email: "@owner.email", password: PASSWORD }],

@@ -1,9 +1,11 @@
+import { CODE } from "../model/people-rules";
 import { everyone, groupsWith, type Label, type State, type Step } from "../model/state";
 import type { Dice } from "./dice";
 import { drawStep, parametersOf, READS } from "./moves";
 import type { Setting } from "./turns";
 
-function labelsOf(kind: string, state: State): Label[] {
+function labelsOf(kind: string, state: State, actor: Label): Label[] {
+  if (kind === "invitations") return groupsWith(state, actor).map((group) => group + CODE);
   if (kind === "lists" || kind === "people") return everyone(state);
   if (kind === "members") return state.users;
   if (kind === "children") return Object.keys(state.parents);
@@ -16,7 +18,9 @@ export const lookEverywhere = ({ state, number, observer: actor }: Setting): Ste
     parametersOf(route)
       .reduce<Step["params"][]>(
         (all, { kind, parameter }) =>
-          all.flatMap((params) => labelsOf(kind, state).map((label) => ({ ...params, [parameter]: label }))),
+          all.flatMap((params) =>
+            labelsOf(kind, state, actor).map((label) => ({ ...params, [parameter]: label })),
+          ),
         [{}],
       )
       .map((params) => ({ number, actor, route, params })),

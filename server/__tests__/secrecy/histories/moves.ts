@@ -38,6 +38,8 @@ const PARAMETERS: Record<string, (scene: Scene) => Label> = {
   lists: aPerson,
   people: aPerson,
   groups: aGroup,
+  // A code names its group to anyone who holds it, so people try only their own.
+  invitations: (scene) => anyOf(scene, groupsWith(scene.state, scene.actor)) + CODE,
   items: anItem,
   records: (scene) => (scene.dice.chance(0.8) ? scene.actor : anyOf(scene, scene.state.users)) + RECORD,
   members: (scene) => anyOf(scene, scene.state.users),
