@@ -1,9 +1,14 @@
 import type { CDPSession, Page, Request } from "@playwright/test";
-import { ROUTE_TABLE } from "@/server/routes";
+import reference from "@/docs/openapi.json";
 
 export const SERVER_FAULT = "Something went wrong on the server.";
 
-const PATTERNS = ROUTE_TABLE.filter(({ method }) => method !== "GET").map(({ name }) => ({
+// The server cannot be loaded here, and openapi.test.ts holds the reference to its route table.
+const ROUTES = Object.entries(reference.paths).flatMap(([path, methods]) =>
+  Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ":$1")}`),
+);
+
+const PATTERNS = ROUTES.filter((name) => !name.startsWith("GET ")).map((name) => ({
   name,
   pattern: new RegExp(`^${name.replace(" ", " /api").replace(/:\w+/g, "[^/]+")}$`),
 }));
