@@ -43,7 +43,7 @@ const textMatching = (pattern, message) => ({
   message,
 });
 const claimsInSql = textMatching(
-  /\b(from|join|into|update|using)[\s(]+(only\s+)?("?public"?\.)?"?claims\b|\bclaims"?\."?\w+_id\b/i,
+  /\b(from|join|into|update|using)[\s(]+(only\s+)?("?public"?\.)?"?claim(s|_shares)\b|\bclaim(s|_shares)"?\."?\w+_id\b/i,
   ASK_VISIBILITY,
 );
 const colourLiterals = [

@@ -5,6 +5,8 @@ export const LIMITS = {
   title: 120,
   note: 500,
   priceText: 30,
+  claimNote: 200,
+  quantity: 99,
   link: 4096,
   email: 254,
   passwordMin: 8,

@@ -37,17 +37,23 @@ test("givers see a named claimer, and no name once the claim is anonymous", asyn
   const { bo, cy, wish, claim, claimSeenBy } = await family();
   await bo.claim(wish);
   const claimer = { id: bo.id, name: "Bo" };
-  assert.deepEqual(await claimSeenBy(cy), { status: "claimed", anonymous: false, mine: false, claimer });
+  const alone = (mine, claimer) => ({
+    mine,
+    claimer,
+    open: false,
+    note: null,
+    givers: [{ mine, count: 1, giver: claimer }],
+  });
+  assert.deepEqual(await claimSeenBy(cy), { status: "claimed", anonymous: false, ...alone(false, claimer) });
 
   await ok(bo, `PATCH ${claim}`, { anonymous: true });
   await ok(bo, `PATCH ${claim}`, { status: "purchased" });
   assert.deepEqual(await claimSeenBy(cy), {
     status: "purchased",
     anonymous: true,
-    mine: false,
-    claimer: null,
+    ...alone(false, null),
   });
-  assert.deepEqual(await claimSeenBy(bo), { status: "purchased", anonymous: true, mine: true, claimer });
+  assert.deepEqual(await claimSeenBy(bo), { status: "purchased", anonymous: true, ...alone(true, claimer) });
 });
 
 test("a parent sees who claimed anonymously, may claim too, and cannot undo a claim", async () => {

@@ -19,7 +19,7 @@ const ROUNDS = Number(process.env.ROUNDS ?? 8);
 
 // Each write lingers just before its commit, so that two which are not kept apart by a lock do overlap.
 async function slowDownCommits() {
-  const triggers = ["claims", "items", "groups", "memberships", "child_parents"].map(
+  const triggers = ["claims", "claim_shares", "items", "groups", "memberships", "child_parents"].map(
     (table) => `create constraint trigger linger after insert or update or delete on ${table}
       initially deferred for each row execute function linger()`,
   );

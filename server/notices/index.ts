@@ -37,7 +37,7 @@ async function optedOutOf(db: Db, kind: NoticeKind, userIds: string[]): Promise<
 }
 
 /** No claim goes without a notice, even by its claimer's own doing. */
-const SENT_TO_ACTOR: NoticeKind[] = ["claim_released", "claimed_item_removed"];
+const SENT_TO_ACTOR: NoticeKind[] = ["claim_released", "claimed_item_removed", "claim_giver_left"];
 
 /**
  * Stores the notices in the order given, and gives the users who got one. The actor is spared most kinds.

@@ -22,6 +22,11 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
   claimed_item_wished_again: () => "An item you claimed was received, and is now wished for again.",
   claimed_item_doubled: () => "Someone else may be giving the same thing as an item you claimed.",
   claim_released: () => "One of your claims was released, because you can no longer see the item.",
+  claim_added_you: () => "You were added to a joint gift. You can step out if you prefer.",
+  claim_giver_joined: () => "Someone joined a gift that you are giving.",
+  claim_giver_left: () => "Someone is no longer giving an item that you claimed too.",
+  claim_purchased: () => "A gift that you are giving together was purchased.",
+  claim_unpurchased: () => "A gift that you are giving together is no longer marked as purchased.",
 
   member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,
   child_added: ({ personName, groupName }) => `${personName} was added to ${groupName}.`,

@@ -13,7 +13,7 @@ export const claimRoutes = [
     "POST /items/:id/claim",
     { summary: "Claim an item; 200 if it is mine already", body: claimBody, reply: claimReply, status: 201 },
     async (caller, { params, body }) => {
-      const { claim, isNew } = await claimItem(caller, params.id, body.anonymous);
+      const { claim, isNew } = await claimItem(caller, params.id, body);
       return isNew ? claim : new WithStatus(200, claim);
     },
   ),

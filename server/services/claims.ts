@@ -1,4 +1,4 @@
-import type { Claim, ClaimChanges } from "@shared/api";
+import type { Claim, ClaimChanges, ClaimInput } from "@shared/api";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import {
@@ -10,8 +10,8 @@ import {
   type ClaimOutcome,
 } from "../visibility";
 
-export const claimItem = (caller: Caller, itemId: string, anonymous: boolean): Promise<ClaimOutcome> =>
-  change(caller, itemId, (claiming) => placeClaim(claiming, itemId, { anonymous, status: "claimed" }));
+export const claimItem = (caller: Caller, itemId: string, input: ClaimInput): Promise<ClaimOutcome> =>
+  change(caller, itemId, (claiming) => placeClaim(claiming, itemId, input));
 
 export const editClaim = (caller: Caller, itemId: string, changes: ClaimChanges): Promise<Claim> =>
   change(caller, itemId, (edit) => reviseClaim(edit, itemId, changes));

@@ -7,8 +7,7 @@ import {
   requireItemAccess,
   requireManagedList,
   requireOwnClaim,
-  setPurchasesGiven,
-  syncPurchase,
+  syncPurchases,
   tellClaimers,
   type ItemAccess,
 } from "../visibility";
@@ -22,17 +21,6 @@ async function requireMarkableItem(marking: Change, itemId: string): Promise<Ite
   if (item.isIdea) await requireOwnClaim(marking, itemId);
   else await requireManagedList(marking.db, marking.actorId, item.ownerId);
   return item;
-}
-
-/** Giving an idea also counts as buying it. A wish is given only by someone who has purchased it. */
-async function updatePurchases(
-  { db }: Change,
-  itemIds: string[],
-  isIdea: boolean,
-  received: boolean,
-): Promise<void> {
-  if (isIdea) for (const itemId of itemIds) await syncPurchase(db, itemId);
-  else await setPurchasesGiven(db, itemIds, received);
 }
 
 async function receive(
@@ -51,7 +39,7 @@ async function receive(
     .update(items)
     .set({ receivedAt: sql`statement_timestamp()` })
     .where(inArray(items.id, itemIds));
-  await updatePurchases(marking, itemIds, isIdea, true);
+  await syncPurchases(db, itemIds);
   await tellClaimers(marking, "claimed_item_received", { itemIds });
 }
 
@@ -78,7 +66,7 @@ export const restoreReceived = (caller: Caller, itemId: string): Promise<void> =
     else if ((await requireManagedList(db, actorId, item.ownerId)).wishCount >= LIMITS.wishesPerList)
       throw listIsFull();
     await db.update(items).set({ receivedAt: null }).where(eq(items.id, itemId));
-    await updatePurchases(restoring, [itemId], item.isIdea, false);
+    await syncPurchases(db, [itemId]);
     await tellClaimers(restoring, "claimed_item_restored", { itemIds: [itemId] });
     await signalWatchers(restoring, item);
   });

@@ -1,90 +1,48 @@
-import { CHANGES, type Claim, type ClaimChanges } from "@shared/api";
-import { eq, isNotNull, ne, not, type SQL } from "drizzle-orm";
+/** Claiming, changing one's share, and unclaiming. Joining and adding someone are in joint-gifts.ts. */
+import { CHANGES, type Claim, type ClaimChanges, type ClaimInput, type ClaimStatus } from "@shared/api";
+import { countLeft } from "@shared/claim-parts";
+import { eq, not } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { allOf, holds, scalar, when } from "../db/expressions";
-import { items, people } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { allOf } from "../db/expressions";
+import { claims, shares } from "../db/schema/claims";
 import { qb, statement } from "../db/statement";
-import { forbidden, found, notFound, HttpError } from "../lib/http-error";
-import { tellOfDouble } from "./claimer-notices";
-import { syncPurchase } from "./purchases";
+import { forbidden, HttpError } from "../lib/http-error";
+import {
+  partnersOf,
+  requireGiver,
+  requireOwnClaim,
+  signalClaimChanged,
+  type ClaimContext,
+  type OwnClaimContext,
+} from "./claim-access";
+import { readOwnClaim } from "./claim-shape";
+import { tellClaimers, tellOfDouble } from "./claimer-notices";
+import { syncPurchases } from "./purchases";
 import { dropAbandonedIdeas } from "./release";
-import { giversOf } from "./rules";
+import { addShare, recountClaims, removeShares, startClaim } from "./shares";
 
-type Terms = Pick<Claim, "status" | "anonymous">;
+export const alreadyClaimed = (): HttpError => new HttpError("ALREADY_CLAIMED", "Already claimed");
 
-interface ClaimContext {
-  ownerId: string;
-  title: string;
-  isIdea: boolean;
-  received: boolean;
-  actorName: string;
-  giverIds: string[];
-  claim: (Terms & { mine: boolean }) | null;
+export function requireWanted({ received }: ClaimContext): void {
+  if (received) throw forbidden("This wish has already been received.");
 }
 
-const selectContext = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) => {
-  const isGiver = ne(items.ownerId, viewer);
-  return qb
-    .select({
-      ownerId: items.ownerId,
-      title: items.title,
-      isIdea: items.isIdea,
-      received: holds(isNotNull(items.receivedAt)),
-      actorName: people.name,
-      giverIds: when(isGiver, giversOf(items)),
-      claimerId: claims.claimerId,
-      status: claims.status,
-      anonymous: claims.anonymous,
-    })
-    .from(items)
-    .innerJoin(people, eq(people.id, viewer))
-    .leftJoin(claims, eq(claims.itemId, when(isGiver, items.id)))
-    .where(eq(items.id, itemId));
-});
-
-/** Every claim route starts here. For an owner the claim is not even read. */
-async function requireGiver({ db, actorId }: Change, itemId: string): Promise<ClaimContext> {
-  const { claimerId, status, anonymous, giverIds, ...item } = found(
-    await selectContext(db, { viewer: actorId, itemId }),
-  );
-  if (item.ownerId === actorId && !item.isIdea)
-    throw new HttpError("OWN_ITEM", "You can't claim your own wish.");
-  const mine = claimerId === actorId;
-  if (!giverIds || !(mine || giverIds.includes(actorId))) throw notFound();
-  return { ...item, giverIds, claim: status && { mine, status, anonymous: anonymous === true } };
+/** Refuses to take more than the wish still asks for. */
+export function requireLeft({ quantity, shares: all }: ClaimContext, wanted: number): void {
+  const parts = all.filter(({ part }, at) => part !== all[at - 1]?.part);
+  const left = countLeft(quantity, parts);
+  if (wanted <= left) return;
+  if (left === 0) throw alreadyClaimed();
+  throw new HttpError("ALREADY_CLAIMED", `Only ${left} ${left === 1 ? "is" : "are"} left.`);
 }
 
-const ownClaim = ({ actorId }: Change, { actorName }: ClaimContext, { status, anonymous }: Terms): Claim => ({
-  status,
-  anonymous,
-  mine: true,
-  claimer: { id: actorId, name: actorName },
-});
-
-async function requireClaimer(change: Change, itemId: string): Promise<ClaimContext & { claim: Terms }> {
-  const { claim, ...context } = await requireGiver(change, itemId);
-  if (!claim) throw notFound();
-  if (!claim.mine) throw forbidden("Only the person who claimed this can change the claim.");
-  return { ...context, claim };
+/** Once a wish is hidden from a giver, they can only undo: anything more would show them its present state. */
+export function requireVisible({ own }: OwnClaimContext): void {
+  if (own.isHidden) throw forbidden("You can no longer see this wish.");
 }
 
-function signalGivers({ signal, actorId }: Change, { giverIds, ownerId }: ClaimContext): void {
-  signal([...giverIds, actorId], CHANGES.claim(ownerId));
-  signal([actorId], CHANGES.myClaims);
-}
-
-const insertClaim = statement(
-  { itemId: "uuid", claimerId: "uuid", anonymous: "boolean", status: claims.status },
-  (claim) => {
-    const ofItem = (column: typeof items.ownerId | typeof items.isCommon): SQL =>
-      scalar(qb.select({ column }).from(items).where(eq(items.id, claim.itemId)));
-    return qb
-      .insert(claims)
-      .values({ ...claim, ownerId: ofItem(items.ownerId), isCommon: ofItem(items.isCommon) })
-      .onConflictDoNothing()
-      .returning({ itemId: claims.itemId });
-  },
+const updateClaim = statement({ itemId: "uuid", open: "boolean", note: "text?" }, ({ itemId, ...details }) =>
+  qb.update(claims).set(details).where(eq(claims.itemId, itemId)),
 );
 
 export interface ClaimOutcome {
@@ -93,53 +51,100 @@ export interface ClaimOutcome {
   isNew: boolean;
 }
 
-export async function placeClaim(change: Change, itemId: string, terms: Terms): Promise<ClaimOutcome> {
+export async function placeClaim(
+  change: Change,
+  itemId: string,
+  input: ClaimInput & { status?: ClaimStatus },
+): Promise<ClaimOutcome> {
+  const { db, actorId } = change;
+  const { anonymous, status = "claimed", count = 1, open = false, note = null } = input;
   const context = await requireGiver(change, itemId);
-  if (context.claim?.mine) return { claim: ownClaim(change, context, context.claim), isNew: false };
-  if (context.received) throw forbidden("This wish has already been received.");
-
-  const [placed] = await insertClaim(change.db, { claimerId: change.actorId, itemId, ...terms });
-  if (!placed) throw new HttpError("ALREADY_CLAIMED", "Already claimed");
-  if (terms.status === "purchased") await syncPurchase(change.db, itemId);
-  if (context.isIdea) await tellOfDouble(change, context);
-  signalGivers(change, context);
-  return { claim: ownClaim(change, context, terms), isNew: true };
+  if (!context.own) {
+    requireWanted(context);
+    if (!(await startClaim(db, itemId))) throw alreadyClaimed();
+    requireLeft(context, count);
+    await addShare(change, context, { giverId: actorId, anonymous, part: 0, count, status, teamId: null });
+    if (open || note) await updateClaim(db, { itemId, open, note });
+    if (context.isIdea) await tellOfDouble(change, context);
+    signalClaimChanged(change, context);
+  }
+  return { claim: await readOwnClaim(db, actorId, itemId), isNew: !context.own };
 }
 
-const updateClaim = statement(
-  { itemId: "uuid", anonymous: "boolean", status: claims.status, changeSeen: "boolean" },
-  ({ itemId, anonymous, status, changeSeen }) =>
+/** Each of these applies its own fields of an edit, and says whether other givers can see a difference. */
+type Revision = (change: Change, context: OwnClaimContext, changes: ClaimChanges) => Promise<boolean>;
+
+const updateShare = statement(
+  { id: "uuid", anonymous: "boolean", changeSeen: "boolean" },
+  ({ id, anonymous, changeSeen }) =>
     qb
-      .update(claims)
-      .set({ anonymous, status, changed: allOf(claims.changed, not(changeSeen)) })
-      .where(eq(claims.itemId, itemId)),
+      .update(shares)
+      .set({ anonymous, changed: allOf(shares.changed, not(changeSeen)) })
+      .where(eq(shares.id, id)),
 );
+
+const reviseOwnShare: Revision = async (change, { own }, changes) => {
+  const { anonymous = own.anonymous, changeSeen = false } = changes;
+  if (anonymous === own.anonymous && !changeSeen) return false;
+  await updateShare(change.db, { id: own.id, anonymous, changeSeen });
+  change.signal([change.actorId], CHANGES.myClaims);
+  return anonymous !== own.anonymous;
+};
+
+const updatePart = statement(
+  { itemId: "uuid", part: "int", count: "int", status: shares.status },
+  ({ itemId, part, ...values }) =>
+    qb
+      .update(shares)
+      .set(values)
+      .where(allOf(eq(shares.itemId, itemId), eq(shares.part, part))),
+);
+
+const revisePart: Revision = async (change, context, changes) => {
+  const { id: itemId, own } = context;
+  const { status = own.status, count = own.count } = changes;
+  if (status === own.status && count === own.count) return false;
+  if (count !== own.count) requireVisible(context);
+  if (count > own.count) {
+    requireWanted(context);
+    requireLeft(context, count - own.count);
+  }
+  await updatePart(change.db, { itemId, part: own.part, count, status });
+  if (count !== own.count) await recountClaims(change.db, [itemId]);
+  if (status !== own.status) await syncPurchases(change.db, [itemId]);
+
+  const shareIds = partnersOf(context).map(({ id }) => id);
+  if (status !== own.status && shareIds.length > 0)
+    await tellClaimers(change, status === "purchased" ? "claim_purchased" : "claim_unpurchased", {
+      shareIds,
+    });
+  return true;
+};
+
+const reviseDetails: Revision = async (change, context, changes) => {
+  if (changes.open === undefined && changes.note === undefined) return false;
+  requireVisible(context);
+  const { open = context.open === true, note = context.note } = changes;
+  await updateClaim(change.db, { itemId: context.id, open, note });
+  return open !== context.open || note !== context.note;
+};
+
+const REVISIONS: Revision[] = [reviseOwnShare, revisePart, reviseDetails];
 
 export async function reviseClaim(change: Change, itemId: string, changes: ClaimChanges): Promise<Claim> {
-  const context = await requireClaimer(change, itemId);
-  const { status = context.claim.status, anonymous = context.claim.anonymous, changeSeen = false } = changes;
-  await updateClaim(change.db, { itemId, anonymous, status, changeSeen });
-  if (status !== context.claim.status) await syncPurchase(change.db, itemId);
-
-  if (status !== context.claim.status || anonymous !== context.claim.anonymous) signalGivers(change, context);
-  else if (changeSeen) change.signal([change.actorId], CHANGES.myClaims);
-  return ownClaim(change, context, { status, anonymous });
+  const context = await requireOwnClaim(change, itemId);
+  for (const revise of REVISIONS)
+    if (await revise(change, context, changes)) signalClaimChanged(change, context);
+  return readOwnClaim(change.db, change.actorId, itemId);
 }
 
-const deleteClaim = statement({ itemId: "uuid" }, ({ itemId }) =>
-  qb.delete(claims).where(eq(claims.itemId, itemId)),
-);
-
+/** A giver may step out of a purchased gift that others go on giving, since unticking it would undo it for them too. */
 export async function withdrawClaim(change: Change, itemId: string): Promise<void> {
-  const context = await requireClaimer(change, itemId);
-  if (context.claim.status === "purchased") {
+  const context = await requireOwnClaim(change, itemId);
+  if (context.own.status === "purchased" && partnersOf(context).length === 0) {
     throw new HttpError("ALREADY_PURCHASED", "This is marked as purchased. Mark it as not purchased first.");
   }
-  await deleteClaim(change.db, { itemId });
+  await removeShares(change, [context.own.id]);
   if (context.isIdea) await dropAbandonedIdeas(change, { itemIds: [itemId] });
-  signalGivers(change, context);
-}
-
-export async function requireOwnClaim(change: Change, itemId: string): Promise<void> {
-  await requireClaimer(change, itemId);
+  signalClaimChanged(change, context);
 }

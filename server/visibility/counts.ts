@@ -2,12 +2,12 @@
  * What one viewer may count on a list that they see. Wishes shown in every group are counted from an index
  * alone; only limited ones, which are few, need the rule.
  */
-import { eq, isNull, lt, ne, sql, type SQL } from "drizzle-orm";
+import { eq, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_NUMBER } from "../db/decoders";
-import { allOf, anyOf, countRows, expression, holds, scalar, when } from "../db/expressions";
+import { allOf, countRows, expression, holds, scalar, when } from "../db/expressions";
 import { items } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { claims, shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
 import { isListedFor, type Id, type ItemTable } from "./rules";
 
@@ -27,19 +27,19 @@ const countWishes = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
 
 export const wishCount = (viewer: Id, owner: Id): SQL<number> => countWishes(viewer, owner, sql`true`);
 
-/** How many of those are claimed. For the owner it is null, and claims are not read. */
+/** How many of those are claimed, with none left. For the owner it is null, and claims are not read. */
 export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
   // Not `exists`, which the planner may turn into a join that starts from everyone's claims.
   const isClaimed = scalar(
     qb
-      .select({ found: holds(sql`true`) })
+      .select({ found: holds(not(claim.someLeft)) })
       .from(claim)
       .where(eq(claim.itemId, counted.id)),
   );
   return when(
     ne(viewer, owner),
     plus(
-      countRows(claim, allOf(eq(claim.ownerId, owner), claim.isCommon)),
+      countRows(claim, allOf(eq(claim.ownerId, owner), claim.isCommon, not(claim.someLeft))),
       countLimited(viewer, owner, isClaimed),
     ),
   );
@@ -56,17 +56,6 @@ export function positionFor(viewer: Id, item: ItemTable): SQL<number> {
   return expression(sql`case when ${item.isIdea} then ${ideas} else ${wishes} end`, AS_NUMBER);
 }
 
-/** Whether a row of `claims` is the viewer's and not given yet. */
+/** Whether a row of `shares` is the viewer's and not given yet. */
 export const isOpenClaimOf = (viewer: Id): SQL =>
-  allOf(
-    eq(claims.claimerId, viewer),
-    anyOf(
-      claims.isCommon,
-      scalar(
-        qb
-          .select({ open: holds(isNull(counted.receivedAt)) })
-          .from(counted)
-          .where(eq(counted.id, claims.itemId)),
-      ),
-    ),
-  );
+  allOf(eq(shares.giverId, viewer), shares.isOnList, not(shares.given));

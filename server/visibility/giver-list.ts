@@ -1,16 +1,14 @@
-import type { Claim, GiverList } from "@shared/api";
+import type { GiverList } from "@shared/api";
 import { eq, isNull, ne, not, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import { allOf, holds, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { shares } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { audienceOf, editsItem, isInOtherGroups, isParentOf, seesClaimer, seesList, showsTo } from "./rules";
+import { claimOf, detailRows, shareRows, type ShareRow } from "./claim-shape";
+import { audienceOf, editsItem, isInOtherGroups, isParentOf, seesList, showsTo } from "./rules";
 import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
-
-const claimer = alias(people, "claimer");
 
 /** Parents and other givers get a statement each, so that no row has to ask which the viewer is. */
 const listStatement = (asParent: boolean) =>
@@ -28,22 +26,17 @@ const listStatement = (asParent: boolean) =>
       .from(items)
       .where(allOf(eq(items.ownerId, owner), isNull(items.receivedAt), showsTo(viewer, items, isParent)));
     // A claim reaches the reply only on one of the items above.
-    const claimRows = qb
-      .select({
-        itemId: claims.itemId,
-        status: claims.status,
-        anonymous: claims.anonymous,
-        claimerId: claimer.id,
-        claimerName: claimer.name,
-      })
-      .from(claims)
-      .leftJoin(claimer, eq(claimer.id, when(seesClaimer(viewer, claims, isParent), claims.claimerId)))
-      .where(eq(claims.ownerId, owner));
+    const onList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
     const isAllowed = asParent
       ? isParentOf(viewer, owner)
       : allOf(ne(viewer, owner), not(isParentOf(viewer, owner)), seesList(viewer, owner));
     return qb
-      .select({ ...PERSON_COLUMNS, itemRows: packedRows(itemRows), claimRows: packedRows(claimRows) })
+      .select({
+        ...PERSON_COLUMNS,
+        itemRows: packedRows(itemRows),
+        shareRows: onList,
+        detailRows: detailRows(owner),
+      })
       .from(people)
       .where(allOf(eq(people.id, owner), isAllowed));
   });
@@ -56,19 +49,18 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
   const [asGiver] = await selectAsGiver(db, { viewer, owner });
   const person = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
 
-  const claimOn = new Map<string, Claim>();
-  for (const { itemId, status, anonymous, claimerId, claimerName } of person.claimRows) {
-    claimOn.set(itemId, {
-      status,
-      anonymous,
-      mine: claimerId === viewer,
-      claimer: claimerId === null || claimerName === null ? null : { id: claimerId, name: claimerName },
-    });
+  const sharesOn = new Map<string, ShareRow[]>();
+  for (const row of person.shareRows) {
+    const others = sharesOn.get(row.itemId);
+    if (others) others.push(row);
+    else sharesOn.set(row.itemId, [row]);
   }
+  const detailsOn = new Map(person.detailRows.map((row) => [row.itemId, row]));
 
   const list: GiverList = { owner: personOf(person), items: [], ideas: [] };
   for (const row of person.itemRows.sort(byRank)) {
-    const claim = claimOn.get(row.id) ?? null;
+    const rows = sharesOn.get(row.id);
+    const claim = rows ? claimOf(viewer, rows, row.quantity, detailsOn.get(row.id)) : null;
     if (row.canEditIdea === null) {
       const groupIds = asGiver ? undefined : row.groupIds;
       const inOtherGroups = row.inOtherGroups || undefined;

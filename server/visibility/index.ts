@@ -13,7 +13,8 @@ export {
 export type { ItemAccess, PhotoSubject } from "./access";
 export { tellClaimers, tellOfEdit } from "./claimer-notices";
 export { deleteClaimsOnList } from "./deleted-lists";
-export { placeClaim, requireOwnClaim, reviseClaim, withdrawClaim } from "./claiming";
+export { requireOwnClaim } from "./claim-access";
+export { placeClaim, reviseClaim, withdrawClaim } from "./claiming";
 export type { ClaimOutcome } from "./claiming";
 export { readGiverList } from "./giver-list";
 export { lossesBy } from "./losses";
@@ -24,9 +25,8 @@ export {
   deleteRecord,
   forgetRecipients,
   retitleOwnPurchase,
-  setPurchasesGiven,
   setRecordGiven,
-  syncPurchase,
+  syncPurchases,
 } from "./purchases";
 export { settleClaims, signalReleased } from "./release";
 export type { Departure } from "./release";

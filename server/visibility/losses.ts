@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { allOf, coalesce, holds } from "../db/expressions";
 import { items, people } from "../db/schema";
-import { claims, purchases } from "../db/schema/claims";
+import { purchases, shares } from "../db/schema/claims";
 import { qb, statement } from "../db/statement";
 import { GIFT_AS_SEEN } from "./purchases";
 import { affectedClaims, outcomeOf, type Departure } from "./release";
@@ -30,12 +30,12 @@ const selectOwnGifts = statement({ giver: "uuid" }, ({ giver }) =>
       title: coalesce(purchases.title, GIFT_AS_SEEN.title),
       recipientName: GIFT_AS_SEEN.recipientName,
     })
-    .from(claims)
-    .innerJoin(items, eq(items.id, claims.itemId))
-    .innerJoin(people, eq(people.id, claims.ownerId))
-    .leftJoin(purchases, allOf(eq(purchases.itemId, claims.itemId), eq(purchases.giverId, giver)))
-    .where(eq(claims.claimerId, giver))
-    .orderBy(claims.seq),
+    .from(shares)
+    .innerJoin(items, eq(items.id, shares.itemId))
+    .innerJoin(people, eq(people.id, shares.ownerId))
+    .leftJoin(purchases, eq(purchases.shareId, shares.id))
+    .where(eq(shares.giverId, giver))
+    .orderBy(shares.seq),
 );
 
 /** `depart` changes the memberships and nothing else. The caller undoes it afterwards. */

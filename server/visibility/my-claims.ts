@@ -1,9 +1,9 @@
 import type { ClaimsReply, MyClaim } from "@shared/api";
 import { eq, isNotNull } from "drizzle-orm";
-import { allOf, holds, isoTime, NO_TABLE, when } from "../db/expressions";
+import { holds, isoTime, NO_TABLE, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
-import { claims, purchases } from "../db/schema/claims";
+import { purchases, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { positionFor } from "./counts";
 import { isGiven, isRecordOf } from "./purchases";
@@ -20,19 +20,19 @@ const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
       received: holds(isNotNull(items.receivedAt)),
       given: holds(isGiven),
       purchasedAs: purchases.title,
-      status: claims.status,
-      anonymous: claims.anonymous,
-      changed: claims.changed,
-      seq: claims.seq,
-      keptTitle: claims.keptTitle,
-      keptRecipient: claims.keptRecipient,
-      keptSince: when(isNotNull(claims.keptTitle), isoTime(claims.createdAt)),
+      status: shares.status,
+      anonymous: shares.anonymous,
+      changed: shares.changed,
+      seq: shares.seq,
+      keptTitle: shares.keptTitle,
+      keptRecipient: shares.keptRecipient,
+      keptSince: when(isNotNull(shares.keptTitle), isoTime(shares.createdAt)),
     })
-    .from(claims)
-    .innerJoin(items, eq(items.id, claims.itemId))
-    .innerJoin(people, eq(people.id, claims.ownerId))
-    .leftJoin(purchases, allOf(eq(purchases.itemId, claims.itemId), eq(purchases.giverId, viewer)))
-    .where(eq(claims.claimerId, viewer));
+    .from(shares)
+    .innerJoin(items, eq(items.id, shares.itemId))
+    .innerJoin(people, eq(people.id, shares.ownerId))
+    .leftJoin(purchases, eq(purchases.shareId, shares.id))
+    .where(eq(shares.giverId, viewer));
   const { id, title, recipientId, recipientName, given } = purchases;
   const records = qb
     .select({ id, title, recipientId, recipientName, given })
@@ -65,6 +65,7 @@ function asLastSeen({
       note: null,
       priceText: null,
       price: null,
+      quantity: 1,
       photoUrl: null,
       position: 0,
       createdAt: keptSince,

@@ -1,69 +1,84 @@
 /** A giver's own record of what they purchased or gave. It outlives the wish, the claim and the group. */
 import { CHANGES } from "@shared/api";
-import { eq, isNotNull, isNull, type SQL } from "drizzle-orm";
+import { eq, isNotNull, inArray, isNull, ne, not, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import type { Change } from "../db/change";
-import { allOf, anyOf, coalesce, holds, isAmong } from "../db/expressions";
+import { allOf, anyOf, coalesce, holds, idArray, isAmong, when } from "../db/expressions";
 import { items, people } from "../db/schema";
-import { claims, purchases } from "../db/schema/claims";
-import { onlyRow, qb, statement, type Db } from "../db/statement";
+import { purchases, shares } from "../db/schema/claims";
+import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 
-// For a query that joins claims to items.
-const isPurchased = eq(claims.status, "purchased");
-export const isGiven = allOf(isNotNull(items.receivedAt), anyOf(items.isIdea, isPurchased));
+const isPurchased = eq(shares.status, "purchased");
+export const isGiven = shares.given;
 export const isPaidFor = anyOf(isPurchased, isGiven);
 
 /** With `people` joined as the list's owner: the words that the claimer sees, or saw last. */
 export const GIFT_AS_SEEN = {
-  title: coalesce(claims.keptTitle, items.title),
-  recipientName: coalesce(claims.keptRecipient, people.name),
+  title: coalesce(shares.keptTitle, items.title),
+  recipientName: coalesce(shares.keptRecipient, people.name),
 };
 
-const selectGift = statement({ itemId: "uuid" }, ({ itemId }) =>
-  qb
-    .select({
-      ...GIFT_AS_SEEN,
-      giverId: claims.claimerId,
-      recipientId: claims.ownerId,
-      given: holds(isGiven),
-      paidFor: holds(isPaidFor),
-    })
-    .from(claims)
-    .innerJoin(items, eq(items.id, claims.itemId))
-    .innerJoin(people, eq(people.id, claims.ownerId))
-    .where(eq(claims.itemId, itemId)),
-);
+const updateGiven = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
+  const hasArrived = allOf(isNotNull(items.receivedAt), anyOf(items.isIdea, isPurchased));
+  const given = anyOf(shares.markedGiven, hasArrived);
+  return qb
+    .update(shares)
+    .set({ given })
+    .from(items)
+    .where(allOf(eq(items.id, shares.itemId), isAmong(shares.itemId, itemIds), ne(shares.given, given)));
+});
 
-const upsertPurchase = statement(
-  {
-    itemId: "uuid",
-    giverId: "uuid",
-    recipientId: "uuid",
-    recipientName: "text",
-    title: "text",
-    given: "boolean",
-  },
-  (purchase) =>
-    qb
-      .insert(purchases)
-      .values(purchase)
-      .onConflictDoUpdate({ target: [purchases.itemId, purchases.giverId], set: { given: purchase.given } }),
-);
+const insertPurchases = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
+  const followsShare = {
+    given: holds(isGiven),
+    occasionEventId: shares.occasionEventId,
+    occasionTitle: shares.occasionTitle,
+    occasionDate: shares.occasionDate,
+    paid: shares.paid,
+  };
+  const values = {
+    ...GIFT_AS_SEEN,
+    ...followsShare,
+    shareId: shares.id,
+    giverId: shares.giverId,
+    recipientId: shares.ownerId,
+    priceText: when(isNull(shares.keptTitle), items.priceText),
+  } satisfies Partial<Record<keyof typeof purchases.$inferInsert, unknown>>;
+  const gifts = qb
+    .select(values)
+    .from(shares)
+    .innerJoin(items, eq(items.id, shares.itemId))
+    .innerJoin(people, eq(people.id, shares.ownerId))
+    .where(allOf(isAmong(shares.itemId, itemIds), isPaidFor))
+    .orderBy(shares.seq);
+  // Drizzle's own insert from a select cannot leave columns to their defaults.
+  const columns = (fields: object, prefix = ""): SQL =>
+    sql.raw(
+      Object.keys(fields)
+        .map((key) => prefix + toSnakeCase(key))
+        .join(", "),
+    );
+  return sql`insert into ${purchases} (${columns(values)}) ${gifts}
+    on conflict (share_id) do update set (${columns(followsShare)}) = (${columns(followsShare, "excluded.")})`;
+});
 
-/** Call after a claimer purchases or gives a gift, or takes that back. */
-export async function syncPurchase(db: Db, itemId: string): Promise<void> {
-  const { paidFor, ...gift } = onlyRow(await selectGift(db, { itemId }));
-  if (paidFor) await upsertPurchase(db, { ...gift, itemId });
-  else await db.delete(purchases).where(eq(purchases.itemId, itemId));
-}
+const deleteUndone = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
+  const unpaid = qb
+    .select({ id: shares.id })
+    .from(shares)
+    .where(allOf(isAmong(shares.itemId, itemIds), not(isPaidFor)));
+  return qb.delete(purchases).where(isAmong(purchases.shareId, idArray(unpaid)));
+});
 
-const updateGiven = statement({ itemIds: "uuid[]", given: "boolean" }, ({ itemIds, given }) =>
-  qb.update(purchases).set({ given }).where(isAmong(purchases.itemId, itemIds)),
-);
-
-/** Call after wishes are received or restored. It is the same statement whether or not any was purchased. */
-export async function setPurchasesGiven(db: Db, itemIds: string[], given: boolean): Promise<void> {
-  await updateGiven(db, { itemIds, given });
+/**
+ * Brings the records of these items' givers up to date. Call it after a gift is purchased, given or received, after
+ * that is taken back, and after a giver's occasion or amount changes. The statements are the same without a claim.
+ */
+export async function syncPurchases(db: Db, itemIds: string[]): Promise<void> {
+  await updateGiven(db, { itemIds });
+  await insertPurchases(db, { itemIds });
+  await deleteUndone(db, { itemIds });
 }
 
 /** A giver who corrects the title of their own idea means its record too. */
@@ -72,10 +87,11 @@ export async function retitleOwnPurchase(
   ideaId: string,
   title: string,
 ): Promise<void> {
-  await db
-    .update(purchases)
-    .set({ title })
-    .where(allOf(eq(purchases.itemId, ideaId), eq(purchases.giverId, actorId)));
+  const own = db
+    .select({ id: shares.id })
+    .from(shares)
+    .where(allOf(eq(shares.itemId, ideaId), eq(shares.giverId, actorId)));
+  await db.update(purchases).set({ title }).where(inArray(purchases.shareId, own));
 }
 
 const clearRecipients = statement({ personIds: "uuid[]" }, ({ personIds }) =>
@@ -96,7 +112,7 @@ export async function forgetRecipients({ db, signal }: Change, personIds: string
 }
 
 export const isRecordOf = (giver: SQL | string): SQL =>
-  allOf(eq(purchases.giverId, giver), isNull(purchases.itemId));
+  allOf(eq(purchases.giverId, giver), isNull(purchases.shareId));
 
 export async function setRecordGiven(
   { db, actorId, signal }: Change,

@@ -5,11 +5,12 @@ import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { allOf, anyOf, holds, idArray, isAmong, when } from "../db/expressions";
 import { items, people } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { shares } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
 import { isGiven, isPaidFor } from "./purchases";
 import { giversOf, isInGroup, onePerAudience, seesItem, seesList } from "./rules";
+import { removeShares } from "./shares";
 
 /** Someone who left or was removed from a group, or from all of them by closing their account. */
 export interface Departure {
@@ -21,31 +22,38 @@ export interface Departure {
 const selectAffectedClaims = statement(
   { claimerIds: "uuid[]", ownerIds: "uuid[]", leaver: "uuid?", leftGroup: "uuid?" },
   ({ claimerIds, ownerIds, leaver, leftGroup }) => {
-    const theirClaim = alias(claims, "their_claim");
+    const theirShare = alias(shares, "their_share");
     const theirItem = alias(items, "their_item");
-    const claimedOrOwned = qb
-      .select({ id: theirClaim.itemId })
-      .from(theirClaim)
-      .where(isAmong(theirClaim.claimerId, claimerIds))
-      .union(qb.select({ id: theirItem.id }).from(theirItem).where(isAmong(theirItem.ownerId, ownerIds)));
+    const givenOrOwned = qb
+      .select({ id: theirShare.id })
+      .from(theirShare)
+      .where(isAmong(theirShare.giverId, claimerIds))
+      .union(
+        qb
+          .select({ id: theirShare.id })
+          .from(theirItem)
+          .innerJoin(theirShare, eq(theirShare.itemId, theirItem.id))
+          .where(isAmong(theirItem.ownerId, ownerIds)),
+      );
     const leftOwner = allOf(
-      not(seesList(claims.claimerId, items.ownerId)),
+      not(seesList(shares.giverId, items.ownerId)),
       anyOf(isNull(leftGroup), isInGroup(items.ownerId, leftGroup)),
     );
     return qb
       .select({
-        itemId: claims.itemId,
-        claimerId: claims.claimerId,
+        shareId: shares.id,
+        itemId: shares.itemId,
+        claimerId: shares.giverId,
         isPaidFor: holds(isPaidFor),
         isGiven: holds(isGiven),
-        isVisible: holds(seesItem(claims.claimerId, items)),
-        isKept: holds(isNotNull(claims.keptTitle)),
+        isVisible: holds(seesItem(shares.giverId, items)),
+        isKept: holds(isNotNull(shares.keptTitle)),
         /** Set on the leaver's claims: whether they have just left the last group shared with the owner. */
-        leftOwner: when(eq(claims.claimerId, leaver), holds(leftOwner)),
+        leftOwner: when(eq(shares.giverId, leaver), holds(leftOwner)),
       })
-      .from(claims)
-      .innerJoin(items, eq(items.id, claims.itemId))
-      .where(isAmong(claims.itemId, idArray(claimedOrOwned)));
+      .from(shares)
+      .innerJoin(items, eq(items.id, shares.itemId))
+      .where(isAmong(shares.id, idArray(givenOrOwned)));
   },
 );
 
@@ -83,32 +91,28 @@ export function outcomeOf(claim: AffectedClaim, departure?: Departure): Outcome 
   return claim.isPaidFor && !givesUp ? "keep" : "release";
 }
 
-const keepText = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+const keepText = statement({ shareIds: "uuid[]" }, ({ shareIds }) =>
   qb
-    .update(claims)
+    .update(shares)
     .set({ keptTitle: items.title, keptRecipient: people.name })
     .from(items)
     .innerJoin(people, eq(people.id, items.ownerId))
-    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, itemIds))),
+    .where(allOf(eq(items.id, shares.itemId), isAmong(shares.id, shareIds))),
 );
 
-const dropKeptText = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
+const dropKeptText = statement({ shareIds: "uuid[]" }, ({ shareIds }) =>
   qb
-    .update(claims)
+    .update(shares)
     .set({
       keptTitle: null,
       keptRecipient: null,
-      changed: anyOf(claims.changed, ne(claims.keptTitle, items.title)),
+      changed: anyOf(shares.changed, ne(shares.keptTitle, items.title)),
     })
     .from(items)
-    .where(allOf(eq(items.id, claims.itemId), isAmong(claims.itemId, itemIds))),
+    .where(allOf(eq(items.id, shares.itemId), isAmong(shares.id, shareIds))),
 );
 
 const GIVER_COLUMNS = { ownerId: items.ownerId, giverIds: giversOf(items) };
-
-const deleteClaims = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
-  qb.delete(claims).where(isAmong(claims.itemId, itemIds)),
-);
 
 const selectGivers = statement({ itemIds: "uuid[]" }, ({ itemIds }) =>
   qb
@@ -122,7 +126,7 @@ const deleteIdeas = statement({ personIds: "uuid[]", itemIds: "uuid[]" }, ({ per
   const isAbandoned = allOf(
     items.isIdea,
     anyOf(isAmong(items.id, itemIds), isAmong(items.authorId, personIds), isAmong(items.ownerId, personIds)),
-    notExists(qb.select({}).from(claims).where(eq(claims.itemId, items.id))),
+    notExists(qb.select({}).from(shares).where(eq(shares.itemId, items.id))),
     anyOf(isNotNull(items.receivedAt), not(seesList(items.authorId, items.ownerId))),
   );
   const gone = qb.$with("gone").as(qb.delete(items).where(isAbandoned).returning({ id: items.id }));
@@ -160,7 +164,7 @@ interface Settling {
 
 /**
  * Call after any change to what these people see, or to who sees their lists, inside an `ALL_VISIBILITY` change.
- * A claim is released when its claimer no longer sees the wish. A purchase stays, with the title and name as
+ * A giver's share is released when they no longer see the wish. A purchase stays, with the title and name as
  * last seen, unless `givesUpPurchase` says otherwise.
  */
 export async function settleClaims(
@@ -170,18 +174,17 @@ export async function settleClaims(
 ): Promise<void> {
   const { db } = change;
   const affected = await affectedClaims(db, { claimerIds: personIds, ownerIds: personIds }, departure);
-  const itemsTo = (outcome: Outcome): string[] =>
-    affected.filter((claim) => outcomeOf(claim, departure) === outcome).map(({ itemId }) => itemId);
-  const released = itemsTo("release");
+  const sharesTo = (outcome: Outcome): string[] =>
+    affected.filter((claim) => outcomeOf(claim, departure) === outcome).map(({ shareId }) => shareId);
 
-  await keepText(db, { itemIds: itemsTo("keep") });
-  await tellClaimers(change, "claim_released", { itemIds: released });
-  await deleteClaims(db, { itemIds: released });
+  await keepText(db, { shareIds: sharesTo("keep") });
+  await tellClaimers(change, "claim_released", { shareIds: sharesTo("release") });
+  const released = await removeShares(change, sharesTo("release"));
   if (signalLater) for (const id of released) signalLater.push(id);
   else await signalReleased(change, released);
   await dropAbandonedIdeas(change, { personIds, itemIds: released });
   await meanwhile?.();
-  await dropKeptText(db, { itemIds: itemsTo("regain") });
+  await dropKeptText(db, { shareIds: sharesTo("regain") });
   change.signal(
     affected.filter((claim) => outcomeOf(claim, departure) !== "unchanged").map(({ claimerId }) => claimerId),
     CHANGES.myClaims,

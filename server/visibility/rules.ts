@@ -17,27 +17,14 @@ import {
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_IDS } from "../db/decoders";
-import {
-  allOf,
-  anyOf,
-  coalesce,
-  idArray,
-  idTable,
-  isAmong,
-  scalar,
-  when,
-  expression,
-} from "../db/expressions";
+import { allOf, anyOf, idArray, idTable, isAmong, scalar, when, expression } from "../db/expressions";
 import { accounts, childParents, itemGroups, items, memberships } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
 
 export type Id = SQLWrapper;
 export type ItemTable = Record<keyof typeof items.$inferSelect, Column>;
-export type ClaimTable = Pick<
-  Record<keyof typeof claims.$inferSelect, Column>,
-  "anonymous" | "claimerId" | "ownerId"
->;
+type ShareTable = Record<keyof typeof shares.$inferSelect, Column>;
 
 const mine = alias(memberships, "rule_mine");
 const theirs = alias(memberships, "rule_theirs");
@@ -45,7 +32,7 @@ const member = alias(memberships, "rule_member");
 const parent = alias(childParents, "rule_parent");
 const self = alias(accounts, "rule_self");
 const chosen = alias(itemGroups, "rule_chosen");
-const claim = alias(claims, "rule_claim");
+const share = alias(shares, "rule_share");
 
 interface ListAccessPair {
   viewer: Column;
@@ -185,14 +172,16 @@ export const isOpenWish = (item: ItemTable): SQL => allOf(not(item.isIdea), isNu
 export const isListedFor = (viewer: Id, item: ItemTable): SQL =>
   allOf(isOpenWish(item), showsTo(viewer, item));
 
-const claimerOf = (item: ItemTable): SQL<string | null> =>
-  scalar(qb.select({ id: claim.claimerId }).from(claim).where(eq(claim.itemId, item.id)));
+const claimersOf = (item: ItemTable): SQL<string[]> =>
+  idArray(
+    qb.select({ id: share.giverId }).from(share).where(eq(share.itemId, item.id)).orderBy(share.giverId),
+  );
 
-/** A received item is hidden from everyone but those who manage its list and its claimer. */
+/** A received item is hidden from everyone but those who manage its list and its givers. */
 const isOpenOrKeptFor = (viewer: Id, item: ItemTable): SQL => sql`case
   when ${isNull(item.receivedAt)} then true
   when ${managesList(viewer, item.ownerId)} then true
-  else ${eq(claimerOf(item), viewer)} end`;
+  else ${isAmong(viewer, claimersOf(item))} end`;
 
 /** Whether the item exists at all, as far as the viewer can tell. */
 export const knowsItem = (viewer: Id, item: ItemTable): SQL =>
@@ -228,24 +217,33 @@ export function onePerAudience(itemIds: SQLWrapper): SQL<string[]> {
     item.isIdea,
     when(item.limited, idArray(groups)),
     isNull(item.receivedAt),
-    when(isNotNull(item.receivedAt), claimerOf(item)),
+    when(isNotNull(item.receivedAt), claimersOf(item)),
   ];
   return idArray(qb.selectDistinctOn(audience, { id: item.id }).from(item).where(isAmong(item.id, itemIds)));
 }
 
-/** For a giver who sees the claim. */
-export const seesClaimer = (
+/** For someone who sees the claim. Joining it shows no more names, or anyone could unmask a giver that way. */
+export function seesGiverName(
   viewer: Id,
-  { anonymous, claimerId, ownerId }: ClaimTable,
+  { itemId, anonymous, giverId, ownerId, teamId }: ShareTable,
   isParent: SQL = isParentOf(viewer, ownerId),
-): SQL => anyOf(not(anonymous), eq(claimerId, viewer), isParent);
+): SQL {
+  const ownTeam = qb
+    .select({ id: share.teamId })
+    .from(share)
+    .where(allOf(eq(share.itemId, itemId), eq(share.giverId, viewer)));
+  const isTeammate = allOf(isNotNull(teamId), eq(teamId, scalar(ownTeam)));
+  return anyOf(not(anonymous), eq(giverId, viewer), isParent, isTeammate);
+}
 
-/** An idea is its author's until someone claims it, and then its claimer's. Parents may always edit. */
+/** An idea is its author's until someone claims it, and then its givers'. Parents may always edit. */
 export function editsItem(
   viewer: Id,
   item: ItemTable,
   isParent: SQL = isParentOf(viewer, item.ownerId),
 ): SQL {
-  const editor = sql`case when ${item.isIdea} then ${coalesce(claimerOf(item), item.authorId)} else ${item.ownerId} end`;
-  return anyOf(isParent, sql`${viewer} is not distinct from ${editor}`);
+  const editors = sql`case
+    when not ${item.isIdea} then array[${item.ownerId}]
+    else coalesce(nullif(${claimersOf(item)}, '{}'), array[${item.authorId}]) end`;
+  return anyOf(isParent, isAmong(viewer, editors));
 }

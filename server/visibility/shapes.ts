@@ -37,6 +37,7 @@ const TEXT_COLUMNS = {
 export const WISH_COLUMNS = {
   id: items.id,
   ...TEXT_COLUMNS,
+  quantity: items.quantity,
   photoVersion: items.photoVersion,
   createdAt: isoTime(items.createdAt),
   editedAt: when(ne(items.updatedAt, items.createdAt), isoTime(items.updatedAt)),
@@ -49,6 +50,7 @@ export const wishOf = (row: RowOf<typeof WISH_COLUMNS>, position: number): Wish 
   note: row.note,
   priceText: row.priceText,
   price: priceIn(row.priceText),
+  quantity: row.quantity,
   photoUrl: row.photoVersion && `/api/items/${row.id}/photo?v=${row.photoVersion}`,
   position,
   createdAt: row.createdAt,

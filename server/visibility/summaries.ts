@@ -5,7 +5,7 @@ import { alias } from "drizzle-orm/pg-core";
 import { allOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { childParents, groups, memberships, people } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
@@ -20,7 +20,7 @@ const summaryColumns = (viewer: Id) => ({
 
 /** One row for each of the viewer's claims that is not given yet. */
 const giftRecipients = (viewer: Id) =>
-  qb.select({ id: claims.ownerId }).from(claims).where(isOpenClaimOf(viewer));
+  qb.select({ id: shares.ownerId }).from(shares).where(isOpenClaimOf(viewer));
 
 function summariser(recipientIds: string[]): (row: RowOf<ReturnType<typeof summaryColumns>>) => Summary {
   const giftCounts = new Map<string, number>();

@@ -1,11 +1,11 @@
 /** Whose view a change touches, and so who is signalled. */
 import { CHANGES } from "@shared/api";
-import { eq, sql, type SQL } from "drizzle-orm";
+import { eq, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { AS_IDS, AS_TEXT } from "../db/decoders";
 import { allOf, expression, idArray, idTable, isAmong, NO_TABLE, when } from "../db/expressions";
 import { items } from "../db/schema";
-import { claims } from "../db/schema/claims";
+import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import {
   audienceOf,
@@ -14,7 +14,7 @@ import {
   isListedFor,
   managesList,
   onePerAudience,
-  seesClaimer,
+  seesGiverName,
   sharedGroups,
   showsInGroup,
   viewersOf,
@@ -42,23 +42,20 @@ export const viewersOfList = async (db: Db, owner: string): Promise<string[]> =>
   onlyRow(await selectListViewers(db, { owner })).ids;
 
 const selectNameReaders = statement({ claimer: "uuid" }, ({ claimer }) => {
-  const claimed = (anonymous: boolean): SQL<string[]> =>
-    onePerAudience(
-      idArray(
-        qb
-          .select({ id: claims.itemId })
-          .from(claims)
-          .where(allOf(eq(claims.claimerId, claimer), eq(claims.anonymous, anonymous))),
-      ),
-    );
+  const isTheirs = eq(shares.giverId, claimer);
+  const claimed = (only: SQL): SQL<string[]> =>
+    idArray(qb.select({ id: shares.itemId }).from(shares).where(allOf(isTheirs, only)));
+  const named = onePerAudience(claimed(not(shares.anonymous)));
+  const anonymous = onePerAudience(claimed(allOf(shares.anonymous, isNull(shares.teamId))));
+  const inTeams = claimed(allOf(shares.anonymous, isNotNull(shares.teamId)));
   const giver = idTable(giversOf(items), "giver");
   return qb
     .selectDistinct({ id: giver.id, ownerId: items.ownerId })
     .from(items)
-    .innerJoin(claims, eq(claims.itemId, items.id))
+    .innerJoin(shares, allOf(eq(shares.itemId, items.id), isTheirs))
     .crossJoin(giver.table)
     .where(
-      allOf(isAmong(items.id, sql`${claimed(true)} || ${claimed(false)}`), seesClaimer(giver.id, claims)),
+      allOf(isAmong(items.id, sql`${named} || ${anonymous} || ${inTeams}`), seesGiverName(giver.id, shares)),
     );
 });
 

@@ -10,6 +10,8 @@ export interface Wish extends Required<WishText> {
   id: string;
   /** Read from `priceText`, where that is unambiguous. */
   price: Price | null;
+  /** How many are wished for. Null: any number. */
+  quantity: number | null;
   /** A path on the server; it needs the session. See `thumbnailOf`. */
   photoUrl: string | null;
   /** From 0, among what the viewer can see. */
@@ -23,11 +25,25 @@ export const thumbnailOf = (photoUrl: string): string => `${photoUrl}&size=thumb
 export const CLAIM_STATUSES = ["claimed", "purchased"] as const;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
-export interface Claim {
-  status: ClaimStatus;
-  anonymous: boolean;
+export interface ClaimGiver {
   mine: boolean;
-  claimer: { id: string; name: string } | null;
+  /** How many they take. 0: they give together with the giver before them. */
+  count: number;
+  giver: { id: string; name: string } | null;
+}
+
+export interface Claim {
+  /** Of the viewer's own part. For anyone else it is purchased once every part is. */
+  status: ClaimStatus;
+  /** This and `claimer` describe the viewer if they are a giver, and otherwise the first giver. */
+  anonymous: boolean;
+  /** The viewer is one of its givers. */
+  mine: boolean;
+  claimer: ClaimGiver["giver"];
+  /** Others may join: its givers opened it, or the wish is for several and some are left. */
+  open: boolean;
+  note: string | null;
+  givers: ClaimGiver[];
 }
 
 /** Which groups see a wish, as its owner or a parent knows it. */
@@ -84,9 +100,19 @@ export interface IdeaInput extends WishText {
   claim?: { anonymous: boolean; status: ClaimStatus };
 }
 
-export interface ClaimChanges {
+export interface ShareInput {
+  anonymous: boolean;
+  /** On a wish for several. */
+  count?: number;
+}
+
+export interface ClaimInput extends ShareInput {
+  open?: boolean;
+  note?: string | null;
+}
+
+export interface ClaimChanges extends Partial<ClaimInput> {
   status?: ClaimStatus;
-  anonymous?: boolean;
   /** Clears `changed` on the row in My claims. */
   changeSeen?: true;
 }

@@ -12,6 +12,11 @@ export const CLAIM_NOTICE_KINDS = [
   "claimed_item_wished_again",
   "claimed_item_doubled",
   "claim_released",
+  "claim_added_you",
+  "claim_giver_joined",
+  "claim_giver_left",
+  "claim_purchased",
+  "claim_unpurchased",
 ] as const;
 export type ClaimNoticeKind = (typeof CLAIM_NOTICE_KINDS)[number];
 

@@ -75,6 +75,7 @@ export const readPersonName = required("name", LIMITS.personName);
 export const readGroupName = required("name", LIMITS.groupName);
 export const readTitle = required("title", LIMITS.title);
 export const readNote = optional("note", LIMITS.note, asParagraphs);
+export const readClaimNote = optional("note", LIMITS.claimNote, asOneLine);
 export const readPrice = optional("price", LIMITS.priceText, (typed) =>
   // A no-break space inside a price is kept, so that it comes back as typed.
   asParagraphs(typed).replace(/[\n\t]+/g, " "),

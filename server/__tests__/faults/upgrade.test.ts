@@ -13,11 +13,25 @@ import { initializedPlace, locationOf, newPlace, serve, type Place } from "./rig
 
 type Row = Record<string, string | null>;
 
+/** What a claim held about its one giver, with each column's name in `claim_shares`. */
+const MOVED_TO_SHARES = {
+  claimer_id: "giver_id",
+  anonymous: "anonymous",
+  status: "status",
+  changed: "changed",
+  kept_title: "kept_title",
+  kept_recipient: "kept_recipient",
+  seq: "seq",
+};
+
 /**
  * Every stored value must survive as it was. A migration that moves or rewrites some on purpose names the
  * table or `table.column` here, and checks the result below or in `assertYearIsWhole`.
  */
-const REWRITTEN = new Set(["notices.message"]);
+const REWRITTEN = new Set([
+  "notices.message",
+  ...Object.keys(MOVED_TO_SHARES).map((name) => `claims.${name}`),
+]);
 
 async function tablesIn(backup: string) {
   const tables = new Map<string, { columns: string[]; rows: Row[] }>();
@@ -44,6 +58,13 @@ async function assertNoValueLost(oldBackup: string, place: Place) {
       all.map((row) => JSON.stringify(kept.map((name) => row[name]))).sort();
     assert.deepEqual({ [table]: valuesOf(after.get(table)?.rows) }, { [table]: valuesOf(rows) });
   }
+
+  const giversIn = (rows: Row[], columns: string[]) =>
+    rows.map((row) => ["item_id", "created_at", ...columns].map((name) => row[name]).join()).sort();
+  assert.deepEqual(
+    giversIn(after.get("claim_shares")!.rows, Object.values(MOVED_TO_SHARES)),
+    giversIn(before.get("claims")!.rows, Object.keys(MOVED_TO_SHARES)),
+  );
 
   // Notices expire, so they are checked here, before a server tidies up.
   const [oldNotices, notices] = [before, after].map((tables) => tables.get("notices")!.rows);

@@ -106,11 +106,15 @@ test("a parent who hides the surprises gets the same list whatever is claimed", 
 
 test("an owner's list is read without the claims table, so its timing cannot depend on a claim", async () => {
   const world = await World.of(server, drawCast(diceFrom(1), ANN));
-  await server.backend.pool.query("alter table claims rename to claims_out_of_reach");
+  await server.backend.pool.query(
+    "alter table claims rename to claims_out_of_reach; alter table claim_shares rename to shares_out_of_reach",
+  );
   try {
     for (const request of ["GET /lists/@ann", "GET /lists/@ann/received"])
       assert.equal((await world.perform(stepOf([ANN, request]))).status, 200);
   } finally {
-    await server.backend.pool.query("alter table claims_out_of_reach rename to claims");
+    await server.backend.pool.query(
+      "alter table claims_out_of_reach rename to claims; alter table shares_out_of_reach rename to claim_shares",
+    );
   }
 });

@@ -29,6 +29,8 @@ export const items = pgTable(
     url: text(),
     note: text(),
     priceText: text(),
+    /** How many are wished for. Null: any number. */
+    quantity: integer().default(1),
     photoVersion: uuid(),
     /** Sorts the list. Replies carry a position counted per viewer, because gaps here would tell of hidden wishes. */
     rank: integer().notNull(),
@@ -39,6 +41,9 @@ export const items = pgTable(
     isCommon: boolean()
       .notNull()
       .generatedAlwaysAs(sql`not is_idea and not limited and received_at is null`),
+    isOnList: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`received_at is null`),
     createdAt: stamp(),
     updatedAt: stamp(),
   },
@@ -47,15 +52,19 @@ export const items = pgTable(
     index("items_common_index")
       .on(table.ownerId, table.rank)
       .where(sql`${table.isCommon}`),
+    index("items_on_list_index")
+      .on(table.ownerId, table.isIdea, table.rank)
+      .where(sql`${table.receivedAt} is null`),
     index("items_limited_index")
       .on(table.ownerId, table.rank)
       .where(sql`${table.limited}`),
-    unique("items_as_claimed").on(table.id, table.ownerId, table.isCommon),
+    unique("items_as_claimed").on(table.id, table.ownerId, table.isCommon, table.isOnList),
     plainText("plain_words", table.title, table.url, table.note, table.priceText),
     index()
       .on(table.authorId)
       .where(sql`${table.authorId} is not null`),
     check("only_ideas_have_authors", sql`${table.isIdea} or ${table.authorId} is null`),
+    check("positive_quantity", sql`${table.quantity} > 0`),
     check("only_wishes_are_limited", sql`not (${table.isIdea} and ${table.limited})`),
   ],
 );

@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { arrivalOrder, cascade, plainText, randomId, stamp } from "./columns";
+import { arrivalOrder, cascade, plainText, randomId, setNull, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);
 
@@ -46,9 +46,14 @@ export const accounts = pgTable(
     christmasMode: boolean().notNull().default(false),
     notifyEvents: boolean().notNull().default(true),
     notifyActivity: boolean().notNull().default(true),
+    /** Whom this person usually gives with. */
+    partnerId: uuid().references(() => people.id, setNull),
   },
   (table) => [
     index().on(table.email),
+    index()
+      .on(table.partnerId)
+      .where(sql`${table.partnerId} is not null`),
     uniqueIndex("users_email_holder")
       .on(table.email)
       .where(sql`not ${table.emailDisowned}`),

@@ -1,24 +1,47 @@
 import * as api from "@shared/api";
+import { readClaimNote } from "@shared/input/text";
+import { LIMITS } from "@shared/limits";
 import { z } from "zod";
+import type { FieldsOf } from "./fields";
 import { wishReply } from "./items";
 import { person } from "./people";
 import * as reply from "./reply";
 import * as request from "./request";
 
-export const claimBody = request.fields({ anonymous: request.flag });
-export const claimChangesBody = request.partialBody<api.ClaimChanges>({
-  status: request.oneOf(api.CLAIM_STATUSES),
+const shareFields: FieldsOf<api.ShareInput> = {
   anonymous: request.flag,
+  count: request.count.optional().describe("How many to take of a wish for several. Default: 1."),
+};
+const claimFields: FieldsOf<api.ClaimInput> = {
+  ...shareFields,
+  open: request.flag.optional().describe("Whether any giver may join. It applies to a wish for one."),
+  note: request.typed(readClaimNote, `For other givers. ${request.upTo(LIMITS.claimNote)}`).nullish(),
+};
+export const claimBody = request.body<api.ClaimInput>(claimFields);
+export const claimChangesBody = request.partialBody<api.ClaimChanges>({
+  ...claimFields,
+  status: request.oneOf(api.CLAIM_STATUSES),
   changeSeen: z.literal(true, "Must be true."),
 });
 
 export const recordChangesBody = request.fields({ given: request.flag });
 
 export const claimReply = reply.object<api.Claim>("Claim", {
-  status: z.enum(api.CLAIM_STATUSES),
+  status: z
+    .enum(api.CLAIM_STATUSES)
+    .describe("Of my own part. For anyone else, purchased once every part is."),
   anonymous: reply.flag,
-  mine: reply.flag,
-  claimer: reply.named.nullable(),
+  mine: reply.flag.describe("I am one of its givers."),
+  claimer: reply.named.nullable().describe("I, if I am a giver, and otherwise the first giver."),
+  open: reply.flag.describe("Others may join: it was opened, or some of several are left."),
+  note: reply.optionalText,
+  givers: z.array(
+    reply.object<api.ClaimGiver>("ClaimGiver", {
+      mine: reply.flag,
+      count: reply.count.describe("How many they take. 0: they give together with the giver before them."),
+      giver: reply.named.nullable(),
+    }),
+  ),
 });
 
 export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {

@@ -41,6 +41,7 @@ export const wishFields: FieldsOf<api.Wish> = {
   note: reply.optionalText,
   priceText: reply.optionalText,
   price: priceReply.nullable().describe("Read from `priceText`, where that is unambiguous."),
+  quantity: reply.count.nullable().describe("How many are wished for. Null: any number."),
   photoUrl: reply.optionalText.describe("A path on this server. Append `&size=thumb` for the thumbnail."),
   position: reply.count.describe("From 0, among what the viewer can see."),
   createdAt: reply.time,

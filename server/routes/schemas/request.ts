@@ -25,9 +25,12 @@ export const typed = <Value>(read: Reader<Value>, description: string): z.ZodTyp
 
 export const upTo = (limit: number): string => `Up to ${limit} characters.`;
 
+const COUNT_RANGE = `Must be a whole number from 1 to ${LIMITS.quantity}.`;
+
 export const anyId = z.guid("Must be an id.").toLowerCase();
 export const ids = z.array(anyId, "Must be a list of ids.");
 export const flag = z.boolean("Must be true or false.");
+export const count = z.int(COUNT_RANGE).min(1, COUNT_RANGE).max(LIMITS.quantity, COUNT_RANGE);
 export const personName = typed(readPersonName, upTo(LIMITS.personName));
 export const title = typed(readTitle, upTo(LIMITS.title));
 export const date = typed(readDate, "YYYY-MM-DD");

@@ -55,7 +55,12 @@ export async function servedView(world: World, viewer: Label) {
   };
   const row = ({ id, title, position, photoUrl, claim, groupIds, inOtherGroups, canEdit }) => ({
     ...{ id, title, position, hasPhoto: photoUrl !== null, inOtherGroups, canEdit },
-    claim: claim && { ...claim, claimer: claim.claimer?.id ?? null },
+    claim: claim && {
+      status: claim.status,
+      anonymous: claim.anonymous,
+      mine: claim.mine,
+      claimer: claim.claimer?.id ?? null,
+    },
     audience: groupIds && groupIds.sort(),
   });
 
