@@ -59,12 +59,16 @@ export interface ClaimContext extends ContextRow {
 export type OwnClaimContext = ClaimContext & { own: Share };
 
 /** For an owner the claim is not even read. */
-export async function requireGiver({ db, actorId }: Change, itemId: string): Promise<ClaimContext> {
+export async function requireGiver(
+  { db, actorId, skipPadding }: Change,
+  itemId: string,
+): Promise<ClaimContext> {
   const { viewerIds, ...item } = found(await selectContext(db, { viewer: actorId, itemId }));
   if (item.ownerId === actorId && !item.isIdea)
     throw new HttpError("OWN_ITEM", "You can't claim your own wish.");
   const own = item.shares.find(({ giverId }) => giverId === actorId);
   if (!viewerIds || !(own || viewerIds.includes(actorId))) throw notFound();
+  skipPadding();
   return { ...item, viewerIds, own };
 }
 
