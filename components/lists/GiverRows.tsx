@@ -22,6 +22,7 @@ import { GiftRow } from "./GiftRow";
 import { giftsOf, isIdea, type Gift } from "./gifts";
 import { doubleFinder } from "./likelyDoubles";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
+import { usePriceControl } from "./usePriceControl";
 import { WishScroller, type ListSurround } from "./WishScroller";
 
 const NOTHING_UNDER = {
@@ -77,7 +78,9 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   const gifts = giftsOf(list);
   const doubleOf = doubleFinder(gifts).ofGift;
   const myClaims = new Map(useMyClaims().data?.map((held) => [held.item.id, held]));
-  const { filter, chooseFilter, shown } = useGiftFilter(gifts);
+  const filtered = useGiftFilter(gifts);
+  const { filter, chooseFilter } = filtered;
+  const priced = usePriceControl(gifts, filtered);
   const actions = useClaimActions();
   const forOwner = (item: Gift) => ({ item, recipient: owner });
   const { claimAnonymously } = usePreferences();
@@ -104,9 +107,11 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
     <>
       <WishScroller
         {...surround}
-        rows={shown}
+        rows={priced.rows}
         total={gifts.length}
-        empty={filter === "all" ? empty : NOTHING_UNDER[filter]}
+        empty={priced.empty || (filter === "all" ? empty : NOTHING_UNDER[filter])}
+        besideSearch={priced.button}
+        aboveRows={priced.summary}
         header={
           <>
             {header}
@@ -143,6 +148,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
           </View>
         )}
       />
+      {priced.sheet}
       {opened && (
         <Sheet
           visible

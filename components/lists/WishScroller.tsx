@@ -2,6 +2,7 @@ import type { Wish } from "@shared/api";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { LongList } from "@/components/ui/LongList";
 import { SEARCH_FROM } from "@/components/ui/nameSearch";
@@ -22,6 +23,9 @@ interface WishScrollerProps<Row> extends ListSurround {
   rows: Row[];
   /** The list's length before any filter. */
   total?: number;
+  besideSearch?: ReactNode;
+  /** Between the search field and the rows. */
+  aboveRows?: ReactNode;
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
 }
 
@@ -31,7 +35,17 @@ const noMatches = (
 
 /** Draws only the rows near the screen. */
 export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): ReactNode {
-  const { rows, total = rows.length, renderRow, header, empty, footer, revealId } = props;
+  const {
+    rows,
+    total = rows.length,
+    renderRow,
+    header,
+    empty,
+    footer,
+    revealId,
+    besideSearch,
+    aboveRows,
+  } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const revealed = useRef(revealId);
   const [search, setSearch] = useState("");
@@ -64,9 +78,13 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
           {header}
           {(total >= SEARCH_FROM || search !== "") && (
             <View style={styles.search}>
-              <SearchField label="Search this list" value={search} onChangeText={setSearch} />
+              <View style={column.fill}>
+                <SearchField label="Search this list" value={search} onChangeText={setSearch} />
+              </View>
+              {besideSearch}
             </View>
           )}
+          {aboveRows ? <View style={styles.aboveRows}>{aboveRows}</View> : null}
         </View>
       }
       ListEmptyComponent={<View>{rows.length > 0 ? noMatches : empty}</View>}
@@ -77,6 +95,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.xs },
-  search: { paddingVertical: SPACE.xs },
+  search: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.xs },
+  aboveRows: { paddingVertical: SPACE.xs },
   footer: { gap: SPACE.md, paddingTop: SPACE.lg },
 });

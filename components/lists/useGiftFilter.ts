@@ -11,7 +11,7 @@ export type GiftFilter = (typeof GIFT_FILTERS)[number]["value"];
 const passes = ({ claim }: Gift, filter: GiftFilter): boolean =>
   filter === "mine" ? claim?.mine === true : !claim;
 
-interface FilteredGifts {
+export interface FilteredGifts {
   filter: GiftFilter;
   chooseFilter: (filter: GiftFilter) => void;
   shown: Gift[];

@@ -2,7 +2,7 @@ import type { Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { RADIUS } from "@/constants/metrics";
@@ -25,7 +25,7 @@ export function WishDetails({ wish: { title, photoUrl, note, url } }: { wish: Wi
           style={[styles.photo, { height, backgroundColor: palette.tint.muted }]}
         />
       )}
-      {note && <AppText selectable>{note}</AppText>}
+      {note && <LinkedText text={note} />}
       {url && (
         <RowGroup>
           <LinkRow
