@@ -1,3 +1,4 @@
+import { readLink } from "./input/link";
 import { findLink } from "./input/link-search";
 
 export interface TextPiece {
@@ -16,7 +17,7 @@ function shortened(link: string): string {
 
 function piecesOfLine(line: string): TextPiece[] {
   const found = findLink(line);
-  if (!found) return line ? [{ text: line }] : [];
+  if (!found || !readLink(found.link).ok) return line ? [{ text: line }] : [];
   const { before, link, after } = found;
   return [...piecesOfLine(before), { text: shortened(link), link }, ...piecesOfLine(after)];
 }
