@@ -37,16 +37,50 @@ test("a claimer's notices arrive live, are counted on the bell, and are read onc
 
 test("older notices come page by page, and keep their unread mark", async ({ person, open }) => {
   const [ann, bo] = [await person("Ann"), await person("Bo")];
-  await ann.createGroup("Family", [bo]);
-  for (let number = 1; number <= 65; number += 1) await ann.addWish(`Wish ${number}`);
+  const group = await ann.createGroup("Family", [bo]);
+  for (let number = 1; number <= 65; number += 1)
+    await ann.call("PATCH", `/groups/${group.id}`, { name: `Family ${number}` });
   const page = await open(bo, "/notices");
-  await page.getByText("Wish 65").hover();
+  await page.getByText("is now called Family 65").hover();
+  const oldest = page.getByText("Family is now called Family 1.");
 
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await expect(control(page, "button", /^New: .* Wish 1\./)).toBeInViewport({ timeout: 1000 });
+    await expect(oldest).toBeInViewport({ timeout: 1000 });
   }).toPass();
+  await expect(oldest.locator("..")).toContainText("New");
   await expect(control(page, "button", "Show older")).toBeHidden();
+});
+
+test("notices about claims stand above the news, and stay unread until they have been in view", async ({
+  person,
+  open,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  await ann.createGroup("Family", [bo]);
+  for (let number = 1; number <= 14; number += 1) {
+    const wish = await ann.addWish(`Gift ${number}`);
+    await bo.claim(wish);
+    await ann.call("DELETE", `/items/${wish.id}`);
+  }
+  for (const title of ["Scarf", "Boots"]) await ann.addWish(title);
+  const page = await open(bo, "/notices");
+  await expect(page.getByText("Gift 14, for Ann")).toBeInViewport();
+  await expect.poll(() => unreadCountOf(bo)).toBeLessThan(14);
+  const { unreadAboutClaims } = await bo.call<NoticePage>("GET", "/notices");
+  expect(unreadAboutClaims.at(-1)?.itemTitle).toBe("Gift 1");
+
+  for (let number = 13; number >= 1; number -= 3) {
+    const gift = `Gift ${number}`;
+    await page.getByText(`${gift}, for Ann`).evaluate((line) => line.scrollIntoView({ block: "center" }));
+    await expect
+      .poll(async () =>
+        (await bo.call<NoticePage>("GET", "/notices")).unreadAboutClaims.map(({ itemTitle }) => itemTitle),
+      )
+      .not.toContain(gift);
+  }
+  await expect.poll(() => unreadCountOf(bo)).toBe(0);
+  await expect(control(page, "button", /^New: Ann added 2 wishes\./)).toBeInViewport();
 });
 
 test("a nudge leads to my own list", async ({ person, open }) => {

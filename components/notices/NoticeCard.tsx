@@ -32,6 +32,12 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   member_joined: { icon: "person-add-outline", ink: "child" },
   child_added: { icon: "happy-outline", ink: "child" },
   item_added: { icon: "gift-outline", ink: "accent" },
+  member_removed: { icon: "person-remove-outline", ink: "warning" },
+  member_promoted: { icon: "shield-checkmark-outline", ink: "child" },
+  member_demoted: { icon: "shield-outline", ink: "muted" },
+  group_renamed: { icon: "pencil-outline", ink: "child" },
+  group_deleted: { icon: "trash-outline", ink: "warning" },
+  made_parent: { icon: "happy-outline", ink: "child" },
   nudged: { icon: "hand-right-outline", ink: "accent" },
 } satisfies Record<NoticeKind, KindLook>;
 /** For kinds that a newer server sends. */

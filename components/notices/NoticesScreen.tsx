@@ -8,7 +8,10 @@ import { useNotices, type NoticeFeed } from "@/hooks/resources/notices";
 import { useOlderPage, type OlderPage } from "@/hooks/ui/useOlderPage";
 import { useToday } from "@/hooks/ui/useToday";
 import { NoticeCard } from "./NoticeCard";
-import { useNewOnThisVisit } from "./useNewOnThisVisit";
+import { useNoticeVisit } from "./useNoticeVisit";
+
+/** A notice counts as seen once this much of it has been in view. */
+const SEEN_WHEN = { itemVisiblePercentThreshold: 50 };
 
 const noNotices = (
   <EmptyView
@@ -25,16 +28,16 @@ interface NoticeCardsProps {
 
 function NoticeCards({ feed, older }: NoticeCardsProps): ReactNode {
   const today = useToday();
-  const newCount = useNewOnThisVisit(feed);
+  const { rows, onShown } = useNoticeVisit(feed);
   return (
     <LongList
-      data={feed.notices}
-      keyExtractor={({ id }) => id}
+      data={rows}
+      keyExtractor={({ notice }) => notice.id}
+      viewabilityConfig={SEEN_WHEN}
+      onViewableItemsChanged={({ viewableItems }) => onShown(viewableItems.map(({ index }) => index))}
       // A notice that arrives belongs in view, not above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item, index }) => (
-        <NoticeCard notice={item} isNew={!item.read || index < newCount} today={today} />
-      )}
+      renderItem={({ item }) => <NoticeCard {...item} today={today} />}
       onEndReached={older?.fetch}
       ListFooterComponent={
         older && <ActionButton title="Show older" look="quiet" busy={older.isComing} onPress={older.fetch} />

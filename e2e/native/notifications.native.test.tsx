@@ -128,7 +128,7 @@ test("a notice is shown live and once, those from before sign-in never, and a ta
   await listening();
 
   await ann.addWish("Scarf");
-  await expectDelivered("Ann has a new wish.");
+  await expectDelivered("Ann added 2 wishes.");
   await quitApp();
   tapNotification(centre.delivered[0]!);
   await launch(null);
@@ -136,7 +136,7 @@ test("a notice is shown live and once, those from before sign-in never, and a ta
 
   await ann.call("POST", `/lists/${bo.id}/nudge`, { groupId: (await bo.createGroup("Work", [ann])).id });
   await waitFor(() => expect(delivered()).toContainEqual(expect.stringMatching(/would love more ideas/)));
-  expect(delivered().filter((body) => body === "Ann has a new wish.")).toHaveLength(1);
+  expect(delivered().filter((body) => body === "Ann added 2 wishes.")).toHaveLength(1);
 });
 
 test("a notification about a claim names neither gift nor person, and opens the notice that does", async () => {
@@ -156,12 +156,13 @@ test("a notification about a claim names neither gift nor person, and opens the 
 
 test("many notices that were missed come as one on the return", async () => {
   const { ann, bo } = await family();
+  const { id } = await ann.createGroup("Work", [bo]);
   await launch(bo, "/settings");
   await listening();
 
   setConnected(false);
   await screen.findByText("Offline");
-  for (const title of ["Scarf", "Boots", "Kite", "Atlas"]) await ann.addWish(title);
+  for (const name of ["Office", "Team", "Crew", "Firm"]) await ann.call("PATCH", `/groups/${id}`, { name });
   setConnected(true);
   await expectDelivered("There are several new notices about your lists and groups.");
 });
@@ -178,7 +179,7 @@ test("with the app closed, a background fetch brings notices and reminders, or e
   await runBackgroundTasks();
   await quitApp();
   await runBackgroundTasks();
-  expect(delivered()).toEqual(["Ann has a new wish."]);
+  expect(delivered()).toEqual(["Ann added 2 wishes."]);
   expect(scheduled()).toEqual(remindersOf("Party", 10));
 
   await quitApp();

@@ -5,10 +5,18 @@ import { CLAIM_WRITES } from "./claims";
 import { FAMILY_WRITES } from "./family";
 import { GROUP_WRITES } from "./groups";
 import { Line, WRITE_ROUTES } from "./line";
+import { NEWS_WRITES } from "./news";
 import { arrive, doubleTapAfterEdit, failureAfterLeaving, lostReplyThenRetry, type Pass } from "./trials";
 import { WISH_WRITES } from "./wishes";
 
-const WRITES = [...WISH_WRITES, ...CLAIM_WRITES, ...GROUP_WRITES, ...FAMILY_WRITES, ...ACCOUNT_WRITES];
+const WRITES = [
+  ...WISH_WRITES,
+  ...CLAIM_WRITES,
+  ...GROUP_WRITES,
+  ...FAMILY_WRITES,
+  ...NEWS_WRITES,
+  ...ACCOUNT_WRITES,
+];
 
 test("every write of the route table is in this suite", () => {
   expect(WRITE_ROUTES.filter((name) => !WRITES.some(({ route }) => route === name))).toEqual([]);

@@ -8,7 +8,9 @@ const MOST_AT_ONCE = 3;
 
 /** A lock screen is read by others, so only `message` is shown: about a claim, it names no gift or person. */
 function messageOf(notice: Notice): NotificationText {
-  const { id, message, listOwnerId } = notice;
+  const { kind, message, listOwnerId } = notice;
+  // The notice of a list's new wishes replaces the one before it, in the system's tray as in the app.
+  const id = kind === "item_added" ? `wishes-of-${listOwnerId}` : notice.id;
   const path = listOwnerId && !isAboutClaim(notice) ? `/lists/${listOwnerId}` : "/notices";
   return { id, title: "Gift List", body: message, path };
 }

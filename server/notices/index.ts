@@ -12,6 +12,8 @@ const DETAILS = [
   "userId",
   "listOwnerId",
   "itemId",
+  "wishesFrom",
+  "wishesUntil",
   "itemTitle",
   "recipientName",
   "changes",

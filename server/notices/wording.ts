@@ -1,8 +1,11 @@
 /** What each kind of notice says. A kind that is missing here fails to compile. */
-import type { ClaimNoticeKind, NoticeKind } from "@shared/api";
+import type { ClaimNoticeKind, GroupNoticeKind, NoticeKind } from "@shared/api";
 
 /** What each kind's sentence is made from. */
-export interface NoticeFacts extends Record<ClaimNoticeKind, object> {
+export interface NoticeFacts
+  extends Record<ClaimNoticeKind, object>, Record<GroupNoticeKind, { groupName: string }> {
+  group_renamed: { groupName: string; newName: string };
+  made_parent: { recipientName: string };
   member_joined: { personName: string; groupName: string };
   child_added: { personName: string; groupName: string };
   item_added: { recipientName: string };
@@ -12,6 +15,12 @@ export interface NoticeFacts extends Record<ClaimNoticeKind, object> {
 
 /** A new account has no name until the app asks for it. */
 const orSomeone = (name: string | null): string => name || "Someone";
+
+/** A child's wishes are mostly added by a parent. */
+export function newWishesInWords(name: string, count: number, isChild: boolean): string {
+  if (count === 1) return `${orSomeone(name)} has a new wish.`;
+  return isChild ? `${name} has ${count} new wishes.` : `${orSomeone(name)} added ${count} wishes.`;
+}
 
 export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) => string } = {
   // These name neither the gift nor the person, so they are safe on a lock screen.
@@ -30,7 +39,17 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
 
   member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,
   child_added: ({ personName, groupName }) => `${personName} was added to ${groupName}.`,
-  item_added: ({ recipientName }) => `${orSomeone(recipientName)} has a new wish.`,
+  // The reader gets `newWishesInWords`, with the number that they can see by then.
+  item_added: ({ recipientName }) => `${orSomeone(recipientName)} has something new on their list.`,
+
+  member_removed: ({ groupName }) => `You were removed from ${groupName}.`,
+  member_promoted: ({ groupName }) => `You are now an admin of ${groupName}.`,
+  member_demoted: ({ groupName }) => `You are no longer an admin of ${groupName}.`,
+  group_renamed: ({ groupName, newName }) => `${groupName} is now called ${newName}.`,
+  group_deleted: ({ groupName }) => `${groupName} was deleted.`,
+  made_parent: ({ recipientName }) =>
+    `You were made a parent of ${recipientName}, and can now manage their list.`,
+
   nudged: ({ senderName, recipientName, isOwnList }) =>
     `${orSomeone(senderName)} would love more ideas on ${isOwnList ? "your" : `${recipientName}'s`} wish list.`,
 };

@@ -1,5 +1,5 @@
 import { readActivity } from "../services/activity";
-import { markNoticesRead, readNotices } from "../services/notices";
+import { markNoticesRead, readNotices, setGroupMuted } from "../services/notices";
 import { route } from "./route";
 import { activityReply, cursorQuery, noticesReadBody, noticesReply } from "./schemas/news";
 
@@ -17,6 +17,12 @@ export const newsRoutes = [
   route(
     "PUT /notices/read",
     { summary: "Mark a notice and all older ones as read", body: noticesReadBody },
-    (caller, { body }) => markNoticesRead(caller, body.upToId),
+    (caller, { body }) => markNoticesRead(caller, body),
+  ),
+  route("PUT /groups/:id/mute", { summary: "Get no notices of a group's feed" }, (caller, { params }) =>
+    setGroupMuted(caller, params.id, true),
+  ),
+  route("DELETE /groups/:id/mute", { summary: "Get a group's notices again" }, (caller, { params }) =>
+    setGroupMuted(caller, params.id, false),
   ),
 ];

@@ -1,10 +1,11 @@
 import { CHANGES } from "@shared/api";
-import { and, desc, eq, inArray, ne, notExists, notInArray, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, ne, notExists, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { childParents, groups, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
+import { tellMembers } from "../notices/members";
 import { deleteClaimsOnList, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 import { erasePeople, groupsOf, retirePeople, settleRosters } from "./rosters";
@@ -23,27 +24,31 @@ function childrenWithNoOtherParent(db: Db, parentId: string): Promise<{ id: stri
 }
 
 /** Where a group has no admin left, its longest-standing member becomes one. A group with no member is deleted. */
-async function replaceLostAdmins(db: Db, groupIds: string[]): Promise<void> {
+async function replaceLostAdmins(closing: Change, groupIds: string[]): Promise<void> {
+  const { db } = closing;
   const member = alias(memberships, "member");
   const successors = db
     .selectDistinctOn([member.groupId], { groupId: member.groupId, personId: member.personId })
     .from(member)
     .where(and(inArray(member.groupId, groupIds), ne(member.role, "child")))
     .orderBy(member.groupId, desc(eq(member.role, "admin")), member.seq);
-  const withAdmin = await db
+  const promoted = await db
     .update(memberships)
     .set({ role: "admin" })
-    .where(inArray(sql`(${memberships.groupId}, ${memberships.personId})`, successors))
-    .returning({ id: memberships.groupId });
-  await db.delete(groups).where(
-    and(
-      inArray(groups.id, groupIds),
-      notInArray(
-        groups.id,
-        withAdmin.map(({ id }) => id),
+    .where(
+      and(
+        inArray(sql`(${memberships.groupId}, ${memberships.personId})`, successors),
+        ne(memberships.role, "admin"),
       ),
-    ),
-  );
+    )
+    .returning();
+  for (const { groupId, personId } of promoted)
+    await tellMembers(closing, "member_promoted", groupId, [personId]);
+  const members = db
+    .select({})
+    .from(member)
+    .where(and(eq(member.groupId, groups.id), ne(member.role, "child")));
+  await db.delete(groups).where(and(inArray(groups.id, groupIds), notExists(members)));
 }
 
 /** Deletes an account with its wishes, claims and memberships, and the children who have no other parent. */
@@ -70,7 +75,7 @@ export async function deleteAccount(caller: Caller): Promise<void> {
       people: [userId],
       departure: { userId, groupId: null, how: "closedAccount" },
     });
-    await replaceLostAdmins(db, groupIds);
+    await replaceLostAdmins(closing, groupIds);
 
     const sessionIds = await endSessions(db, userId);
     await erasePeople(db, [userId]);

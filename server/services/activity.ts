@@ -1,20 +1,22 @@
 /** The three things that a group hears of, each as an entry in its feed and as one notice per person. */
 import type { ActivityPage } from "@shared/api";
-import { eq, isNull, ne } from "drizzle-orm";
+import { eq, isNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import type { Change } from "../db/change";
 import { allOf, anyOf, coalesce, bulkInsert, isAmong, isoTime } from "../db/expressions";
 import { CURSOR_PARAMETERS, isAfterCursor, newestFirst, PAGE_LIMIT, toPage, type Cursor } from "../db/paging";
 import { activities, groups, items, memberships, people } from "../db/schema";
-import { onlyRow, qb, statement } from "../db/statement";
+import { qb, statement } from "../db/statement";
 import { sendNotices } from "../notices";
+import { listensTo } from "../notices/muting";
+import { announceWishes } from "../notices/new-wishes";
 import { isInGroup, isOpenWish, showsInGroup } from "../visibility";
-import { groupsOf, roleIn } from "./rosters";
+import { roleIn } from "./rosters";
 
-const insertEntries = bulkInsert(activities, ["groupId", "personId", "actorId", "kind", "itemId"]);
+const insertEntries = bulkInsert(activities, ["groupId", "personId", "actorId", "kind"]);
 
-/** Each member of these groups once, with the name of the one that they joined first. */
+/** Each member of these groups once, with the name of the first one that they joined and have not muted. */
 const selectReaders = statement({ personId: "uuid", groupIds: "uuid[]" }, ({ personId, groupIds }) =>
   qb
     .selectDistinctOn([memberships.personId], {
@@ -26,7 +28,13 @@ const selectReaders = statement({ personId: "uuid", groupIds: "uuid[]" }, ({ per
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
     .innerJoin(people, eq(people.id, personId))
-    .where(allOf(isAmong(memberships.groupId, groupIds), ne(memberships.role, "child")))
+    .where(
+      allOf(
+        isAmong(memberships.groupId, groupIds),
+        ne(memberships.role, "child"),
+        listensTo(memberships.personId, memberships.groupId),
+      ),
+    )
     .orderBy(memberships.personId, memberships.seq),
 );
 
@@ -44,30 +52,34 @@ export async function reportArrival(
   await sendNotices(change, kind, await selectReaders(db, { personId, groupIds }));
 }
 
-const selectNewWish = statement({ itemId: "uuid" }, ({ itemId }) =>
-  qb
-    .select({ itemId: items.id, itemTitle: items.title, listOwnerId: people.id, recipientName: people.name })
+const insertWishEntries = statement({ actorId: "uuid", itemIds: "uuid[]" }, ({ actorId, itemIds }) => {
+  const entries = qb
+    .select({
+      groupId: memberships.groupId,
+      personId: items.ownerId,
+      itemId: items.id,
+      actorId,
+      kind: sql`'item_added'::activity_kind`,
+    })
     .from(items)
-    .innerJoin(people, eq(people.id, items.ownerId))
-    .where(eq(items.id, itemId)),
-);
+    .innerJoin(memberships, eq(memberships.personId, items.ownerId))
+    .where(isAmong(items.id, itemIds))
+    .orderBy(items.rank);
+  return sql`insert into ${activities} (group_id, person_id, item_id, actor_id, kind) ${entries}`;
+});
 
-/** Every group of the owner's gets an entry. Which of them show it is decided on reading, as the audience may change. */
-export async function reportWish(change: Change, itemId: string, readerIds: string[]): Promise<void> {
-  const { db, actorId } = change;
-  const kind = "item_added";
-  const wish = onlyRow(await selectNewWish(db, { itemId }));
-  const personId = wish.listOwnerId;
-  const groupIds = await groupsOf(db, personId);
-  await insertEntries(
-    db,
-    groupIds.map((groupId) => ({ groupId, personId, actorId, kind, itemId })),
-  );
-  await sendNotices(
-    change,
-    kind,
-    readerIds.map((userId) => ({ ...wish, userId })),
-  );
+/**
+ * For any number of wishes just added to one list; `watcherIds` are those who see any of them. Every group of the
+ * owner's gets the entries. Which of them show one is decided on reading, as the audience may change.
+ */
+export async function reportWishes(
+  change: Change,
+  ownerId: string,
+  itemIds: string[],
+  watcherIds: string[],
+): Promise<void> {
+  await insertWishEntries(change.db, { actorId: change.actorId, itemIds });
+  await announceWishes(change, ownerId, itemIds, watcherIds);
 }
 
 // A parent outside the group is not named: the child takes their place as the actor.

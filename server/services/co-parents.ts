@@ -4,6 +4,7 @@ import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { accounts, childParents } from "../db/schema";
 import { forbidden, notFound, HttpError } from "../lib/http-error";
+import { tellNewParent } from "../notices/members";
 import { requireListAccess } from "../visibility";
 import { makeParent, requireParent } from "./parents";
 import { commonGroups, settleRosters } from "./rosters";
@@ -29,6 +30,7 @@ export const addCoParent = (caller: Caller, childId: string, userId: string): Pr
     await requireListAccess(db, actorId, userId);
     if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) throw notFound();
     await makeParent(db, userId, childId);
+    await tellNewParent(edit, childId, userId);
     await settleParenthood(edit, childId, userId, parentIds);
   });
 

@@ -5,6 +5,7 @@ import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import { HttpError } from "../lib/http-error";
+import { tellMembers } from "../notices/members";
 import { signallingOtherParents, signalReleased } from "../visibility";
 import { membersOf, requireAdmin, settleRosters } from "./rosters";
 
@@ -30,6 +31,7 @@ async function takeStep(
   removal.signal(members, CHANGES.membership);
 
   if (members.length <= MEMBERS_AT_ONCE) {
+    await tellMembers(removal, "group_deleted", groupId, members);
     await signallingOtherParents(removal, [groupId], () => db.delete(groups).where(eq(groups.id, groupId)));
     // Only members claim or add ideas, so settling theirs settles the children's lists too.
     await settleRosters(removal, { groupIds: [], people: members });
@@ -39,6 +41,7 @@ async function takeStep(
     .filter((id) => id !== actorId)
     .sort()
     .slice(0, MEMBERS_PER_STEP);
+  await tellMembers(removal, "group_deleted", groupId, people);
   await db
     .delete(memberships)
     .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, people)));

@@ -6,6 +6,7 @@ import { ALL_VISIBILITY, change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { randomCode } from "../lib/secrets";
+import { tellOfRenaming } from "../notices/members";
 import { bringChildren } from "./child-groups";
 import { invitationOf, readGroup } from "./group-views";
 import { membersOf, requireAdmin } from "./rosters";
@@ -30,8 +31,10 @@ export const renameGroup = (caller: Caller, groupId: string, name: string | unde
   change(caller, groupId, async (edit) => {
     await requireAdmin(edit, groupId);
     if (name !== undefined) {
+      const members = await membersOf(edit.db, [groupId]);
+      await tellOfRenaming(edit, groupId, name, members);
       await edit.db.update(groups).set({ name }).where(eq(groups.id, groupId));
-      edit.signal(await membersOf(edit.db, [groupId]), CHANGES.group);
+      edit.signal(members, CHANGES.group);
     }
     return readGroup(caller, edit.db, groupId);
   });

@@ -16,7 +16,7 @@ import {
   readWish,
   viewersAffectedBy,
 } from "../visibility";
-import { reportWish } from "./activity";
+import { reportWishes } from "./activity";
 import { setAudience } from "./audiences";
 import { appendItem, signalWatchers } from "./items";
 
@@ -42,7 +42,7 @@ export const addWish = (
 
     const wish = await appendItem(addition, ownerId, null, text);
     if (groupIds) await setAudience(addition, wish, { groupIds, inOtherGroups });
-    await reportWish(addition, wish.id, await signalWatchers(addition, wish));
+    await reportWishes(addition, ownerId, [wish.id], await signalWatchers(addition, wish));
     return readWish(db, actorId, wish.id);
   });
 

@@ -6,6 +6,7 @@ import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { memberships } from "../db/schema";
 import type { Db } from "../db/statement";
 import { limitReached, HttpError } from "../lib/http-error";
+import { tellMembers } from "../notices/members";
 import { lossesBy, type Departure } from "../visibility";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
@@ -46,6 +47,7 @@ export const assignRole = (caller: Caller, groupId: string, userId: string, role
     if ((await roleIn(db, groupId, userId)) === role) return;
     if (role === "member") await requireAnotherAdmin(db, groupId, userId);
     await db.update(memberships).set({ role }).where(isMembership(groupId, userId));
+    await tellMembers(edit, role === "admin" ? "member_promoted" : "member_demoted", groupId, [userId]);
     edit.signal(await membersOf(db, [groupId]), CHANGES.group);
   });
 
@@ -75,6 +77,7 @@ export const endMembership = (
     const departure = await requireDeparture(removal, groupId, userId, releasePurchases);
     await requireAnotherAdmin(db, groupId, userId);
     await db.delete(memberships).where(isMembership(groupId, userId));
+    await tellMembers(removal, "member_removed", groupId, [userId]);
     await settleRosters(removal, { groupIds: [groupId], people: [userId], departure });
     removal.signal([userId], CHANGES.membership);
   });

@@ -7,7 +7,7 @@ import { itemGroups, items, photos } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { forbidden } from "../lib/http-error";
 import { readWish, requireItemAccess, requireManagedList, tellClaimers } from "../visibility";
-import { reportWish } from "./activity";
+import { reportWishes } from "./activity";
 import { appendItem, signalWatchers } from "./items";
 import { listIsFull } from "./lists";
 
@@ -49,7 +49,7 @@ export const wishAgain = (caller: Caller, oldId: string): Promise<Wish> =>
     if (chosen.length > 0)
       await db.insert(itemGroups).values(chosen.map((row) => ({ ...row, itemId: wish.id })));
 
-    await reportWish(wishing, wish.id, await signalWatchers(wishing, wish));
+    await reportWishes(wishing, ownerId, [wish.id], await signalWatchers(wishing, wish));
     await tellClaimers(wishing, "claimed_item_wished_again", { itemIds: [oldId] });
     return readWish(db, actorId, wish.id);
   });

@@ -34,6 +34,7 @@ export {
   isInGroup,
   isListedFor,
   isOpenWish,
+  isParentOf,
   listsOpenTo,
   seesList,
   sharedGroups,

@@ -20,7 +20,23 @@ export const CLAIM_NOTICE_KINDS = [
 ] as const;
 export type ClaimNoticeKind = (typeof CLAIM_NOTICE_KINDS)[number];
 
-export const NOTICE_KINDS = [...CLAIM_NOTICE_KINDS, ...ACTIVITY_KINDS, "nudged"] as const;
+/** About the reader's own place in a group. These outlast the group, and cannot be switched off. */
+export const GROUP_NOTICE_KINDS = [
+  "member_removed",
+  "member_promoted",
+  "member_demoted",
+  "group_renamed",
+  "group_deleted",
+] as const;
+export type GroupNoticeKind = (typeof GROUP_NOTICE_KINDS)[number];
+
+export const NOTICE_KINDS = [
+  ...CLAIM_NOTICE_KINDS,
+  ...ACTIVITY_KINDS,
+  ...GROUP_NOTICE_KINDS,
+  "made_parent",
+  "nudged",
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export interface ActivityEntry {
@@ -77,4 +93,14 @@ export interface NoticePage {
   notices: Notice[];
   nextCursor: string | null;
   unreadCount: number;
+  /** On the first page: the newest that are unread, however far back they are. They belong above the rest. */
+  unreadAboutClaims: Notice[];
+  mutedGroupIds: string[];
+}
+
+export interface NoticesRead {
+  /** Marks this notice and all older ones. */
+  upToId: string;
+  /** If given, a notice about a claim is marked only when it is among these. */
+  seenIds?: string[];
 }

@@ -1,6 +1,7 @@
 import type { Group } from "@shared/api";
 import { router, type Href } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { MuteRow } from "@/components/notices/MuteRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
@@ -25,6 +26,7 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
             detail="Add a child, or choose their groups"
             onPress={() => goTo("/children")}
           />
+          <MuteRow groupId={group.id} />
           <LeaveRow group={group} onMoveOn={close} />
         </RowGroup>
       </Sheet>

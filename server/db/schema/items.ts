@@ -49,6 +49,7 @@ export const items = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.isIdea, table.rank),
+    index().on(table.ownerId, table.createdAt),
     index("items_common_index")
       .on(table.ownerId, table.rank)
       .where(sql`${table.isCommon}`),

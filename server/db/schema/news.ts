@@ -1,7 +1,17 @@
 import { ACTIVITY_KINDS, type NoticeKind, type WishChange } from "@shared/api";
 import { sql } from "drizzle-orm";
-import { boolean, foreignKey, index, jsonb, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { arrivalOrder, cascade, randomId, setNull, stamp } from "./columns";
+import {
+  boolean,
+  foreignKey,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { arrivalOrder, cascade, instant, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { items } from "./items";
 import { accounts } from "./people";
@@ -47,8 +57,11 @@ export const notices = pgTable(
     recipientName: text(),
     /** The list concerned. A notice about a claim outlives it; the other kinds show only while the reader can open it. */
     listOwnerId: uuid(),
-    /** Set on `item_added`, which shows only while the reader can see that wish. */
+    /** Makes a notice show only while the reader can see that wish. */
     itemId: uuid().references(() => items.id, cascade),
+    /** Set on `item_added`: when the first and the last of its wishes were added. */
+    wishesFrom: instant(),
+    wishesUntil: instant(),
     /** Set on `claimed_item_changed`. */
     changes: jsonb().$type<WishChange[]>(),
     /** Set on `nudged`, whose message holds the sender's name and so goes with their account. */
@@ -60,12 +73,26 @@ export const notices = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt, table.seq),
     index("notices_unread_index")
-      .on(table.userId)
+      .on(table.userId, table.listOwnerId)
       .where(sql`not ${table.read}`),
     index().on(table.listOwnerId),
     index()
       .on(table.senderId)
       .where(sql`${table.senderId} is not null`),
     index().on(table.itemId),
+  ],
+);
+
+/** The groups whose feed a member gets no notices of. A row goes with the membership. */
+export const mutedGroups = pgTable(
+  "muted_groups",
+  { userId: uuid().notNull(), groupId: uuid().notNull(), seq: arrivalOrder() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.groupId] }),
+    foreignKey({
+      name: "muted_groups_membership_fk",
+      columns: [table.groupId, table.userId],
+      foreignColumns: [memberships.groupId, memberships.personId],
+    }).onDelete("cascade"),
   ],
 );

@@ -4,7 +4,12 @@ import { FIRST_PAGE, type Cursor } from "../../db/paging";
 import * as reply from "./reply";
 import * as request from "./request";
 
-export const noticesReadBody = request.fields({ upToId: request.anyId });
+export const noticesReadBody = request.body<api.NoticesRead>({
+  upToId: request.anyId,
+  seenIds: request.ids
+    .optional()
+    .describe("If given, a notice about a claim is marked only when it is among these."),
+});
 
 // Exactly the form that `toPage` writes: the database refuses some times that ISO 8601 allows.
 const cursorParts = z.tuple([z.iso.datetime({ precision: 3 }).startsWith("2"), request.anyId]);
@@ -36,28 +41,31 @@ export const activityReply = reply.object<api.ActivityPage>("Activity", {
   ),
   nextCursor: reply.optionalText,
 });
+const noticeReply = reply.object<api.Notice>("Notice", {
+  id: reply.id,
+  kind: z.enum(api.NOTICE_KINDS),
+  message: reply.text,
+  itemTitle: reply.optionalText,
+  recipientName: reply.optionalText,
+  listOwnerId: reply.id.nullable(),
+  changes: z
+    .array(
+      reply.object<api.WishChange>("WishChange", {
+        field: z.enum(api.CHANGEABLE_FIELDS),
+        was: reply.optionalText,
+        now: reply.optionalText,
+      }),
+    )
+    .nullable(),
+  read: reply.flag,
+  createdAt: reply.time,
+});
 export const noticesReply = reply.object<api.NoticePage>("Notices", {
-  notices: z.array(
-    reply.object<api.Notice>("Notice", {
-      id: reply.id,
-      kind: z.enum(api.NOTICE_KINDS),
-      message: reply.text,
-      itemTitle: reply.optionalText,
-      recipientName: reply.optionalText,
-      listOwnerId: reply.id.nullable(),
-      changes: z
-        .array(
-          reply.object<api.WishChange>("WishChange", {
-            field: z.enum(api.CHANGEABLE_FIELDS),
-            was: reply.optionalText,
-            now: reply.optionalText,
-          }),
-        )
-        .nullable(),
-      read: reply.flag,
-      createdAt: reply.time,
-    }),
-  ),
+  notices: z.array(noticeReply),
   nextCursor: reply.optionalText,
   unreadCount: reply.count.describe("Counted up to 100."),
+  unreadAboutClaims: z
+    .array(noticeReply)
+    .describe("On the first page: the newest 30, however far back they are."),
+  mutedGroupIds: z.array(reply.id),
 });

@@ -116,6 +116,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["403 403 ok  ok  403 404 404 404 401", "DELETE /events/@event"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /notices"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PUT /notices/read", { upToId: "@claimer.notice" }],
+  ["ok  ok  ok  ok  ok  404 404 404 401", "PUT /groups/@family/mute"],
+  ["ok  ok  ok  ok  ok  404 404 404 401", "DELETE /groups/@family/mute"],
 
   // One's own account
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /me"],

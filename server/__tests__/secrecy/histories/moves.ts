@@ -161,6 +161,8 @@ const WRITES: Record<string, Move> = {
   "PATCH /events/:id": { weight: 0.4, body: title },
   "DELETE /events/:id": { weight: 0.3 },
   "PUT /notices/read": { weight: 0.5, body: ({ actor }) => ({ upToId: `${actor}.notice` }) },
+  "PUT /groups/:id/mute": { weight: 1 },
+  "DELETE /groups/:id/mute": { weight: 0.4 },
 
   "PATCH /me": {
     weight: 2,

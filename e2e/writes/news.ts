@@ -1,0 +1,21 @@
+import type { NoticePage } from "@shared/api";
+import { control } from "../support/controls";
+import { groupIsRenamed, tapping } from "./steps";
+import { write, type Cast, type Scene } from "./write";
+
+const muting = ({ page, ann, group }: Cast, wanted: string[]): Scene => ({
+  at: `/groups/${group.id}`,
+  reach: tapping(page, "More options"),
+  control: control(page, "switch", /^Mute this group/),
+  stored: async () => (await ann.call<NoticePage>("GET", "/notices")).mutedGroupIds,
+  wanted: () => wanted,
+  meanwhile: groupIsRenamed(ann, group),
+});
+
+export const NEWS_WRITES = [
+  write("PUT /groups/:id/mute", "on", async (cast) => muting(cast, [cast.group.id])),
+  write("DELETE /groups/:id/mute", "off", async (cast) => {
+    await cast.ann.call("PUT", `/groups/${cast.group.id}/mute`);
+    return muting(cast, []);
+  }),
+];
