@@ -12,16 +12,12 @@ export const isPurchasedByAnother = ({ claim }: Gift): boolean =>
 export const giftsOf = ({ items, ideas }: GiverList): Gift[] => [...items, ...ideas];
 
 /** The viewer's claim on a gift that is on a list. `held` is its row in My claims, which may come later. */
-export const asMyClaim = (
-  gift: Gift,
-  { status, anonymous }: Claim,
-  recipient: Person,
-  held?: MyClaim,
-): MyClaim => ({
+export const asMyClaim = (gift: Gift, claim: Claim, recipient: Person, held?: MyClaim): MyClaim => ({
   item: gift,
   recipient,
-  status,
-  anonymous,
+  status: claim.status,
+  anonymous: claim.anonymous,
+  claim,
   isIdea: isIdea(gift),
   inSight: true,
   given: false,

@@ -24,6 +24,7 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   claimed_item_wished_again: { icon: "gift-outline", ink: "success" },
   claimed_item_doubled: { icon: "copy-outline", ink: "warning" },
   claim_added_you: { icon: "people-outline", ink: "accent" },
+  claim_removed_you: { icon: "people-outline", ink: "warning" },
   claim_giver_joined: { icon: "people-outline", ink: "accent" },
   claim_giver_left: { icon: "people-outline", ink: "warning" },
   claim_purchased: { icon: "bag-check-outline", ink: "success" },

@@ -5,6 +5,8 @@ const FIELD_NAMES = { title: "title", url: "link", note: "note", priceText: "pri
 
 /** What a field of a claimed wish was, and what it is now. */
 export function changeInWords({ field, was, now }: WishChange): string {
+  if (field === "quantity")
+    return `It now asks for ${now ?? "any number"} instead of ${was ?? "any number"}.`;
   const subject = `The ${FIELD_NAMES[field]}`;
   const [before, after] = [was, now].map((text) => text && `“${field === "url" ? hostOf(text) : text}”`);
   if (before === after) return `${subject} changed.`;

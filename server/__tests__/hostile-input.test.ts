@@ -64,6 +64,10 @@ async function world() {
       yearly: true,
       anonymous: true,
       status: "claimed",
+      open: true,
+      count: 1,
+      quantity: 2,
+      partnerId: bo.id,
     },
     ...{ role: "admin", claim: { anonymous: true }, background: "mint", size: "thumb", today: "2027-01-01" },
   };

@@ -12,6 +12,7 @@ import { advance, isAllowed } from "./secrecy/model/advance";
 import { expectedView, servedView } from "./secrecy/model/served-view";
 import type { State, Step } from "./secrecy/model/state";
 import { World } from "./secrecy/worlds/world";
+import { send } from "./support/http";
 import { useTestServer } from "./support/server";
 
 const server = useTestServer();
@@ -115,6 +116,51 @@ race("a claimed idea against its author's removal", [
   ["@bo", "POST /lists/@ann/ideas", { title: "Scarf", claim: { ...NAMED, status: "purchased" } }, "@scarf"],
   boIsRemoved,
 ]);
+
+const boOpens: Line = ["@bo", "POST /items/@boots/claim", { ...NAMED, open: true }];
+const boUnclaims: Line = ["@bo", "DELETE /items/@boots/claim"];
+const cyJoins: Line = ["@cy", "PUT /items/@boots/claim/share", NAMED];
+const boAddsCy: Line = ["@bo", "PUT /items/@boots/claim/givers/@cy"];
+const asksFor = (quantity: number): Line => ["@ann", "PATCH /items/@boots", { quantity }];
+
+race("joining against unclaiming", [cyJoins, boUnclaims], [boOpens]);
+race("joining against a purchase", [cyJoins, boBuys], [boOpens]);
+race("joining against being added", [cyJoins, boAddsCy], [boOpens]);
+race("being added against leaving", [boAddsCy, cyLeaves], [boClaims]);
+race(
+  "the last two givers stepping out",
+  [boUnclaims, ["@cy", "DELETE /items/@boots/claim"]],
+  [boOpens, cyJoins],
+);
+race(
+  "lowering the number against a first claim",
+  [asksFor(2), ["@cy", "POST /items/@boots/claim", { ...NAMED, count: 3 }]],
+  [asksFor(4)],
+);
+race(
+  "lowering the number against taking another",
+  [asksFor(2), cyJoins],
+  [asksFor(3), ["@bo", "POST /items/@boots/claim", { ...NAMED, count: 2 }]],
+);
+
+test("twenty givers for four plates: four get one each", async () => {
+  const [ann, ...givers] = await server.people("Ann", ...Array.from({ length: 20 }, (_, n) => `Giver ${n}`));
+  await ann.createGroup("Family", givers);
+  for (let round = 0; round < 2; round++) {
+    const { id } = await ann.addWish({ title: "Plates", quantity: 4 });
+    const requests = givers.map((giver) => () => send(giver, `PUT /items/${id}/claim/share`, NAMED));
+    const answers = await sendTogether(requests, round);
+    const winners = givers.filter((_, at) => answers[at].status === 200);
+    assert.equal(answers.filter(({ body }) => body.error?.code === "ALREADY_CLAIMED").length, 16);
+
+    const { claim } = (await givers[0].listOf(ann)).items[round];
+    assert.deepEqual(
+      claim.givers.map(({ giver, count }) => [giver.id, count]).sort(),
+      winners.map((giver) => [giver.id, 1]).sort(),
+    );
+    assert.deepEqual([winners.length, claim.open], [4, false]);
+  }
+});
 
 race("two admins demoting each other", [
   cyIsDemoted,

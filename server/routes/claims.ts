@@ -1,7 +1,23 @@
-import { claimItem, editClaim, editRecord, removeRecord, unclaimItem } from "../services/claims";
+import {
+  claimItem,
+  editClaim,
+  editRecord,
+  giveWith,
+  joinItem,
+  removeRecord,
+  stopGivingWith,
+  unclaimItem,
+} from "../services/claims";
 import { readMyClaims } from "../visibility";
 import { route, WithStatus } from "./route";
-import { claimBody, claimChangesBody, claimReply, claimsReply, recordChangesBody } from "./schemas/claims";
+import {
+  claimBody,
+  claimChangesBody,
+  claimReply,
+  claimsReply,
+  recordChangesBody,
+  shareBody,
+} from "./schemas/claims";
 
 export const claimRoutes = [
   route(
@@ -20,7 +36,7 @@ export const claimRoutes = [
   route(
     "PATCH /items/:id/claim",
     {
-      summary: "Mark my claim purchased or not, named or anonymous",
+      summary: "Change my share of a claim, its note, or whether it is open",
       body: claimChangesBody,
       reply: claimReply,
     },
@@ -28,8 +44,23 @@ export const claimRoutes = [
   ),
   route(
     "DELETE /items/:id/claim",
-    { summary: "Unclaim an item that is not purchased" },
+    { summary: "Unclaim an item that is not purchased, or step out of a joint gift" },
     (caller, { params }) => unclaimItem(caller, params.id),
+  ),
+  route(
+    "PUT /items/:id/claim/share",
+    { summary: "Join an open claim, or take some of a wish for several", body: shareBody, reply: claimReply },
+    (caller, { params, body }) => joinItem(caller, params.id, body),
+  ),
+  route(
+    "PUT /items/:id/claim/givers/:userId",
+    { summary: "Add someone who shares a group with me to my part of a claim", reply: claimReply },
+    (caller, { params }) => giveWith(caller, params.id, params.userId),
+  ),
+  route(
+    "DELETE /items/:id/claim/givers/:userId",
+    { summary: "Take back adding someone to my claim" },
+    (caller, { params }) => stopGivingWith(caller, params.id, params.userId),
   ),
   route(
     "PATCH /records/:id",

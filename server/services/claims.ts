@@ -1,9 +1,12 @@
-import type { Claim, ClaimChanges, ClaimInput } from "@shared/api";
+import type { Claim, ClaimChanges, ClaimInput, ShareInput } from "@shared/api";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import {
+  addGiver,
   deleteRecord,
+  joinClaim,
   placeClaim,
+  removeGiver,
   reviseClaim,
   setRecordGiven,
   withdrawClaim,
@@ -18,6 +21,15 @@ export const editClaim = (caller: Caller, itemId: string, changes: ClaimChanges)
 
 export const unclaimItem = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, itemId, (removal) => withdrawClaim(removal, itemId));
+
+export const joinItem = (caller: Caller, itemId: string, input: ShareInput): Promise<Claim> =>
+  change(caller, itemId, (joining) => joinClaim(joining, itemId, input));
+
+export const giveWith = (caller: Caller, itemId: string, userId: string): Promise<Claim> =>
+  change(caller, itemId, (adding) => addGiver(adding, itemId, userId));
+
+export const stopGivingWith = (caller: Caller, itemId: string, userId: string): Promise<void> =>
+  change(caller, itemId, (removal) => removeGiver(removal, itemId, userId));
 
 export const editRecord = (caller: Caller, id: string, given: boolean): Promise<void> =>
   change(caller, id, (edit) => setRecordGiven(edit, id, given));

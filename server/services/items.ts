@@ -2,10 +2,10 @@
 import {
   CHANGEABLE_FIELDS,
   CHANGES,
+  type Audience,
   type Wish,
   type WishChange,
   type WishInput,
-  type WishText,
 } from "@shared/api";
 import { and, eq, max, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
@@ -16,6 +16,7 @@ import { invalidField } from "../lib/http-error";
 import {
   requireEditableItem,
   readWish,
+  recountClaims,
   retitleOwnPurchase,
   tellClaimers,
   tellOfEdit,
@@ -24,6 +25,7 @@ import {
 } from "../visibility";
 import { changeAudience } from "./audiences";
 
+type ItemContent = Omit<WishInput, keyof Audience>;
 type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
 
 /** Adds an item at the end of its list. With an author, it is an idea. */
@@ -31,7 +33,7 @@ export async function appendItem(
   { db }: Change,
   ownerId: string,
   authorId: string | null,
-  text: WishText,
+  text: ItemContent,
 ): Promise<ItemRef> {
   const isIdea = authorId !== null;
   const lastRank = db
@@ -87,15 +89,18 @@ export async function reviseItem(
   await signalWatchers(edit, item);
 }
 
-async function editText(edit: Change, item: ItemRef, text: Partial<WishText>): Promise<void> {
+async function editText(edit: Change, item: ItemRef, text: Partial<ItemContent>): Promise<void> {
   const before = await readWish(edit.db, edit.actorId, item.id);
   const changes = CHANGEABLE_FIELDS.flatMap((field): WishChange[] => {
     if (field === "photo") return [];
     const [was, now] = [before[field], text[field]];
-    return now === undefined || now === was ? [] : [{ field, was, now }];
+    return now === undefined || now === was
+      ? []
+      : [{ field, was: was?.toString() ?? null, now: now?.toString() ?? null }];
   });
   if (changes.length === 0) return;
   await reviseItem(edit, item, text, changes);
+  if (text.quantity !== undefined) await recountClaims(edit.db, [item.id]);
   if (item.isIdea && text.title && text.title !== before.title)
     await retitleOwnPurchase(edit, item.id, text.title);
 }
@@ -110,6 +115,8 @@ export const editItem = (
     const item = await requireEditableItem(db, actorId, itemId);
     if (item.isIdea && groupIds)
       throw invalidField("groupIds", "An idea is shown to every giver of the list.");
+    if (item.isIdea && text.quantity !== undefined && text.quantity !== 1)
+      throw invalidField("quantity", "An idea is for one gift.");
     if (groupIds === undefined && inOtherGroups !== undefined)
       throw invalidField("inOtherGroups", "Send it together with groupIds.");
 

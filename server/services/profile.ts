@@ -1,12 +1,12 @@
 import { CHANGES, type Me, type MeChanges } from "@shared/api";
-import { eq, isNotNull } from "drizzle-orm";
+import { eq, isNotNull, ne } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
-import { holds } from "../db/expressions";
+import { allOf, holds } from "../db/expressions";
 import { accounts, people, sessions } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
-import { notSignedIn } from "../lib/http-error";
-import { avatarUrlOf, signalClaimerRenamed, viewersOfList } from "../visibility";
+import { found, notSignedIn } from "../lib/http-error";
+import { avatarUrlOf, seesList, signalClaimerRenamed, viewersOfList } from "../visibility";
 import { coParentsOf } from "./parents";
 
 const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
@@ -24,6 +24,7 @@ const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
       christmasMode: accounts.christmasMode,
       notifyEvents: accounts.notifyEvents,
       notifyActivity: accounts.notifyActivity,
+      partnerId: accounts.partnerId,
     })
     .from(accounts)
     .innerJoin(people, eq(people.id, accounts.id))
@@ -42,9 +43,18 @@ export async function signalPersonChanged({ db, signal }: Change, personId: stri
   signal([personId, ...(await coParentsOf(db, personId))], CHANGES.children);
 }
 
+const selectPartner = statement({ userId: "uuid", partnerId: "uuid" }, ({ userId, partnerId }) =>
+  qb
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(allOf(eq(accounts.id, partnerId), ne(accounts.id, userId), seesList(userId, accounts.id))),
+);
+
 export const editMe = (caller: Caller, { displayName, pushToken, ...preferences }: MeChanges): Promise<Me> =>
   change(caller, caller.userId, async (edit) => {
     const { db, actorId } = edit;
+    const { partnerId } = preferences;
+    if (partnerId) found(await selectPartner(db, { userId: actorId, partnerId }));
     if (pushToken !== undefined)
       await db.update(sessions).set({ pushToken }).where(eq(sessions.id, caller.sessionId));
 

@@ -42,7 +42,7 @@ export const wishAgain = (caller: Caller, oldId: string): Promise<Wish> =>
       note: old.note,
       priceText: old.priceText,
     };
-    const wish = await appendItem(wishing, ownerId, null, text);
+    const wish = await appendItem(wishing, ownerId, null, { ...text, quantity: old.quantity });
     const photoVersion = await copyPhoto(db, oldId, wish.id);
     await db.update(items).set({ limited: old.limited, photoVersion }).where(eq(items.id, wish.id));
     const chosen = await db.select().from(itemGroups).where(eq(itemGroups.itemId, oldId));

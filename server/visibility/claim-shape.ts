@@ -1,9 +1,9 @@
 /** One viewer's `Claim`, from the shares on a wish. */
 import type { Claim, ClaimGiver } from "@shared/api";
 import { countLeft } from "@shared/claim-parts";
-import { eq, isNotNull, type SQL } from "drizzle-orm";
+import { eq, exists, isNotNull, isNull, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { allOf, anyOf, when } from "../db/expressions";
+import { allOf, anyOf, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
@@ -12,27 +12,45 @@ import { seesGiverName, type Id } from "./rules";
 
 const namedGiver = alias(people, "named_giver");
 
-const selectShares = (viewer: Id, which: SQL, isParent?: SQL) =>
-  qb
-    .select({
-      itemId: shares.itemId,
-      status: shares.status,
-      anonymous: shares.anonymous,
-      part: shares.part,
-      count: shares.count,
-      giverId: namedGiver.id,
-      giverName: namedGiver.name,
-    })
-    .from(shares)
-    .leftJoin(namedGiver, eq(namedGiver.id, when(seesGiverName(viewer, shares, isParent), shares.giverId)))
-    .where(which)
-    .orderBy(shares.seq);
+const SHARE_COLUMNS = {
+  itemId: shares.itemId,
+  status: shares.status,
+  anonymous: shares.anonymous,
+  part: shares.part,
+  count: shares.count,
+  giverId: namedGiver.id,
+  giverName: namedGiver.name,
+};
 
-export type ShareRow = Awaited<ReturnType<typeof selectShares>>[number];
+/** A name that the viewer may not see is not read. */
+const isNamedFor = (viewer: Id, isParent?: SQL): SQL =>
+  eq(namedGiver.id, when(seesGiverName(viewer, shares, isParent), shares.giverId));
 
-/** In the order of joining. A name that the viewer may not see is not read. */
+export type ShareRow = Omit<RowOf<typeof SHARE_COLUMNS>, "giverId" | "giverName"> & {
+  giverId: string | null;
+  giverName: string | null;
+};
+
+/** In the order of joining. */
 export const shareRows = (viewer: Id, which: SQL, isParent?: SQL): SQL<ShareRow[]> =>
-  packedRows(selectShares(viewer, which, isParent));
+  packedRows(
+    qb
+      .select(SHARE_COLUMNS)
+      .from(shares)
+      .leftJoin(namedGiver, isNamedFor(viewer, isParent))
+      .where(which)
+      .orderBy(shares.seq),
+  );
+
+export function byItem<Row extends ShareRow>(rows: Row[]): Map<string, Row[]> {
+  const rowsOn = new Map<string, Row[]>();
+  for (const row of rows) {
+    const others = rowsOn.get(row.itemId);
+    if (others) others.push(row);
+    else rowsOn.set(row.itemId, [row]);
+  }
+  return rowsOn;
+}
 
 type ClaimDetails = Pick<Claim, "open" | "note">;
 
@@ -98,3 +116,43 @@ export async function readOwnClaim(db: Db, viewer: string, itemId: string): Prom
   const own = rows.filter(({ giverId }) => giverId === viewer);
   return claimOf(viewer, own, 1);
 }
+
+type JointRow = ShareRow & ClaimDetails & { quantity: number | null };
+
+/** All the shares of those of the viewer's claims that are more than one giver's one gift, and not given yet. */
+export function jointRows(viewer: Id): SQL<JointRow[]> {
+  const own = alias(shares, "own_share");
+  const other = alias(shares, "other_share");
+  const hasOthers = exists(
+    qb
+      .select({})
+      .from(other)
+      .where(allOf(eq(other.itemId, own.itemId), ne(other.giverId, viewer))),
+  );
+  const isJoint = anyOf(
+    claims.open,
+    isNotNull(claims.note),
+    sql`${items.quantity} is distinct from 1`,
+    hasOthers,
+  );
+  return packedRows(
+    qb
+      .select({ ...SHARE_COLUMNS, open: claims.open, note: claims.note, quantity: items.quantity })
+      .from(own)
+      .innerJoin(claims, eq(claims.itemId, own.itemId))
+      .innerJoin(items, eq(items.id, own.itemId))
+      .innerJoin(shares, eq(shares.itemId, when(isJoint, own.itemId)))
+      .leftJoin(namedGiver, isNamedFor(viewer))
+      .where(allOf(eq(own.giverId, viewer), not(own.given), isNull(own.keptTitle)))
+      .orderBy(shares.seq),
+  );
+}
+
+/** By item. */
+export const jointClaimsOf = (viewer: string, rows: JointRow[]): Map<string, Claim> =>
+  new Map(
+    [...byItem(rows)].map(([itemId, all]) => [
+      itemId,
+      claimOf(viewer, all, onlyRow(all).quantity, onlyRow(all)),
+    ]),
+  );

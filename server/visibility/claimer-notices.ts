@@ -58,6 +58,7 @@ const SPARED: Record<ClaimNoticeKind, { hidden?: true; given?: true }> = {
   claimed_item_doubled: { hidden: true, given: true },
   claimed_item_wished_again: { hidden: true },
   claim_added_you: {},
+  claim_removed_you: { given: true },
   claim_giver_joined: { hidden: true, given: true },
   claim_giver_left: { hidden: true, given: true },
   claim_purchased: { given: true },

@@ -6,7 +6,7 @@ import { items, people } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { claimOf, detailRows, shareRows, type ShareRow } from "./claim-shape";
+import { byItem, claimOf, detailRows, shareRows } from "./claim-shape";
 import { audienceOf, editsItem, isInOtherGroups, isParentOf, seesList, showsTo } from "./rules";
 import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
@@ -49,12 +49,7 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
   const [asGiver] = await selectAsGiver(db, { viewer, owner });
   const person = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
 
-  const sharesOn = new Map<string, ShareRow[]>();
-  for (const row of person.shareRows) {
-    const others = sharesOn.get(row.itemId);
-    if (others) others.push(row);
-    else sharesOn.set(row.itemId, [row]);
-  }
+  const sharesOn = byItem(person.shareRows);
   const detailsOn = new Map(person.detailRows.map((row) => [row.itemId, row]));
 
   const list: GiverList = { owner: personOf(person), items: [], ideas: [] };

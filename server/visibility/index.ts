@@ -17,6 +17,7 @@ export { requireOwnClaim } from "./claim-access";
 export { placeClaim, reviseClaim, withdrawClaim } from "./claiming";
 export type { ClaimOutcome } from "./claiming";
 export { readGiverList } from "./giver-list";
+export { addGiver, joinClaim, removeGiver } from "./joint-gifts";
 export { lossesBy } from "./losses";
 export { readMyClaims } from "./my-claims";
 export { signallingOtherParents } from "./other-groups";
@@ -41,6 +42,7 @@ export {
   showsInGroup,
 } from "./rules";
 export { avatarUrlOf } from "./shapes";
+export { recountClaims } from "./shares";
 export { readGroupTallies, readPeople, readRoster } from "./summaries";
 export {
   audienceViews,

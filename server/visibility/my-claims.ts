@@ -1,10 +1,11 @@
-import type { ClaimsReply, MyClaim } from "@shared/api";
+import type { Claim, ClaimsReply, MyClaim } from "@shared/api";
 import { eq, isNotNull } from "drizzle-orm";
 import { holds, isoTime, NO_TABLE, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { purchases, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
+import { jointClaimsOf, jointRows } from "./claim-shape";
 import { positionFor } from "./counts";
 import { isGiven, isRecordOf } from "./purchases";
 import { byName, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
@@ -39,7 +40,9 @@ const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
     .from(purchases)
     .where(isRecordOf(viewer))
     .orderBy(purchases.seq);
-  return qb.select({ rows: packedRows(rows), records: packedRows(records) }).from(NO_TABLE);
+  return qb
+    .select({ rows: packedRows(rows), records: packedRows(records), joint: jointRows(viewer) })
+    .from(NO_TABLE);
 });
 
 type ClaimRow = Awaited<ReturnType<typeof selectMyClaims>>[number]["rows"][number];
@@ -75,7 +78,7 @@ function asLastSeen({
   };
 }
 
-function myClaimOf(row: ClaimRow): MyClaim {
+function myClaimOf(row: ClaimRow, claim: Claim | null): MyClaim {
   const { status, anonymous, received, given, changed, isIdea, purchasedAs } = row;
   const lastSeen = asLastSeen(row);
   return {
@@ -89,13 +92,20 @@ function myClaimOf(row: ClaimRow): MyClaim {
     isIdea,
     inSight: !lastSeen,
     purchasedAs,
+    claim,
   };
 }
 
 /** By recipient, and then in the order of claiming. */
 export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply> {
-  const { rows, records } = onlyRow(await selectMyClaims(db, { viewer }));
+  const { rows, records, joint } = onlyRow(await selectMyClaims(db, { viewer }));
+  const jointClaims = jointClaimsOf(viewer, joint);
   // Sorting by a hidden recipient's present name would tell of a change of name.
   for (const row of rows) row.name = row.keptRecipient ?? row.name;
-  return { claims: rows.sort((a, b) => byName(a, b) || a.seq - b.seq).map(myClaimOf), records };
+  return {
+    claims: rows
+      .sort((a, b) => byName(a, b) || a.seq - b.seq)
+      .map((row) => myClaimOf(row, jointClaims.get(row.id) ?? null)),
+    records,
+  };
 }

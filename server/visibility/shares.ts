@@ -5,7 +5,7 @@ import type { Change } from "../db/change";
 import { allOf, anyOf, holds, isAmong, scalar } from "../db/expressions";
 import { items } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
-import { qb, statement, type Db } from "../db/statement";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
 import { syncPurchases } from "./purchases";
 
@@ -73,18 +73,23 @@ const insertShare = statement(
     status: shares.status,
     teamId: "uuid?",
   },
-  (share) => qb.insert(shares).values({ ...share, ...itemCopies(share.itemId) }),
+  (share) =>
+    qb
+      .insert(shares)
+      .values({ ...share, ...itemCopies(share.itemId) })
+      .returning({ id: shares.id }),
 );
 
-/** Makes someone a giver, whether they claimed, joined or were added. */
+/** Makes someone a giver, whether they claimed, joined or were added. Gives the share's id. */
 export async function addShare(
   { db }: Change,
   item: { id: string; quantity: number | null },
   share: NewShare,
-): Promise<void> {
-  await insertShare(db, { ...share, itemId: item.id });
+): Promise<string> {
+  const { id } = onlyRow(await insertShare(db, { ...share, itemId: item.id }));
   if (item.quantity !== 1) await recountClaims(db, [item.id]);
   if (share.status === "purchased") await syncPurchases(db, [item.id]);
+  return id;
 }
 
 const deleteShares = statement({ shareIds: "uuid[]" }, ({ shareIds }) =>

@@ -26,10 +26,12 @@ export interface Me {
   christmasMode: boolean;
   notifyEvents: boolean;
   notifyActivity: boolean;
+  /** Whom this person usually gives with. Nobody else sees it. */
+  partnerId: string | null;
 }
 
 export type MeChanges = Partial<
-  Pick<Me, "displayName" | "background" | "christmasMode" | "notifyEvents" | "notifyActivity">
+  Pick<Me, "displayName" | "background" | "christmasMode" | "notifyEvents" | "notifyActivity" | "partnerId">
 > & { pushToken?: string | null };
 
 export interface Credentials {

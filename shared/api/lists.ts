@@ -94,7 +94,9 @@ export interface WishText {
   priceText?: string | null;
 }
 
-export interface WishInput extends WishText, Partial<Audience> {}
+export interface WishInput extends WishText, Partial<Audience> {
+  quantity?: number | null;
+}
 
 export interface IdeaInput extends WishText {
   claim?: { anonymous: boolean; status: ClaimStatus };
@@ -134,6 +136,8 @@ export interface MyClaim {
   inSight: boolean;
   /** The title that it had when it was purchased or given. Null before that. */
   purchasedAs: string | null;
+  /** As on the list, while there is more to it than one giver and one gift: other givers, a note, or several. */
+  claim: Claim | null;
 }
 
 /** A purchase whose claim is gone. It stays until its giver removes it. */

@@ -13,6 +13,7 @@ export const CLAIM_NOTICE_KINDS = [
   "claimed_item_doubled",
   "claim_released",
   "claim_added_you",
+  "claim_removed_you",
   "claim_giver_joined",
   "claim_giver_left",
   "claim_purchased",
@@ -63,11 +64,11 @@ const TEXT_FIELDS: { [Field in keyof Required<WishText>]: Field } = {
   note: "note",
   priceText: "priceText",
 };
-export const CHANGEABLE_FIELDS = [...Object.values(TEXT_FIELDS), "photo" as const];
+export const CHANGEABLE_FIELDS = [...Object.values(TEXT_FIELDS), "quantity" as const, "photo" as const];
 
-/** One field of a claimed wish, before and after an edit. For the photo, both are null. */
+/** One field of a claimed wish, before and after an edit. For the photo, both are null. A null quantity is any number. */
 export interface WishChange {
-  field: keyof WishText | "photo";
+  field: keyof WishText | "quantity" | "photo";
   was: string | null;
   now: string | null;
 }

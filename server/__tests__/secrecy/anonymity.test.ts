@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { useTestServer } from "../support/server";
 import { ANN, BO, CY, DI, KIT } from "./histories/cast";
 import { histories, isGivingOn, tours, type History } from "./histories/turns";
-import { itemOf } from "./model/state";
+import { itemOf, shareOf } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
@@ -28,7 +28,7 @@ const swapped = ({ castSeed }: History): Experiment => ({
 function coverageOf(script: Script) {
   const traded = differencesIn(script).map(({ step }) => step.route);
   const laterSteps = script.entries.flatMap(({ step, before }) => {
-    const isHidden = (who) => before.items.some(({ claim }) => claim?.anonymous && claim.by === who);
+    const isHidden = (who) => before.items.some((item) => shareOf(item, who)?.anonymous);
     const isOwnAffair = !step.route.includes("/items/") && !step.route.includes("/lists/");
     return step.actor in STAND_INS && isHidden(step.actor) && isOwnAffair ? ["a claimer acts elsewhere"] : [];
   });
@@ -46,6 +46,7 @@ test("a giver receives the same whoever made an anonymous claim or added an idea
   assertCovered({
     "POST /items/:id/claim": 0.5,
     "PATCH /items/:id/claim": 0.2,
+    "PUT /items/:id/claim/share": 0.1,
     "POST /lists/:ownerId/ideas": 0.3,
     "a claimer acts elsewhere": 0.2,
   });

@@ -4,7 +4,7 @@ import { useTestServer } from "../support/server";
 import { ANN, KIT, WES, WORK } from "./histories/cast";
 import { histories, tours, type History } from "./histories/turns";
 import { groupOfCode } from "./model/people-rules";
-import { groupOf, groupsWith, itemOf, knowsOf, manages, seesList } from "./model/state";
+import { groupOf, groupsWith, itemOf, knowsOf, manages, seesList, shareOf } from "./model/state";
 import type { Label, State, Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
@@ -35,14 +35,17 @@ function isElsewhere(step: Step, before: State, after: State) {
   return [before, after].every((state) => {
     if (!isItem) return !seesList(state, WES, subject);
     const item = itemOf(state, subject);
-    return !item || (!knowsOf(state, WES, item) && item.claim?.by !== WES);
+    return !item || (!knowsOf(state, WES, item) && !shareOf(item, WES));
   });
 }
 
 /** These are about a list that Wes may share, and yet can leave his part of it as it was. */
 const mayPassHimBy = ({ route, body }: Step) =>
   ["PUT /lists/:ownerId/order", "PUT /lists/:ownerId/received"].includes(route) ||
-  (["PATCH /items/:id", "PATCH /children/:id"].includes(route) && !body.title && !body.name);
+  (["PATCH /items/:id", "PATCH /children/:id"].includes(route) &&
+    !body.title &&
+    !body.name &&
+    body.quantity === undefined);
 
 const onlyAtWork = ({ castSeed }: History): Experiment => ({
   observer: WES,

@@ -61,6 +61,8 @@ test("an owner receives the same whether or not anything is claimed or suggested
     "the owner probes an idea": 0.2,
     "POST /items/:id/claim": 0.7,
     "PATCH /items/:id/claim": 0.3,
+    "PUT /items/:id/claim/share": 0.2,
+    "PUT /items/:id/claim/givers/:userId": 0.2,
     "POST /lists/:ownerId/ideas": 0.5,
   });
 });

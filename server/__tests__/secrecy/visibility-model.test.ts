@@ -10,7 +10,16 @@ import { candidatesFor, histories, type Turn } from "./histories/turns";
 import { advance, isAllowed, RULES } from "./model/advance";
 import { assertLossesForetold, assertNothingVanished } from "./model/giver-checks";
 import { expectedView, servedView } from "./model/served-view";
-import { itemOf, purchaseOf, seesList, type Label, type State, type Step } from "./model/state";
+import {
+  allShares,
+  itemOf,
+  purchaseOf,
+  seesList,
+  shareOf,
+  type Label,
+  type State,
+  type Step,
+} from "./model/state";
 import { listenAs } from "./worlds/listener";
 import { forHistories } from "./worlds/runs";
 import { describeStep, World } from "./worlds/world";
@@ -22,24 +31,29 @@ const KEPT = "a purchase is kept out of sight";
 const REGAINED = "a kept purchase is back in sight";
 const RECORDED = "a purchase outlives its claim";
 
-/** Purchases have the most rules about them, so every history starts with some. */
+const [CLAIM, CHANGE] = ["POST /items/:id/claim", "PATCH /items/:id/claim"];
+
+/** Purchases and joint gifts have the most rules about them, so every history starts with some. */
 const buying = (seed: number): Turn[] =>
-  ["POST", "PATCH", "POST", "PATCH"].map((method, index) => ({
-    role: "giver",
-    route: `${method} /items/:id/claim`,
-    seed: seed - index - 1,
-  }));
+  [CLAIM, CHANGE, CLAIM, "PUT /items/:id/claim/givers/:userId", "PUT /items/:id/claim/share", CHANGE].map(
+    (route, index) => ({
+      role: "giver",
+      route,
+      seed: seed - index - 1,
+    }),
+  );
 
 function fatesOfClaims(before: State, after: State, { route }: Step) {
-  return before.items.flatMap(({ id, claim }) => {
+  return allShares(before).flatMap(({ item: { id }, share: { by, keptTitle } }) => {
     const item = itemOf(after, id);
-    if (!claim || route.endsWith("/claim")) return [];
-    if (!item?.claim) {
-      const isRecorded = purchaseOf(before, id) && after.users.includes(claim.by);
+    const share = shareOf(item, by);
+    if (route.includes("/claim")) return [];
+    if (!share) {
+      const isRecorded = purchaseOf(before, id, by) && after.users.includes(by);
       return [...(item ? [RELEASED] : []), ...(isRecorded ? [RECORDED] : [])];
     }
-    if (item.claim.keptTitle === claim.keptTitle) return [];
-    return [claim.keptTitle ? REGAINED : KEPT];
+    if (share.keptTitle === keptTitle) return [];
+    return [keptTitle ? REGAINED : KEPT];
   });
 }
 
@@ -57,7 +71,7 @@ function assertSignals(user: Label, messages: string[], before: State, after: St
   for (const message of messages) {
     assert.match(message, /^\["changed",\{"keys":\[("([a-z]+|list:@\w+)",?)+\]\}\]$/);
     for (const [owner] of message.matchAll(/@\w+/g)) {
-      const holdsClaim = before.items.some((item) => item.owner === owner && item.claim?.by === user);
+      const holdsClaim = before.items.some((item) => item.owner === owner && shareOf(item, user));
       const isKnown = holdsClaim || seesList(before, user, owner) || seesList(after, user, owner);
       assert.ok(isKnown, `${user} was signalled about ${owner}.`);
     }
@@ -91,7 +105,13 @@ async function playAgainstModel(cast: State, moves: ((state: State) => Step | un
       const viewsBefore = views;
       views = await assertViews(world, state);
       for (const user of state.users) {
-        assertNothingVanished(user, step, viewsBefore.get(user)!, views.get(user)!);
+        assertNothingVanished(
+          user,
+          step,
+          itemOf(before, step.params.id),
+          viewsBefore.get(user)!,
+          views.get(user)!,
+        );
         assertSignals(user, await listeners.get(user)!.heard(), before, state);
       }
     }
@@ -216,4 +236,44 @@ test("an idea outlives its author's sight only while it is claimed, and a purcha
     [CY, "DELETE /items/@scarf/claim"],
   ]);
   assert.deepEqual(fates, [KEPT, REGAINED, RECORDED]);
+});
+
+test("a joint purchase stays with a giver who leaves, and each of the others goes alone", async () => {
+  const fates = await playLines([
+    [DI, "POST /groups/join", { code: "@family.code" }],
+    [BO, "POST /items/@boots/claim", { anonymous: true, note: "The brown ones" }],
+    [BO, "PUT /items/@boots/claim/givers/@ann"],
+    [BO, "PUT /items/@boots/claim/givers/@cy"],
+    [CY, "DELETE /items/@boots/claim/givers/@bo"],
+    [DI, "PUT /items/@boots/claim/share", { anonymous: true }],
+    [CY, "PATCH /items/@boots/claim", { open: true }],
+    [DI, "PUT /items/@boots/claim/share", { anonymous: true }],
+    [BO, "DELETE /items/@boots/claim/givers/@di"],
+    [DI, "PATCH /items/@boots/claim", { status: "purchased" }],
+    [BO, "DELETE /groups/@family/members/@bo"],
+    [BO, "PATCH /items/@boots/claim", { note: null }],
+    [ANN, "DELETE /groups/@family/members/@di"],
+    [CY, "DELETE /items/@boots/claim"],
+    [BO, "PATCH /items/@boots/claim", { status: "claimed" }],
+    [BO, "DELETE /items/@boots/claim"],
+  ]);
+  assert.deepEqual(fates, [KEPT, RELEASED, RECORDED]);
+});
+
+test("parts of a wish for several keep their counts and ticks while its number changes", async () => {
+  const fates = await playLines([
+    [DI, "POST /groups/join", { code: "@family.code" }],
+    [ANN, "PATCH /items/@boots", { quantity: 4 }],
+    [BO, "PUT /items/@boots/claim/share", { anonymous: false, count: 2 }],
+    [CY, "PUT /items/@boots/claim/share", { anonymous: false, count: 3 }],
+    [CY, "PUT /items/@boots/claim/share", { anonymous: false }],
+    [BO, "PUT /items/@boots/claim/givers/@di"],
+    [DI, "PATCH /items/@boots/claim", { count: 3, status: "purchased" }],
+    [ANN, "PATCH /items/@boots", { quantity: 1 }],
+    [BO, "DELETE /items/@boots/claim/givers/@di"],
+    [ANN, "PATCH /items/@boots", { quantity: null }],
+    [ANN, "PATCH /items/@boots", { quantity: 4 }],
+    [ANN, "DELETE /groups/@family/members/@cy"],
+  ]);
+  assert.deepEqual(fates, [RELEASED]);
 });

@@ -60,6 +60,7 @@ export const meBody = request.partialBody<api.MeChanges>({
   christmasMode: request.flag,
   notifyEvents: request.flag,
   notifyActivity: request.flag,
+  partnerId: request.anyId.nullable(),
   pushToken: opaque.nullable(),
 });
 
@@ -82,6 +83,9 @@ export const meReply = reply.object<api.Me>("Me", {
   christmasMode: reply.flag,
   notifyEvents: reply.flag,
   notifyActivity: reply.flag,
+  partnerId: reply.id
+    .nullable()
+    .describe("Whom I usually give with. The app offers to add them to my claims."),
 });
 export const signedInReply = reply.object<api.SignedIn>("SignedIn", { token: reply.text, user: meReply });
 export const redeemedLinkReply = reply.object<api.RedeemedLink>("RedeemedLink", {

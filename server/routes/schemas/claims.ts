@@ -17,6 +17,7 @@ const claimFields: FieldsOf<api.ClaimInput> = {
   open: request.flag.optional().describe("Whether any giver may join. It applies to a wish for one."),
   note: request.typed(readClaimNote, `For other givers. ${request.upTo(LIMITS.claimNote)}`).nullish(),
 };
+export const shareBody = request.body<api.ShareInput>(shareFields);
 export const claimBody = request.body<api.ClaimInput>(claimFields);
 export const claimChangesBody = request.partialBody<api.ClaimChanges>({
   ...claimFields,
@@ -59,6 +60,11 @@ export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {
         "False for a purchase whose wish is now hidden: only the title and name remain.",
       ),
       purchasedAs: reply.optionalText.describe("The title that it had when it was purchased or given."),
+      claim: claimReply
+        .nullable()
+        .describe(
+          "Set, until it is given, if it has other givers or a note, is open, or is on a wish for several.",
+        ),
     }),
   ),
   records: z

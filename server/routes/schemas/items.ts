@@ -15,6 +15,7 @@ export const wishTextFields: FieldsOf<api.WishText> = {
 };
 const inputFields: FieldsOf<api.WishInput> = {
   ...wishTextFields,
+  quantity: request.count.nullish().describe("How many are wished for. Null: any number. Default: 1."),
   groupIds: request.ids.nullish().describe("The groups that see the wish. Null: all. Empty: private."),
   inOtherGroups: request.flag
     .optional()

@@ -31,6 +31,7 @@ export const CAST: State = {
     wish("@private", "@owner", []),
     wish("@received", "@owner"),
     wish("@deleted", "@owner"),
+    wish("@joint", "@owner", ["@family"]),
     wish("@toy", "@kit"),
   ],
   events: [],
@@ -49,6 +50,8 @@ export const EVENT = {
 
 export const SETTING_UP: Line[] = [
   ["@claimer", "POST /items/@claimed/claim", { anonymous: true }],
+  ["@claimer", "POST /items/@joint/claim", { anonymous: true, open: true }],
+  ["@claimer", "PUT /items/@joint/claim/givers/@fellow"],
   ["@claimer", "POST /items/@toy/claim", { anonymous: true }],
   ["@claimer", "POST /items/@received/claim", { anonymous: true }],
   ["@owner", "PUT /items/@received/received"],

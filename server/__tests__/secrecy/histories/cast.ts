@@ -40,6 +40,7 @@ export function drawCast(dice: Dice, focus: Label): State {
     id: `@first${index}`,
     owner,
     title: `First wish ${index}`,
+    quantity: index === 1 ? 3 : 1,
     audience: dice.chance(0.25) ? dice.some(groupsWith(state, owner), 0.6) : null,
   }));
   return state;

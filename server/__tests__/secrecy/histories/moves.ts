@@ -42,6 +42,7 @@ const PARAMETERS: Record<string, (scene: Scene) => Label> = {
   invitations: (scene) => anyOf(scene, groupsWith(scene.state, scene.actor)) + CODE,
   items: anItem,
   records: (scene) => (scene.dice.chance(0.8) ? scene.actor : anyOf(scene, scene.state.users)) + RECORD,
+  givers: (scene) => anyOf(scene, scene.state.users),
   members: (scene) => anyOf(scene, scene.state.users),
   parents: (scene) => anyOf(scene, scene.state.users),
   children: (scene) => anyOf(scene, Object.keys(scene.state.parents)),
@@ -54,6 +55,8 @@ const email = ({ actor }: Scene) => ({ email: `${actor}.email` });
 const someGroups = ({ dice, state, actor }: Scene) =>
   dice.some(dice.chance(0.9) ? groupsWith(state, actor) : ids(state.groups));
 const someItems = ({ dice, state }: Scene, odds: number) => dice.shuffle(dice.some(ids(state.items), odds));
+const aQuantity = ({ dice }: Scene) => ({ quantity: dice.pick([1, 2, 4, null]) });
+const aCount = ({ dice }: Scene) => (dice.chance(0.25) ? 2 : undefined);
 const aStatus = ({ dice }: Scene) => dice.pick(["purchased", "purchased", "claimed"]);
 
 function childIds({ dice, state, actor }: Scene) {
@@ -79,7 +82,11 @@ const WRITES: Record<string, Move> = {
   "POST /lists/:ownerId/items": {
     weight: 5,
     creates: "wish",
-    body: (scene) => ({ ...title(scene), groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined }),
+    body: (scene) => ({
+      ...title(scene),
+      ...(scene.dice.chance(0.3) && aQuantity(scene)),
+      groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined,
+    }),
   },
   "POST /lists/:ownerId/ideas": {
     weight: 2,
@@ -93,7 +100,20 @@ const WRITES: Record<string, Move> = {
   "PUT /lists/:ownerId/received": { weight: 2, body: (scene) => ({ itemIds: someItems(scene, 0.3) }) },
   "POST /lists/:ownerId/nudge": { weight: 2, body: (scene) => ({ groupId: aGroup(scene) }) },
 
-  "POST /items/:id/claim": { weight: 4, body: ({ dice }) => ({ anonymous: dice.chance(0.6) }) },
+  "POST /items/:id/claim": {
+    weight: 4,
+    body: (scene) => ({
+      anonymous: scene.dice.chance(0.6),
+      open: scene.dice.chance(0.4),
+      count: aCount(scene),
+    }),
+  },
+  "PUT /items/:id/claim/share": {
+    weight: 2,
+    body: (scene) => ({ anonymous: scene.dice.chance(0.6), count: aCount(scene) }),
+  },
+  "PUT /items/:id/claim/givers/:userId": { weight: 2 },
+  "DELETE /items/:id/claim/givers/:userId": { weight: 0.5 },
   "PATCH /items/:id/claim": {
     weight: 3,
     body(scene) {
@@ -103,6 +123,11 @@ const WRITES: Record<string, Move> = {
         { status },
         { anonymous: scene.dice.chance(0.5) },
         { changeSeen: true },
+        scene.dice.pick([
+          { open: scene.dice.chance(0.7) },
+          { note: `Note ${scene.number}` },
+          { count: aCount(scene) ?? 1 },
+        ]),
       ]);
     },
   },
@@ -115,7 +140,7 @@ const WRITES: Record<string, Move> = {
     body(scene) {
       const groupIds = scene.dice.chance(0.25) ? null : someGroups(scene);
       const audience = { groupIds, inOtherGroups: scene.dice.pick([undefined, undefined, true, false]) };
-      return scene.dice.pick([title(scene), audience, { ...title(scene), ...audience }]);
+      return scene.dice.pick([title(scene), aQuantity(scene), audience, { ...title(scene), ...audience }]);
     },
   },
   "DELETE /items/:id": { weight: 3 },

@@ -51,6 +51,9 @@ const GIVING = {
   "POST /items/:id/claim": 9,
   "PATCH /items/:id/claim": 5,
   "DELETE /items/:id/claim": 1.5,
+  "PUT /items/:id/claim/share": 3,
+  "PUT /items/:id/claim/givers/:userId": 3,
+  "DELETE /items/:id/claim/givers/:userId": 1,
   "POST /lists/:ownerId/ideas": 4,
   "PATCH /items/:id": 1.5,
   "PUT /items/:id/photo": 0.7,
@@ -90,7 +93,7 @@ export function isGivingOn(owner: Label, state: State, { route, params, actor }:
   if (route === "POST /lists/:ownerId/ideas" || route === "GET /lists/:ownerId")
     return params.ownerId === owner;
   const item = route.includes("/items/:id") ? itemOf(state, params.id) : undefined;
-  return item !== undefined && item.owner === owner && (Boolean(item.author) || route.endsWith("/claim"));
+  return item !== undefined && item.owner === owner && (Boolean(item.author) || route.includes("/claim"));
 }
 
 export interface Setting {

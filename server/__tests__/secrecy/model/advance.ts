@@ -1,6 +1,8 @@
+import { CLAIM_RULES } from "./claim-rules";
 import { LIST_RULES } from "./list-rules";
 import { PEOPLE_RULES } from "./people-rules";
 import {
+  allShares,
   everyone,
   groupsWith,
   hasSightOf,
@@ -9,52 +11,65 @@ import {
   itemOf,
   purchaseOf,
   seesList,
+  shareOf,
+  sharesOn,
   type ModelItem,
+  type ModelShare,
   type State,
   type Step,
 } from "./state";
 
 /** The routes that change who sees what. The others leave the model as it is. */
-export const RULES = { ...LIST_RULES, ...PEOPLE_RULES };
+export const RULES = { ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES };
 
 export const isAllowed = (state: State, step: Step) =>
   !(step.route in RULES) || Boolean(RULES[step.route](state, step));
 
-function settleClaim(before: State, state: State, item: ModelItem, { route, params, actor, query }: Step) {
-  const claim = item.claim!;
-  if (!state.users.includes(claim.by)) return delete item.claim;
-  if (hasSightOf(state, claim.by, item)) return delete claim.keptTitle;
+/** Gives whether the giver stays in the claim. */
+function settleShare(before: State, state: State, item: ModelItem, share: ModelShare, step: Step) {
+  const { route, params, actor, query } = step;
+  if (!state.users.includes(share.by)) return false;
+  if (hasSightOf(state, share.by, item)) return delete share.keptTitle;
 
-  const departed = route === "DELETE /groups/:id/members/:userId" && params.userId === claim.by;
-  const lostTheList = seesList(before, claim.by, item.owner) && !seesList(state, claim.by, item.owner);
-  const choseToRelease = actor === claim.by && query === "purchases=release" && !isGiven(item);
-  const wasCutOff = actor !== claim.by && lostTheList;
+  const departed = route === "DELETE /groups/:id/members/:userId" && params.userId === share.by;
+  const lostTheList = seesList(before, share.by, item.owner) && !seesList(state, share.by, item.owner);
+  const choseToRelease = actor === share.by && query === "purchases=release" && !isGiven(item, share);
+  const wasCutOff = actor !== share.by && lostTheList;
   const givesUp = departed && (choseToRelease || wasCutOff);
-  if (claim.keptTitle === undefined ? givesUp || !isPaidFor(item) : givesUp && lostTheList)
-    return delete item.claim;
-  claim.keptTitle ??= itemOf(before, item.id)!.title;
+  if (share.keptTitle === undefined ? givesUp || !isPaidFor(item, share) : givesUp && lostTheList)
+    return false;
+  share.keptTitle ??= itemOf(before, item.id)!.title;
+  return true;
 }
 
-/** A purchase is recorded with its title of the day, and only its giver takes it back. */
+function settleClaim(before: State, state: State, item: ModelItem, step: Step) {
+  const givers = sharesOn(item).filter((share) => settleShare(before, state, item, share, step));
+  if (givers.length > 0) item.claim!.givers = givers;
+  else delete item.claim;
+}
+
+/** A purchase is recorded with its title of the day, and only its givers take it back. */
 function settlePurchases(state: State) {
   state.purchases = state.purchases.filter((purchase) => {
-    const item = itemOf(state, purchase.item);
+    const item = itemOf(state, purchase.item)!;
+    const share = shareOf(item, purchase.by);
     if (!everyone(state).includes(purchase.owner!)) delete purchase.owner;
-    if (item?.claim) purchase.given = isGiven(item);
+    if (share) purchase.given = isGiven(item, share);
     else delete purchase.item;
-    return state.users.includes(purchase.by) && (!item?.claim || isPaidFor(item));
+    return state.users.includes(purchase.by) && (!share || isPaidFor(item, share));
   });
-  for (const item of state.items.filter((item) => isPaidFor(item) && !purchaseOf(state, item.id))) {
-    const { by, keptTitle = item.title } = item.claim!;
-    state.purchases.push({ by, item: item.id, owner: item.owner, title: keptTitle, given: isGiven(item) });
+  for (const { item, share } of allShares(state)) {
+    const { by, keptTitle: title = item.title } = share;
+    if (isPaidFor(item, share) && !purchaseOf(state, item.id, by))
+      state.purchases.push({ by, item: item.id, owner: item.owner, title, given: isGiven(item, share) });
   }
 }
 
 function tellOfLosses(before: State, state: State, { route }: Step) {
   if (route === "DELETE /items/:id/claim") return;
-  for (const item of before.items) {
-    if (item.claim && !isGiven(item) && !itemOf(state, item.id)?.claim)
-      state.toldOfLoss.push({ user: item.claim.by, title: item.claim.keptTitle ?? item.title });
+  for (const { item, share } of allShares(before)) {
+    if (!isGiven(item, share) && !shareOf(itemOf(state, item.id), share.by))
+      state.toldOfLoss.push({ user: share.by, title: share.keptTitle ?? item.title });
   }
 }
 

@@ -3,7 +3,16 @@ import assert from "node:assert/strict";
 import type { World } from "../worlds/world";
 import { advance } from "./advance";
 import type { servedView } from "./served-view";
-import { hasSightOf, isGiven, itemOf, type Label, type ModelItem, type State, type Step } from "./state";
+import {
+  hasSightOf,
+  isGiven,
+  itemOf,
+  shareOf,
+  type Label,
+  type ModelItem,
+  type State,
+  type Step,
+} from "./state";
 
 type Served = Awaited<ReturnType<typeof servedView>>;
 
@@ -25,10 +34,22 @@ const TAKING_BACK = [
 ];
 
 /** A giver's record is their own, and no claim goes without a notice that names it, unless it was given. */
-export function assertNothingVanished(user: Label, step: Step, before: Served, after: Served) {
+export function assertNothingVanished(
+  user: Label,
+  step: Step,
+  item: ModelItem | undefined,
+  before: Served,
+  after: Served,
+) {
   const isOwn = step.actor === user;
   const lost = minus(giftsIn(before), giftsIn(after));
-  assert.ok(lost.length <= Number(isOwn && TAKING_BACK.includes(step.route)), `${user} lost ${lost}.`);
+  // Givers who give together also take back for each other.
+  const isTogether =
+    Boolean(shareOf(item, step.actor) && shareOf(item, user)) && step.route !== "PATCH /items/:id";
+  assert.ok(
+    lost.length <= Number((isOwn || isTogether) && TAKING_BACK.includes(step.route)),
+    `${user} lost ${lost}.`,
+  );
 
   const unclaimed = isOwn && step.route === "DELETE /items/:id/claim";
   const gone = Object.entries<any>(before.claims).flatMap(([id, { title, given }]) =>
@@ -56,14 +77,15 @@ export async function assertLossesForetold(world: World, before: State, step: St
 
   const after = advance(before, { ...step, query: undefined });
   const afterReleasing = advance(before, { ...step, query: "purchases=release" });
-  const held = before.items.filter((item) => item.claim?.by === actor);
-  const going = held.filter(({ id }) => !itemOf(after, id)?.claim);
+  const held = before.items.filter((item) => shareOf(item, actor));
+  const going = held.filter(({ id }) => !shareOf(itemOf(after, id), actor));
   assert.deepEqual(ids(losses.claims), ids(going));
 
   const hidden = held.filter((item) => {
-    const kept = itemOf(after, item.id)?.claim?.keptTitle;
-    const isNews = item.claim!.keptTitle === undefined || !itemOf(afterReleasing, item.id)?.claim;
-    return kept !== undefined && isNews && !isGiven(item);
+    const kept = shareOf(itemOf(after, item.id), actor)?.keptTitle;
+    const own = shareOf(item, actor)!;
+    const isNews = own.keptTitle === undefined || !shareOf(itemOf(afterReleasing, item.id), actor);
+    return kept !== undefined && isNews && !isGiven(item, own);
   });
   // A deletion is foretold as a leave, which may also offer to release what was hidden earlier.
   if (params.userId) assert.deepEqual(ids(losses.purchases), ids(hidden));

@@ -1,30 +1,21 @@
-import { allAmong, without, type Rule } from "./rule";
+import { newClaim } from "./claim-rules";
+import { allAmong, onItem, without, type Rule } from "./rule";
 import {
   groupsWith,
-  itemOf,
   knowsOf,
   manages,
   mayEdit,
   purchaseOf,
+  quantityOf,
   recordsOf,
   seesList,
+  shareOf,
   wishesListed,
   type ModelItem,
   type ModelPurchase,
   type State,
   type Step,
 } from "./state";
-
-/** A rule about the item in the path, for an actor who passes `may`. */
-const onItem =
-  (
-    may: (state: State, step: Step, item: ModelItem) => unknown,
-    effect: (item: ModelItem, step: Step, state: State) => unknown,
-  ): Rule =>
-  (state, step) => {
-    const item = itemOf(state, step.params.id);
-    return item && Boolean(may(state, step, item)) && (() => effect(item, step, state));
-  };
 
 /** The label of a user's oldest record is the user's own with this ending. */
 export const RECORD = ".record";
@@ -37,21 +28,27 @@ const onRecord =
   };
 
 const edits = (state: State, { actor }: Step, item: ModelItem) => mayEdit(state, actor, item);
-const holdsClaim = (_: State, { actor }: Step, item: ModelItem) => item.claim?.by === actor;
 const marks = (state: State, { actor }: Step, item: ModelItem) =>
-  knowsOf(state, actor, item) && (item.author ? item.claim?.by === actor : manages(state, actor, item.owner));
+  knowsOf(state, actor, item) && (item.author ? shareOf(item, actor) : manages(state, actor, item.owner));
 
 export const LIST_RULES: Record<string, Rule> = {
   "POST /lists/:ownerId/items": (state, { actor, params: { ownerId: owner }, body, creates }) =>
     manages(state, actor, owner) &&
     allAmong(groupsWith(state, actor, owner), body.groupIds) &&
-    (() => state.items.push({ id: creates!, owner, title: body.title, audience: body.groupIds ?? null })),
+    (() =>
+      state.items.push({
+        id: creates!,
+        owner,
+        title: body.title,
+        quantity: body.quantity,
+        audience: body.groupIds ?? null,
+      })),
 
   "POST /lists/:ownerId/ideas": (state, { actor, params: { ownerId: owner }, body, creates }) =>
     actor !== owner &&
     seesList(state, actor, owner) &&
     (() => {
-      const claim = body.claim && { by: actor, ...body.claim };
+      const claim = body.claim && newClaim(actor, body.claim);
       state.items.push({ id: creates!, owner, title: body.title, author: actor, audience: null, claim });
     }),
 
@@ -80,10 +77,18 @@ export const LIST_RULES: Record<string, Rule> = {
   "PATCH /items/:id": onItem(
     (state, { actor, body }, item) =>
       mayEdit(state, actor, item) &&
-      (item.author ? !body.groupIds : allAmong(groupsWith(state, actor, item.owner), body.groupIds)),
-    (item, { actor, body: { title, groupIds, inOtherGroups = groupIds?.length > 0 }, number }, state) => {
+      (item.author
+        ? !body.groupIds && [undefined, 1].includes(body.quantity)
+        : allAmong(groupsWith(state, actor, item.owner), body.groupIds)),
+    (
+      item,
+      { actor, body: { title, quantity, groupIds, inOtherGroups = groupIds?.length > 0 }, number },
+      state,
+    ) => {
       if (title) Object.assign(item, { title, edition: number });
-      const ownPurchase = item.author && item.claim?.by === actor && purchaseOf(state, item.id);
+      if (quantity !== undefined && quantity !== quantityOf(item))
+        Object.assign(item, { quantity, edition: number });
+      const ownPurchase = item.author && purchaseOf(state, item.id, actor);
       if (title && ownPurchase) ownPurchase.title = title;
       if (groupIds === undefined) return;
       // Short of Private, a parent leaves alone the groups that only the other parent is in.
@@ -103,24 +108,8 @@ export const LIST_RULES: Record<string, Rule> = {
   "DELETE /items/:id/received": onItem(marks, (item) => (item.received = false)),
   "POST /items/:id/wish-again": onItem(
     (state, { actor }, item) => item.received && !item.author && manages(state, actor, item.owner),
-    ({ owner, title, audience, hasPhoto }, { creates }, state) =>
-      state.items.push({ id: creates!, owner, title, audience, hasPhoto }),
-  ),
-
-  "POST /items/:id/claim": onItem(
-    (state, { actor }, item) =>
-      item.claim
-        ? item.claim.by === actor
-        : actor !== item.owner && !item.received && knowsOf(state, actor, item),
-    (item, { actor, body }) => (item.claim ??= { by: actor, anonymous: body.anonymous, status: "claimed" }),
-  ),
-  "PATCH /items/:id/claim": onItem(holdsClaim, ({ claim }, { body }) => {
-    claim!.status = body.status ?? claim!.status;
-    claim!.anonymous = body.anonymous ?? claim!.anonymous;
-  }),
-  "DELETE /items/:id/claim": onItem(
-    (state, step, item) => holdsClaim(state, step, item) && item.claim!.status === "claimed",
-    (item) => delete item.claim,
+    ({ owner, title, quantity, audience, hasPhoto }, { creates }, state) =>
+      state.items.push({ id: creates!, owner, title, quantity, audience, hasPhoto }),
   ),
 
   "PATCH /records/:id": onRecord((record, { body }) => (record.given = body.given)),

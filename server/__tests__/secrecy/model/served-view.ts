@@ -11,12 +11,13 @@ export function expectedView(state: State, viewer: Label) {
   const { groups, lists, claims, records } = viewOf(state, viewer);
   const open = (items, ideas: boolean) => items.filter((item) => !item.received && item.isIdea === ideas);
   const row = (
-    { id, title, hasPhoto, claim, audience, inOtherGroups, isIdea, canEdit },
+    { id, title, quantity, hasPhoto, claim, audience, inOtherGroups, isIdea, canEdit },
     position: number,
   ) => {
     return {
       id,
       title,
+      quantity,
       position,
       hasPhoto,
       claim,
@@ -33,7 +34,7 @@ export function expectedView(state: State, viewer: Label) {
         owner,
         {
           itemCount: open(items, false).length,
-          availableCount: open(items, false).filter(({ claim }) => !claim).length,
+          availableCount: open(items, false).filter(({ isAvailable }) => isAvailable).length,
           myClaimCount: claims.filter((claim) => claim.owner === owner && !claim.received).length,
         },
       ],
@@ -48,19 +49,21 @@ export function expectedView(state: State, viewer: Label) {
   };
 }
 
+const byLabels = (claim) =>
+  claim && {
+    ...claim,
+    claimer: claim.claimer?.id ?? null,
+    givers: claim.givers.map((giver) => ({ ...giver, giver: giver.giver?.id ?? null })),
+  };
+
 export async function servedView(world: World, viewer: Label) {
   const read = async (route: string, params = {}, query?: string) => {
     const { text } = await world.perform({ number: 0, actor: viewer, route, params, query });
     return { ...JSON.parse(world.names.blank(text)), nextCursor: JSON.parse(text).nextCursor };
   };
-  const row = ({ id, title, position, photoUrl, claim, groupIds, inOtherGroups, canEdit }) => ({
-    ...{ id, title, position, hasPhoto: photoUrl !== null, inOtherGroups, canEdit },
-    claim: claim && {
-      status: claim.status,
-      anonymous: claim.anonymous,
-      mine: claim.mine,
-      claimer: claim.claimer?.id ?? null,
-    },
+  const row = ({ id, title, quantity, position, photoUrl, claim, groupIds, inOtherGroups, canEdit }) => ({
+    ...{ id, title, quantity, position, hasPhoto: photoUrl !== null, inOtherGroups, canEdit },
+    claim: byLabels(claim),
     audience: groupIds && groupIds.sort(),
   });
 
@@ -82,7 +85,10 @@ export async function servedView(world: World, viewer: Label) {
   async function readLossNotices(cursor?: string) {
     const { notices, nextCursor } = await read("GET /notices", {}, cursor && `cursor=${cursor}`);
     const titles = notices
-      .filter(({ kind }) => kind === "claim_released" || kind === "claimed_item_removed")
+      .filter(
+        ({ kind }) =>
+          kind === "claim_released" || kind === "claimed_item_removed" || kind === "claim_removed_you",
+      )
       .map(({ itemTitle }) => itemTitle);
     return [...titles, ...(nextCursor ? await readLossNotices(nextCursor) : [])].sort();
   }
@@ -100,7 +106,7 @@ export async function servedView(world: World, viewer: Label) {
     lists: Object.fromEntries(await Promise.all([viewer, ...people.map(({ id }) => id)].map(readList))),
     claims: keyedBy<any>(
       claims,
-      ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded, purchasedAs }) => [
+      ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded, purchasedAs, claim }) => [
         item.id,
         {
           owner: recipient.id,
@@ -111,6 +117,7 @@ export async function servedView(world: World, viewer: Label) {
           given,
           received: given || noLongerNeeded,
           purchasedAs,
+          claim: byLabels(claim),
         },
       ],
     ),

@@ -4,12 +4,24 @@
  */
 export type Label = string;
 
-export interface ModelClaim {
+export interface ModelShare {
   by: Label;
   anonymous: boolean;
+  /** Givers of one part give the same thing together. */
+  part: number;
+  count: number;
   status: "claimed" | "purchased";
-  /** Set while a purchase outlives its claimer's sight of the item. */
+  /** The same for givers who added one another. */
+  team?: string;
+  /** Set while a purchase is hidden from this giver. */
   keptTitle?: string;
+}
+
+export interface ModelClaim {
+  /** In the order of joining. */
+  givers: ModelShare[];
+  open: boolean;
+  note: string | null;
 }
 
 export interface ModelItem {
@@ -20,6 +32,8 @@ export interface ModelItem {
   author?: Label;
   /** Null: all of the owner's groups. */
   audience: Label[] | null;
+  /** Unset: one. Null: any number. */
+  quantity?: number | null;
   hasPhoto?: boolean;
   received?: boolean;
   /** The step that last changed its words or photo. */
@@ -79,6 +93,30 @@ export const itemOf = (state: State, id?: Label) => state.items.find((item) => i
 export const groupOf = (state: State, id?: Label) => state.groups.find((group) => group.id === id);
 export const everyone = (state: State) => [...state.users, ...Object.keys(state.parents)];
 
+export const sharesOn = (item?: ModelItem) => item?.claim?.givers ?? [];
+export const shareOf = (item: ModelItem | undefined, user: Label) =>
+  sharesOn(item).find(({ by }) => by === user);
+export const allShares = (state: State) =>
+  state.items.flatMap((item) => sharesOn(item).map((share) => ({ item, share })));
+
+export const quantityOf = ({ quantity = 1 }: ModelItem) => quantity;
+export const isForOne = (item: ModelItem) => quantityOf(item) === 1;
+
+export function countLeft(item: ModelItem) {
+  const parts = new Map(sharesOn(item).map(({ part, count }) => [part, count]));
+  return [...parts.values()].reduce((left, count) => left - count, quantityOf(item) ?? Infinity);
+}
+
+export function seesNameOn(
+  state: State,
+  viewer: Label,
+  item: ModelItem,
+  { by, anonymous, team }: ModelShare,
+) {
+  const isTeammate = team !== undefined && team === shareOf(item, viewer)?.team;
+  return by === viewer || !anonymous || isTeammate || isParent(state, viewer, item.owner);
+}
+
 export const groupsWith = (state: State, ...people: Label[]) =>
   state.groups
     .filter(({ members, children }) => people.every((who) => members.includes(who) || children.includes(who)))
@@ -99,24 +137,27 @@ export function hasSightOf(state: State, viewer: Label, { owner, author, audienc
   return groupsWith(state, viewer, owner).some((group) => audience?.includes(group) ?? true);
 }
 
-/** A received item has left the list. It still exists for those who manage the list, and for its claimer. */
+/** A received item has left the list. It still exists for those who manage the list, and for its givers. */
 export const knowsOf = (state: State, viewer: Label, item: ModelItem) =>
   hasSightOf(state, viewer, item) &&
-  (!item.received || manages(state, viewer, item.owner) || item.claim?.by === viewer);
+  (!item.received || manages(state, viewer, item.owner) || Boolean(shareOf(item, viewer)));
 
 export function mayEdit(state: State, user: Label, item: ModelItem) {
   if (!knowsOf(state, user, item)) return false;
   if (!item.author) return manages(state, user, item.owner);
-  return isParent(state, user, item.owner) || user === (item.claim?.by ?? item.author);
+  return (
+    isParent(state, user, item.owner) || (item.claim ? Boolean(shareOf(item, user)) : user === item.author)
+  );
 }
 
-export const isGiven = ({ received, author, claim }: ModelItem) =>
-  Boolean(claim && received && (author || claim.status === "purchased"));
+export const isGiven = ({ received, author }: ModelItem, share: ModelShare) =>
+  Boolean(received && (author || share.status === "purchased"));
 
-export const isPaidFor = (item: ModelItem) => item.claim?.status === "purchased" || isGiven(item);
+export const isPaidFor = (item: ModelItem, share: ModelShare) =>
+  share.status === "purchased" || isGiven(item, share);
 
-export const purchaseOf = (state: State, item: Label) =>
-  state.purchases.find((purchase) => purchase.item === item);
+export const purchaseOf = (state: State, item: Label, user: Label) =>
+  state.purchases.find((purchase) => purchase.item === item && purchase.by === user);
 
 /** A user's purchases whose claim is gone. */
 export const recordsOf = (state: State, user: Label) =>

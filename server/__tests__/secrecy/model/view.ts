@@ -1,28 +1,63 @@
 import {
+  allShares,
+  countLeft,
   everyone,
   groupsWith,
-  isParent,
+  isForOne,
+  isGiven,
   knowsOf,
   manages,
   mayEdit,
   purchaseOf,
+  quantityOf,
   recordsOf,
   seesList,
+  seesNameOn,
+  shareOf,
   type Label,
   type ModelItem,
+  type ModelShare,
   type State,
 } from "./state";
 
-function claimSeen(state: State, viewer: Label, { claim, owner }: ModelItem) {
+function claimSeen(state: State, viewer: Label, item: ModelItem) {
+  const { claim, owner } = item;
   if (viewer === owner) return undefined;
   if (!claim) return null;
-  const { by, anonymous, status } = claim;
-  const mine = by === viewer;
+  const givers = claim.givers.toSorted((a, b) => a.part - b.part);
+  const nameOn = (share) => (seesNameOn(state, viewer, item, share) ? share.by : null);
+  const own = shareOf(item, viewer);
   return {
-    status,
-    anonymous,
-    mine,
-    claimer: mine || !anonymous || isParent(state, viewer, owner) ? by : null,
+    status: own?.status ?? (givers.some(({ status }) => status === "claimed") ? "claimed" : "purchased"),
+    anonymous: (own ?? givers[0]).anonymous,
+    mine: Boolean(own),
+    claimer: nameOn(own ?? givers[0]),
+    open: isForOne(item) ? claim.open : countLeft(item) > 0,
+    note: claim.note,
+    givers: givers.map((share) => ({
+      mine: share === own,
+      count: givers.find(({ part }) => part === share.part) === share ? share.count : 0,
+      giver: nameOn(share),
+    })),
+  };
+}
+
+function giftSeen(state: State, item: ModelItem, share: ModelShare) {
+  const { id, owner, title, received = false } = item;
+  const { givers, open, note } = item.claim!;
+  const [inSight, given] = [share.keptTitle === undefined, isGiven(item, share)];
+  const isJoint = givers.length > 1 || open || note !== null || !isForOne(item);
+  return {
+    id,
+    owner,
+    title: share.keptTitle ?? title,
+    status: share.status,
+    anonymous: share.anonymous,
+    inSight,
+    given,
+    received,
+    purchasedAs: purchaseOf(state, id, share.by)?.title ?? null,
+    claim: isJoint && inSight && !given ? claimSeen(state, share.by, item) : null,
   };
 }
 
@@ -33,6 +68,8 @@ function itemSeen(state: State, viewer: Label, item: ModelItem) {
     id,
     title,
     hasPhoto,
+    quantity: quantityOf(item),
+    isAvailable: viewer !== owner && countLeft(item) > 0,
     received,
     edition,
     isIdea: Boolean(author),
@@ -62,18 +99,8 @@ export const viewOf = (state: State, viewer: Label) => ({
         .filter((item) => item.owner === owner && knowsOf(state, viewer, item))
         .map((item) => itemSeen(state, viewer, item)),
     })),
-  claims: state.items
-    .filter(({ claim }) => claim?.by === viewer)
-    .map(({ id, owner, title, author, received = false, claim }) => ({
-      id,
-      owner,
-      title: claim!.keptTitle ?? title,
-      status: claim!.status,
-      anonymous: claim!.anonymous,
-      inSight: claim!.keptTitle === undefined,
-      given: received && (Boolean(author) || claim!.status === "purchased"),
-      received,
-      purchasedAs: purchaseOf(state, id)?.title ?? null,
-    })),
+  claims: allShares(state)
+    .filter(({ share }) => share.by === viewer)
+    .map(({ item, share }) => giftSeen(state, item, share)),
   records: recordsOf(state, viewer).map(({ title, owner = null, given }) => ({ title, owner, given })),
 });

@@ -34,10 +34,11 @@ export async function populate(db: Db, cast: State, { of }: Names) {
         role: who in parents ? "child" : admins.includes(who) ? "admin" : "member",
       })),
     ),
-    items: items.map(({ id, owner, title, audience }, rank) => ({
+    items: items.map(({ id, owner, title, quantity, audience }, rank) => ({
       id: of(id),
       ownerId: of(owner),
       title,
+      quantity,
       rank,
       limited: audience !== null,
     })),
