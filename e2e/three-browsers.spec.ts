@@ -34,7 +34,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
   expectFailure,
 }) => {
   test.slow();
-  const { group, annsList } = circle;
+  const { group } = circle;
   const ann = await open(circle.ann, "about:blank");
   const annsTraffic = recordTraffic(ann);
   await ann.goto("/my-list");
@@ -167,7 +167,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await button(ann, "Delete").click();
     await button(ann, "Delete wish").click();
     await expect(wishRow(cy, "Candle")).toBeHidden();
-    await expect(cy).toHaveURL(annsList);
+    await expect(cy).toHaveURL(`/?person=${circle.ann.id}`);
     await button(cy, "Back").click();
     await cy.getByRole("button", { name: /^Notices, \d+ unread/ }).click();
     await expect(cy.getByText("An item you claimed was removed.").first()).toBeVisible();

@@ -1,5 +1,5 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { FormEnd } from "@/components/auth/FormEnd";
 import { SignInFrame } from "@/components/auth/SignInFrame";
@@ -32,7 +32,12 @@ export default function MailedLinkRoute(): ReactNode {
       }),
   });
 
-  if (isSignedIn) return <Redirect href={HOME_ADDRESS[status]} />;
+  // Not <Redirect>: it replaces the top screen at every render, and so also the password offer that follows.
+  useEffect(() => {
+    if (isSignedIn) router.replace(HOME_ADDRESS[status]);
+  }, [isSignedIn, status]);
+
+  if (isSignedIn) return null;
   if (questionStep) return questionStep;
 
   const otherWay = {
