@@ -4,18 +4,25 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { watchSession } from "@/lib/session/lifecycle";
 import { meQuery } from "@/lib/session/meQuery";
+import type { Account } from "@/lib/session/reducer";
 import { dispatchSession, useSessionField } from "@/lib/session/store";
 import { useStoreValue } from "@/lib/utils/store";
 
 export type SessionState =
   | { status: "loading"; me: null; error: Error | null }
   | { status: "signedOut"; me: null }
+  | { status: "handedOver"; me: null; childId: string }
   | { status: "needsName" | "ready"; me: Me };
 
 const SessionScope = createContext<SessionState>({ status: "loading", me: null, error: null });
 
-function deriveSession(signedOut: boolean, me: Me | undefined, error: Error | null): SessionState {
-  if (signedOut) return { status: "signedOut", me: null };
+function deriveSession(
+  account: Account | null | undefined,
+  me: Me | undefined,
+  error: Error | null,
+): SessionState {
+  if (account === null) return { status: "signedOut", me: null };
+  if (account?.parentId) return { status: "handedOver", me: null, childId: account.userId };
   if (!me) return { status: "loading", me: null, error };
   return { status: me.displayName ? "ready" : "needsName", me };
 }
@@ -23,10 +30,12 @@ function deriveSession(signedOut: boolean, me: Me | undefined, error: Error | nu
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useStoreValue(activeAccount);
   const link = useSessionField("openedLink");
-  const { data, error, isFetchedAfterMount } = useQuery(meQuery(account?.userId));
-  const session = deriveSession(account === null, data, error);
+  const { data, error, isFetchedAfterMount } = useQuery(
+    meQuery(account?.parentId ? undefined : account?.userId),
+  );
+  const session = deriveSession(account, data, error);
   const { status } = session;
-  const confirmed = status === "ready" && isFetchedAfterMount && !error;
+  const confirmed = status === "handedOver" || (status === "ready" && isFetchedAfterMount && !error);
 
   useEffect(() => watchSession(), []);
 
@@ -42,6 +51,12 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
 
 export function useSessionState(): SessionState {
   return use(SessionScope);
+}
+
+/** The child who holds the phone, if one does. */
+export function useHandedOverChildId(): string | undefined {
+  const session = useSessionState();
+  return session.status === "handedOver" ? session.childId : undefined;
 }
 
 /** The signed-in person, for screens behind the guard. It holds through a screen's last render at sign-out. */

@@ -22,7 +22,7 @@ function apiRouter(backend: Backend, dataDir: string): Router {
   for (const route of ROUTE_TABLE) {
     router[route.method.toLowerCase() as Lowercase<Method>](
       route.path,
-      ...(route.needsSession ? [identify, limitAll, requireSession] : [limitAll]),
+      ...(route.needsSession ? [identify, limitAll, requireSession(route)] : [limitAll]),
       ...(route.body ? [readJson] : []),
       ...(route.takesPhoto ? [limitPhotos(backend)] : []),
       route.takesPhoto ? withPhoto(dispatch(route, backend)) : dispatch(route, backend),

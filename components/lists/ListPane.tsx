@@ -2,6 +2,7 @@ import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { HandOverButton } from "@/components/hand-over/HandOverButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -93,6 +94,7 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         actions={list && addButton}
       />
       {switcher}
+      {child && <HandOverButton child={child} />}
       {/* Keyed, so that a filter or a half-typed wish never carries over to another list. */}
       <ScreenBody key={ownerId} scroll={false}>
         <Loaded query={query} gone={gone}>

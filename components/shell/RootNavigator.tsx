@@ -17,9 +17,9 @@ const FORMS = [
   "new-group",
   "join/index",
   "join/[code]",
-  "wish",
   "event",
   "child",
+  "hand-over",
   "password",
   "email",
   "confirm-email",
@@ -40,6 +40,7 @@ export function RootNavigator(): ReactNode {
   if (!canDraw) return null;
   if (session.status === "loading") return <StartUpScreen error={session.error} />;
 
+  const isHandedOver = session.status === "handedOver";
   const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
     ...base.colors,
@@ -61,13 +62,22 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen key={name} name={name} options={{ presentation: "modal" }} />
           ))}
         </Stack.Protected>
+        <Stack.Protected guard={isHandedOver}>
+          <Stack.Screen name="handed-over/index" />
+          <Stack.Screen name="handed-over/take-back" options={{ presentation: "modal" }} />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === "ready" || isHandedOver}>
+          <Stack.Screen name="wish" options={{ presentation: "modal" }} />
+        </Stack.Protected>
         <Stack.Protected guard={session.status === "needsName"}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
         <Stack.Protected guard={session.status === "signedOut"}>
           <Stack.Screen name="sign-in/index" />
         </Stack.Protected>
-        <Stack.Screen name="sign-in/link" />
+        <Stack.Protected guard={!isHandedOver}>
+          <Stack.Screen name="sign-in/link" />
+        </Stack.Protected>
         <Stack.Screen name="+not-found" />
       </Stack>
       {session.status === "ready" && <BackgroundSync />}

@@ -7,4 +7,5 @@ export const HOME_ADDRESS: Record<SessionState["status"], Href> = {
   signedOut: "/sign-in",
   needsName: "/welcome",
   ready: "/",
+  handedOver: "/handed-over",
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { listAddress } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { useHandedOverChildId } from "@/context/session";
 import type { RunAction } from "@/hooks/mutations/useTypedForm";
 import { useDeleteWish, useSetReceived } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
@@ -29,6 +30,7 @@ const DELETION_WARNING: Record<ItemKind, string> = {
 export function EditorFooter({ ownerId, kind, item, hasEdits, run }: EditorFooterProps): ReactNode {
   const deleteWish = useDeleteWish();
   const setReceived = useSetReceived();
+  const isChild = useHandedOverChildId() !== undefined;
   const target = { ownerId, itemId: item.id };
   const runAndLeave = (verb: string, action: () => Promise<unknown>): void =>
     run(action, {
@@ -41,7 +43,7 @@ export function EditorFooter({ ownerId, kind, item, hasEdits, run }: EditorFoote
     if (refuseIfOffline()) return;
     const confirmed = await askToConfirm({
       title: `Delete ${quoted(item.title)}?`,
-      message: DELETION_WARNING[kind],
+      message: isChild ? "It leaves your list for good." : DELETION_WARNING[kind],
       confirmLabel: `Delete ${kind}`,
       destructive: true,
     });
@@ -53,7 +55,7 @@ export function EditorFooter({ ownerId, kind, item, hasEdits, run }: EditorFoote
 
   return (
     <View>
-      {kind === "wish" && (
+      {kind === "wish" && !isChild && (
         <ActionButton
           title="Mark as received"
           icon="checkmark-done"

@@ -4,6 +4,7 @@ import { listAddress } from "@/components/lists/addresses";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
+import { useHandedOverChildId } from "@/context/session";
 import { openOutside } from "@/lib/device/outsideLinks";
 import { AudienceField } from "./AudienceField";
 import { EditorFooter } from "./EditorFooter";
@@ -16,6 +17,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
   const { owner, kind, item } = subject;
   const form = useWishForm(subject);
   const { choices, choose } = form;
+  const isChild = useHandedOverChildId() !== undefined;
   const link = readLink(form.texts.url);
   const url = link.ok && link.value;
 
@@ -74,7 +76,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
         choice={choices.photo}
         onChange={(photo) => choose({ photo })}
       />
-      {kind === "wish" && (
+      {kind === "wish" && !isChild && (
         <AudienceField
           owner={owner}
           audience={choices.audience}

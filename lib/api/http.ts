@@ -1,4 +1,4 @@
-import type { ErrorReply } from "@shared/api";
+import { HANDED_OVER_HEADER, type ErrorReply } from "@shared/api";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import { activeAccount, bearerHeader } from "../session/activeAccount";
@@ -18,10 +18,14 @@ export async function callServer(config: AxiosRequestConfig): Promise<unknown> {
   const sender = activeAccount.get();
   const response = await exchange({
     ...config,
-    headers: { ...(sender ? bearerHeader(sender.token) : {}), ...config.headers },
+    headers: {
+      ...(sender ? bearerHeader(sender.token) : {}),
+      ...(sender?.parentId && { [HANDED_OVER_HEADER]: "true" }),
+      ...config.headers,
+    },
   });
   const current = activeAccount.get();
-  // A reply that outlived a sign-out must not reach the next person's screen or cache.
+  // A reply that outlived a sign-out or a hand-over must not reach the next person's screen or cache.
   if (sender && sender.userId !== current?.userId) throw localFailure("CANCELLED");
   try {
     return bodyOf(response);
@@ -30,6 +34,11 @@ export async function callServer(config: AxiosRequestConfig): Promise<unknown> {
       // The same person has signed in afresh meanwhile, and a screen is waiting.
       if (config.method === "GET" && sender.token !== current?.token) return callServer(config);
       dispatchSession({ type: "tokenRefused", token: sender.token });
+    }
+    const childId = failedWith(error, "HANDED_OVER") && error.details.childId;
+    if (childId && sender && sender === current && !sender.parentId) {
+      dispatchSession({ type: "handedOver", token: sender.token, childId });
+      throw localFailure("CANCELLED");
     }
     throw error;
   }

@@ -12,7 +12,8 @@ import { pushService, REFRESH_TASK } from "./service";
 async function refresh(): Promise<void> {
   // The system may have started the app for this alone, with no screen.
   await followStoredAccount();
-  if (!activeAccount.get()) return;
+  const account = activeAccount.get();
+  if (!account || account.parentId) return;
   const me = await callApi("GET /me");
   if ((await pushService.permission()) !== "granted") return;
   await remindOf((await callApi("GET /events")).events, me);
@@ -24,7 +25,8 @@ defineTask(REFRESH_TASK, async () => {
     await refresh();
     return BackgroundTaskResult.Success;
   } catch (error) {
-    if (failedWith(error, "UNAUTHENTICATED")) await followStoredAccount();
+    // The session has ended, or turned out to be handed over.
+    if (failedWith(error, "UNAUTHENTICATED", "CANCELLED")) await followStoredAccount();
     reportError(error);
     return BackgroundTaskResult.Failed;
   }

@@ -7,6 +7,7 @@ import { answerQuestion } from "../ui/confirmation";
 import { clearToasts } from "../ui/toast";
 import { closeAccountStorage, eraseAccountStorage, openAccountStorage } from "./accountStorage";
 import { forgetPreferences, restorePreferences } from "./preferences";
+import type { Account } from "./reducer";
 
 let loaded: { userId: string; stopStoringCache: () => void } | undefined;
 
@@ -28,11 +29,12 @@ export async function forgetDeviceData(): Promise<void> {
 }
 
 /** Erases everyone else's first. */
-export async function loadDeviceData(userId: string): Promise<void> {
+export async function loadDeviceData({ userId, parentId }: Account): Promise<void> {
   if (loaded?.userId === userId) return;
   if (loaded) await forgetDeviceData();
-  // A sign-out that was cut short may have left something behind.
+  // A sign-out or a hand-over that was cut short may have left something behind.
   await eraseAccountStorage(userId);
+  if (parentId) await Promise.allSettled([pushService.forget()]);
   const storage = openAccountStorage(userId);
   const [stopStoringCache] = await Promise.all([keepCacheIn(storage), restorePreferences(storage)]);
   loaded = { userId, stopStoringCache };

@@ -31,10 +31,7 @@ async function storeEffects(account: Account | null, effects: SessionEffects): P
 async function syncDevice(me?: Me): Promise<void> {
   const { account, effects } = sessionStore.get();
   dispatchSession({ type: "effectsTaken" });
-  await Promise.all([
-    storeEffects(account, effects),
-    account ? loadDeviceData(account.userId) : forgetDeviceData(),
-  ]);
+  await Promise.all([storeEffects(account, effects), account ? loadDeviceData(account) : forgetDeviceData()]);
   if (me && me.id === account?.userId) storeMe(me);
   if (account) dispatchSession({ type: "accountLoaded", userId: account.userId });
   if (effects.explain) showToast(EXPLANATIONS[effects.explain]);
@@ -60,6 +57,19 @@ export const beginSession = ({ token, user, ...link }: SignedIn | RedeemedLink):
 /** Forgets the account at once, in every open tab. The server is told as soon as it can be reached. */
 export const signOutHere = (): Promise<void> => changeSession({ type: "signedOut" });
 
+/** The device forgets the parent, and shows the child's screen. */
+export async function handOverTo(childId: string, pin: string): Promise<void> {
+  const token = sessionStore.get().account?.token ?? "";
+  await callApi("POST /children/:id/hand-over", { params: { id: childId }, body: { pin } });
+  dispatchSession({ type: "handedOver", token, childId });
+}
+
+export async function takeBack(pin: string): Promise<void> {
+  const token = sessionStore.get().account?.token ?? "";
+  await callApi("POST /auth/take-back", { body: { pin } });
+  dispatchSession({ type: "takenBack", token });
+}
+
 export async function deleteOwnAccount(): Promise<void> {
   const { account, deletion: earlier } = sessionStore.get();
   if (!account) return;
@@ -80,12 +90,16 @@ export async function deleteOwnAccount(): Promise<void> {
 
 const refusalIsDue = sessionView(({ isRefused, deletion }) => isRefused && deletion !== "underWay");
 
+/** Any request can bring word of a hand-over, such as the first one after its reply was lost. */
+const lender = sessionView(({ account }) => account?.parentId);
+
 /** Restores the stored session, and then follows other tabs, the server's refusals and the connection. */
 export function watchSession(): () => void {
   const stops = [
     storeSignInProgress(),
     watchStoredAccount(() => void followStoredAccount()),
     refusalIsDue.watch(() => void (refusalIsDue.get() && followStoredAccount())),
+    lender.watch(() => void inTurn(syncDevice)),
     onlineManager.subscribe((isOnline) => void (isOnline && sendRevocations())),
     focusManager.subscribe((isInFront) => void (isInFront && sendRevocations())),
   ];

@@ -3,8 +3,11 @@ import type { RedeemedLink } from "@shared/api";
 import { invitePath } from "@shared/input/invite";
 
 export interface Account {
+  /** While the session is handed over, the child's id. So the child is kept apart like any other person. */
   userId: string;
   token: string;
+  /** Set while the session is handed over. */
+  parentId?: string;
 }
 
 /** What a change leaves for `lifecycle.ts` to do. */
@@ -20,7 +23,7 @@ export interface SessionEffects {
 export interface SessionModel {
   /** Who is signed in. Screens and requests go by `activeAccountOf`. */
   account: Account | null;
-  /** Whose data the device holds ready: undefined until start-up is over, null for nobody's. */
+  /** Whose data the device holds ready: undefined during start-up and a hand-over, null for nobody's. */
   loadedUserId: string | null | undefined;
   /** The server answered the account's token with `UNAUTHENTICATED`. */
   isRefused: boolean;
@@ -41,6 +44,9 @@ export type SignInProgress = Pick<SessionModel, "pendingRedirect" | "codeSentTo"
 export type SessionEvent =
   | ({ type: "signedIn"; account: Account } & Partial<Pick<RedeemedLink, "inviteCode" | "offerPassword">>)
   | { type: "signedOut" }
+  /** The server has said so, in its reply to the hand-over or to any later request. */
+  | { type: "handedOver"; token: string; childId: string }
+  | { type: "takenBack"; token: string }
   /** At start-up, after another tab has written, and before acting on a refusal. */
   | { type: "storageRead"; account: Account | null }
   | { type: "accountLoaded"; userId: string }
@@ -75,7 +81,7 @@ export function activeAccountOf({ account, loadedUserId }: SessionModel): Accoun
   return account?.userId === loadedUserId ? account : null;
 }
 
-const NOT_WORTH_RETURNING_TO = /^\/(?:$|\?|sign-in|welcome|expo-development-client)/;
+const NOT_WORTH_RETURNING_TO = /^\/(?:$|\?|sign-in|welcome|handed-over|expo-development-client)/;
 
 /** The in-app path of `https://host/join/X`, `giftlist://join/X` or Expo Go's form. */
 function pathOfLink(link: string | null): string | null {
@@ -86,9 +92,11 @@ function pathOfLink(link: string | null): string | null {
 
 /** A new token for the same person keeps their data. */
 function withAccount(state: SessionModel, account: Account | null): SessionModel {
-  if (account && account.token === state.account?.token) return state;
-  if (account && account.userId === state.account?.userId) return { ...state, account, isRefused: false };
-  const isStartingUp = account !== null && state.loadedUserId === undefined;
+  const keepsToken = account !== null && account.token === state.account?.token;
+  if (account && account.userId === state.account?.userId)
+    return keepsToken ? state : { ...state, account, isRefused: false };
+  // A hand-over or take-back starts the screens afresh, and does not pass through Sign in.
+  const isStartingUp = keepsToken || (account !== null && state.loadedUserId === undefined);
   return {
     ...state,
     account,
@@ -124,6 +132,18 @@ const afterDeletion = (state: SessionModel): SessionModel => ({
   ...NO_PROGRESS,
 });
 
+/** The same session goes on as someone else. */
+function changeHands(
+  state: SessionModel,
+  event: SessionEvent & { type: "handedOver" | "takenBack" },
+): SessionModel {
+  if (event.token !== state.account?.token) return state;
+  const { userId, token, parentId } = state.account;
+  const become = (account: Account): SessionModel => ({ ...replaceAccount(state, account), ...NO_PROGRESS });
+  if (event.type === "takenBack") return parentId ? become({ userId: parentId, token }) : state;
+  return parentId ? state : become({ userId: event.childId, token, parentId: userId });
+}
+
 function followStorage(state: SessionModel, stored: Account | null): SessionModel {
   // What was read is about to be overwritten.
   if (state.effects.storeAccount) return state;
@@ -145,6 +165,9 @@ export function reduceSession(state: SessionModel, event: SessionEvent): Session
       };
     case "signedOut":
       return { ...replaceAccount(state, null), ...NO_PROGRESS };
+    case "handedOver":
+    case "takenBack":
+      return changeHands(state, event);
     case "storageRead":
       return followStorage(state, event.account);
     case "accountLoaded":

@@ -50,6 +50,7 @@ function requestBodyOf({ body, takesPhoto }: Route): Json | undefined {
 const operationOf = (route: Route, topic: string): Json => ({
   tags: [topic],
   summary: route.summary,
+  description: route.forChild && "Also open to a handed-over session, within the child's own list.",
   security: route.needsSession ? undefined : [],
   parameters: parametersOf(route),
   requestBody: requestBodyOf(route),

@@ -15,7 +15,7 @@ export interface Live {
 }
 
 interface LiveOptions {
-  identify: (token: string) => Promise<{ userId: string; sessionId: string } | undefined>;
+  identify: (token: string) => Promise<{ userId: string; sessionId: string; childId?: string } | undefined>;
   /** Set on PostgreSQL, where other servers may hold some of the sockets. */
   sharedPool?: Pool;
   log: Log;
@@ -24,7 +24,7 @@ interface LiveOptions {
 const handshakeError = (code: ErrorCode): Error => new Error(code);
 
 export async function openLive({ identify, sharedPool, log }: LiveOptions): Promise<Live> {
-  const io = new Server<Record<string, never>, LiveMessages>({
+  const io = new Server<Record<string, never>, LiveMessages, Record<string, never>, { userId: string }>({
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
@@ -37,17 +37,21 @@ export async function openLive({ identify, sharedPool, log }: LiveOptions): Prom
       (session) => {
         if (!session) return next(handshakeError("UNAUTHENTICATED"));
         // Rooms are named by user id and by session id; both are random, so they cannot collide.
-        void socket.join([session.userId, session.sessionId]);
+        // A handed-over session gets no signals: their timing would tell the child what givers do.
+        void socket.join(session.childId ? session.sessionId : [session.userId, session.sessionId]);
+        socket.data.userId = session.userId;
         next();
       },
       () => next(handshakeError("UNAVAILABLE")),
     );
   });
 
-  // A session that ended during the handshake was closed before this socket could be found.
+  // A session that ended or was handed over during the handshake was closed before this socket could be found.
   io.on("connection", (socket) => {
     identify(socket.handshake.auth.token).then(
-      (session) => session ?? socket.disconnect(true),
+      (session) => {
+        if (!session || session.userId !== socket.data.userId) socket.disconnect(true);
+      },
       () => socket.conn.close(),
     );
   });

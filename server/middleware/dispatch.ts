@@ -5,6 +5,7 @@ import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
 import { isIdParameter, usualStatus, WithStatus, type Route } from "../routes/route";
 import { anyId } from "../routes/schemas/request";
+import { handedOver } from "../services/hand-over";
 import { networkOf } from "./request-limits";
 import { bearerOf } from "./session";
 
@@ -55,6 +56,10 @@ export const dispatch =
     const params = pathIdsOf(request);
     const body = route.body && parse(route.body, request.body ?? {});
     const query = route.query && parse(route.query, request.query);
+    const input = { params, body, query, photo: request.file?.path ?? "" };
+    const childId = response.locals.session?.childId;
+    if (childId && typeof route.forChild === "function" && !route.forChild(input, childId))
+      throw handedOver(childId);
     const who = {
       ...backend,
       ...response.locals.session,
@@ -62,7 +67,7 @@ export const dispatch =
       token: bearerOf(request),
       retry: retryOf(request, [route.name, params, body]),
     };
-    const result = await route.handle(who, { params, body, query, photo: request.file?.path ?? "" });
+    const result = await route.handle(who, input);
     if (result instanceof WithStatus) send(response, result.status, result.body);
     else send(response, usualStatus(route), result);
   };

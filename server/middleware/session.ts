@@ -1,6 +1,9 @@
+import { HANDED_OVER_HEADER } from "@shared/api";
 import type { Request, RequestHandler } from "express";
 import type { Db } from "../db/statement";
 import { notSignedIn } from "../lib/http-error";
+import type { Route } from "../routes/route";
+import { handedOver } from "../services/hand-over";
 import { sessionFinder, type SessionHolder } from "../services/sessions";
 
 declare module "express-serve-static-core" {
@@ -17,10 +20,17 @@ export function identifyCaller(db: Db): RequestHandler {
   const findSession = sessionFinder(db);
   return async (request, response, next) => {
     const token = bearerOf(request);
-    if (token) response.locals.session = await findSession(token);
+    if (token) response.locals.session = await findSession(token, Boolean(request.get(HANDED_OVER_HEADER)));
     next();
   };
 }
 
-export const requireSession: RequestHandler = (_request, response, next) =>
-  next(response.locals.session ? undefined : notSignedIn());
+/** Comes before the body is read. `dispatch` checks the conditions that depend on the request. */
+export const requireSession =
+  ({ forChild }: Route): RequestHandler =>
+  (_request, response, next) => {
+    const { session } = response.locals;
+    if (!session) throw notSignedIn();
+    if (session.childId && !forChild) throw handedOver(session.childId);
+    next();
+  };

@@ -56,7 +56,7 @@ export const accountRoutes = [
     },
     (visitor, { body }) => redeemSignInLink(visitor, body),
   ),
-  route("POST /auth/sign-out", { summary: "End this device's session" }, endOwnSession),
+  route("POST /auth/sign-out", { summary: "End this device's session", forChild: true }, endOwnSession),
   openRoute(
     "POST /auth/revoke",
     {

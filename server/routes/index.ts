@@ -2,6 +2,7 @@ import { accountRoutes } from "./account";
 import { claimRoutes } from "./claims";
 import { eventRoutes } from "./events";
 import { groupRoutes } from "./groups";
+import { handOverRoutes } from "./hand-over";
 import { itemRoutes } from "./items";
 import { listRoutes } from "./lists";
 import { newsRoutes } from "./news";
@@ -17,6 +18,7 @@ export const ROUTES_BY_TOPIC = {
   Events: eventRoutes,
   News: newsRoutes,
   Account: accountRoutes,
+  "Handing over": handOverRoutes,
 } satisfies Record<string, Route[]>;
 
 export const ROUTE_TABLE: Route[] = Object.values(ROUTES_BY_TOPIC).flat();

@@ -3,32 +3,33 @@ import { setItemPhoto } from "../services/photos";
 import { markReceived, restoreReceived } from "../services/received";
 import { wishAgain } from "../services/wishing-again";
 import { readPhoto } from "../visibility";
+import { leavesAudience } from "./for-child";
 import { route } from "./route";
 import { sizeQuery, wishChangesBody, wishReply } from "./schemas/items";
 
 export const itemRoutes = [
   route(
     "PATCH /items/:id",
-    { summary: "Edit a wish or an idea", body: wishChangesBody, reply: wishReply },
+    { summary: "Edit a wish or an idea", forChild: leavesAudience, body: wishChangesBody, reply: wishReply },
     (caller, { params, body }) => editItem(caller, params.id, body),
   ),
-  route("DELETE /items/:id", { summary: "Delete a wish or an idea" }, (caller, { params }) =>
+  route("DELETE /items/:id", { summary: "Delete a wish or an idea", forChild: true }, (caller, { params }) =>
     deleteItem(caller, params.id),
   ),
   route(
     "GET /items/:id/photo",
-    { summary: "Fetch an item's photo", query: sizeQuery, givesPhoto: true },
+    { summary: "Fetch an item's photo", forChild: true, query: sizeQuery, givesPhoto: true },
     ({ db, userId }, { params, query }) =>
       readPhoto(db, userId, { itemId: params.id }, query.size === "thumb"),
   ),
   route(
     "PUT /items/:id/photo",
-    { summary: "Set an item's photo", takesPhoto: true, reply: wishReply },
+    { summary: "Set an item's photo", forChild: true, takesPhoto: true, reply: wishReply },
     (caller, { params, photo }) => setItemPhoto(caller, params.id, photo),
   ),
   route(
     "DELETE /items/:id/photo",
-    { summary: "Remove an item's photo", reply: wishReply },
+    { summary: "Remove an item's photo", forChild: true, reply: wishReply },
     (caller, { params }) => setItemPhoto(caller, params.id, null),
   ),
   route(

@@ -3,6 +3,7 @@ import { addWish, readList, reorderWishes } from "../services/lists";
 import { nudgeOwner } from "../services/nudges";
 import { markManyReceived } from "../services/received";
 import { readReceived } from "../visibility";
+import { addsOwnWish, isOwnList } from "./for-child";
 import { route } from "./route";
 import { wishBody, wishReply } from "./schemas/items";
 import { ideaBody, itemIdsBody, listReply, nudgeBody, receivedReply, viewQuery } from "./schemas/lists";
@@ -12,6 +13,7 @@ export const listRoutes = [
     "GET /lists/:ownerId",
     {
       summary: "Read a list: my own without claims, another's with them",
+      forChild: isOwnList,
       query: viewQuery,
       reply: listReply,
     },
@@ -19,7 +21,13 @@ export const listRoutes = [
   ),
   route(
     "POST /lists/:ownerId/items",
-    { summary: "Add a wish (owner or parent)", body: wishBody, reply: wishReply, status: 201 },
+    {
+      summary: "Add a wish (owner or parent)",
+      forChild: addsOwnWish,
+      body: wishBody,
+      reply: wishReply,
+      status: 201,
+    },
     (caller, { params, body }) => addWish(caller, params.ownerId, body),
   ),
   route(
@@ -29,7 +37,11 @@ export const listRoutes = [
   ),
   route(
     "PUT /lists/:ownerId/order",
-    { summary: "Reorder wishes; unknown ids are ignored, and wishes left out follow", body: itemIdsBody },
+    {
+      summary: "Reorder wishes; unknown ids are ignored, and wishes left out follow",
+      forChild: isOwnList,
+      body: itemIdsBody,
+    },
     (caller, { params, body }) => reorderWishes(caller, params.ownerId, body.itemIds),
   ),
   route(

@@ -39,13 +39,22 @@ interface RouteInput<Params extends string, Body, Query> {
   photo: string;
 }
 
+interface ChildAccess<Input> {
+  /**
+   * Lets a handed-over session in: always, or with the requests that pass this check. The handler then gets the
+   * child's id as `userId`. Every other route refuses it with `HANDED_OVER`.
+   */
+  forChild?: true | ((input: Input, childId: string) => boolean);
+}
+
 type Handler<Who, Params extends string, Body, Query, Reply> = (
   who: Who,
   input: RouteInput<Params, Body, Query>,
 ) => Promise<Reply | WithStatus<Reply> | Buffer>;
 
 /** A row of the route table, which the server, the API reference and the secrecy tests all read. */
-export interface Route extends Description<unknown, unknown, unknown> {
+export interface Route
+  extends Description<unknown, unknown, unknown>, ChildAccess<RouteInput<string, unknown, unknown>> {
   /** Such as `GET /lists/:ownerId`. */
   name: string;
   method: Method;
@@ -88,7 +97,8 @@ const definer =
     TakesPhoto extends true | undefined = undefined,
   >(
     name: Name,
-    description: Description<Body, Query, Reply, SentBody, SentQuery, TakesPhoto>,
+    description: Description<Body, Query, Reply, SentBody, SentQuery, TakesPhoto> &
+      ChildAccess<NoInfer<RouteInput<ParamsOf<Name>, Body, Query>>>,
     handle: Handler<Who, ParamsOf<Name>, Body, Query, NoInfer<Reply>>,
   ): TypedRoute<
     Name,
@@ -97,7 +107,8 @@ const definer =
   > => {
     const [method, path] = name.split(" ") as [Method, string];
     // The dispatcher treats all routes alike, and gives each handler what its own schemas parsed.
-    return { ...description, name, method, path, needsSession, handle: handle as Route["handle"] };
+    const forChild = description.forChild as Route["forChild"];
+    return { ...description, name, method, path, needsSession, forChild, handle: handle as Route["handle"] };
   };
 
 /** An invite code is the one path parameter that is no id. Its handler gets it as it was sent. */

@@ -8,7 +8,7 @@ import { items } from "../db/schema";
 import { qb, statement } from "../db/statement";
 import { limitReached, type HttpError } from "../lib/http-error";
 import {
-  isOpenWish,
+  isListedFor,
   requireManagedList,
   orderViews,
   readGiverList,
@@ -46,32 +46,37 @@ export const addWish = (
     return readWish(db, actorId, wish.id);
   });
 
-// The open wishes trade ranks among themselves, so a received one comes back where it was.
-const updateRanks = statement({ owner: "uuid", itemIds: "uuid[]" }, ({ owner, itemIds }) => {
-  const wish = alias(items, "wish");
-  const ranked = qb
-    .select({
-      id: wish.id,
-      newRank:
-        sql`(array_agg(${wish.rank}) over (order by ${wish.rank} rows between unbounded preceding and unbounded following))
+// The wishes that the viewer finds trade ranks among themselves, so a received or hidden one keeps its place.
+const updateRanks = statement(
+  { viewer: "uuid", owner: "uuid", itemIds: "uuid[]" },
+  ({ viewer, owner, itemIds }) => {
+    const wish = alias(items, "wish");
+    const ranked = qb
+      .select({
+        id: wish.id,
+        newRank:
+          sql`(array_agg(${wish.rank}) over (order by ${wish.rank} rows between unbounded preceding and unbounded following))
         [row_number() over (order by array_position(${itemIds}, ${wish.id}), ${wish.rank})]`.as("new_rank"),
-    })
-    .from(wish)
-    .where(and(eq(wish.ownerId, owner), isOpenWish(wish)))
-    .as("ranked");
-  return qb
-    .update(items)
-    .set({ rank: sql`${ranked.newRank}` })
-    .from(ranked)
-    .where(and(eq(items.id, ranked.id), ne(items.rank, ranked.newRank)));
-});
+      })
+      .from(wish)
+      .where(and(eq(wish.ownerId, owner), isListedFor(viewer, wish)))
+      .as("ranked");
+    return qb
+      .update(items)
+      .set({ rank: sql`${ranked.newRank}` })
+      .from(ranked)
+      .where(and(eq(items.id, ranked.id), ne(items.rank, ranked.newRank)));
+  },
+);
 
 /** Unknown ids are ignored, and wishes left out follow in their order. */
 export const reorderWishes = (caller: Caller, owner: string, itemIds: string[]): Promise<void> =>
   change(caller, owner, async ({ db, actorId, signal }) => {
     await requireManagedList(db, actorId, owner);
     signal(
-      await viewersAffectedBy(orderViews(db, owner), () => updateRanks(db, { owner, itemIds })),
+      await viewersAffectedBy(orderViews(db, owner), () =>
+        updateRanks(db, { viewer: actorId, owner, itemIds }),
+      ),
       CHANGES.list(owner),
     );
   });

@@ -1,8 +1,8 @@
 import DataLoader from "dataloader";
-import { and, eq, gt, lt, ne, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, lt, ne, sql } from "drizzle-orm";
 import type { Caller, Visitor } from "../backend";
-import { isAmong } from "../db/expressions";
-import { sessions } from "../db/schema";
+import { holds, isAmong } from "../db/expressions";
+import { childParents, sessions } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { digest, randomSecret } from "../lib/secrets";
 
@@ -10,38 +10,66 @@ import { digest, randomSecret } from "../lib/secrets";
 const renewedExpiry = sql`now() + interval '400 days'`;
 
 export interface SessionHolder {
+  /** Whom the session acts as: an account, or the child that it is handed over to. */
   userId: string;
   sessionId: string;
+  /** Set while it is handed over. */
+  childId?: string;
 }
 
 const selectSessions = statement({ tokenHashes: "text[]" }, ({ tokenHashes }) =>
   qb
-    .select({ userId: sessions.userId, sessionId: sessions.id, tokenHash: sessions.tokenHash })
+    .select({
+      userId: sessions.userId,
+      sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
+      isHandedOver: sessions.isHandedOver,
+      childId: sessions.childId,
+      isParent: holds(isNotNull(childParents.userId)),
+    })
     .from(sessions)
+    .leftJoin(
+      childParents,
+      and(eq(childParents.childId, sessions.childId), eq(childParents.userId, sessions.userId)),
+    )
     .where(and(isAmong(sessions.tokenHash, tokenHashes), gt(sessions.expiresAt, sql`now()`))),
 );
 
-async function findSessions(db: Db, tokens: readonly string[]): Promise<(SessionHolder | undefined)[]> {
+type SessionRow = Awaited<ReturnType<typeof selectSessions>>[number];
+
+async function findSessions(db: Db, tokens: readonly string[]): Promise<(SessionRow | undefined)[]> {
   const hashes = tokens.map(digest);
   const rows = await selectSessions(db, { tokenHashes: hashes });
-  const byHash = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
+  const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
   return hashes.map((hash) => byHash.get(hash));
 }
 
+/** A handed-over session never carries the parent's id, so no handler can read or write as the parent. */
+function holderOf(row: SessionRow | undefined, asChild = false): SessionHolder | undefined {
+  if (!row) return undefined;
+  const { userId, sessionId, isHandedOver, childId, isParent } = row;
+  if (!isHandedOver && !asChild) return { userId, sessionId };
+  if (!childId) return undefined;
+  // Once the child is gone or no longer this parent's, it acts under an id that is nobody's, and sees nothing.
+  return { userId: isParent ? childId : sessionId, sessionId, childId };
+}
+
 export const findSession = async (db: Db, token: string): Promise<SessionHolder | undefined> =>
-  (await findSessions(db, [token]))[0];
+  holderOf((await findSessions(db, [token]))[0]);
 
 /** For a route that needs no session, and acts differently with one. */
 export const sessionOfVisitor = async ({ db, token }: Visitor): Promise<SessionHolder | undefined> =>
   token ? findSession(db, token) : undefined;
 
 /** Looks up the requests that arrive together with one query. Nothing is cached, so a sign-out holds at once. */
-export function sessionFinder(db: Db): (token: string) => Promise<SessionHolder | undefined> {
+export function sessionFinder(
+  db: Db,
+): (token: string, asChild: boolean) => Promise<SessionHolder | undefined> {
   const loader = new DataLoader((tokens: readonly string[]) => findSessions(db, tokens), {
     cache: false,
     batchScheduleFn: setImmediate,
   });
-  return (token) => loader.load(token);
+  return async (token, asChild) => holderOf(await loader.load(token), asChild);
 }
 
 /** Gives the new session's token. Only its digest is stored. */

@@ -6,7 +6,7 @@ import { items, photos } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { forbidden, found } from "../lib/http-error";
 import { positionFor, wishCount } from "./counts";
-import { editsItem, knowsItem, managesList, seesList, type Id } from "./rules";
+import { editsItem, isChildsOwnList, isListedFor, knowsItem, managesList, seesList, type Id } from "./rules";
 import { WISH_COLUMNS, wishOf } from "./shapes";
 
 export interface ListAccess {
@@ -19,7 +19,7 @@ const selectList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner
   qb
     .select({ manages: holds(managesList(viewer, owner)), wishCount: wishCount(viewer, owner) })
     .from(NO_TABLE)
-    .where(seesList(viewer, owner)),
+    .where(anyOf(seesList(viewer, owner), isChildsOwnList(viewer, owner))),
 );
 
 export const requireListAccess = async (db: Db, viewer: string, owner: string): Promise<ListAccess> =>
@@ -38,7 +38,11 @@ export interface ItemAccess {
   canEdit: boolean;
 }
 
-const isKnownItem = (viewer: Id, itemId: Id): SQL => allOf(eq(items.id, itemId), knowsItem(viewer, items));
+const isChildsOwnWish = (viewer: Id): SQL =>
+  allOf(isChildsOwnList(viewer, items.ownerId), isListedFor(viewer, items));
+
+const isKnownItem = (viewer: Id, itemId: Id): SQL =>
+  allOf(eq(items.id, itemId), anyOf(knowsItem(viewer, items), isChildsOwnWish(viewer)));
 
 const selectItem = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, itemId }) =>
   qb

@@ -6,7 +6,7 @@ import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { audienceOf, isInOtherGroups, isOpenWish, managesList } from "./rules";
+import { audienceOf, isInOtherGroups, isListedFor, managesList } from "./rules";
 import { PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
@@ -17,7 +17,7 @@ const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, 
       inOtherGroups: holds(isInOtherGroups(viewer, items)),
     })
     .from(items)
-    .where(allOf(eq(items.ownerId, owner), isOpenWish(items)))
+    .where(allOf(eq(items.ownerId, owner), isListedFor(viewer, items)))
     .orderBy(items.rank);
   return qb
     .select({ ...PERSON_COLUMNS, wishes: packedRows(wishes) })
@@ -27,11 +27,13 @@ const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, 
 
 export async function readOwnerList(db: Db, viewer: string, owner: string): Promise<OwnerList> {
   const person = found(await selectOwnerList(db, { viewer, owner }));
+  // A child's groups may be the other parent's, which whoever lent the phone must not learn of.
+  const isChild = person.type === "child" && viewer === owner;
   return {
     owner: personOf(person),
     items: person.wishes.map((row, position) =>
       Object.assign(wishOf(row, position), {
-        groupIds: row.groupIds,
+        groupIds: isChild ? null : row.groupIds,
         inOtherGroups: row.inOtherGroups || undefined,
       }),
     ),

@@ -157,10 +157,23 @@ export const isShownToOthers = (item: ItemTable): SQL =>
       ),
   );
 
-/** For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience. */
-export const showsTo = (viewer: Id, item: ItemTable, isParent?: SQL): SQL => sql`case
+const isAccount = (person: Id): SQL => exists(qb.select({}).from(self).where(eq(self.id, person)));
+
+/** The viewer is a child who holds a parent's phone, and the list is theirs. */
+export const isChildsOwnList = (viewer: Id, owner: Id): SQL =>
+  allOf(eq(viewer, owner), exists(qb.select({}).from(parent).where(eq(parent.childId, viewer))));
+
+/**
+ * For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience.
+ * A child is in each group that their wish is limited to, and so finds all but the parents' private wishes.
+ */
+export const showsTo = (
+  viewer: Id,
+  item: ItemTable,
+  isParent: SQL = isParentOf(viewer, item.ownerId),
+): SQL => sql`case
   when ${item.isIdea} then ${ne(item.ownerId, viewer)}
-  when ${item.limited} then ${anyOf(managesList(viewer, item.ownerId, isParent), exists(chosenGroups(viewer, item)))}
+  when ${item.limited} then ${anyOf(isParent, allOf(eq(viewer, item.ownerId), isAccount(viewer)), exists(chosenGroups(viewer, item)))}
   else true end`;
 
 export const seesItem = (viewer: Id, item: ItemTable): SQL =>

@@ -4,6 +4,7 @@ export const ERROR_STATUS = {
   BAD_CREDENTIALS: 401,
   FORBIDDEN: 403,
   OWN_ITEM: 403,
+  HANDED_OVER: 403,
   NOT_FOUND: 404,
   CODE_NOT_FOUND: 404,
   EMAIL_TAKEN: 409,
@@ -29,7 +30,7 @@ export interface ErrorReply {
     code: ErrorCode;
     /** Can be shown as it is. */
     message: string;
-    /** `INVALID_INPUT`: a message by field. `ALREADY_MEMBER`: the `groupId`. `WHOSE_ACCOUNT`: its `name` and `createdAt`. */
+    /** `INVALID_INPUT`: a message by field. `ALREADY_MEMBER`: the `groupId`. `HANDED_OVER`: the `childId`. `WHOSE_ACCOUNT`: its `name` and `createdAt`. */
     details?: Record<string, string>;
   };
 }

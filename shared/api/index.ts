@@ -2,6 +2,7 @@ export * from "./account";
 export * from "./errors";
 export * from "./events";
 export * from "./groups";
+export * from "./hand-over";
 export * from "./lists";
 export * from "./live";
 export * from "./news";

@@ -22,6 +22,26 @@ const loaded = ({ userId }: Account): SessionEvent => ({ type: "accountLoaded", 
 const signedOut = after(INITIAL_SESSION, read(null));
 const asAnn = after(INITIAL_SESSION, read(ANN), loaded(ANN));
 
+const KIT = { userId: "kit", token: ANN.token, parentId: "ann" };
+const handOver = ({ token }: Account): SessionEvent => ({ type: "handedOver", token, childId: "kit" });
+
+test("a hand-over drops the parent's screens and waiting links at once, and keeps the session", () => {
+  const state = after(asAnn, { type: "redirectRequested", path: "/notices" }, handOver(ANN), loaded(ANN));
+  assert.equal(activeAccountOf(state), undefined);
+  assert.equal(state.pendingRedirect, null);
+  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [], explain: null });
+  assert.deepEqual(activeAccountOf(after(state, handOver(ANN), read(ANN), loaded(KIT))), KIT);
+});
+
+test("another tab follows a hand-over and a take-back, and word of an older session changes nothing", () => {
+  const asKit = after(asAnn, read(KIT), loaded(KIT));
+  assert.equal(activeAccountOf(asKit), KIT);
+  assert.equal(activeAccountOf(after(asKit, read(ANN), loaded(ANN))), ANN);
+  assert.deepEqual(after(asKit, { type: "takenBack", token: ANN.token }).account, ANN);
+  assert.equal(after(asKit, { type: "takenBack", token: ANN_AFRESH.token }), asKit);
+  assert.equal(after(asAnn, handOver(ANN_AFRESH)), asAnn);
+});
+
 test("start-up lasts until the stored account's data is loaded, and writes nothing", () => {
   assert.equal(activeAccountOf(after(INITIAL_SESSION, read(ANN))), undefined);
   assert.equal(activeAccountOf(asAnn), ANN);

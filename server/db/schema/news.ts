@@ -14,7 +14,7 @@ import {
 import { arrivalOrder, cascade, instant, randomId, setNull, stamp } from "./columns";
 import { memberships } from "./groups";
 import { items } from "./items";
-import { accounts } from "./people";
+import { accounts, people } from "./people";
 
 export const activityKind = pgEnum("activity_kind", ACTIVITY_KINDS);
 
@@ -26,7 +26,7 @@ export const activities = pgTable(
     groupId: uuid().notNull(),
     /** The member who joined, the child who was added, or the owner of the wish. */
     personId: uuid().notNull(),
-    actorId: uuid().references(() => accounts.id, setNull),
+    actorId: uuid().references(() => people.id, setNull),
     kind: activityKind().notNull(),
     itemId: uuid().references(() => items.id, cascade),
     createdAt: stamp(),

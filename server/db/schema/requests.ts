@@ -1,14 +1,15 @@
 import { integer, json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { cascade, instant } from "./columns";
-import { accounts } from "./people";
+import { people } from "./people";
 
 /** The result of a request that carried an `Idempotency-Key`, kept so that a retry creates nothing twice. */
 export const retryKeys = pgTable(
   "retry_keys",
   {
+    /** An account, or a child who holds a parent's phone. */
     userId: uuid()
       .notNull()
-      .references(() => accounts.id, cascade),
+      .references(() => people.id, cascade),
     key: text().notNull(),
     fingerprint: text().notNull(),
     result: json(),

@@ -14,6 +14,11 @@ export const sessions = pgTable(
     pushToken: text(),
     /** When this device last redeemed a mailed link, which stands in for a forgotten password. */
     provenAt: instant(),
+    isHandedOver: boolean().notNull().default(false),
+    /** Whom it was last handed over to. No foreign key: the session stays locked when the child goes. */
+    childId: uuid(),
+    pinHash: text(),
+    pinTries: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],

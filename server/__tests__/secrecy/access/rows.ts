@@ -115,6 +115,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["403 403 403 403 ok  404 404 404 401", "PUT /children/@kit/parents/@fellow"],
   ["403 403 403 403 404 404 404 404 401", "PUT /children/@kit/parents/@stranger"],
   ["403 403 403 403 ok  404 404 404 401", "DELETE /children/@kit/parents/@spouse"],
+  ["403 403 403 403 ok  404 404 404 401", "POST /children/@kit/hand-over", { pin: "2412" }],
+  ["401 401 401 401 401 401 401 401 401", "POST /auth/take-back", { pin: "2412" }],
 
   // Events and notices
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "GET /events"],

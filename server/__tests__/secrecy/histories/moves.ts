@@ -208,6 +208,8 @@ const WRITES: Record<string, Move> = {
   "POST /auth/sign-up": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
   "POST /auth/sign-in": { weight: 0, body: (scene) => ({ ...email(scene), password: PASSWORD }) },
   "PUT /me/email": { weight: 0, body: (scene) => ({ ...email(scene), currentPassword: PASSWORD }) },
+  "POST /children/:id/hand-over": { weight: 0, body: () => ({ pin: "2412" }) },
+  "POST /auth/take-back": { weight: 0, body: () => ({ pin: "2412" }) },
   "PUT /me/password": { weight: 0, body: () => ({ password: PASSWORD, currentPassword: PASSWORD }) },
 };
 

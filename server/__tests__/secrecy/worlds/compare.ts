@@ -9,6 +9,8 @@ import { describeStep, World } from "./world";
 
 interface Options extends Ears {
   withOldNotices?: boolean;
+  /** Made in both worlds before the observer listens. */
+  settingUp?: Step[];
 }
 
 function retell({ cast, entries }: Script) {
@@ -23,11 +25,12 @@ function retell({ cast, entries }: Script) {
 
 /** Plays a script in both worlds, and fails at the first thing that reaches the observer in only one. */
 export async function assertWorldsAlike(server: TestServer, script: Script, options: Options) {
-  const { observer, withOldNotices } = options;
+  const { observer, withOldNotices, settingUp = [] } = options;
   const play = async (steps: Step[]) => {
     const world = await World.of(server, script.cast, async ({ names }) => {
       if (withOldNotices) await addOldNotices(server.backend.db, observer, names);
     });
+    for (const step of settingUp) await world.perform(step);
     return transcribe(world, steps, options);
   };
   const [first, second] = await Promise.all([

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { io } from "socket.io-client";
+import { findSession } from "../../../services/sessions";
 import type { Label } from "../model/state";
 import type { World } from "./world";
 
@@ -52,6 +53,9 @@ export async function listenAs(world: World, user: Label) {
         else if (!key?.startsWith(MARKER)) messages.push(withKeysByLabel(world, message));
       });
   let socket = await open();
+  const session = await findSession(world.server.backend.db, world.names.of(`${user}.token`));
+  // A handed-over session is in no room but its own.
+  const room = session?.childId ? session.sessionId : world.names.of(user);
 
   return {
     /** The messages since the last call. */
@@ -59,9 +63,7 @@ export async function listenAs(world: World, user: Label) {
       await relaysDone(world);
       if (socket?.connected) {
         const caughtUp = once(arrivals, "caught up");
-        world.server.backend.live.announce(
-          new Map([[world.names.of(user), new Set([`${MARKER} ${++markers}`])]]),
-        );
+        world.server.backend.live.announce(new Map([[room, new Set([`${MARKER} ${++markers}`])]]));
         await caughtUp;
       }
       if (socket && !socket.connected) socket = await open();

@@ -94,7 +94,10 @@ export class World {
     if (body.token) names.bind(`${actor}.token`, body.token);
     if (body.records?.length > 0) names.bind(actor + RECORD, body.records[0].id);
     if (body.notices?.length > 0) names.bind(`${actor}.notice`, body.notices[0].id);
-    if (route === "POST /auth/sign-out")
+    // The child keeps that session, and the parent goes on with another device.
+    if (route === "POST /children/:id/hand-over")
+      names.bind(`${params.id}.token`, names.of(`${actor}.token`));
+    if (route === "POST /auth/sign-out" || route === "POST /children/:id/hand-over")
       names.bind(`${actor}.token`, await createSession(this.server.backend.db, names.of(actor)));
   }
 }
