@@ -4,7 +4,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { whoSeesTheName } from "./claimWords";
-import type { ClaimActions } from "./useClaimActions";
+import { GivingTogether } from "./GivingTogether";
+import { isShared, type ClaimActions } from "./useClaimActions";
 
 export interface ClaimControlsProps {
   claim: MyClaim;
@@ -36,6 +37,9 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
         />
         {children}
       </RowGroup>
+      {claim.inSight && !claim.given && !claim.noLongerNeeded && (
+        <GivingTogether held={claim} actions={actions} />
+      )}
       {claim.isIdea && claim.inSight && (
         <ActionButton
           title={claim.given ? "Restore" : "Mark as given"}
@@ -45,13 +49,13 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
           onPress={() => actions.setGiven(claim, !claim.given, onClose)}
         />
       )}
-      {purchased ? (
+      {purchased && !isShared(claim) ? (
         <AppText kind="detail" ink="muted" centered>
           To unclaim it, untick Purchased first.
         </AppText>
       ) : (
         <ActionButton
-          title="Unclaim"
+          title={isShared(claim) ? "Step out" : "Unclaim"}
           look="quietDestructive"
           busy={actions.isBusy(claim.item.id)}
           onPress={() => void actions.unclaim(claim)}

@@ -5,6 +5,7 @@ import { LinkRow } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { WishDetails } from "@/components/wishes/WishDetails";
 import { ClaimControls, type ClaimControlsProps } from "./ClaimControls";
+import { ClaimGivers } from "./ClaimGivers";
 import { ClaimNotes } from "./ClaimNotes";
 import { titleOf } from "./claimWords";
 
@@ -20,6 +21,7 @@ export function ClaimSheet({ claim, actions, onClose }: ClaimControlsProps): Rea
       <AppText ink="muted">{[`For ${recipient.name}`, item.priceText].filter(Boolean).join(" · ")}</AppText>
       <ClaimNotes claim={claim} actions={actions} />
       <WishDetails wish={item} />
+      <ClaimGivers wish={item} claim={claim.claim} />
       <ClaimControls claim={claim} actions={actions} onClose={onClose}>
         {claim.inSight && <LinkRow icon="list-outline" title="Open their list" onPress={openList} />}
       </ClaimControls>

@@ -1,6 +1,13 @@
-import type { MyClaim } from "@shared/api";
+import type { Claim, ClaimInput, MyClaim, Person } from "@shared/api";
+import { countTaken, fullClaimOf, ownPart } from "@shared/claim-parts";
 import { quoted } from "@/components/wishes/quoted";
-import { useChangeClaim, useClaimWish, useUnclaimWish } from "@/hooks/resources/claims";
+import {
+  useAddGiver,
+  useChangeClaim,
+  useClaimWish,
+  useRemoveGiver,
+  useUnclaimWish,
+} from "@/hooks/resources/claims";
 import { useSetReceived, type WishRef } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
@@ -8,8 +15,20 @@ import { showFailure, showToast } from "@/lib/ui/toast";
 
 type GiftFor = Pick<MyClaim, "item" | "recipient">;
 
+type Named = Pick<Person, "id" | "name">;
+
+interface HowToClaim extends ClaimInput {
+  /** Others are giving it already. */
+  joins?: boolean;
+  /** Is added once the claim is made. */
+  partner?: Named;
+}
+
 export interface ClaimActions {
-  claim: (gift: GiftFor, anonymous: boolean) => void;
+  claim: (gift: GiftFor, how: HowToClaim) => void;
+  giveWith: (gift: GiftFor, person: Named) => void;
+  /** Who is being added. */
+  addingId: string | undefined;
   unclaim: (claim: MyClaim) => Promise<void>;
   setPurchased: (gift: GiftFor, purchased: boolean) => void;
   setAnonymous: (gift: GiftFor, anonymous: boolean) => void;
@@ -22,33 +41,74 @@ export interface ClaimActions {
 
 const wishOf = ({ item, recipient }: GiftFor): WishRef => ({ ownerId: recipient.id, itemId: item.id });
 
+/** Others give the viewer's part with them. */
+export const isShared = (held: MyClaim): boolean => ownPart(fullClaimOf(held)).length > 1;
+
+function claimingAgain(held: MyClaim): HowToClaim {
+  const before = fullClaimOf(held);
+  const share = { anonymous: held.anonymous, count: countTaken(ownPart(before)) };
+  if (before.givers.length > 1) return { ...share, joins: true };
+  return { ...share, open: held.item.quantity === 1 && before.open, note: before.note };
+}
+
 /** All that a giver does to a gift, on a list or in My claims. Held above the rows, which are recycled. */
 export function useClaimActions(): ClaimActions {
   const claiming = useClaimWish();
   const unclaiming = useUnclaimWish();
   const changing = useChangeClaim();
+  const adding = useAddGiver();
+  const removing = useRemoveGiver();
   const giving = useSetReceived();
 
-  const claim: ClaimActions["claim"] = (gift, anonymous) =>
-    void claiming.send({ ...wishOf(gift), anonymous }).then(
-      (made) =>
-        showToast(`You claimed ${quoted(gift.item.title)}${made.anonymous ? " anonymously" : ""}`, {
-          label: "Undo",
-          onPress: () => release(gift),
-        }),
-      (error: unknown) => showFailure(error, () => claim(gift, anonymous), quoted(gift.item.title)),
+  /** Undo takes the added person off again, and then does `alsoUndo`. */
+  function add(gift: GiftFor, person: Named, message: string, alsoUndo?: () => void): void {
+    const giver = { ...wishOf(gift), userId: person.id };
+    adding.send(giver).then(
+      () => showToast(message, { label: "Undo", onPress: () => removing.attempt(giver, alsoUndo) }),
+      (error: unknown) =>
+        showFailure(error, () => add(gift, person, message, alsoUndo), `${person.name} was not added`),
+    );
+  }
+
+  const claim: ClaimActions["claim"] = (gift, how) => {
+    const { joins = false, partner, ...input } = how;
+    const { title, quantity } = gift.item;
+    const undo = (): void => release(gift);
+    function announce(made: Claim): void {
+      const what = quantity === 1 ? quoted(title) : `${countTaken(ownPart(made))} of ${quoted(title)}`;
+      const message = `You ${joins && quantity === 1 ? "joined" : "claimed"} ${what}`;
+      if (partner && !made.givers.some(({ giver }) => giver?.id === partner.id))
+        add(gift, partner, `${message} with ${partner.name}`, undo);
+      else showToast(message + (made.anonymous ? " anonymously" : ""), { label: "Undo", onPress: undo });
+    }
+    // Someone may have taken some of several a moment ago, which must not turn the viewer away.
+    const asShare = joins || (quantity !== 1 && !input.note);
+    claiming
+      .send({ ...wishOf(gift), ...input, asShare })
+      .then(announce, (error: unknown) => showFailure(error, () => claim(gift, how), quoted(title)));
+  };
+
+  const release = (gift: GiftFor, undo?: () => void, verb = "unclaimed"): void =>
+    unclaiming.attempt(wishOf(gift), () =>
+      showToast(`You ${verb} ${quoted(gift.item.title)}`, undo && { label: "Undo", onPress: undo }),
     );
 
-  const release = (gift: GiftFor, undo?: () => void): void =>
-    unclaiming.attempt(wishOf(gift), () =>
-      showToast(`You unclaimed ${quoted(gift.item.title)}`, undo && { label: "Undo", onPress: undo }),
-    );
+  async function stepOut(held: MyClaim): Promise<void> {
+    const agreed = await askToConfirm({
+      title: `Step out of ${quoted(held.item.title)}?`,
+      message: "The others go on giving it, and are told that someone has left.",
+      confirmLabel: "Step out",
+      destructive: true,
+    });
+    if (agreed) release(held, undefined, "stepped out of");
+  }
 
   /** Offers Undo where the wish can be claimed again, and asks first where it cannot. */
   async function unclaim(held: MyClaim): Promise<void> {
     if (refuseIfOffline()) return;
+    if (isShared(held)) return stepOut(held);
     if (held.inSight && !held.noLongerNeeded && !held.given)
-      return release(held, () => claim(held, held.anonymous));
+      return release(held, () => claim(held, claimingAgain(held)));
     const agreed = await askToConfirm({
       title: `Unclaim ${quoted(held.item.title)}?`,
       message: "It is no longer on a list that you can see, so you won't be able to claim it again.",
@@ -72,6 +132,8 @@ export function useClaimActions(): ClaimActions {
 
   return {
     claim,
+    giveWith: (gift, person) => add(gift, person, `You give ${quoted(gift.item.title)} with ${person.name}`),
+    addingId: adding.pendingInput?.userId,
     unclaim,
     setPurchased: (gift, purchased) =>
       changing.attempt({ ...wishOf(gift), status: purchased ? "purchased" : "claimed" }),

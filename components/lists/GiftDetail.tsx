@@ -2,7 +2,9 @@ import type { MyClaim, Person } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ClaimControls } from "@/components/claims/ClaimControls";
+import { ClaimGivers } from "@/components/claims/ClaimGivers";
 import { ClaimNotes } from "@/components/claims/ClaimNotes";
+import { quantityInWords } from "@/components/claims/jointWords";
 import type { ClaimActions } from "@/components/claims/useClaimActions";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -13,7 +15,8 @@ import { SPACE } from "@/constants/metrics";
 import { openEditor } from "./addresses";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
-import { asMyClaim, audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
+import { asMyClaim, audienceOf, isIdea, type Gift } from "./gifts";
+import { isAvailable, isOpenToJoin, isPurchasedByAnother } from "./giftState";
 import { doubleInWords } from "./likelyDoubles";
 
 interface GiftDetailProps {
@@ -27,6 +30,11 @@ interface GiftDetailProps {
   actions: ClaimActions;
   onClaim: (gift: Gift) => void;
   onClose: () => void;
+}
+
+function claimTitleOf(gift: Gift): string {
+  if (gift.quantity !== 1) return "Claim one";
+  return gift.claim ? "Join this gift" : "Claim";
 }
 
 /** All of one gift. Claim sits beside the shop link, so that it is in view on the way back from the shop. */
@@ -45,7 +53,11 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
     <>
       <View style={styles.facts}>
         {gift.priceText && <AppText kind="name">{gift.priceText}</AppText>}
-        {claim ? <ClaimBadge claim={claim} /> : <Tag text="Available" ink="success" />}
+        {claim ? (
+          <ClaimBadge quantity={gift.quantity} claim={claim} />
+        ) : (
+          <Tag text={quantityInWords(gift) ?? "Available"} ink="success" />
+        )}
         {isPurchasedByAnother(gift) && <Tag text="Purchased" ink="success" />}
         {isIdea(gift) && <Tag text="Idea" icon="bulb-outline" ink="warning" />}
         {audience && <AudienceBadge audience={audience} />}
@@ -53,7 +65,14 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
       {double && <Callout ink="warning" icon="alert-circle-outline" text={doubleInWords(double)} />}
       {mine && <ClaimNotes claim={mine} actions={actions} />}
       <WishDetails wish={gift} />
-      {!claim && <ActionButton title="Claim" busy={actions.isBusy(gift.id)} onPress={() => onClaim(gift)} />}
+      <ClaimGivers wish={gift} claim={claim} />
+      {!mine && (isAvailable(gift) || isOpenToJoin(gift)) && (
+        <ActionButton
+          title={claimTitleOf(gift)}
+          busy={actions.isBusy(gift.id)}
+          onPress={() => onClaim(gift)}
+        />
+      )}
       {mine && <ClaimControls claim={mine} actions={actions} onClose={onClose} />}
       {(isIdea(gift) ? gift.canEdit : asParent) && (
         <ActionButton

@@ -7,8 +7,9 @@ import { Tappable } from "@/components/ui/Tappable";
 import { tapHaptic } from "@/lib/device/haptics";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
-import { audienceOf, isIdea, isPurchasedByAnother, type Gift } from "./gifts";
-import { audienceMark, claimState } from "./listWords";
+import { audienceOf, isIdea, type Gift } from "./gifts";
+import { claimState, isAvailable, isPurchasedByAnother } from "./giftState";
+import { audienceMark } from "./listWords";
 import { RowButton } from "./RowButton";
 import { WishCard } from "./WishCard";
 
@@ -56,12 +57,13 @@ export function GiftRow(props: GiftRowProps): ReactNode {
   function badges(): ReactNode {
     // On the viewer's own claim, the check beside a warning still shows whose it is.
     if (warning) return <Tag text={warning} icon="alert-circle-outline" ink="warning" />;
-    if (claim) return <ClaimBadge claim={claim} />;
+    if (claim) return <ClaimBadge quantity={gift.quantity} claim={claim} />;
     return audience && <AudienceBadge audience={audience} />;
   }
 
   function action(): ReactNode {
-    if (claim) return claim.mine ? <PurchasedCheck gift={gift} onPurchased={onPurchased} /> : null;
+    if (claim?.mine) return <PurchasedCheck gift={gift} onPurchased={onPurchased} />;
+    if (!isAvailable(gift)) return null;
     return (
       <RowButton title="Claim" label={`Claim ${gift.title}`} busy={busy} onPress={() => onClaim(gift)} />
     );
@@ -72,7 +74,7 @@ export function GiftRow(props: GiftRowProps): ReactNode {
       wish={gift}
       isIdea={isIdea(gift)}
       badges={badges()}
-      state={[audienceMark(audience), claimState(claim), warning].filter(Boolean).join(", ")}
+      state={[audienceMark(audience), claimState(gift), warning].filter(Boolean).join(", ")}
       press={{ onPress: () => onOpen(gift) }}
       action={action()}
       remark={isPurchasedByAnother(gift) ? "Purchased" : undefined}

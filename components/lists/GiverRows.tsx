@@ -1,7 +1,9 @@
 import type { GiverList, Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { PartnerSwitch } from "@/components/claims/PartnerSwitch";
 import { useClaimActions } from "@/components/claims/useClaimActions";
+import { usePartner } from "@/components/claims/usePartner";
 import { AppText } from "@/components/ui/AppText";
 import { Chips } from "@/components/ui/Chips";
 import { column } from "@/components/ui/column";
@@ -83,6 +85,13 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   const priced = usePriceControl(gifts, filtered);
   const actions = useClaimActions();
   const forOwner = (item: Gift) => ({ item, recipient: owner });
+  const { partner, isOn } = usePartner(owner);
+  const claimAs = (gift: Gift, anonymous: boolean): void =>
+    actions.claim(forOwner(gift), {
+      anonymous,
+      joins: gift.claim !== null,
+      partner: isOn ? partner : undefined,
+    });
   const { claimAnonymously } = usePreferences();
   // One sheet for both steps, because iOS cannot present a second while the first closes.
   const [sheet, setSheet] = useState<{ giftId: string; step: "detail" | "firstClaim" } | null>(null);
@@ -91,14 +100,14 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
   if (sheet && !opened) close();
 
   function claim(gift: Gift): void {
-    if (claimAnonymously !== undefined) actions.claim(forOwner(gift), claimAnonymously);
+    if (claimAnonymously !== undefined) claimAs(gift, claimAnonymously);
     else if (!refuseIfOffline()) setSheet({ giftId: gift.id, step: "firstClaim" });
   }
 
   function claimFirst(gift: Gift, anonymous: boolean): void {
     changePreferences({ claimAnonymously: anonymous });
     close();
-    actions.claim(forOwner(gift), anonymous);
+    claimAs(gift, anonymous);
   }
 
   // A parent has tools of their own above a short list.
@@ -124,6 +133,7 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
               </View>
             )}
             {gifts.length > 0 && <ClaimStyleLine owner={owner} asParent={asParent} />}
+            {gifts.length > 0 && <PartnerSwitch recipient={owner} />}
           </>
         }
         renderRow={(gift, previous) => (

@@ -2,6 +2,7 @@ import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { quantityInWords } from "@/components/claims/jointWords";
 import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { Icon } from "@/components/ui/Icon";
@@ -53,16 +54,17 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
 }
 
 function Headline({ wish, lines }: { wish: Wish; lines: number }): ReactNode {
-  const { title, priceText, url } = wish;
+  const { title, url } = wish;
+  const facts = [quantityInWords(wish), wish.priceText].filter(Boolean).join(" · ");
   return (
     <View style={column.fill}>
       <AppText kind="strong" numberOfLines={lines}>
         {title}
       </AppText>
-      {(priceText || url) && (
+      {Boolean(facts || url) && (
         <AppText kind="detail" ink="muted" numberOfLines={1}>
-          {priceText && <AppText kind="label">{priceText}</AppText>}
-          {priceText && url && " · "}
+          <AppText kind="label">{facts}</AppText>
+          {facts && url ? " · " : null}
           {url && hostOf(url)}
         </AppText>
       )}
@@ -74,7 +76,15 @@ const noteOf = ({ note }: Wish): string | undefined => note?.replace(/\s+/g, " "
 
 function Body({ wish, isIdea, state, press, mark, children }: PropsWithChildren<WishCardProps>): ReactNode {
   const { title, priceText, url } = wish;
-  const spoken = [title, isIdea && "idea", priceText, url && hostOf(url), noteOf(wish), state];
+  const spoken = [
+    title,
+    isIdea && "idea",
+    quantityInWords(wish),
+    priceText,
+    url && hostOf(url),
+    noteOf(wish),
+    state,
+  ];
   const content = (
     <>
       {children}

@@ -5,10 +5,6 @@ export type Gift = GiverWish | Idea;
 
 export const isIdea = (gift: Gift): gift is Idea => "canEdit" in gift;
 
-/** One's own purchase is shown by its check. */
-export const isPurchasedByAnother = ({ claim }: Gift): boolean =>
-  claim?.status === "purchased" && !claim.mine;
-
 export const giftsOf = ({ items, ideas }: GiverList): Gift[] => [...items, ...ideas];
 
 /** The viewer's claim on a gift that is on a list. `held` is its row in My claims, which may come later. */

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { Gift } from "./gifts";
+import { isAvailable } from "./giftState";
 
 export const GIFT_FILTERS = [
   { value: "all", label: "All" },
@@ -8,8 +9,8 @@ export const GIFT_FILTERS = [
 ] as const;
 export type GiftFilter = (typeof GIFT_FILTERS)[number]["value"];
 
-const passes = ({ claim }: Gift, filter: GiftFilter): boolean =>
-  filter === "mine" ? claim?.mine === true : !claim;
+const passes = (gift: Gift, filter: GiftFilter): boolean =>
+  filter === "mine" ? gift.claim?.mine === true : isAvailable(gift);
 
 export interface FilteredGifts {
   filter: GiftFilter;

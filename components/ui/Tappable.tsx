@@ -21,6 +21,8 @@ export interface TappableProps extends Omit<
   /** For a checkbox, radio or switch. */
   checked?: boolean;
   disabled?: boolean;
+  /** Meant to be tapped in quick succession, so every tap counts. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -40,6 +42,7 @@ export function Tappable({
   role = "button",
   checked,
   disabled,
+  repeatable,
   onPress,
   style,
   ...rest
@@ -49,7 +52,7 @@ export function Tappable({
   useLayoutEffect(() => () => controlReplaced(id), [id, label]);
 
   const press = (): void => {
-    controlPressed(id);
+    if (!repeatable) controlPressed(id);
     onPress();
   };
 

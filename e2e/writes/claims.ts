@@ -14,6 +14,20 @@ async function bosMug({ ann, bo }: Cast, { claimed = false } = {}) {
   };
 }
 
+/** Bo wishes for plates, and Cy is in the family too. */
+async function bosPlates({ ann, bo, group, person }: Cast, { claimed = false } = {}) {
+  const cy = await person("Cy");
+  await cy.call("POST", "/groups/join", { code: group.inviteCode });
+  const plates = await bo.addWish({ title: "Plates", quantity: 4 });
+  await (claimed ? ann : cy).claim(plates);
+  const claim = async () => (await ann.listOf(bo)).items[0]!.claim!;
+  return {
+    at: `/lists/${bo.id}`,
+    stored: async () => (await claim()).givers.map(({ giver, count }) => `${giver?.name} ${count}`),
+    meanwhile: noteChanges(bo, plates),
+  };
+}
+
 /** Ann bought an atlas that Bo has since deleted. */
 async function annsRecord({ ann, bo }: Cast) {
   const atlas = await bo.addWish("Atlas");
@@ -44,6 +58,22 @@ export const CLAIM_WRITES = [
     control: button(cast.page, "Unclaim"),
     wanted: () => "free",
   })),
+  write("PUT /items/:id/claim/share", "one of several", async (cast) => ({
+    ...(await bosPlates(cast)),
+    reach: tapping(cast.page, "Claim Plates"),
+    control: button(cast.page, "Claim with my name"),
+    wanted: () => ["Cy 1", "Ann 1"],
+  })),
+  write("PUT /items/:id/claim/givers/:userId", "Give with", async (cast) => ({
+    ...(await bosPlates(cast, { claimed: true })),
+    reach: tapping(cast.page, /^Plates,/, /^Give together/),
+    control: button(cast.page, "Give with Cy"),
+    wanted: () => ["Ann 1", "Cy 0"],
+  })),
+  untried(
+    "DELETE /items/:id/claim/givers/:userId",
+    "Only a toast's Undo sends it. The toast goes at the first tap, and a repeat finds nobody to take off.",
+  ),
   write("PATCH /records/:id", "Given", async (cast) => ({
     ...(await annsRecord(cast)),
     reach: tapping(cast.page, /^Details of Atlas/),

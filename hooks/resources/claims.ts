@@ -3,9 +3,11 @@ import {
   isGiverList,
   type Claim,
   type ClaimChanges,
+  type ClaimInput,
   type ClaimsReply,
   type MyClaim,
 } from "@shared/api";
+import { fullClaimOf, withoutViewer, withOwnCount } from "@shared/claim-parts";
 import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { callApi } from "@/lib/api/client";
 import { appQueryClient } from "@/lib/api/queryCache";
@@ -44,15 +46,29 @@ export function editMyGifts(edit: (gifts: ClaimsReply) => ClaimsReply): void {
 const editMyClaims = (edit: (rows: MyClaim[]) => MyClaim[]): void =>
   editMyGifts((gifts) => ({ ...gifts, claims: edit(gifts.claims) }));
 
+const editMyClaim = ({ itemId }: WishRef, edit: (row: MyClaim) => MyClaim): void =>
+  editMyClaims((rows) => rows.map((row) => (row.item.id === itemId ? edit(row) : row)));
+
+function editClaimEverywhere(wish: WishRef, edit: (claim: Claim) => Claim): void {
+  editClaimOnList(wish, (claim) => claim && edit(claim));
+  editMyClaim(wish, (row) => ({ ...row, claim: edit(fullClaimOf(row)) }));
+}
+
 /** Shows a change on the list and in My claims at once, and returns what undoes it in both. */
-function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & ClaimChanges): () => void {
+function showClaimChange({
+  status,
+  anonymous,
+  open,
+  count,
+  changeSeen,
+  ...wish
+}: WishRef & ClaimChanges): () => void {
   const changed = <Held extends Claim | MyClaim>(held: Held): Held => ({
     ...held,
     status: status ?? held.status,
     anonymous: anonymous ?? held.anonymous,
   });
-  const editRow = (edit: (row: MyClaim) => MyClaim): void =>
-    editMyClaims((rows) => rows.map((row) => (row.item.id === wish.itemId ? edit(row) : row)));
+  const editRow = (edit: (row: MyClaim) => MyClaim): void => editMyClaim(wish, edit);
 
   let claimBefore: Claim | null = null;
   let rowBefore: MyClaim | undefined;
@@ -64,6 +80,8 @@ function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & C
     rowBefore = row;
     return { ...changed(row), changed: row.changed && !changeSeen };
   });
+  if (open !== undefined) editClaimEverywhere(wish, (claim) => ({ ...claim, open }));
+  if (count) editClaimEverywhere(wish, (claim) => ({ ...claim, givers: withOwnCount(claim, count) }));
   return () => {
     editClaimOnList(wish, (claim) => claimBefore ?? claim);
     editRow((row) => rowBefore ?? row);
@@ -71,11 +89,13 @@ function showClaimChange({ status, anonymous, changeSeen, ...wish }: WishRef & C
 }
 
 /** Waits for the server, since someone else may be first. Then it says "Already claimed" and the list refreshes. */
-export function useClaimWish(): ApiMutation<WishRef & { anonymous: boolean }, Claim> {
+export function useClaimWish(): ApiMutation<WishRef & ClaimInput & { asShare: boolean }, Claim> {
   return useApiMutation({
     // No idempotency key: repeating one's own claim already changes nothing.
-    request: ({ itemId, anonymous }) =>
-      callApi("POST /items/:id/claim", { params: { id: itemId }, body: { anonymous } }),
+    request: ({ itemId: id, asShare, anonymous, count, open, note }) =>
+      asShare
+        ? callApi("PUT /items/:id/claim/share", { params: { id }, body: { anonymous, count } })
+        : callApi("POST /items/:id/claim", { params: { id }, body: { anonymous, count, open, note } }),
     onDone: (claim, wish) => {
       editClaimOnList(wish, () => claim);
       successHaptic();
@@ -84,12 +104,16 @@ export function useClaimWish(): ApiMutation<WishRef & { anonymous: boolean }, Cl
   });
 }
 
-/** Purchased, revert, the anonymous switch and "I have seen the change". */
+/** Any change to one's own share, or to what its givers have in common. */
 export function useChangeClaim(): ApiMutation<WishRef & ClaimChanges, Claim> {
   const chain = useUndoChain();
   return useApiMutation({
-    request: ({ itemId, status, anonymous, changeSeen }) =>
-      callApi("PATCH /items/:id/claim", { params: { id: itemId }, body: { status, anonymous, changeSeen } }),
+    request: ({ itemId, ownerId: _, ...body }) =>
+      callApi("PATCH /items/:id/claim", { params: { id: itemId }, body }),
+    // A note is a form's, and shows once it is saved.
+    onDone: ({ note }, change) => {
+      if (change.note !== undefined) editClaimEverywhere(change, (claim) => ({ ...claim, note }));
+    },
     optimistic: (change) => chain(change.itemId, showClaimChange(change)),
     changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
   });
@@ -99,9 +123,28 @@ export function useUnclaimWish(): ApiMutation<WishRef> {
   return useApiMutation({
     request: ({ itemId }) => callApi("DELETE /items/:id/claim", { params: { id: itemId } }),
     onDone: (_, wish) => {
-      editClaimOnList(wish, () => null);
+      editClaimOnList(wish, (claim) => claim && withoutViewer(claim));
       editMyClaims((rows) => rows.filter((row) => row.item.id !== wish.itemId));
     },
+    changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
+  });
+}
+
+type GiverRef = WishRef & { userId: string };
+
+export function useAddGiver(): ApiMutation<GiverRef, Claim> {
+  return useApiMutation({
+    request: ({ itemId, userId }) =>
+      callApi("PUT /items/:id/claim/givers/:userId", { params: { id: itemId, userId } }),
+    onDone: (claim, wish) => editClaimEverywhere(wish, () => claim),
+    changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
+  });
+}
+
+export function useRemoveGiver(): ApiMutation<GiverRef> {
+  return useApiMutation({
+    request: ({ itemId, userId }) =>
+      callApi("DELETE /items/:id/claim/givers/:userId", { params: { id: itemId, userId } }),
     changes: ({ ownerId }) => CHANGES.ownClaim(ownerId),
   });
 }

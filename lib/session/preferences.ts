@@ -5,6 +5,8 @@ import { currentAccountStorage, type AccountStorage } from "./accountStorage";
 export interface Preferences {
   /** Unset until the first claim has asked. */
   claimAnonymously?: boolean;
+  /** Whether Claim also adds the account's partner. */
+  givesWithPartner?: boolean;
   /** Whether the system's prompt for notifications has been shown. */
   askedToNotify?: boolean;
   /** The `createdAt` of the newest notice that this device has dealt with. */
