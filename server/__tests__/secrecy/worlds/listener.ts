@@ -28,6 +28,21 @@ async function relaysDone({ server }: World) {
   while (process.env.TEST_DATABASE_URL && pool.totalCount - pool.idleCount > 1) await sleep(1);
 }
 
+const addressedOn = new WeakMap<object, Set<string>>();
+
+/** The ids to which the server has sent anything, or whose sessions it has closed. */
+function addressedBy({ server: { backend } }: World) {
+  const { live } = backend;
+  if (!addressedOn.has(live)) {
+    const { announce, closeSessions } = live;
+    const ids = new Set<string>();
+    addressedOn.set(live, ids);
+    live.announce = (keysByUser) => (keysByUser.forEach((_, id) => ids.add(id)), announce(keysByUser));
+    live.closeSessions = (sessionIds) => (sessionIds.forEach((id) => ids.add(id)), closeSessions(sessionIds));
+  }
+  return addressedOn.get(live)!;
+}
+
 /** Keys come sorted, and so by random ids. Any other order could say something, and is left as it is. */
 function withKeysByLabel({ names }: World, [event, signal, ...rest]: any[]) {
   const isSorted = signal?.keys?.every((key, index, keys) => index === 0 || keys[index - 1] < key);
@@ -41,8 +56,13 @@ export async function listenAs(world: World, user: Label) {
   const messages: string[] = [];
   let markers = 0;
 
-  const open = async () =>
-    (await connect(world, user))
+  const addressed = addressedBy(world);
+  let session: Awaited<ReturnType<typeof findSession>>;
+  const ownIds = () => [world.names.of(user), session?.sessionId ?? ""];
+
+  const open = async () => {
+    session = await findSession(world.server.backend.db, world.names.of(`${user}.token`));
+    return (await connect(world, user))
       ?.on("disconnect", () => {
         messages.push("the socket was closed");
         arrivals.dispatchEvent(new Event("caught up"));
@@ -52,20 +72,25 @@ export async function listenAs(world: World, user: Label) {
         if (key === `${MARKER} ${markers}`) arrivals.dispatchEvent(new Event("caught up"));
         else if (!key?.startsWith(MARKER)) messages.push(withKeysByLabel(world, message));
       });
+  };
   let socket = await open();
-  const session = await findSession(world.server.backend.db, world.names.of(`${user}.token`));
   // A handed-over session is in no room but its own.
   const room = session?.childId ? session.sessionId : world.names.of(user);
 
   return {
-    /** The messages since the last call. */
-    async heard() {
+    /**
+     * The messages since the last call. Making sure of them is the dearest part of a step, so it is left out where
+     * nothing was addressed to this user. A message that came some other way shows later, by `always` at the latest.
+     */
+    async heard(always = false) {
+      if (!always && !ownIds().some((id) => addressed.has(id))) return messages.splice(0);
       await relaysDone(world);
       if (socket?.connected) {
         const caughtUp = once(arrivals, "caught up");
         world.server.backend.live.announce(new Map([[room, new Set([`${MARKER} ${++markers}`])]]));
         await caughtUp;
       }
+      for (const id of ownIds()) addressed.delete(id);
       if (socket && !socket.connected) socket = await open();
       return messages.splice(0);
     },

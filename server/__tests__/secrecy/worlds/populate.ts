@@ -5,6 +5,26 @@ import { digest } from "../../../lib/secrets";
 import { CODE } from "../model/people-rules";
 import { everyone, type Label, type State } from "../model/state";
 import type { Names } from "./names";
+import { getTableName } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+
+/** One prepared statement for all the tables. The rows of a table must have the same keys. */
+async function insertAll(db: Db, rows: Record<string, object[]>) {
+  const filled = Object.entries(rows).filter(([, values]) => values.length > 0);
+  const inserts = filled.map(([key, [first]], index) => {
+    const [table, columns] = [
+      getTableName(tables[key]),
+      Object.keys(first).map((name) => `"${toSnakeCase(name)}"`),
+    ];
+    const source = `json_populate_recordset(null::${table}, $${index + 1})`;
+    return `step${index} as (insert into ${table} (${columns}) select ${columns} from ${source})`;
+  });
+  const text = `with ${inserts} select`;
+  const inSnakeCase = (row: object) =>
+    Object.fromEntries(Object.entries(row).map(([name, value]) => [toSnakeCase(name), value]));
+  const values = filled.map(([, table]) => JSON.stringify(table.map(inSnakeCase)));
+  await db.$client.query({ name: digest(text).slice(0, 32), text, values });
+}
 
 /** Writes a cast straight into the tables. Signing everyone up would cost more than the history that follows. */
 export async function populate(db: Db, cast: State, { of }: Names) {
@@ -46,9 +66,7 @@ export async function populate(db: Db, cast: State, { of }: Names) {
       (audience ?? []).map((group) => ({ itemId: of(id), groupId: of(group), ownerId: of(owner) })),
     ),
   };
-  for (const [table, values] of Object.entries(rows)) {
-    if (values.length > 0) await db.insert(tables[table]).values(values);
-  }
+  await insertAll(db, rows);
 }
 
 /** More than a page of old notices, so that the user is given cursors. */

@@ -6,7 +6,8 @@ import type { TestServer } from "../../support/server";
 import type { History } from "../histories/turns";
 
 const { HISTORIES, SEED = "1" } = process.env;
-const HISTORIES_BETWEEN_WIPES = 100;
+/** A wipe makes every connection plan every statement again. */
+const HISTORIES_BETWEEN_WIPES = 500;
 const SHRINKING_ATTEMPTS = 40;
 
 interface Runs {
