@@ -10,6 +10,9 @@ import { smallPhoto } from "./writes/steps";
 
 test.use({ serviceWorkers: "allow" });
 
+/** As the stored cache spells it. The bare word is also in the app's own code, which the device keeps. */
+const CLAIM_FIELD = String.raw`\"claimer\"`;
+
 async function enterPin(page: Page, pin: string): Promise<void> {
   await pinField(page).fill(pin);
   await button(page, "Take back").click();
@@ -47,7 +50,7 @@ test("a child tries every way out of a handed-over phone, and finds only their w
     "Puppet theatre",
     "Walnut board",
     "Red kite purchased",
-    "claimer",
+    CLAIM_FIELD,
     ann.email,
   ];
   await expect.poll(() => tracesIn(phone, secrets), "the search finds them for Ann").toEqual(secrets);
