@@ -40,6 +40,12 @@ const VISITS: Record<string, Visit> = {
     shows: "Today",
     wayBack: "Back",
   },
+  "(tabs)/(home)/groups/[groupId]/give-to": {
+    address: ({ groupId }) => `/groups/${groupId}/give-to`,
+    shows: "Only some",
+    wayBack: "Back",
+  },
+  "shown/[groupId]": { address: ({ groupId }) => `/shown/${groupId}`, shows: "It sees", wayBack: "Back" },
   "(tabs)/(home)/groups/[groupId]/invite": {
     address: ({ groupId }) => `/groups/${groupId}/invite`,
     shows: "Copy",

@@ -2,6 +2,7 @@
 export const LIMITS = {
   personName: 50,
   groupName: 50,
+  groupDescription: 200,
   title: 120,
   note: 500,
   priceText: 30,
@@ -15,6 +16,8 @@ export const LIMITS = {
   eventsPerGroup: 5000,
   wishesPerList: 1000,
   ideasPerList: 1000,
+  /** In one change of audience, during which all other writes wait. */
+  wishesTimesGroups: 20_000,
   childrenPerParent: 50,
   jsonBytes: 100 * 1024,
   photoBytes: 20 * 1024 * 1024,

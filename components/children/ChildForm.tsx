@@ -34,7 +34,10 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
   const form = useTypedForm({
     readers: { name: readPersonName, birthday: readOptionalDate },
     initial: { name: child?.name, birthday: dateAsTyped(child?.birthday) },
-    choices: ticksFor(groups, child?.groupIds),
+    choices: ticksFor(
+      groups,
+      child?.groupIds ?? groups.filter(({ shows }) => shows !== "picked").map(({ id }) => id),
+    ),
     record: {
       kind: "child",
       id: child?.id,

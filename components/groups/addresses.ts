@@ -7,7 +7,16 @@ export const groupAddress = (groupId: string, person?: string): Href => ({
   params: person ? { groupId, person } : { groupId },
 });
 
-export const groupPageAddress = (groupId: string, page: "activity" | "invite" | "settings"): Href => ({
+export const groupPageAddress = (
+  groupId: string,
+  page: "activity" | "give-to" | "invite" | "settings",
+): Href => ({
   pathname: `/groups/[groupId]/${page}`,
   params: { groupId },
+});
+
+/** Left out, the list is the viewer's own. */
+export const shownWishesAddress = (groupId: string, ownerId?: string): Href => ({
+  pathname: "/shown/[groupId]",
+  params: ownerId ? { groupId, ownerId } : { groupId },
 });

@@ -2,13 +2,16 @@ import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SeeAsGroupRow } from "@/components/groups/choices/SeeAsGroupRow";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { SPACE } from "@/constants/metrics";
+import { useGroupsShowing } from "@/hooks/resources/memberships";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { dismissToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
+import { AudiencePicker } from "./AudiencePicker";
 import { IdeaLink } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
 import { OwnerRows } from "./OwnerRows";
@@ -17,9 +20,11 @@ import { ReceivedPicker } from "./ReceivedPicker";
 import { Reordering } from "./Reordering";
 import type { ListSurround } from "./WishScroller";
 
-type Mode = "browse" | "reorder" | "receive";
+type Mode = "browse" | "reorder" | "receive" | "audience";
 
-function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void }): ReactNode {
+function Tools({ list, onMode }: { list: WishList; onMode: (mode: Mode) => void }): ReactNode {
+  const count = list.items.length;
+  const hasSeveralGroups = useGroupsShowing(list.owner).length > 1;
   function enter(mode: Mode): void {
     if (refuseIfOffline()) return;
     // It would lie over the buttons at the foot of the screen.
@@ -36,6 +41,15 @@ function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void 
         style={styles.tool}
         onPress={() => enter("receive")}
       />
+      {count > 1 && hasSeveralGroups && (
+        <ActionButton
+          title="Who sees"
+          look="quiet"
+          compact
+          style={styles.tool}
+          onPress={() => enter("audience")}
+        />
+      )}
       {count > 1 && (
         <ActionButton
           title="Reorder"
@@ -52,9 +66,11 @@ function Tools({ count, onMode }: { count: number; onMode: (mode: Mode) => void 
 
 function Links({ list }: { list: WishList }): ReactNode {
   const { owner } = list;
+  const groups = useGroupsShowing(owner);
   return (
     <RowGroup>
       {isGiverList(list) && <IdeaLink owner={owner} />}
+      {groups.length > 1 && <SeeAsGroupRow owner={owner} groups={groups} />}
       <LinkRow icon="archive-outline" title="Received wishes" onPress={() => openReceived(owner.id)} />
       {owner.type === "user" && (
         <LinkRow
@@ -77,10 +93,11 @@ export function ManagedList({ list }: { list: WishList }): ReactNode {
 
   if (mode === "reorder") return <Reordering ownerId={owner.id} wishes={items} onDone={browse} />;
   if (mode === "receive") return <ReceivedPicker ownerId={owner.id} wishes={items} onDone={browse} />;
+  if (mode === "audience") return <AudiencePicker owner={owner} wishes={items} onDone={browse} />;
 
   const surround: ListSurround = {
     revealId: addedId,
-    header: items.length > 0 && <Tools count={items.length} onMode={setMode} />,
+    header: items.length > 0 && <Tools list={list} onMode={setMode} />,
     empty: (
       <EmptyView
         icon="gift-outline"

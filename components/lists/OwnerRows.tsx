@@ -18,7 +18,7 @@ export function OwnerRows({ list, ...surround }: ListSurround & { list: OwnerLis
       renderRow={(wish) => (
         <WishCard
           wish={wish}
-          badges={wish.groupIds && <AudienceBadge audience={wish} />}
+          badges={audienceMark(wish) && <AudienceBadge audience={wish} />}
           state={audienceMark(wish)}
           press={{ onPress: () => openEditor({ ownerId: list.owner.id, itemId: wish.id }) }}
           mark={!largeText && <Icon name="chevron-forward" size={18} ink="muted" />}

@@ -1,28 +1,19 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { CheckMark } from "@/components/ui/RoundCheck";
-import { useIsLargeText } from "@/components/ui/screenSize";
-import { SPACE } from "@/constants/metrics";
 import { useMarkReceived } from "@/hooks/resources/lists";
+import { useTicks } from "@/hooks/ui/useTicks";
 import { showToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
 import { wishCount } from "./listWords";
 import { ModeBar, type ListModeProps } from "./ModeBar";
-import { WishCard } from "./WishCard";
 import { WishScroller } from "./WishScroller";
+import { TickBar, TickCard } from "./WishTicks";
 
 /** Ticks off one or several wishes after the event. */
 export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): ReactNode {
   const markReceived = useMarkReceived(ownerId);
-  const largeText = useIsLargeText();
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const allIds = wishes.map(({ id }) => id);
-  const chosenIds = allIds.filter((id) => ticked.has(id));
-  const allChosen = chosenIds.length === wishes.length;
-
-  const toggle = (id: string): void =>
-    setTicked(new Set(ticked.has(id) ? chosenIds.filter((other) => other !== id) : [...chosenIds, id]));
+  const ticks = useTicks(wishes);
+  const chosenIds = ticks.ids;
 
   const finish = (): void =>
     markReceived.attempt(chosenIds, () => {
@@ -38,43 +29,14 @@ export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): Reac
       <ModeBar hint="Tick what was received.">
         <ActionButton title="Cancel" look="outline" compact onPress={onDone} />
       </ModeBar>
-      <WishScroller
-        rows={wishes}
-        renderRow={(wish) => (
-          <WishCard
-            wish={wish}
-            press={{ role: "checkbox", checked: ticked.has(wish.id), onPress: () => toggle(wish.id) }}
-            mark={<CheckMark checked={ticked.has(wish.id)} />}
-          />
-        )}
+      <WishScroller rows={wishes} renderRow={(wish) => <TickCard wish={wish} ticks={ticks} />} />
+      <TickBar
+        all={{ ticked: chosenIds.length === wishes.length, onChange: ticks.setAll }}
+        title={chosenIds.length > 0 ? `Mark ${chosenIds.length} as received` : "Mark as received"}
+        disabled={chosenIds.length === 0}
+        busy={markReceived.isPending}
+        onPress={finish}
       />
-      <View style={styles.buttons}>
-        <ActionButton
-          title={allChosen ? "None" : "All"}
-          label={allChosen ? "Select none" : "Select all"}
-          look="quiet"
-          compact
-          onPress={() => setTicked(new Set(allChosen ? [] : allIds))}
-        />
-        <ActionButton
-          title={chosenIds.length > 0 ? `Mark ${chosenIds.length} as received` : "Mark as received"}
-          compact={largeText}
-          disabled={chosenIds.length === 0}
-          busy={markReceived.isPending}
-          onPress={finish}
-          style={styles.main}
-        />
-      </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: "row",
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.sm,
-  },
-  main: { flex: 1 },
-});

@@ -37,7 +37,10 @@ export const isPrivate = ({ groupIds, inOtherGroups }: Audience): boolean =>
 
 /** Nothing for a wish that every group sees. */
 export function audienceMark(audience: Audience | undefined): string | undefined {
-  if (!audience?.groupIds) return undefined;
+  if (!audience?.groupIds)
+    return audience?.alsoGroupIds?.length
+      ? `Picked for ${counted(audience.alsoGroupIds.length, "group")}`
+      : undefined;
   if (isPrivate(audience)) return "Private";
   if (!audience.inOtherGroups) return `${counted(audience.groupIds.length, "group")} only`;
   return audience.groupIds.length === 0 ? "Other parent's group" : "Some groups only";

@@ -58,6 +58,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="children" />
           <Stack.Screen name="received/[ownerId]" />
+          <Stack.Screen name="shown/[groupId]" />
           {FORMS.map((name) => (
             <Stack.Screen key={name} name={name} options={{ presentation: "modal" }} />
           ))}

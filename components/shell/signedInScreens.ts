@@ -7,6 +7,8 @@ export { EventEditorScreen } from "@/components/events/EventEditorScreen";
 export { GroupActivityScreen } from "@/components/groups/activity/GroupActivityScreen";
 export { GroupSettingsScreen } from "@/components/groups/admin/GroupSettingsScreen";
 export { GroupInviteScreen } from "@/components/groups/admin/GroupInviteScreen";
+export { GiveToScreen } from "@/components/groups/choices/GiveToScreen";
+export { ShownWishesScreen } from "@/components/groups/choices/ShownWishesScreen";
 export { JoinForm } from "@/components/groups/entry/JoinForm";
 export { NewGroupForm } from "@/components/groups/entry/NewGroupForm";
 export { GroupsHome } from "@/components/groups/home/GroupsHome";

@@ -7,8 +7,8 @@ import { FewOfMany } from "@/components/ui/FewOfMany";
 import { FieldGroup } from "@/components/ui/FieldGroup";
 import { Loaded } from "@/components/ui/Loaded";
 import { CheckRow, RowGroup } from "@/components/ui/Rows";
-import { useChildren } from "@/hooks/resources/children";
 import { useGroups } from "@/hooks/resources/groups";
+import { useGroupsShowing } from "@/hooks/resources/memberships";
 
 interface AudienceFieldProps {
   owner: Person;
@@ -16,37 +16,31 @@ interface AudienceFieldProps {
   onChange: (audience: Audience) => void;
 }
 
-const AUDIENCES = [
-  { value: "all", label: "All groups" },
-  { value: "chosen", label: "Chosen groups" },
-  { value: "private", label: "Private" },
-] as const;
-type Reach = (typeof AUDIENCES)[number]["value"];
+type Reach = "all" | "chosen" | "private";
 
-function GroupChoices({ owner, audience, onChange }: AudienceFieldProps): ReactNode {
-  const groups = useGroups();
-  const child = useChildren().data?.find(({ id }) => id === owner.id);
-  const chosenIds = audience.groupIds ?? [];
+interface GroupTicksProps {
+  groups: GroupOverview[];
+  chosenIds: string[];
+  onChange: (chosenIds: string[]) => void;
+}
+
+function GroupTicks({ groups, chosenIds, onChange }: GroupTicksProps): ReactNode {
   // Those ticked on opening come first, or among many groups they could be out of sight.
   const [leadingIds] = useState(chosenIds);
-  const choicesAmong = (all: GroupOverview[]): GroupOverview[] =>
-    all
-      .filter(({ id }) => child?.groupIds.includes(id) ?? true)
-      .sort((a, b) => Number(leadingIds.includes(b.id)) - Number(leadingIds.includes(a.id)));
+  const choices = [...groups].sort(
+    (a, b) => Number(leadingIds.includes(b.id)) - Number(leadingIds.includes(a.id)),
+  );
   return (
-    <Loaded query={groups}>
-      {(all) => (
-        <FewOfMany searchLabel="Search groups" choices={choicesAmong(all)}>
+    <Loaded query={useGroups()}>
+      {() => (
+        <FewOfMany searchLabel="Search groups" choices={choices}>
           {({ id, name }) => (
             <CheckRow
               key={id}
               title={name}
               checked={chosenIds.includes(id)}
               onChange={(checked) =>
-                onChange({
-                  ...audience,
-                  groupIds: checked ? [...chosenIds, id] : chosenIds.filter((other) => other !== id),
-                })
+                onChange(checked ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))
               }
             />
           )}
@@ -56,8 +50,9 @@ function GroupChoices({ owner, audience, onChange }: AudienceFieldProps): ReactN
   );
 }
 
-function explain({ owner, audience }: AudienceFieldProps, reach: Reach): string {
+function explain({ owner, audience }: AudienceFieldProps, reach: Reach, picks: boolean): string {
   const isChild = owner.type === "child";
+  if (!audience.groupIds && picks) return "Groups that see all your wishes see it, and any that you tick.";
   if (!audience.groupIds)
     return `Everyone in ${isChild ? `${owner.name}'s` : "your"} groups sees it, also in groups joined later.`;
   if (!isPrivate(audience)) return "Only people in the ticked groups see it.";
@@ -67,7 +62,15 @@ function explain({ owner, audience }: AudienceFieldProps, reach: Reach): string 
 
 /** Which groups see a wish. */
 export function AudienceField(props: AudienceFieldProps): ReactNode {
-  const { audience, onChange } = props;
+  const { owner, audience, onChange } = props;
+  const groups = useGroupsShowing(owner);
+  const pickingGroups = owner.type === "user" ? groups.filter(({ shows }) => shows === "picked") : [];
+  const picks = pickingGroups.length > 0;
+  const options: { value: Reach; label: string }[] = [
+    { value: "all", label: picks ? "Usual groups" : "All groups" },
+    { value: "chosen", label: "Chosen groups" },
+    { value: "private", label: "Private" },
+  ];
   // With none ticked yet, "chosen" and "private" are the same list.
   const [isChoosing, setChoosing] = useState(false);
   // Its row stays once shown, so that it can be ticked again.
@@ -79,7 +82,14 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
   function choose(next: Reach): void {
     if (next === reach) return;
     setChoosing(next === "chosen");
-    onChange({ groupIds: next === "all" ? null : [], inOtherGroups: next === "chosen" && hadOtherGroups });
+    // A group that was ticked stays ticked, short of Private.
+    const tickedIds = audience.groupIds ?? audience.alsoGroupIds ?? [];
+    onChange({
+      groupIds: next === "all" ? null : next === "chosen" ? tickedIds : [],
+      alsoGroupIds:
+        next === "all" ? tickedIds.filter((id) => pickingGroups.some((group) => group.id === id)) : [],
+      inOtherGroups: next === "chosen" && hadOtherGroups,
+    });
   }
 
   function tick(next: Audience): void {
@@ -89,8 +99,21 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
 
   return (
     <FieldGroup label="Who can see it">
-      <Chips label="Who can see it" options={AUDIENCES} value={reach} onChange={choose} />
-      {reach === "chosen" && <GroupChoices {...props} onChange={tick} />}
+      <Chips label="Who can see it" options={options} value={reach} onChange={choose} />
+      {reach === "all" && picks && (
+        <GroupTicks
+          groups={pickingGroups}
+          chosenIds={audience.alsoGroupIds ?? []}
+          onChange={(alsoGroupIds) => onChange({ ...audience, alsoGroupIds })}
+        />
+      )}
+      {reach === "chosen" && (
+        <GroupTicks
+          groups={groups}
+          chosenIds={audience.groupIds ?? []}
+          onChange={(groupIds) => tick({ ...audience, groupIds })}
+        />
+      )}
       {reach === "chosen" && hadOtherGroups && (
         <RowGroup>
           <CheckRow
@@ -102,7 +125,7 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
         </RowGroup>
       )}
       <AppText kind="detail" ink="muted">
-        {explain(props, reach)}
+        {explain(props, reach, picks)}
       </AppText>
     </FieldGroup>
   );

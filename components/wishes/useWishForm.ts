@@ -14,7 +14,7 @@ const READERS = { title: readTitle, url: readLink, priceText: readPrice, note: r
 >;
 
 export interface WishChoices {
-  /** One choice, because its two parts must be sent together. */
+  /** One choice, because its parts must be sent together. */
   audience: Audience;
   /** For a new idea that is already bought. */
   claim: IdeaInput["claim"];
@@ -28,7 +28,11 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
   const addIdea = useAddIdea();
   const editWish = useEditWish();
   const changePhoto = useChangeWishPhoto();
-  const audience = { groupIds: item?.groupIds ?? null, inOtherGroups: item?.inOtherGroups ?? false };
+  const audience = {
+    groupIds: item?.groupIds ?? null,
+    alsoGroupIds: item?.alsoGroupIds ?? [],
+    inOtherGroups: item?.inOtherGroups ?? false,
+  };
   const choices: WishChoices = { audience, claim: undefined, photo: undefined };
 
   return useTypedForm({
@@ -41,10 +45,10 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
       // The idea's recipient may be looking at the phone by the time it fails.
       nameOf: ({ title }) => (kind === "wish" ? quoted(title) : "Your idea"),
       reopen: () => openEditor({ ownerId, itemId: item?.id, ...(kind === "idea" && { kind }) }),
-      create: ({ audience: { groupIds }, claim, photo: _, ...text }, key) =>
+      create: ({ audience: { groupIds, alsoGroupIds }, claim, photo: _, ...text }, key) =>
         kind === "idea"
           ? addIdea.send({ ownerId, ...text, claim }, key)
-          : addWish.send({ ownerId, ...text, groupIds }, key),
+          : addWish.send({ ownerId, ...text, groupIds, alsoGroupIds }, key),
       update: (itemId, { audience: chosen, ...text }) =>
         editWish.send({ ownerId, itemId, changes: { ...text, ...chosen } }),
       attachment: {

@@ -45,6 +45,8 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     notices: ["/notices", "Bo has a new wish."],
     "groups/[groupId]/index": [`/groups/${group.id}`, "Kit"],
     "groups/[groupId]/activity": [`/groups/${group.id}/activity`, /joined/],
+    "groups/[groupId]/give-to": [`/groups/${group.id}/give-to`, "Only some"],
+    "shown/[groupId]": [`/shown/${group.id}`, "Only those I pick", "Change"],
     "groups/[groupId]/invite": [`/groups/${group.id}/invite`, new RegExp(group.inviteCode!.slice(0, 4))],
     "groups/[groupId]/settings": [`/groups/${group.id}/settings`, "Delete group"],
     "lists/[ownerId]": [`/lists/${bo.id}`, "Unclaim", /^Boots/],

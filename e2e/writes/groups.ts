@@ -1,7 +1,7 @@
 import type { Group } from "@shared/api";
 import { button, control } from "../support/controls";
-import { textbox } from "../support/lists";
-import { childrenOf, groupIsRenamed, groupsOf, inDialog, noteChanges, tapping } from "./steps";
+import { chip, textbox } from "../support/lists";
+import { childrenOf, groupIsRenamed, groupsOf, inDialog, noteChanges, tapping, titlesOn } from "./steps";
 import { write, type Cast } from "./write";
 
 const settingsOf = ({ id }: Group): string => `/groups/${id}/settings`;
@@ -49,6 +49,59 @@ export const GROUP_WRITES = [
       read: async () => (await readGroup(cast)).inviteCode,
     },
   })),
+  write("PATCH /groups/:id", "its description", async (cast) => ({
+    at: settingsOf(cast.group),
+    reach: tapping(cast.page, /^Description/),
+    field: textbox(cast.page, "Description"),
+    control: button(cast.page, "Save"),
+    stored: async () => (await readGroup(cast)).description,
+    wanted: (description) => description,
+    meanwhile: groupIsRenamed(cast.ann, cast.group),
+  })),
+  write("PATCH /groups/:id/membership", "what it sees", async ({ page, ann, bo, group }) => {
+    const [, , hat] = [await ann.addWish("Boots"), await ann.addWish("Mug"), await ann.addWish("Hat")];
+    const membership = `/groups/${group.id}/membership`;
+    await ann.call("PATCH", membership, { shows: "picked" });
+    return {
+      at: `/shown/${group.id}`,
+      reach: () => tapping(page, "Pick wishes")().then(() => control(page, "checkbox", "Boots").click()),
+      control: button(page, "Save"),
+      stored: async () => (await titlesOn(ann, bo)).filter((title) => title !== "Hat"),
+      wanted: () => ["Boots"],
+      meanwhile: {
+        edit: () => ann.call("PATCH", membership, { pickIds: [hat.id] }),
+        read: async () => (await titlesOn(ann, bo)).includes("Hat"),
+      },
+    };
+  }),
+  write("PATCH /groups/:id/membership", "whom I give to", async (cast) => ({
+    at: `/groups/${cast.group.id}/give-to`,
+    reach: () =>
+      chip(cast.page, "Only some")
+        .click()
+        .then(() => control(cast.page, "checkbox", "Bo").click()),
+    control: button(cast.page, "Save"),
+    stored: async () => (await readGroup(cast)).giveToIds,
+    wanted: () => [cast.bo.id],
+    meanwhile: groupIsRenamed(cast.ann, cast.group),
+  })),
+  write("PUT /lists/:ownerId/audience", "by ticks", async ({ page, ann, bo }) => {
+    await ann.createGroup("Club");
+    const [boots] = [await ann.addWish("Boots"), await ann.addWish("Mug")];
+    return {
+      at: "/my-list",
+      reach: async () => {
+        await button(page, "Who sees").click();
+        await control(page, "checkbox", "Boots").click();
+        await button(page, "Choose who sees 1").click();
+        await chip(page, "Private").click();
+      },
+      control: inDialog(page, "Save"),
+      stored: () => titlesOn(ann, bo),
+      wanted: () => ["Mug"],
+      meanwhile: noteChanges(ann, boots),
+    };
+  }),
   write("POST /groups/:id/invite-code", "Regenerate", async (cast) => ({
     at: settingsOf(cast.group),
     reach: tapping(cast.page, /^Regenerate code/),

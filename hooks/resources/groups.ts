@@ -1,6 +1,7 @@
 import {
   CHANGES,
   type Group,
+  type GroupChanges,
   type GroupOverview,
   type Invitation,
   type JoinRequest,
@@ -22,7 +23,7 @@ import { localToday } from "../ui/useToday";
 
 const groupKey = (groupId: string | undefined): QueryKey => ["groups", "one", groupId];
 
-function storeGroup(group: Group): void {
+export function storeGroup(group: Group): void {
   appQueryClient.setQueryData(groupKey(group.id), group);
 }
 
@@ -64,9 +65,9 @@ export function useJoinGroup(): ApiMutation<JoinRequest, Group> {
   });
 }
 
-export function useRenameGroup(): ApiMutation<{ groupId: string; name: string }, Group> {
+export function useEditGroup(): ApiMutation<GroupChanges & { groupId: string }, Group> {
   return useApiMutation({
-    request: ({ groupId, name }) => callApi("PATCH /groups/:id", { params: { id: groupId }, body: { name } }),
+    request: ({ groupId, ...body }) => callApi("PATCH /groups/:id", { params: { id: groupId }, body }),
     onDone: storeGroup,
     changes: CHANGES.group,
   });

@@ -11,4 +11,4 @@ export const leavesAudience = ({ body }: { body: Partial<Audience> }): boolean =
 export const addsOwnWish = (
   input: { params: { ownerId: string }; body: Partial<Audience> },
   childId: string,
-): boolean => isOwnList(input, childId) && !input.body.groupIds;
+): boolean => isOwnList(input, childId) && !input.body.groupIds && !input.body.alsoGroupIds?.length;

@@ -1,10 +1,12 @@
 import { calendarDate } from "@shared/occurrences";
 import { deleteGroup } from "../services/group-deletion";
 import { listGroups, readGroup } from "../services/group-views";
-import { createGroup, renameGroup, renewInviteCode } from "../services/groups";
+import { createGroup, editGroup, renewInviteCode } from "../services/groups";
 import { previewInvitation } from "../services/invitations";
 import { assignRole, endMembership, foreseeLosses, joinByCode } from "../services/members";
+import { editMembership } from "../services/membership-choices";
 import { limitInviteGuesses } from "../services/rate-limits";
+import { readListInGroup } from "../visibility";
 import { openRoute, route } from "./route";
 import {
   deletionQuery,
@@ -16,10 +18,12 @@ import {
   joinBody,
   leavingQuery,
   lossesReply,
+  membershipBody,
   newGroupBody,
   roleBody,
   todayQuery,
 } from "./schemas/groups";
+import { ownerList } from "./schemas/lists";
 
 export const groupRoutes = [
   route(
@@ -52,8 +56,22 @@ export const groupRoutes = [
   ),
   route(
     "PATCH /groups/:id",
-    { summary: "Rename a group (admin)", body: groupChangesBody, reply: groupReply },
-    (caller, { params, body }) => renameGroup(caller, params.id, body.name),
+    { summary: "Change a group's name or description (admin)", body: groupChangesBody, reply: groupReply },
+    (caller, { params, body }) => editGroup(caller, params.id, body),
+  ),
+  route(
+    "PATCH /groups/:id/membership",
+    {
+      summary: "Choose what this group sees of my list, and whom I give to; unknown ids are ignored",
+      body: membershipBody,
+      reply: groupReply,
+    },
+    (caller, { params, body }) => editMembership(caller, params.id, body),
+  ),
+  route(
+    "GET /groups/:id/lists/:ownerId",
+    { summary: "Read my list, or my child's, as this group sees it, without claims", reply: ownerList },
+    ({ db, userId }, { params }) => readListInGroup(db, userId, params.ownerId, params.id),
   ),
   route(
     "DELETE /groups/:id",

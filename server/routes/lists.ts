@@ -1,3 +1,4 @@
+import { changeManyAudiences } from "../services/audiences";
 import { addIdea } from "../services/ideas";
 import { addWish, readList, reorderWishes } from "../services/lists";
 import { nudgeOwner } from "../services/nudges";
@@ -6,7 +7,15 @@ import { readReceived } from "../visibility";
 import { addsOwnWish, isOwnList } from "./for-child";
 import { route } from "./route";
 import { wishBody, wishReply } from "./schemas/items";
-import { ideaBody, itemIdsBody, listReply, nudgeBody, receivedReply, viewQuery } from "./schemas/lists";
+import {
+  audienceBody,
+  ideaBody,
+  itemIdsBody,
+  listReply,
+  nudgeBody,
+  receivedReply,
+  viewQuery,
+} from "./schemas/lists";
 
 export const listRoutes = [
   route(
@@ -43,6 +52,11 @@ export const listRoutes = [
       body: itemIdsBody,
     },
     (caller, { params, body }) => reorderWishes(caller, params.ownerId, body.itemIds),
+  ),
+  route(
+    "PUT /lists/:ownerId/audience",
+    { summary: "Set which groups see several wishes; unknown ids are ignored", body: audienceBody },
+    (caller, { params, body }) => changeManyAudiences(caller, params.ownerId, body),
   ),
   route(
     "GET /lists/:ownerId/received",

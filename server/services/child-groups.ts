@@ -1,3 +1,4 @@
+import type { GroupEntry } from "@shared/api";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { memberships } from "../db/schema";
@@ -18,18 +19,22 @@ async function linkChild(change: Change, childId: string, groupIds: string[]): P
   return newGroupIds;
 }
 
-/** Links the actor's chosen children (by default, all) to a group that the actor has just entered. */
-export async function bringChildren(change: Change, groupId: string, chosen?: string[]): Promise<string[]> {
+/** Links the actor's chosen children to a group that the actor has just entered. */
+export async function bringChildren(change: Change, groupId: string, entry: GroupEntry): Promise<string[]> {
+  const chosen = entry.childIds ?? (entry.shows === "picked" ? [] : undefined);
   const childIds = chosenAmong(await childrenOf(change.db, change.actorId), chosen);
   for (const childId of childIds) await linkChild(change, childId, [groupId]);
   return childIds;
 }
 
-/** Sets which of the actor's groups (by default, all) show the child. Other parents' groups stay as they are. */
+/**
+ * Sets which of the actor's groups show the child: by default, those that see all of the actor's wishes.
+ * Other parents' groups stay as they are.
+ */
 export async function setChildGroups(change: Change, childId: string, chosen?: string[]): Promise<void> {
   const { db, actorId } = change;
   const ownGroupIds = await groupsOf(db, actorId);
-  const wanted = new Set(chosenAmong(ownGroupIds, chosen));
+  const wanted = new Set(chosenAmong(ownGroupIds, chosen ?? (await groupsOf(db, actorId, "all"))));
   const unwanted = ownGroupIds.filter((id) => !wanted.has(id));
 
   const unlinked = await signallingOtherParents(change, unwanted, () =>

@@ -19,10 +19,12 @@ export async function listGroups({ db, userId }: Caller, today: string): Promise
       .map((event) => [event.groupId, event]),
   );
   return {
-    groups: tallies.map(({ id, name, role, memberCount, covered, total }) => ({
+    groups: tallies.map(({ id, name, role, shows, giveToIds, memberCount, covered, total }) => ({
       id,
       name,
       role,
+      shows,
+      giveToIds,
       memberCount,
       nextEvent: nextByGroup.get(id) ?? null,
       coverage: { covered, total },
@@ -31,8 +33,8 @@ export async function listGroups({ db, userId }: Caller, today: string): Promise
 }
 
 export async function readGroup({ userId, publicUrl }: Caller, db: Db, id: string): Promise<Group> {
-  const { name, role, inviteCode, members } = await readRoster(db, userId, id);
+  const { name, description, role, shows, giveToIds, inviteCode, members } = await readRoster(db, userId, id);
   const invitation =
     role === "admin" ? invitationOf(publicUrl, inviteCode) : { inviteCode: null, inviteUrl: null };
-  return { id, name, role, ...invitation, members };
+  return { id, name, description, role, shows, giveToIds, ...invitation, members };
 }

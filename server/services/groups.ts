@@ -1,4 +1,4 @@
-import { CHANGES, type Group, type Invitation, type NewGroup } from "@shared/api";
+import { CHANGES, type Group, type GroupChanges, type Invitation, type NewGroup } from "@shared/api";
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@shared/input/invite";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
@@ -16,24 +16,30 @@ async function unusedCode(db: Db): Promise<string> {
   return (await db.$count(groups, eq(groups.inviteCode, code))) === 0 ? code : unusedCode(db);
 }
 
-export const createGroup = (caller: Caller, { name, childIds }: NewGroup): Promise<Group> =>
+export const createGroup = (caller: Caller, { name, description, ...entry }: NewGroup): Promise<Group> =>
   change(caller, ALL_VISIBILITY, async (creation) => {
     const { db, actorId } = creation;
-    const values = { name, inviteCode: await unusedCode(db), createdBy: actorId };
+    const values = { name, description, inviteCode: await unusedCode(db), createdBy: actorId };
     const { id } = onlyRow(await db.insert(groups).values(values).returning({ id: groups.id }));
-    await db.insert(memberships).values({ groupId: id, personId: actorId, role: "admin" });
-    await bringChildren(creation, id, childIds);
+    await db
+      .insert(memberships)
+      .values({ groupId: id, personId: actorId, role: "admin", shows: entry.shows });
+    await bringChildren(creation, id, entry);
     creation.signal([actorId], CHANGES.membership);
     return readGroup(caller, db, id);
   });
 
-export const renameGroup = (caller: Caller, groupId: string, name: string | undefined): Promise<Group> =>
+export const editGroup = (
+  caller: Caller,
+  groupId: string,
+  { name, description }: GroupChanges,
+): Promise<Group> =>
   change(caller, groupId, async (edit) => {
     await requireAdmin(edit, groupId);
-    if (name !== undefined) {
+    if (name !== undefined || description !== undefined) {
       const members = await membersOf(edit.db, [groupId]);
-      await tellOfRenaming(edit, groupId, name, members);
-      await edit.db.update(groups).set({ name }).where(eq(groups.id, groupId));
+      if (name !== undefined) await tellOfRenaming(edit, groupId, name, members);
+      await edit.db.update(groups).set({ name, description }).where(eq(groups.id, groupId));
       edit.signal(members, CHANGES.group);
     }
     return readGroup(caller, edit.db, groupId);

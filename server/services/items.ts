@@ -108,7 +108,7 @@ async function editText(edit: Change, item: ItemRef, text: Partial<ItemContent>)
 export const editItem = (
   caller: Caller,
   itemId: string,
-  { groupIds, inOtherGroups, ...text }: Partial<WishInput>,
+  { groupIds, alsoGroupIds, inOtherGroups, ...text }: Partial<WishInput>,
 ): Promise<Wish> =>
   change(caller, groupIds === undefined ? itemId : ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
@@ -117,11 +117,14 @@ export const editItem = (
       throw invalidField("groupIds", "An idea is shown to every giver of the list.");
     if (item.isIdea && text.quantity !== undefined && text.quantity !== 1)
       throw invalidField("quantity", "An idea is for one gift.");
-    if (groupIds === undefined && inOtherGroups !== undefined)
-      throw invalidField("inOtherGroups", "Send it together with groupIds.");
+    for (const [field, value] of Object.entries({ alsoGroupIds, inOtherGroups }))
+      if (groupIds === undefined && value !== undefined)
+        throw invalidField(field, "Send it together with groupIds.");
 
-    if (groupIds === undefined) await editText(edit, item, text);
-    else await changeAudience(edit, item, { groupIds, inOtherGroups }, () => editText(edit, item, text));
+    const wishes = { ownerId: item.ownerId, itemIds: [itemId] };
+    const saveText = (): Promise<void> => editText(edit, item, text);
+    if (groupIds === undefined || item.isIdea) await saveText();
+    else await changeAudience(edit, wishes, { groupIds, alsoGroupIds, inOtherGroups }, saveText);
     return readWish(db, actorId, itemId);
   });
 

@@ -33,7 +33,7 @@ export async function readList({ db, userId }: Caller, ownerId: string, asOwner:
 export const addWish = (
   caller: Caller,
   ownerId: string,
-  { groupIds, inOtherGroups, ...text }: WishInput,
+  { groupIds = null, alsoGroupIds, inOtherGroups, ...text }: WishInput,
 ): Promise<Wish> =>
   change(caller, ownerId, async (addition) => {
     const { db, actorId } = addition;
@@ -41,7 +41,8 @@ export const addWish = (
     if (wishCount >= LIMITS.wishesPerList) throw listIsFull();
 
     const wish = await appendItem(addition, ownerId, null, text);
-    if (groupIds) await setAudience(addition, wish, { groupIds, inOtherGroups });
+    if (groupIds || alsoGroupIds?.length)
+      await setAudience(addition, { ownerId, itemIds: [wish.id] }, { groupIds, alsoGroupIds, inOtherGroups });
     await reportWishes(addition, ownerId, [wish.id], await signalWatchers(addition, wish));
     return readWish(db, actorId, wish.id);
   });

@@ -1,6 +1,6 @@
 import { CHANGES, type Group, type JoinRequest, type Losses, type Role } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { memberships } from "../db/schema";
@@ -12,12 +12,16 @@ import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
 import { groupWithCode } from "./invitations";
-import { membersOf, requireAdmin, roleIn, settleRosters, unlinkChildrenWithoutParent } from "./rosters";
+import {
+  isMembership,
+  membersOf,
+  requireAdmin,
+  roleIn,
+  settleRosters,
+  unlinkChildrenWithoutParent,
+} from "./rosters";
 
-const isMembership = (groupId: string, personId: string): SQL | undefined =>
-  and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
-
-export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Promise<Group> =>
+export const joinByCode = (caller: Caller, { code, ...entry }: JoinRequest): Promise<Group> =>
   change(caller, ALL_VISIBILITY, async (joining) => {
     const { db, actorId } = joining;
     const { id: groupId } = await groupWithCode(db, code);
@@ -26,9 +30,9 @@ export const joinByCode = (caller: Caller, { code, childIds }: JoinRequest): Pro
     if (members.length >= LIMITS.membersPerGroup)
       throw limitReached("A group", LIMITS.membersPerGroup, "members");
 
-    await db.insert(memberships).values({ groupId, personId: actorId, role: "member" });
+    await db.insert(memberships).values({ groupId, personId: actorId, role: "member", shows: entry.shows });
     await reportArrival(joining, "member_joined", actorId, [groupId]);
-    const brought = await bringChildren(joining, groupId, childIds);
+    const brought = await bringChildren(joining, groupId, entry);
     await settleRosters(joining, { groupIds: [groupId], people: [actorId, ...brought] });
     return readGroup(caller, db, groupId);
   });

@@ -1,6 +1,6 @@
 /** Who is in which group, and what follows when that changes. */
-import { CHANGES, type Role } from "@shared/api";
-import { and, eq, inArray, isNotNull, ne, not, notExists } from "drizzle-orm";
+import { CHANGES, type Role, type ShownWishes } from "@shared/api";
+import { and, eq, inArray, isNotNull, ne, not, notExists, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { isAmong, NO_TABLE } from "../db/expressions";
 import { childParents, events, memberships, people } from "../db/schema";
@@ -17,6 +17,9 @@ import {
 } from "../visibility";
 
 const isAccount = ne(memberships.role, "child");
+
+export const isMembership = (groupId: string, personId: string): SQL | undefined =>
+  and(eq(memberships.groupId, groupId), eq(memberships.personId, personId));
 
 const selectRole = statement({ groupId: "uuid", userId: "uuid" }, ({ groupId, userId }) =>
   qb
@@ -37,11 +40,11 @@ export async function requireAdmin({ db, actorId }: Change, groupId: string): Pr
     throw forbidden("Only an admin of the group can do that.");
 }
 
-export async function groupsOf(db: Db, personId: string): Promise<string[]> {
+export async function groupsOf(db: Db, personId: string, shows?: ShownWishes): Promise<string[]> {
   const rows = await db
     .select({ id: memberships.groupId })
     .from(memberships)
-    .where(eq(memberships.personId, personId))
+    .where(and(eq(memberships.personId, personId), shows && eq(memberships.shows, shows)))
     .orderBy(memberships.seq);
   return rows.map(({ id }) => id);
 }

@@ -1,28 +1,36 @@
 /**
  * What one viewer may count on a list that they see. Wishes shown in every group are counted from an index
- * alone; only limited ones, which are few, need the rule.
+ * alone; only limited or picked ones, which are few, need the rule.
  */
 import { eq, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_NUMBER } from "../db/decoders";
-import { allOf, countRows, expression, holds, scalar, when } from "../db/expressions";
+import { allOf, countRows, expression, holds, isAmong, scalar, when } from "../db/expressions";
 import { items } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
-import { isListedFor, type Id, type ItemTable } from "./rules";
+import { isListedFor, isOpenWish, seesAllWishes, wishesChosenFor, type Id, type ItemTable } from "./rules";
 
 const counted = alias(items, "counted_item");
 const claim = alias(claims, "counted_claim");
 
-const plus = (a: SQL<number>, b: SQL<number>): SQL<number> => expression(sql`(${a} + ${b})`, AS_NUMBER);
-
-const countLimited = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
-  countRows(counted, allOf(eq(counted.ownerId, owner), counted.limited, isListedFor(viewer, counted), only));
+/** `common` counts those that need no rule, and `only` narrows the others to the same kind. */
+function countListed(viewer: Id, owner: Id, common: SQL<number>, only: SQL): SQL<number> {
+  const isLimited = allOf(eq(counted.ownerId, owner), counted.limited, isListedFor(viewer, counted));
+  const isPicked = allOf(isAmong(counted.id, wishesChosenFor(viewer, owner)), isOpenWish(counted));
+  return expression(
+    sql`case when ${seesAllWishes(viewer, owner)} then ${common} + ${countRows(counted, allOf(isLimited, only))}
+      else ${countRows(counted, allOf(isPicked, only))} end`,
+    AS_NUMBER,
+  );
+}
 
 const countWishes = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
-  plus(
+  countListed(
+    viewer,
+    owner,
     countRows(counted, allOf(eq(counted.ownerId, owner), counted.isCommon, only)),
-    countLimited(viewer, owner, only),
+    only,
   );
 
 export const wishCount = (viewer: Id, owner: Id): SQL<number> => countWishes(viewer, owner, sql`true`);
@@ -38,9 +46,11 @@ export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
   );
   return when(
     ne(viewer, owner),
-    plus(
+    countListed(
+      viewer,
+      owner,
       countRows(claim, allOf(eq(claim.ownerId, owner), claim.isCommon, not(claim.someLeft))),
-      countLimited(viewer, owner, isClaimed),
+      isClaimed,
     ),
   );
 }

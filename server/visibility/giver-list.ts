@@ -7,7 +7,15 @@ import { shares } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { byItem, claimOf, detailRows, shareRows } from "./claim-shape";
-import { audienceOf, editsItem, isInOtherGroups, isParentOf, seesList, showsTo } from "./rules";
+import {
+  audienceOf,
+  editsItem,
+  isInOtherGroups,
+  isParentOf,
+  seesAllWishes,
+  seesList,
+  showsTo,
+} from "./rules";
 import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
 /** Parents and other givers get a statement each, so that no row has to ask which the viewer is. */
@@ -24,7 +32,13 @@ const listStatement = (asParent: boolean) =>
         inOtherGroups: when(isParent, holds(isInOtherGroups(viewer, items))),
       })
       .from(items)
-      .where(allOf(eq(items.ownerId, owner), isNull(items.receivedAt), showsTo(viewer, items, isParent)));
+      .where(
+        allOf(
+          eq(items.ownerId, owner),
+          isNull(items.receivedAt),
+          showsTo(viewer, items, isParent, seesAllWishes(viewer, owner)),
+        ),
+      );
     // A claim reaches the reply only on one of the items above.
     const onList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
     const isAllowed = asParent

@@ -11,6 +11,7 @@ export {
   readWish,
 } from "./access";
 export type { ItemAccess, PhotoSubject } from "./access";
+export { audienceViews, groupViews } from "./audience-views";
 export { tellClaimers, tellOfEdit } from "./claimer-notices";
 export { deleteClaimsOnList } from "./deleted-lists";
 export { requireOwnClaim } from "./claim-access";
@@ -21,7 +22,7 @@ export { addGiver, joinClaim, removeGiver } from "./joint-gifts";
 export { lossesBy } from "./losses";
 export { readMyClaims } from "./my-claims";
 export { signallingOtherParents } from "./other-groups";
-export { readOwnerList, readReceived } from "./owner-list";
+export { readListInGroup, readOwnerList, readReceived } from "./owner-list";
 export {
   deleteRecord,
   forgetRecipients,
@@ -45,7 +46,6 @@ export { avatarUrlOf } from "./shapes";
 export { recountClaims } from "./shares";
 export { readGroupTallies, readPeople, readRoster } from "./summaries";
 export {
-  audienceViews,
   orderViews,
   signalClaimerRenamed,
   viewersOfList,

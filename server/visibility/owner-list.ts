@@ -1,44 +1,76 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { desc, eq, isNotNull, not } from "drizzle-orm";
+import { and, desc, eq, isNotNull, not } from "drizzle-orm";
 import { allOf, holds, NO_TABLE } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
-import { audienceOf, isInOtherGroups, isListedFor, managesList } from "./rules";
+import {
+  audienceOf,
+  isInGroup,
+  isInOtherGroups,
+  isListedFor,
+  managesList,
+  picksOf,
+  showsInGroup,
+  type Id,
+} from "./rules";
 import { PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+function ownerListQuery(viewer: Id, owner: Id, group?: Id) {
   const wishes = qb
     .select({
       ...WISH_COLUMNS,
       groupIds: audienceOf(viewer, items),
+      alsoGroupIds: picksOf(owner, items),
       inOtherGroups: holds(isInOtherGroups(viewer, items)),
     })
     .from(items)
-    .where(allOf(eq(items.ownerId, owner), isListedFor(viewer, items)))
+    .where(and(eq(items.ownerId, owner), isListedFor(viewer, items), group && showsInGroup(group, items)))
     .orderBy(items.rank);
+  const bothInGroup = group && allOf(isInGroup(viewer, group), isInGroup(owner, group));
   return qb
     .select({ ...PERSON_COLUMNS, wishes: packedRows(wishes) })
     .from(people)
-    .where(allOf(eq(people.id, owner), managesList(viewer, owner)));
-});
+    .where(and(eq(people.id, owner), managesList(viewer, owner), bothInGroup));
+}
 
-export async function readOwnerList(db: Db, viewer: string, owner: string): Promise<OwnerList> {
-  const person = found(await selectOwnerList(db, { viewer, owner }));
+const selectOwnerList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) =>
+  ownerListQuery(viewer, owner),
+);
+
+const selectListInGroup = statement(
+  { viewer: "uuid", owner: "uuid", group: "uuid" },
+  ({ viewer, owner, group }) => ownerListQuery(viewer, owner, group),
+);
+
+function ownerListOf(viewer: string, rows: Awaited<ReturnType<typeof selectOwnerList>>): OwnerList {
+  const person = found(rows);
   // A child's groups may be the other parent's, which whoever lent the phone must not learn of.
-  const isChild = person.type === "child" && viewer === owner;
+  const isChild = person.type === "child" && viewer === person.personId;
   return {
     owner: personOf(person),
     items: person.wishes.map((row, position) =>
       Object.assign(wishOf(row, position), {
         groupIds: isChild ? null : row.groupIds,
+        alsoGroupIds: row.alsoGroupIds?.length ? row.alsoGroupIds : undefined,
         inOtherGroups: row.inOtherGroups || undefined,
       }),
     ),
   };
 }
+
+export const readOwnerList = async (db: Db, viewer: string, owner: string): Promise<OwnerList> =>
+  ownerListOf(viewer, await selectOwnerList(db, { viewer, owner }));
+
+/** Only the wishes that show in one group. */
+export const readListInGroup = async (
+  db: Db,
+  viewer: string,
+  owner: string,
+  group: string,
+): Promise<OwnerList> => ownerListOf(viewer, await selectListInGroup(db, { viewer, owner, group }));
 
 const selectReceived = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
   const wishes = qb

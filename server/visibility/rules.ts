@@ -17,7 +17,7 @@ import {
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_IDS } from "../db/decoders";
-import { allOf, anyOf, idArray, idTable, isAmong, scalar, when, expression } from "../db/expressions";
+import { allOf, anyOf, holds, idArray, idTable, isAmong, scalar, when, expression } from "../db/expressions";
 import { accounts, childParents, itemGroups, items, memberships } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
@@ -101,7 +101,42 @@ export const isParentOf = (viewer: Id, owner: Id): SQL =>
 export const managesList = (viewer: Id, owner: Id, isParent: SQL = isParentOf(viewer, owner)): SQL =>
   anyOf(eq(viewer, owner), isParent);
 
-/** The groups that a limited wish was chosen for and that the viewer is in. */
+/** Whether any of the owner's groups sees only picked wishes. Few do, and a small index says so. */
+export const picksWishes = (owner: Id): SQL =>
+  // Not `exists`, which the planner may turn into a scan of that whole index.
+  holds(
+    scalar(
+      qb
+        .select({ found: sql`true` })
+        .from(theirs)
+        .where(allOf(eq(theirs.personId, owner), eq(theirs.shows, "picked")))
+        .limit(1),
+    ),
+  );
+
+/** For someone who sees the list: whether they see its unlimited wishes, and not only those picked for their groups. */
+export const seesAllWishes = (viewer: Id, owner: Id): SQL =>
+  anyOf(
+    eq(viewer, owner),
+    not(picksWishes(owner)),
+    exists(
+      qb
+        .select({})
+        .from(theirs)
+        .where(allOf(eq(theirs.personId, owner), eq(theirs.shows, "all"), isInGroup(viewer, theirs.groupId))),
+    ),
+  );
+
+/** The owner's wishes that were chosen for any of the viewer's groups. */
+export const wishesChosenFor = (viewer: Id, owner: Id): SQL<string[]> =>
+  idArray(
+    qb
+      .select({ id: chosen.itemId })
+      .from(chosen)
+      .where(allOf(isAmong(chosen.groupId, sharedGroups(viewer, owner)), eq(chosen.ownerId, owner))),
+  );
+
+/** The groups that a wish was chosen for and that the viewer is in. */
 const chosenGroups = (viewer: Id, item: ItemTable) =>
   qb
     .select({ id: chosen.groupId })
@@ -112,6 +147,10 @@ const chosenGroups = (viewer: Id, item: ItemTable) =>
 /** A wish's `groupIds`, for its owner or a parent. */
 export const audienceOf = (viewer: Id, item: ItemTable): SQL<string[] | null> =>
   when(item.limited, idArray(chosenGroups(viewer, item).orderBy(member.seq)));
+
+/** A wish's `alsoGroupIds`, for its owner. */
+export const picksOf = (owner: Id, item: ItemTable): SQL<string[] | null> =>
+  when(allOf(picksWishes(owner), not(item.limited)), idArray(chosenGroups(owner, item).orderBy(member.seq)));
 
 /** Whether a limited wish shows in a group that the viewer is not in, as a child's can through another parent. */
 export const isInOtherGroups = (viewer: Id, item: ItemTable): SQL =>
@@ -128,10 +167,20 @@ export const isInOtherGroups = (viewer: Id, item: ItemTable): SQL =>
 export const isPrivate = (item: ItemTable): SQL =>
   allOf(item.limited, not(exists(qb.select({}).from(chosen).where(eq(chosen.itemId, item.id)))));
 
+const showsAllWishes = (group: Id, owner: Id): SQL =>
+  holds(
+    scalar(
+      qb
+        .select({ all: holds(eq(member.shows, "all")) })
+        .from(member)
+        .where(allOf(eq(member.groupId, group), eq(member.personId, owner))),
+    ),
+  );
+
 /** For one of the owner's groups. */
 export const showsInGroup = (group: Id, item: ItemTable): SQL =>
   anyOf(
-    not(item.limited),
+    allOf(not(item.limited), showsAllWishes(group, item.ownerId)),
     exists(
       qb
         .select({})
@@ -171,10 +220,12 @@ export const showsTo = (
   viewer: Id,
   item: ItemTable,
   isParent: SQL = isParentOf(viewer, item.ownerId),
+  seesAll: SQL = seesAllWishes(viewer, item.ownerId),
 ): SQL => sql`case
   when ${item.isIdea} then ${ne(item.ownerId, viewer)}
   when ${item.limited} then ${anyOf(isParent, allOf(eq(viewer, item.ownerId), isAccount(viewer)), exists(chosenGroups(viewer, item)))}
-  else true end`;
+  when ${seesAll} then true
+  else ${exists(chosenGroups(viewer, item))} end`;
 
 export const seesItem = (viewer: Id, item: ItemTable): SQL =>
   allOf(showsTo(viewer, item), seesList(viewer, item.ownerId));
@@ -228,7 +279,8 @@ export function onePerAudience(itemIds: SQLWrapper): SQL<string[]> {
   const audience = [
     item.ownerId,
     item.isIdea,
-    when(item.limited, idArray(groups)),
+    item.limited,
+    idArray(groups),
     isNull(item.receivedAt),
     when(isNotNull(item.receivedAt), claimersOf(item)),
   ];

@@ -1,5 +1,5 @@
 /** People and groups with the counts that one viewer may know. */
-import type { GroupMember, PeopleReply, Role, Summary } from "@shared/api";
+import type { GroupMember, MembershipChoices, PeopleReply, Role, Summary } from "@shared/api";
 import { count, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { allOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
@@ -9,8 +9,12 @@ import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
-import { isInGroup, listsOpenTo, sharedGroups, type Id } from "./rules";
+import { givesTo, giveToIds } from "./recipients";
+import { listsOpenTo, sharedGroups, type Id } from "./rules";
 import { byName, PERSON_COLUMNS, personOf } from "./shapes";
+
+const own = alias(memberships, "own");
+const CHOICE_COLUMNS = { shows: own.shows, giveToIds: giveToIds(own) };
 
 const summaryColumns = (viewer: Id) => ({
   ...PERSON_COLUMNS,
@@ -81,16 +85,20 @@ const selectRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, gro
   return qb
     .select({
       name: groups.name,
+      description: groups.description,
       inviteCode: groups.inviteCode,
+      ...CHOICE_COLUMNS,
       recipientIds: idArray(giftRecipients(viewer)),
       rows: packedRows(rows),
     })
     .from(groups)
-    .where(allOf(eq(groups.id, group), isInGroup(viewer, group)));
+    .innerJoin(own, allOf(eq(own.groupId, group), eq(own.personId, viewer)))
+    .where(eq(groups.id, group));
 });
 
-export interface Roster {
+export interface Roster extends MembershipChoices {
   name: string;
+  description: string | null;
   inviteCode: string;
   role: Role;
   members: GroupMember[];
@@ -98,7 +106,7 @@ export interface Roster {
 
 /** Members in the order of joining, each with those of their children who are in the group. */
 export async function readRoster(db: Db, viewer: string, group: string): Promise<Roster> {
-  const { name, inviteCode, recipientIds, rows } = found(await selectRoster(db, { viewer, group }));
+  const { recipientIds, rows, ...facts } = found(await selectRoster(db, { viewer, group }));
   const summaryOf = summariser(recipientIds);
   rows.sort((a, b) => a.seq - b.seq);
 
@@ -111,10 +119,10 @@ export async function readRoster(db: Db, viewer: string, group: string): Promise
   for (const row of rows) {
     for (const parentId of row.parentIds ?? []) members.get(parentId)?.children.push(summaryOf(row));
   }
-  return { name, inviteCode, role: members.get(viewer)?.role ?? "member", members: [...members.values()] };
+  return { ...facts, role: members.get(viewer)?.role ?? "member", members: [...members.values()] };
 }
 
-export interface GroupTally {
+export interface GroupTally extends MembershipChoices {
   id: string;
   name: string;
   role: Role;
@@ -124,14 +132,16 @@ export interface GroupTally {
 }
 
 const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
-  const own = alias(memberships, "own");
+  const isRecipient = allOf(ne(memberships.personId, viewer), givesTo(own, memberships.personId));
   const countWhere = (condition: SQL): SQL<number> =>
     sql`${count()} filter (where ${condition})`.mapWith(Number);
   const tally = qb
     .select({
       memberCount: countWhere(ne(memberships.role, "child")).as("member_count"),
-      covered: countWhere(inArray(memberships.personId, giftRecipients(viewer))).as("covered"),
-      total: countWhere(ne(memberships.personId, viewer)).as("total"),
+      covered: countWhere(allOf(isRecipient, inArray(memberships.personId, giftRecipients(viewer)))).as(
+        "covered",
+      ),
+      total: countWhere(isRecipient).as("total"),
     })
     .from(memberships)
     .where(eq(memberships.groupId, own.groupId))
@@ -141,6 +151,7 @@ const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
       id: groups.id,
       name: groups.name,
       role: own.role,
+      ...CHOICE_COLUMNS,
       memberCount: tally.memberCount,
       covered: tally.covered,
       total: tally.total,

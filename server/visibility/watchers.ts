@@ -3,20 +3,17 @@ import { CHANGES } from "@shared/api";
 import { eq, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { AS_IDS, AS_TEXT } from "../db/decoders";
-import { allOf, expression, idArray, idTable, isAmong, NO_TABLE, when } from "../db/expressions";
+import { allOf, expression, idArray, idTable, isAmong, NO_TABLE } from "../db/expressions";
 import { items } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import {
-  audienceOf,
   giversOf,
-  isInOtherGroups,
   isListedFor,
   managesList,
   onePerAudience,
   seesGiverName,
   sharedGroups,
-  showsInGroup,
   viewersOf,
   watchersOf,
 } from "./rules";
@@ -98,27 +95,6 @@ export const orderViews =
   (db: Db, owner: string): Views =>
   () =>
     selectOrderViews(db, { owner });
-
-const selectAudienceViews = statement({ itemId: "uuid" }, ({ itemId }) => {
-  const group = idTable(sharedGroups(watcher.id, items.ownerId), "shared_group");
-  const shownIn = idArray(qb.select({ id: group.id }).from(group.table).where(showsInGroup(group.id, items)));
-  const audience = when(managesList(watcher.id, items.ownerId), audienceOf(watcher.id, items));
-  const elsewhere = when(managesList(watcher.id, items.ownerId), isInOtherGroups(watcher.id, items));
-  return qb
-    .select({
-      viewerIds: expression(sql`array[${watcher.id}]`, AS_IDS),
-      seen: expression(sql`concat(${shownIn}, ${audience}, ${elsewhere})`, AS_TEXT),
-    })
-    .from(items)
-    .crossJoin(watcher.table)
-    .where(eq(items.id, itemId));
-});
-
-/** In which of their own groups each viewer finds a wish. */
-export const audienceViews =
-  (db: Db, itemId: string): Views =>
-  () =>
-    selectAudienceViews(db, { itemId });
 
 /** Makes an edit that may be invisible to some viewers, and gives those whose view it changed. */
 export async function viewersAffectedBy(views: Views, edit: () => Promise<unknown>): Promise<string[]> {

@@ -11,9 +11,27 @@ export interface GroupMember extends Summary {
   children: Summary[];
 }
 
-export interface Group {
+export const SHOWN_WISHES = ["all", "picked"] as const;
+export type ShownWishes = (typeof SHOWN_WISHES)[number];
+
+/** What the viewer has chosen for one of their groups. Nobody else is shown it. */
+export interface MembershipChoices {
+  /** Whether the group sees all of their wishes that are not limited, or only those picked for it. */
+  shows: ShownWishes;
+  /** The people in it whom they give to. Null: everyone. */
+  giveToIds: string[] | null;
+}
+
+export interface MembershipChanges extends Partial<MembershipChoices> {
+  /** Their wishes to pick for this group, and to take back from it. */
+  pickIds?: string[];
+  unpickIds?: string[];
+}
+
+export interface Group extends MembershipChoices {
   id: string;
   name: string;
+  description: string | null;
   role: Role;
   /** Null unless the viewer is an admin. */
   inviteCode: string | null;
@@ -22,13 +40,13 @@ export interface Group {
   members: GroupMember[];
 }
 
-export interface GroupOverview {
+export interface GroupOverview extends MembershipChoices {
   id: string;
   name: string;
   role: Role;
   memberCount: number;
   nextEvent: UpcomingEvent | null;
-  /** Of the group's other people, children included, how many the viewer has a gift for. */
+  /** Of the people in it whom the viewer gives to, children included, how many they have a gift for. */
   coverage: { covered: number; total: number };
 }
 
@@ -36,16 +54,25 @@ export interface GroupsReply {
   groups: GroupOverview[];
 }
 
-export interface NewGroup {
-  name: string;
-  /** Left out: all of the caller's children. */
+/** What someone brings into a group that they create or join. */
+export interface GroupEntry {
+  /** Left out: all. */
+  shows?: ShownWishes;
+  /** Left out: all of the caller's children, or none if the group sees only picked wishes. */
   childIds?: string[];
 }
 
-export interface JoinRequest {
+export interface GroupChanges {
+  name?: string;
+  description?: string | null;
+}
+
+export interface NewGroup extends GroupEntry, GroupChanges {
+  name: string;
+}
+
+export interface JoinRequest extends GroupEntry {
   code: string;
-  /** Left out: all of the caller's children. */
-  childIds?: string[];
 }
 
 export interface Invitation {

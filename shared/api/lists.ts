@@ -48,10 +48,16 @@ export interface Claim {
 
 /** Which groups see a wish, as its owner or a parent knows it. */
 export interface Audience {
-  /** The chosen groups that the viewer is in. Null: all groups. Empty, and with no other groups: private. */
+  /** The chosen groups that the viewer is in. Null: all that see all wishes. Empty, and with no other groups: private. */
   groupIds: string[] | null;
+  /** With null `groupIds`: the groups that see only picked wishes, and that it is picked for. Left out if empty. */
+  alsoGroupIds?: string[];
   /** On a child's wish: it also shows in a group that only another parent is in. A reply leaves out false. */
   inOtherGroups?: boolean;
+}
+
+export interface AudienceChange extends Audience {
+  itemIds: string[];
 }
 
 export interface OwnWish extends Wish, Audience {}

@@ -38,6 +38,8 @@ export const CHANGES = {
   /** A group's name, or a role in it. Events show the name, and admins may edit them. */
   group: ["events", "groups"],
   inviteCode: ["groups"],
+  /** Whom one gives to, which only oneself is shown. */
+  recipients: ["groups"],
   /** A group's card shows its next event. */
   event: ["events", "groups"],
   /** What shows on one list and in no count, such as its order. */

@@ -43,6 +43,6 @@ export interface ChildrenReply {
 export interface ChildInput {
   name: string;
   birthday?: string | null;
-  /** Left out on creation: all of the parent's groups. */
+  /** Left out on creation: the groups that see all of the parent's wishes. */
   groupIds?: string[];
 }

@@ -73,6 +73,7 @@ const optional =
 
 export const readPersonName = required("name", LIMITS.personName);
 export const readGroupName = required("name", LIMITS.groupName);
+export const readGroupDescription = optional("description", LIMITS.groupDescription, asParagraphs);
 export const readTitle = required("title", LIMITS.title);
 export const readNote = optional("note", LIMITS.note, asParagraphs);
 export const readClaimNote = optional("note", LIMITS.claimNote, asOneLine);

@@ -12,9 +12,9 @@ import { useMe } from "@/context/session";
 import { useGroupProgress } from "@/hooks/resources/groups";
 import { useToday } from "@/hooks/ui/useToday";
 import { memberInWords, namesakeInWords } from "../groupWords";
+import { GroupTextSheet, type GroupText } from "./GroupTextSheet";
 import { LeaveRow } from "./LeaveRow";
 import { MemberSheet } from "./MemberSheet";
-import { RenameSheet } from "./RenameSheet";
 import { shareInvitation } from "./shareInvitation";
 import { useGroupActions } from "./useGroupActions";
 
@@ -46,7 +46,7 @@ function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode {
 export function GroupSettings({ group }: { group: Group }): ReactNode {
   const { regenerate, confirmDeletion } = useGroupActions(group);
   const { isRegenerating, isDeleting } = useGroupProgress(group.id);
-  const [renaming, setRenaming] = useState(false);
+  const [editing, setEditing] = useState<GroupText>();
   const [chosenId, setChosenId] = useState<string>();
   const chosen = group.members.find(({ id }) => id === chosenId);
 
@@ -54,7 +54,18 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
   const header = (
     <View style={styles.header}>
       <RowGroup>
-        <LinkRow icon="pencil-outline" title="Rename" detail={group.name} onPress={() => setRenaming(true)} />
+        <LinkRow
+          icon="pencil-outline"
+          title="Rename"
+          detail={group.name}
+          onPress={() => setEditing("name")}
+        />
+        <LinkRow
+          icon="information-circle-outline"
+          title="Description"
+          detail={group.description ?? "A budget, a date, a rule"}
+          onPress={() => setEditing("description")}
+        />
         <LinkRow
           icon="share-outline"
           title="Share invite code"
@@ -99,7 +110,7 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
         )}
         header={header}
       />
-      {renaming && <RenameSheet group={group} onClose={() => setRenaming(false)} />}
+      {editing && <GroupTextSheet group={group} text={editing} onClose={() => setEditing(undefined)} />}
       {chosen && <MemberSheet group={group} member={chosen} onClose={() => setChosenId(undefined)} />}
     </>
   );

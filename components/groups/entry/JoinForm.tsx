@@ -11,21 +11,21 @@ import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useJoinGroup } from "@/hooks/resources/groups";
 import { useInvitationPreview } from "@/hooks/resources/invitations";
 import { failedWith } from "@/lib/api/failure";
-import { useChildTicks } from "./useChildTicks";
 import { useEnterGroup } from "./useEnterGroup";
+import { useEntryChoices } from "./useEntryChoices";
 import { WhatTheySee } from "./WhatTheySee";
 
 /** A link only fills the code in. Joining shows one's wishes to others, so it always takes a tap. */
 export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
   const joinGroup = useJoinGroup();
   const enterGroup = useEnterGroup();
-  const { ticks, childIdsIn, amend } = useChildTicks();
+  const { choices, requestOf, amend } = useEntryChoices();
   const [known, setKnown] = useState<{ code: string; groupId?: string }>();
   const form = useTypedForm({
     readers: { code: readInviteCode },
     initial: { code: tidyInviteCode(linkedCode ?? "") },
     fieldOfFailure: { CODE_NOT_FOUND: "code", ALREADY_MEMBER: "code" },
-    choices: ticks,
+    choices,
     record: {
       // One invitation's form must not start with the code typed for another.
       kind: `membership ${linkedCode ?? ""}`,
@@ -34,7 +34,7 @@ export function JoinForm({ linkedCode }: { linkedCode?: string }): ReactNode {
       reopen: () =>
         router.push(linkedCode ? { pathname: "/join/[code]", params: { code: linkedCode } } : "/join"),
       create: (values, key) =>
-        joinGroup.send({ code: values.code, childIds: childIdsIn(values) }, key).catch((error: unknown) => {
+        joinGroup.send({ code: values.code, ...requestOf(values) }, key).catch((error: unknown) => {
           if (failedWith(error, "ALREADY_MEMBER"))
             setKnown({ code: values.code, groupId: error.details.groupId });
           throw error;

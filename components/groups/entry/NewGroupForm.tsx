@@ -5,27 +5,27 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { TextField } from "@/components/ui/TextField";
 import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
-import { useCreateGroup, useRenameGroup } from "@/hooks/resources/groups";
-import { useChildTicks } from "./useChildTicks";
+import { useCreateGroup, useEditGroup } from "@/hooks/resources/groups";
 import { useEnterGroup } from "./useEnterGroup";
+import { useEntryChoices } from "./useEntryChoices";
 import { WhatTheySee } from "./WhatTheySee";
 
 export function NewGroupForm(): ReactNode {
   const createGroup = useCreateGroup();
-  const renameGroup = useRenameGroup();
+  const editGroup = useEditGroup();
   const enterGroup = useEnterGroup();
-  const { ticks, childIdsIn, amend } = useChildTicks();
+  const { choices, requestOf, amend } = useEntryChoices();
   const form = useTypedForm({
     readers: { name: readGroupName },
-    choices: ticks,
+    choices,
     record: {
       kind: "group",
       nameOf: ({ name }) => quoted(name),
       reopen: () => router.push("/new-group"),
-      create: (values, key) => createGroup.send({ name: values.name, childIds: childIdsIn(values) }, key),
+      create: (values, key) => createGroup.send({ name: values.name, ...requestOf(values) }, key),
       update: async (groupId, changes) => {
         await amend(groupId, changes);
-        if (changes.name) await renameGroup.send({ groupId, name: changes.name });
+        if (changes.name) await editGroup.send({ groupId, name: changes.name });
       },
     },
     onDone: enterGroup,

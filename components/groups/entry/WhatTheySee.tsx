@@ -6,21 +6,37 @@ import { PersonAvatar } from "@/components/ui/PersonAvatar";
 import { CheckRow, RowGroup } from "@/components/ui/Rows";
 import type { TypedForm } from "@/hooks/mutations/useTypedForm";
 import { useChildren } from "@/hooks/resources/children";
-import { bindTick, type Ticks } from "@/lib/saving/ticks";
+import { bindTick, ticksFor } from "@/lib/saving/ticks";
+import { ShowsChips } from "../choices/ShowsChips";
+import type { EntryChoices } from "./useEntryChoices";
 
 /** Said before creating or joining, with the viewer's children to untick. */
 export function WhatTheySee({
   form,
 }: {
-  form: Pick<TypedForm<object, Ticks>, "choices" | "choose">;
+  form: Pick<TypedForm<object, EntryChoices>, "choices" | "choose">;
 }): ReactNode {
   const { data: children = [], isPending, isLoadingError, refetch } = useChildren();
+  const { shows } = form.choices;
+  const wishes =
+    shows === "all"
+      ? "your wishes, except any that you limit to other groups"
+      : "the wishes that you pick for it later";
   return (
     <FormSection
       title="What this group will see"
-      explanation="Your name, your picture and your wishes, except any that you limit to other groups. Never your email address or your other groups."
+      explanation={`Your name, your picture and ${wishes}. Never your email address or your other groups.`}
     >
-      {isPending && <Callout text="Any children of yours are shown too. Wait a moment to choose." />}
+      {/* A group that is kept from one's own wishes does not get one's children unasked. */}
+      <ShowsChips
+        value={shows}
+        onChange={(next) =>
+          next !== shows && form.choose({ ...(next === "picked" && ticksFor(children, [])), shows: next })
+        }
+      />
+      {isPending && shows === "all" && (
+        <Callout text="Any children of yours are shown too. Wait a moment to choose." />
+      )}
       {isLoadingError && (
         <Callout
           ink="warning"

@@ -1,6 +1,6 @@
-import type { GroupOverview } from "@shared/api";
+import type { GroupOverview, Recipient } from "@shared/api";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -16,6 +16,7 @@ import { PersonCard } from "../PersonCard";
 import { useOpenList } from "../usePanes";
 import { GroupCard } from "./GroupCard";
 import { homeRows, type HomeRow } from "./homeRows";
+import { namesakeGroups } from "./peopleOrder";
 import { PeopleRow } from "./PeopleRow";
 
 interface GroupsOverviewProps {
@@ -23,10 +24,13 @@ interface GroupsOverviewProps {
   selectedId: string | undefined;
 }
 
+const NOBODY: Recipient[] = [];
+
 /** The row of people above the group cards, with a search through both. */
 export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): ReactNode {
   const openPerson = useOpenList((person) => ({ pathname: "/", params: { person } }));
-  const { data: people = [], isFetched, isLoadingError, refetch } = usePeople();
+  const { data: people = NOBODY, isFetched, isLoadingError, refetch } = usePeople();
+  const remarks = useMemo(() => namesakeGroups(people, groups), [people, groups]);
   const events = useGroupEvents();
   // Events decide the order of the people, and nothing should move once it can be tapped.
   if (!isFetched || !events.isFetched) return <Spinner />;
@@ -39,7 +43,14 @@ export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): Rea
   const renderRow = (row: HomeRow): ReactNode => {
     if (row.kind === "heading") return <SectionHeading title={row.title} />;
     if (row.kind === "group") return <GroupCard group={row.group} onOpen={() => openGroup(row.key)} />;
-    return <PersonCard person={row.person} selected={row.key === selectedId} onOpen={openPerson} />;
+    return (
+      <PersonCard
+        person={row.person}
+        remark={remarks.get(row.key)}
+        selected={row.key === selectedId}
+        onOpen={openPerson}
+      />
+    );
   };
 
   return (
@@ -57,7 +68,15 @@ export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): Rea
               action={<ActionButton title="Retry" look="quiet" compact onPress={() => void refetch()} />}
             />
           )}
-          {people.length > 0 && <PeopleRow people={people} selectedId={selectedId} onOpen={openPerson} />}
+          {people.length > 0 && (
+            <PeopleRow
+              people={people}
+              groups={groups}
+              remarks={remarks}
+              selectedId={selectedId}
+              onOpen={openPerson}
+            />
+          )}
           <View style={styles.heading}>
             <AppText kind="heading" level={2}>
               Your groups

@@ -1,6 +1,5 @@
-import type { Recipient } from "@shared/api";
-import { upcomingEvents } from "@shared/occurrences";
-import type { ReactNode } from "react";
+import type { GroupOverview, Recipient } from "@shared/api";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -13,13 +12,15 @@ import { usePalette } from "@/context/appearance";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useToday } from "@/hooks/ui/useToday";
 import { giftSummaryOf } from "../giftSummary";
-import { inGivingOrder } from "./homeRows";
+import { byNextOccasion } from "./peopleOrder";
 
 const AVATAR_SIZE = 56;
 const FACE_WIDTH = 78;
 const NAME_LINES = 2;
 
 interface Choosing {
+  /** By person: what tells two of one name apart. */
+  remarks: Map<string, string>;
   selectedId: string | undefined;
   onOpen: (personId: string) => void;
 }
@@ -32,14 +33,15 @@ function linesOf(name: string): string[] {
   return [first, rest.join(" ")].filter(Boolean);
 }
 
-function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
+function Face({ person, remarks, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
   const { gifts, spoken } = giftSummaryOf(person);
   const width = FACE_WIDTH * useFontScale();
+  const remark = remarks.get(person.id);
   const selected = person.id === selectedId;
   return (
     <Tappable
-      label={spoken}
+      label={remark ? `${spoken}, ${remark}` : spoken}
       onPress={() => onOpen(person.id)}
       {...(selected && { "aria-current": true })}
       style={[styles.face, { width }]}
@@ -65,31 +67,57 @@ function Face({ person, selectedId, onOpen }: Choosing & { person: Recipient }):
             {line}
           </AppText>
         ))}
+        {remark ? (
+          <AppText
+            kind="badge"
+            ink="muted"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_SCALE.frame}
+          >
+            {remark}
+          </AppText>
+        ) : null}
       </View>
     </Tappable>
   );
 }
 
 /** Everyone from every group, once each. A tick marks those for whom the viewer has a gift. */
-export function PeopleRow({ people, ...choosing }: Choosing & { people: Recipient[] }): ReactNode {
-  const upcoming = upcomingEvents(useGroupEvents().data ?? [], useToday());
-  const fontScale = useFontScale();
-  const height = AVATAR_SIZE + SPACE.section + NAME_LINES * TYPE.badge.lineHeight * fontScale;
+export function PeopleRow(props: Choosing & { people: Recipient[]; groups: GroupOverview[] }): ReactNode {
+  const { people, groups, ...choosing } = props;
+  const events = useGroupEvents().data;
+  const today = useToday();
+  const ordered = useMemo(
+    () => byNextOccasion(people, groups, events ?? [], today),
+    [people, groups, events, today],
+  );
+  const lines =
+    NAME_LINES + Number(people.some(({ id, name }) => choosing.remarks.has(id) && linesOf(name).length > 1));
+  const height = AVATAR_SIZE + SPACE.section + lines * TYPE.badge.lineHeight * useFontScale();
   return (
-    <View role="group" aria-label="People" style={[styles.row, { height }]}>
-      <LongList
-        horizontal
-        data={inGivingOrder(people, upcoming)}
-        keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <Face person={item} {...choosing} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.faces}
-      />
-    </View>
+    <>
+      {ordered.byOccasion && (
+        <AppText kind="label" ink="muted" level={2} style={styles.heading}>
+          Whose occasion is next
+        </AppText>
+      )}
+      <View role="group" aria-label="People" style={[styles.row, { height }]}>
+        <LongList
+          horizontal
+          data={ordered.people}
+          keyExtractor={(person) => person.id}
+          renderItem={({ item }) => <Face person={item} {...choosing} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.faces}
+        />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingBottom: SPACE.xs },
   // It scrolls through the page's gutters.
   row: { marginHorizontal: -SPACE.gutter },
   faces: { paddingHorizontal: SPACE.md },

@@ -5,7 +5,10 @@ import { MuteRow } from "@/components/notices/MuteRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
+import { counted } from "@/lib/wording/words";
+import { groupPageAddress, shownWishesAddress } from "../addresses";
 import { LeaveRow } from "../admin/LeaveRow";
+import { SHOWS_WORDS } from "../choices/ShowsChips";
 
 /** What every member can do, but seldom does. */
 export function GroupMenu({ group }: { group: Group }): ReactNode {
@@ -20,6 +23,18 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
       <IconButton icon="ellipsis-horizontal" label="More options" onPress={() => setOpen(true)} />
       <Sheet visible={open} title={group.name} onClose={close}>
         <RowGroup>
+          <LinkRow
+            icon="eye-outline"
+            title="What this group sees"
+            detail={SHOWS_WORDS[group.shows]}
+            onPress={() => goTo(shownWishesAddress(group.id))}
+          />
+          <LinkRow
+            icon="gift-outline"
+            title="Whom I give to"
+            detail={group.giveToIds ? counted(group.giveToIds.length, "person", "people") : "Everyone"}
+            onPress={() => goTo(groupPageAddress(group.id, "give-to"))}
+          />
           <LinkRow
             icon="happy-outline"
             title="My children"

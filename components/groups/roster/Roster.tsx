@@ -1,4 +1,5 @@
 import type { Group, GroupMember } from "@shared/api";
+import { givesToIn } from "@shared/recipients";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +14,7 @@ import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { groupAddress, groupPageAddress } from "../addresses";
+import { PickPrompt } from "../choices/PickPrompt";
 import { Coverage } from "../Coverage";
 import { coverageOf } from "../coverageOf";
 import { namesakeInWords, parenthoodInWords } from "../groupWords";
@@ -67,7 +69,10 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const palette = usePalette();
   const openPerson = useOpenList((personId) => groupAddress(group.id, personId));
   const everyone = everyoneIn(group);
-  const coverage = coverageOf(everyone, me.id);
+  const coverage = coverageOf(
+    everyone.filter(({ id }) => givesToIn(group, id)),
+    me.id,
+  );
   const isAdmin = group.role === "admin";
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
@@ -97,11 +102,13 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
       renderRow={renderRow}
       header={
         <View style={styles.header}>
+          {group.description ? <AppText selectable>{group.description}</AppText> : null}
           {isAdmin && <GroupShortcuts group={group} />}
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
+          {group.shows === "picked" && <PickPrompt groupId={group.id} />}
           <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
-          {coverage.total > 0 && (
+          {everyone.length > 1 && (
             <View style={styles.coverage}>
               <View style={column.yielding}>
                 <Coverage coverage={coverage} />

@@ -37,7 +37,7 @@ export const items = pgTable(
     /** Shown only in the groups of `item_groups`, and so private when there are none. */
     limited: boolean().notNull().default(false),
     receivedAt: instant(),
-    /** An open wish that everyone who sees the list finds on it. These are counted from an index alone. */
+    /** An open wish that every group finds, unless it sees only picked ones. These are counted from an index alone. */
     isCommon: boolean()
       .notNull()
       .generatedAlwaysAs(sql`not is_idea and not limited and received_at is null`),
@@ -70,7 +70,10 @@ export const items = pgTable(
   ],
 );
 
-/** The audience of a limited wish. A row goes with the owner's membership, so rejoining reveals nothing. */
+/**
+ * The audience of a limited wish, and for any other the groups that it is picked for.
+ * A row goes with the owner's membership, so rejoining reveals nothing.
+ */
 export const itemGroups = pgTable(
   "item_groups",
   {

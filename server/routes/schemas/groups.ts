@@ -1,21 +1,39 @@
 import * as api from "@shared/api";
 import { readInviteCode } from "@shared/input/invite";
-import { readGroupName } from "@shared/input/text";
+import { readGroupDescription, readGroupName } from "@shared/input/text";
 import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import { eventFields } from "./events";
+import type { FieldsOf } from "./fields";
 import { summaryFields } from "./people";
 import * as reply from "./reply";
 import * as request from "./request";
 
 const groupName = request.typed(readGroupName, request.upTo(LIMITS.groupName));
-const childIds = request.ids.optional().describe("The caller's children to show in the group. Default: all.");
+const description = request.typed(readGroupDescription, request.upTo(LIMITS.groupDescription)).nullish();
+const SHOWS =
+  "Whether the group sees all of the caller's wishes that are not limited, or only those picked for it.";
+const GIVE_TO =
+  "The people in the group whom the caller gives to. Null: everyone. Nobody else is shown this.";
+const shows = request.oneOf(api.SHOWN_WISHES).optional().describe(SHOWS);
+const entryFields: FieldsOf<api.GroupEntry> = {
+  shows,
+  childIds: request.ids
+    .optional()
+    .describe("The caller's children to show in the group. Default: all, or none with `shows: picked`."),
+};
 
-export const newGroupBody = request.body<api.NewGroup>({ name: groupName, childIds });
-export const groupChangesBody = request.fields({ name: groupName.optional() });
+export const newGroupBody = request.body<api.NewGroup>({ name: groupName, description, ...entryFields });
+export const groupChangesBody = request.body<api.GroupChanges>({ name: groupName.optional(), description });
+export const membershipBody = request.body<api.MembershipChanges>({
+  shows,
+  pickIds: request.ids.optional().describe("The caller's wishes to pick for the group."),
+  unpickIds: request.ids.optional().describe("The caller's wishes to take back from it."),
+  giveToIds: request.ids.nullish().describe(GIVE_TO),
+});
 export const joinBody = request.body<api.JoinRequest>({
   code: request.typed(readInviteCode, "The code in any case or spacing, or a pasted invitation."),
-  childIds,
+  ...entryFields,
 });
 export const roleBody = request.fields({ role: request.oneOf(api.ROLES) });
 
@@ -60,10 +78,16 @@ export const lossesReply = reply.object<api.Losses>("Losses", {
 });
 
 const role = z.enum(api.ROLES);
+const choiceFields: FieldsOf<api.MembershipChoices> = {
+  shows: z.enum(api.SHOWN_WISHES).describe(SHOWS),
+  giveToIds: z.array(reply.id).nullable().describe(GIVE_TO),
+};
 export const groupReply = reply.object<api.Group>("Group", {
   id: reply.id,
   name: reply.text,
+  description: reply.optionalText,
   role,
+  ...choiceFields,
   inviteCode: reply.optionalText.describe("Null unless the viewer is an admin."),
   inviteUrl: reply.optionalText,
   members: z.array(
@@ -81,6 +105,7 @@ export const groupsReply = reply.object<api.GroupsReply>("Groups", {
       id: reply.id,
       name: reply.text,
       role,
+      ...choiceFields,
       memberCount: reply.count,
       nextEvent: reply
         .object<api.UpcomingEvent>("UpcomingEvent", {

@@ -13,15 +13,26 @@ export const wishTextFields: FieldsOf<api.WishText> = {
   note: request.typed(readNote, request.upTo(LIMITS.note)).nullish(),
   priceText: request.typed(readPrice, request.upTo(LIMITS.priceText)).nullish(),
 };
-const inputFields: FieldsOf<api.WishInput> = {
-  ...wishTextFields,
-  quantity: request.count.nullish().describe("How many are wished for. Null: any number. Default: 1."),
-  groupIds: request.ids.nullish().describe("The groups that see the wish. Null: all. Empty: private."),
+export const audienceFields: FieldsOf<api.Audience> = {
+  groupIds: request.ids
+    .nullable()
+    .describe("The groups that see the wish. Null: all that see all of the owner's wishes. Empty: private."),
+  alsoGroupIds: request.ids
+    .optional()
+    .describe(
+      "With null `groupIds`: the groups that see only picked wishes, and that it is picked for. Default: as before.",
+    ),
   inOtherGroups: request.flag
     .optional()
     .describe(
       "With `groupIds` on a child's wish: whether it stays in the groups that only another parent is in. Default: true, unless `groupIds` is empty.",
     ),
+};
+const inputFields: FieldsOf<api.WishInput> = {
+  ...wishTextFields,
+  quantity: request.count.nullish().describe("How many are wished for. Null: any number. Default: 1."),
+  ...audienceFields,
+  groupIds: audienceFields.groupIds.optional(),
 };
 export const wishBody = request.body<api.WishInput>(inputFields);
 export const wishChangesBody = request.partialBody<api.WishInput>(inputFields);

@@ -1,7 +1,7 @@
 import * as api from "@shared/api";
 import { z } from "zod";
 import { claimReply } from "./claims";
-import { wishFields, wishReply, wishTextFields } from "./items";
+import { audienceFields, wishFields, wishReply, wishTextFields } from "./items";
 import { person } from "./people";
 import * as reply from "./reply";
 import * as request from "./request";
@@ -21,6 +21,7 @@ export const itemIdsBody = request.fields({
     .array(z.string("Must be an id."), "Must be a list of ids.")
     .transform((list) => list.filter((id) => request.anyId.safeParse(id).success)),
 });
+export const audienceBody = request.body<api.AudienceChange>({ ...itemIdsBody.shape, ...audienceFields });
 export const nudgeBody = request.fields({ groupId: request.anyId });
 
 // Other values are ignored and not refused: no address may give an owner anything but the owner's view.
@@ -31,13 +32,19 @@ export const viewQuery = request.fields({
 const groupIds = z
   .array(reply.id)
   .nullable()
-  .describe("Null: all groups. Empty, without `inOtherGroups`: private.");
+  .describe("Null: all groups that see all of the owner's wishes. Empty, without `inOtherGroups`: private.");
 const inOtherGroups = reply.flag
   .optional()
   .describe("True on a child's wish that is limited to a group that only another parent is in.");
-const ownerList = reply.object<api.OwnerList>("OwnerList", {
+const alsoGroupIds = z
+  .array(reply.id)
+  .optional()
+  .describe("With null `groupIds`: the other groups that the wish is picked for, if any.");
+export const ownerList = reply.object<api.OwnerList>("OwnerList", {
   owner: person,
-  items: z.array(reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds, inOtherGroups })),
+  items: z.array(
+    reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds, alsoGroupIds, inOtherGroups }),
+  ),
 });
 const claimedFields = { ...wishFields, claim: claimReply.nullable() };
 const giverList = reply.object<api.GiverList>("GiverList", {
@@ -46,6 +53,7 @@ const giverList = reply.object<api.GiverList>("GiverList", {
     reply.object<api.GiverWish>("GiverWish", {
       ...claimedFields,
       groupIds: groupIds.optional(),
+      alsoGroupIds,
       inOtherGroups,
     }),
   ),

@@ -10,7 +10,9 @@ const childFields: FieldsOf<api.ChildInput> = {
   birthday: request.typed(readOptionalDate, "YYYY-MM-DD").nullish(),
   groupIds: request.ids
     .optional()
-    .describe("Which of the caller's groups show the child. Default on creation: all."),
+    .describe(
+      "Which of the caller's groups show the child. Default on creation: those that see all of the caller's wishes.",
+    ),
 };
 export const childBody = request.body<api.ChildInput>(childFields);
 export const childChangesBody = request.partialBody<api.ChildInput>(childFields);
