@@ -85,6 +85,7 @@ async function checkPackage(): Promise<void> {
       DATA_DIR: join(home, "data"),
       DATABASE_URL: "",
       SMTP_URL: "",
+      READ_LINKS: "loopback",
     },
   });
   const exited = once(server, "exit");

@@ -3,6 +3,7 @@ import type { Db } from "./db/statement";
 import type { Live } from "./lib/live";
 import type { Log } from "./lib/log";
 import type { Mailer } from "./lib/mail";
+import type { LinkReading } from "./settings";
 
 /** What a running server gives its services. */
 export interface Backend {
@@ -13,6 +14,7 @@ export interface Backend {
   log: Log;
   /** The base of links in mail and invitations. */
   publicUrl: string;
+  readLinks: LinkReading;
   /** Multiplies every rate limit. */
   rateLimitScale: number;
   /** The least time that a write takes, unless it is a giver's. */

@@ -28,6 +28,7 @@ Settings, as environment variables
   SMTP_URL           Server to send mail through (none: mail is written to the outbox)
   MAIL_FROM          Sender of mail, needed with SMTP_URL
   TRUST_PROXY        Number of proxies in front of the server (off)
+  READ_LINKS         Shop pages that the server may fetch: public, off or loopback (public)
   RATE_LIMIT_SCALE   Multiplies every limit on the rate of requests (1)
   WRITE_PADDING_MS   Least time that an edit takes, so that its time gives no claim away (30)
   LOG_LEVEL          debug, info, warn, error or silent (info)`;

@@ -4,6 +4,10 @@ import { z } from "zod";
 import { LOG_LEVELS, type LogLevel } from "./lib/log";
 import { SetupError } from "./lib/setup-error";
 
+const LINK_READING = ["public", "off", "loopback"] as const;
+/** Which shop pages the server may fetch. `loopback` is for tests: literal loopback addresses, with no name lookup. */
+export type LinkReading = (typeof LINK_READING)[number];
+
 export interface Settings {
   port: number;
   host: string;
@@ -16,6 +20,7 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom: string;
   trustedProxyHops: number;
+  readLinks: LinkReading;
   rateLimitScale: number;
   writePaddingMs: number;
   logLevel: LogLevel;
@@ -57,6 +62,7 @@ const environment = z
         wholeNumber("must be the number of proxies in front of the server, such as 1", 32),
       )
       .default(0),
+    READ_LINKS: z.enum(LINK_READING, `must be one of ${LINK_READING.join(", ")}`).default("public"),
     RATE_LIMIT_SCALE: z.coerce
       .number("must be a number above 0")
       .positive("must be a number above 0")
@@ -80,6 +86,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? "Gift List <gift-list@localhost>",
     trustedProxyHops: data.TRUST_PROXY,
+    readLinks: data.READ_LINKS,
     rateLimitScale: data.RATE_LIMIT_SCALE,
     writePaddingMs: data.WRITE_PADDING_MS,
     logLevel: data.LOG_LEVEL,

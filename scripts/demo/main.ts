@@ -16,7 +16,7 @@ const WHO_IS_WHO: Record<Giver, string> = {
 
 async function runDemo(): Promise<void> {
   const { PORT = "3000", HOST, PUBLIC_URL } = process.env;
-  const server = await startThrowawayServer({ PORT, HOST, PUBLIC_URL });
+  const server = await startThrowawayServer({ PORT, HOST, PUBLIC_URL, READ_LINKS: "off" });
   const stopAsked = new Promise((asked) => process.on("SIGINT", asked).on("SIGTERM", asked));
   const { people } = await seedSample(server.url);
 

@@ -20,6 +20,7 @@ export async function startThrowawayServer(
   const settings = readSettings({
     PORT: "0",
     LOG_LEVEL: "error",
+    READ_LINKS: "loopback",
     RATE_LIMIT_SCALE: "1000",
     WRITE_PADDING_MS: "0",
     ...variables,

@@ -19,7 +19,7 @@ test("a port in use is refused by name", { timeout: 120_000 }, async (t) => {
   const [first, { location, drop }] = [await startTestServer(), await freshDatabase()];
   t.after(() => Promise.all([first.close(), drop()]));
   await assert.rejects(
-    startServer(readSettings({ PORT: new URL(first.serverUrl).port }), location),
+    startServer(readSettings({ PORT: new URL(first.serverUrl).port, READ_LINKS: "off" }), location),
     /PORT \d+ is in use/,
   );
 });

@@ -18,7 +18,11 @@ import { eventually, quiet, scratchFolder } from "./rig/scratch";
 import { freePort, newPlace } from "./rig/server-process";
 
 async function serveHere(t: TestContext, DATABASE_URL: string) {
-  const server = await startServer(readSettings(newPlace({ DATABASE_URL, PORT: "0" })), undefined, quiet);
+  const server = await startServer(
+    readSettings(newPlace({ DATABASE_URL, PORT: "0", READ_LINKS: "off" })),
+    undefined,
+    quiet,
+  );
   t.after(server.close);
   return server;
 }

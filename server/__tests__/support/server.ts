@@ -24,6 +24,7 @@ export async function startTestServer(variables: Record<string, string> = {}) {
   const settings = readSettings({
     PORT: "0",
     DATA_DIR: dataDir,
+    READ_LINKS: "loopback",
     RATE_LIMIT_SCALE: "1000",
     WRITE_PADDING_MS: "0",
     ...variables,

@@ -46,6 +46,7 @@ export class Command {
       ...inherited,
       PORT: "0",
       LOG_LEVEL: "warn",
+      READ_LINKS: "loopback",
       RATE_LIMIT_SCALE: "1000",
       WRITE_PADDING_MS: "0",
       ...variables,
