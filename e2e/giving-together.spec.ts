@@ -38,3 +38,12 @@ test("a couple give together, and then take some of several in one tap", async (
   await expect(button(page, "One more")).toBeDisabled();
   await expect.poll(async () => (await claims())[1]?.givers.map(({ count }) => count)).toEqual([2, 2]);
 });
+
+test("the editor takes how many", async ({ circle: { ann }, open }) => {
+  const { id } = await ann.addWish({ title: "Socks", quantity: 3 });
+  const page = await open(ann, `/wish?ownerId=${ann.id}&itemId=${id}`);
+  await expect(control(page, "textbox", "How many")).toHaveValue("3");
+  await button(page, "Any number").click();
+  await button(page, "Save").click();
+  await expect(wishRow(page, "Socks")).toContainText("Any number");
+});

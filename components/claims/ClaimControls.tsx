@@ -7,6 +7,8 @@ import { whoSeesTheName } from "./claimWords";
 import { GivingTogether } from "./GivingTogether";
 import { isShared, type ClaimActions } from "./useClaimActions";
 
+const TEAMMATES_SEE = ". Givers who added one another see each other.";
+
 export interface ClaimControlsProps {
   claim: MyClaim;
   actions: ClaimActions;
@@ -31,7 +33,10 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
         <SwitchRow
           icon="eye-off-outline"
           title="Anonymous"
-          detail={whoSeesTheName(claim.anonymous, claim.recipient)}
+          detail={
+            whoSeesTheName(claim.anonymous, claim.recipient) +
+            (claim.anonymous && isShared(claim) ? TEAMMATES_SEE : "")
+          }
           checked={claim.anonymous}
           onChange={(anonymous) => actions.setAnonymous(claim, anonymous)}
         />

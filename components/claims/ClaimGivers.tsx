@@ -19,14 +19,23 @@ function Line({ icon, children }: { icon: IconName; children: ReactNode }): Reac
   );
 }
 
+interface ClaimGiversProps {
+  wish: Wish;
+  claim: Claim | null;
+  /** The claim's badge is in view, and names up to two givers. */
+  hasBadge?: boolean;
+}
+
 /** Who gives what, and their note. Nothing for one giver without a note. */
-export function ClaimGivers({ wish, claim }: { wish: Wish; claim: Claim | null }): ReactNode {
-  if (!claim || (claim.givers.length === 1 && !claim.note && wish.quantity === 1)) return null;
+export function ClaimGivers({ wish, claim, hasBadge = false }: ClaimGiversProps): ReactNode {
+  if (!claim) return null;
   const parts = partsOf(claim);
   const showsCounts = wish.quantity !== 1 || countTaken(claim.givers) > 1;
+  const showsGivers = showsCounts || claim.givers.length > (hasBadge ? 2 : 1) || (claim.open && !claim.mine);
+  if (!showsGivers && !claim.note) return null;
   return (
     <Panel style={styles.panel}>
-      {(claim.givers.length > 1 || showsCounts) && (
+      {showsGivers && (
         <Line icon="people-outline">
           {parts.map((part, at) => (
             <AppText key={at}>{partInWords(part) + (showsCounts ? ` × ${countTaken(part)}` : "")}</AppText>

@@ -65,7 +65,7 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
       {double && <Callout ink="warning" icon="alert-circle-outline" text={doubleInWords(double)} />}
       {mine && <ClaimNotes claim={mine} actions={actions} />}
       <WishDetails wish={gift} />
-      <ClaimGivers wish={gift} claim={claim} />
+      <ClaimGivers wish={gift} claim={claim} hasBadge />
       {!mine && (isAvailable(gift) || isOpenToJoin(gift)) && (
         <ActionButton
           title={claimTitleOf(gift)}

@@ -1,7 +1,8 @@
-import { isGiverList, type Audience, type Claim, type Wish, type WishList } from "@shared/api";
+import { isGiverList, type Audience, type Wish, type WishList } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import { nameMatcher } from "@/components/ui/nameSearch";
 import { counted, inOneLine } from "@/lib/wording/words";
+import { isAvailable } from "./giftState";
 
 export const wishCount = (count: number): string => counted(count, "wish", "wishes");
 
@@ -15,21 +16,8 @@ export function wishesInWords(count: number, available: number | undefined): str
 /** Nothing for an empty list, which says so itself. */
 export function listSummary(list: WishList): string | undefined {
   if (list.items.length === 0) return undefined;
-  const available = isGiverList(list) ? list.items.filter(({ claim }) => !claim).length : undefined;
+  const available = isGiverList(list) ? list.items.filter(isAvailable).length : undefined;
   return inOneLine(wishesInWords(list.items.length, available));
-}
-
-/** What a claim's badge shows, and what a screen reader says for it. */
-export function claimWords({ mine, anonymous, claimer }: Claim): { shown: string; spoken: string } {
-  const name = mine ? "you" : claimer?.name;
-  if (!name) return { shown: "Claimed", spoken: "Claimed anonymously" };
-  const shown = `Claimed by ${name}`;
-  return { shown, spoken: anonymous ? `${shown}, anonymously` : shown };
-}
-
-export function claimState(claim: Claim | null): string {
-  if (!claim) return "Available";
-  return claimWords(claim).spoken + (claim.status === "purchased" ? ", purchased" : "");
 }
 
 export const isPrivate = ({ groupIds, inOtherGroups }: Audience): boolean =>

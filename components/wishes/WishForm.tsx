@@ -11,6 +11,7 @@ import { EditorFooter } from "./EditorFooter";
 import { editorTitle, type EditorSubject } from "./editorSubject";
 import { DoubleWarning, IdeaAudience, IdeaKindField } from "./IdeaFields";
 import { PhotoField } from "./PhotoField";
+import { QuantityField } from "./QuantityField";
 import { useWishForm } from "./useWishForm";
 
 export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
@@ -65,6 +66,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
         {...form.field("url")}
       />
       <TextField label="Price" placeholder="Optional, such as 25 or 20–30" {...form.field("priceText")} />
+      {kind === "wish" && <QuantityField {...form.field("quantity")} />}
       <TextField
         label="Note"
         placeholder="Size, colour, or where to find it"

@@ -1,5 +1,6 @@
 import type { Audience, IdeaInput, WishText } from "@shared/api";
 import { readLink } from "@shared/input/link";
+import { quantityAsTyped, readQuantity } from "@shared/input/quantity";
 import { readNote, readPrice, readTitle } from "@shared/input/text";
 import { listAddress, openEditor } from "@/components/lists/addresses";
 import { useTypedForm, type TypedForm } from "@/hooks/mutations/useTypedForm";
@@ -8,10 +9,13 @@ import { leaveScreen } from "@/lib/ui/navigation";
 import type { EditorSubject } from "./editorSubject";
 import { quoted } from "./quoted";
 
-const READERS = { title: readTitle, url: readLink, priceText: readPrice, note: readNote } satisfies Record<
-  keyof WishText,
-  unknown
->;
+const READERS = {
+  title: readTitle,
+  url: readLink,
+  priceText: readPrice,
+  quantity: readQuantity,
+  note: readNote,
+} satisfies Record<keyof WishText | "quantity", unknown>;
 
 export interface WishChoices {
   /** One choice, because its parts must be sent together. */
@@ -37,7 +41,7 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
 
   return useTypedForm({
     readers: READERS,
-    initial: item,
+    initial: item && { ...item, quantity: quantityAsTyped(item.quantity) },
     choices,
     record: {
       kind: `${kind} for ${ownerId}`,
@@ -45,10 +49,10 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
       // The idea's recipient may be looking at the phone by the time it fails.
       nameOf: ({ title }) => (kind === "wish" ? quoted(title) : "Your idea"),
       reopen: () => openEditor({ ownerId, itemId: item?.id, ...(kind === "idea" && { kind }) }),
-      create: ({ audience: { groupIds, alsoGroupIds }, claim, photo: _, ...text }, key) =>
+      create: ({ audience: { groupIds, alsoGroupIds }, claim, quantity, photo: _, ...text }, key) =>
         kind === "idea"
           ? addIdea.send({ ownerId, ...text, claim }, key)
-          : addWish.send({ ownerId, ...text, groupIds, alsoGroupIds }, key),
+          : addWish.send({ ownerId, ...text, quantity, groupIds, alsoGroupIds }, key),
       update: (itemId, { audience: chosen, ...text }) =>
         editWish.send({ ownerId, itemId, changes: { ...text, ...chosen } }),
       attachment: {
