@@ -1,13 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { Client } from "pg";
-import { addCrowd, addItems } from "./support/crowd";
+import { addClaims } from "./support/bulk-claims";
+import { addClubs, addCrowd, addItems } from "./support/crowd";
 import { ok } from "./support/http";
 import { useTestServer } from "./support/server";
 
 const server = useTestServer();
 
-test("home, Group, people and My claims cost the same queries in 500 groups and among 2,000 people", async (t) => {
+test("home, Group, My claims, Events and Notices cost the same queries in 500 groups and among 2,000 people", async (t) => {
   const { pool } = server.backend;
   const [ann, bo] = await server.people("Ann", "Bo");
   const group = await ann.createGroup("Firm", [bo]);
@@ -16,30 +17,46 @@ test("home, Group, people and My claims cost the same queries in 500 groups and 
   const query = t.mock.method(pool, "query");
   const measure = async () => {
     const costs = [];
-    for (const path of ["/groups", `/groups/${group.id}`, "/people", "/claims"]) {
+    for (const path of ["/groups", `/groups/${group.id}`, "/people", "/claims", "/events", "/notices"]) {
       query.mock.resetCalls();
       const reply = await ok(ann, `GET ${path}`);
       // Requests run named statements; upkeep and the socket relay do not.
       const queries = query.mock.calls.filter((call) =>
         call.arguments[0].name?.startsWith("statement_"),
       ).length;
-      costs.push({ queries, rows: (reply.groups ?? reply.members ?? reply.people ?? reply.claims).length });
+      costs.push({
+        queries,
+        rows: (reply.groups ?? reply.members ?? reply.people ?? reply.claims ?? reply.events ?? reply.notices)
+          .length,
+      });
     }
     return costs;
   };
   const small = await measure();
 
   const crowd = await addCrowd(pool, group.id, 1998);
-  for (let n = 1; n < 500; n++) await ok(ann, "POST /groups", { name: `Group ${n}` });
-  for (const id of crowd.slice(0, 99)) {
-    await addItems(pool, id, 3);
-    await ann.claim((await ann.listOf({ id })).items[0]);
-  }
+  await addClubs(pool, ann.id, 499);
+  const owners = crowd.slice(0, 99);
+  await pool.query(
+    "insert into items (owner_id, title, rank) select id, 'Wish', n from unnest($1::uuid[]) id, generate_series(1, 3) n",
+    [owners],
+  );
+  await addClaims(pool, owners, [ann.id]);
+  await pool.query(
+    `insert into events (group_id, title, date, type, yearly)
+    select group_id, 'Christmas', '2020-12-25', 'holiday', true from memberships where person_id = $1`,
+    [ann.id],
+  );
+  await pool.query(
+    `insert into notices (user_id, kind, message, list_owner_id, wishes_from, wishes_until)
+    select $1, 'item_added', 'New wishes.', id, '-infinity', now() from unnest($2::uuid[]) id`,
+    [ann.id, owners],
+  );
   const large = await measure();
 
   assert.deepEqual(
     large.map(({ rows }) => rows),
-    [500, 2000, 1999, 100],
+    [500, 2000, 1999, 100, 500, 30],
   );
   assert.deepEqual(
     large.map(({ queries }) => queries),

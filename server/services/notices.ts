@@ -47,7 +47,7 @@ const isShown = (viewer: SQL): SQL =>
       else ${anyOf(isNull(notices.itemId), wishIsVisible(viewer))} end`,
   );
 
-function newestShown(viewer: SQL, which: SQL) {
+function newestShown(viewer: SQL, which: SQL, isPinned: boolean) {
   const wishes = qb
     .select({
       count: expression(count(), AS_NUMBER),
@@ -71,6 +71,7 @@ function newestShown(viewer: SQL, which: SQL) {
       read: notices.read,
       createdAt: isoTime(notices.createdAt),
       wishes: when(isAboutWishes, packedRows(wishes)),
+      isPinned: holds(sql`${isPinned}`),
     })
     .from(notices)
     .where(allOf(isShown(viewer), which))
@@ -78,12 +79,11 @@ function newestShown(viewer: SQL, which: SQL) {
     .limit(PAGE_LIMIT);
 }
 
+/** A page, and with the first one the unread notices about claims. */
 const selectPage = statement({ viewer: "uuid", ...CURSOR_PARAMETERS }, ({ viewer, ...cursor }) =>
-  newestShown(viewer, isAfterCursor(notices, cursor)),
-);
-
-const selectUnreadAboutClaims = statement({ viewer: "uuid" }, ({ viewer }) =>
-  newestShown(viewer, allOf(not(notices.read), isAboutClaim)),
+  newestShown(viewer, isAfterCursor(notices, cursor), false).unionAll(
+    newestShown(viewer, allOf(isNull(cursor.beforeId), not(notices.read), isAboutClaim), true),
+  ),
 );
 
 const selectTotals = statement({ viewer: "uuid" }, ({ viewer }) => {
@@ -100,7 +100,11 @@ const selectTotals = statement({ viewer: "uuid" }, ({ viewer }) => {
   return qb.select({ unreadCount: count(), mutedGroupIds: idArray(muted) }).from(unread.as("unread"));
 });
 
-function toNotice({ wishes, ...notice }: Awaited<ReturnType<typeof selectPage>>[number]): Notice {
+function toNotice({
+  wishes,
+  isPinned: _,
+  ...notice
+}: Awaited<ReturnType<typeof selectPage>>[number]): Notice {
   const added = wishes?.[0];
   if (!added) return notice;
   return {
@@ -112,16 +116,15 @@ function toNotice({ wishes, ...notice }: Awaited<ReturnType<typeof selectPage>>[
 }
 
 export async function readNotices({ db, userId: viewer }: Caller, cursor: Cursor): Promise<NoticePage> {
-  const [fetched, aboutClaims, totals] = await Promise.all([
+  const [fetched, totals] = await Promise.all([
     selectPage(db, { viewer, ...cursor }),
-    cursor.beforeId ? [] : selectUnreadAboutClaims(db, { viewer }),
     selectTotals(db, { viewer }),
   ]);
-  const { rows, nextCursor } = toPage(fetched);
+  const { rows, nextCursor } = toPage(fetched.filter(({ isPinned }) => !isPinned));
   return {
     notices: rows.map(toNotice),
     nextCursor,
-    unreadAboutClaims: toPage(aboutClaims).rows.map(toNotice),
+    unreadAboutClaims: toPage(fetched.filter(({ isPinned }) => isPinned)).rows.map(toNotice),
     ...onlyRow(totals),
   };
 }

@@ -63,7 +63,11 @@ const onlyAtWork = ({ castSeed }: History): Experiment => ({
 function withWishesAdded({ castSeed, turns }: History): History {
   const route = "POST /lists/:ownerId/items";
   const adding = [1, 2, 3, 4].map((n) => ({ role: "anyone" as const, route, seed: castSeed - n }));
-  return { castSeed, turns: [...adding, ...turns] };
+  // These are too rare among the drawn turns. Wes mutes first, so that the wishes meet his mute.
+  const muting =
+    castSeed % 3 === 0 ? [{ role: "observer" as const, route: "PUT /groups/:id/mute", seed: castSeed }] : [];
+  const departure = { role: "anyone" as const, route: "DELETE /groups/:id/members/:userId", seed: castSeed };
+  return { castSeed, turns: [...muting, ...adding, ...turns, departure] };
 }
 
 const coverageOf = (script: Script) => differencesIn(script).map(({ step }) => step.route);

@@ -277,3 +277,28 @@ test("parts of a wish for several keep their counts and ticks while its number c
   ]);
   assert.deepEqual(fates, [RELEASED]);
 });
+
+test("notices follow mutes, audiences and roles, and a shared birthday its person's groups", async () => {
+  const adding = (owner: Label, id: Label, groupIds?: Label[]): Line => [
+    ANN,
+    `POST /lists/${owner}/items`,
+    { title: id.slice(1), groupIds },
+    id,
+  ];
+  await playLines([
+    [ANN, "POST /groups", { name: "Club" }, "@club"],
+    [BO, "POST /groups/join", { code: "@club.code" }],
+    [BO, "PUT /groups/@family/mute"],
+    [CY, "PUT /groups/@family/mute"],
+    adding(ANN, "@hat", ["@family"]),
+    adding(ANN, "@mug"),
+    adding(KIT, "@drum", ["@family"]),
+    adding(ANN, "@pen"),
+    [ANN, "PATCH /items/@mug", { groupIds: [] }],
+    [ANN, "PATCH /groups/@club", { name: "Choir" }],
+    [ANN, "PATCH /groups/@club/members/@bo", { role: "admin" }],
+    [ANN, "PUT /children/@kit/parents/@bo"],
+    [BO, "DELETE /groups/@club/members/@ann"],
+    [CY, "DELETE /groups/@family"],
+  ]);
+});

@@ -1,5 +1,6 @@
 import { CLAIM_RULES } from "./claim-rules";
 import { LIST_RULES } from "./list-rules";
+import { NEWS_RULES, settleNews } from "./news-rules";
 import { PEOPLE_RULES } from "./people-rules";
 import {
   allShares,
@@ -20,7 +21,7 @@ import {
 } from "./state";
 
 /** The routes that change who sees what. The others leave the model as it is. */
-export const RULES = { ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES };
+export const RULES = { ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES, ...NEWS_RULES };
 
 export const isAllowed = (state: State, step: Step) =>
   !(step.route in RULES) || Boolean(RULES[step.route](state, step));
@@ -93,6 +94,7 @@ function settle(before: State, state: State, step: Step) {
       delete event.birthdayOf;
   settlePurchases(state);
   tellOfLosses(before, state, step);
+  settleNews(before, state, step);
 }
 
 /** The state after a step. A refused step changes nothing. */

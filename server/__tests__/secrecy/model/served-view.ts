@@ -1,6 +1,7 @@
 /** A person's view in one form from two sources: as the server's replies give it, and as the model expects it. */
 import assert from "node:assert/strict";
 import type { World } from "../worlds/world";
+import { expectedNews, servedNews } from "./news-rules";
 import type { Label, State } from "./state";
 import { viewOf } from "./view";
 
@@ -46,6 +47,7 @@ export function expectedView(state: State, viewer: Label) {
     claims: keyedBy(claims, ({ id, ...claim }) => [id, claim]),
     records,
     lossNotices: state.toldOfLoss.flatMap(({ user, title }) => (user === viewer ? title : [])).sort(),
+    news: expectedNews(state, viewer),
   };
 }
 
@@ -82,21 +84,21 @@ export async function servedView(world: World, viewer: Label) {
     ];
   }
 
-  async function readLossNotices(cursor?: string) {
-    const { notices, nextCursor } = await read("GET /notices", {}, cursor && `cursor=${cursor}`);
-    const titles = notices
-      .filter(
-        ({ kind }) =>
-          kind === "claim_released" || kind === "claimed_item_removed" || kind === "claim_removed_you",
-      )
-      .map(({ itemTitle }) => itemTitle);
-    return [...titles, ...(nextCursor ? await readLossNotices(nextCursor) : [])].sort();
+  async function readNotices(cursor?: string) {
+    const page = await read("GET /notices", {}, cursor && `cursor=${cursor}`);
+    const older = page.nextCursor ? (await readNotices(page.nextCursor)).notices : [];
+    return { ...page, notices: [...page.notices, ...older] };
   }
 
-  const [{ groups }, { people }, { claims, records }, lossNotices] = await Promise.all([
-    ...["GET /groups", "GET /people", "GET /claims"].map((route) => read(route)),
-    readLossNotices(),
-  ]);
+  const [{ groups }, { people }, { claims, records }, { events }, { notices, mutedGroupIds }] =
+    await Promise.all([
+      ...["GET /groups", "GET /people", "GET /claims", "GET /events"].map((route) => read(route)),
+      readNotices(),
+    ]);
+  const lossNotices = notices
+    .filter(({ kind }) => ["claim_released", "claimed_item_removed", "claim_removed_you"].includes(kind))
+    .map(({ itemTitle }) => itemTitle)
+    .sort();
   return {
     groups: Object.fromEntries(await Promise.all(groups.map(readRoster))),
     people: keyedBy<any>(people, ({ id, itemCount, availableCount, myClaimCount }) => [
@@ -126,5 +128,6 @@ export async function servedView(world: World, viewer: Label) {
       return { title, owner: recipientId, given };
     }),
     lossNotices,
+    news: servedNews(events, notices, mutedGroupIds),
   };
 }

@@ -2,6 +2,8 @@
  * A small model of who sees what, written from the product's rules. It shares no code with the server, so
  * where the two agree, both follow the rules. Everything in it is named by a label such as `@ann` or `@wish7`.
  */
+import type { ModelNews } from "./news-rules";
+
 export type Label = string;
 
 export interface ModelShare {
@@ -74,6 +76,8 @@ export interface State {
   purchases: ModelPurchase[];
   /** One entry for each notice of a claim that went. */
   toldOfLoss: { user: Label; title: string }[];
+  /** Unset until the first step. */
+  news?: ModelNews;
 }
 
 /** One request, with labels wherever an id, a code or an address goes. */
