@@ -168,3 +168,15 @@ test("a partner is remembered, must share a group, and is forgotten with their a
   await ok(cy, "DELETE /me");
   assert.equal((await ok(bo, "GET /me")).partnerId, null);
 });
+
+test("a giver's new name reaches My claims of a fellow giver in another group", async () => {
+  const { ann, bo, claim } = await family();
+  const [wes] = await server.people("Wes");
+  await ann.createGroup("Work", [wes]);
+  await bo.claim(await ann.addWish("Boots"));
+  await ok(bo, `POST ${claim}`, { ...NAMED, open: true });
+  await ok(wes, `PUT ${claim}/share`, NAMED);
+  const socket = await server.listen(wes);
+  await ok(bo, "PATCH /me", { displayName: "Bob" });
+  assert.deepEqual(await socket.heard(), [["claims", `list:${ann.id}`]]);
+});

@@ -1,9 +1,10 @@
 /** Whose view a change touches, and so who is signalled. */
 import { CHANGES } from "@shared/api";
-import { eq, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
+import { eq, exists, ne, not, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { AS_IDS, AS_TEXT } from "../db/decoders";
-import { allOf, expression, idArray, idTable, isAmong, NO_TABLE } from "../db/expressions";
+import { allOf, expression, holds, idArray, idTable, isAmong, NO_TABLE } from "../db/expressions";
 import { items } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
@@ -43,23 +44,37 @@ const selectNameReaders = statement({ claimer: "uuid" }, ({ claimer }) => {
   const claimed = (only: SQL): SQL<string[]> =>
     idArray(qb.select({ id: shares.itemId }).from(shares).where(allOf(isTheirs, only)));
   const named = onePerAudience(claimed(not(shares.anonymous)));
-  const anonymous = onePerAudience(claimed(allOf(shares.anonymous, isNull(shares.teamId))));
-  const inTeams = claimed(allOf(shares.anonymous, isNotNull(shares.teamId)));
+  const anonymous = onePerAudience(claimed(shares.anonymous));
+  const other = alias(shares, "other");
+  // Who reads the name on a joint gift also depends on who its givers are.
+  const joint = claimed(
+    exists(
+      qb
+        .select({})
+        .from(other)
+        .where(allOf(eq(other.itemId, shares.itemId), ne(other.giverId, claimer))),
+    ),
+  );
   const giver = idTable(giversOf(items), "giver");
+  const fellow = alias(shares, "fellow");
+  const alsoGives = qb
+    .select({})
+    .from(fellow)
+    .where(allOf(eq(fellow.itemId, items.id), eq(fellow.giverId, giver.id)));
   return qb
-    .selectDistinct({ id: giver.id, ownerId: items.ownerId })
+    .selectDistinct({ id: giver.id, ownerId: items.ownerId, givesToo: holds(exists(alsoGives)) })
     .from(items)
     .innerJoin(shares, allOf(eq(shares.itemId, items.id), isTheirs))
     .crossJoin(giver.table)
     .where(
-      allOf(isAmong(items.id, sql`${named} || ${anonymous} || ${inTeams}`), seesGiverName(giver.id, shares)),
+      allOf(isAmong(items.id, sql`${named} || ${anonymous} || ${joint}`), seesGiverName(giver.id, shares)),
     );
 });
 
 /** Signals those who read the actor's name on a claim, whatever their group. */
 export async function signalClaimerRenamed({ db, actorId, signal }: Change): Promise<void> {
-  for (const { id, ownerId } of await selectNameReaders(db, { claimer: actorId }))
-    signal([id], CHANGES.list(ownerId));
+  for (const { id, ownerId, givesToo } of await selectNameReaders(db, { claimer: actorId }))
+    signal([id], [...CHANGES.list(ownerId), ...(givesToo ? CHANGES.myClaims : [])]);
 }
 
 /** Viewers who see the same, with a digest of what they see. */
