@@ -1,6 +1,7 @@
 // What becomes of a request that is under way when the session on the device changes.
 import { callApi } from "@/lib/api/client";
 import { beginSession } from "@/lib/session/lifecycle";
+import { sendRevocations } from "@/lib/session/revocations";
 import { expect, person, test, type Actor } from "./support";
 import { detour } from "./support/network";
 
@@ -16,12 +17,12 @@ async function signedIn(name: string): Promise<Actor> {
 const meanwhile = (line: string, change: () => Promise<unknown>): void =>
   detour(line, (send) => change().then(send));
 
-const replaceSession = (who: Actor): Promise<void> =>
-  signIn(who).then(() => who.call("POST", "/auth/sign-out"));
+/** Signs in afresh, and waits until the server has ended the session that this leaves behind. */
+const replaceSession = (who: Actor): Promise<void> => signIn(who).then(sendRevocations);
 
 test("the reply is kept when the same person has signed in afresh", async () => {
   const ann = await signedIn("Ann");
-  meanwhile("PATCH /me", () => signIn(ann));
+  detour("PATCH /me", (send) => send().finally(() => replaceSession(ann)));
   await expect(callApi("PATCH /me", { body: { displayName: "Annie" } })).resolves.toMatchObject({
     displayName: "Annie",
   });
