@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { FormEnd } from "@/components/auth/FormEnd";
 import { SignInFrame } from "@/components/auth/SignInFrame";
@@ -32,12 +32,7 @@ export default function MailedLinkRoute(): ReactNode {
       }),
   });
 
-  // Not <Redirect>: it replaces the top screen at every render, and so also the password offer that follows.
-  useEffect(() => {
-    if (isSignedIn) router.replace(HOME_ADDRESS[status]);
-  }, [isSignedIn, status]);
-
-  if (isSignedIn) return null;
+  if (isSignedIn) return <Redirect href={HOME_ADDRESS[status]} />;
   if (questionStep) return questionStep;
 
   const otherWay = {

@@ -1,6 +1,7 @@
 // Many journeys share this file, because each file loads the whole app afresh.
 import { describe, jest } from "@jest/globals";
 import { fireEvent } from "@testing-library/react-native";
+import axios from "axios";
 import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
@@ -188,7 +189,8 @@ describe("lists and groups", () => {
 describe("sessions", () => {
   test("a mailed link that the browser hands on signs its owner in", async () => {
     const ann = await person("Ann");
-    await ann.call("POST", "/auth/magic-link", { email: ann.email });
+    // Sent with her own session, this would ask to confirm the address.
+    await axios.post(`${ann.serverUrl}/api/auth/magic-link`, { email: ann.email });
     await launch(null, `/sign-in/link?token=${await mailedToken(ann.email)}`);
     await press("Continue");
     await press("Yes, it's mine");
