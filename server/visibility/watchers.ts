@@ -1,6 +1,6 @@
 /** Whose view a change touches, and so who is signalled. */
 import { CHANGES } from "@shared/api";
-import { eq, exists, ne, not, sql, type SQL } from "drizzle-orm";
+import { eq, exists, ne, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { AS_IDS, AS_TEXT } from "../db/decoders";
@@ -41,7 +41,7 @@ export const viewersOfList = async (db: Db, owner: string): Promise<string[]> =>
 
 const selectNameReaders = statement({ claimer: "uuid" }, ({ claimer }) => {
   const isTheirs = eq(shares.giverId, claimer);
-  const claimed = (only: SQL): SQL<string[]> =>
+  const claimed = (only: SQLWrapper): SQL<string[]> =>
     idArray(qb.select({ id: shares.itemId }).from(shares).where(allOf(isTheirs, only)));
   const named = onePerAudience(claimed(not(shares.anonymous)));
   const anonymous = onePerAudience(claimed(shares.anonymous));
