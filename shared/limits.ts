@@ -25,6 +25,7 @@ export const LIMITS = {
   pageSize: 30,
   /** A list with fewer wishes than this can be nudged. */
   sparseList: 3,
+  childLinkDays: 7,
   nudgeDays: 7,
   signInLinkMinutes: 30,
   signInCodeTries: 5,

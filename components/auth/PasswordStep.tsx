@@ -1,7 +1,9 @@
+import { CHILD_LINK_PATH } from "@shared/api";
 import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/input/account";
 import { LIMITS } from "@shared/limits";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { PasswordField } from "@/components/ui/PasswordField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useSignIn, useSignUp } from "@/hooks/resources/account";
@@ -17,9 +19,11 @@ interface PasswordStepProps {
 }
 
 export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode {
-  const inviteCode = /^\/join\/([^/?#]+)/.exec(useSessionField("pendingRedirect") ?? "")?.[1];
+  const waitingPath = useSessionField("pendingRedirect") ?? "";
+  const inviteCode = /^\/join\/([^/?#]+)/.exec(waitingPath)?.[1];
+  const hasChildLink = waitingPath.startsWith(CHILD_LINK_PATH);
   const [choseSignUp, setChoseSignUp] = useState<boolean>();
-  const isNew = choseSignUp ?? inviteCode !== undefined;
+  const isNew = choseSignUp ?? (inviteCode !== undefined || hasChildLink);
   const signIn = useSignIn();
   const signUp = useSignUp();
   const form = useTypedForm({
@@ -38,6 +42,13 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
     <SignInFrame title={isNew ? "Create your account" : "Welcome back"}>
       {inviteCode !== undefined && (
         <InvitationNote code={inviteCode} next={`${isNew ? "Sign up" : "Sign in"} to join it.`} />
+      )}
+      {hasChildLink && (
+        <Callout
+          ink="child"
+          icon="mail-open-outline"
+          text={`A wish list is waiting. ${isNew ? "Sign up" : "Sign in"} to see it.`}
+        />
       )}
       <EmailField {...form.field("email")} />
       <PasswordField

@@ -18,6 +18,7 @@ import { useToday } from "@/hooks/ui/useToday";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import { childDeletionQuestion, factsAbout } from "./childWords";
+import { MoveRequests } from "./MoveRequests";
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
   const { id, name } = child;
@@ -44,6 +45,7 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
             {fact}
           </AppText>
         ))}
+        <MoveRequests child={child} />
       </View>
       <Hairline />
       <View style={styles.actions}>

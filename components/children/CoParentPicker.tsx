@@ -55,7 +55,7 @@ export function CoParentPicker({ child, onClose }: { child: Child; onClose: () =
     const adults = people.filter(({ id, type }) => type === "user" && !child.parentIds.includes(id));
     if (adults.length === 0)
       return (
-        <AppText ink="muted">A co-parent must be in one of your groups. Invite them to one first.</AppText>
+        <AppText ink="muted">Nobody else is in your groups. Invite a co-parent by link instead.</AppText>
       );
     return (
       <FewOfMany searchLabel="Search members" choices={adults}>

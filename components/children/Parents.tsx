@@ -1,4 +1,4 @@
-import type { Child, Person } from "@shared/api";
+import type { Child, Person, ChildLinkKind } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -13,6 +13,7 @@ import { useMe } from "@/context/session";
 import { useRemoveParent } from "@/hooks/resources/children";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
+import { ChildLinkSheet } from "./ChildLinkSheet";
 import { parentRemovalQuestion, steppingDownQuestion } from "./childWords";
 import { CoParentPicker } from "./CoParentPicker";
 
@@ -27,6 +28,7 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
   const largeText = useIsLargeText();
   const removeParent = useRemoveParent();
   const [picking, setPicking] = useState(false);
+  const [linking, setLinking] = useState<ChildLinkKind>();
   const [longestStanding] = child.parents;
   const mayRemoveOthers = longestStanding?.id === me.id;
 
@@ -84,8 +86,21 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
           title="Add a co-parent"
           onPress={() => setPicking(!refuseIfOffline())}
         />
+        <LinkRow
+          icon="link-outline"
+          title="Invite a co-parent by link"
+          detail="For one who isn't in your groups"
+          onPress={() => setLinking("co-parent")}
+        />
+        <LinkRow
+          icon="happy-outline"
+          title="Move to their own account"
+          detail={`When ${child.name} is old enough to sign up`}
+          onPress={() => setLinking("own-account")}
+        />
       </RowGroup>
       {picking && <CoParentPicker child={child} onClose={() => setPicking(false)} />}
+      {linking && <ChildLinkSheet child={child} kind={linking} onClose={() => setLinking(undefined)} />}
     </FormSection>
   );
 }

@@ -2,6 +2,7 @@ import { isGiverList, type WishList } from "@shared/api";
 import { router } from "expo-router";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { NamesakeList } from "@/components/children/NamesakeList";
 import { HandOverButton } from "@/components/hand-over/HandOverButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
@@ -70,6 +71,7 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
   );
 
   function body(loaded: WishList): ReactNode {
+    if (!isGiverList(loaded) && loaded.namesake) return <NamesakeList list={loaded} />;
     if (manages || !isGiverList(loaded)) return <ManagedList list={loaded} />;
     if (loaded.owner.type === "child" && children.isLoading) return <Spinner />;
     return (
@@ -91,7 +93,7 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         title={large && isMine ? "My list" : name}
         subtitle={list && !large ? listSummary(list) : undefined}
         leading={list && !large && !isNarrow && <PersonAvatar person={list.owner} size={40} />}
-        actions={list && addButton}
+        actions={list && (manages || isGiverList(list)) && addButton}
       />
       {switcher}
       {child && <HandOverButton child={child} />}

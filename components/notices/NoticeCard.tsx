@@ -32,6 +32,7 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   claim_released: { icon: "lock-closed-outline", ink: "warning" },
   member_joined: { icon: "person-add-outline", ink: "child" },
   child_added: { icon: "happy-outline", ink: "child" },
+  child_has_account: { icon: "happy-outline", ink: "child" },
   item_added: { icon: "gift-outline", ink: "accent" },
   member_removed: { icon: "person-remove-outline", ink: "warning" },
   member_promoted: { icon: "shield-checkmark-outline", ink: "child" },
@@ -68,7 +69,9 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
     ? {
         label: [isNew && "New:", message, gift && `${gift}.`, ...changes, day].filter(Boolean).join(" "),
         onPress: (): void =>
-          listOwnerId === me.id ? router.navigate("/my-list") : router.push(listAddress(listOwnerId)),
+          listOwnerId === me.id
+            ? router.navigate("/my-list")
+            : router.push(notice.kind === "child_has_account" ? "/children" : listAddress(listOwnerId)),
       }
     : {};
   return (

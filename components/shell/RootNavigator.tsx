@@ -19,6 +19,7 @@ const FORMS = [
   "join/[code]",
   "event",
   "child",
+  "child-link",
   "hand-over",
   "password",
   "email",

@@ -1,5 +1,6 @@
 // All that needs a session. On the web this is one download, which signing in does not wait for.
 export { ChildEditor } from "@/components/children/ChildEditor";
+export { ChildLinkScreen } from "@/components/children/ChildLinkScreen";
 export { ChildrenScreen } from "@/components/children/ChildrenScreen";
 export { MyClaimsScreen } from "@/components/claims/MyClaimsScreen";
 export { EventsScreen } from "@/components/events/EventsScreen";

@@ -1,6 +1,7 @@
 // Puts every write of the app through four trials. To add one, add an entry to its topic's file; see write.ts.
 import { expect, test } from "../support";
 import { ACCOUNT_WRITES } from "./account";
+import { CHILD_LINK_WRITES } from "./child-links";
 import { CLAIM_WRITES } from "./claims";
 import { FAMILY_WRITES } from "./family";
 import { GROUP_WRITES } from "./groups";
@@ -15,6 +16,7 @@ const WRITES = [
   ...CLAIM_WRITES,
   ...GROUP_WRITES,
   ...FAMILY_WRITES,
+  ...CHILD_LINK_WRITES,
   ...NEWS_WRITES,
   ...ACCOUNT_WRITES,
   ...HAND_OVER_WRITES,

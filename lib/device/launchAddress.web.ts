@@ -1,1 +1,2 @@
-export const launchAddress = (): string | null => window.location.pathname + window.location.search;
+export const launchAddress = (): string | null =>
+  window.location.pathname + window.location.search + window.location.hash;

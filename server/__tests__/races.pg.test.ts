@@ -104,6 +104,17 @@ race("a claim against a child's unlinking", [
   ["@bo", "POST /items/@kite/claim", NAMED],
   ["@ann", "PATCH /children/@kit", { groupIds: [] }],
 ]);
+const kitsLink: Line[] = [["@ann", "POST /children/@kit/links", { kind: "own-account" }]];
+const growsUp = (who: string): Line => [who, "POST /children/links/accept", { token: "@kit.own.link" }];
+const boClaimsKite: Line = ["@bo", "POST /items/@kite/claim", NAMED];
+race("a claim against the list's move", [boClaimsKite, growsUp("@di")], kitsLink);
+race("a claim against the list's move to its claimer", [boClaimsKite, growsUp("@bo")], kitsLink);
+race(
+  "an idea against the list's move",
+  [["@bo", "POST /lists/@kit/ideas", { title: "Drum" }, "@drum"], growsUp("@di")],
+  kitsLink,
+);
+race("two people accepting one link", [growsUp("@bo"), growsUp("@di")], kitsLink);
 race("a purchase against a narrowed audience", [boBuys, bootsGoPrivate], [boClaims]);
 race("a purchase against an unclaim", [boBuys, ["@bo", "DELETE /items/@boots/claim"]], [boClaims]);
 race("a purchase against the wish's deletion", [boBuys, ["@ann", "DELETE /items/@boots"]], [boClaims]);

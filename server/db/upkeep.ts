@@ -5,7 +5,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Log } from "../lib/log";
 import { checkpoint, vacuumChangedTables } from "./embedded/chores";
 import type { Database } from "./open";
-import { attempts, notices, nudges, retryKeys, sessions, signInLinks } from "./schema";
+import { attempts, notices, nudges, retryKeys, sessions, signInLinks, childLinks } from "./schema";
 import { dbOn, type Db } from "./statement";
 import { sweepDeleted } from "./sweep";
 
@@ -23,6 +23,7 @@ const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days}
 const LIFETIMES: [PgColumn, number][] = [
   [sessions.expiresAt, 0],
   [signInLinks.expiresAt, 0],
+  [childLinks.expiresAt, 0],
   [retryKeys.expiresAt, 0],
   [attempts.expiresAt, 0],
   [nudges.createdAt, LIMITS.nudgeDays],

@@ -8,6 +8,7 @@ export interface NoticeFacts
   made_parent: { recipientName: string };
   member_joined: { personName: string; groupName: string };
   child_added: { personName: string; groupName: string };
+  child_has_account: { recipientName: string };
   item_added: { recipientName: string };
   /** The sender's name is null for a reader who may not learn it. */
   nudged: { senderName: string | null; recipientName: string; isOwnList: boolean };
@@ -41,6 +42,8 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
   member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,
   child_added: ({ personName, groupName }) => `${personName} was added to ${groupName}.`,
   // The reader gets `newWishesInWords`, with the number that they can see by then.
+  child_has_account: ({ recipientName }) =>
+    `${recipientName} has an account now, and asks you to move the list to it.`,
   item_added: ({ recipientName }) => `${orSomeone(recipientName)} has something new on their list.`,
 
   member_removed: ({ groupName }) => `You were removed from ${groupName}.`,

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./account";
+import { childLinkRoutes } from "./child-links";
 import { claimRoutes } from "./claims";
 import { eventRoutes } from "./events";
 import { groupRoutes } from "./groups";
@@ -14,7 +15,7 @@ export const ROUTES_BY_TOPIC = {
   Claims: claimRoutes,
   Groups: groupRoutes,
   Items: itemRoutes,
-  People: peopleRoutes,
+  People: [...peopleRoutes, ...childLinkRoutes],
   Events: eventRoutes,
   News: newsRoutes,
   Account: accountRoutes,

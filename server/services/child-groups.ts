@@ -4,6 +4,7 @@ import type { Change } from "../db/change";
 import { memberships } from "../db/schema";
 import { signallingOtherParents } from "../visibility";
 import { reportArrival } from "./activity";
+import { askNamesakes } from "./namesakes";
 import { childrenOf } from "./parents";
 import { chosenAmong, groupsOf, settleRosters } from "./rosters";
 
@@ -16,6 +17,7 @@ async function linkChild(change: Change, childId: string, groupIds: string[]): P
     .returning({ id: memberships.groupId });
   const newGroupIds = linked.map(({ id }) => id);
   await reportArrival(change, "child_added", childId, newGroupIds);
+  await askNamesakes(change, childId, newGroupIds);
   return newGroupIds;
 }
 
@@ -24,6 +26,8 @@ export async function bringChildren(change: Change, groupId: string, entry: Grou
   const chosen = entry.childIds ?? (entry.shows === "picked" ? [] : undefined);
   const childIds = chosenAmong(await childrenOf(change.db, change.actorId), chosen);
   for (const childId of childIds) await linkChild(change, childId, [groupId]);
+  // One of the children who were there already may be the actor.
+  await askNamesakes(change, change.actorId, [groupId]);
   return childIds;
 }
 

@@ -1,11 +1,11 @@
 import { CHANGES, type Child, type ChildInput } from "@shared/api";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, exists, gt, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
-import { coalesce, when } from "../db/expressions";
+import { coalesce, when, holds } from "../db/expressions";
 import { packedRows } from "../db/packed";
-import { childParents, children, people } from "../db/schema";
+import { childParents, children, people, childLinks, namesakes } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { avatarUrlOf, seesList, sharedGroups, viewersOfList } from "../visibility";
 import { setChildGroups } from "./child-groups";
@@ -27,12 +27,25 @@ const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, o
     .innerJoin(parent, eq(parent.id, link.userId))
     .where(eq(link.childId, children.id))
     .orderBy(link.seq);
+  const asker = alias(people, "asker");
+  const askers = qb
+    .select({ id: asker.id, type: asker.type, name: asker.name, avatarUrl: avatarUrlOf(asker) })
+    .from(namesakes)
+    .innerJoin(asker, eq(asker.id, namesakes.userId))
+    .where(and(eq(namesakes.childId, children.id), eq(namesakes.answer, "yes"), seesList(viewer, asker.id)))
+    .orderBy(namesakes.seq);
+  const openLinks = qb
+    .select({})
+    .from(childLinks)
+    .where(and(eq(childLinks.childId, children.id), gt(childLinks.expiresAt, sql`now()`)));
   return qb
     .select({
       id: children.id,
       name: people.name,
       birthday: children.birthday,
       parents: packedRows(parents),
+      askedForBy: packedRows(askers),
+      hasOpenLinks: holds(exists(openLinks)),
       groupIds: sharedGroups(viewer, children.id),
     })
     .from(childParents)

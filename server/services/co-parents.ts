@@ -6,7 +6,8 @@ import { accounts, childParents } from "../db/schema";
 import { forbidden, notFound, HttpError } from "../lib/http-error";
 import { tellNewParent } from "../notices/members";
 import { requireListAccess } from "../visibility";
-import { makeParent, requireParent } from "./parents";
+import { namesakeAnswer } from "./namesakes";
+import { makeParent, requireParent, parentsOf } from "./parents";
 import { commonGroups, settleRosters } from "./rosters";
 
 async function settleParenthood(
@@ -21,6 +22,19 @@ async function settleParenthood(
   edit.signal([userId], CHANGES.membership);
 }
 
+/** Needs an `ALL_VISIBILITY` change. A parent sees every claim, so it must not be the child under another account. */
+export async function admitCoParent(edit: Change, childId: string, userId: string): Promise<void> {
+  const { db } = edit;
+  if (((await namesakeAnswer(db, userId, childId)) ?? "no") !== "no")
+    throw forbidden(
+      "Someone with the child's first name must first open the list, and say that it isn't theirs.",
+    );
+  const parentIds = await parentsOf(db, childId);
+  await makeParent(db, userId, childId);
+  await tellNewParent(edit, childId, userId);
+  await settleParenthood(edit, childId, userId, parentIds);
+}
+
 export const addCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
@@ -29,9 +43,7 @@ export const addCoParent = (caller: Caller, childId: string, userId: string): Pr
     // One sees another account's list exactly when the two share a group.
     await requireListAccess(db, actorId, userId);
     if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) throw notFound();
-    await makeParent(db, userId, childId);
-    await tellNewParent(edit, childId, userId);
-    await settleParenthood(edit, childId, userId, parentIds);
+    await admitCoParent(edit, childId, userId);
   });
 
 export const removeCoParent = (caller: Caller, childId: string, userId: string): Promise<void> =>

@@ -21,9 +21,8 @@ export async function requireRoomForIdea(db: Db, ownerId: string): Promise<void>
 export const addIdea = (caller: Caller, ownerId: string, { claim, ...text }: IdeaInput): Promise<Wish> =>
   change(caller, `ideas for ${ownerId}`, async (addition) => {
     const { db, actorId } = addition;
-    if (ownerId === actorId)
+    if (!(await requireListAccess(db, actorId, ownerId)).gives)
       throw new HttpError("OWN_ITEM", "Ideas are for other people's lists. Add a wish instead.");
-    await requireListAccess(db, actorId, ownerId);
     await requireRoomForIdea(db, ownerId);
 
     const idea = await appendItem(addition, ownerId, actorId, text);

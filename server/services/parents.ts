@@ -15,7 +15,7 @@ export async function childrenOf(db: Db, userId: string): Promise<string[]> {
 }
 
 /** Longest-standing first. */
-async function parentsOf(db: Db, childId: string): Promise<string[]> {
+export async function parentsOf(db: Db, childId: string): Promise<string[]> {
   const links = await db
     .select()
     .from(childParents)

@@ -7,7 +7,9 @@ import { accounts, people, sessions } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found, notSignedIn } from "../lib/http-error";
 import { avatarUrlOf, seesList, signalClaimerRenamed, viewersOfList } from "../visibility";
+import { askNamesakes } from "./namesakes";
 import { coParentsOf } from "./parents";
+import { groupsOf } from "./rosters";
 
 const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
   qb
@@ -64,7 +66,9 @@ export const editMe = (caller: Caller, { displayName, pushToken, ...preferences 
       edit.signal([actorId], CHANGES.me);
     }
     if (displayName !== undefined) {
+      const wasUnnamed = (await readMe(db, actorId)).displayName === "";
       await db.update(people).set({ name: displayName }).where(eq(people.id, actorId));
+      if (wasUnnamed) await askNamesakes(edit, actorId, await groupsOf(db, actorId));
       await signalPersonChanged(edit, actorId);
       await signalClaimerRenamed(edit);
     }

@@ -6,18 +6,25 @@ import { items, photos } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { forbidden, found } from "../lib/http-error";
 import { positionFor, wishCount } from "./counts";
+import { isGiverTo } from "./namesake-rules";
 import { editsItem, isChildsOwnList, isListedFor, knowsItem, managesList, seesList, type Id } from "./rules";
 import { WISH_COLUMNS, wishOf } from "./shapes";
 
 export interface ListAccess {
   manages: boolean;
+  /** False where the list is, or may be, the viewer's own. */
+  gives: boolean;
   /** How many wishes the viewer finds on it. */
   wishCount: number;
 }
 
 const selectList = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) =>
   qb
-    .select({ manages: holds(managesList(viewer, owner)), wishCount: wishCount(viewer, owner) })
+    .select({
+      manages: holds(managesList(viewer, owner)),
+      gives: holds(isGiverTo(viewer, owner)),
+      wishCount: wishCount(viewer, owner),
+    })
     .from(NO_TABLE)
     .where(anyOf(seesList(viewer, owner), isChildsOwnList(viewer, owner))),
 );

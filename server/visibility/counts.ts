@@ -2,13 +2,14 @@
  * What one viewer may count on a list that they see. Wishes shown in every group are counted from an index
  * alone; only limited or picked ones, which are few, need the rule.
  */
-import { eq, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
+import { eq, isNull, lt, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_NUMBER } from "../db/decoders";
 import { allOf, countRows, expression, holds, isAmong, scalar, when } from "../db/expressions";
 import { items } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
+import { isGiverTo } from "./namesake-rules";
 import { isListedFor, isOpenWish, seesAllWishes, wishesChosenFor, type Id, type ItemTable } from "./rules";
 
 const counted = alias(items, "counted_item");
@@ -45,7 +46,7 @@ export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
       .where(eq(claim.itemId, counted.id)),
   );
   return when(
-    ne(viewer, owner),
+    isGiverTo(viewer, owner),
     countListed(
       viewer,
       owner,

@@ -1,12 +1,13 @@
-import type { GiverList } from "@shared/api";
-import { eq, isNull, ne, not, sql } from "drizzle-orm";
+import type { GiverList, WishList } from "@shared/api";
+import { eq, isNull, not, sql } from "drizzle-orm";
 import { allOf, holds, when } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { qb, statement, type Db } from "../db/statement";
-import { found } from "../lib/http-error";
 import { byItem, claimOf, detailRows, shareRows } from "./claim-shape";
+import { isGiverTo } from "./namesake-rules";
+import { readNamesakeList } from "./owner-list";
 import {
   audienceOf,
   editsItem,
@@ -43,7 +44,7 @@ const listStatement = (asParent: boolean) =>
     const onList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
     const isAllowed = asParent
       ? isParentOf(viewer, owner)
-      : allOf(ne(viewer, owner), not(isParentOf(viewer, owner)), seesList(viewer, owner));
+      : allOf(isGiverTo(viewer, owner), not(isParentOf(viewer, owner)), seesList(viewer, owner));
     return qb
       .select({
         ...PERSON_COLUMNS,
@@ -58,10 +59,11 @@ const listStatement = (asParent: boolean) =>
 const selectAsGiver = listStatement(false);
 const selectAsParent = listStatement(true);
 
-/** Someone else's list, with its claims and ideas. */
-export async function readGiverList(db: Db, viewer: string, owner: string): Promise<GiverList> {
+/** Someone else's list, with its claims and ideas unless it may be the viewer's own. */
+export async function readGiverList(db: Db, viewer: string, owner: string): Promise<WishList> {
   const [asGiver] = await selectAsGiver(db, { viewer, owner });
-  const person = asGiver ?? found(await selectAsParent(db, { viewer, owner }));
+  const person = asGiver ?? (await selectAsParent(db, { viewer, owner }))[0];
+  if (!person) return readNamesakeList(db, viewer, owner);
 
   const sharesOn = byItem(person.shareRows);
   const detailsOn = new Map(person.detailRows.map((row) => [row.itemId, row]));

@@ -20,6 +20,7 @@ export type { ClaimOutcome } from "./claiming";
 export { readGiverList } from "./giver-list";
 export { addGiver, joinClaim, removeGiver } from "./joint-gifts";
 export { lossesBy } from "./losses";
+export { hasGiftFor, movePurchases, releaseOwnShares } from "./moved-lists";
 export { readMyClaims } from "./my-claims";
 export { signallingOtherParents } from "./other-groups";
 export { readListInGroup, readOwnerList, readReceived } from "./owner-list";

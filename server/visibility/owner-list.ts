@@ -1,9 +1,9 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { and, desc, eq, isNotNull, not } from "drizzle-orm";
+import { and, desc, eq, isNotNull, not, ne } from "drizzle-orm";
 import { allOf, holds, NO_TABLE } from "../db/expressions";
 import { packedRows } from "../db/packed";
-import { items, people } from "../db/schema";
+import { items, people, namesakes } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import {
@@ -15,6 +15,7 @@ import {
   picksOf,
   showsInGroup,
   type Id,
+  seesList,
 } from "./rules";
 import { PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
@@ -71,6 +72,37 @@ export const readListInGroup = async (
   owner: string,
   group: string,
 ): Promise<OwnerList> => ownerListOf(viewer, await selectListInGroup(db, { viewer, owner, group }));
+
+const selectAsNamesake = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+  const saidYes = eq(namesakes.answer, "yes");
+  const wishes = qb
+    .select(WISH_COLUMNS)
+    .from(items)
+    .where(allOf(saidYes, eq(items.ownerId, owner), isListedFor(viewer, items)))
+    .orderBy(items.rank);
+  return qb
+    .select({ ...PERSON_COLUMNS, saidYes: holds(saidYes), wishes: packedRows(wishes) })
+    .from(namesakes)
+    .innerJoin(people, eq(people.id, namesakes.childId))
+    .where(
+      allOf(
+        eq(namesakes.userId, viewer),
+        eq(namesakes.childId, owner),
+        ne(namesakes.answer, "no"),
+        seesList(viewer, owner),
+      ),
+    );
+});
+
+/** The list of a child who may be the viewer. It is empty until they have answered. */
+export async function readNamesakeList(db: Db, viewer: string, owner: string): Promise<OwnerList> {
+  const child = found(await selectAsNamesake(db, { viewer, owner }));
+  return {
+    owner: personOf(child),
+    items: child.wishes.map((row, position) => Object.assign(wishOf(row, position), { groupIds: null })),
+    namesake: child.saidYes ? "yes" : "unanswered",
+  };
+}
 
 const selectReceived = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
   const wishes = qb

@@ -21,6 +21,7 @@ import { allOf, anyOf, holds, idArray, idTable, isAmong, scalar, when, expressio
 import { accounts, childParents, itemGroups, items, memberships } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
+import { isGiverTo, surprisedBy } from "./namesake-rules";
 
 export type Id = SQLWrapper;
 export type ItemTable = Record<keyof typeof items.$inferSelect, Column>;
@@ -213,7 +214,7 @@ export const isChildsOwnList = (viewer: Id, owner: Id): SQL =>
   allOf(eq(viewer, owner), exists(qb.select({}).from(parent).where(eq(parent.childId, viewer))));
 
 /**
- * For someone who sees the item's list: an idea shows to all but the owner, a wish to its audience.
+ * For someone who sees the item's list: an idea shows to its givers, a wish to its audience.
  * A child is in each group that their wish is limited to, and so finds all but the parents' private wishes.
  */
 export const showsTo = (
@@ -222,7 +223,7 @@ export const showsTo = (
   isParent: SQL = isParentOf(viewer, item.ownerId),
   seesAll: SQL = seesAllWishes(viewer, item.ownerId),
 ): SQL => sql`case
-  when ${item.isIdea} then ${ne(item.ownerId, viewer)}
+  when ${item.isIdea} then ${isGiverTo(viewer, item.ownerId)}
   when ${item.limited} then ${anyOf(isParent, allOf(eq(viewer, item.ownerId), isAccount(viewer)), exists(chosenGroups(viewer, item)))}
   when ${seesAll} then true
   else ${exists(chosenGroups(viewer, item))} end`;
@@ -264,9 +265,9 @@ function viewersWhoKnow(item: ItemTable, only: (viewer: Id) => SQL): SQL<string[
 /** Everyone who knows the item. */
 export const watchersOf = (item: ItemTable): SQL<string[]> => viewersWhoKnow(item, () => sql`true`);
 
-/** Those who may learn of a claim on the item: its watchers without its owner. */
+/** Those who may learn of a claim on the item: its watchers, without anyone whose list it is or may be. */
 export const giversOf = (item: ItemTable): SQL<string[]> =>
-  viewersWhoKnow(item, (id) => ne(id, item.ownerId));
+  viewersWhoKnow(item, (id) => not(isAmong(id, surprisedBy(item.ownerId))));
 
 /** Drops the items that must have the same watchers as another, so that watchers are worked out once for them all. */
 export function onePerAudience(itemIds: SQLWrapper): SQL<string[]> {

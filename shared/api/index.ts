@@ -1,4 +1,5 @@
 export * from "./account";
+export * from "./child-links";
 export * from "./errors";
 export * from "./events";
 export * from "./groups";

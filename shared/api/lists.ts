@@ -66,6 +66,8 @@ export interface OwnWish extends Wish, Audience {}
 export interface OwnerList {
   owner: Person;
   items: OwnWish[];
+  /** Set on the list of a child who has the viewer's first name. It has no items until they answer "Is this you?". */
+  namesake?: "unanswered" | "yes";
 }
 
 /** Only a parent of the list's owner gets the audience. */

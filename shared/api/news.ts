@@ -37,6 +37,7 @@ export const NOTICE_KINDS = [
   ...GROUP_NOTICE_KINDS,
   "made_parent",
   "nudged",
+  "child_has_account",
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

@@ -34,6 +34,10 @@ export interface Child {
   parents: Person[];
   /** Only those of the child's groups that the viewer is in. */
   groupIds: string[];
+  /** Accounts that say they are this child, and wait for the list. */
+  askedForBy: Person[];
+  /** Some link for this child is neither used nor expired. */
+  hasOpenLinks: boolean;
 }
 
 export interface ChildrenReply {

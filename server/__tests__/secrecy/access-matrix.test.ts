@@ -17,7 +17,7 @@ const server = useTestServer();
 
 const STATE = SETTING_UP.map(stepOf).reduce(advance, CAST);
 const TABLES =
-  "people users child_parents groups memberships recipients items item_groups photos claims purchases events notices";
+  "people users child_parents child_links namesakes groups memberships recipients items item_groups photos claims purchases events notices";
 
 function hiddenFrom(viewer: Label, state: State) {
   const own = groupsWith(state, viewer);

@@ -302,3 +302,26 @@ test("notices follow mutes, audiences and roles, and a shared birthday its perso
     [CY, "DELETE /groups/@family"],
   ]);
 });
+
+test("a namesake sees nothing secret, and a list moves with its claims, ideas and records", async () => {
+  const fates = await playLines([
+    [DI, "PATCH /me", { displayName: "kit" }],
+    [BO, "POST /items/@kite/claim", { anonymous: true }],
+    [BO, "POST /lists/@kit/ideas", { title: "Drum" }, "@drum"],
+    [CY, "POST /lists/@kit/items", { title: "Bike", groupIds: [] }, "@bike"],
+    [CY, "POST /items/@bike/claim", { anonymous: false }],
+    [DI, "POST /groups/join", { code: "@family.code" }],
+    [DI, "POST /items/@drum/claim", { anonymous: false }],
+    [BO, "PUT /items/@kite/claim/givers/@di"],
+    [DI, "PUT /children/@kit/namesakes/@di", { answer: "yes" }],
+    [DI, "PUT /children/@kit/namesakes/@di", { answer: "no" }],
+    [ANN, "PUT /children/@kit/parents/@di"],
+    [ANN, "PUT /children/@kit/namesakes/@di", { answer: "no" }],
+    [BO, "PUT /items/@kite/claim/givers/@di"],
+    [DI, "PATCH /items/@kite/claim", { status: "purchased" }],
+    [ANN, "POST /children/@kit/links", { kind: "own-account" }],
+    [CY, "POST /children/links/accept", { token: "@kit.own.link" }],
+    [DI, "POST /children/links/accept", { token: "@kit.own.link" }],
+  ]);
+  assert.deepEqual(fates, [RELEASED, RECORDED, RELEASED]);
+});

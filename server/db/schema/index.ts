@@ -1,3 +1,4 @@
+export * from "./child-links";
 export * from "./groups";
 export * from "./items";
 export * from "./live";

@@ -45,6 +45,10 @@ export const ownerList = reply.object<api.OwnerList>("OwnerList", {
   items: z.array(
     reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds, alsoGroupIds, inOtherGroups }),
   ),
+  namesake: z
+    .enum(["unanswered", "yes"])
+    .optional()
+    .describe("Set on the list of a child who may be the viewer."),
 });
 const claimedFields = { ...wishFields, claim: claimReply.nullable() };
 const giverList = reply.object<api.GiverList>("GiverList", {

@@ -42,6 +42,8 @@ export const childReply = reply.object<api.Child>("Child", {
   birthday: reply.date.nullable(),
   parentIds: z.array(reply.id),
   parents: z.array(person),
+  askedForBy: z.array(person),
+  hasOpenLinks: reply.flag,
   groupIds: z.array(reply.id),
 });
 export const childrenReply = reply.object<api.ChildrenReply>("Children", { children: z.array(childReply) });

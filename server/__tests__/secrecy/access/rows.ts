@@ -121,6 +121,13 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["403 403 403 403 ok  404 404 404 401", "PUT /children/@kit/parents/@fellow"],
   ["403 403 403 403 404 404 404 404 401", "PUT /children/@kit/parents/@stranger"],
   ["403 403 403 403 ok  404 404 404 401", "DELETE /children/@kit/parents/@spouse"],
+  ["403 403 403 403 ok  404 404 404 401", "POST /children/@kit/links", { kind: "own-account" }],
+  ["403 403 403 403 ok  404 404 404 401", "DELETE /children/@kit/links"],
+  ["ok  ok  ok  ok  403 ok  ok  ok  401", "POST /children/links/preview", { token: "@kit.own.link" }],
+  ["ok  ok  ok  ok  403 ok  ok  ok  401", "POST /children/links/accept", { token: "@kit.own.link" }],
+  ["ok  ok  ok  ok  403 ok  ok  ok  401", "POST /children/links/accept", { token: "@kit.co.link" }],
+  ["404 404 404 404 404 404 404 404 401", "POST /children/links/accept", { token: "@unknown.link" }],
+  ["403 403 404 403 404 404 404 404 401", "PUT /children/@kit/namesakes/@fellow", { answer: "no" }],
   ["403 403 403 403 ok  404 404 404 401", "POST /children/@kit/hand-over", { pin: "2412" }],
   ["401 401 401 401 401 401 401 401 401", "POST /auth/take-back", { pin: "2412" }],
 

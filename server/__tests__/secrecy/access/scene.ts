@@ -66,6 +66,8 @@ export const SETTING_UP: Line[] = [
   ["@claimer", "PATCH /items/@deleted/claim", { status: "purchased" }],
   ["@owner", "DELETE /items/@deleted"],
   ["@claimer", "GET /claims"],
+  ["@parent", "POST /children/@kit/links", { kind: "own-account" }],
+  ["@parent", "POST /children/@kit/links", { kind: "co-parent" }],
   ["@fellow", "POST /events", EVENT, "@event"],
   ["@removed", "POST /items/@free/claim", { anonymous: false }],
   ["@admin", "DELETE /groups/@family/members/@removed"],

@@ -1,8 +1,9 @@
 /** How to make up a request to each route. The routes themselves come from the server's table. */
 import { ROUTE_TABLE } from "../../../routes";
+import { linkLabel } from "../model/child-rules";
 import { RECORD } from "../model/list-rules";
 import { CODE } from "../model/people-rules";
-import { everyone, groupsWith, isParent, type Label, type State, type Step } from "../model/state";
+import { everyone, groupsWith, isParent, type Label, type State, type Step, nameOf } from "../model/state";
 import type { Dice } from "./dice";
 
 export interface Scene {
@@ -44,14 +45,21 @@ const PARAMETERS: Record<string, (scene: Scene) => Label> = {
   records: (scene) => (scene.dice.chance(0.8) ? scene.actor : anyOf(scene, scene.state.users)) + RECORD,
   givers: (scene) => anyOf(scene, scene.state.users),
   members: (scene) => anyOf(scene, scene.state.users),
+  namesakes: (scene) => anyOf(scene, scene.state.users),
   parents: (scene) => anyOf(scene, scene.state.users),
   children: (scene) => anyOf(scene, Object.keys(scene.state.parents)),
   events: (scene) => anyOf(scene, ids(scene.state.events)),
 };
 
 const title = ({ number }: Scene) => ({ title: `Title ${number}` });
-const name = ({ number }: Scene) => ({ name: `Name ${number}` });
+const name = ({ number }: Scene) => ({ name: `Name${number}` });
 const email = ({ actor }: Scene) => ({ email: `${actor}.email` });
+const childName = (scene: Scene) =>
+  scene.dice.chance(0.5) ? { name: nameOf(scene.state, anyOf(scene, scene.state.users)) } : name(scene);
+const linkKind = ({ dice }: Scene) => dice.pick(["own-account", "co-parent"]);
+const linkToken = (scene: Scene) => ({
+  token: linkLabel(anyOf(scene, Object.keys(scene.state.parents)), linkKind(scene)),
+});
 const someGroups = ({ dice, state, actor }: Scene) =>
   dice.some(dice.chance(0.9) ? groupsWith(state, actor) : ids(state.groups));
 const someItems = ({ dice, state }: Scene, odds: number) => dice.shuffle(dice.some(ids(state.items), odds));
@@ -164,11 +172,22 @@ const WRITES: Record<string, Move> = {
   "POST /children": {
     weight: 1,
     creates: "child",
-    body: (scene) => ({ ...name(scene), groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined }),
+    body: (scene) => ({
+      ...childName(scene),
+      groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined,
+    }),
   },
   "PATCH /children/:id": {
     weight: 2,
     body: (scene) => (scene.dice.chance(0.7) ? { groupIds: someGroups(scene) } : name(scene)),
+  },
+  "POST /children/:id/links": { weight: 1, body: (scene) => ({ kind: linkKind(scene) }) },
+  "DELETE /children/:id/links": { weight: 0.2 },
+  "POST /children/links/preview": { weight: 0.2, body: linkToken },
+  "POST /children/links/accept": { weight: 1, body: linkToken },
+  "PUT /children/:id/namesakes/:userId": {
+    weight: 1,
+    body: ({ dice }) => ({ answer: dice.pick(["yes", "no"]) }),
   },
   "DELETE /children/:id": { weight: 0.4 },
   "PUT /children/:id/parents/:userId": { weight: 1.5 },
@@ -192,7 +211,7 @@ const WRITES: Record<string, Move> = {
   "PATCH /me": {
     weight: 2,
     body: ({ dice, number }) =>
-      dice.chance(0.75) ? { displayName: `Name ${number}` } : { notifyActivity: dice.chance(0.5) },
+      dice.chance(0.75) ? { displayName: `Name${number}` } : { notifyActivity: dice.chance(0.5) },
   },
   "DELETE /me": { weight: 0.7 },
   "PUT /me/avatar": { weight: 0.2 },

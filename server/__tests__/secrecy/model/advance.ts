@@ -1,3 +1,4 @@
+import { CHILD_RULES, settleChildren } from "./child-rules";
 import { CLAIM_RULES } from "./claim-rules";
 import { LIST_RULES } from "./list-rules";
 import { NEWS_RULES, settleNews } from "./news-rules";
@@ -21,7 +22,7 @@ import {
 } from "./state";
 
 /** The routes that change who sees what. The others leave the model as it is. */
-export const RULES = { ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES, ...NEWS_RULES };
+export const RULES = { ...CHILD_RULES, ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES, ...NEWS_RULES };
 
 export const isAllowed = (state: State, step: Step) =>
   !(step.route in RULES) || Boolean(RULES[step.route](state, step));
@@ -70,12 +71,17 @@ function tellOfLosses(before: State, state: State, { route }: Step) {
   if (route === "DELETE /items/:id/claim") return;
   for (const { item, share } of allShares(before)) {
     if (!isGiven(item, share) && !shareOf(itemOf(state, item.id), share.by))
-      state.toldOfLoss.push({ user: share.by, title: share.keptTitle ?? item.title });
+      state.toldOfLoss.push({
+        user: share.by,
+        owner: (itemOf(state, item.id) ?? item).owner,
+        title: share.keptTitle ?? item.title,
+      });
   }
 }
 
 /** What must hold after every step. It is applied to everything, where the server works out what was touched. */
 function settle(before: State, state: State, step: Step) {
+  settleChildren(before, state, step);
   for (const group of state.groups) {
     const hasParentHere = (child) => state.parents[child]?.some((parent) => group.members.includes(parent));
     group.children = group.children.filter(hasParentHere);

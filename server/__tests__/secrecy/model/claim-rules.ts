@@ -12,6 +12,7 @@ import {
   type ModelItem,
   type State,
   type Step,
+  isGiverTo,
 } from "./state";
 
 export const newClaim = (by: Label, body): ModelClaim => {
@@ -20,7 +21,10 @@ export const newClaim = (by: Label, body): ModelClaim => {
 };
 
 const mayGive = (state: State, user: Label, item: ModelItem) =>
-  state.users.includes(user) && user !== item.owner && !item.received && knowsOf(state, user, item);
+  state.users.includes(user) &&
+  isGiverTo(state, user, item.owner) &&
+  !item.received &&
+  knowsOf(state, user, item);
 
 const hasEnoughLeft = (item: ModelItem, count = 1) => count <= countLeft(item);
 

@@ -51,6 +51,8 @@ export function assertNothingVanished(
     `${user} lost ${lost}.`,
   );
 
+  // Taking over a list also clears one's old notices about it. The model says which stay.
+  if (isOwn && step.route === "POST /children/links/accept") return;
   const unclaimed = isOwn && step.route === "DELETE /items/:id/claim";
   const gone = Object.entries<any>(before.claims).flatMap(([id, { title, given }]) =>
     id in after.claims || given || unclaimed ? [] : title,

@@ -15,6 +15,7 @@ import {
   type ModelPurchase,
   type State,
   type Step,
+  isGiverTo,
 } from "./state";
 
 /** The label of a user's oldest record is the user's own with this ending. */
@@ -45,7 +46,7 @@ export const LIST_RULES: Record<string, Rule> = {
       })),
 
   "POST /lists/:ownerId/ideas": (state, { actor, params: { ownerId: owner }, body, creates }) =>
-    actor !== owner &&
+    isGiverTo(state, actor, owner) &&
     seesList(state, actor, owner) &&
     (() => {
       const claim = body.claim && newClaim(actor, body.claim);

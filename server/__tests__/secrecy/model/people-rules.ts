@@ -1,5 +1,14 @@
 import { allAmong, including, without, type Rule } from "./rule";
-import { groupOf, groupsWith, isParent, type Label, type ModelGroup, type State, type Step } from "./state";
+import {
+  groupOf,
+  groupsWith,
+  isParent,
+  type Label,
+  type ModelGroup,
+  type State,
+  type Step,
+  isGiverTo,
+} from "./state";
 
 /** The label of a group's current invite code is the group's own with this ending. */
 export const CODE = ".code";
@@ -105,6 +114,7 @@ export const PEOPLE_RULES: Record<string, Rule> = {
   "PUT /children/:id/parents/:userId": (state, { actor, params: { id, userId } }) =>
     isParent(state, actor, id) &&
     state.users.includes(userId) &&
+    isGiverTo(state, userId, id) &&
     (isParent(state, userId, id) || groupsWith(state, actor, userId).length > 0) &&
     (() => (state.parents[id] = including(state.parents[id], [userId]))),
 

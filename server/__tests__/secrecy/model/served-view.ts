@@ -31,19 +31,26 @@ export function expectedView(state: State, viewer: Label) {
     groups: keyedBy(groups, ({ id, ...roster }) => [id, roster]),
     people: keyedBy(
       lists.filter(({ owner }) => owner !== viewer),
-      ({ owner, items }) => [
+      ({ owner, namesake, items }) => [
         owner,
         {
           itemCount: open(items, false).length,
-          availableCount: open(items, false).filter(({ isAvailable }) => isAvailable).length,
-          myClaimCount: claims.filter((claim) => claim.owner === owner && !claim.received).length,
+          availableCount: namesake
+            ? undefined
+            : open(items, false).filter(({ isAvailable }) => isAvailable).length,
+          myClaimCount: namesake
+            ? undefined
+            : claims.filter((claim) => claim.owner === owner && !claim.received).length,
         },
       ],
     ),
-    lists: keyedBy(lists, ({ owner, items }) => [
-      owner,
-      { wishes: open(items, false).map(row), ideas: open(items, true).map(row) },
-    ]),
+    lists: keyedBy(lists, ({ owner, namesake, items }) => {
+      // A namesake's list has the owner's shape, and is empty until they answer.
+      const shown = namesake
+        ? items.flatMap((item) => (namesake === "yes" ? { ...item, audience: null } : []))
+        : items;
+      return [owner, { namesake, wishes: open(shown, false).map(row), ideas: open(shown, true).map(row) }];
+    }),
     claims: keyedBy(claims, ({ id, ...claim }) => [id, claim]),
     records,
     lossNotices: state.toldOfLoss.flatMap(({ user, title }) => (user === viewer ? title : [])).sort(),
@@ -70,8 +77,8 @@ export async function servedView(world: World, viewer: Label) {
   });
 
   async function readList(ownerId: Label) {
-    const { items, ideas = [] } = await read("GET /lists/:ownerId", { ownerId });
-    return [ownerId, { wishes: items.map(row), ideas: ideas.map(row) }];
+    const { namesake, items, ideas = [] } = await read("GET /lists/:ownerId", { ownerId });
+    return [ownerId, { namesake, wishes: items.map(row), ideas: ideas.map(row) }];
   }
 
   async function readRoster({ id }) {

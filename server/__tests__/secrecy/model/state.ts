@@ -75,7 +75,12 @@ export interface State {
   /** Oldest first. */
   purchases: ModelPurchase[];
   /** One entry for each notice of a claim that went. */
-  toldOfLoss: { user: Label; title: string }[];
+  toldOfLoss: { user: Label; owner: Label; title: string }[];
+  /** One word each. Left out, a person is called after their label. */
+  names?: Record<Label, string>;
+  /** By the labels of a user and a child, joined. */
+  namesakes?: Record<string, "unanswered" | "yes" | "no">;
+  links?: { label: Label; child: Label; parent: Label; kind: string }[];
   /** Unset until the first step. */
   news?: ModelNews;
 }
@@ -129,6 +134,14 @@ export const groupsWith = (state: State, ...people: Label[]) =>
 export const isParent = (state: State, user: Label, child: Label) =>
   state.parents[child]?.includes(user) ?? false;
 
+export const nameOf = (state: State, who: Label) => state.names?.[who] ?? who.slice(1);
+
+export const namesakeAnswer = (state: State, user: Label, child: Label) => state.namesakes?.[user + child];
+
+/** False where the list is, or may be, the viewer's own. */
+export const isGiverTo = (state: State, viewer: Label, owner: Label) =>
+  viewer !== owner && (namesakeAnswer(state, viewer, owner) ?? "no") === "no";
+
 export const manages = (state: State, user: Label, owner: Label) =>
   user === owner || isParent(state, user, owner);
 
@@ -136,7 +149,7 @@ export const seesList = (state: State, viewer: Label, owner: Label) =>
   manages(state, viewer, owner) || groupsWith(state, viewer, owner).length > 0;
 
 export function hasSightOf(state: State, viewer: Label, { owner, author, audience }: ModelItem) {
-  if (author) return viewer !== owner && seesList(state, viewer, owner);
+  if (author) return isGiverTo(state, viewer, owner) && seesList(state, viewer, owner);
   if (manages(state, viewer, owner)) return true;
   return groupsWith(state, viewer, owner).some((group) => audience?.includes(group) ?? true);
 }

@@ -18,11 +18,13 @@ import {
   type ModelItem,
   type ModelShare,
   type State,
+  isGiverTo,
+  namesakeAnswer,
 } from "./state";
 
 function claimSeen(state: State, viewer: Label, item: ModelItem) {
   const { claim, owner } = item;
-  if (viewer === owner) return undefined;
+  if (!isGiverTo(state, viewer, owner)) return undefined;
   if (!claim) return null;
   const givers = claim.givers.toSorted((a, b) => a.part - b.part);
   const nameOn = (share) => (seesNameOn(state, viewer, item, share) ? share.by : null);
@@ -69,7 +71,7 @@ function itemSeen(state: State, viewer: Label, item: ModelItem) {
     title,
     hasPhoto,
     quantity: quantityOf(item),
-    isAvailable: viewer !== owner && countLeft(item) > 0,
+    isAvailable: isGiverTo(state, viewer, owner) && countLeft(item) > 0,
     received,
     edition,
     isIdea: Boolean(author),
@@ -95,6 +97,7 @@ export const viewOf = (state: State, viewer: Label) => ({
     .filter((owner) => seesList(state, viewer, owner))
     .map((owner) => ({
       owner,
+      namesake: isGiverTo(state, viewer, owner) ? undefined : namesakeAnswer(state, viewer, owner),
       items: state.items
         .filter((item) => item.owner === owner && knowsOf(state, viewer, item))
         .map((item) => itemSeen(state, viewer, item)),

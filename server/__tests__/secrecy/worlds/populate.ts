@@ -1,12 +1,12 @@
 import { LIMITS } from "@shared/limits";
+import { getTableName } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import * as tables from "../../../db/schema";
 import type { Db } from "../../../db/statement";
 import { digest } from "../../../lib/secrets";
 import { CODE } from "../model/people-rules";
-import { everyone, type Label, type State } from "../model/state";
+import { everyone, type Label, type State, nameOf } from "../model/state";
 import type { Names } from "./names";
-import { getTableName } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 
 /** One prepared statement for all the tables. The rows of a table must have the same keys. */
 async function insertAll(db: Db, rows: Record<string, object[]>) {
@@ -20,9 +20,14 @@ async function insertAll(db: Db, rows: Record<string, object[]>) {
     return `step${index} as (insert into ${table} (${columns}) select ${columns} from ${source})`;
   });
   const text = `with ${inserts} select`;
-  const inSnakeCase = (row: object) =>
-    Object.fromEntries(Object.entries(row).map(([name, value]) => [toSnakeCase(name), value]));
-  const values = filled.map(([, table]) => JSON.stringify(table.map(inSnakeCase)));
+  const asStored = (key: string, row: object) =>
+    Object.fromEntries(
+      Object.entries(row).map(([name, value]) => [
+        toSnakeCase(name),
+        value === undefined ? tables[key][name].default : value,
+      ]),
+    );
+  const values = filled.map(([key, table]) => JSON.stringify(table.map((row) => asStored(key, row))));
   await db.$client.query({ name: digest(text).slice(0, 32), text, values });
 }
 
@@ -34,7 +39,7 @@ export async function populate(db: Db, cast: State, { of }: Names) {
     people: everyone(cast).map((who) => ({
       id: of(who),
       type: who in parents ? "child" : "user",
-      name: who.slice(1),
+      name: nameOf(cast, who),
     })),
     accounts: users.map((user) => ({ id: of(user), email: of(`${user}.email`) })),
     sessions: users.map((user) => ({

@@ -2,8 +2,9 @@
 import { isDeepStrictEqual } from "node:util";
 import { drawCast } from "../histories/cast";
 import { diceFrom } from "../histories/dice";
+import { stepOf, type Line } from "../histories/lines";
 import { glance, lookEverywhere } from "../histories/looking";
-import { candidatesFor, type History, type Setting } from "../histories/turns";
+import { candidatesFor, type History, type Setting, type Turn } from "../histories/turns";
 import { advance, isAllowed } from "../model/advance";
 import type { Label, State, Step } from "../model/state";
 import { viewOf } from "../model/view";
@@ -18,6 +19,17 @@ export interface Experiment extends Pick<Setting, "observer" | "focus" | "givers
   onlyWhileAlike?: boolean;
   /** Steps that both worlds make each time that the observer is about to look around. */
   beforeLooking?: (setting: Setting) => Step[];
+  /** Amends the cast that was drawn. */
+  recast?: (cast: State) => State;
+  /** For a list that changes hands. Default: `focus` throughout. */
+  focusIn?: (state: State) => Label;
+}
+
+/** A turn that a test writes out, in the midst of drawn ones. */
+export interface WrittenTurn extends Turn {
+  line: (state: State) => Line;
+  /** The observer looks around just before it. */
+  looksFirst?: boolean;
 }
 
 export interface Entry {
@@ -57,36 +69,42 @@ const secretsOn = ({ items }: State, focus: Label) =>
 
 /** The observer looks around when the list holds the most secrets, and again at the end. */
 export function writeScript(experiment: Experiment, { castSeed, turns }: History, thorough: boolean): Script {
-  const { observer, focus, givers } = experiment;
+  const { observer, givers, recast = (cast) => cast, focusIn = () => experiment.focus } = experiment;
   const dice = diceFrom(castSeed);
-  const cast = drawCast(dice, focus);
+  const cast = recast(drawCast(dice, experiment.focus));
   const entries: Entry[] = [];
+  const askedStops: Entry[] = [];
   let states = [cast, cast];
 
   for (const [index, turn] of turns.entries()) {
     const [before] = states;
     if (!before.users.includes(observer)) break;
-    const setting = { state: before, number: index + 1, observer, focus, givers };
-    const fitting = firstFitting(experiment, candidatesFor(turn, setting), states);
+    const setting = { state: before, number: index + 1, observer, focus: focusIn(before), givers };
+    const { line, looksFirst } = turn as Partial<WrittenTurn>;
+    const candidates = line
+      ? [{ ...stepOf(line(before)), number: setting.number }]
+      : candidatesFor(turn, setting);
+    const fitting = firstFitting(experiment, candidates, states);
     if (!fitting) continue;
     entries.push({ step: fitting.step, counterpart: fitting.counterpart, before });
+    if (looksFirst) askedStops.push(entries.at(-1)!);
     ({ states } = fitting);
   }
 
   const look = (state: State, number: number): Entry[] => {
-    const setting: Setting = { state, number, observer, focus };
+    const setting: Setting = { state, number, observer, focus: focusIn(state) };
     const reads = thorough ? lookEverywhere(setting) : glance(setting, dice);
     const steps = [...(experiment.beforeLooking?.(setting) ?? []), ...reads];
     return steps.map((step) => ({ step, counterpart: step, before: state }));
   };
-  const counts = entries.map(({ before }) => secretsOn(before, focus));
-  const peak = counts.lastIndexOf(Math.max(secretsOn(states[0], focus) + 1, ...counts));
+  const counts = entries.map(({ before }) => secretsOn(before, focusIn(before)));
+  const peak = counts.lastIndexOf(Math.max(secretsOn(states[0], focusIn(states[0])) + 1, ...counts));
   const stops = entries.filter((_, index) => index === peak || (thorough && index % 25 === 24));
   return {
     cast,
     entries: [
       ...entries.flatMap((entry) => [
-        ...(stops.includes(entry) ? look(entry.before, entry.step.number) : []),
+        ...([...stops, ...askedStops].includes(entry) ? look(entry.before, entry.step.number) : []),
         entry,
       ]),
       ...look(states[0], turns.length + 1),

@@ -3,6 +3,7 @@ import type { Letter } from "../../../lib/mail";
 import { ROUTE_TABLE } from "../../../routes";
 import { createSession } from "../../../services/sessions";
 import type { TestServer } from "../../support/server";
+import { linkLabel } from "../model/child-rules";
 import { RECORD } from "../model/list-rules";
 import { CODE } from "../model/people-rules";
 import type { Label, State, Step } from "../model/state";
@@ -86,12 +87,13 @@ export class World {
     return { "Idempotency-Key": `key ${this.postsBy.get(actor)}` };
   }
 
-  private async learnFrom({ actor, route, params, creates }: Step, { text }: Answer) {
+  private async learnFrom({ actor, route, params, body: sent, creates }: Step, { text }: Answer) {
     const { names } = this;
     const body = text.startsWith("{") ? JSON.parse(text) : {};
     if (creates) names.bind(creates, body.id);
     if (body.inviteCode && (creates ?? params.id)) names.bind((creates ?? params.id) + CODE, body.inviteCode);
-    if (body.token) names.bind(`${actor}.token`, body.token);
+    if (route === "POST /children/:id/links") names.bind(linkLabel(params.id, sent.kind), body.token);
+    else if (body.token) names.bind(`${actor}.token`, body.token);
     if (body.records?.length > 0) names.bind(actor + RECORD, body.records[0].id);
     if (body.notices?.length > 0) names.bind(`${actor}.notice`, body.notices[0].id);
     // The child keeps that session, and the parent goes on with another device.
