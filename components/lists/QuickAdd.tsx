@@ -1,5 +1,5 @@
-import { splitQuickWish } from "@shared/input/link";
 import { readTitle } from "@shared/input/text";
+import { splitQuickWish } from "@shared/input/wish-line";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";

@@ -1,4 +1,4 @@
-import { splitQuickWish } from "@shared/input/link";
+import { splitQuickWish } from "@shared/input/wish-line";
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { randomKey } from "@/lib/device/randomKey";

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { readEmail, readNewEmail, readNewPassword, readSignInCode } from "../input/account";
 import { readDate, readOptionalDate } from "../input/date";
 import { invitationText, readInviteCode, tidyInviteCode } from "../input/invite";
-import { hostOf, readLink, splitQuickWish } from "../input/link";
+import { hostOf, readLink } from "../input/link";
 import {
   asSearchable,
   initialsOf,
@@ -174,34 +174,6 @@ test("a long link is kept whole up to the limit, and shown as its host", () => {
   reads(readLink, [[link, link]]);
   assert.equal(hostOf(link), "shop.example");
   refuses(readLink, /4096/, [link + "x".repeat(2100)]);
-});
-
-test("quick add offers the words around a link as the title", () => {
-  const url = "https://shop.example/d/9xQ";
-  assert.deepEqual(splitQuickWish(`Look at this! Blue mug ${url}`), {
-    title: "Look at this! Blue mug",
-    url,
-    note: null,
-  });
-  assert.deepEqual(splitQuickWish(`Blue mug: ${url}`), { title: "Blue mug", url, note: null });
-  assert.deepEqual(splitQuickWish(`${url} - Blue mug`), { title: "Blue mug", url, note: null });
-  assert.deepEqual(splitQuickWish(url), { title: "shop.example", url, note: null });
-  assert.deepEqual(splitQuickWish(`[Blue mug](${url})`), { title: "Blue mug", url, note: null });
-  for (const typed of [`"${url}"`, `*${url}*`, `👉 ${url}😍`])
-    assert.deepEqual(splitQuickWish(typed), { title: "shop.example", url, note: null });
-  for (const title of ["Node.js", "Node.js/Express", "Mr.Men/Little Miss", "Socks 39/40", "AC/DC tickets"]) {
-    assert.deepEqual(splitQuickWish(title), { title, url: null, note: null });
-  }
-  const long = "Very ".repeat(40).trim();
-  const { title, note } = splitQuickWish(`${long} ${url}`);
-  assert.deepEqual([readTitle(title).ok, note], [true, long]);
-});
-
-test("quick add keeps what follows the link as the note, and lets a faulty link be refused", () => {
-  const url = "https://shop.example/d/9xQ";
-  assert.deepEqual(splitQuickWish(`Blue mug ${url}, size M`), { title: "Blue mug", url, note: "size M" });
-  assert.deepEqual(splitQuickWish(`${url} ${url}2`), { title: "shop.example", url, note: `${url}2` });
-  refuses(readLink, /cut short/, [splitQuickWish(`Blue mug ${url}…`).url]);
 });
 
 test("prices come back as typed, and an emptied price is none", () => {

@@ -13,12 +13,22 @@ const SCHEME = "(?:(https?)(?::?//|:/) ?){1,2}";
 // One part of a host name: up to 63 letters, digits or hyphens, in any script.
 const LABEL = `[^\\s!-,./:-@[-\`{-~${WIDE_MARKS}\\udc00-\\udfff]{1,63}`;
 // Without a scheme, "www." or a path marks a link among other words. Otherwise "St.Ives" would be one.
-const BARE_HOST = `www\\.|(?:${LABEL}\\.){1,8}([a-z]{2,24})/`;
+const BARE_HOST = `www\\.|((?:${LABEL}\\.){1,8}[a-z]{2,24})/`;
+// The endings that shops use. The whole register would weigh more than all the readers, and holds words like "set".
+const GENERAL_ENDING =
+  /\.(?:com|org|net|info|biz|edu|gov|shop|store|online|site|app|link|page|market|shopping|boutique|gifts?|club|art|design|studio|xyz|asia|example|test)$/i;
+const COUNTRY_ENDING =
+  /\.(?:a[eirtu]|b[egry]|c[achlnoyz]|d[ek]|e[egsu]|f[imr]|g[dglr]|h[kru]|i[delnorst]|jp|k[erz]|l[iktuvy]|m[aetxy]|n[gloz]|p[ehklt]|r[osu]|s[aegik]|t[horvw]|u[aksy]|vn|za)$/i;
+// "32.in/34" and "incl.de/en": before a country's ending, a number or an abbreviation is no shop.
+const NO_SHOP_NAME = /^(?:[\d.x-]+|incl?|excl?|approx|max|min|no|nr|vol|sz|size)\.\w+$/i;
 // The start of the line, a space, an opening mark or an emoji.
 const BEFORE_HOST = `^|[\\s(<[*_~|\`'":${WIDE_MARKS}\\udc00-\\udfff]`;
+// A pair of CJK brackets is part of a path where a slash stands before it, or more of the path follows.
+const PAIR = "[〈《「『【][^\\s〈-】:]{1,60}[〉》」』】]";
+const PAIR_IN_PATH = `[/=](?:${PAIR})+|${PAIR}(?=[^\\s:]{0,200}/[\\w%]{2})`;
 // Runs to a space, a quote, an emoji, CJK punctuation, or the "](" between a Markdown link's label and address.
-const BODY = `(?:(?!\\]\\()[^\\s<>"\`“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}])+`;
-// Captures the scheme, the mark before a bare host, that host's ending (such as "com"), and the body.
+const BODY = `(?:${PAIR_IN_PATH}|(?!\\]\\()[^\\s<>"\`“”„«»‹›—…、。，！？；\\u3008-\\u3011${PICTURES}])+`;
+// Captures the scheme, the mark before a bare host, that host, and the body.
 const LINKS = new RegExp(`(?:${SCHEME}|(${BEFORE_HOST})(?=${BARE_HOST}))(${BODY})`, "gi");
 
 const SENTENCE_END = new RegExp(`[.,;:!?'’*~|،؛؟।${HIDDEN}]`);
@@ -66,11 +76,15 @@ function asFound(text: string, match: RegExpExecArray): FoundLink {
   };
 }
 
+/** "Mr.Men/Little Miss", "Node.js/Express" and "incl.block/sharpener" are titles. */
+const isLikelyHost = (host: string): boolean =>
+  !/\.[A-Z][a-z]+$/.test(host) &&
+  (GENERAL_ENDING.test(host) || (COUNTRY_ENDING.test(host) && !NO_SHOP_NAME.test(host)));
+
 /** The link that one line of text is about. A shop's name or a title before it may look like one too. */
 export function findLink(line: string): FoundLink | null {
   const text = line.replace(FULL_WIDTH_LINK, (link) => link.normalize("NFKC"));
-  // "Mr.Men/Little Miss" and "Node.js/Express" are titles.
-  const matches = [...text.matchAll(LINKS)].filter(([, , , ending = ""]) => !/^js$|^[A-Z][a-z]/.test(ending));
+  const matches = [...text.matchAll(LINKS)].filter(([, , , host]) => !host || isLikelyHost(host));
   const best =
     matches.find(({ index }) => text.endsWith("](", index)) ??
     matches.find(([, scheme]) => scheme) ??
