@@ -39,9 +39,9 @@ function isElsewhere(step: Step, before: State, after: State) {
   });
 }
 
-/** These are about a list that Wes may share, and yet can leave his part of it as it was. */
+/** These are about a list or a group that Wes may share, and yet can leave his part of it as it was. */
 const mayPassHimBy = ({ route, body }: Step) =>
-  ["PUT /lists/:ownerId/order", "PUT /lists/:ownerId/received"].includes(route) ||
+  /^(PUT \/lists\/:ownerId\/(order|received|audience)|PATCH \/groups\/:id\/membership)$/.test(route) ||
   (["PATCH /items/:id", "PATCH /children/:id"].includes(route) &&
     !body.title &&
     !body.name &&
@@ -83,6 +83,8 @@ test("a member of one group receives the same whatever happens in the others", a
   assertCovered({
     "POST /lists/:ownerId/items": 0.2,
     "PATCH /items/:id": 0.2,
+    "PATCH /groups/:id/membership": 0.2,
+    "PUT /lists/:ownerId/audience": 0.1,
     "POST /items/:id/claim": 0.1,
     "DELETE /groups/:id/members/:userId": 0.2,
   });

@@ -209,6 +209,24 @@ test("a parent is told when a wish stops showing in a group that only the other 
   ]);
 });
 
+test("a group that sees only picked wishes keeps the claims on those, and a choice ends with its membership", async () => {
+  const choose = (choices: object): Line => [ANN, "PATCH /groups/@family/membership", choices];
+  const fates = await playLines([
+    [ANN, "POST /lists/@ann/items", { title: "Mug" }, "@mug"],
+    ...BOUGHT_AND_HIDDEN.slice(0, 2),
+    [CY, "POST /items/@mug/claim", { anonymous: false }],
+    choose({ shows: "picked", pickIds: ["@mug"], giveToIds: [BO, KIT] }),
+    [ANN, "POST /children", { name: "Lou" }, "@lou"],
+    [ANN, "PUT /lists/@ann/audience", { itemIds: ["@boots", "@mug"], groupIds: ["@family"] }],
+    [ANN, "PUT /lists/@ann/audience", { itemIds: ["@boots", "@mug"], groupIds: null }],
+    choose({ unpickIds: ["@mug"] }),
+    [BO, "DELETE /groups/@family/members/@bo"],
+    [ANN, "DELETE /groups/@family/members/@ann"],
+    [ANN, "POST /groups/join", { code: "@family.code", shows: "picked" }],
+  ]);
+  assert.deepEqual(fates, [KEPT, REGAINED, RELEASED, KEPT]);
+});
+
 test("a kept purchase becomes a record when its claimer is removed from the last group shared with the owner", async () => {
   const fates = await playLines([
     ...BOUGHT_AND_HIDDEN,

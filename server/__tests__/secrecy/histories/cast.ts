@@ -1,4 +1,4 @@
-import { groupsWith, type Label, type State } from "../model/state";
+import { groupsWith, picksFor, type Label, type State } from "../model/state";
 import type { Dice } from "./dice";
 
 export const [ANN, BO, CY, DI, WES, KIT] = ["@ann", "@bo", "@cy", "@di", "@wes", "@kit"];
@@ -6,7 +6,8 @@ export const [FAMILY, WORK, CLUB] = ["@family", "@work", "@club"];
 
 /**
  * Where a history begins. Ann is in Family and at Work, Bo, Cy and Di are in Family, and Wes is only at Work.
- * The rest is drawn: who else is where, the admins, the child Kit's parents and groups, and the first wishes.
+ * The rest is drawn: who else is where, the admins, the child Kit's parents and groups, the first wishes,
+ * and who shows a group only picked ones.
  */
 export function drawCast(dice: Dice, focus: Label): State {
   const relatives = [BO, CY, DI];
@@ -43,6 +44,12 @@ export function drawCast(dice: Dice, focus: Label): State {
     quantity: index === 1 ? 3 : 1,
     audience: dice.chance(0.25) ? dice.some(groupsWith(state, owner), 0.6) : null,
   }));
+  for (const group of state.groups) group.picking = dice.some(group.members, group.id === FAMILY ? 0.1 : 0.3);
+  for (const item of state.items.filter(({ audience }) => !audience))
+    item.picks = dice.some(
+      groupsWith(state, item.owner).filter((group) => picksFor(state, item.owner, group)),
+      0.6,
+    );
   return state;
 }
 

@@ -67,9 +67,26 @@ const aQuantity = ({ dice }: Scene) => ({ quantity: dice.pick([1, 2, 4, null]) }
 const aCount = ({ dice }: Scene) => (dice.chance(0.25) ? 2 : undefined);
 const aStatus = ({ dice }: Scene) => dice.pick(["purchased", "purchased", "claimed"]);
 
-function childIds({ dice, state, actor }: Scene) {
+function entryChoices({ dice, state, actor }: Scene) {
   const own = Object.keys(state.parents).filter((child) => isParent(state, actor, child) || dice.chance(0.1));
-  return dice.chance(0.4) ? { childIds: dice.some(own) } : {};
+  return {
+    childIds: dice.chance(0.4) ? dice.some(own) : undefined,
+    shows: dice.chance(0.3) ? "picked" : undefined,
+  };
+}
+
+const anAudience = (scene: Scene) => ({
+  groupIds: scene.dice.chance(0.35) ? null : someGroups(scene),
+  alsoGroupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined,
+  inOtherGroups: scene.dice.pick([undefined, undefined, true, false]),
+});
+
+function membershipChoices(scene: Scene) {
+  const { dice, state } = scene;
+  const shows = dice.pick(["picked", "picked", "all"]);
+  const picks = { pickIds: someItems(scene, 0.4), unpickIds: someItems(scene, 0.3) };
+  const giveToIds = dice.chance(0.2) ? null : dice.some(everyone(state));
+  return dice.pick([{ shows }, { shows, ...picks }, picks, { giveToIds }]);
 }
 
 const sometimes =
@@ -93,7 +110,7 @@ const WRITES: Record<string, Move> = {
     body: (scene) => ({
       ...title(scene),
       ...(scene.dice.chance(0.3) && aQuantity(scene)),
-      groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined,
+      ...(scene.dice.chance(0.6) && anAudience(scene)),
     }),
   },
   "POST /lists/:ownerId/ideas": {
@@ -106,6 +123,10 @@ const WRITES: Record<string, Move> = {
   },
   "PUT /lists/:ownerId/order": { weight: 3, body: (scene) => ({ itemIds: someItems(scene, 0.7) }) },
   "PUT /lists/:ownerId/received": { weight: 2, body: (scene) => ({ itemIds: someItems(scene, 0.3) }) },
+  "PUT /lists/:ownerId/audience": {
+    weight: 3,
+    body: (scene) => ({ itemIds: someItems(scene, 0.5), ...anAudience(scene) }),
+  },
   "POST /lists/:ownerId/nudge": { weight: 2, body: (scene) => ({ groupId: aGroup(scene) }) },
 
   "POST /items/:id/claim": {
@@ -146,8 +167,7 @@ const WRITES: Record<string, Move> = {
   "PATCH /items/:id": {
     weight: 9,
     body(scene) {
-      const groupIds = scene.dice.chance(0.25) ? null : someGroups(scene);
-      const audience = { groupIds, inOtherGroups: scene.dice.pick([undefined, undefined, true, false]) };
+      const audience = anAudience(scene);
       return scene.dice.pick([title(scene), aQuantity(scene), audience, { ...title(scene), ...audience }]);
     },
   },
@@ -158,9 +178,20 @@ const WRITES: Record<string, Move> = {
   "DELETE /items/:id/received": { weight: 3 },
   "POST /items/:id/wish-again": { weight: 2, creates: "wish" },
 
-  "POST /groups": { weight: 1, creates: "group", body: (scene) => ({ ...name(scene), ...childIds(scene) }) },
-  "POST /groups/join": { weight: 3, body: (scene) => ({ code: aGroup(scene) + CODE, ...childIds(scene) }) },
-  "PATCH /groups/:id": { weight: 1, body: name },
+  "POST /groups": {
+    weight: 1,
+    creates: "group",
+    body: (scene) => ({ ...name(scene), ...entryChoices(scene) }),
+  },
+  "POST /groups/join": {
+    weight: 3,
+    body: (scene) => ({ code: aGroup(scene) + CODE, ...entryChoices(scene) }),
+  },
+  "PATCH /groups/:id": {
+    weight: 1,
+    body: (scene) => scene.dice.pick([name(scene), { description: `Rule ${scene.number}` }]),
+  },
+  "PATCH /groups/:id/membership": { weight: 5, body: membershipChoices },
   "DELETE /groups/:id": { weight: 0.7, query: sometimes("ifAlone=true") },
   "POST /groups/:id/invite-code": { weight: 0.5 },
   "PATCH /groups/:id/members/:userId": {

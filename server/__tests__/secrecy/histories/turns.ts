@@ -68,6 +68,8 @@ const PRYING = Object.fromEntries(
   DRAWN_ROUTES.filter((route) => route.includes("/items/:id")).map((route) => [route, 1]),
 );
 const SHIFTING = {
+  "PATCH /groups/:id/membership": 4,
+  "PUT /lists/:ownerId/audience": 2,
   "PATCH /items/:id": 5,
   "DELETE /groups/:id/members/:userId": 5,
   "POST /groups/join": 5,

@@ -1,3 +1,4 @@
+import { AUDIENCE_RULES, settleChoices } from "./audience-rules";
 import { CHILD_RULES, settleChildren } from "./child-rules";
 import { CLAIM_RULES } from "./claim-rules";
 import { LIST_RULES } from "./list-rules";
@@ -22,7 +23,14 @@ import {
 } from "./state";
 
 /** The routes that change who sees what. The others leave the model as it is. */
-export const RULES = { ...CHILD_RULES, ...LIST_RULES, ...CLAIM_RULES, ...PEOPLE_RULES, ...NEWS_RULES };
+export const RULES = {
+  ...CHILD_RULES,
+  ...LIST_RULES,
+  ...AUDIENCE_RULES,
+  ...CLAIM_RULES,
+  ...PEOPLE_RULES,
+  ...NEWS_RULES,
+};
 
 export const isAllowed = (state: State, step: Step) =>
   !(step.route in RULES) || Boolean(RULES[step.route](state, step));
@@ -86,6 +94,7 @@ function settle(before: State, state: State, step: Step) {
     const hasParentHere = (child) => state.parents[child]?.some((parent) => group.members.includes(parent));
     group.children = group.children.filter(hasParentHere);
   }
+  settleChoices(state);
   state.items = state.items.filter(({ owner }) => everyone(state).includes(owner));
   for (const item of state.items) {
     item.audience &&= item.audience.filter((group) => groupsWith(state, item.owner).includes(group));

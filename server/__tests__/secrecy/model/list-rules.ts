@@ -1,5 +1,6 @@
+import { chooseAudience, mayChooseAudience } from "./audience-rules";
 import { newClaim } from "./claim-rules";
-import { allAmong, onItem, without, type Rule } from "./rule";
+import { onItem, without, type Rule } from "./rule";
 import {
   groupsWith,
   knowsOf,
@@ -35,7 +36,7 @@ const marks = (state: State, { actor }: Step, item: ModelItem) =>
 export const LIST_RULES: Record<string, Rule> = {
   "POST /lists/:ownerId/items": (state, { actor, params: { ownerId: owner }, body, creates }) =>
     manages(state, actor, owner) &&
-    allAmong(groupsWith(state, actor, owner), body.groupIds) &&
+    mayChooseAudience(state, actor, owner, body) &&
     (() =>
       state.items.push({
         id: creates!,
@@ -43,6 +44,7 @@ export const LIST_RULES: Record<string, Rule> = {
         title: body.title,
         quantity: body.quantity,
         audience: body.groupIds ?? null,
+        picks: body.groupIds ? [] : body.alsoGroupIds,
       })),
 
   "POST /lists/:ownerId/ideas": (state, { actor, params: { ownerId: owner }, body, creates }) =>
@@ -80,21 +82,15 @@ export const LIST_RULES: Record<string, Rule> = {
       mayEdit(state, actor, item) &&
       (item.author
         ? !body.groupIds && [undefined, 1].includes(body.quantity)
-        : allAmong(groupsWith(state, actor, item.owner), body.groupIds)),
-    (
-      item,
-      { actor, body: { title, quantity, groupIds, inOtherGroups = groupIds?.length > 0 }, number },
-      state,
-    ) => {
+        : mayChooseAudience(state, actor, item.owner, body)),
+    (item, { actor, body, number }, state) => {
+      const { title, quantity } = body;
       if (title) Object.assign(item, { title, edition: number });
       if (quantity !== undefined && quantity !== quantityOf(item))
         Object.assign(item, { quantity, edition: number });
       const ownPurchase = item.author && purchaseOf(state, item.id, actor);
       if (title && ownPurchase) ownPurchase.title = title;
-      if (groupIds === undefined) return;
-      // Short of Private, a parent leaves alone the groups that only the other parent is in.
-      const others = (item.audience ?? []).filter((group) => !groupsWith(state, actor).includes(group));
-      item.audience = groupIds && [...(inOtherGroups ? others : []), ...groupIds];
+      if (body.groupIds !== undefined && !item.author) chooseAudience(state, actor, item, body);
     },
   ),
   "DELETE /items/:id": onItem(edits, (item, _, state) => (state.items = without(state.items, item))),
@@ -109,8 +105,8 @@ export const LIST_RULES: Record<string, Rule> = {
   "DELETE /items/:id/received": onItem(marks, (item) => (item.received = false)),
   "POST /items/:id/wish-again": onItem(
     (state, { actor }, item) => item.received && !item.author && manages(state, actor, item.owner),
-    ({ owner, title, quantity, audience, hasPhoto }, { creates }, state) =>
-      state.items.push({ id: creates!, owner, title, quantity, audience, hasPhoto }),
+    ({ owner, title, quantity, audience, picks, hasPhoto }, { creates }, state) =>
+      state.items.push({ id: creates!, owner, title, quantity, audience, picks, hasPhoto }),
   ),
 
   "PATCH /records/:id": onRecord((record, { body }) => (record.given = body.given)),

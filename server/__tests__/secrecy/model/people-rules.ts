@@ -3,6 +3,7 @@ import {
   groupOf,
   groupsWith,
   isParent,
+  picksFor,
   type Label,
   type ModelGroup,
   type State,
@@ -22,7 +23,11 @@ const governed = (state: State, { actor, params }: Step) =>
 
 const hasOtherAdmin = ({ admins }: ModelGroup, user: Label) => admins.some((admin) => admin !== user);
 
-function showChildIn(state: State, parent: Label, child: Label, chosen = groupsWith(state, parent)) {
+const childrenBrought = (state: State, user: Label, { childIds, shows }): Label[] =>
+  childIds ?? (shows === "picked" ? [] : childrenOf(state, user));
+
+function showChildIn(state: State, parent: Label, child: Label, groupIds?: Label[]) {
+  const chosen = groupIds ?? groupsWith(state, parent).filter((group) => !picksFor(state, parent, group));
   for (const group of state.groups.filter(({ members }) => members.includes(parent))) {
     group.children = chosen.includes(group.id)
       ? including(group.children, [child])
@@ -61,8 +66,16 @@ export const PEOPLE_RULES: Record<string, Rule> = {
   "POST /groups": (state, { actor, body, creates }) =>
     allAmong(childrenOf(state, actor), body.childIds) &&
     (() => {
-      const children = body.childIds ?? childrenOf(state, actor);
-      state.groups.push({ id: creates!, founder: actor, members: [actor], admins: [actor], children });
+      const children = childrenBrought(state, actor, body);
+      const picking = body.shows === "picked" ? [actor] : [];
+      state.groups.push({
+        id: creates!,
+        founder: actor,
+        members: [actor],
+        admins: [actor],
+        children,
+        picking,
+      });
     }),
 
   "POST /groups/join": (state, { actor, body }) => {
@@ -70,11 +83,15 @@ export const PEOPLE_RULES: Record<string, Rule> = {
     if (!group || group.members.includes(actor) || !allAmong(childrenOf(state, actor), body.childIds)) return;
     return () => {
       group.members.push(actor);
-      group.children = including(group.children, body.childIds ?? childrenOf(state, actor));
+      group.children = including(group.children, childrenBrought(state, actor, body));
+      if (body.shows === "picked") group.picking = including(group.picking ?? [], [actor]);
     };
   },
 
-  "PATCH /groups/:id": (state, step) => governed(state, step) && nothing,
+  "PATCH /groups/:id": (state, step) => {
+    const group = governed(state, step);
+    return group && (() => (group.description = step.body.description ?? group.description));
+  },
   "POST /groups/:id/invite-code": (state, step) => governed(state, step) && nothing,
   "DELETE /groups/:id": (state, step) => {
     const group = governed(state, step);

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import type { World } from "../worlds/world";
 import { expectedNews, servedNews } from "./news-rules";
-import type { Label, State } from "./state";
+import { itemOf, type Label, type State } from "./state";
 import { viewOf } from "./view";
 
 const keyedBy = <Row>(rows: Row[], entry: (row: Row) => [string, unknown]) =>
@@ -12,7 +12,7 @@ export function expectedView(state: State, viewer: Label) {
   const { groups, lists, claims, records } = viewOf(state, viewer);
   const open = (items, ideas: boolean) => items.filter((item) => !item.received && item.isIdea === ideas);
   const row = (
-    { id, title, quantity, hasPhoto, claim, audience, inOtherGroups, isIdea, canEdit },
+    { id, title, quantity, hasPhoto, claim, audience, picks, inOtherGroups, isIdea, canEdit },
     position: number,
   ) => {
     return {
@@ -23,12 +23,17 @@ export function expectedView(state: State, viewer: Label) {
       hasPhoto,
       claim,
       audience,
+      picks,
       inOtherGroups,
       canEdit: isIdea ? canEdit : undefined,
     };
   };
   return {
-    groups: keyedBy(groups, ({ id, ...roster }) => [id, roster]),
+    groups: keyedBy(groups, ({ id, wishes, ...roster }) => {
+      const ownWishes = wishes.filter((wish) => itemOf(state, wish)!.owner === viewer);
+      const recipientCount = roster.giveTo?.length ?? roster.members.length + roster.children.length - 1;
+      return [id, { ...roster, ownWishes, recipientCount }];
+    }),
     people: keyedBy(
       lists.filter(({ owner }) => owner !== viewer),
       ({ owner, namesake, items }) => [
@@ -70,10 +75,22 @@ export async function servedView(world: World, viewer: Label) {
     const { text } = await world.perform({ number: 0, actor: viewer, route, params, query });
     return { ...JSON.parse(world.names.blank(text)), nextCursor: JSON.parse(text).nextCursor };
   };
-  const row = ({ id, title, quantity, position, photoUrl, claim, groupIds, inOtherGroups, canEdit }) => ({
+  const row = ({
+    id,
+    title,
+    quantity,
+    position,
+    photoUrl,
+    claim,
+    groupIds,
+    alsoGroupIds,
+    inOtherGroups,
+    canEdit,
+  }) => ({
     ...{ id, title, quantity, position, hasPhoto: photoUrl !== null, inOtherGroups, canEdit },
     claim: byLabels(claim),
     audience: groupIds && groupIds.sort(),
+    picks: alsoGroupIds?.sort(),
   });
 
   async function readList(ownerId: Label) {
@@ -81,13 +98,24 @@ export async function servedView(world: World, viewer: Label) {
     return [ownerId, { namesake, wishes: items.map(row), ideas: ideas.map(row) }];
   }
 
-  async function readRoster({ id }) {
-    const { members } = await read("GET /groups/:id", { id });
+  async function readRoster({ id, coverage }) {
+    const [{ members, description, shows, giveToIds }, { items }] = await Promise.all([
+      read("GET /groups/:id", { id }),
+      read("GET /groups/:id/lists/:ownerId", { id, ownerId: viewer }),
+    ]);
+    const choices = { shows, giveTo: giveToIds && giveToIds.sort(), recipientCount: coverage.total };
     const ids = (people) => [...new Set(people.map((person) => person.id))];
     const admins = ids(members.filter(({ role }) => role === "admin")).sort();
     return [
       id,
-      { members: ids(members), admins, children: ids(members.flatMap((member) => member.children)).sort() },
+      {
+        ...choices,
+        description,
+        ownWishes: ids(items).sort(),
+        members: ids(members),
+        admins,
+        children: ids(members.flatMap((member) => member.children)).sort(),
+      },
     ];
   }
 

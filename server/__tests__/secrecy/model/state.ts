@@ -32,8 +32,9 @@ export interface ModelItem {
   title: string;
   /** Only an idea has one. */
   author?: Label;
-  /** Null: all of the owner's groups. */
+  /** Null: all of the owner's groups that see all their wishes, and those in `picks`. */
   audience: Label[] | null;
+  picks?: Label[];
   /** Unset: one. Null: any number. */
   quantity?: number | null;
   hasPhoto?: boolean;
@@ -57,10 +58,15 @@ export interface ModelPurchase {
 export interface ModelGroup {
   id: Label;
   founder: Label;
+  description?: string;
   /** Longest-standing first. */
   members: Label[];
   admins: Label[];
   children: Label[];
+  /** The members who show it only picked wishes. */
+  picking?: Label[];
+  /** By member. Unset or null: everyone. */
+  giveTo?: Record<Label, Label[] | null>;
 }
 
 export interface State {
@@ -148,10 +154,18 @@ export const manages = (state: State, user: Label, owner: Label) =>
 export const seesList = (state: State, viewer: Label, owner: Label) =>
   manages(state, viewer, owner) || groupsWith(state, viewer, owner).length > 0;
 
-export function hasSightOf(state: State, viewer: Label, { owner, author, audience }: ModelItem) {
+export const picksFor = (state: State, user: Label, group: Label) =>
+  groupOf(state, group)?.picking?.includes(user) ?? false;
+
+/** For a wish and a group that its owner is in. */
+export const showsIn = (state: State, group: Label, { owner, audience, picks = [] }: ModelItem) =>
+  audience?.includes(group) ?? (picks.includes(group) || !picksFor(state, owner, group));
+
+export function hasSightOf(state: State, viewer: Label, item: ModelItem) {
+  const { owner, author } = item;
   if (author) return isGiverTo(state, viewer, owner) && seesList(state, viewer, owner);
   if (manages(state, viewer, owner)) return true;
-  return groupsWith(state, viewer, owner).some((group) => audience?.includes(group) ?? true);
+  return groupsWith(state, viewer, owner).some((group) => showsIn(state, group, item));
 }
 
 /** A received item has left the list. It still exists for those who manage the list, and for its givers. */

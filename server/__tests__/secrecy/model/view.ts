@@ -8,12 +8,14 @@ import {
   knowsOf,
   manages,
   mayEdit,
+  picksFor,
   purchaseOf,
   quantityOf,
   recordsOf,
   seesList,
   seesNameOn,
   shareOf,
+  showsIn,
   type Label,
   type ModelItem,
   type ModelShare,
@@ -77,6 +79,7 @@ function itemSeen(state: State, viewer: Label, item: ModelItem) {
     isIdea: Boolean(author),
     canEdit: mayEdit(state, viewer, item),
     audience: !author && manages(state, viewer, owner) ? (chosen?.sort() ?? null) : undefined,
+    picks: viewer === owner && item.picks?.length ? item.picks.toSorted() : undefined,
     inOtherGroups:
       (manages(state, viewer, owner) && audience && audience.length > chosen!.length) || undefined,
     claim: claimSeen(state, viewer, item),
@@ -87,8 +90,16 @@ function itemSeen(state: State, viewer: Label, item: ModelItem) {
 export const viewOf = (state: State, viewer: Label) => ({
   groups: state.groups
     .filter(({ members }) => members.includes(viewer))
-    .map(({ id, members, admins, children }) => ({
+    .map(({ id, description = null, members, admins, children, giveTo }) => ({
       id,
+      description,
+      shows: picksFor(state, viewer, id) ? "picked" : "all",
+      giveTo: giveTo?.[viewer]?.toSorted() ?? null,
+      wishes: state.items
+        .filter((item) => !item.author && !item.received && groupsWith(state, item.owner).includes(id))
+        .filter((wish) => showsIn(state, id, wish))
+        .map((wish) => wish.id)
+        .sort(),
       members,
       admins: admins.toSorted(),
       children: children.toSorted(),

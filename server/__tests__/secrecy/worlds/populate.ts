@@ -52,11 +52,12 @@ export async function populate(db: Db, cast: State, { of }: Names) {
       parents[child].map((parent) => ({ childId: of(child), userId: of(parent) })),
     ),
     groups: groups.map(({ id }) => ({ id: of(id), name: id.slice(1), inviteCode: of(id + CODE) })),
-    memberships: groups.flatMap(({ id, members, admins, children }) =>
+    memberships: groups.flatMap(({ id, members, admins, children, picking }) =>
       [...members, ...children].map((who) => ({
         groupId: of(id),
         personId: of(who),
         role: who in parents ? "child" : admins.includes(who) ? "admin" : "member",
+        shows: picking?.includes(who) ? "picked" : "all",
       })),
     ),
     items: items.map(({ id, owner, title, quantity, audience }, rank) => ({
@@ -67,8 +68,8 @@ export async function populate(db: Db, cast: State, { of }: Names) {
       rank,
       limited: audience !== null,
     })),
-    itemGroups: items.flatMap(({ id, owner, audience }) =>
-      (audience ?? []).map((group) => ({ itemId: of(id), groupId: of(group), ownerId: of(owner) })),
+    itemGroups: items.flatMap(({ id, owner, audience, picks }) =>
+      (audience ?? picks ?? []).map((group) => ({ itemId: of(id), groupId: of(group), ownerId: of(owner) })),
     ),
   };
   await insertAll(db, rows);
