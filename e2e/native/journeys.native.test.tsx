@@ -288,7 +288,7 @@ describe("a handed-over phone", () => {
     await press("Take back");
     await heading("Groups");
     await waitFor(() => expect(centre.scheduled).not.toEqual([]));
-  }, 120_000);
+  });
 });
 
 describe("offline", () => {

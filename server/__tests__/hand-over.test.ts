@@ -151,6 +151,11 @@ test("a mailed link redeemed on the phone gives a new session, and leaves the ch
 
 const ENDINGS = {
   "the child is deleted": ({ sam, kit }) => ok(sam, `DELETE /children/${kit.id}`),
+  async "the child grows up"({ sam, kit }) {
+    const { token } = await ok(sam, `POST /children/${kit.id}/links`, { kind: "own-account" });
+    const [teenager] = await server.people("Kit");
+    await ok(teenager, "POST /children/links/accept", { token });
+  },
   "the parent steps down": ({ pat, kit }) => ok(pat, `DELETE /children/${kit.id}/parents/${pat.id}`),
 };
 

@@ -78,7 +78,7 @@ test("that holds for an owner who calls every route, with every id", async (cont
   assertEveryRouteCalled(ANN, scripts);
 });
 
-test("a parent who hides the surprises gets the same list whatever is claimed", async (context) => {
+test("a parent who asks for the owner's view gets the same list whatever is claimed", async (context) => {
   const mixed = histories({ giver: 1, anyone: 1 }, 16);
   const runs = { usually: 12, share: 0.02 };
   const { assertCovered } = await forHistories(context, server, mixed, runs, async (history) => {

@@ -26,7 +26,7 @@ export const nudgeBody = request.fields({ groupId: request.anyId });
 
 // Other values are ignored and not refused: no address may give an owner anything but the owner's view.
 export const viewQuery = request.fields({
-  view: z.unknown().optional().describe("`owner` gives a parent the list as the child would see it."),
+  view: z.unknown().optional().describe("`owner` gives a parent the child's list without claims and ideas."),
 }) as z.ZodType<{ view?: unknown }, { view?: "owner" }>;
 
 const groupIds = z
