@@ -30,10 +30,9 @@ test("acceptance check 8: an event ten days ahead shows its two reminders in Eve
   await saveEvent(page, "Housewarming", "2027-05-20", "Other");
 
   await expect(card(page, "Housewarming")).toContainText("Thursday, in 10 days");
-  await expect(card(page, "Housewarming").getByText(/^Reminder/)).toHaveText([
-    "Reminder 13 May, 09:00",
-    "Reminder 20 May, 09:00",
-  ]);
+  await expect(card(page, "Housewarming").getByText(/^Reminder/)).toHaveText(
+    "Reminders 13 May and 20 May, 09:00",
+  );
 });
 
 const DATE_CASES = [
@@ -74,7 +73,7 @@ for (const { date, now, zones, days } of DATE_CASES) {
 
       await expect(card(page, "Big day").getByText(/^\w+day, /)).toContainText(days[1]!);
       await expect(card(page, "Big day").getByText(/^Reminder/)).toHaveText(
-        days.map((day) => `Reminder ${day}, 09:00`),
+        `Reminders ${days.map((day) => day.replace(/(?<= \w{3})\w+/, "")).join(" and ")}, 09:00`,
       );
       await card(page, "Big day").click();
       await expect(control(page, "textbox", "Date")).toHaveValue(date);
@@ -107,6 +106,43 @@ test("events are sorted by next occurrence, and promise no reminder after its ti
   await page.clock.fastForward("01:00:00");
   await expect(card(page, "Picnic")).toContainText("today");
   await expect(card(page, "Picnic")).not.toContainText("Reminder");
+});
+
+test("an occasion that several groups hold is one card, which leads to each group's event", async ({
+  person,
+  open,
+}) => {
+  const ann = await person("Ann");
+  for (const name of ["Family", "In-laws", "Work"]) {
+    const { id: groupId } = await ann.createGroup(name);
+    await ann.addEvent({ groupId, title: "Christmas", date: "2020-12-25", type: "holiday", yearly: true });
+  }
+  const page = await open(ann, "/events");
+  await expect(card(page, "Christmas")).toContainText("Family, In-laws and Work");
+  await card(page, "Christmas").click();
+  await control(page, "button", "Work").click();
+  await control(page, "textbox", "Title").fill("Secret Santa");
+  await control(page, "button", "Save event").click();
+  await expect(card(page, "Secret Santa")).toContainText("Work");
+  await expect(card(page, "Christmas")).toContainText("Family and In-laws");
+});
+
+test("a birthday entered once without a year reaches every group live, as one card", async ({
+  person,
+  open,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  for (const name of ["Family", "Choir"]) await bo.createGroup(name, [ann]);
+  const [page, bosPage] = [await open(ann, "/settings"), await open(bo, "/events")];
+  await control(page, "button", /^Birthday/).click();
+  await control(page, "textbox", "Birthday").fill("14 March");
+  await control(page, "switch", /^Show it in my groups/).click();
+  await control(page, "button", "Save").click();
+  await expect(control(page, "button", "Birthday, 14 Mar · Shown in your groups")).toBeVisible();
+
+  await expect(card(bosPage, "Ann's birthday")).toContainText("Family and Choir");
+  await card(bosPage, "Ann's birthday").click();
+  await expect(bosPage.getByText("This birthday comes from Ann's profile.")).toBeVisible();
 });
 
 test("the form checks its fields, offers a child's birthday, edits and deletes", async ({ person, open }) => {

@@ -1,8 +1,9 @@
 import type { Child, GroupOverview } from "@shared/api";
-import { readOptionalDate } from "@shared/input/date";
+import { readBirthday } from "@shared/input/date";
 import { readPersonName } from "@shared/input/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { ShareBirthdaySwitch } from "@/components/events/ShareBirthdaySwitch";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { FewOfMany } from "@/components/ui/FewOfMany";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -32,12 +33,15 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
   const addChild = useAddChild();
   const editChild = useEditChild();
   const form = useTypedForm({
-    readers: { name: readPersonName, birthday: readOptionalDate },
+    readers: { name: readPersonName, birthday: readBirthday },
     initial: { name: child?.name, birthday: dateAsTyped(child?.birthday) },
-    choices: ticksFor(
-      groups,
-      child?.groupIds ?? groups.filter(({ shows }) => shows !== "picked").map(({ id }) => id),
-    ),
+    choices: {
+      shareBirthday: child?.shareBirthday ?? false,
+      ...ticksFor(
+        groups,
+        child?.groupIds ?? groups.filter(({ shows }) => shows !== "picked").map(({ id }) => id),
+      ),
+    },
     record: {
       kind: "child",
       id: child?.id,
@@ -45,12 +49,23 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
       reopen: () => router.push({ pathname: "/child", params: { childId: child?.id } }),
       create: (values, key) =>
         addChild.send(
-          { name: values.name, birthday: values.birthday, groupIds: idsOfTicks(values, true) },
+          {
+            name: values.name,
+            birthday: values.birthday,
+            shareBirthday: values.shareBirthday,
+            groupIds: idsOfTicks(values, true),
+          },
           key,
         ),
       update: (childId, changes, values) => {
         const groupIds = idsOfTicks(changes).length > 0 ? idsOfTicks(values, true) : undefined;
-        return editChild.send({ childId, name: changes.name, birthday: changes.birthday, groupIds });
+        return editChild.send({
+          childId,
+          name: changes.name,
+          birthday: changes.birthday,
+          shareBirthday: changes.shareBirthday,
+          groupIds,
+        });
       },
     },
     onDone: backToChildren,
@@ -85,9 +100,12 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
       <CalendarField
         label="Birthday"
         placeholder="9 Mar 2019"
-        hint="Optional. Only parents see it."
+        hint="Optional, and so is the year. Only parents see the year."
         {...form.field("birthday")}
       />
+      {form.texts.birthday.trim() !== "" && (
+        <ShareBirthdaySwitch title="Show it in their groups" form={form} />
+      )}
       {groups.length > 0 && (
         <FormSection
           title="Groups"

@@ -1,11 +1,17 @@
 import type { Child, GroupOverview, Person } from "@shared/api";
+import { hasYear } from "@shared/input/date";
 import type { Question } from "@/lib/ui/confirmation";
 import { dateInWords } from "@/lib/wording/dateWords";
 import { inSeries } from "@/lib/wording/words";
 
+function birthdayInWords(date: string, today: string): string {
+  if (!hasYear(date)) return `Birthday ${dateInWords(date, today)}`;
+  return `${date > today ? "Due" : "Born"} ${dateInWords(date, today)}`;
+}
+
 /** One line for each thing that is known of a child. */
 export function factsAbout(
-  { birthday, groupIds, parents }: Child,
+  { birthday, shareBirthday, groupIds, parents }: Child,
   groups: GroupOverview[],
   viewerId: string,
   today: string,
@@ -15,7 +21,7 @@ export function factsAbout(
     inSeries(groups.filter(({ id }) => groupIds.includes(id) === isIn).map(({ name }) => name));
   const [shownIn, missingFrom] = [namesOf(true), namesOf(false)];
   return [
-    birthday && `Born ${dateInWords(birthday, today)}`,
+    birthday && `${birthdayInWords(birthday, today)}${shareBirthday ? " · In Events" : ""}`,
     shownIn !== "" && `Shown in ${shownIn}`,
     missingFrom !== "" && `Not shown in ${missingFrom}`,
     coParents.length > 0 && `Managed with ${inSeries(coParents)}`,

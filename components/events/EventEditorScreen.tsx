@@ -1,3 +1,5 @@
+import type { GroupEvent } from "@shared/api";
+import type { SameOccasion } from "@shared/occasions";
 import type { ReactNode } from "react";
 import { Callout } from "@/components/ui/Callout";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -6,6 +8,7 @@ import { Loaded } from "@/components/ui/Loaded";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useGroups } from "@/hooks/resources/groups";
 import { useLatest } from "@/hooks/ui/useLatest";
+import { BirthdaySource } from "./BirthdaySource";
 import { GroupEventCard } from "./GroupEventCard";
 import { GroupEventForm } from "./GroupEventForm";
 import { NeedsGroup } from "./NeedsGroup";
@@ -22,6 +25,11 @@ function NewEvent({ groupId }: { groupId?: string }): ReactNode {
   );
 }
 
+const inEveryGroup = (birthday: GroupEvent, all: GroupEvent[] = []): SameOccasion<GroupEvent> => [
+  birthday,
+  ...all.filter(({ fromProfile, personId }) => fromProfile && personId === birthday.personId),
+];
+
 function ExistingEvent({ eventId }: { eventId: string }): ReactNode {
   const events = useGroupEvents();
   const current = events.data?.find(({ id }) => id === eventId);
@@ -35,8 +43,12 @@ function ExistingEvent({ eventId }: { eventId: string }): ReactNode {
         {() =>
           current ? (
             <>
-              <GroupEventCard event={current} />
-              <Callout text="Only the person who added this event, or an admin, can change it." />
+              <GroupEventCard events={current.fromProfile ? inEveryGroup(current, events.data) : [current]} />
+              {current.fromProfile ? (
+                <BirthdaySource event={current} />
+              ) : (
+                <Callout text="Only the person who added this event, or an admin, can change it." />
+              )}
             </>
           ) : (
             <EmptyView

@@ -1,6 +1,7 @@
 import type { GroupEvent } from "@shared/api";
+import type { SameOccasion } from "@shared/occasions";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
@@ -16,10 +17,12 @@ import { useGroupEvents } from "@/hooks/resources/events";
 import { useGroups } from "@/hooks/resources/groups";
 import { useToday } from "@/hooks/ui/useToday";
 import { agendaLines } from "./agenda";
+import { GroupChoiceSheet } from "./GroupChoiceSheet";
 import { GroupEventCard } from "./GroupEventCard";
 import { NeedsGroup } from "./NeedsGroup";
 
 const addEvent = (): void => router.push("/event");
+const openEvent = ({ id }: GroupEvent): void => router.push({ pathname: "/event", params: { eventId: id } });
 
 const remindersOff = (
   <Callout
@@ -44,27 +47,39 @@ const noEvents = (
 function Agenda({ events }: { events: GroupEvent[] }): ReactNode {
   const today = useToday();
   const { notifyEvents } = useMe();
+  const [choosingAmong, setChoosingAmong] = useState<SameOccasion<GroupEvent> | null>(null);
+  // Each group's event is edited apart. Those from a profile are all the same.
+  const open = (alike: SameOccasion<GroupEvent>): void =>
+    alike.length > 1 && alike.some(({ fromProfile }) => !fromProfile)
+      ? setChoosingAmong(alike)
+      : openEvent(alike[0]);
   return (
-    <LongList
-      data={agendaLines(events, today)}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      // An event that is added at the top belongs in view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={notifyEvents ? null : remindersOff}
-      renderItem={({ item: line }) => (
-        <View style={styles.line}>
-          {line.kind === "heading" ? (
-            <SectionHeading title={line.key} />
-          ) : (
-            <GroupEventCard
-              event={line.event}
-              onPress={() => router.push({ pathname: "/event", params: { eventId: line.event.id } })}
-            />
-          )}
-        </View>
+    <>
+      <LongList
+        data={agendaLines(events, today)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        // An event that is added at the top belongs in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={notifyEvents ? null : remindersOff}
+        renderItem={({ item: line }) => (
+          <View style={styles.line}>
+            {line.kind === "heading" ? (
+              <SectionHeading title={line.key} />
+            ) : (
+              <GroupEventCard events={line.events} onPress={() => open(line.events)} />
+            )}
+          </View>
+        )}
+      />
+      {choosingAmong && (
+        <GroupChoiceSheet
+          events={choosingAmong}
+          onChoose={openEvent}
+          onClose={() => setChoosingAmong(null)}
+        />
       )}
-    />
+    </>
   );
 }
 

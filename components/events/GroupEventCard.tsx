@@ -1,4 +1,5 @@
 import type { GroupEvent } from "@shared/api";
+import type { SameOccasion } from "@shared/occasions";
 import { nextOccurrence } from "@shared/occurrences";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,8 @@ import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { useFirstReminderDate, useToday } from "@/hooks/ui/useToday";
 import { dayOf, shortMonthOf, weekdayOf, whenInWords } from "@/lib/wording/dateWords";
-import { reminderNotes, type ReminderNote } from "./agenda";
+import { inSeries } from "@/lib/wording/words";
+import { reminderNote, type ReminderNote } from "./agenda";
 import { TYPE_LOOKS } from "./eventTypes";
 
 function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
@@ -27,7 +29,14 @@ function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
   );
 }
 
-export function GroupEventCard({ event, onPress }: { event: GroupEvent; onPress?: () => void }): ReactNode {
+interface GroupEventCardProps {
+  /** One occasion, in each of the groups that hold it. */
+  events: SameOccasion<GroupEvent>;
+  onPress?: () => void;
+}
+
+export function GroupEventCard({ events, onPress }: GroupEventCardProps): ReactNode {
+  const [event] = events;
   const palette = usePalette();
   const largeText = useIsLargeText();
   const today = useToday();
@@ -38,10 +47,13 @@ export function GroupEventCard({ event, onPress }: { event: GroupEvent; onPress?
   const { label: typeName, stripe } = TYPE_LOOKS[event.type];
 
   const when = `${weekdayOf(date)}, ${whenInWords(date, today).replace(/^on /, "")}`;
-  const about = [event.groupName, event.personName ?? (event.type !== "other" && typeName)];
+  const groupNames = new Map(events.map(({ groupId, groupName }) => [groupId, groupName]));
+  const subject = event.personName ?? (event.type !== "other" && typeName);
+  // A birthday from a profile has the name in its title.
+  const about = [inSeries([...groupNames.values()]), !event.fromProfile && subject];
   const facts = [...about, event.yearly && "Yearly"].filter(Boolean).join(" · ");
-  const reminders = notifyEvents ? reminderNotes(event, today, firstReminderDate) : [];
-  const label = [event.title, when, facts, ...reminders.map(({ text }) => text)].join(". ");
+  const reminder = notifyEvents ? reminderNote(event, today, firstReminderDate) : null;
+  const label = [event.title, when, facts, reminder?.text].filter(Boolean).join(". ");
   const press = onPress ? { onPress, label } : {};
   const mostLines = onPress && (largeText ? 3 : 2);
   return (
@@ -66,13 +78,7 @@ export function GroupEventCard({ event, onPress }: { event: GroupEvent; onPress?
         <AppText kind="detail" ink="muted" numberOfLines={mostLines}>
           {facts}
         </AppText>
-        {reminders.length > 0 && (
-          <View style={styles.reminders}>
-            {reminders.map((note) => (
-              <ReminderLine key={note.text} {...note} />
-            ))}
-          </View>
-        )}
+        {reminder && <ReminderLine {...reminder} />}
       </View>
     </Panel>
   );
@@ -84,15 +90,14 @@ const styles = StyleSheet.create({
   dateLine: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
   date: { minWidth: 36, alignItems: "center", paddingTop: 2 },
   words: { flex: 1 },
-  reminders: {
+  reminder: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACE.md,
-    rowGap: SPACE.xs,
-    marginTop: SPACE.sm,
+    alignSelf: "flex-start",
+    gap: SPACE.xs,
+    maxWidth: "100%",
+    marginTop: SPACE.xs,
   },
-  reminder: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
   reminderText: { flexShrink: 1 },
   due: { paddingHorizontal: SPACE.sm, paddingVertical: 3, borderRadius: RADIUS.badge },
 });

@@ -1,5 +1,5 @@
 import { EVENT_TYPES, type Child, type GroupEvent, type GroupEventType } from "@shared/api";
-import { readDate } from "@shared/input/date";
+import { readYearlyDate } from "@shared/input/date";
 import { readTitle } from "@shared/input/text";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
@@ -45,7 +45,7 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
   const remove = useDeleteEvent();
   const [yearlyWasSet, setYearlyWasSet] = useState(event !== undefined);
   const form = useTypedForm({
-    readers: { title: readTitle, date: readDate },
+    readers: { title: readTitle, date: readYearlyDate },
     initial: { title: event?.title, date: dateAsTyped(event?.date) },
     choices: storedChoices(event, firstGroupId),
     record: {
@@ -64,7 +64,7 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
   const group = useGroup(choices.groupId);
   const child = useChildren().data?.find(({ id }) => id === choices.personId);
 
-  const typedDate = readDate(form.texts.date);
+  const typedDate = readYearlyDate(form.texts.date);
   const fallsOn = (birthday: string): boolean =>
     typedDate.ok && typedDate.value.endsWith(birthday.slice("YYYY".length));
   const chooseType = (type: GroupEventType): void =>
@@ -141,11 +141,11 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
           onChoose={(personId) => choose({ personId })}
         />
       </RowGroup>
-      {child?.birthday && !fallsOn(child.birthday) ? (
+      {child?.birthday && !child.shareBirthday && !fallsOn(child.birthday) ? (
         <Callout
           ink="child"
           icon="balloon-outline"
-          text={`${child.name} was born on ${dateInWords(child.birthday, today)}.`}
+          text={`${child.name}'s birthday is ${dateInWords(child.birthday, today)}.`}
           action={
             <ActionButton title="Use birthday" look="quiet" compact onPress={() => takeBirthday(child)} />
           }

@@ -1,12 +1,14 @@
-import type { GroupEvent } from "@shared/api";
+import type { GroupEvent, UpcomingEvent } from "@shared/api";
+import { mergeOccasions, type SameOccasion } from "@shared/occasions";
 import { calendarDate, nextOccurrence, upcomingEvents } from "@shared/occurrences";
 import { remindersFor } from "@shared/reminders";
 import { parseISO } from "date-fns/parseISO";
-import { dateInWords, daysAway, timeOfDay } from "@/lib/wording/dateWords";
+import { dayOf, daysAway, shortMonthOf, timeOfDay } from "@/lib/wording/dateWords";
 
 const WEEK = 7;
 
-export type AgendaLine = { kind: "heading"; key: string } | { kind: "event"; key: string; event: GroupEvent };
+export type AgendaLine =
+  { kind: "heading"; key: string } | { kind: "occasion"; key: string; events: SameOccasion<GroupEvent> };
 
 export interface ReminderNote {
   text: string;
@@ -14,35 +16,47 @@ export interface ReminderNote {
   isDue: boolean;
 }
 
-function under(heading: string, events: GroupEvent[]): AgendaLine[] {
-  const lines = events.map((event): AgendaLine => ({ kind: "event", key: event.id, event }));
+function under(heading: string, dated: UpcomingEvent[]): AgendaLine[] {
+  const lines = mergeOccasions(dated).map((events): AgendaLine => ({
+    kind: "occasion",
+    key: events[0].id,
+    events,
+  }));
   return lines.length > 0 ? [{ kind: "heading", key: heading }, ...lines] : [];
 }
 
-/** Soonest first, and then the one-offs that have passed, latest first. */
+/** One line for each occasion: soonest first, and then the one-offs that have passed, latest first. */
 export function agendaLines(events: GroupEvent[], today: string): AgendaLine[] {
   const upcoming = upcomingEvents(events, today);
   const soon = upcoming.filter(({ nextDate }) => daysAway(nextDate, today) <= WEEK);
-  const past = events.filter((event) => nextOccurrence(event, today) === null);
+  const past = events
+    .filter((event) => nextOccurrence(event, today) === null)
+    .map((event) => ({ ...event, nextDate: event.date }))
+    .sort((a, b) => b.date.localeCompare(a.date));
   return [
     ...under("Within a week", soon),
     ...under("Coming up", upcoming.slice(soon.length)),
-    ...under(
-      "Past",
-      past.sort((a, b) => b.date.localeCompare(a.date)),
-    ),
+    ...under("Past", past),
   ];
 }
 
-/** The reminders still to come for an event's next date, those from `firstReminderDate` on. */
-export function reminderNotes(event: GroupEvent, today: string, firstReminderDate: string): ReminderNote[] {
+/** The reminders still to come for an event's next date, those from `firstReminderDate` on, as one short line. */
+export function reminderNote(
+  event: GroupEvent,
+  today: string,
+  firstReminderDate: string,
+): ReminderNote | null {
   const nextDate = nextOccurrence(event, today);
-  return remindersFor([event], parseISO(firstReminderDate))
+  const times = remindersFor([event], parseISO(firstReminderDate))
     .filter((reminder) => reminder.event.nextDate === nextDate)
-    .map(({ at }) => {
-      const date = calendarDate(at);
-      const days = daysAway(date, today);
-      const day = ["today", "tomorrow"][days] ?? dateInWords(date, today);
-      return { text: `Reminder ${day}, ${timeOfDay(at.toISOString())}`, isDue: days <= WEEK };
-    });
+    .map(({ at }) => at);
+  const [first] = times;
+  if (!first) return null;
+  const days = times
+    .map(calendarDate)
+    .map((date) => ["today", "tomorrow"][daysAway(date, today)] ?? `${dayOf(date)} ${shortMonthOf(date)}`);
+  return {
+    text: `${days.length > 1 ? "Reminders" : "Reminder"} ${days.join(" and ")}, ${timeOfDay(first.toISOString())}`,
+    isDue: daysAway(calendarDate(first), today) <= WEEK,
+  };
 }

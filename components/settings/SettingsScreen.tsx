@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { BirthdayRow } from "@/components/events/BirthdayRow";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { LinkRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { TabScreen } from "@/components/ui/Screens";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
     <TabScreen title="Settings">
       <ProfilePanel />
       <RowGroup>
+        <BirthdayRow />
         <LinkRow
           icon="happy-outline"
           title="Children"

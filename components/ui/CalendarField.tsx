@@ -11,7 +11,7 @@ const MonthGrid = lazy(() => import("./MonthGrid"));
 
 type CalendarFieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
 
-/** A date that is typed or picked. Its form reads it with `readDate` or `readOptionalDate`. */
+/** A date that is typed or picked. Its form reads it with a reader of `shared/input/date`. */
 export function CalendarField(props: CalendarFieldProps): ReactNode {
   const [picking, setPicking] = useState(false);
   const typed = readDate(props.value);

@@ -108,7 +108,7 @@ test("with permission denied, reminders show in Events and Settings says how to 
   await addEvent("Party", 10);
   centre.answer = "denied";
   await launch(bo, "/events");
-  expect(await screen.findByRole("button", { name: /^Party.*Reminder.*Reminder/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Party.*Reminders .* and / })).toBeOnTheScreen();
 
   await openTab("Settings");
   await press("Open device settings");

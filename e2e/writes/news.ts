@@ -1,5 +1,6 @@
-import type { NoticePage } from "@shared/api";
-import { control } from "../support/controls";
+import type { Me, NoticePage } from "@shared/api";
+import { button, control } from "../support/controls";
+import { textbox } from "../support/lists";
 import { groupIsRenamed, tapping } from "./steps";
 import { write, type Cast, type Scene } from "./write";
 
@@ -18,4 +19,14 @@ export const NEWS_WRITES = [
     await cast.ann.call("PUT", `/groups/${cast.group.id}/mute`);
     return muting(cast, []);
   }),
+  write("PATCH /me", "a birthday", async ({ page, ann, group }) => ({
+    at: "/settings",
+    reach: tapping(page, /^Birthday/),
+    field: textbox(page, "Birthday"),
+    words: ["14 Mar 1990", "15 Mar 1990"],
+    control: button(page, "Save"),
+    stored: async () => (await ann.call<Me>("GET", "/me")).birthday,
+    wanted: (words) => `1990-03-${words.slice(0, 2)}`,
+    meanwhile: groupIsRenamed(ann, group),
+  })),
 ];

@@ -95,7 +95,7 @@ export function useChangeMe(): ApiMutation<MeChanges, Me> {
   return useApiMutation({
     request: (changes: MeChanges) => callApi("PATCH /me", { body: changes }),
     onDone: storeMe,
-    changes: ({ displayName }) => (displayName ? CHANGES.ownPerson : []),
+    changes: ({ displayName }) => (displayName ? CHANGES.ownPerson : CHANGES.event),
   });
 }
 

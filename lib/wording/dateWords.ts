@@ -1,3 +1,4 @@
+import { hasYear } from "@shared/input/date";
 import { calendarDate } from "@shared/occurrences";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
@@ -22,12 +23,12 @@ export const daysAway = (date: string, today: string): number =>
 /** "9 December", with the year when it is not this one. */
 export function dateInWords(date: string, today: string): string {
   const year = date.slice(0, 4);
-  return `${dayOf(date)} ${monthOf(date)}${today.startsWith(year) ? "" : ` ${year}`}`;
+  return `${dayOf(date)} ${monthOf(date)}${today.startsWith(year) || !hasYear(date) ? "" : ` ${year}`}`;
 }
 
-/** As a date field shows it: "9 Dec 2015". */
+/** As a date field shows it: "9 Dec 2015", or "9 Dec" if it has no year. */
 export const dateAsTyped = (date: string | null | undefined): string =>
-  date ? `${dayOf(date)} ${shortMonthOf(date)} ${date.slice(0, 4)}` : "";
+  date ? `${dayOf(date)} ${shortMonthOf(date)}${hasYear(date) ? ` ${date.slice(0, 4)}` : ""}` : "";
 
 /** To follow an event's title: "today", "tomorrow", "in 12 days" or "on 9 December". */
 export function whenInWords(date: string, today: string): string {

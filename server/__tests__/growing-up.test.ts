@@ -146,7 +146,7 @@ test("too many wishes refuse the move and keep the link, but ideas never do", as
 
 /** By `table.column`. A new reference to a person must be moved in growing-up.ts, or be fit to go with the profile. */
 const MOVED =
-  "activities.person_id claims.owner_id events.person_id item_groups.owner_id purchases.recipient_id recipients.person_id";
+  "birthdays.person_id events.birthday_of activities.person_id claims.owner_id events.person_id item_groups.owner_id purchases.recipient_id recipients.person_id";
 const DROPPED =
   "activities.actor_id retry_keys.user_id child_links.child_id child_parents.child_id children.id memberships.person_id namesakes.child_id nudges.to_id";
 const NEVER_A_CHILD = "muted_groups.user_id photos.person_id recipients.giver_id users.id users.partner_id";

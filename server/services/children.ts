@@ -5,9 +5,10 @@ import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
 import { coalesce, when, holds } from "../db/expressions";
 import { packedRows } from "../db/packed";
-import { childParents, children, people, childLinks, namesakes } from "../db/schema";
+import { birthdays, childParents, children, people, childLinks, namesakes } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { avatarUrlOf, seesList, sharedGroups, viewersOfList } from "../visibility";
+import { BIRTHDAY_FIELDS, saveBirthday, showBirthdays } from "./birthdays";
 import { setChildGroups } from "./child-groups";
 import { makeParent, requireParent } from "./parents";
 import { signalPersonChanged } from "./profile";
@@ -42,7 +43,7 @@ const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, o
     .select({
       id: children.id,
       name: people.name,
-      birthday: children.birthday,
+      ...BIRTHDAY_FIELDS,
       parents: packedRows(parents),
       askedForBy: packedRows(askers),
       hasOpenLinks: holds(exists(openLinks)),
@@ -51,6 +52,7 @@ const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, o
     .from(childParents)
     .innerJoin(children, eq(children.id, childParents.childId))
     .innerJoin(people, eq(people.id, children.id))
+    .leftJoin(birthdays, eq(birthdays.personId, children.id))
     .where(and(eq(childParents.userId, viewer), eq(children.id, coalesce(only, children.id))))
     .orderBy(children.seq);
 });
@@ -61,13 +63,14 @@ export const readChildren = async (db: Db, viewer: string, only: string | null =
     parentIds: child.parents.map(({ id }) => id),
   }));
 
-export const addChild = (caller: Caller, { name, birthday, groupIds }: ChildInput): Promise<Child> =>
+export const addChild = (caller: Caller, { name, groupIds, ...birthday }: ChildInput): Promise<Child> =>
   change(caller, ALL_VISIBILITY, async (addition) => {
     const { db, actorId } = addition;
     const { id } = onlyRow(
       await db.insert(people).values({ type: "child", name }).returning({ id: people.id }),
     );
-    await db.insert(children).values({ id, birthday });
+    await db.insert(children).values({ id });
+    await saveBirthday(addition, id, birthday);
     await makeParent(db, actorId, id);
     await setChildGroups(addition, id, groupIds);
     return onlyRow(await readChildren(db, actorId, id));
@@ -76,12 +79,12 @@ export const addChild = (caller: Caller, { name, birthday, groupIds }: ChildInpu
 export const editChild = (
   caller: Caller,
   id: string,
-  { name, birthday, groupIds }: Partial<ChildInput>,
+  { name, groupIds, birthday, shareBirthday }: Partial<ChildInput>,
 ): Promise<Child> =>
   change(caller, ALL_VISIBILITY, async (edit) => {
     const { db, actorId } = edit;
     const parentIds = await requireParent(db, actorId, id);
-    // Groups first: whoever can no longer see the child must not learn the new name.
+    // Groups first: whoever can no longer see the child must not learn the new name or birthday.
     if (groupIds) await setChildGroups(edit, id, groupIds);
     if (name !== undefined) {
       const renamed = await db
@@ -89,9 +92,10 @@ export const editChild = (
         .set({ name })
         .where(and(eq(people.id, id), ne(people.name, name)));
       if (renamed.rowCount) await signalPersonChanged(edit, id);
+      await showBirthdays(edit, [id]);
     }
-    if (birthday !== undefined) {
-      await db.update(children).set({ birthday }).where(eq(children.id, id));
+    if (birthday !== undefined || shareBirthday !== undefined) {
+      await saveBirthday(edit, id, { birthday, shareBirthday });
       edit.signal(parentIds, CHANGES.children);
     }
     return onlyRow(await readChildren(db, actorId, id));

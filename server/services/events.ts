@@ -1,6 +1,7 @@
 import { CHANGES, type GroupEvent, type GroupEventInput } from "@shared/api";
+import { hasYear } from "@shared/input/date";
 import { LIMITS } from "@shared/limits";
-import { eq } from "drizzle-orm";
+import { eq, isNotNull, isNull } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { allOf, anyOf, coalesce, holds } from "../db/expressions";
@@ -21,7 +22,10 @@ const selectEvents = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, onl
       yearly: events.yearly,
       personId: events.personId,
       personName: people.name,
-      canEdit: holds(anyOf(eq(memberships.role, "admin"), eq(events.createdBy, viewer))),
+      fromProfile: holds(isNotNull(events.birthdayOf)),
+      canEdit: holds(
+        allOf(isNull(events.birthdayOf), anyOf(eq(memberships.role, "admin"), eq(events.createdBy, viewer))),
+      ),
     })
     .from(memberships)
     .innerJoin(events, eq(events.groupId, memberships.groupId))
@@ -36,7 +40,10 @@ export const readEvents = (db: Db, viewer: string, only: string | null = null): 
 
 async function requireRoomIn({ db, actorId }: Change, groupId: string): Promise<void> {
   await roleIn(db, groupId, actorId);
-  if ((await db.$count(events, eq(events.groupId, groupId))) >= LIMITS.eventsPerGroup) {
+  if (
+    (await db.$count(events, allOf(eq(events.groupId, groupId), isNull(events.birthdayOf)))) >=
+    LIMITS.eventsPerGroup
+  ) {
     throw limitReached("A group", LIMITS.eventsPerGroup, "events");
   }
 }
@@ -47,8 +54,16 @@ async function requirePersonIn(db: Db, groupId: string, personId?: string | null
   }
 }
 
+/** A date without a year can only repeat. For a birthday that goes without saying. */
+function repeatsYearly({ date, type, yearly }: GroupEventInput): boolean {
+  if (yearly || hasYear(date)) return yearly;
+  if (type !== "birthday") throw invalidField("date", "Give the year, or let the event repeat yearly.");
+  return true;
+}
+
 async function requireEditableEvent({ db, actorId }: Change, id: string): Promise<GroupEvent> {
   const event = found(await readEvents(db, actorId, id));
+  if (event.fromProfile) throw forbidden("This birthday comes from a profile, and is changed there.");
   if (!event.canEdit) throw forbidden("Only the person who added this event, or an admin, can change it.");
   return event;
 }
@@ -62,7 +77,7 @@ export const addEvent = (caller: Caller, input: GroupEventInput): Promise<GroupE
     const { db, actorId } = addition;
     await requireRoomIn(addition, input.groupId);
     await requirePersonIn(db, input.groupId, input.personId);
-    const values = { ...input, createdBy: actorId };
+    const values = { ...input, yearly: repeatsYearly(input), createdBy: actorId };
     const { id } = onlyRow(await db.insert(events).values(values).returning({ id: events.id }));
     await signalMembers(addition, [input.groupId]);
     return onlyRow(await readEvents(db, actorId, id));
@@ -75,12 +90,13 @@ export const editEvent = (
 ): Promise<GroupEvent> =>
   change(caller, id, async (edit) => {
     const before = await requireEditableEvent(edit, id);
-    const { groupId, personId } = { ...before, ...changes };
+    const after = { ...before, ...changes };
+    const { groupId, personId } = after;
     if (groupId !== before.groupId) await requireRoomIn(edit, groupId);
     await requirePersonIn(edit.db, groupId, personId);
     await edit.db
       .update(events)
-      .set({ ...changes, groupId })
+      .set({ ...changes, yearly: repeatsYearly(after) })
       .where(eq(events.id, id));
     await signalMembers(edit, [before.groupId, groupId]);
     return onlyRow(await readEvents(edit.db, edit.actorId, id));

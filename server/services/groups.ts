@@ -7,6 +7,7 @@ import { groups, memberships } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { randomCode } from "../lib/secrets";
 import { tellOfRenaming } from "../notices/members";
+import { showBirthdays } from "./birthdays";
 import { bringChildren } from "./child-groups";
 import { invitationOf, readGroup } from "./group-views";
 import { membersOf, requireAdmin } from "./rosters";
@@ -24,7 +25,7 @@ export const createGroup = (caller: Caller, { name, description, ...entry }: New
     await db
       .insert(memberships)
       .values({ groupId: id, personId: actorId, role: "admin", shows: entry.shows });
-    await bringChildren(creation, id, entry);
+    await showBirthdays(creation, [actorId, ...(await bringChildren(creation, id, entry))]);
     creation.signal([actorId], CHANGES.membership);
     return readGroup(caller, db, id);
   });

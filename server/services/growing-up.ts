@@ -8,6 +8,7 @@ import { activities, events, itemGroups, items, memberships, notices, recipients
 import { limitReached } from "../lib/http-error";
 import { isOpenWish, movePurchases, releaseOwnShares, viewersOfList } from "../visibility";
 import { reportArrival } from "./activity";
+import { moveBirthday } from "./birthdays";
 import { listIsFull } from "./lists";
 import { askNamesakes } from "./namesakes";
 import { erasePeople, groupsOf, membersOf, settleRosters } from "./rosters";
@@ -93,6 +94,7 @@ export async function growUp(move: Change, childId: string): Promise<void> {
   await pickWishesFor(move, childId, groupIds);
   await moveItems(move, childId);
   await moveMentions(move, childId);
+  await moveBirthday(move, childId, actorId);
   await movePurchases(move, childId);
   await erasePeople(db, [childId]);
   // Two parents may each have kept a list for the same child.

@@ -3,10 +3,11 @@ import { eq, isNotNull, ne } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { allOf, holds } from "../db/expressions";
-import { accounts, people, sessions } from "../db/schema";
+import { accounts, birthdays, people, sessions } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { found, notSignedIn } from "../lib/http-error";
 import { avatarUrlOf, seesList, signalClaimerRenamed, viewersOfList } from "../visibility";
+import { BIRTHDAY_FIELDS, saveBirthday, showBirthdays } from "./birthdays";
 import { askNamesakes } from "./namesakes";
 import { coParentsOf } from "./parents";
 import { groupsOf } from "./rosters";
@@ -26,10 +27,12 @@ const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
       christmasMode: accounts.christmasMode,
       notifyEvents: accounts.notifyEvents,
       notifyActivity: accounts.notifyActivity,
+      ...BIRTHDAY_FIELDS,
       partnerId: accounts.partnerId,
     })
     .from(accounts)
     .innerJoin(people, eq(people.id, accounts.id))
+    .leftJoin(birthdays, eq(birthdays.personId, accounts.id))
     .where(eq(accounts.id, userId)),
 );
 
@@ -52,7 +55,10 @@ const selectPartner = statement({ userId: "uuid", partnerId: "uuid" }, ({ userId
     .where(allOf(eq(accounts.id, partnerId), ne(accounts.id, userId), seesList(userId, accounts.id))),
 );
 
-export const editMe = (caller: Caller, { displayName, pushToken, ...preferences }: MeChanges): Promise<Me> =>
+export const editMe = (
+  caller: Caller,
+  { displayName, pushToken, birthday, shareBirthday, ...preferences }: MeChanges,
+): Promise<Me> =>
   change(caller, caller.userId, async (edit) => {
     const { db, actorId } = edit;
     const { partnerId } = preferences;
@@ -71,6 +77,11 @@ export const editMe = (caller: Caller, { displayName, pushToken, ...preferences 
       if (wasUnnamed) await askNamesakes(edit, actorId, await groupsOf(db, actorId));
       await signalPersonChanged(edit, actorId);
       await signalClaimerRenamed(edit);
+      await showBirthdays(edit, [actorId]);
+    }
+    if (birthday !== undefined || shareBirthday !== undefined) {
+      await saveBirthday(edit, actorId, { birthday, shareBirthday });
+      edit.signal([actorId], CHANGES.me);
     }
     return readMe(db, actorId);
   });

@@ -15,6 +15,7 @@ import {
   tellClaimers,
   type Departure,
 } from "../visibility";
+import { showBirthdays } from "./birthdays";
 
 const isAccount = ne(memberships.role, "child");
 
@@ -137,6 +138,7 @@ export async function settleRosters(
     unlinkChildrenWithoutParent(db, { groupIds }),
   );
   await clearAbsentFromEvents(db, { groupIds });
+  await showBirthdays(change, people);
   await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], { departure, signalLater });
   change.signal([change.actorId, ...(await membersOf(db, groupIds))], CHANGES.membership);
 }

@@ -30,6 +30,7 @@ const occasion = (date: string, rest: Partial<GroupEvent> = {}): GroupEvent => (
   yearly: false,
   personId: null,
   personName: null,
+  fromProfile: false,
   canEdit: true,
   ...rest,
 });

@@ -1,3 +1,5 @@
+import type { Birthday } from "./people";
+
 export const BACKGROUNDS = [
   "default",
   "blush",
@@ -10,7 +12,7 @@ export const BACKGROUNDS = [
 ] as const;
 export type Background = (typeof BACKGROUNDS)[number];
 
-export interface Me {
+export interface Me extends Birthday {
   id: string;
   email: string;
   /** True once a mail to the address has been redeemed. */
@@ -31,7 +33,16 @@ export interface Me {
 }
 
 export type MeChanges = Partial<
-  Pick<Me, "displayName" | "background" | "christmasMode" | "notifyEvents" | "notifyActivity" | "partnerId">
+  Pick<
+    Me,
+    | keyof Birthday
+    | "displayName"
+    | "background"
+    | "christmasMode"
+    | "notifyEvents"
+    | "notifyActivity"
+    | "partnerId"
+  >
 > & { pushToken?: string | null };
 
 export interface Credentials {

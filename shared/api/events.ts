@@ -16,6 +16,8 @@ export interface GroupEvent extends Required<GroupEventInput> {
   id: string;
   groupName: string;
   personName: string | null;
+  /** A birthday shared from a profile, and changed only there. */
+  fromProfile: boolean;
   canEdit: boolean;
 }
 

@@ -24,10 +24,16 @@ export interface PeopleReply {
   people: Recipient[];
 }
 
-export interface Child {
+export interface Birthday {
+  /** In `NO_YEAR` if it was entered without a year. */
+  birthday: string | null;
+  /** Whether its day and month are an event in all of that person's groups. */
+  shareBirthday: boolean;
+}
+
+export interface Child extends Birthday {
   id: string;
   name: string;
-  birthday: string | null;
   /** Longest-standing first. Only the first may remove another. */
   parentIds: string[];
   /** The same parents in the same order, with names. */
@@ -44,9 +50,8 @@ export interface ChildrenReply {
   children: Child[];
 }
 
-export interface ChildInput {
+export interface ChildInput extends Partial<Birthday> {
   name: string;
-  birthday?: string | null;
   /** Left out on creation: the groups that see all of the parent's wishes. */
   groupIds?: string[];
 }

@@ -1,6 +1,12 @@
+import { addYears } from "date-fns/addYears";
 import { isExists } from "date-fns/isExists";
+import { calendarDate } from "../occurrences";
 import { accept, reject, type Reader, type Reading } from "./reading";
 import { asOneLine, asPlainLine } from "./text";
+
+/** The year of a date that has none, such as a shared birthday. It has a 29 February, and nobody living was born in it. */
+export const NO_YEAR = "1904";
+export const hasYear = (date: string): boolean => !date.startsWith(NO_YEAR);
 
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2199;
@@ -10,6 +16,7 @@ const MONTHS = "January February March April May June July August September Octo
 );
 const FILLER = /^(?:st|nd|rd|th|of|the|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
 const NOT_A_DATE = "Enter a day, month and year, such as 25 Dec 2027 or 2027-12-25.";
+const NOT_A_BIRTHDAY = "Enter a day and month, such as 14 March. The year is optional.";
 
 /** 1 to 12, or 0 for anything but a month's name or its first letters. */
 const monthNamed = (word: string): number =>
@@ -22,12 +29,16 @@ function calendarDay(year: number, month: number, day: number): Reading<string> 
   return accept([year, month, day].map((part) => String(part).padStart(2, "0")).join("-"));
 }
 
-/** Any spelling that can mean only one day. 01/02/2027 means different days in different countries. */
-export const readDate: Reader<string> = (typed) => {
+function partsOf(typed: string): string[] {
   const text = asPlainLine(typed)
     .toLowerCase()
     .replace(/^((?:19|20)\d\d)([01]\d)(\d\d)$/, "$1-$2-$3");
-  const parts = (text.match(/\d+|[a-z]+/g) ?? []).filter((part) => !FILLER.test(part));
+  return (text.match(/\d+|[a-z]+/g) ?? []).filter((part) => !FILLER.test(part));
+}
+
+/** Any spelling that can mean only one day. 01/02/2027 means different days in different countries. */
+export const readDate: Reader<string> = (typed) => {
+  const parts = partsOf(typed);
   const year = parts.find((part) => /^\d{4}$/.test(part));
   const rest = parts.filter((part) => part !== year);
   const [first, second] = rest.filter((part) => /^\d\d?$/.test(part)).map(Number);
@@ -40,6 +51,22 @@ export const readDate: Reader<string> = (typed) => {
   if (first > 12) return calendarDay(+year, second, first);
   const [dayFirst, monthFirst] = [`${first} ${MONTHS[second - 1]}`, `${second} ${MONTHS[first - 1]}`];
   return reject(`That could be ${dayFirst} or ${monthFirst}. Write the month's name, or use the calendar.`);
+};
+
+/** Also takes a day and month alone, and gives them in `NO_YEAR`. */
+export const readYearlyDate: Reader<string> = (typed) => {
+  const parts = partsOf(typed);
+  const isDayAndMonth = parts.length === 2 && !parts.some((part) => /\d{3}/.test(part));
+  return readDate(isDayAndMonth ? `${parts.join(" ")} ${NO_YEAR}` : typed);
+};
+
+/** Optional, with or without a year. A due date counts. */
+export const readBirthday: Reader<string | null> = (typed) => {
+  if (!asOneLine(typed)) return accept(null);
+  const reading = readYearlyDate(typed);
+  if (!reading.ok) return reading.message === NOT_A_DATE ? reject(NOT_A_BIRTHDAY) : reading;
+  const isFarAhead = reading.value > calendarDate(addYears(new Date(), 1));
+  return isFarAhead ? reject("That is more than a year from now. Check the year, or leave it out.") : reading;
 };
 
 export const readOptionalDate: Reader<string | null> = (typed) =>

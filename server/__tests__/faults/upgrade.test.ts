@@ -29,6 +29,7 @@ const MOVED_TO_SHARES = {
  * table or `table.column` here, and checks the result below or in `assertYearIsWhole`.
  */
 const REWRITTEN = new Set([
+  "children.birthday",
   "notices.message",
   ...Object.keys(MOVED_TO_SHARES).map((name) => `claims.${name}`),
 ]);

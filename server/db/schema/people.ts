@@ -1,16 +1,6 @@
 import type { Background } from "@shared/api";
 import { sql } from "drizzle-orm";
-import {
-  boolean,
-  date,
-  index,
-  pgEnum,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { boolean, index, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { arrivalOrder, cascade, plainText, randomId, setNull, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);
@@ -64,7 +54,6 @@ export const children = pgTable("children", {
   id: uuid()
     .primaryKey()
     .references(() => people.id, cascade),
-  birthday: date(),
   seq: arrivalOrder(),
 });
 

@@ -60,6 +60,8 @@ export const meBody = request.partialBody<api.MeChanges>({
   christmasMode: request.flag,
   notifyEvents: request.flag,
   notifyActivity: request.flag,
+  birthday: request.birthday.nullable(),
+  shareBirthday: request.flag,
   partnerId: request.anyId.nullable(),
   pushToken: opaque.nullable(),
 });
@@ -83,6 +85,8 @@ export const meReply = reply.object<api.Me>("Me", {
   christmasMode: reply.flag,
   notifyEvents: reply.flag,
   notifyActivity: reply.flag,
+  birthday: reply.date.nullable(),
+  shareBirthday: reply.flag,
   partnerId: reply.id
     .nullable()
     .describe("Whom I usually give with. The app offers to add them to my claims."),

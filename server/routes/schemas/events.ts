@@ -1,4 +1,5 @@
 import * as api from "@shared/api";
+import { NO_YEAR, readYearlyDate } from "@shared/input/date";
 import { z } from "zod";
 import type { FieldsOf } from "./fields";
 import * as reply from "./reply";
@@ -7,7 +8,7 @@ import * as request from "./request";
 const inputFields: FieldsOf<api.GroupEventInput> = {
   groupId: request.anyId,
   title: request.title,
-  date: request.date,
+  date: request.typed(readYearlyDate, `YYYY-MM-DD. A day and month alone are stored in the year ${NO_YEAR}.`),
   type: request.oneOf(api.EVENT_TYPES),
   yearly: request.flag,
   personId: request.anyId.nullish(),
@@ -25,6 +26,7 @@ export const eventFields: FieldsOf<api.GroupEvent> = {
   yearly: reply.flag,
   personId: reply.id.nullable(),
   personName: reply.optionalText,
+  fromProfile: reply.flag.describe(`A birthday shared from a profile. Its year is always ${NO_YEAR}.`),
   canEdit: reply.flag,
 };
 export const eventReply = reply.object<api.GroupEvent>("Event", eventFields);

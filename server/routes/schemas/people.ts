@@ -1,5 +1,4 @@
 import * as api from "@shared/api";
-import { readOptionalDate } from "@shared/input/date";
 import { z } from "zod";
 import type { FieldsOf } from "./fields";
 import * as reply from "./reply";
@@ -7,7 +6,8 @@ import * as request from "./request";
 
 const childFields: FieldsOf<api.ChildInput> = {
   name: request.personName,
-  birthday: request.typed(readOptionalDate, "YYYY-MM-DD").nullish(),
+  birthday: request.birthday.nullish(),
+  shareBirthday: request.flag.optional(),
   groupIds: request.ids
     .optional()
     .describe(
@@ -40,6 +40,7 @@ export const childReply = reply.object<api.Child>("Child", {
   id: reply.id,
   name: reply.text,
   birthday: reply.date.nullable(),
+  shareBirthday: reply.flag,
   parentIds: z.array(reply.id),
   parents: z.array(person),
   askedForBy: z.array(person),

@@ -1,5 +1,5 @@
 /** The parts of request schemas. Their messages are shown to users as they are. */
-import { readDate } from "@shared/input/date";
+import { NO_YEAR, readBirthday, readDate } from "@shared/input/date";
 import type { Reader } from "@shared/input/reading";
 import { readPersonName, readTitle } from "@shared/input/text";
 import { LIMITS } from "@shared/limits";
@@ -34,6 +34,10 @@ export const count = z.int(COUNT_RANGE).min(1, COUNT_RANGE).max(LIMITS.quantity,
 export const personName = typed(readPersonName, upTo(LIMITS.personName));
 export const title = typed(readTitle, upTo(LIMITS.title));
 export const date = typed(readDate, "YYYY-MM-DD");
+export const birthday = typed(
+  readBirthday,
+  `YYYY-MM-DD, at most a year ahead. A day and month alone are stored in the year ${NO_YEAR}.`,
+);
 
 export const oneOf = <const Values extends readonly string[]>(
   values: Values,

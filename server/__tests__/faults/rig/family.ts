@@ -78,7 +78,7 @@ export async function assertFamilyIsWhole(serverUrl: string): Promise<void> {
   assert.deepEqual([width, height], [48, 32]);
 
   const [kit] = (await read(ann, "/children")).children;
-  assert.equal(kit?.birthday, "2020-02-29");
+  assert.deepEqual([kit?.birthday, kit?.shareBirthday], ["2020-02-29", false]);
   assert.deepEqual(claimsOn(await read(ann, `/lists/${kit.id}`)), [["Kite", "claimed", "Cy"]]);
 
   const { events } = await read(bo, "/events");
