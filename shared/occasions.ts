@@ -1,6 +1,9 @@
 /** An occasion is one date of an event. Several groups' events can be the same occasion. */
+import { addDays } from "date-fns/addDays";
+import { parseISO } from "date-fns/parseISO";
 import type { GroupEvent, UpcomingEvent } from "./api";
-import { upcomingEvents } from "./occurrences";
+import { groupedBy } from "./grouping";
+import { calendarDate, upcomingEvents } from "./occurrences";
 
 type EventFacts = Pick<GroupEvent, "groupId" | "title" | "date" | "type" | "yearly" | "personId">;
 type Upcoming<Event> = Event & { nextDate: string };
@@ -25,15 +28,6 @@ export const occasionKey = (event: Pick<UpcomingEvent, "nextDate" | "personId" |
 
 /** The events that make one occasion. The first stands for them all. */
 export type SameOccasion<Event = UpcomingEvent> = [Event, ...Event[]];
-
-function groupedBy<Event>(events: Event[], keyOf: (event: Event) => string): SameOccasion<Event>[] {
-  const groups = new Map<string, SameOccasion<Event>>();
-  for (const event of events) {
-    const key = keyOf(event);
-    if (!groups.get(key)?.push(event)) groups.set(key, [event]);
-  }
-  return [...groups.values()];
-}
 
 /** Keeps the order of dates. Where one group has several titles for a person's day, each title stays apart. */
 export function mergeOccasions<Event extends Upcoming<EventFacts>>(events: Event[]): SameOccasion<Event>[] {
@@ -60,4 +54,19 @@ export function occasionsFor<Event extends EventFacts>(
     .filter((event) => eventConcerns(event, person))
     .sort((a, b) => Number(a.personId === null) - Number(b.personId === null));
   return groupedBy(upcomingEvents(concerning, today), occasionKey).map(([first]) => first);
+}
+
+/** How long after an occasion its person is asked what they got. */
+const RECENT_DAYS = 45;
+
+/** The latest occasion that concerned a person, if it was not long before `today`. */
+export function recentOccasionFor<Event extends EventFacts>(
+  person: PersonInGroups,
+  events: Event[],
+  today: string,
+): Upcoming<Event> | undefined {
+  const from = calendarDate(addDays(parseISO(today), -RECENT_DAYS));
+  return occasionsFor(person, events, from)
+    .filter(({ nextDate }) => nextDate < today)
+    .pop();
 }

@@ -124,3 +124,11 @@ export function priceIn(text: string | null): Price | null {
   }
   return price;
 }
+
+/** What a gift counts for in totals. A bare amount paid is in the wish's currency. */
+export function costOf(paidText: string | null, priceText: string | null, count: number): Price | null {
+  const [paid, price] = [priceIn(paidText), priceIn(priceText)];
+  if (paid) return { amount: paid.amount, currency: paid.currency ?? price?.currency ?? null };
+  if (!price || count === 1) return price;
+  return { amount: Math.round(price.amount * count * 1000) / 1000, currency: price.currency };
+}

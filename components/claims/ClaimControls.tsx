@@ -4,6 +4,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { CheckRow, RowGroup, SwitchRow } from "@/components/ui/Rows";
 import { whoSeesTheName } from "./claimWords";
+import { GiftDetails } from "./GiftDetails";
+import { claimEntry } from "./giftEntries";
 import { GivingTogether } from "./GivingTogether";
 import { isShared, type ClaimActions } from "./useClaimActions";
 
@@ -42,17 +44,9 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
         />
         {children}
       </RowGroup>
+      <GiftDetails entry={claimEntry(claim)} onClose={onClose} />
       {claim.inSight && !claim.given && !claim.noLongerNeeded && (
         <GivingTogether held={claim} actions={actions} />
-      )}
-      {claim.isIdea && claim.inSight && (
-        <ActionButton
-          title={claim.given ? "Restore" : "Mark as given"}
-          icon={claim.given ? "arrow-undo-outline" : "gift-outline"}
-          look="outline"
-          busy={actions.isGiving}
-          onPress={() => actions.setGiven(claim, !claim.given, onClose)}
-        />
       )}
       {purchased && !isShared(claim) ? (
         <AppText kind="detail" ink="muted" centered>

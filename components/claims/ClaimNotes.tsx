@@ -3,7 +3,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { quoted } from "@/components/wishes/quoted";
 import type { ClaimControlsProps } from "./ClaimControls";
-import { titleOf } from "./claimWords";
+import { titleOf } from "./giftEntries";
 
 /** What became of a wish after the viewer claimed it. */
 export function ClaimNotes({ claim, actions }: Pick<ClaimControlsProps, "claim" | "actions">): ReactNode {

@@ -7,7 +7,7 @@ import { WishDetails } from "@/components/wishes/WishDetails";
 import { ClaimControls, type ClaimControlsProps } from "./ClaimControls";
 import { ClaimGivers } from "./ClaimGivers";
 import { ClaimNotes } from "./ClaimNotes";
-import { titleOf } from "./claimWords";
+import { titleOf } from "./giftEntries";
 
 /** One claim in full, with all that can be done to it. */
 export function ClaimSheet({ claim, actions, onClose }: ClaimControlsProps): ReactNode {

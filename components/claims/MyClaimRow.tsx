@@ -8,106 +8,85 @@ import { IconButton } from "@/components/ui/IconButton";
 import { RoundCheck } from "@/components/ui/RoundCheck";
 import { useIsLargeText } from "@/components/ui/screenSize";
 import { ServerPhoto } from "@/components/ui/ServerPhoto";
-import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
-import { quoted } from "@/components/wishes/quoted";
 import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
 import { openOutside } from "@/lib/device/outsideLinks";
-import { CardSlice } from "./CardSlice";
-import { flagsOf, priceAndShop, titleOf } from "./claimWords";
+import { factsOf } from "./claimWords";
+import type { GiftEntry } from "./giftEntries";
 
 interface MyClaimRowProps {
-  claim: MyClaim;
-  isLast: boolean;
+  entry: GiftEntry;
+  /** In the history a row names its occasion, and need not say that it is given. */
+  inHistory: boolean;
   onPurchased: (claim: MyClaim, purchased: boolean) => void;
-  onOpen: (itemId: string) => void;
+  onOpen: (key: string) => void;
 }
 
-export function MyClaimRow({ claim, isLast, onPurchased, onOpen }: MyClaimRowProps): ReactNode {
-  const { item } = claim;
-  const title = titleOf(claim);
+/** A claim, or the record of a purchase whose claim is gone. */
+export function MyClaimRow({ entry, inHistory, onPurchased, onOpen }: MyClaimRowProps): ReactNode {
+  const { key, title, claim, purchased, given, needed } = entry;
   const largeText = useIsLargeText();
-  const purchased = claim.status === "purchased";
-  // The price and shop of a renamed wish may be another thing's.
-  const facts = title === item.title ? priceAndShop(claim) : `Now ${quoted(item.title)}`;
-  const flags = flagsOf(claim);
+  const facts = factsOf(entry, inHistory);
   // In large text the words take the row, and the photo and the link wait in the sheet.
-  const shopLink = claim.given || claim.noLongerNeeded || largeText ? null : item.url;
-  const spoken = [title, facts, ...flags.map(({ text }) => text)].filter(Boolean).join(", ");
+  const shopLink = given || !needed || largeText ? null : claim?.item.url;
+  const photo = !largeText && claim?.item.photoUrl;
+  const spoken = [title, ...facts.map(({ text }) => text)].join(", ");
   return (
-    <CardSlice isLast={isLast}>
-      <View style={styles.row}>
-        {claim.given ? (
-          <View style={styles.given}>
-            <Icon name="gift" ink="success" />
-          </View>
-        ) : (
-          <RoundCheck
-            label={`${title} purchased`}
-            checked={purchased}
-            onChange={(checked) => onPurchased(claim, checked)}
-          />
-        )}
-        <Tappable label={`Details of ${spoken}`} onPress={() => onOpen(item.id)} style={styles.gift}>
-          <View style={styles.words}>
-            <AppText
-              kind="strong"
-              ink={purchased || claim.noLongerNeeded ? "muted" : "text"}
-              numberOfLines={largeText ? 3 : 2}
-              style={purchased && !claim.given && styles.struck}
-            >
-              {title}
+    <View style={styles.row}>
+      {claim && !given ? (
+        <RoundCheck
+          label={`${title} purchased`}
+          checked={purchased}
+          onChange={(checked) => onPurchased(claim, checked)}
+        />
+      ) : (
+        <View style={styles.mark}>
+          <Icon name={given ? "gift" : "bag-check"} ink="success" />
+        </View>
+      )}
+      <Tappable label={`Details of ${spoken}`} onPress={() => onOpen(key)} style={styles.gift}>
+        <View style={styles.words}>
+          <AppText
+            ink={(purchased && !given) || !needed ? "muted" : "text"}
+            numberOfLines={largeText ? 3 : 2}
+            style={claim && purchased && !given && styles.struck}
+          >
+            {title}
+          </AppText>
+          {facts.length > 0 && (
+            <AppText kind="detail" ink="muted" numberOfLines={largeText ? undefined : 1}>
+              {facts.map(({ text, ink }, index) => (
+                <AppText key={text} kind={ink === "muted" ? "detail" : "label"} ink={ink}>
+                  {index > 0 ? ` · ${text}` : text}
+                </AppText>
+              ))}
             </AppText>
-            {facts ? (
-              <AppText kind="detail" ink="muted" numberOfLines={1}>
-                {facts}
-              </AppText>
-            ) : null}
-            {flags.length > 0 && (
-              <View style={styles.flags}>
-                {flags.map((flag) => (
-                  <Tag key={flag.text} {...flag} />
-                ))}
-              </View>
-            )}
-          </View>
-          {item.photoUrl && !largeText ? (
-            <ServerPhoto path={thumbnailOf(item.photoUrl)} label="" style={styles.photo} />
-          ) : null}
-          {!shopLink && !largeText && (
-            <View style={styles.more}>
-              <Icon name="ellipsis-horizontal" size={20} ink="muted" />
-            </View>
           )}
-        </Tappable>
-        {shopLink ? (
-          <IconButton
-            icon="open-outline"
-            ink="accent"
-            label={`Open ${title} at ${hostOf(shopLink)}`}
-            onPress={() => openOutside(shopLink)}
-          />
-        ) : null}
-      </View>
-    </CardSlice>
+        </View>
+        {photo ? <ServerPhoto path={thumbnailOf(photo)} label="" style={styles.photo} /> : null}
+        {!shopLink && !largeText && (
+          <View style={styles.mark}>
+            <Icon name="ellipsis-horizontal" size={18} ink="muted" />
+          </View>
+        )}
+      </Tappable>
+      {shopLink ? (
+        <IconButton
+          icon="open-outline"
+          ink="accent"
+          label={`Open ${title} at ${hostOf(shopLink)}`}
+          onPress={() => openOutside(shopLink)}
+        />
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: 10, paddingRight: SPACE.xs },
-  given: { width: TARGET, alignItems: "center" },
-  gift: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    minHeight: 56,
-    padding: 10,
-    paddingRight: SPACE.xs,
-  },
-  more: { width: TARGET - SPACE.sm, alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACE.xs },
+  mark: { width: TARGET, alignItems: "center" },
+  gift: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingVertical: 2 },
   words: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
-  flags: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, marginTop: SPACE.xs },
-  photo: { width: 40, height: 40, borderRadius: RADIUS.badge },
+  photo: { width: 36, height: 36, borderRadius: RADIUS.badge },
 });

@@ -12,10 +12,14 @@ import { useMyGifts } from "@/hooks/resources/claims";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { usePeople } from "@/hooks/resources/people";
 import { leftToBuyInWords } from "./claimWords";
+import { entriesOf } from "./giftEntries";
+import { GivenLines } from "./GivenLines";
 import { ShoppingLines } from "./ShoppingLines";
 import type { ClaimFilter } from "./shoppingList";
 
-const FILTERS: { value: ClaimFilter; label: string }[] = [
+type Shown = ClaimFilter | "given";
+
+const FILTERS: { value: Shown; label: string }[] = [
   { value: "all", label: "All" },
   { value: "claimed", label: "Claimed" },
   { value: "purchased", label: "Purchased" },
@@ -34,17 +38,22 @@ const nothingClaimed = (
 
 export function MyClaimsScreen(): ReactNode {
   const claims = useMyGifts();
-  const gifts = claims.data ?? { claims: [], records: [] };
+  const entries = claims.data ? entriesOf(claims.data) : [];
   const people = usePeople();
   const events = useGroupEvents();
-  const [filter, setFilter] = useState<ClaimFilter>("all");
-  // Events decide the order of people. Drawn before their first answer, the rows would move under a thumb.
+  const [filter, setFilter] = useState<Shown>("all");
+  // Events decide what stands where. Drawn before their first answer, the rows would move under a thumb.
   const orderKnown = [people, events].every(({ data, isFetched }) => data !== undefined || isFetched);
-  const hasGifts = gifts.claims.length + gifts.records.length > 0;
+  const hasGifts = entries.length > 0 || claims.data?.hasGiven === true;
   const isEmpty = claims.data !== undefined && !hasGifts;
 
+  function lines(): ReactNode {
+    if (filter === "given") return <GivenLines />;
+    return orderKnown ? <ShoppingLines key={filter} entries={entries} filter={filter} /> : <Spinner />;
+  }
+
   return (
-    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(gifts) : undefined} scroll={isEmpty}>
+    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(entries) : undefined} scroll={isEmpty}>
       <Loaded query={claims}>
         {() =>
           isEmpty ? (
@@ -54,7 +63,7 @@ export function MyClaimsScreen(): ReactNode {
               <View style={styles.filters}>
                 <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
               </View>
-              {orderKnown ? <ShoppingLines key={filter} gifts={gifts} filter={filter} /> : <Spinner />}
+              {lines()}
             </>
           )
         }
@@ -64,5 +73,5 @@ export function MyClaimsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { marginBottom: SPACE.sm },
+  filters: { marginBottom: SPACE.xs },
 });

@@ -2,62 +2,37 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openListFromClaims } from "@/components/lists/addresses";
 import { AppText } from "@/components/ui/AppText";
-import { column } from "@/components/ui/column";
-import { IconButton } from "@/components/ui/IconButton";
+import { Icon } from "@/components/ui/Icon";
 import { PersonAvatar } from "@/components/ui/PersonAvatar";
-import { ProgressLine } from "@/components/ui/ProgressLine";
 import { useIsLargeText } from "@/components/ui/screenSize";
-import { SPACE } from "@/constants/metrics";
-import { whenInWords } from "@/lib/wording/dateWords";
-import { CardSlice } from "./CardSlice";
-import type { Progress, RecipientLine } from "./shoppingList";
+import { Tappable } from "@/components/ui/Tappable";
+import { SPACE, TARGET } from "@/constants/metrics";
+import type { RecipientLine } from "./giftLines";
 
-function PurchaseProgress({ name, purchased, total }: Progress & { name: string }): ReactNode {
-  return (
-    <View style={styles.progress}>
-      <View style={styles.bar}>
-        <ProgressLine label={`Purchased for ${name}`} done={purchased} total={total} />
-      </View>
-      <AppText kind="badge" ink={purchased === total ? "success" : "muted"} style={styles.count}>
-        {purchased} of {total} purchased
-      </AppText>
-    </View>
-  );
-}
-
-export function RecipientHead({ line, today }: { line: RecipientLine; today: string }): ReactNode {
+export function RecipientHead({ line }: { line: RecipientLine }): ReactNode {
+  const { recipient, hasList, total } = line;
   const largeText = useIsLargeText();
-  const { recipient, hasList, progress, nextEvent } = line;
   return (
-    <CardSlice isFirst>
-      <View style={styles.person}>
-        {!largeText && <PersonAvatar person={recipient} size={40} />}
-        <View style={column.fill}>
-          <AppText kind="name" level={2} numberOfLines={2}>
-            {recipient.name}
-          </AppText>
-          {nextEvent && (
-            <View style={styles.event}>
-              <AppText kind="detail" ink="muted" numberOfLines={1} style={styles.occasionTitle}>
-                {nextEvent.title}
-              </AppText>
-              <AppText kind="detail" ink="muted">
-                {whenInWords(nextEvent.nextDate, today)}
-              </AppText>
-            </View>
-          )}
-          {progress && progress.total > 0 && <PurchaseProgress name={recipient.name} {...progress} />}
-        </View>
-        {hasList && (
-          <IconButton
-            icon="chevron-forward"
-            ink="muted"
-            label={`Open ${recipient.name}'s list`}
-            onPress={() => openListFromClaims(recipient.id)}
-          />
-        )}
+    <View style={styles.person}>
+      {!largeText && <PersonAvatar person={recipient} size={28} />}
+      <View style={styles.words}>
+        <AppText kind="strong" level={2} numberOfLines={2} style={styles.shrinking}>
+          {recipient.name}
+        </AppText>
+        <AppText kind="detail" ink="muted" style={styles.shrinking}>
+          {total}
+        </AppText>
       </View>
-    </CardSlice>
+      {hasList && (
+        <Tappable
+          label={`Open ${recipient.name}'s list`}
+          onPress={() => openListFromClaims(recipient.id)}
+          style={styles.open}
+        >
+          <Icon name="chevron-forward" size={18} ink="muted" />
+        </Tappable>
+      )}
+    </View>
   );
 }
 
@@ -65,20 +40,12 @@ const styles = StyleSheet.create({
   person: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.md,
-    paddingVertical: 10,
+    gap: SPACE.sm,
+    minHeight: TARGET,
     paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
   },
-  event: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xs },
-  occasionTitle: { maxWidth: "100%" },
-  progress: {
-    flexDirection: "row",
-    flexWrap: "wrap-reverse",
-    alignItems: "center",
-    columnGap: SPACE.sm,
-    marginTop: 2,
-  },
-  bar: { flexGrow: 1, minWidth: 48, paddingVertical: SPACE.xs },
-  count: { flexShrink: 1 },
+  words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
+  shrinking: { flexShrink: 1, maxWidth: "100%" },
+  open: { alignItems: "center", justifyContent: "center" },
 });

@@ -2,17 +2,17 @@ import type { GiftRecord } from "@shared/api";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { CheckRow, RowGroup } from "@/components/ui/Rows";
 import { Sheet } from "@/components/ui/Sheet";
 import { quoted } from "@/components/wishes/quoted";
-import { useRemoveRecord, useSetRecordGiven } from "@/hooks/resources/records";
+import { useRemoveRecord } from "@/hooks/resources/records";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import { showToast } from "@/lib/ui/toast";
+import { GiftDetails } from "./GiftDetails";
+import { recordEntry } from "./giftEntries";
 
 export function RecordSheet({ record, onClose }: { record: GiftRecord; onClose: () => void }): ReactNode {
-  const { id, title, recipientName, given } = record;
-  const setGiven = useSetRecordGiven();
+  const { id, title, recipientName } = record;
   const removeRecord = useRemoveRecord();
 
   async function remove(): Promise<void> {
@@ -31,14 +31,7 @@ export function RecordSheet({ record, onClose }: { record: GiftRecord; onClose: 
       <AppText ink="muted">
         {`${recipientName ? `For ${recipientName}. ` : ""}The claim is gone, so only you see this record.`}
       </AppText>
-      <RowGroup>
-        <CheckRow
-          icon="gift-outline"
-          title="Given"
-          checked={given}
-          onChange={(checked) => setGiven.attempt({ id, given: checked })}
-        />
-      </RowGroup>
+      <GiftDetails entry={recordEntry(record)} onClose={onClose} />
       <ActionButton
         title="Remove"
         look="quietDestructive"

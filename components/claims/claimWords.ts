@@ -1,41 +1,56 @@
-import type { ClaimsReply, MyClaim, Person } from "@shared/api";
+import type { MyClaim, Person } from "@shared/api";
 import { hostOf } from "@shared/input/link";
-import type { IconName } from "@/components/ui/Icon";
+import { quoted } from "@/components/wishes/quoted";
 import type { Ink } from "@/constants/palette";
-import { progressOf } from "./shoppingList";
+import { moneyInWords } from "@/lib/wording/money";
+import type { GiftEntry } from "./giftEntries";
+import { progressOf } from "./giftLines";
+import { jointFactsOf } from "./jointWords";
 
-export interface ClaimFlag {
+interface GiftFact {
   text: string;
   ink: Ink;
-  icon: IconName;
 }
 
-/** What is worth knowing about a claim before buying, the most pressing first. */
-export function flagsOf(claim: MyClaim): ClaimFlag[] {
-  const flags: (ClaimFlag | false)[] = [
-    claim.noLongerNeeded && { text: "No longer needed", ink: "warning", icon: "remove-circle-outline" },
-    claim.changed && { text: "Changed", ink: "warning", icon: "alert-circle-outline" },
-    claim.given && { text: "Given", ink: "success", icon: "gift-outline" },
-    !claim.inSight && { text: "No longer shared", ink: "muted", icon: "lock-closed-outline" },
-    claim.isIdea && { text: "Idea", ink: "muted", icon: "bulb-outline" },
-    claim.anonymous && { text: "Anonymous", ink: "muted", icon: "eye-off-outline" },
+type Words = string | false | null | undefined;
+
+const inInk = (ink: Ink, ...texts: Words[]): GiftFact[] =>
+  texts.flatMap((text) => (text ? { text, ink } : []));
+
+/** The price and shop of a renamed wish may be another thing's. */
+function aboutTheWish({ title, paid }: GiftEntry, claim: MyClaim): Words[] {
+  const { item } = claim;
+  const isRenamed = title !== item.title;
+  return [
+    isRenamed && `Now ${quoted(item.title)}`,
+    !isRenamed && !paid && item.priceText,
+    ...jointFactsOf(claim),
+    !claim.inSight && "No longer shared",
+    claim.isIdea && "Idea",
+    claim.anonymous && "Anonymous",
+    !isRenamed && item.url && hostOf(item.url),
   ];
-  return flags.filter((flag) => flag !== false);
 }
 
-/** A purchase keeps the title that it had when bought. */
-export const titleOf = ({ purchasedAs, item }: MyClaim): string => purchasedAs ?? item.title;
-
-/** "£24 · shop.example" */
-export const priceAndShop = ({ item }: MyClaim): string =>
-  [item.priceText, item.url && hostOf(item.url)].filter(Boolean).join(" · ");
+/** The second line of a row of My claims, the most pressing first. */
+export function factsOf(entry: GiftEntry, inHistory: boolean): GiftFact[] {
+  const { claim, given, occasion, paid, cost } = entry;
+  const amount = cost && moneyInWords(cost);
+  if (inHistory) return inInk("muted", occasion?.title, amount);
+  return [
+    ...inInk("warning", claim?.noLongerNeeded && "No longer needed", claim?.changed && "Changed"),
+    ...inInk("success", given && "Given"),
+    ...inInk("muted", paid && `Paid ${amount ?? paid}`),
+    ...inInk("muted", ...(claim ? aboutTheWish(entry, claim) : [!given && "Purchased, no longer claimed"])),
+  ];
+}
 
 export function whoSeesTheName(anonymous: boolean, recipient: Person): string {
   if (!anonymous) return "Other givers see your name";
   return recipient.type === "child" ? "Only the parents see your name" : "Other givers don't see your name";
 }
 
-export function leftToBuyInWords(gifts: ClaimsReply): string {
-  const { purchased, total } = progressOf(gifts);
+export function leftToBuyInWords(entries: GiftEntry[]): string {
+  const { purchased, total } = progressOf(entries);
   return total > purchased ? `${total - purchased} still to buy` : "Nothing left to buy";
 }

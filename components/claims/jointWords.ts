@@ -2,7 +2,6 @@
 import type { Claim, ClaimGiver, MyClaim, Wish } from "@shared/api";
 import { countLeft, countTaken, ownPart } from "@shared/claim-parts";
 import { counted, inSeries } from "@/lib/wording/words";
-import type { ClaimFlag } from "./claimWords";
 
 /** "you, Sam and 2 others", with at most `most` names. Empty when no name is known. */
 export function giversInWords(givers: ClaimGiver[], most = Infinity): string {
@@ -37,20 +36,15 @@ export function leftInWords(quantity: number | null, { givers }: Pick<Claim, "gi
 }
 
 /** For a row of My claims. */
-export function jointFlagsOf({ item, claim }: Pick<MyClaim, "item" | "claim">): ClaimFlag[] {
+export function jointFactsOf({ item, claim }: Pick<MyClaim, "item" | "claim">): string[] {
   if (!claim) return [];
   const part = ownPart(claim);
   const partners = part.filter(({ mine }) => !mine);
   const count = countTaken(part);
   const isOpen = item.quantity === 1 && claim.open;
-  const flags: (ClaimFlag | false)[] = [
-    (item.quantity !== 1 || count > 1) && { text: `× ${count}`, ink: "muted", icon: "copy-outline" },
-    partners.length > 0 && {
-      text: `With ${giversInWords(partners, 2) || counted(partners.length, "other")}`,
-      ink: "muted",
-      icon: "people-outline",
-    },
-    isOpen && partners.length === 0 && { text: "Open to join", ink: "muted", icon: "people-outline" },
-  ];
-  return flags.filter((flag) => flag !== false);
+  return [
+    (item.quantity !== 1 || count > 1) && `× ${count}`,
+    partners.length > 0 && `With ${giversInWords(partners, 2) || counted(partners.length, "other")}`,
+    isOpen && partners.length === 0 && "Open to join",
+  ].filter((fact) => fact !== false);
 }

@@ -1,138 +1,132 @@
-import type {
-  ClaimsReply,
-  GiftRecord,
-  MyClaim,
-  GroupEvent,
-  Person,
-  Recipient,
-  UpcomingEvent,
-} from "@shared/api";
-import { upcomingEvents } from "@shared/occurrences";
+import type { GroupEvent, Occasion, Recipient } from "@shared/api";
+import { giftCovers } from "@shared/coverage";
+import { groupedBy } from "@shared/grouping";
+import { eventConcerns, occasionKey } from "@shared/occasions";
+import { nextOccurrence, upcomingEvents } from "@shared/occurrences";
+import { dateInWords, daysAway, whenInWords } from "@/lib/wording/dateWords";
+import { plannedFor, type GiftEntry } from "./giftEntries";
+import { asCard, byRecipient, giftLine, progressOf, totalOf } from "./giftLines";
+import type { CardLine, ClaimsLine, SectionLine } from "./giftLines";
 
-export type ClaimFilter = "all" | "claimed" | "purchased" | "given";
+export type ClaimFilter = "all" | "claimed" | "purchased";
 
-export interface Progress {
-  purchased: number;
-  total: number;
-}
-
-export interface RecipientLine {
-  kind: "recipient";
-  key: string;
-  recipient: Person;
-  /** False when all that is left of them is a purchase out of sight. */
-  hasList: boolean;
-  /** Both are null among the gifts already given. */
-  progress: Progress | null;
-  nextEvent: UpcomingEvent | null;
-}
-
-export interface GiftLine {
-  kind: "gift";
-  key: string;
-  claim: MyClaim;
-  isLast: boolean;
-}
-
-export interface RecordLine {
-  kind: "record";
-  key: string;
-  record: GiftRecord;
-  isLast: boolean;
-}
-
-export type ShoppingLine = RecipientLine | GiftLine | RecordLine;
-
-interface ShoppingSources extends ClaimsReply {
+export interface ShoppingSources {
+  entries: GiftEntry[];
   filter: ClaimFilter;
-  /** Ids of wishes that stay in view though they no longer match, so that a ticked row does not vanish. */
-  lingering: string[];
+  /** For each gift ticked on this visit, whether it was purchased before. It keeps its place under the thumb. */
+  ticked: Record<string, boolean>;
   people: Recipient[];
+  givesTo: (person: Recipient) => boolean;
   events: GroupEvent[];
   today: string;
 }
 
-/** What is given or no longer needed is not shopping any more. */
-const isWanted = (claim: MyClaim): boolean => !claim.given && !claim.noLongerNeeded;
+/** An occasion this near has its place even before anything is claimed for it. */
+const NEAR_DAYS = 30;
+const NO_OCCASION = "none";
 
-function matchesFilter(claim: MyClaim, filter: ClaimFilter): boolean {
-  if (filter === "given") return claim.given;
-  return filter === "all" ? !claim.given : isWanted(claim) && filter === claim.status;
+interface Section {
+  key: string;
+  occasion: Pick<Occasion, "title" | "date"> | null;
+  entries: GiftEntry[];
 }
 
-const recordMatches = ({ given }: GiftRecord, filter: ClaimFilter): boolean =>
-  given ? filter === "given" : filter === "all" || filter === "purchased";
+const fallsOn = (event: GroupEvent, date: string): boolean => nextOccurrence(event, date) === date;
 
-export function progressOf({ claims, records }: ClaimsReply): Progress {
-  const statuses = claims.filter(isWanted).map(({ status }) => status);
-  const total = statuses.length + records.filter(({ given }) => !given).length;
-  return { purchased: total - statuses.filter((status) => status === "claimed").length, total };
+/** A gift whose event is gone stays with another group's event of that title and date. */
+function keyOf({ eventId, title, date }: Occasion, events: GroupEvent[]): string {
+  const event =
+    events.find(({ id }) => id === eventId) ??
+    events.find((other) => other.title === title && fallsOn(other, date));
+  return occasionKey({ nextDate: date, title, personId: event?.personId ?? null });
 }
 
-/** A birthday that names nobody is still somebody's, so it is no event for the whole group. */
-function isEventFor(event: GroupEvent, personId: string, groupIds: string[]): boolean {
-  if (event.personId) return event.personId === personId;
-  return event.type !== "birthday" && groupIds.includes(event.groupId);
+/** Soonest first, which puts those that have passed at the top. Gifts without an occasion come last. */
+function sectionsOf({ entries, events, today }: ShoppingSources): Section[] {
+  const sectionKey = ({ occasion }: GiftEntry): string => (occasion ? keyOf(occasion, events) : NO_OCCASION);
+  const withGifts = groupedBy(entries, sectionKey).map((own) => ({
+    key: sectionKey(own[0]),
+    occasion: own[0].occasion,
+    entries: own,
+  }));
+  const near = upcomingEvents(events, today)
+    .filter(({ nextDate }) => daysAway(nextDate, today) <= NEAR_DAYS)
+    .map((event) => ({
+      key: occasionKey(event),
+      occasion: { title: event.title, date: event.nextDate },
+      entries: [],
+    }));
+  const dateOf = ({ occasion }: Section): string => occasion?.date ?? "9999";
+  return groupedBy<Section>([...withGifts, ...near], ({ key }) => key)
+    .map(([first]) => first)
+    .sort((a, b) => dateOf(a).localeCompare(dateOf(b)));
 }
 
-type Bundle = ClaimsReply & { recipient: Person };
-
-function recipientOf({ recipientId, recipientName }: GiftRecord, people: Recipient[]): Person {
-  const lastKnown = { id: recipientId ?? "deleted", name: recipientName ?? "Deleted profile" };
-  return people.find(({ id }) => id === recipientId) ?? { ...lastKnown, type: "user", avatarUrl: null };
+function stillWithout({ key, occasion }: Section, sources: ShoppingSources): Recipient[] {
+  const { entries, people, givesTo, events, today } = sources;
+  if (!occasion || occasion.date < today) return [];
+  const { date } = occasion;
+  const its = events.filter(
+    (event) => occasionKey({ ...event, nextDate: date }) === key && fallsOn(event, date),
+  );
+  return people.filter(
+    (person) =>
+      its.some((event) => eventConcerns(event, person)) &&
+      givesTo(person) &&
+      !plannedFor(person, entries).some((gift) => giftCovers(gift, date, events, today)),
+  );
 }
 
-function byRecipient({ claims, records, people }: ShoppingSources): Bundle[] {
-  const bundles = new Map<string, Bundle>();
-  const bundleFor = (recipient: Person): Bundle => {
-    const bundle = bundles.get(recipient.id) ?? { recipient, claims: [], records: [] };
-    bundles.set(recipient.id, bundle);
-    return bundle;
+function headingOf({ key, occasion, entries }: Section, isAlone: boolean, today: string): SectionLine {
+  const line = { kind: "section", key, title: occasion?.title ?? (isAlone ? "" : "No occasion") } as const;
+  if (occasion && occasion.date < today)
+    return {
+      ...line,
+      when: `was on ${dateInWords(occasion.date, today)}`,
+      summary: "What did you give?",
+      progress: null,
+    };
+  const progress = progressOf(entries);
+  const bought = progress.total > 0 && `${progress.purchased} of ${progress.total} purchased`;
+  return {
+    ...line,
+    when: occasion ? whenInWords(occasion.date, today) : "",
+    summary: [bought, totalOf(entries)].filter(Boolean).join(" · "),
+    progress: bought ? progress : null,
   };
-  for (const claim of claims) {
-    const bundle = bundleFor(claim.recipient);
-    if (claim.inSight) bundle.recipient = claim.recipient;
-    bundle.claims.push(claim);
-  }
-  for (const record of records) bundleFor(recipientOf(record, people)).records.push(record);
-  return [...bundles.values()];
 }
 
-const NO_DEADLINE = "9999";
-const deadlineOf = ({ nextEvent }: RecipientLine): string => nextEvent?.nextDate ?? NO_DEADLINE;
+function cardOf(section: Section, sources: ShoppingSources): CardLine[] {
+  const { filter, ticked, people, today } = sources;
+  const isPast = section.occasion !== null && section.occasion.date < today;
+  const isShown = ({ key, given, needed, purchased }: GiftEntry): boolean => {
+    // One given early keeps its place until the day.
+    if (given) return filter === "all" && !isPast && section.occasion !== null;
+    return filter === "all" || key in ticked || (needed && purchased === (filter === "purchased"));
+  };
+  const rankOf = ({ key, purchased, needed }: GiftEntry): number =>
+    Number((ticked[key] ?? purchased) || !needed);
 
-/** Each recipient followed by their gifts, the most urgent person first. Ticking changes no one's place. */
-export function shoppingLines(sources: ShoppingSources): ShoppingLine[] {
-  const { filter, lingering, people, events, today } = sources;
-  const isPast = filter === "given";
-  const upcoming = isPast ? [] : upcomingEvents(events, today);
-  const sharedGroups = new Map(people.map(({ id, groupIds }) => [id, groupIds]));
+  const bundles = byRecipient(section.key, section.entries, people).flatMap(({ head, entries }) => {
+    const shown = entries.filter(isShown).sort((a, b) => rankOf(a) - rankOf(b));
+    return shown[0] ? { head, shown, rank: rankOf(shown[0]) } : [];
+  });
+  const lines: CardLine[] = bundles
+    .sort((a, b) => a.rank - b.rank)
+    .flatMap(({ head, shown }) => [head, ...shown.map((entry) => giftLine(entry, isPast))]);
+  const without = filter === "all" ? stillWithout(section, sources) : [];
+  return without.length > 0
+    ? [...lines, { kind: "missing", key: `${section.key} missing`, people: without }]
+    : lines;
+}
 
-  return byRecipient(sources)
-    .flatMap(({ recipient, claims, records }) => {
-      const shown = [
-        ...claims
-          .filter((claim) => matchesFilter(claim, filter) || lingering.includes(claim.item.id))
-          .map((claim) => ({ kind: "gift" as const, key: claim.item.id, claim })),
-        ...records
-          .filter((record) => recordMatches(record, filter))
-          .map((record) => ({ kind: "record" as const, key: record.id, record })),
-      ];
-      if (shown.length === 0) return [];
-      const groupIds = sharedGroups.get(recipient.id) ?? [];
-      const head: RecipientLine = {
-        kind: "recipient",
-        key: recipient.id,
-        recipient,
-        hasList: sharedGroups.has(recipient.id) || claims.some(({ inSight }) => inSight),
-        progress: isPast ? null : progressOf({ claims, records }),
-        nextEvent: upcoming.find((event) => isEventFor(event, recipient.id, groupIds)) ?? null,
-      };
-      return [{ head, shown }];
-    })
-    .sort((a, b) => deadlineOf(a.head).localeCompare(deadlineOf(b.head)))
-    .flatMap(({ head, shown }): ShoppingLine[] => [
-      head,
-      ...shown.map((line, index) => ({ ...line, isLast: index === shown.length - 1 })),
-    ]);
+/** By occasion and then by person, with what is unfinished first. */
+export function shoppingLines(sources: ShoppingSources): ClaimsLine[] {
+  const cards = sectionsOf(sources)
+    .map((section) => ({ section, lines: cardOf(section, sources) }))
+    .filter(({ lines }) => lines.length > 0);
+  return cards.flatMap(({ section, lines }) => [
+    headingOf(section, cards.length === 1, sources.today),
+    ...asCard(lines),
+  ]);
 }

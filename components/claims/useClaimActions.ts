@@ -8,10 +8,12 @@ import {
   useRemoveGiver,
   useUnclaimWish,
 } from "@/hooks/resources/claims";
-import { useSetReceived, type WishRef } from "@/hooks/resources/wishes";
+import type { WishRef } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import { showFailure, showToast } from "@/lib/ui/toast";
+import { useClaimToast } from "./useClaimToast";
+import { hasEvent } from "./useOccasions";
 
 type GiftFor = Pick<MyClaim, "item" | "recipient">;
 
@@ -33,8 +35,6 @@ export interface ClaimActions {
   setPurchased: (gift: GiftFor, purchased: boolean) => void;
   setAnonymous: (gift: GiftFor, anonymous: boolean) => void;
   clearChanged: (gift: GiftFor) => void;
-  setGiven: (gift: GiftFor, given: boolean, onDone?: () => void) => void;
-  isGiving: boolean;
   /** Whether a claim or an unclaim of it awaits the server. */
   isBusy: (itemId: string) => boolean;
 }
@@ -46,7 +46,9 @@ export const isShared = (held: MyClaim): boolean => ownPart(fullClaimOf(held)).l
 
 function claimingAgain(held: MyClaim): HowToClaim {
   const before = fullClaimOf(held);
-  const share = { anonymous: held.anonymous, count: countTaken(ownPart(before)) };
+  const { anonymous, paid } = held;
+  const occasion = hasEvent(held.occasion) ? held.occasion : undefined;
+  const share = { anonymous, paid, occasion, count: countTaken(ownPart(before)) };
   if (before.givers.length > 1) return { ...share, joins: true };
   return { ...share, open: held.item.quantity === 1 && before.open, note: before.note };
 }
@@ -58,13 +60,17 @@ export function useClaimActions(): ClaimActions {
   const changing = useChangeClaim();
   const adding = useAddGiver();
   const removing = useRemoveGiver();
-  const giving = useSetReceived();
+  const showClaimToast = useClaimToast();
 
   /** Undo takes the added person off again, and then does `alsoUndo`. */
   function add(gift: GiftFor, person: Named, message: string, alsoUndo?: () => void): void {
     const giver = { ...wishOf(gift), userId: person.id };
     adding.send(giver).then(
-      () => showToast(message, { label: "Undo", onPress: () => removing.attempt(giver, alsoUndo) }),
+      ({ occasion }) =>
+        showClaimToast(gift, message, occasion, {
+          label: "Undo",
+          onPress: () => removing.attempt(giver, alsoUndo),
+        }),
       (error: unknown) =>
         showFailure(error, () => add(gift, person, message, alsoUndo), `${person.name} was not added`),
     );
@@ -79,7 +85,11 @@ export function useClaimActions(): ClaimActions {
       const message = `You ${joins && quantity === 1 ? "joined" : "claimed"} ${what}`;
       if (partner && !made.givers.some(({ giver }) => giver?.id === partner.id))
         add(gift, partner, `${message} with ${partner.name}`, undo);
-      else showToast(message + (made.anonymous ? " anonymously" : ""), { label: "Undo", onPress: undo });
+      else
+        showClaimToast(gift, message + (made.anonymous ? " anonymously" : ""), made.occasion, {
+          label: "Undo",
+          onPress: undo,
+        });
     }
     // Someone may have taken some of several a moment ago, which must not turn the viewer away.
     const asShare = joins || (quantity !== 1 && !input.note);
@@ -118,18 +128,6 @@ export function useClaimActions(): ClaimActions {
     if (agreed) release(held);
   }
 
-  const setGiven: ClaimActions["setGiven"] = (gift, given, onDone) =>
-    giving.attempt({ ...wishOf(gift), received: given }, () => {
-      const { title } = gift.item;
-      onDone?.();
-      if (given)
-        showToast(`${quoted(title)} marked as given`, {
-          label: "Undo",
-          onPress: () => setGiven(gift, false),
-        });
-      else showToast(`${quoted(title)} is back among your claims`);
-    });
-
   return {
     claim,
     giveWith: (gift, person) => add(gift, person, `You give ${quoted(gift.item.title)} with ${person.name}`),
@@ -139,8 +137,6 @@ export function useClaimActions(): ClaimActions {
       changing.attempt({ ...wishOf(gift), status: purchased ? "purchased" : "claimed" }),
     setAnonymous: (gift, anonymous) => changing.attempt({ ...wishOf(gift), anonymous }),
     clearChanged: (gift) => changing.attempt({ ...wishOf(gift), changeSeen: true }),
-    setGiven,
-    isGiving: giving.isPending,
     isBusy: (itemId) => [claiming, unclaiming].some(({ pendingInput }) => pendingInput?.itemId === itemId),
   };
 }

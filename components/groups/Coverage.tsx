@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ProgressLine } from "@/components/ui/ProgressLine";
 import { coverageInWords } from "./groupWords";
 
-/** For how many of a group's other people the viewer has a gift. */
+/** For how many people the viewer has a gift for a group's next occasion. */
 export function Coverage({ coverage }: Pick<GroupOverview, "coverage">): ReactNode {
   const { covered, total } = coverage;
   if (total === 0) return null;

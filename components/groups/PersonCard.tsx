@@ -9,7 +9,7 @@ import { useIsLargeText } from "@/components/ui/screenSize";
 import { Tag } from "@/components/ui/Tag";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
-import { giftSummaryOf } from "./giftSummary";
+import { useGiftSummary } from "./useGiftSummary";
 
 interface PersonCardProps {
   person: Summary;
@@ -28,7 +28,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
   // Initials only repeat the name.
   const showsAvatar = !useIsLargeText() || person.avatarUrl !== null;
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
-  const { wishes, gifts, spoken } = giftSummaryOf(person, name);
+  const { wishes, gifts, spoken } = useGiftSummary(person, name);
   return (
     <Panel
       flush

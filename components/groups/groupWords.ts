@@ -4,8 +4,11 @@ import { calendarDate } from "@shared/occurrences";
 import { dateInWords, timeOfDay } from "@/lib/wording/dateWords";
 import { inSeries } from "@/lib/wording/words";
 
-export const coverageInWords = ({ covered, total }: GroupOverview["coverage"]): string =>
-  `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
+export function coverageInWords({ covered, total, occasion }: GroupOverview["coverage"]): string {
+  if (occasion && total === 1) return `${covered ? "You have a gift" : "No gift yet"} for ${occasion.title}`;
+  const counts = `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
+  return occasion ? `${occasion.title}: ${counts.toLowerCase()}` : counts;
+}
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
 

@@ -5,6 +5,7 @@ import { ClaimControls } from "@/components/claims/ClaimControls";
 import { ClaimGivers } from "@/components/claims/ClaimGivers";
 import { ClaimNotes } from "@/components/claims/ClaimNotes";
 import { quantityInWords } from "@/components/claims/jointWords";
+import { OldClaim } from "@/components/claims/OldClaim";
 import type { ClaimActions } from "@/components/claims/useClaimActions";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -12,11 +13,12 @@ import { Callout } from "@/components/ui/Callout";
 import { Tag } from "@/components/ui/Tag";
 import { WishDetails } from "@/components/wishes/WishDetails";
 import { SPACE } from "@/constants/metrics";
+import { useGivenGifts } from "@/hooks/resources/gifts";
 import { openEditor } from "./addresses";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
 import { asMyClaim, audienceOf, isIdea, type Gift } from "./gifts";
-import { isAvailable, isOpenToJoin, isPurchasedByAnother } from "./giftState";
+import { isAvailable, isOpenToJoin, isPurchasedByAnother, oldClaimMonth } from "./giftState";
 import { doubleInWords } from "./likelyDoubles";
 
 interface GiftDetailProps {
@@ -42,7 +44,11 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
   const { gift, double, held, owner, asParent, actions, onClaim, onClose } = props;
   const { claim } = gift;
   const audience = audienceOf(gift);
-  const mine = claim?.mine && asMyClaim(gift, claim, owner, held);
+  // What was given in the past is not among the current claims.
+  const history = useGivenGifts(owner.id, claim?.mine === true && claim.given === true && !held).data;
+  const row = held ?? history?.claims.find(({ item }) => item.id === gift.id);
+  const mine = claim?.mine && asMyClaim(gift, claim, owner, row);
+  const month = oldClaimMonth(gift);
 
   function edit(): void {
     onClose();
@@ -73,6 +79,7 @@ export function GiftDetail(props: GiftDetailProps): ReactNode {
           onPress={() => onClaim(gift)}
         />
       )}
+      {month && <OldClaim itemId={gift.id} month={month} />}
       {mine && <ClaimControls claim={mine} actions={actions} onClose={onClose} />}
       {(isIdea(gift) ? gift.canEdit : asParent) && (
         <ActionButton

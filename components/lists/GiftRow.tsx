@@ -5,13 +5,14 @@ import { CheckMark } from "@/components/ui/RoundCheck";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
 import { tapHaptic } from "@/lib/device/haptics";
+import { shortMonthOf } from "@/lib/wording/dateWords";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
 import { audienceOf, isIdea, type Gift } from "./gifts";
-import { claimState, isAvailable, isPurchasedByAnother } from "./giftState";
+import { claimState, isAvailable, isPurchasedByAnother, oldClaimMonth } from "./giftState";
 import { audienceMark } from "./listWords";
 import { RowButton } from "./RowButton";
-import { WishCard } from "./WishCard";
+import { WishCard, type Remark } from "./WishCard";
 
 interface GiftRowProps {
   gift: Gift;
@@ -52,6 +53,8 @@ export function GiftRow(props: GiftRowProps): ReactNode {
   const { gift, mayBeDouble, changed, busy, onOpen, onClaim, onPurchased } = props;
   const { claim } = gift;
   const audience = audienceOf(gift);
+  const month = oldClaimMonth(gift);
+  const age = month && `Since ${shortMonthOf(`${month}-01`)} ${month.slice(0, 4)}`;
   const warning = (changed && "Changed") || (mayBeDouble && "May be a double");
 
   function badges(): ReactNode {
@@ -62,6 +65,7 @@ export function GiftRow(props: GiftRowProps): ReactNode {
   }
 
   function action(): ReactNode {
+    if (claim?.given) return null;
     if (claim?.mine) return <PurchasedCheck gift={gift} onPurchased={onPurchased} />;
     if (!isAvailable(gift)) return null;
     return (
@@ -69,15 +73,21 @@ export function GiftRow(props: GiftRowProps): ReactNode {
     );
   }
 
+  function remark(): Remark | undefined {
+    if (claim?.given || isAvailable(gift)) return undefined;
+    if (isPurchasedByAnother(gift)) return { text: "Purchased", ink: "success" };
+    return age ? { text: age, ink: "warning" } : undefined;
+  }
+
   return (
     <WishCard
       wish={gift}
       isIdea={isIdea(gift)}
       badges={badges()}
-      state={[audienceMark(audience), claimState(gift), warning].filter(Boolean).join(", ")}
+      state={[audienceMark(audience), claimState(gift), age, warning].filter(Boolean).join(", ")}
       press={{ onPress: () => onOpen(gift) }}
       action={action()}
-      remark={isPurchasedByAnother(gift) ? "Purchased" : undefined}
+      remark={remark()}
     />
   );
 }

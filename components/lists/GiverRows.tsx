@@ -1,4 +1,4 @@
-import type { GiverList, Person } from "@shared/api";
+import type { GiverList } from "@shared/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PartnerSwitch } from "@/components/claims/PartnerSwitch";
@@ -8,21 +8,22 @@ import { AppText } from "@/components/ui/AppText";
 import { Chips } from "@/components/ui/Chips";
 import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
-import { Icon } from "@/components/ui/Icon";
 import { SEARCH_FROM } from "@/components/ui/nameSearch";
-import { InlineSwitch } from "@/components/ui/Rows";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Sheet } from "@/components/ui/Sheet";
 import { quoted } from "@/components/wishes/quoted";
-import { SPACE, TARGET } from "@/constants/metrics";
+import { SPACE } from "@/constants/metrics";
 import { useMyClaims } from "@/hooks/resources/claims";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { changePreferences, usePreferences } from "@/lib/session/preferences";
+import { AboutText } from "./About";
+import { ClaimStyleLine } from "./ClaimStyleLine";
 import { FirstClaim } from "./FirstClaim";
 import { GiftDetail } from "./GiftDetail";
 import { GiftRow } from "./GiftRow";
 import { giftsOf, isIdea, type Gift } from "./gifts";
 import { doubleFinder } from "./likelyDoubles";
+import { PastGifts } from "./PastGifts";
 import { GIFT_FILTERS, useGiftFilter } from "./useGiftFilter";
 import { usePriceControl } from "./usePriceControl";
 import { WishScroller, type ListSurround } from "./WishScroller";
@@ -45,28 +46,6 @@ const NOTHING_UNDER = {
   ),
 };
 
-/** One line of one height before and after the first claim, so that the rows beneath stay put. */
-function ClaimStyleLine({ owner, asParent }: { owner: Person; asParent: boolean }): ReactNode {
-  const { claimAnonymously } = usePreferences();
-  if (claimAnonymously !== undefined)
-    return (
-      <InlineSwitch
-        title="Claim anonymously"
-        icon="person-circle-outline"
-        checked={claimAnonymously}
-        onChange={(checked) => changePreferences({ claimAnonymously: checked })}
-      />
-    );
-  return (
-    <View style={styles.promise}>
-      <Icon name="shield-checkmark-outline" size={18} ink="muted" />
-      <AppText kind="detail" ink="muted" numberOfLines={2} style={column.fill}>
-        {asParent ? "As a parent, you see every claim." : `Claims stay hidden from ${owner.name}.`}
-      </AppText>
-    </View>
-  );
-}
-
 interface GiverRowsProps extends ListSurround {
   list: GiverList;
   asParent?: boolean;
@@ -75,12 +54,15 @@ interface GiverRowsProps extends ListSurround {
 
 /** Wishes and ideas with their claims, for a giver or for a parent. */
 export function GiverRows(props: GiverRowsProps): ReactNode {
-  const { list, asParent = false, besideFilters, header, empty, ...surround } = props;
+  const { list, asParent = false, besideFilters, header, empty, footer, ...surround } = props;
   const { owner } = list;
   const gifts = giftsOf(list);
   const doubleOf = doubleFinder(gifts).ofGift;
   const myClaims = new Map(useMyClaims().data?.map((held) => [held.item.id, held]));
-  const filtered = useGiftFilter(gifts);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const given = gifts.filter(({ claim }) => claim?.given);
+  const rest = gifts.filter(({ claim }) => !claim?.given);
+  const filtered = useGiftFilter(isUnfolded ? [...rest, ...given] : rest);
   const { filter, chooseFilter } = filtered;
   const priced = usePriceControl(gifts, filtered);
   const actions = useClaimActions();
@@ -118,12 +100,29 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
         {...surround}
         rows={priced.rows}
         total={gifts.length}
-        empty={priced.empty || (filter === "all" ? empty : NOTHING_UNDER[filter])}
+        empty={
+          priced.empty ||
+          (gifts.length === 0 && filter === "all"
+            ? empty
+            : NOTHING_UNDER[filter === "mine" ? filter : "available"])
+        }
+        footer={
+          <>
+            <PastGifts
+              owner={owner}
+              givenCount={given.length}
+              isUnfolded={isUnfolded}
+              onUnfold={setUnfolded}
+            />
+            {footer}
+          </>
+        }
         besideSearch={priced.button}
         aboveRows={priced.summary}
         header={
           <>
             {header}
+            {!asParent && <AboutText owner={owner} about={list.about} />}
             {offersFilters && (
               <View style={styles.filters}>
                 <View style={column.yielding}>
@@ -187,6 +186,5 @@ export function GiverRows(props: GiverRowsProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
-  promise: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TARGET },
   ideas: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });

@@ -10,6 +10,7 @@ import { SPACE } from "@/constants/metrics";
 import { useGroupsShowing } from "@/hooks/resources/memberships";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { dismissToast } from "@/lib/ui/toast";
+import { AboutRow } from "./About";
 import { openReceived } from "./addresses";
 import { AudiencePicker } from "./AudiencePicker";
 import { IdeaLink } from "./GiverFooter";
@@ -18,6 +19,7 @@ import { OwnerRows } from "./OwnerRows";
 import { QuickAdd } from "./QuickAdd";
 import { ReceivedPicker } from "./ReceivedPicker";
 import { Reordering } from "./Reordering";
+import { WhatDidYouGet } from "./WhatDidYouGet";
 import type { ListSurround } from "./WishScroller";
 
 type Mode = "browse" | "reorder" | "receive" | "audience";
@@ -32,35 +34,38 @@ function Tools({ list, onMode }: { list: WishList; onMode: (mode: Mode) => void 
     onMode(mode);
   }
   return (
-    <View style={styles.tools}>
-      <ActionButton
-        title="Mark received"
-        icon="checkmark-done"
-        look="quiet"
-        compact
-        style={styles.tool}
-        onPress={() => enter("receive")}
-      />
-      {count > 1 && hasSeveralGroups && (
+    <>
+      <WhatDidYouGet list={list} onAnswer={() => enter("receive")} />
+      <View style={styles.tools}>
         <ActionButton
-          title="Who sees"
+          title="Mark received"
+          icon="checkmark-done"
           look="quiet"
           compact
           style={styles.tool}
-          onPress={() => enter("audience")}
+          onPress={() => enter("receive")}
         />
-      )}
-      {count > 1 && (
-        <ActionButton
-          title="Reorder"
-          icon="swap-vertical-outline"
-          look="quiet"
-          compact
-          style={styles.tool}
-          onPress={() => enter("reorder")}
-        />
-      )}
-    </View>
+        {count > 1 && hasSeveralGroups && (
+          <ActionButton
+            title="Who sees"
+            look="quiet"
+            compact
+            style={styles.tool}
+            onPress={() => enter("audience")}
+          />
+        )}
+        {count > 1 && (
+          <ActionButton
+            title="Reorder"
+            icon="swap-vertical-outline"
+            look="quiet"
+            compact
+            style={styles.tool}
+            onPress={() => enter("reorder")}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
@@ -70,6 +75,7 @@ function Links({ list }: { list: WishList }): ReactNode {
   return (
     <RowGroup>
       {isGiverList(list) && <IdeaLink owner={owner} />}
+      <AboutRow owner={owner} about={list.about} />
       {groups.length > 1 && <SeeAsGroupRow owner={owner} groups={groups} />}
       <LinkRow icon="archive-outline" title="Received wishes" onPress={() => openReceived(owner.id)} />
       {owner.type === "user" && (

@@ -2,10 +2,12 @@ import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { useMarkReceived } from "@/hooks/resources/lists";
 import { useTicks } from "@/hooks/ui/useTicks";
+import { localToday } from "@/hooks/ui/useToday";
 import { showToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
 import { wishCount } from "./listWords";
 import { ModeBar, type ListModeProps } from "./ModeBar";
+import { settleWhatWasReceived } from "./WhatDidYouGet";
 import { WishScroller } from "./WishScroller";
 import { TickBar, TickCard } from "./WishTicks";
 
@@ -21,6 +23,7 @@ export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): Reac
         label: "View",
         onPress: () => openReceived(ownerId),
       });
+      settleWhatWasReceived(ownerId, localToday());
       onDone();
     });
 

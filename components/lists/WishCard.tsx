@@ -12,8 +12,11 @@ import { ServerPhoto } from "@/components/ui/ServerPhoto";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { RADIUS, SPACE } from "@/constants/metrics";
+import type { Ink } from "@/constants/palette";
 import { TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
+
+export type Remark = { text: string; ink: Ink };
 
 interface WishCardProps {
   wish: Wish;
@@ -26,7 +29,7 @@ interface WishCardProps {
   /** A control of its own at the right edge. Null keeps its place, so that the title wraps the same without it. */
   action?: ReactNode;
   /** A word in the place that a null action keeps. */
-  remark?: string;
+  remark?: Remark;
   /** In place of an action, a drawing that is part of the body. */
   mark?: ReactNode;
 }
@@ -116,8 +119,8 @@ function CompactCard(props: WishCardProps): ReactNode {
             <Headline wish={wish} lines={2} />
             <View style={[styles.slot, { width: slot }]}>
               {remark && (
-                <AppText kind="badge" ink="success" centered>
-                  {remark}
+                <AppText kind="badge" ink={remark.ink} centered>
+                  {remark.text}
                 </AppText>
               )}
             </View>
@@ -167,7 +170,7 @@ function StackedCard(props: WishCardProps): ReactNode {
           {/* The body's label already says these. */}
           <View aria-hidden style={styles.wrappingBadges}>
             {badges}
-            {remark && <Tag text={remark} ink="success" />}
+            {remark && <Tag {...remark} />}
           </View>
           {action && <View style={styles.actionBelow}>{action}</View>}
         </View>

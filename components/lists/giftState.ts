@@ -21,6 +21,10 @@ function severalInWords(quantity: number | null, claim: Claim): string {
 }
 
 export function claimWords(quantity: number | null, claim: Claim): { shown: string; spoken: string } {
+  if (claim.given) {
+    const shown = claim.mine ? "Given by you" : "Given";
+    return { shown, spoken: shown };
+  }
   if (quantity !== 1) {
     const shown = severalInWords(quantity, claim);
     return { shown, spoken: shown };
@@ -36,6 +40,10 @@ export function claimWords(quantity: number | null, claim: Claim): { shown: stri
 /** With some left, a wish is not done with, whatever was bought. */
 export const isPurchasedByAnother = (gift: Claimable): boolean =>
   gift.claim?.status === "purchased" && !gift.claim.mine && !isAvailable(gift);
+
+/** The month of another giver's claim that has long gone unpurchased. */
+export const oldClaimMonth = ({ claim }: Claimable): string | undefined =>
+  claim?.mine ? undefined : claim?.oldSince;
 
 export function claimState(gift: Claimable): string {
   const { quantity, claim } = gift;

@@ -16,10 +16,15 @@ export const asMyClaim = (gift: Gift, claim: Claim, recipient: Person, held?: My
   claim,
   isIdea: isIdea(gift),
   inSight: true,
-  given: false,
+  given: claim.given === true,
+  received: false,
   noLongerNeeded: false,
   changed: held?.changed ?? false,
   purchasedAs: held?.purchasedAs ?? null,
+  occasion: held ? held.occasion : (claim.occasion ?? null),
+  paid: held?.paid ?? null,
+  cost: held?.cost ?? null,
+  since: held?.since ?? gift.createdAt,
 });
 
 /** Only a parent is told which groups see a wish. Nothing for one that they all see. */

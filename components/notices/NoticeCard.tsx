@@ -23,6 +23,7 @@ const KIND_LOOKS: Partial<Record<NoticeKind, KindLook>> = {
   claimed_item_restored: { icon: "arrow-undo-outline", ink: "success" },
   claimed_item_wished_again: { icon: "gift-outline", ink: "success" },
   claimed_item_doubled: { icon: "copy-outline", ink: "warning" },
+  claim_asked: { icon: "hand-right-outline", ink: "warning" },
   claim_added_you: { icon: "people-outline", ink: "accent" },
   claim_removed_you: { icon: "people-outline", ink: "warning" },
   claim_giver_joined: { icon: "people-outline", ink: "accent" },

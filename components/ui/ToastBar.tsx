@@ -32,34 +32,35 @@ function useHasSettled(): boolean {
   return settled;
 }
 
-function ToastCard({ id, kind, message, action }: ToastContent): ReactNode {
+function ToastCard({ id, kind, message, action, alternative }: ToastContent): ReactNode {
   const { toast: colours } = usePalette();
-  const largeText = useIsLargeText();
+  const wraps = useIsLargeText() || alternative !== undefined;
   const settled = useHasSettled();
   return (
-    <View
-      role="alert"
-      style={[styles.toast, largeText && styles.wrapping, { backgroundColor: colours.ground }]}
-    >
-      <View style={[styles.message, largeText ? column.yielding : column.fill]}>
+    <View role="alert" style={[styles.toast, wraps && styles.wrapping, { backgroundColor: colours.ground }]}>
+      <View style={[styles.message, wraps ? column.yielding : column.fill, alternative && styles.ownLine]}>
         <AppText kind="label" style={{ color: colours.text }}>
           {message}
         </AppText>
       </View>
-      {action && (
-        <Tappable
-          label={action.label}
-          disabled={!settled}
-          style={styles.action}
-          onPress={() => {
-            closeToast(id);
-            action.onPress();
-          }}
-        >
-          <AppText kind="label" style={{ color: colours.action }}>
-            {action.label}
-          </AppText>
-        </Tappable>
+      {[alternative, action].map(
+        (offer) =>
+          offer && (
+            <Tappable
+              key={offer.label}
+              label={offer.label}
+              disabled={!settled}
+              style={styles.action}
+              onPress={() => {
+                closeToast(id);
+                offer.onPress();
+              }}
+            >
+              <AppText kind="label" numberOfLines={1} style={{ color: colours.action }}>
+                {offer.label}
+              </AppText>
+            </Tappable>
+          ),
       )}
       {kind === "keptFailure" && (
         <Tappable label="Dismiss" disabled={!settled} style={styles.dismiss} onPress={() => closeToast(id)}>
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
   message: { paddingHorizontal: SPACE.lg, paddingVertical: 10 },
-  action: { justifyContent: "center", paddingHorizontal: SPACE.lg },
+  ownLine: { flexBasis: "100%", paddingBottom: 0 },
+  action: { justifyContent: "center", maxWidth: "72%", paddingHorizontal: SPACE.lg },
   dismiss: { alignItems: "center", justifyContent: "center" },
 });

@@ -14,6 +14,7 @@ import { appQueryClient } from "@/lib/api/queryCache";
 import { successHaptic } from "@/lib/device/haptics";
 import { useApiMutation, type ApiMutation } from "../mutations/useApiMutation";
 import { useUndoChain } from "../mutations/useUndoChain";
+import { localToday } from "../ui/useToday";
 import { editCachedList } from "./lists";
 import type { WishRef } from "./wishes";
 
@@ -21,10 +22,10 @@ const CLAIMS_KEY = ["claims"];
 
 const MY_GIFTS = queryOptions({
   queryKey: CLAIMS_KEY,
-  queryFn: ({ signal }) => callApi("GET /claims", { signal }),
+  queryFn: ({ signal }) => callApi("GET /claims", { query: { from: localToday() }, signal }),
 });
 
-/** Claims, and the records of purchases whose claim is gone. */
+/** Claims, and the records of purchases whose claim is gone, without the history of what is given. */
 export const useMyGifts = (): UseQueryResult<ClaimsReply> => useQuery(MY_GIFTS);
 
 export const useMyClaims = (): UseQueryResult<MyClaim[]> =>
@@ -40,7 +41,7 @@ function editClaimOnList({ ownerId, itemId }: WishRef, edit: (claim: Claim | nul
 
 export function editMyGifts(edit: (gifts: ClaimsReply) => ClaimsReply): void {
   void appQueryClient.cancelQueries({ queryKey: CLAIMS_KEY });
-  appQueryClient.setQueryData(MY_GIFTS.queryKey, (gifts) => gifts && edit(gifts));
+  appQueryClient.setQueriesData<ClaimsReply>({ queryKey: CLAIMS_KEY }, (gifts) => gifts && edit(gifts));
 }
 
 const editMyClaims = (edit: (rows: MyClaim[]) => MyClaim[]): void =>
@@ -92,10 +93,12 @@ function showClaimChange({
 export function useClaimWish(): ApiMutation<WishRef & ClaimInput & { asShare: boolean }, Claim> {
   return useApiMutation({
     // No idempotency key: repeating one's own claim already changes nothing.
-    request: ({ itemId: id, asShare, anonymous, count, open, note }) =>
-      asShare
-        ? callApi("PUT /items/:id/claim/share", { params: { id }, body: { anonymous, count } })
-        : callApi("POST /items/:id/claim", { params: { id }, body: { anonymous, count, open, note } }),
+    request: ({ itemId: id, asShare, anonymous, count, occasion, paid, open, note }) => {
+      const share = { anonymous, count, occasion, paid, today: localToday() };
+      return asShare
+        ? callApi("PUT /items/:id/claim/share", { params: { id }, body: share })
+        : callApi("POST /items/:id/claim", { params: { id }, body: { ...share, open, note } });
+    },
     onDone: (claim, wish) => {
       editClaimOnList(wish, () => claim);
       successHaptic();

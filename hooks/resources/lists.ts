@@ -82,3 +82,12 @@ export function useNudge(ownerId: string): ApiMutation<string> {
       callApi("POST /lists/:ownerId/nudge", { params: { ownerId }, body: { groupId }, idempotencyKey: key }),
   });
 }
+
+export function useSetAbout(ownerId: string): ApiMutation<string | null> {
+  return useApiMutation({
+    request: (about: string | null) =>
+      callApi("PUT /lists/:ownerId/about", { params: { ownerId }, body: { about } }),
+    onDone: (_, about) => editCachedList(ownerId, (list) => ({ ...list, about })),
+    changes: CHANGES.list(ownerId),
+  });
+}

@@ -10,7 +10,7 @@ import { appQueryClient } from "./queryCache";
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
 /** Change this when a reply's shape changes in a way that an old copy would break a screen. */
-const SHAPE_VERSION = "5";
+const SHAPE_VERSION = "6";
 /** Android cannot read back an entry above 2 MB. */
 const BUDGET_BYTES = 1_800_000;
 /** What is kept first when not everything fits. Nothing else is stored. */

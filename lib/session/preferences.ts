@@ -13,6 +13,8 @@ export interface Preferences {
   announcedUntil?: string;
   /** The address whose reminder to confirm it was dismissed. */
   emailReminderDismissedFor?: string;
+  /** By list, the day on which "What did you get?" was last answered or dismissed. */
+  askedWhatReceived?: Record<string, string>;
   deviceToken?: string;
 }
 

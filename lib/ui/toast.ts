@@ -11,6 +11,8 @@ export interface ToastContent {
   id: number;
   message: string;
   action?: ToastAction;
+  /** A second thing to do, shown before `action`. */
+  alternative?: ToastAction;
   /** A failure outlasts later toasts. One that is kept stays until it is acted on or dismissed. */
   kind: "news" | "failure" | "keptFailure";
 }
@@ -54,8 +56,8 @@ function addToast(content: Omit<ToastContent, "id">): number {
   return toast.id;
 }
 
-export function showToast(message: string, action?: ToastAction): void {
-  addToast({ kind: "news", message, action });
+export function showToast(message: string, action?: ToastAction, alternative?: ToastAction): void {
+  addToast({ kind: "news", message, action, alternative });
 }
 
 /** `keep` is for a failure whose action holds something that would otherwise be lost. Returns the id. */

@@ -26,6 +26,9 @@ export function dateInWords(date: string, today: string): string {
   return `${dayOf(date)} ${monthOf(date)}${today.startsWith(year) || !hasYear(date) ? "" : ` ${year}`}`;
 }
 
+/** "January 2027", from `2027-01`. */
+export const monthInWords = (month: string): string => `${monthOf(`${month}-01`)} ${month.slice(0, 4)}`;
+
 /** As a date field shows it: "9 Dec 2015", or "9 Dec" if it has no year. */
 export const dateAsTyped = (date: string | null | undefined): string =>
   date ? `${dayOf(date)} ${shortMonthOf(date)}${hasYear(date) ? ` ${date.slice(0, 4)}` : ""}` : "";

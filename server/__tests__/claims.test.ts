@@ -157,7 +157,11 @@ test("counts tell a giver what is free and covered, and an owner only her own to
   assert.deepEqual(await countsFor(ann), [2, undefined, undefined]);
   assert.deepEqual(await countsFor(bo), [2, 1, 2]);
   assert.deepEqual(await countsFor(cy), [2, 1, 0]);
-  assert.deepEqual((await ok(bo, "GET /groups")).groups[0].coverage, { covered: 1, total: 2 });
+  assert.deepEqual((await ok(bo, "GET /groups")).groups[0].coverage, {
+    covered: 1,
+    total: 2,
+    occasion: null,
+  });
   const { people } = await ok(bo, "GET /people");
   assert.deepEqual(
     people.map(({ name, myClaimCount, groupIds }) => [name, myClaimCount, groupIds]),

@@ -119,20 +119,20 @@ test("coverage counts only those whom I give to, and nobody else can tell", asyn
   const coverage = async () => (await ok(ann, "GET /groups")).groups[0].coverage;
   const viewOfBo = async () => [await ok(bo, "GET /groups"), await ok(bo, `GET /groups/${office.id}`)];
   const [before, live] = [await viewOfBo(), await server.listen(bo)];
-  assert.deepEqual(await coverage(), { covered: 1, total: 2 });
+  assert.deepEqual(await coverage(), { covered: 1, total: 2, occasion: null });
 
   const chosen = await choose(ann, office, { giveToIds: [bo.id, bo.id, ann.id, stranger.id] });
   assert.deepEqual(chosen.giveToIds, [bo.id]);
-  assert.deepEqual(await coverage(), { covered: 0, total: 1 });
+  assert.deepEqual(await coverage(), { covered: 0, total: 1, occasion: null });
   assert.deepEqual([await viewOfBo(), await live.heard()], [before, []]);
 
   await choose(ann, office, { giveToIds: [bo.id, cy.id] });
   await ok(di, "POST /groups/join", { code: office.inviteCode });
-  assert.deepEqual(await coverage(), { covered: 1, total: 2 });
+  assert.deepEqual(await coverage(), { covered: 1, total: 2, occasion: null });
   await ok(cy, `DELETE /groups/${office.id}/members/${cy.id}`);
-  assert.deepEqual(await coverage(), { covered: 0, total: 1 });
+  assert.deepEqual(await coverage(), { covered: 0, total: 1, occasion: null });
   await choose(ann, office, { giveToIds: null });
-  assert.deepEqual(await coverage(), { covered: 0, total: 2 });
+  assert.deepEqual(await coverage(), { covered: 0, total: 2, occasion: null });
 });
 
 test("admins edit a short description, which every member reads", async () => {

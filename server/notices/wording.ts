@@ -32,6 +32,7 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
   claimed_item_wished_again: () => "An item you claimed was received, and is now wished for again.",
   claimed_item_doubled: () => "Someone else may be giving the same thing as an item you claimed.",
   claim_released: () => "One of your claims was released, because you can no longer see the item.",
+  claim_asked: () => "Another giver asks whether you are still getting an item you claimed.",
   claim_added_you: () => "You were added to a joint gift. You can step out if you prefer.",
   claim_removed_you: () => "You were taken off a joint gift that you had been added to.",
   claim_giver_joined: () => "Someone joined a gift that you are giving.",

@@ -1,4 +1,5 @@
 import {
+  askAboutClaim,
   claimItem,
   editClaim,
   editRecord,
@@ -14,6 +15,7 @@ import {
   claimBody,
   claimChangesBody,
   claimReply,
+  claimsQuery,
   claimsReply,
   recordChangesBody,
   shareBody,
@@ -22,8 +24,8 @@ import {
 export const claimRoutes = [
   route(
     "GET /claims",
-    { summary: "List my claims across all groups", reply: claimsReply },
-    ({ db, userId }) => readMyClaims(db, userId),
+    { summary: "List my claims across all groups", query: claimsQuery, reply: claimsReply },
+    ({ db, userId }, { query }) => readMyClaims(db, userId, query),
   ),
   route(
     "POST /items/:id/claim",
@@ -63,9 +65,14 @@ export const claimRoutes = [
     (caller, { params }) => stopGivingWith(caller, params.id, params.userId),
   ),
   route(
+    "POST /items/:id/claim/ask",
+    { summary: "Ask, without a name, whether an old claim is still being bought; once a week" },
+    (caller, { params }) => askAboutClaim(caller, params.id),
+  ),
+  route(
     "PATCH /records/:id",
-    { summary: "Mark my record of a purchase as given or not", body: recordChangesBody },
-    (caller, { params, body }) => editRecord(caller, params.id, body.given),
+    { summary: "Change my record of a purchase", body: recordChangesBody },
+    (caller, { params, body }) => editRecord(caller, params.id, body),
   ),
   route("DELETE /records/:id", { summary: "Remove my record of a purchase" }, (caller, { params }) =>
     removeRecord(caller, params.id),

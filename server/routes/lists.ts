@@ -1,3 +1,4 @@
+import { setAbout } from "../services/about";
 import { changeManyAudiences } from "../services/audiences";
 import { addIdea } from "../services/ideas";
 import { addWish, readList, reorderWishes } from "../services/lists";
@@ -8,6 +9,7 @@ import { addsOwnWish, isOwnList } from "./for-child";
 import { route } from "./route";
 import { wishBody, wishReply } from "./schemas/items";
 import {
+  aboutBody,
   audienceBody,
   ideaBody,
   itemIdsBody,
@@ -57,6 +59,11 @@ export const listRoutes = [
     "PUT /lists/:ownerId/audience",
     { summary: "Set which groups see several wishes; unknown ids are ignored", body: audienceBody },
     (caller, { params, body }) => changeManyAudiences(caller, params.ownerId, body),
+  ),
+  route(
+    "PUT /lists/:ownerId/about",
+    { summary: "Set the text about sizes and tastes (owner or parent)", body: aboutBody },
+    (caller, { params, body }) => setAbout(caller, params.ownerId, body.about),
   ),
   route(
     "GET /lists/:ownerId/received",

@@ -4,13 +4,14 @@
  */
 import { CHANGES, type Birthday } from "@shared/api";
 import { NO_YEAR } from "@shared/input/date";
-import { eq, ne, notExists, sql } from "drizzle-orm";
+import { eq, inArray, ne, notExists, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { AS_TEXT } from "../db/decoders";
 import { allOf, expression, holds, isAmong } from "../db/expressions";
 import { birthdays, events, memberships, people } from "../db/schema";
 import { qb, statement } from "../db/statement";
+import { followEvent } from "../visibility";
 
 /** For a select with a left join on `birthdays`. */
 export const BIRTHDAY_FIELDS = { birthday: birthdays.date, shareBirthday: holds(birthdays.shared) };
@@ -67,6 +68,13 @@ export async function showBirthdays(change: Change, personIds: string[]): Promis
     type: "birthday" as const,
     yearly: true,
   }));
+  const outdated = await change.db.select().from(events).where(inArray(events.birthdayOf, personIds));
+  for (const before of outdated) {
+    const after = due.find(
+      ({ groupId, personId }) => groupId === before.groupId && personId === before.birthdayOf,
+    );
+    if (after) await followEvent(change.db, before, { ...before, ...after });
+  }
   for (let start = 0; start < rows.length; start += EVENTS_PER_INSERT) {
     await change.db
       .insert(events)

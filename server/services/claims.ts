@@ -1,14 +1,15 @@
-import type { Claim, ClaimChanges, ClaimInput, ShareInput } from "@shared/api";
+import type { Claim, ClaimChanges, ClaimInput, GiftChanges, ShareInput } from "@shared/api";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import {
   addGiver,
+  askClaimers,
   deleteRecord,
   joinClaim,
   placeClaim,
   removeGiver,
   reviseClaim,
-  setRecordGiven,
+  reviseRecord,
   withdrawClaim,
   type ClaimOutcome,
 } from "../visibility";
@@ -31,8 +32,11 @@ export const giveWith = (caller: Caller, itemId: string, userId: string): Promis
 export const stopGivingWith = (caller: Caller, itemId: string, userId: string): Promise<void> =>
   change(caller, itemId, (removal) => removeGiver(removal, itemId, userId));
 
-export const editRecord = (caller: Caller, id: string, given: boolean): Promise<void> =>
-  change(caller, id, (edit) => setRecordGiven(edit, id, given));
+export const askAboutClaim = (caller: Caller, itemId: string): Promise<void> =>
+  change(caller, itemId, (asking) => askClaimers(asking, itemId));
+
+export const editRecord = (caller: Caller, id: string, changes: GiftChanges): Promise<void> =>
+  change(caller, id, (edit) => reviseRecord(edit, id, changes));
 
 export const removeRecord = (caller: Caller, id: string): Promise<void> =>
   change(caller, id, (removal) => deleteRecord(removal, id));

@@ -8,6 +8,7 @@ import { allOf, anyOf, coalesce, holds } from "../db/expressions";
 import { events, groups, memberships, people } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, invalidField, limitReached } from "../lib/http-error";
+import { followEvent } from "../visibility";
 import { groupsOf, membersOf, roleIn } from "./rosters";
 
 const selectEvents = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, only }) =>
@@ -99,7 +100,9 @@ export const editEvent = (
       .set({ ...changes, yearly: repeatsYearly(after) })
       .where(eq(events.id, id));
     await signalMembers(edit, [before.groupId, groupId]);
-    return onlyRow(await readEvents(edit.db, edit.actorId, id));
+    const saved = onlyRow(await readEvents(edit.db, edit.actorId, id));
+    await followEvent(edit.db, before, saved);
+    return saved;
   });
 
 export const deleteEvent = (caller: Caller, id: string): Promise<void> =>

@@ -1,9 +1,10 @@
 import type { Group, GroupsReply, Invitation, UpcomingEvent } from "@shared/api";
+import { groupCoverage } from "@shared/coverage";
 import { invitePath } from "@shared/input/invite";
 import { upcomingEvents } from "@shared/occurrences";
 import type { Caller } from "../backend";
 import type { Db } from "../db/statement";
-import { readGroupTallies, readRoster } from "../visibility";
+import { readGroupTallies, readPlannedGifts, readRoster } from "../visibility";
 import { readEvents } from "./events";
 
 export const invitationOf = (publicUrl: string, inviteCode: string): Invitation => ({
@@ -12,14 +13,18 @@ export const invitationOf = (publicUrl: string, inviteCode: string): Invitation 
 });
 
 export async function listGroups({ db, userId }: Caller, today: string): Promise<GroupsReply> {
-  const [tallies, events] = await Promise.all([readGroupTallies(db, userId), readEvents(db, userId)]);
+  const [tallies, events, gifts] = await Promise.all([
+    readGroupTallies(db, userId),
+    readEvents(db, userId),
+    readPlannedGifts(db, userId, today),
+  ]);
   const nextByGroup = new Map<string, UpcomingEvent>(
     upcomingEvents(events, today)
       .reverse()
       .map((event) => [event.groupId, event]),
   );
   return {
-    groups: tallies.map(({ id, name, role, shows, giveToIds, memberCount, covered, total }) => ({
+    groups: tallies.map(({ id, name, role, shows, giveToIds, memberCount, total }) => ({
       id,
       name,
       role,
@@ -27,7 +32,7 @@ export async function listGroups({ db, userId }: Caller, today: string): Promise
       giveToIds,
       memberCount,
       nextEvent: nextByGroup.get(id) ?? null,
-      coverage: { covered, total },
+      coverage: groupCoverage(userId, { id, giveToIds, total }, gifts, events, today),
     })),
   };
 }

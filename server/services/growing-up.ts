@@ -4,7 +4,16 @@ import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, max, ne, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
-import { activities, events, itemGroups, items, memberships, notices, recipients } from "../db/schema";
+import {
+  activities,
+  events,
+  itemGroups,
+  items,
+  memberships,
+  notices,
+  people,
+  recipients,
+} from "../db/schema";
 import { limitReached } from "../lib/http-error";
 import { isOpenWish, movePurchases, releaseOwnShares, viewersOfList } from "../visibility";
 import { reportArrival } from "./activity";
@@ -73,6 +82,16 @@ async function moveMentions({ db, actorId }: Change, childId: string): Promise<v
     .where(and(eq(notices.listOwnerId, childId), inArray(notices.kind, [...CLAIM_NOTICE_KINDS])));
 }
 
+/** A text that the account already has wins. */
+async function moveAbout({ db, actorId }: Change, childId: string): Promise<void> {
+  const child = alias(people, "child");
+  const about = db.select({ about: child.about }).from(child).where(eq(child.id, childId));
+  await db
+    .update(people)
+    .set({ about: sql`coalesce(${people.about}, ${about})` })
+    .where(eq(people.id, actorId));
+}
+
 /** Needs an `ALL_VISIBILITY` change. */
 export async function growUp(move: Change, childId: string): Promise<void> {
   const { db, actorId } = move;
@@ -95,6 +114,7 @@ export async function growUp(move: Change, childId: string): Promise<void> {
   await moveItems(move, childId);
   await moveMentions(move, childId);
   await moveBirthday(move, childId, actorId);
+  await moveAbout(move, childId);
   await movePurchases(move, childId);
   await erasePeople(db, [childId]);
   // Two parents may each have kept a list for the same child.

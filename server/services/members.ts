@@ -7,7 +7,7 @@ import { memberships } from "../db/schema";
 import type { Db } from "../db/statement";
 import { limitReached, HttpError } from "../lib/http-error";
 import { tellMembers } from "../notices/members";
-import { lossesBy, type Departure } from "../visibility";
+import { detachOutsiders, lossesBy, type Departure } from "../visibility";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
@@ -81,6 +81,7 @@ export const endMembership = (
     const departure = await requireDeparture(removal, groupId, userId, releasePurchases);
     await requireAnotherAdmin(db, groupId, userId);
     await db.delete(memberships).where(isMembership(groupId, userId));
+    await detachOutsiders(db, groupId);
     await tellMembers(removal, "member_removed", groupId, [userId]);
     await settleRosters(removal, { groupIds: [groupId], people: [userId], departure });
     removal.signal([userId], CHANGES.membership);

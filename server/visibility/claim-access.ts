@@ -21,6 +21,7 @@ const selectContext = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, i
       count: shares.count,
       status: shares.status,
       teamId: shares.teamId,
+      given: shares.given,
       /** This giver no longer sees the wish. */
       isHidden: holds(isNotNull(shares.keptTitle)),
       isNameSeen: holds(seesGiverName(viewer, shares)),

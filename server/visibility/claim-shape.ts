@@ -1,16 +1,28 @@
 /** One viewer's `Claim`, from the shares on a wish. */
 import type { Claim, ClaimGiver } from "@shared/api";
 import { countLeft } from "@shared/claim-parts";
-import { eq, exists, isNotNull, isNull, ne, not, sql, type SQL } from "drizzle-orm";
+import { LIMITS } from "@shared/limits";
+import { eq, exists, isNotNull, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { allOf, anyOf, when, type RowOf } from "../db/expressions";
+import { AS_TEXT } from "../db/decoders";
+import { allOf, anyOf, expression, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
+import { occasionFields, occasionOf } from "./occasions";
 import { seesGiverName, type Id } from "./rules";
 
 const namedGiver = alias(people, "named_giver");
+
+export const daysAgo = (days: number): SQL => sql.raw(`now() - interval '${days} days'`);
+
+/** It has long gone unpurchased, and may be forgotten. */
+export const isOldShare = allOf(
+  eq(shares.status, "claimed"),
+  not(shares.given),
+  lt(shares.createdAt, daysAgo(60 /* oldClaimDays */)),
+);
 
 const SHARE_COLUMNS = {
   itemId: shares.itemId,
@@ -18,6 +30,8 @@ const SHARE_COLUMNS = {
   anonymous: shares.anonymous,
   part: shares.part,
   count: shares.count,
+  given: shares.given,
+  oldSince: when(isOldShare, expression(sql`to_char(${shares.createdAt}, 'YYYY-MM')`, AS_TEXT)),
   giverId: namedGiver.id,
   giverName: namedGiver.name,
 };
@@ -83,14 +97,19 @@ export function claimOf(
   }));
   const own = rows.find(({ giverId }) => giverId === viewer);
   const shown = own ?? onlyRow(rows);
+  const isPartGiven = ({ part }: ShareRow): boolean => rows.some((row) => row.given && row.part === part);
+  const allGiven = rows.some(({ given }) => given) && rows.every(isPartGiven);
+  const isOpen = quantity === 1 ? open && !allGiven : countLeft(quantity, givers) > 0;
   return {
     status: own?.status ?? (rows.every(({ status }) => status === "purchased") ? "purchased" : "claimed"),
     anonymous: shown.anonymous,
     mine: own !== undefined,
     claimer: nameOn(shown),
-    open: quantity === 1 ? open : countLeft(quantity, givers) > 0,
+    open: isOpen,
     note,
     givers,
+    given: (own ? own.given : allGiven && !isOpen) || undefined,
+    oldSince: rows.find((row) => row.oldSince && !isPartGiven(row))?.oldSince ?? undefined,
   };
 }
 
@@ -101,6 +120,7 @@ const selectClaim = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, ite
       note: claims.note,
       quantity: items.quantity,
       keptTitle: shares.keptTitle,
+      ...occasionFields(shares),
       rows: shareRows(viewer, eq(shares.itemId, itemId)),
     })
     .from(shares)
@@ -112,9 +132,9 @@ const selectClaim = statement({ viewer: "uuid", itemId: "uuid" }, ({ viewer, ite
 /** For one of its givers. One who no longer sees the wish gets their own share and nothing else. */
 export async function readOwnClaim(db: Db, viewer: string, itemId: string): Promise<Claim> {
   const { rows, quantity, keptTitle, ...details } = onlyRow(await selectClaim(db, { viewer, itemId }));
-  if (keptTitle === null) return claimOf(viewer, rows, quantity, details);
   const own = rows.filter(({ giverId }) => giverId === viewer);
-  return claimOf(viewer, own, 1);
+  const claim = keptTitle === null ? claimOf(viewer, rows, quantity, details) : claimOf(viewer, own, 1);
+  return { ...claim, occasion: occasionOf(details) ?? undefined };
 }
 
 type JointRow = ShareRow & ClaimDetails & { quantity: number | null };

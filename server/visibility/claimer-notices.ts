@@ -57,6 +57,7 @@ const SPARED: Record<ClaimNoticeKind, { hidden?: true; given?: true }> = {
   claimed_item_changed: { hidden: true, given: true },
   claimed_item_doubled: { hidden: true, given: true },
   claimed_item_wished_again: { hidden: true },
+  claim_asked: {},
   claim_added_you: {},
   claim_removed_you: { given: true },
   claim_giver_joined: { hidden: true, given: true },

@@ -17,6 +17,7 @@ import {
 } from "./claim-access";
 import { readOwnClaim } from "./claim-shape";
 import { tellClaimers, tellOfDouble } from "./claimer-notices";
+import { reviseOwnGift } from "./gift-details";
 import { syncPurchases } from "./purchases";
 import { dropAbandonedIdeas } from "./release";
 import { addShare, recountClaims, removeShares, startClaim } from "./shares";
@@ -57,13 +58,22 @@ export async function placeClaim(
   input: ClaimInput & { status?: ClaimStatus },
 ): Promise<ClaimOutcome> {
   const { db, actorId } = change;
-  const { anonymous, status = "claimed", count = 1, open = false, note = null } = input;
+  const { anonymous, status = "claimed", count = 1, open = false, note = null, today } = input;
   const context = await requireGiver(change, itemId);
   if (!context.own) {
     requireWanted(context);
     if (!(await startClaim(db, itemId))) throw alreadyClaimed();
     requireLeft(context, count);
-    await addShare(change, context, { giverId: actorId, anonymous, part: 0, count, status, teamId: null });
+    await addShare(change, context, {
+      giverId: actorId,
+      anonymous,
+      part: 0,
+      count,
+      status,
+      teamId: null,
+      today,
+    });
+    await reviseOwnGift(change, context, input);
     if (open || note) await updateClaim(db, { itemId, open, note });
     if (context.isIdea) await tellOfDouble(change, context);
     signalClaimChanged(change, context);
@@ -111,7 +121,7 @@ const revisePart: Revision = async (change, context, changes) => {
   }
   await updatePart(change.db, { itemId, part: own.part, count, status });
   if (count !== own.count) await recountClaims(change.db, [itemId]);
-  if (status !== own.status) await syncPurchases(change.db, [itemId]);
+  await syncPurchases(change.db, [itemId]);
 
   const shareIds = partnersOf(context).map(({ id }) => id);
   if (status !== own.status && shareIds.length > 0)
@@ -129,7 +139,7 @@ const reviseDetails: Revision = async (change, context, changes) => {
   return open !== context.open || note !== context.note;
 };
 
-const REVISIONS: Revision[] = [reviseOwnShare, revisePart, reviseDetails];
+const REVISIONS: Revision[] = [reviseOwnShare, revisePart, reviseDetails, reviseOwnGift];
 
 export async function reviseClaim(change: Change, itemId: string, changes: ClaimChanges): Promise<Claim> {
   const context = await requireOwnClaim(change, itemId);

@@ -48,6 +48,7 @@ const listStatement = (asParent: boolean) =>
     return qb
       .select({
         ...PERSON_COLUMNS,
+        about: people.about,
         itemRows: packedRows(itemRows),
         shareRows: onList,
         detailRows: detailRows(owner),
@@ -68,7 +69,7 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
   const sharesOn = byItem(person.shareRows);
   const detailsOn = new Map(person.detailRows.map((row) => [row.itemId, row]));
 
-  const list: GiverList = { owner: personOf(person), items: [], ideas: [] };
+  const list: GiverList = { owner: personOf(person), about: person.about, items: [], ideas: [] };
   for (const row of person.itemRows.sort(byRank)) {
     const rows = sharesOn.get(row.id);
     const claim = rows ? claimOf(viewer, rows, row.quantity, detailsOn.get(row.id)) : null;

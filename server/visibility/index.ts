@@ -17,20 +17,18 @@ export { deleteClaimsOnList } from "./deleted-lists";
 export { requireOwnClaim } from "./claim-access";
 export { placeClaim, reviseClaim, withdrawClaim } from "./claiming";
 export type { ClaimOutcome } from "./claiming";
+export { reviseRecord } from "./gift-details";
 export { readGiverList } from "./giver-list";
 export { addGiver, joinClaim, removeGiver } from "./joint-gifts";
 export { lossesBy } from "./losses";
 export { hasGiftFor, movePurchases, releaseOwnShares } from "./moved-lists";
 export { readMyClaims } from "./my-claims";
+export { detachOutsiders, followEvent } from "./occasions";
+export { askClaimers } from "./old-claims";
+export { readPlannedGifts } from "./planned-gifts";
 export { signallingOtherParents } from "./other-groups";
 export { readListInGroup, readOwnerList, readReceived } from "./owner-list";
-export {
-  deleteRecord,
-  forgetRecipients,
-  retitleOwnPurchase,
-  setRecordGiven,
-  syncPurchases,
-} from "./purchases";
+export { deleteRecord, forgetRecipients, retitleOwnPurchase, syncPurchases } from "./purchases";
 export { settleClaims, signalReleased } from "./release";
 export type { Departure } from "./release";
 export {

@@ -25,6 +25,7 @@ import {
   requireWanted,
   reviseClaim,
 } from "./claiming";
+import { reviseOwnGift } from "./gift-details";
 import { sharedGroups } from "./rules";
 import { addShare, removeShares, type NewShare } from "./shares";
 
@@ -35,7 +36,7 @@ const samePartAs = ({ part, count, status }: Share): Part => ({ part, count, sta
 /** A wish for one is given together. On a wish for several, everyone takes a part of their own. */
 function partToJoin(context: ClaimContext, count: number): Part {
   if (context.quantity === 1) {
-    if (!context.open || count > 1) throw alreadyClaimed();
+    if (!context.open || count > 1 || context.shares.some(({ given }) => given)) throw alreadyClaimed();
     return samePartAs(onlyRow(context.shares));
   }
   requireLeft(context, count);
@@ -59,7 +60,9 @@ export async function joinClaim(change: Change, itemId: string, input: ShareInpu
   }
   requireWanted(context);
   const part = partToJoin(context, input.count ?? 1);
-  await addShare(change, context, { ...part, giverId: actorId, anonymous: input.anonymous, teamId: null });
+  const { anonymous, today } = input;
+  await addShare(change, context, { ...part, giverId: actorId, anonymous, teamId: null, today });
+  await reviseOwnGift(change, context, input);
   await tellOfJoining(change, context, part);
   signalClaimChanged(change, context);
   return readOwnClaim(db, actorId, itemId);
@@ -82,6 +85,7 @@ export async function addGiver(change: Change, itemId: string, userId: string): 
   const { own } = context;
   requireVisible(context);
   requireWanted(context);
+  if (own.given) throw forbidden("This gift is already given.");
   await requireAddable(change, context, userId);
 
   const present = context.shares.find(({ giverId, isNameSeen }) => giverId === userId && isNameSeen);

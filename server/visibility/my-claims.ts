@@ -1,16 +1,21 @@
-import type { Claim, ClaimsReply, MyClaim } from "@shared/api";
-import { eq, isNotNull } from "drizzle-orm";
-import { holds, isoTime, NO_TABLE, when } from "../db/expressions";
+import type { Claim, ClaimsQuery, ClaimsReply, GiftRecord, MyClaim } from "@shared/api";
+import { costOf } from "@shared/prices";
+import { and, eq, exists, isNotNull, sql, type Column, type SQL } from "drizzle-orm";
+import { allOf, anyOf, holds, isoTime, NO_TABLE } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { purchases, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { jointClaimsOf, jointRows } from "./claim-shape";
 import { positionFor } from "./counts";
+import { occasionFields, occasionOf } from "./occasions";
+import { isCurrent } from "./planned-gifts";
 import { isGiven, isRecordOf } from "./purchases";
 import { byName, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
+type Narrowing = (gifts: typeof shares | typeof purchases, recipient: Column) => SQL | undefined;
+
+function myClaimsQuery(viewer: SQL, only: Narrowing) {
   const rows = qb
     .select({
       ...WISH_COLUMNS,
@@ -27,25 +32,56 @@ const selectMyClaims = statement({ viewer: "uuid" }, ({ viewer }) => {
       seq: shares.seq,
       keptTitle: shares.keptTitle,
       keptRecipient: shares.keptRecipient,
-      keptSince: when(isNotNull(shares.keptTitle), isoTime(shares.createdAt)),
+      claimedAt: isoTime(shares.createdAt),
+      ...occasionFields(shares),
+      paid: shares.paid,
+      count: shares.count,
+      priceWhenPurchased: purchases.priceText,
     })
     .from(shares)
     .innerJoin(items, eq(items.id, shares.itemId))
     .innerJoin(people, eq(people.id, shares.ownerId))
     .leftJoin(purchases, eq(purchases.shareId, shares.id))
-    .where(eq(shares.giverId, viewer));
-  const { id, title, recipientId, recipientName, given } = purchases;
+    .where(and(eq(shares.giverId, viewer), only(shares, shares.ownerId)));
+  const { id, title, recipientId, recipientName, given, paid, priceText, count } = purchases;
   const records = qb
-    .select({ id, title, recipientId, recipientName, given })
+    .select({
+      ...{ id, title, recipientId, recipientName, given, paid, priceText, count },
+      ...occasionFields(purchases),
+      since: isoTime(purchases.createdAt),
+    })
     .from(purchases)
-    .where(isRecordOf(viewer))
+    .where(and(isRecordOf(viewer), only(purchases, recipientId)))
     .orderBy(purchases.seq);
+  // Every given gift has a row in `purchases`.
+  const everGiven = qb
+    .select({})
+    .from(purchases)
+    .where(allOf(eq(purchases.giverId, viewer), eq(given, true)));
   return qb
-    .select({ rows: packedRows(rows), records: packedRows(records), joint: jointRows(viewer) })
+    .select({
+      rows: packedRows(rows),
+      records: packedRows(records),
+      joint: jointRows(viewer),
+      hasGiven: holds(exists(everGiven)),
+    })
     .from(NO_TABLE);
-});
+}
 
-type ClaimRow = Awaited<ReturnType<typeof selectMyClaims>>[number]["rows"][number];
+const selectAll = statement({ viewer: "uuid" }, ({ viewer }) => myClaimsQuery(viewer, () => undefined));
+
+const selectCurrent = statement({ viewer: "uuid", from: shares.occasionDate }, ({ viewer, from }) =>
+  myClaimsQuery(viewer, (gifts) => isCurrent(gifts, from)),
+);
+
+const selectGiven = statement({ viewer: "uuid", recipientId: "uuid?" }, ({ viewer, recipientId }) =>
+  myClaimsQuery(viewer, (gifts, recipient) =>
+    allOf(gifts.given, anyOf(sql`${recipientId} is null`, eq(recipient, recipientId))),
+  ),
+);
+
+type Selected = Awaited<ReturnType<typeof selectAll>>[number];
+type ClaimRow = Selected["rows"][number];
 
 /**
  * A purchase whose wish the claimer can no longer see, or null while they can (see release.ts). Only what is
@@ -57,9 +93,9 @@ function asLastSeen({
   type,
   keptTitle,
   keptRecipient,
-  keptSince,
+  claimedAt,
 }: ClaimRow): Pick<MyClaim, "item" | "recipient"> | null {
-  if (keptTitle === null || keptRecipient === null || keptSince === null) return null;
+  if (keptTitle === null || keptRecipient === null) return null;
   return {
     item: {
       id,
@@ -71,8 +107,8 @@ function asLastSeen({
       quantity: 1,
       photoUrl: null,
       position: 0,
-      createdAt: keptSince,
-      updatedAt: keptSince,
+      createdAt: claimedAt,
+      updatedAt: claimedAt,
     },
     recipient: { id: personId, type, name: keptRecipient, avatarUrl: null },
   };
@@ -81,24 +117,41 @@ function asLastSeen({
 function myClaimOf(row: ClaimRow, claim: Claim | null): MyClaim {
   const { status, anonymous, received, given, changed, isIdea, purchasedAs } = row;
   const lastSeen = asLastSeen(row);
+  const priceText = row.priceWhenPurchased ?? (lastSeen ? null : row.priceText);
   return {
     item: lastSeen?.item ?? wishOf(row, row.position),
     recipient: lastSeen?.recipient ?? personOf(row),
     status,
     anonymous,
     given,
+    received,
     noLongerNeeded: received && !given,
     changed: changed && !given,
     isIdea,
     inSight: !lastSeen,
     purchasedAs,
     claim,
+    occasion: occasionOf(row),
+    paid: row.paid,
+    cost: costOf(row.paid, priceText, row.count),
+    since: row.claimedAt,
   };
 }
 
+function recordOf(row: Selected["records"][number]): GiftRecord {
+  const { id, title, recipientId, recipientName, given, paid, since } = row;
+  const cost = costOf(paid, row.priceText, row.count);
+  return { id, title, recipientId, recipientName, given, occasion: occasionOf(row), paid, cost, since };
+}
+
+function selectFor(db: Db, viewer: string, { from, given, recipientId }: ClaimsQuery): Promise<Selected[]> {
+  if (given) return selectGiven(db, { viewer, recipientId: recipientId ?? null });
+  return from ? selectCurrent(db, { viewer, from }) : selectAll(db, { viewer });
+}
+
 /** By recipient, and then in the order of claiming. */
-export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply> {
-  const { rows, records, joint } = onlyRow(await selectMyClaims(db, { viewer }));
+export async function readMyClaims(db: Db, viewer: string, query: ClaimsQuery): Promise<ClaimsReply> {
+  const { rows, records, joint, hasGiven } = onlyRow(await selectFor(db, viewer, query));
   const jointClaims = jointClaimsOf(viewer, joint);
   // Sorting by a hidden recipient's present name would tell of a change of name.
   for (const row of rows) row.name = row.keptRecipient ?? row.name;
@@ -106,6 +159,7 @@ export async function readMyClaims(db: Db, viewer: string): Promise<ClaimsReply>
     claims: rows
       .sort((a, b) => byName(a, b) || a.seq - b.seq)
       .map((row) => myClaimOf(row, jointClaims.get(row.id) ?? null)),
-    records,
+    records: records.map(recordOf),
+    hasGiven,
   };
 }

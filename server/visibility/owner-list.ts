@@ -32,7 +32,7 @@ function ownerListQuery(viewer: Id, owner: Id, group?: Id) {
     .orderBy(items.rank);
   const bothInGroup = group && allOf(isInGroup(viewer, group), isInGroup(owner, group));
   return qb
-    .select({ ...PERSON_COLUMNS, wishes: packedRows(wishes) })
+    .select({ ...PERSON_COLUMNS, about: people.about, wishes: packedRows(wishes) })
     .from(people)
     .where(and(eq(people.id, owner), managesList(viewer, owner), bothInGroup));
 }
@@ -52,6 +52,7 @@ function ownerListOf(viewer: string, rows: Awaited<ReturnType<typeof selectOwner
   const isChild = person.type === "child" && viewer === person.personId;
   return {
     owner: personOf(person),
+    about: person.about,
     items: person.wishes.map((row, position) =>
       Object.assign(wishOf(row, position), {
         groupIds: isChild ? null : row.groupIds,
@@ -99,6 +100,7 @@ export async function readNamesakeList(db: Db, viewer: string, owner: string): P
   const child = found(await selectAsNamesake(db, { viewer, owner }));
   return {
     owner: personOf(child),
+    about: null,
     items: child.wishes.map((row, position) => Object.assign(wishOf(row, position), { groupIds: null })),
     namesake: child.saidYes ? "yes" : "unanswered",
   };

@@ -36,6 +36,7 @@ const insertPurchases = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
     occasionTitle: shares.occasionTitle,
     occasionDate: shares.occasionDate,
     paid: shares.paid,
+    count: shares.count,
   };
   const values = {
     ...GIFT_AS_SEEN,
@@ -113,16 +114,6 @@ export async function forgetRecipients({ db, signal }: Change, personIds: string
 
 export const isRecordOf = (giver: SQL | string): SQL =>
   allOf(eq(purchases.giverId, giver), isNull(purchases.shareId));
-
-export async function setRecordGiven(
-  { db, actorId, signal }: Change,
-  id: string,
-  given: boolean,
-): Promise<void> {
-  const isThatRecord = allOf(eq(purchases.id, id), isRecordOf(actorId));
-  found(await db.update(purchases).set({ given }).where(isThatRecord).returning({ id: purchases.id }));
-  signal([actorId], CHANGES.myClaims);
-}
 
 export async function deleteRecord({ db, actorId, signal }: Change, id: string): Promise<void> {
   const isThatRecord = allOf(eq(purchases.id, id), isRecordOf(actorId));

@@ -7,6 +7,7 @@ import { items } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
+import { likelyOccasion, occasionColumns } from "./occasions";
 import { syncPurchases } from "./purchases";
 
 const ofItem = (itemId: SQL, column: Column): SQL =>
@@ -61,6 +62,8 @@ export interface NewShare {
   count: number;
   status: ClaimStatus;
   teamId: string | null;
+  /** The actor's own date, if their device sent it. */
+  today?: string;
 }
 
 const insertShare = statement(
@@ -72,6 +75,9 @@ const insertShare = statement(
     count: "int",
     status: shares.status,
     teamId: "uuid?",
+    occasionEventId: shares.occasionEventId,
+    occasionTitle: shares.occasionTitle,
+    occasionDate: shares.occasionDate,
   },
   (share) =>
     qb
@@ -80,13 +86,14 @@ const insertShare = statement(
       .returning({ id: shares.id }),
 );
 
-/** Makes someone a giver, whether they claimed, joined or were added. Gives the share's id. */
+/** Makes someone a giver, whether they claimed, joined or were added, for their own likely occasion. Gives the share's id. */
 export async function addShare(
   { db }: Change,
-  item: { id: string; quantity: number | null },
+  item: { id: string; ownerId: string; quantity: number | null },
   share: NewShare,
 ): Promise<string> {
-  const { id } = onlyRow(await insertShare(db, { ...share, itemId: item.id }));
+  const occasion = await likelyOccasion(db, share.giverId, item.ownerId, share.today);
+  const { id } = onlyRow(await insertShare(db, { ...share, ...occasionColumns(occasion), itemId: item.id }));
   if (item.quantity !== 1) await recountClaims(db, [item.id]);
   if (share.status === "purchased") await syncPurchases(db, [item.id]);
   return id;

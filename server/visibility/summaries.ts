@@ -1,6 +1,6 @@
 /** People and groups with the counts that one viewer may know. */
 import type { GroupMember, MembershipChoices, PeopleReply, Role, Summary } from "@shared/api";
-import { count, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
+import { count, eq, ne, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { allOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
@@ -127,7 +127,6 @@ export interface GroupTally extends MembershipChoices {
   name: string;
   role: Role;
   memberCount: number;
-  covered: number;
   total: number;
 }
 
@@ -138,9 +137,6 @@ const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
   const tally = qb
     .select({
       memberCount: countWhere(ne(memberships.role, "child")).as("member_count"),
-      covered: countWhere(allOf(isRecipient, inArray(memberships.personId, giftRecipients(viewer)))).as(
-        "covered",
-      ),
       total: countWhere(isRecipient).as("total"),
     })
     .from(memberships)
@@ -153,7 +149,6 @@ const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
       role: own.role,
       ...CHOICE_COLUMNS,
       memberCount: tally.memberCount,
-      covered: tally.covered,
       total: tally.total,
     })
     .from(own)

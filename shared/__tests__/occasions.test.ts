@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { mergeOccasions, occasionsFor } from "../occasions";
+import { mergeOccasions, occasionsFor, recentOccasionFor } from "../occasions";
 import { upcomingEvents } from "../occurrences";
 
 const event = (groupId: string, title: string, date: string, personId: string | null = null) => ({
@@ -41,4 +41,14 @@ test("events merge across groups, and one group's different titles stay apart", 
     mergeOccasions(upcomingEvents(events, "2027-01-01")).map((same) => same.map(({ title }) => title)),
     [["Dad's birthday", "Tom's birthday"], ["Dad retires"], ["Christmas", "christmas"]],
   );
+});
+
+test("an occasion is recent from the day after it, for some weeks", () => {
+  const recent = (today: string) => recentOccasionFor(dad, EVENTS, today)?.title;
+  assert.deepEqual(["2027-12-25", "2027-12-26", "2028-01-14", "2028-06-01"].map(recent), [
+    undefined,
+    "Christmas",
+    "Dad's birthday",
+    undefined,
+  ]);
 });

@@ -1,4 +1,5 @@
 import type { UpcomingEvent } from "./events";
+import type { GroupCoverage } from "./occasions";
 import type { Summary } from "./people";
 
 export const ROLES = ["admin", "member"] as const;
@@ -46,8 +47,8 @@ export interface GroupOverview extends MembershipChoices {
   role: Role;
   memberCount: number;
   nextEvent: UpcomingEvent | null;
-  /** Of the people in it whom the viewer gives to, children included, how many they have a gift for. */
-  coverage: { covered: number; total: number };
+  /** Of the people in it whom the viewer gives to, children included, how many have a gift for the next occasion. */
+  coverage: GroupCoverage;
 }
 
 export interface GroupsReply {

@@ -1,3 +1,4 @@
+import type { GiftChanges, GiftFacts, Occasion } from "./occasions";
 import type { Person } from "./people";
 
 export interface Price {
@@ -44,6 +45,12 @@ export interface Claim {
   open: boolean;
   note: string | null;
   givers: ClaimGiver[];
+  /** The viewer's share is given; for anyone else, every part is and none is left. A reply leaves out false. */
+  given?: boolean;
+  /** `YYYY-MM`, on a claim that has long gone unpurchased. */
+  oldSince?: string;
+  /** Only in the reply to a giver's own write, and only if they have one. */
+  occasion?: Occasion;
 }
 
 /** Which groups see a wish, as its owner or a parent knows it. */
@@ -65,6 +72,8 @@ export interface OwnWish extends Wish, Audience {}
 /** What an owner gets. It has no place for a claim or an idea. */
 export interface OwnerList {
   owner: Person;
+  /** Sizes and tastes. */
+  about: string | null;
   items: OwnWish[];
   /** Set on the list of a child who has the viewer's first name. It has no items until they answer "Is this you?". */
   namesake?: "unanswered" | "yes";
@@ -82,6 +91,7 @@ export interface Idea extends Wish {
 
 export interface GiverList {
   owner: Person;
+  about: string | null;
   items: GiverWish[];
   ideas: Idea[];
 }
@@ -110,10 +120,12 @@ export interface IdeaInput extends WishText {
   claim?: { anonymous: boolean; status: ClaimStatus };
 }
 
-export interface ShareInput {
+export interface ShareInput extends GiftChanges {
   anonymous: boolean;
   /** On a wish for several. */
   count?: number;
+  /** The device's date, from which a new share's likely occasion is found. */
+  today?: string;
 }
 
 export interface ClaimInput extends ShareInput {
@@ -128,13 +140,15 @@ export interface ClaimChanges extends Partial<ClaimInput> {
 }
 
 /** A row of My claims. */
-export interface MyClaim {
+export interface MyClaim extends GiftFacts {
   item: Wish;
   recipient: Person;
   status: ClaimStatus;
   anonymous: boolean;
-  /** Purchased and received, or an idea marked as given. */
+  /** Marked so, or purchased and received. */
   given: boolean;
+  /** The wish has left its list. */
+  received: boolean;
   /** Received from elsewhere before it was purchased. */
   noLongerNeeded: boolean;
   /** Edited by someone else since it was claimed. */
@@ -149,7 +163,7 @@ export interface MyClaim {
 }
 
 /** A purchase whose claim is gone. It stays until its giver removes it. */
-export interface GiftRecord {
+export interface GiftRecord extends GiftFacts {
   id: string;
   /** As it was when bought. */
   title: string;
@@ -163,4 +177,7 @@ export interface ClaimsReply {
   claims: MyClaim[];
   /** Oldest first. */
   records: GiftRecord[];
+  /** Whether the viewer has given anything, in this reply or not. */
+  hasGiven: boolean;
 }
+export * from "./occasions";

@@ -40,8 +40,8 @@ export const CHANGES = {
   inviteCode: ["groups"],
   /** Whom one gives to, which only oneself is shown. */
   recipients: ["groups"],
-  /** A group's card shows its next event. */
-  event: ["events", "groups"],
+  /** A group's card shows its next event, and a gift's occasion follows its event. */
+  event: ["claims", "events", "groups"],
   /** What shows on one list and in no count, such as its order. */
   list: (ownerId) => [listKey(ownerId)],
   wish,
@@ -51,6 +51,8 @@ export const CHANGES = {
   ownClaim: (ownerId) => [...claim(ownerId), "claims"],
   /** What shows in My claims alone. */
   myClaims: ["claims"],
+  /** A giver's own occasion or amount, which coverage follows. */
+  myGift: ["claims", "groups"],
   /** For a claimer who is told that the wish changed or went. */
   claimedWish: ["claims", "groups", "notices", "people"],
   notices: ["notices"],

@@ -12,6 +12,7 @@ export const CLAIM_NOTICE_KINDS = [
   "claimed_item_wished_again",
   "claimed_item_doubled",
   "claim_released",
+  "claim_asked",
   "claim_added_you",
   "claim_removed_you",
   "claim_giver_joined",

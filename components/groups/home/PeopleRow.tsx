@@ -11,7 +11,7 @@ import { MOST_SCALE, TYPE } from "@/constants/typography";
 import { usePalette } from "@/context/appearance";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useToday } from "@/hooks/ui/useToday";
-import { giftSummaryOf } from "../giftSummary";
+import { useGiftSummary } from "../useGiftSummary";
 import { byNextOccasion } from "./peopleOrder";
 
 const AVATAR_SIZE = 56;
@@ -35,7 +35,7 @@ function linesOf(name: string): string[] {
 
 function Face({ person, remarks, selectedId, onOpen }: Choosing & { person: Recipient }): ReactNode {
   const palette = usePalette();
-  const { gifts, spoken } = giftSummaryOf(person);
+  const { gifts, spoken } = useGiftSummary(person);
   const width = FACE_WIDTH * useFontScale();
   const remark = remarks.get(person.id);
   const selected = person.id === selectedId;

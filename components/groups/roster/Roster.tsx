@@ -1,5 +1,4 @@
 import type { Group, GroupMember } from "@shared/api";
-import { givesToIn } from "@shared/recipients";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,10 +12,10 @@ import { SearchableList } from "@/components/ui/SearchableList";
 import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
+import { useGroups } from "@/hooks/resources/groups";
 import { groupAddress, groupPageAddress } from "../addresses";
 import { PickPrompt } from "../choices/PickPrompt";
 import { Coverage } from "../Coverage";
-import { coverageOf } from "../coverageOf";
 import { namesakeInWords, parenthoodInWords } from "../groupWords";
 import { PersonCard } from "../PersonCard";
 import { useOpenList } from "../usePanes";
@@ -69,10 +68,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const palette = usePalette();
   const openPerson = useOpenList((personId) => groupAddress(group.id, personId));
   const everyone = everyoneIn(group);
-  const coverage = coverageOf(
-    everyone.filter(({ id }) => givesToIn(group, id)),
-    me.id,
-  );
+  const coverage = useGroups().data?.find(({ id }) => id === group.id)?.coverage;
   const isAdmin = group.role === "admin";
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
@@ -110,9 +106,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
           <UpcomingStrip groupId={group.id} />
           {everyone.length > 1 && (
             <View style={styles.coverage}>
-              <View style={column.yielding}>
-                <Coverage coverage={coverage} />
-              </View>
+              <View style={column.yielding}>{coverage && <Coverage coverage={coverage} />}</View>
               {/* A member has only Activity, which on a line of its own would pass for the main action. */}
               {!isAdmin && <GroupShortcuts group={group} />}
             </View>

@@ -1,6 +1,6 @@
 /** Only `server/visibility` may touch these tables, which is why the schema's index does not export them. */
 import { CLAIM_STATUSES } from "@shared/api";
-import { sql } from "drizzle-orm";
+import { sql, type Column, type SQL } from "drizzle-orm";
 import {
   boolean,
   check,
@@ -69,6 +69,10 @@ const privateColumns = () => ({
   paid: text(),
 });
 
+/** The last day on which a gift is not history: its occasion's once it is given, and until then none. */
+export const currentUntil = ({ given, occasionDate }: Record<"given" | "occasionDate", Column>): SQL =>
+  sql`(case when ${given} then ${occasionDate} else 'infinity'::date end)`;
+
 /** One giver's place in a claim. */
 export const shares = pgTable(
   "claim_shares",
@@ -113,6 +117,7 @@ export const shares = pgTable(
       .onUpdate("cascade"),
     unique("claim_shares_one_per_giver").on(table.itemId, table.giverId),
     index().on(table.giverId, table.given, table.isOnList),
+    index("claim_shares_current_index").on(table.giverId, currentUntil(table)),
     index("claim_shares_on_list_index")
       .on(table.ownerId, table.seq)
       .where(sql`${table.isOnList}`),
@@ -147,6 +152,7 @@ export const purchases = pgTable(
     /** As it was when bought. */
     title: text().notNull(),
     priceText: text(),
+    count: integer().notNull().default(1),
     given: boolean().notNull(),
     ...privateColumns(),
     createdAt: stamp(),
@@ -154,6 +160,9 @@ export const purchases = pgTable(
   },
   (table) => [
     index().on(table.giverId, table.given),
+    index("purchases_current_records_index")
+      .on(table.giverId, currentUntil(table))
+      .where(sql`${table.shareId} is null`),
     index().on(table.recipientId),
     index()
       .on(table.occasionEventId)

@@ -14,6 +14,8 @@ export const people = pgTable(
     name: text().notNull(),
     /** Changes with the avatar, and so does its address. */
     photoVersion: uuid(),
+    /** Sizes and tastes, shown above the list. */
+    about: text(),
     createdAt: stamp(),
   },
   (table) => [plainText("plain_name", table.name)],

@@ -4,12 +4,17 @@ import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import type { FieldsOf } from "./fields";
 import { wishReply } from "./items";
+import { giftChangeFields, giftFactFields, occasionReply } from "./occasions";
 import { person } from "./people";
 import * as reply from "./reply";
 import * as request from "./request";
 
 const shareFields: FieldsOf<api.ShareInput> = {
+  ...giftChangeFields,
   anonymous: request.flag,
+  today: request.date
+    .optional()
+    .describe("The device's date, for a new claim's occasion. Default: the server's."),
   count: request.count.optional().describe("How many to take of a wish for several. Default: 1."),
 };
 const claimFields: FieldsOf<api.ClaimInput> = {
@@ -25,7 +30,15 @@ export const claimChangesBody = request.partialBody<api.ClaimChanges>({
   changeSeen: z.literal(true, "Must be true."),
 });
 
-export const recordChangesBody = request.fields({ given: request.flag });
+export const recordChangesBody = request.body<api.GiftChanges>(giftChangeFields);
+
+export const claimsQuery = request.body<api.ClaimsQuery>({
+  from: request.date
+    .optional()
+    .describe("Leaves out what is given, unless its occasion is on or after this date."),
+  given: request.oneOf(["true"]).optional().describe("Only what is given."),
+  recipientId: request.anyId.optional().describe("With `given`: only to this person."),
+});
 
 export const claimReply = reply.object<api.Claim>("Claim", {
   status: z
@@ -43,16 +56,25 @@ export const claimReply = reply.object<api.Claim>("Claim", {
       giver: reply.named.nullable(),
     }),
   ),
+  given: reply.flag
+    .optional()
+    .describe("My share is given. For anyone else: all of it is. Left out if false."),
+  oldSince: reply.text
+    .optional()
+    .describe(`\`YYYY-MM\`, on a claim that is unpurchased after ${60 /* oldClaimDays */} days.`),
+  occasion: occasionReply.optional().describe("Only in the reply to my own write."),
 });
 
 export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {
   claims: z.array(
     reply.object<api.MyClaim>("MyClaim", {
+      ...giftFactFields,
       item: wishReply,
       recipient: person,
       status: z.enum(api.CLAIM_STATUSES),
       anonymous: reply.flag,
-      given: reply.flag.describe("Purchased and received, or an idea marked as given."),
+      given: reply.flag.describe("Marked so, or purchased and received."),
+      received: reply.flag.describe("The wish has left its list."),
       noLongerNeeded: reply.flag.describe("Received before it was purchased."),
       changed: reply.flag.describe("Edited by someone else since it was claimed."),
       isIdea: reply.flag,
@@ -70,6 +92,7 @@ export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {
   records: z
     .array(
       reply.object<api.GiftRecord>("GiftRecord", {
+        ...giftFactFields,
         id: reply.id,
         title: reply.text.describe("As it was when bought."),
         recipientId: reply.id.nullable(),
@@ -78,4 +101,5 @@ export const claimsReply = reply.object<api.ClaimsReply>("MyClaims", {
       }),
     )
     .describe("Purchases whose claim is gone."),
+  hasGiven: reply.flag.describe("Whether I have given anything, in this reply or not."),
 });

@@ -5,6 +5,7 @@ import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import { eventFields } from "./events";
 import type { FieldsOf } from "./fields";
+import { occasionReply } from "./occasions";
 import { summaryFields } from "./people";
 import * as reply from "./reply";
 import * as request from "./request";
@@ -113,7 +114,11 @@ export const groupsReply = reply.object<api.GroupsReply>("Groups", {
           nextDate: reply.date,
         })
         .nullable(),
-      coverage: reply.part<api.GroupOverview["coverage"]>({ covered: reply.count, total: reply.count }),
+      coverage: reply.part<api.GroupOverview["coverage"]>({
+        covered: reply.count,
+        total: reply.count,
+        occasion: occasionReply.nullable().describe("What the counts are for."),
+      }),
     }),
   ),
 });

@@ -1,4 +1,6 @@
 import * as api from "@shared/api";
+import { readAbout } from "@shared/input/text";
+import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import { claimReply } from "./claims";
 import { audienceFields, wishFields, wishReply, wishTextFields } from "./items";
@@ -22,6 +24,9 @@ export const itemIdsBody = request.fields({
     .transform((list) => list.filter((id) => request.anyId.safeParse(id).success)),
 });
 export const audienceBody = request.body<api.AudienceChange>({ ...itemIdsBody.shape, ...audienceFields });
+export const aboutBody = request.fields({
+  about: request.typed(readAbout, request.upTo(1000 /* about */)).nullable(),
+});
 export const nudgeBody = request.fields({ groupId: request.anyId });
 
 // Other values are ignored and not refused: no address may give an owner anything but the owner's view.
@@ -42,6 +47,7 @@ const alsoGroupIds = z
   .describe("With null `groupIds`: the other groups that the wish is picked for, if any.");
 export const ownerList = reply.object<api.OwnerList>("OwnerList", {
   owner: person,
+  about: reply.optionalText,
   items: z.array(
     reply.object<api.OwnWish>("OwnWish", { ...wishFields, groupIds, alsoGroupIds, inOtherGroups }),
   ),
@@ -53,6 +59,7 @@ export const ownerList = reply.object<api.OwnerList>("OwnerList", {
 const claimedFields = { ...wishFields, claim: claimReply.nullable() };
 const giverList = reply.object<api.GiverList>("GiverList", {
   owner: person,
+  about: reply.optionalText,
   items: z.array(
     reply.object<api.GiverWish>("GiverWish", {
       ...claimedFields,
