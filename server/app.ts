@@ -5,6 +5,7 @@ import { WEB_APP_FOLDER } from "./lib/paths";
 import { readJson } from "./middleware/bodies";
 import { dispatch } from "./middleware/dispatch";
 import { answerErrors } from "./middleware/errors";
+import { readList } from "./middleware/list-upload";
 import { photoUploads } from "./middleware/photo-upload";
 import { limitPhotos, limitRequests } from "./middleware/request-limits";
 import { noStore, securityHeaders } from "./middleware/security-headers";
@@ -23,7 +24,7 @@ function apiRouter(backend: Backend, dataDir: string): Router {
     router[route.method.toLowerCase() as Lowercase<Method>](
       route.path,
       ...(route.needsSession ? [identify, limitAll, requireSession(route)] : [limitAll]),
-      ...(route.body ? [readJson] : []),
+      ...(route.body ? [route.takesList ? readList(backend) : readJson] : []),
       ...(route.takesPhoto ? [limitPhotos(backend)] : []),
       route.takesPhoto ? withPhoto(dispatch(route, backend)) : dispatch(route, backend),
     );

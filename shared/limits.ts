@@ -20,6 +20,8 @@ export const LIMITS = {
   wishesTimesGroups: 20_000,
   childrenPerParent: 50,
   jsonBytes: 100 * 1024,
+  /** A pasted list or a file. */
+  listBytes: 1024 * 1024,
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 100_000_000,
   pageSize: 30,

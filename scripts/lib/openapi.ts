@@ -10,6 +10,9 @@ const BINARY = { type: "string", contentMediaType: "application/octet-stream" };
 
 const pointerTo = (name?: string): string => `#/components/schemas/${name}`;
 const jsonContent = (schema: Json): Json => ({ "application/json": { schema } });
+const formContent = (field: string): Json => ({
+  "multipart/form-data": { schema: { type: "object", properties: { [field]: BINARY }, required: [field] } },
+});
 const replyContent = (schema: z.ZodType): Json => jsonContent({ $ref: pointerTo(schema.meta()?.id) });
 
 function inputSchema(schema: z.ZodType): z.core.JSONSchema.JSONSchema {
@@ -41,10 +44,10 @@ function parametersOf({ method, path, query }: Route): Json[] {
   return [...inPath, ...inQuery, ...(takesKey ? [{ $ref: "#/components/parameters/IdempotencyKey" }] : [])];
 }
 
-function requestBodyOf({ body, takesPhoto }: Route): Json | undefined {
-  if (body) return { required: true, content: jsonContent(inputSchema(body)) };
-  const schema = { type: "object", properties: { photo: BINARY }, required: ["photo"] };
-  return takesPhoto && { required: true, content: { "multipart/form-data": { schema } } };
+function requestBodyOf({ body, takesPhoto, takesList }: Route): Json | undefined {
+  const form = (takesPhoto && formContent("photo")) || (takesList === "or file" && formContent("file"));
+  const content = { ...(body && jsonContent(inputSchema(body))), ...form };
+  return body || form ? { required: true, content } : undefined;
 }
 
 const operationOf = (route: Route, topic: string): Json => ({

@@ -4,6 +4,7 @@ import { claimRoutes } from "./claims";
 import { eventRoutes } from "./events";
 import { groupRoutes } from "./groups";
 import { handOverRoutes } from "./hand-over";
+import { importRoutes } from "./imports";
 import { itemRoutes } from "./items";
 import { listRoutes } from "./lists";
 import { newsRoutes } from "./news";
@@ -12,6 +13,7 @@ import type { Route } from "./route";
 
 export const ROUTES_BY_TOPIC = {
   Lists: listRoutes,
+  Imports: importRoutes,
   Claims: claimRoutes,
   Groups: groupRoutes,
   Items: itemRoutes,

@@ -24,6 +24,8 @@ interface Description<Body, Query, Reply, SentBody = unknown, SentQuery = unknow
   query?: z.ZodType<Query, SentQuery>;
   /** Takes a file in the multipart field `photo`. */
   takesPhoto?: TakesPhoto;
+  /** Its body may be as large as a whole list. With "or file", the multipart field `file` can stand for `text`. */
+  takesList?: true | "or file";
   reply?: z.ZodType<Reply>;
   givesPhoto?: true;
   /** Default: 200, or 204 without a reply. */

@@ -8,6 +8,7 @@ const QUOTAS = {
   mailFromNetwork: { max: 60, minutes: 30 },
   emailChanges: { max: 10, minutes: 60 },
   signUps: { max: 200, minutes: 60 },
+  lists: { max: 100, minutes: 10 },
   photos: { max: 100, minutes: 10 },
 };
 

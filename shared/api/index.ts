@@ -4,6 +4,7 @@ export * from "./errors";
 export * from "./events";
 export * from "./groups";
 export * from "./hand-over";
+export * from "./imports";
 export * from "./lists";
 export * from "./live";
 export * from "./news";

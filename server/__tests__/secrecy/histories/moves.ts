@@ -113,6 +113,14 @@ const WRITES: Record<string, Move> = {
       ...(scene.dice.chance(0.6) && anAudience(scene)),
     }),
   },
+  "POST /drafts": { weight: 0.3, body: ({ number }) => ({ text: `- Title ${number}\n- Mug £8` }) },
+  "POST /lists/:ownerId/imports": {
+    weight: 1,
+    creates: "wish",
+    body: (scene) => ({
+      wishes: [{ ...title(scene), ...aQuantity(scene), private: scene.dice.chance(0.3) }],
+    }),
+  },
   "POST /lists/:ownerId/ideas": {
     weight: 2,
     creates: "idea",

@@ -47,6 +47,13 @@ export const LIST_RULES: Record<string, Rule> = {
         picks: body.groupIds ? [] : body.alsoGroupIds,
       })),
 
+  "POST /lists/:ownerId/imports": (state, { actor, params: { ownerId: owner }, body, creates }) =>
+    manages(state, actor, owner) &&
+    (() => {
+      const [{ title, quantity, private: isPrivate }] = body.wishes;
+      state.items.push({ id: creates!, owner, title, quantity, audience: isPrivate ? [] : null });
+    }),
+
   "POST /lists/:ownerId/ideas": (state, { actor, params: { ownerId: owner }, body, creates }) =>
     isGiverTo(state, actor, owner) &&
     seesList(state, actor, owner) &&

@@ -90,7 +90,7 @@ export class World {
   private async learnFrom({ actor, route, params, body: sent, creates }: Step, { text }: Answer) {
     const { names } = this;
     const body = text.startsWith("{") ? JSON.parse(text) : {};
-    if (creates) names.bind(creates, body.id);
+    if (creates) names.bind(creates, body.id ?? body.itemIds[0]);
     if (body.inviteCode && (creates ?? params.id)) names.bind((creates ?? params.id) + CODE, body.inviteCode);
     if (route === "POST /children/:id/links") names.bind(linkLabel(params.id, sent.kind), body.token);
     else if (body.token) names.bind(`${actor}.token`, body.token);
