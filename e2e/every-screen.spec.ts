@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { ChildLink } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { globSync } from "tinyglobby";
 import { seedSample } from "@/scripts/demo/seed";
@@ -15,6 +16,7 @@ interface World {
   roseId: string;
   lilyId: string;
   wishId: string;
+  childLinkToken: string;
 }
 
 interface Visit {
@@ -69,6 +71,11 @@ const VISITS: Record<string, Visit> = {
   "received/[ownerId]": { address: ({ maya }) => `/received/${maya.id}`, shows: "Teapot", wayBack: "Back" },
   children: { address: () => "/children", shows: "Lily", wayBack: "Back" },
   child: { address: ({ lilyId }) => `/child?childId=${lilyId}`, shows: "Tom", wayBack: "Close" },
+  "child-link": {
+    address: ({ childLinkToken }) => `/child-link#${childLinkToken}`,
+    shows: "Look after Finn",
+    wayBack: "Close",
+  },
   "hand-over": {
     address: ({ lilyId }) => `/hand-over?childId=${lilyId}`,
     shows: "Lily can then",
@@ -113,6 +120,8 @@ async function seedWorld(serverUrl: string): Promise<World> {
   const { maya, rose } = people;
   const wish = await maya.addWish("Walking boots");
   await maya.call("PUT", `/items/${(await maya.addWish("Teapot")).id}/received`);
+  const finn = await rose.addChild({ name: "Finn", groupIds: [] });
+  const link = await rose.call<ChildLink>("POST", `/children/${finn.id}/links`, { kind: "co-parent" });
   return {
     maya,
     groupId: groups.family.id,
@@ -120,6 +129,7 @@ async function seedWorld(serverUrl: string): Promise<World> {
     roseId: rose.id,
     lilyId: children.lily.id,
     wishId: wish.id,
+    childLinkToken: link.token,
   };
 }
 

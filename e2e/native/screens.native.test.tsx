@@ -56,6 +56,7 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     settings: ["/settings", `Signed in as ${ann.email}`],
     children: ["/children", "Kit"],
     child: [`/child?childId=${kit.id}`, "Add a co-parent"],
+    "child-link": ["/child-link#unknown", "You can't use this link"],
     event: [`/event?eventId=${party.id}`, "15", "Open the calendar"],
     wish: [`/wish?ownerId=${ann.id}&itemId=${mug.id}`, "Mark as received"],
     "received/[ownerId]": [`/received/${ann.id}`, "Gloves"],
