@@ -100,7 +100,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
       <CalendarField
         label="Birthday"
         placeholder="9 Mar 2019"
-        hint="Optional, and so is the year. Only parents see the year."
+        hint="Optional. The year can be left out."
         {...form.field("birthday")}
       />
       {form.texts.birthday.trim() !== "" && (

@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
 import { useIsLargeText } from "@/components/ui/screenSize";
-import { RADIUS, SPACE } from "@/constants/metrics";
+import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { useFirstReminderDate, useToday } from "@/hooks/ui/useToday";
@@ -17,10 +17,9 @@ import { reminderNote, type ReminderNote } from "./agenda";
 import { TYPE_LOOKS } from "./eventTypes";
 
 function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
-  const palette = usePalette();
   const ink = isDue ? "accent" : "muted";
   return (
-    <View style={[styles.reminder, isDue && [styles.due, { backgroundColor: palette.tint.accent }]]}>
+    <View style={styles.reminder}>
       <Icon name={isDue ? "notifications" : "notifications-outline"} size={13} ink={ink} />
       <AppText kind="badge" ink={ink} style={styles.reminderText}>
         {text}
@@ -90,14 +89,6 @@ const styles = StyleSheet.create({
   dateLine: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
   date: { minWidth: 36, alignItems: "center", paddingTop: 2 },
   words: { flex: 1 },
-  reminder: {
-    flexDirection: "row",
-    alignItems: "center",
-    alignSelf: "flex-start",
-    gap: SPACE.xs,
-    maxWidth: "100%",
-    marginTop: SPACE.xs,
-  },
+  reminder: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginTop: SPACE.xs },
   reminderText: { flexShrink: 1 },
-  due: { paddingHorizontal: SPACE.sm, paddingVertical: 3, borderRadius: RADIUS.badge },
 });

@@ -52,9 +52,11 @@ export function reminderNote(
     .map(({ at }) => at);
   const [first] = times;
   if (!first) return null;
+  // With two reminders, "tomorrow" would not fit on the line.
+  const nearDays = times.length > 1 ? ["today"] : ["today", "tomorrow"];
   const days = times
     .map(calendarDate)
-    .map((date) => ["today", "tomorrow"][daysAway(date, today)] ?? `${dayOf(date)} ${shortMonthOf(date)}`);
+    .map((date) => nearDays[daysAway(date, today)] ?? `${dayOf(date)} ${shortMonthOf(date)}`);
   return {
     text: `${days.length > 1 ? "Reminders" : "Reminder"} ${days.join(" and ")}, ${timeOfDay(first.toISOString())}`,
     isDue: daysAway(calendarDate(first), today) <= WEEK,

@@ -130,3 +130,20 @@ test("a child's birthday and its events go along to the account, unless that has
     [[id, teen.id]],
   );
 });
+
+test("a shared birthday is a claim's occasion like any other event, also after a correction", async () => {
+  const [ann, bo] = await server.people("Ann", "Bo");
+  await bo.createGroup("Family", [ann]);
+  await ok(ann, "PATCH /me", { birthday: "14 March", shareBirthday: true });
+  await bo.claim(await ann.addWish("Scarf"));
+  await ok(ann, "PATCH /me", { birthday: "15 March" });
+  const [{ id: eventId, nextDate: date }] = (await ok(bo, "GET /groups")).groups.map(
+    ({ nextEvent }) => nextEvent,
+  );
+  assert.deepEqual((await ok(bo, "GET /claims")).claims[0].occasion, {
+    eventId,
+    title: "Ann's birthday",
+    date,
+  });
+  assert.match(date, /^20\d\d-03-15$/);
+});

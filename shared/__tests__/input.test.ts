@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { readEmail, readNewEmail, readNewPassword, readSignInCode } from "../input/account";
-import { readDate, readOptionalDate } from "../input/date";
+import { readBirthday, readDate } from "../input/date";
 import { invitationText, readInviteCode, tidyInviteCode } from "../input/invite";
 import { hostOf, readLink } from "../input/link";
 import {
@@ -316,7 +316,20 @@ test("a date is read in any spelling that can mean only one day", () => {
     ["5/5/2027", "2027-05-05"],
     ["1 Sept 2027", "2027-09-01"],
   ]);
-  reads(readOptionalDate, [["", null]]);
+});
+
+test("a birthday needs no year, and is refused with its cause", () => {
+  reads(readBirthday, [
+    [" ", null],
+    ["14 March 1990", "1990-03-14"],
+    ...all(["14 March", "March 14th", "the 14th of mar.", "14/3", "3/14", "14.03."], "1904-03-14"),
+    ["29 Feb", "1904-02-29"],
+  ]);
+  refuses(readBirthday, /could be 3 April or 4 March/, ["3/4"]);
+  refuses(readBirthday, /day and month/, ["March", "March 1990", "soon"]);
+  refuses(readBirthday, /not in the calendar/, ["31 April", "29 Feb 2023"]);
+  refuses(readBirthday, /four digits/, ["14 March 90"]);
+  refuses(readBirthday, /more than a year from now/, ["14 March 2119"]);
 });
 
 test("a date that is ambiguous, incomplete or impossible is refused with its cause", () => {

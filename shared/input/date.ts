@@ -68,6 +68,3 @@ export const readBirthday: Reader<string | null> = (typed) => {
   const isFarAhead = reading.value > calendarDate(addYears(new Date(), 1));
   return isFarAhead ? reject("That is more than a year from now. Check the year, or leave it out.") : reading;
 };
-
-export const readOptionalDate: Reader<string | null> = (typed) =>
-  asOneLine(typed) ? readDate(typed) : accept(null);

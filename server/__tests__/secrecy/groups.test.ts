@@ -66,8 +66,10 @@ function withWishesAdded({ castSeed, turns }: History): History {
   // These are too rare among the drawn turns. Wes mutes first, so that the wishes meet his mute.
   const muting =
     castSeed % 3 === 0 ? [{ role: "observer" as const, route: "PUT /groups/:id/mute", seed: castSeed }] : [];
+  // Some of these share a birthday, which must tell Wes nothing of that person's other groups.
+  const profiles = [5, 6].map((n) => ({ role: "anyone" as const, route: "PATCH /me", seed: castSeed - n }));
   const departure = { role: "anyone" as const, route: "DELETE /groups/:id/members/:userId", seed: castSeed };
-  return { castSeed, turns: [...muting, ...adding, ...turns, departure] };
+  return { castSeed, turns: [...profiles, ...muting, ...adding, ...turns, departure] };
 }
 
 const coverageOf = (script: Script) => differencesIn(script).map(({ step }) => step.route);

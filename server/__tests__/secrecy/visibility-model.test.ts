@@ -305,7 +305,10 @@ test("notices follow mutes, audiences and roles, and a shared birthday its perso
   ];
   await playLines([
     [ANN, "POST /groups", { name: "Club" }, "@club"],
+    [BO, "PATCH /me", { birthday: "1980-03-14", shareBirthday: true }],
+    [CY, "PATCH /children/@kit", { birthday: "2016-02-29" }],
     [BO, "POST /groups/join", { code: "@club.code" }],
+    [ANN, "PATCH /children/@kit", { shareBirthday: true }],
     [BO, "PUT /groups/@family/mute"],
     [CY, "PUT /groups/@family/mute"],
     adding(ANN, "@hat", ["@family"]),

@@ -89,6 +89,11 @@ function membershipChoices(scene: Scene) {
   return dice.pick([{ shows }, { shows, ...picks }, picks, { giveToIds }]);
 }
 
+const birthday = ({ dice }: Scene) => ({
+  birthday: dice.pick(["2016-02-29", "2016-02-29", "1990-03-14", "1991-03-14", null, undefined]),
+  shareBirthday: dice.chance(0.8),
+});
+
 const sometimes =
   (query: string) =>
   ({ dice }: Scene) =>
@@ -213,12 +218,14 @@ const WRITES: Record<string, Move> = {
     creates: "child",
     body: (scene) => ({
       ...childName(scene),
+      ...birthday(scene),
       groupIds: scene.dice.chance(0.5) ? someGroups(scene) : undefined,
     }),
   },
   "PATCH /children/:id": {
     weight: 2,
-    body: (scene) => (scene.dice.chance(0.7) ? { groupIds: someGroups(scene) } : name(scene)),
+    body: (scene) =>
+      scene.dice.chance(0.7) ? { groupIds: someGroups(scene) } : scene.dice.pick([name, birthday])(scene),
   },
   "POST /children/:id/links": { weight: 1, body: (scene) => ({ kind: linkKind(scene) }) },
   "DELETE /children/:id/links": { weight: 0.2 },
@@ -249,8 +256,16 @@ const WRITES: Record<string, Move> = {
 
   "PATCH /me": {
     weight: 2,
-    body: ({ dice, number }) =>
-      dice.chance(0.75) ? { displayName: `Name${number}` } : { notifyActivity: dice.chance(0.5) },
+    body(scene) {
+      const [renaming, sharing] = [{ displayName: `Name${scene.number}` }, birthday(scene)];
+      return scene.dice.pick([
+        renaming,
+        renaming,
+        sharing,
+        sharing,
+        { notifyActivity: scene.dice.chance(0.5) },
+      ]);
+    },
   },
   "DELETE /me": { weight: 0.7 },
   "PUT /me/avatar": { weight: 0.2 },
