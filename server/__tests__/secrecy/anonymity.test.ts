@@ -2,7 +2,7 @@
 import { test } from "node:test";
 import { useTestServer } from "../support/server";
 import { ANN, BO, CY, DI, KIT } from "./histories/cast";
-import { histories, isGivingOn, tours, type History } from "./histories/turns";
+import { histories, isGivingOn, tours, withGiverAdded, type History } from "./histories/turns";
 import { itemOf, shareOf } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
@@ -39,7 +39,7 @@ test("a giver receives the same whoever made an anonymous claim or added an idea
   const mixed = histories({ giver: 4, observer: 1, prying: 1, anyone: 4 }, 30);
   const runs = { usually: 30, share: 0.2 };
   const { assertCovered } = await forHistories(context, server, mixed, runs, async (history) => {
-    const script = writeScript(swapped(history), history, false);
+    const script = writeScript(swapped(history), withGiverAdded(history), false);
     await assertWorldsAlike(server, script, { observer: CY });
     return coverageOf(script);
   });

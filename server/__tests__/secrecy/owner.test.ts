@@ -5,7 +5,7 @@ import { useTestServer } from "../support/server";
 import { ANN, drawCast, KIT } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
 import { stepOf } from "./histories/lines";
-import { histories, isGivingOn, tours, type Setting } from "./histories/turns";
+import { histories, isGivingOn, tours, withGiverAdded, type Setting } from "./histories/turns";
 import { isAllowed } from "./model/advance";
 import { groupOf, groupsWith, itemOf, type Label, type Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
@@ -36,6 +36,7 @@ function coverageOf(script: Script, owner: Label) {
     if (step.actor !== ANN || item?.owner !== owner || step.route.startsWith("GET")) return [];
     if (item.author) return ["the owner probes an idea"];
     if (!item.claim) return [];
+    if (step.body?.quantity !== undefined) return ["the owner changes how many of a claimed wish"];
     return [isAllowed(before, step) ? "the owner changes a claimed wish" : "the owner probes a claimed wish"];
   });
   const ownerActsOnSecrets = script.entries.some(
@@ -50,7 +51,7 @@ function coverageOf(script: Script, owner: Label) {
 test("an owner receives the same whether or not anything is claimed or suggested", async (context) => {
   const mixed = histories({ giver: 3, observer: 3, prying: 2, anyone: 2 }, 22);
   const { assertCovered } = await forHistories(context, server, mixed, { usually: 60 }, async (history) => {
-    const script = writeScript(withoutSecretsOn(ANN, ANN), history, false);
+    const script = writeScript(withoutSecretsOn(ANN, ANN), withGiverAdded(history), false);
     await assertWorldsAlike(server, script, { observer: ANN });
     return coverageOf(script, ANN);
   });
@@ -63,6 +64,8 @@ test("an owner receives the same whether or not anything is claimed or suggested
     "PATCH /items/:id/claim": 0.3,
     "PUT /items/:id/claim/share": 0.2,
     "PUT /items/:id/claim/givers/:userId": 0.2,
+    "DELETE /items/:id/claim/givers/:userId": 0.08,
+    "the owner changes how many of a claimed wish": 0.03,
     "POST /lists/:ownerId/ideas": 0.5,
   });
 });

@@ -1,7 +1,7 @@
 /** What fast-check generates, and how each turn of it becomes a request that is likely to succeed. */
 import fc from "fast-check";
 import { isAllowed } from "../model/advance";
-import { itemOf, type Label, type State, type Step } from "../model/state";
+import { allShares, itemOf, type Label, type State, type Step } from "../model/state";
 import { diceFrom, type Dice } from "./dice";
 import { DRAWN_ROUTES, drawStep, WEIGHTS } from "./moves";
 
@@ -38,6 +38,20 @@ export const histories = (mix: Parameters<typeof turn>[0], maxLength: number): f
     ],
   }));
 
+/** In every third history, someone is added to one of the first claims and taken off again a little later. */
+export function withGiverAdded({ castSeed, turns }: History): History {
+  if (castSeed % 3 !== 0) return { castSeed, turns };
+  const [adding, takingOff] = ["PUT", "DELETE"].map((method, index) => ({
+    role: "giver" as const,
+    route: `${method} /items/:id/claim/givers/:userId`,
+    seed: castSeed - index - 1,
+  }));
+  return {
+    castSeed,
+    turns: [...turns.slice(0, 3), adding, ...turns.slice(3, 5), takingOff, ...turns.slice(5)],
+  };
+}
+
 /** Long histories in which the observer calls every route, in any order, with others acting in between. */
 export const tours: fc.Arbitrary<History> = seed.map((castSeed) => {
   const dice = diceFrom(castSeed);
@@ -53,7 +67,7 @@ const GIVING = {
   "DELETE /items/:id/claim": 1.5,
   "PUT /items/:id/claim/share": 3,
   "PUT /items/:id/claim/givers/:userId": 3,
-  "DELETE /items/:id/claim/givers/:userId": 1,
+  "DELETE /items/:id/claim/givers/:userId": 3,
   "POST /lists/:ownerId/ideas": 4,
   "PATCH /items/:id": 1.5,
   "PUT /items/:id/photo": 0.7,
@@ -132,6 +146,13 @@ function drawActor(
 const isWorthwhile = (state: State, step: Step) =>
   isAllowed(state, step) && !(step.route === "POST /items/:id/claim" && itemOf(state, step.params.id)!.claim);
 
+/** Few pairs of a wish and a person can be taken off it, so that route is pointed at one who was added. */
+function aimed(step: Step, state: State): Step {
+  if (step.route !== "DELETE /items/:id/claim/givers/:userId") return step;
+  const added = allShares(state).findLast(({ share }) => share.team);
+  return added ? { ...step, params: { id: added.item.id, userId: added.share.by } } : step;
+}
+
 function fitsRole(role: Turn["role"], step: Step, { state, focus }: Setting) {
   if (role === "giver") return isGivingOn(focus, state, step);
   const item = itemOf(state, step.params.id);
@@ -147,7 +168,7 @@ export function* candidatesFor({ role, seed, route: given }: Turn, setting: Sett
     for (let draw = 0; draw < DRAWS_PER_ROUTE; draw++) {
       const actor = drawActor(role, route, setting, dice);
       if (!actor) break;
-      const step = drawStep(route, { ...setting, dice, actor });
+      const step = aimed(drawStep(route, { ...setting, dice, actor }), setting.state);
       if (fitsRole(role, step, setting) && (probes || isWorthwhile(setting.state, step))) yield step;
     }
   }
