@@ -48,6 +48,7 @@ function Tools({ list, onMode }: { list: WishList; onMode: (mode: Mode) => void 
         {count > 1 && hasSeveralGroups && (
           <ActionButton
             title="Who sees"
+            icon="eye-outline"
             look="quiet"
             compact
             style={styles.tool}

@@ -67,7 +67,7 @@ export function AudienceField(props: AudienceFieldProps): ReactNode {
   const pickingGroups = owner.type === "user" ? groups.filter(({ shows }) => shows === "picked") : [];
   const picks = pickingGroups.length > 0;
   const options: { value: Reach; label: string }[] = [
-    { value: "all", label: picks ? "Usual groups" : "All groups" },
+    { value: "all", label: picks ? "As usual" : "All groups" },
     { value: "chosen", label: "Chosen groups" },
     { value: "private", label: "Private" },
   ];

@@ -17,7 +17,11 @@ const claim = alias(claims, "counted_claim");
 
 /** `common` counts those that need no rule, and `only` narrows the others to the same kind. */
 function countListed(viewer: Id, owner: Id, common: SQL<number>, only: SQL): SQL<number> {
-  const isLimited = allOf(eq(counted.ownerId, owner), counted.limited, isListedFor(viewer, counted));
+  const isLimited = allOf(
+    eq(counted.ownerId, owner),
+    counted.limited,
+    isListedFor(viewer, counted, sql`true`),
+  );
   const isPicked = allOf(isAmong(counted.id, wishesChosenFor(viewer, owner)), isOpenWish(counted));
   return expression(
     sql`case when ${seesAllWishes(viewer, owner)} then ${common} + ${countRows(counted, allOf(isLimited, only))}

@@ -1,6 +1,6 @@
 /** What the owner of a list reads. Nothing here touches claims, so not even its timing tells of one. */
 import type { OwnerList, ReceivedReply } from "@shared/api";
-import { and, desc, eq, isNotNull, not, ne } from "drizzle-orm";
+import { and, desc, eq, isNotNull, not, ne, sql } from "drizzle-orm";
 import { allOf, holds, NO_TABLE } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people, namesakes } from "../db/schema";
@@ -28,7 +28,13 @@ function ownerListQuery(viewer: Id, owner: Id, group?: Id) {
       inOtherGroups: holds(isInOtherGroups(viewer, items)),
     })
     .from(items)
-    .where(and(eq(items.ownerId, owner), isListedFor(viewer, items), group && showsInGroup(group, items)))
+    .where(
+      and(
+        eq(items.ownerId, owner),
+        isListedFor(viewer, items, sql`true`),
+        group && showsInGroup(group, items),
+      ),
+    )
     .orderBy(items.rank);
   const bothInGroup = group && allOf(isInGroup(viewer, group), isInGroup(owner, group));
   return qb

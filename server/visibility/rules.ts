@@ -1,7 +1,7 @@
 /**
  * Who sees what, as SQL conditions. Every query that needs one of these rules is built from them.
  * A person or group is given as a column or placeholder, and an item as the `items` table or an alias of it.
- * Aliases that start with `rule_` belong to this file.
+ * Aliases that start with `rule_` belong to the files of rules.
  */
 import {
   eq,
@@ -16,117 +16,34 @@ import {
   type SQLWrapper,
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { AS_IDS } from "../db/decoders";
-import { allOf, anyOf, holds, idArray, idTable, isAmong, scalar, when, expression } from "../db/expressions";
-import { accounts, childParents, itemGroups, items, memberships } from "../db/schema";
+import { allOf, anyOf, holds, idArray, idTable, isAmong, scalar, when } from "../db/expressions";
+import { itemGroups, items, memberships } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { qb } from "../db/statement";
+import {
+  isAccount,
+  isInGroup,
+  isParentOf,
+  managesList,
+  picksWishes,
+  seesAllWishes,
+  seesList,
+  sharedGroups,
+  viewersOf,
+  type Id,
+} from "./list-rules";
 import { isGiverTo, surprisedBy } from "./namesake-rules";
 
-export type Id = SQLWrapper;
+export * from "./list-rules";
+
 export type ItemTable = Record<keyof typeof items.$inferSelect, Column>;
 type ShareTable = Record<keyof typeof shares.$inferSelect, Column>;
 
 const mine = alias(memberships, "rule_mine");
 const theirs = alias(memberships, "rule_theirs");
 const member = alias(memberships, "rule_member");
-const parent = alias(childParents, "rule_parent");
-const self = alias(accounts, "rule_self");
 const chosen = alias(itemGroups, "rule_chosen");
 const share = alias(shares, "rule_share");
-
-interface ListAccessPair {
-  viewer: Column;
-  owner: Column;
-}
-
-/** One side of the pairs of a viewer and a list that they may open: those in their groups, their children's, their own. */
-function listAccessPairs(side: keyof ListAccessPair, only: (pair: ListAccessPair) => SQL): SQL {
-  const inGroup = { viewer: mine.personId, owner: theirs.personId };
-  const asParent = { viewer: parent.userId, owner: parent.childId };
-  const own = { viewer: self.id, owner: self.id };
-  const ways = [
-    qb
-      .select({ id: inGroup[side] })
-      .from(mine)
-      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
-      .where(allOf(ne(mine.role, "child"), only(inGroup))),
-    qb.select({ id: asParent[side] }).from(parent).where(only(asParent)),
-    qb.select({ id: own[side] }).from(self).where(only(own)),
-  ];
-  return sql`(${sql.join(ways, sql` union all `)})`;
-}
-
-const distinctIds = (ids: SQL): SQL<string[]> =>
-  expression(sql`array(select distinct * from ${ids} rule_ids)`, AS_IDS);
-
-export const seesList = (viewer: Id, owner: Id): SQL =>
-  exists(listAccessPairs("owner", (pair) => allOf(eq(pair.viewer, viewer), eq(pair.owner, owner))));
-
-/** Everyone who may open the owner's list. */
-export const viewersOf = (owner: Id): SQL<string[]> =>
-  distinctIds(listAccessPairs("viewer", (pair) => eq(pair.owner, owner)));
-
-/** The owners of the lists that the viewer may open. */
-export const listsOpenTo = (viewer: Id): SQL<string[]> =>
-  distinctIds(listAccessPairs("owner", (pair) => eq(pair.viewer, viewer)));
-
-export const isInGroup = (person: Id, group: Id): SQL =>
-  exists(
-    qb
-      .select({})
-      .from(member)
-      .where(allOf(eq(member.groupId, group), eq(member.personId, person))),
-  );
-
-/** The groups that both are in, in the order in which the viewer joined them. */
-export const sharedGroups = (viewer: Id, owner: Id): SQL<string[]> =>
-  idArray(
-    qb
-      .select({ id: mine.groupId })
-      .from(mine)
-      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
-      .where(allOf(eq(mine.personId, viewer), eq(theirs.personId, owner)))
-      .orderBy(mine.seq),
-  );
-
-export const isParentOf = (viewer: Id, owner: Id): SQL =>
-  exists(
-    qb
-      .select({})
-      .from(parent)
-      .where(allOf(eq(parent.childId, owner), eq(parent.userId, viewer))),
-  );
-
-/** Here and below, a query that already knows `isParent` passes it in, and saves the lookups. */
-export const managesList = (viewer: Id, owner: Id, isParent: SQL = isParentOf(viewer, owner)): SQL =>
-  anyOf(eq(viewer, owner), isParent);
-
-/** Whether any of the owner's groups sees only picked wishes. Few do, and a small index says so. */
-export const picksWishes = (owner: Id): SQL =>
-  // Not `exists`, which the planner may turn into a scan of that whole index.
-  holds(
-    scalar(
-      qb
-        .select({ found: sql`true` })
-        .from(theirs)
-        .where(allOf(eq(theirs.personId, owner), eq(theirs.shows, "picked")))
-        .limit(1),
-    ),
-  );
-
-/** For someone who sees the list: whether they see its unlimited wishes, and not only those picked for their groups. */
-export const seesAllWishes = (viewer: Id, owner: Id): SQL =>
-  anyOf(
-    eq(viewer, owner),
-    not(picksWishes(owner)),
-    exists(
-      qb
-        .select({})
-        .from(theirs)
-        .where(allOf(eq(theirs.personId, owner), eq(theirs.shows, "all"), isInGroup(viewer, theirs.groupId))),
-    ),
-  );
 
 /** The owner's wishes that were chosen for any of the viewer's groups. */
 export const wishesChosenFor = (viewer: Id, owner: Id): SQL<string[]> =>
@@ -207,15 +124,10 @@ export const isShownToOthers = (item: ItemTable): SQL =>
       ),
   );
 
-const isAccount = (person: Id): SQL => exists(qb.select({}).from(self).where(eq(self.id, person)));
-
-/** The viewer is a child who holds a parent's phone, and the list is theirs. */
-export const isChildsOwnList = (viewer: Id, owner: Id): SQL =>
-  allOf(eq(viewer, owner), exists(qb.select({}).from(parent).where(eq(parent.childId, viewer))));
-
 /**
  * For someone who sees the item's list: an idea shows to its givers, a wish to its audience.
  * A child is in each group that their wish is limited to, and so finds all but the parents' private wishes.
+ * A query that already knows `seesAll` passes it in, which keeps its plan small.
  */
 export const showsTo = (
   viewer: Id,
@@ -234,8 +146,8 @@ export const seesItem = (viewer: Id, item: ItemTable): SQL =>
 export const isOpenWish = (item: ItemTable): SQL => allOf(not(item.isIdea), isNull(item.receivedAt));
 
 /** For someone who sees the list: the wishes that they find on it, and that count. */
-export const isListedFor = (viewer: Id, item: ItemTable): SQL =>
-  allOf(isOpenWish(item), showsTo(viewer, item));
+export const isListedFor = (viewer: Id, item: ItemTable, seesAll?: SQL): SQL =>
+  allOf(isOpenWish(item), showsTo(viewer, item, undefined, seesAll));
 
 const claimersOf = (item: ItemTable): SQL<string[]> =>
   idArray(
