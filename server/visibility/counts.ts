@@ -16,7 +16,13 @@ const counted = alias(items, "counted_item");
 const claim = alias(claims, "counted_claim");
 
 /** `common` counts those that need no rule, and `only` narrows the others to the same kind. */
-function countListed(viewer: Id, owner: Id, common: SQL<number>, only: SQL): SQL<number> {
+function countListed(
+  viewer: Id,
+  owner: Id,
+  common: SQL<number>,
+  only: SQL,
+  seesAll: SQL = seesAllWishes(viewer, owner),
+): SQL<number> {
   const isLimited = allOf(
     eq(counted.ownerId, owner),
     counted.limited,
@@ -24,24 +30,26 @@ function countListed(viewer: Id, owner: Id, common: SQL<number>, only: SQL): SQL
   );
   const isPicked = allOf(isAmong(counted.id, wishesChosenFor(viewer, owner)), isOpenWish(counted));
   return expression(
-    sql`case when ${seesAllWishes(viewer, owner)} then ${common} + ${countRows(counted, allOf(isLimited, only))}
+    sql`case when ${seesAll} then ${common} + ${countRows(counted, allOf(isLimited, only))}
       else ${countRows(counted, allOf(isPicked, only))} end`,
     AS_NUMBER,
   );
 }
 
-const countWishes = (viewer: Id, owner: Id, only: SQL): SQL<number> =>
+const countWishes = (viewer: Id, owner: Id, only: SQL, seesAll?: SQL): SQL<number> =>
   countListed(
     viewer,
     owner,
     countRows(counted, allOf(eq(counted.ownerId, owner), counted.isCommon, only)),
     only,
+    seesAll,
   );
 
-export const wishCount = (viewer: Id, owner: Id): SQL<number> => countWishes(viewer, owner, sql`true`);
+export const wishCount = (viewer: Id, owner: Id, seesAll?: SQL): SQL<number> =>
+  countWishes(viewer, owner, sql`true`, seesAll);
 
 /** How many of those are claimed, with none left. For the owner it is null, and claims are not read. */
-export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
+export function claimedCount(viewer: Id, owner: Id, seesAll?: SQL): SQL<number | null> {
   // Not `exists`, which the planner may turn into a join that starts from everyone's claims.
   const isClaimed = scalar(
     qb
@@ -56,6 +64,7 @@ export function claimedCount(viewer: Id, owner: Id): SQL<number | null> {
       owner,
       countRows(claim, allOf(eq(claim.ownerId, owner), claim.isCommon, not(claim.someLeft))),
       isClaimed,
+      seesAll,
     ),
   );
 }

@@ -94,6 +94,16 @@ export const picksWishes = (owner: Id): SQL =>
     ),
   );
 
+/** Whether anyone shows only picked wishes to one of the viewer's groups. */
+export const anyonePicksWishes = (viewer: Id): SQL =>
+  exists(
+    qb
+      .select({})
+      .from(mine)
+      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
+      .where(allOf(eq(mine.personId, viewer), eq(theirs.shows, "picked"))),
+  );
+
 /** For someone who sees the list: whether they see its unlimited wishes, and not only those picked for their groups. */
 export const seesAllWishes = (viewer: Id, owner: Id): SQL =>
   anyOf(

@@ -1,8 +1,8 @@
 /** People and groups with the counts that one viewer may know. */
 import type { GroupMember, MembershipChoices, PeopleReply, Role, Summary } from "@shared/api";
-import { count, eq, ne, sql, type SQL } from "drizzle-orm";
+import { count, eq, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { allOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
+import { allOf, anyOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { childParents, groups, memberships, people } from "../db/schema";
 import { shares } from "../db/schema/claims";
@@ -10,17 +10,21 @@ import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
 import { givesTo, giveToIds } from "./recipients";
-import { listsOpenTo, sharedGroups, type Id } from "./rules";
+import { anyonePicksWishes, listsOpenTo, seesAllWishes, sharedGroups, type Id } from "./rules";
 import { byName, PERSON_COLUMNS, personOf } from "./shapes";
 
 const own = alias(memberships, "own");
 const CHOICE_COLUMNS = { shows: own.shows, giveToIds: giveToIds(own) };
 
-const summaryColumns = (viewer: Id) => ({
-  ...PERSON_COLUMNS,
-  itemCount: wishCount(viewer, people.id),
-  claimedCount: claimedCount(viewer, people.id),
-});
+/** `surelySeesAll` is a cheap test for the usual case, which saves asking the rule about each person. */
+function summaryColumns(viewer: Id, surelySeesAll: SQL) {
+  const seesAll = anyOf(surelySeesAll, seesAllWishes(viewer, people.id));
+  return {
+    ...PERSON_COLUMNS,
+    itemCount: wishCount(viewer, people.id, seesAll),
+    claimedCount: claimedCount(viewer, people.id, seesAll),
+  };
+}
 
 /** One row for each of the viewer's claims that is not given yet. */
 const giftRecipients = (viewer: Id) =>
@@ -47,7 +51,7 @@ const selectPeople = statement({ viewer: "uuid" }, ({ viewer }) =>
       rows: packedRows(
         qb
           .select({
-            ...summaryColumns(viewer),
+            ...summaryColumns(viewer, not(anyonePicksWishes(viewer))),
             since: isoTime(people.createdAt),
             groupIds: sharedGroups(viewer, people.id),
           })
@@ -73,7 +77,7 @@ const selectRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, gro
     .where(eq(childParents.childId, people.id));
   const rows = qb
     .select({
-      ...summaryColumns(viewer),
+      ...summaryColumns(viewer, eq(memberships.shows, "all")),
       role: memberships.role,
       joinedAt: isoTime(memberships.joinedAt),
       seq: memberships.seq,
