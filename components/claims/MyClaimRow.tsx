@@ -85,7 +85,14 @@ export function MyClaimRow({ entry, inHistory, onPurchased, onOpen }: MyClaimRow
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACE.xs },
   mark: { width: TARGET, alignItems: "center" },
-  gift: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.xs, paddingVertical: 2 },
+  gift: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    paddingTop: 2,
+    paddingBottom: SPACE.xs + 2,
+  },
   words: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
   photo: { width: 36, height: 36, borderRadius: RADIUS.badge },

@@ -73,5 +73,5 @@ export function MyClaimsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { marginBottom: SPACE.xs },
+  filters: { marginBottom: SPACE.sm },
 });

@@ -108,7 +108,7 @@ test("home shows each person once, and a claim is two taps from opening the app"
 
   const page = await open(bo);
   await expect(card(page, "Family")).toHaveAccessibleName(
-    "Family, 2 members, Picnic in 5 days, You have gifts for 0 of 1",
+    "Family, 2 members, Picnic in 5 days, No gift yet for Picnic",
   );
   await expect(card(page, "Ann")).toHaveCount(1);
   await expectAccessible(page);

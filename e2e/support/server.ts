@@ -12,12 +12,19 @@ export interface ForkedServer extends ThrowawayServer {
   addNumberedWishes(ownerId: string, count: number): Promise<void>;
   /** Makes the person the admin of "Club 1" and so on, joined in that order. */
   addClubs(personId: string, count: number): Promise<void>;
+  /** Makes the claim on a wish a year old. */
+  ageClaim(itemId: string): Promise<void>;
+  /** Needs `movableClock`. The clock runs on from that moment. */
+  moveClockTo(moment: number): Promise<void>;
 }
 
 /** Starts the real server, on a database in memory and a free port. */
-export async function forkServer(): Promise<ForkedServer> {
+export async function forkServer({ movableClock = false } = {}): Promise<ForkedServer> {
+  // Unlike a flag, this reaches the database's thread too.
+  const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, "movable-clock.cjs"))}`;
   const child = fork(join(__dirname, "server-process.ts"), {
     execArgv: [...TEST_NODE_FLAGS, "--import", "tsx"],
+    env: { ...process.env, ...(movableClock && { NODE_OPTIONS }) },
   });
   const exited = once(child, "exit");
   const [address] = await Promise.race([
@@ -35,6 +42,8 @@ export async function forkServer(): Promise<ForkedServer> {
     addCrowd: seeding("addCrowd"),
     addNumberedWishes: seeding("addNumberedWishes"),
     addClubs: seeding("addClubs"),
+    ageClaim: seeding("ageClaim"),
+    moveClockTo: seeding("moveClockTo"),
     close: async () => {
       child.disconnect();
       await exited;

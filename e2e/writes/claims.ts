@@ -77,7 +77,7 @@ export const CLAIM_WRITES = [
   write("PATCH /records/:id", "Given", async (cast) => ({
     ...(await annsRecord(cast)),
     reach: tapping(cast.page, /^Details of Atlas/),
-    control: control(cast.page, "checkbox", "Given"),
+    control: button(cast.page, "Mark as given"),
     wanted: () => [true],
   })),
   write("DELETE /records/:id", "Remove", async (cast) => ({

@@ -4,6 +4,7 @@ import { ACCOUNT_WRITES } from "./account";
 import { CHILD_LINK_WRITES } from "./child-links";
 import { CLAIM_WRITES } from "./claims";
 import { FAMILY_WRITES } from "./family";
+import { GIFT_WRITES } from "./gifts";
 import { GROUP_WRITES } from "./groups";
 import { HAND_OVER_WRITES } from "./hand-over";
 import { Line, WRITE_ROUTES } from "./line";
@@ -14,6 +15,7 @@ import { WISH_WRITES } from "./wishes";
 const WRITES = [
   ...WISH_WRITES,
   ...CLAIM_WRITES,
+  ...GIFT_WRITES,
   ...GROUP_WRITES,
   ...FAMILY_WRITES,
   ...CHILD_LINK_WRITES,
@@ -28,7 +30,7 @@ test("every write of the route table is in this suite", () => {
 
 for (const { route, name, stage, exempt = {} } of WRITES) {
   if (!stage) continue;
-  test(`${route}: ${name}`, async ({ open, person, mailTo, allowFailure }) => {
+  test(`${route}: ${name}`, async ({ open, person, mailTo, allowFailure, server }) => {
     // What the trials bring about, and the refusals that a repeat may meet.
     for (const failure of ["network", 400, 401, 403, 404, 500] as const) allowFailure(failure, "/api/");
     allowFailure(404, "favicon");
@@ -46,6 +48,7 @@ for (const { route, name, stage, exempt = {} } of WRITES) {
         group: await ann.createGroup("Family", [bo]),
         person,
         mailTo,
+        ageClaim: server.ageClaim,
       });
       expect(
         scene.meanwhile ?? exempt.editMeanwhile,

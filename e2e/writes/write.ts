@@ -12,6 +12,7 @@ export interface Cast {
   group: Group;
   person: (name: string) => Promise<Actor>;
   mailTo: (address: string, nth?: number) => Promise<Mail>;
+  ageClaim: (itemId: string) => Promise<void>;
 }
 
 /** How a person makes one write, and what the server then holds. */

@@ -36,3 +36,9 @@ export async function addClubs(pool: Pool, adminId: string, count: number) {
     [adminId, count],
   );
 }
+
+export async function ageClaim(pool: Pool, itemId: string) {
+  await pool.query("update claim_shares set created_at = now() - interval '1 year' where item_id = $1", [
+    itemId,
+  ]);
+}
