@@ -6,8 +6,15 @@ import { stepOf, type Line } from "../histories/lines";
 import { glance, lookEverywhere } from "../histories/looking";
 import { candidatesFor, type History, type Setting, type Turn } from "../histories/turns";
 import { advance, isAllowed } from "../model/advance";
+import { expectedNews } from "../model/news-rules";
 import type { Label, State, Step } from "../model/state";
 import { viewOf } from "../model/view";
+
+/** All that the rules let someone know of a world. Notices are not in it: they must follow from this alone. */
+const knownTo = (observer: Label, state: State) => ({
+  ...viewOf(state, observer),
+  birthdays: expectedNews(state, observer).birthdays,
+});
 
 export interface Experiment extends Pick<Setting, "observer" | "focus" | "givers"> {
   /** What the second world may do in the place of a step, best first. Null is nothing at all. */
@@ -58,7 +65,7 @@ function firstFitting(experiment: Experiment, candidates: Iterable<Step>, [first
       if (!onlyWhileAlike) return { step, counterpart, states: [after] };
       if (counterpart && isAllowed(first, step) !== isAllowed(second, counterpart)) continue;
       const states = [after, counterpart ? advance(second, counterpart) : second];
-      if (isDeepStrictEqual(viewOf(after, observer), viewOf(states[1], observer)))
+      if (isDeepStrictEqual(knownTo(observer, after), knownTo(observer, states[1])))
         return { step, counterpart, states };
     }
   }
