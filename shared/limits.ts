@@ -6,6 +6,7 @@ export const LIMITS = {
   title: 120,
   note: 500,
   priceText: 30,
+  about: 1000,
   claimNote: 200,
   quantity: 99,
   link: 4096,
@@ -29,6 +30,8 @@ export const LIMITS = {
   sparseList: 3,
   childLinkDays: 7,
   nudgeDays: 7,
+  /** After this long without a purchase, other givers can ask about a claim. */
+  oldClaimDays: 60,
   signInLinkMinutes: 30,
   signInCodeTries: 5,
 } as const;

@@ -21,7 +21,7 @@ export const daysAgo = (days: number): SQL => sql.raw(`now() - interval '${days}
 export const isOldShare = allOf(
   eq(shares.status, "claimed"),
   not(shares.given),
-  lt(shares.createdAt, daysAgo(60 /* oldClaimDays */)),
+  lt(shares.createdAt, daysAgo(LIMITS.oldClaimDays)),
 );
 
 const SHARE_COLUMNS = {

@@ -23,7 +23,7 @@ export async function askClaimers(change: Change, itemId: string): Promise<void>
   );
   if (context.own || context.received || old.length === 0)
     throw forbidden(
-      `You can ask about someone else's claim after ${60 /* oldClaimDays */} days without a purchase.`,
+      `You can ask about someone else's claim after ${LIMITS.oldClaimDays} days without a purchase.`,
     );
 
   const isDue = anyOf(isNull(claims.askedAt), lt(claims.askedAt, daysAgo(LIMITS.nudgeDays)));

@@ -77,7 +77,7 @@ export const readGroupDescription = optional("description", LIMITS.groupDescript
 export const readTitle = required("title", LIMITS.title);
 export const readNote = optional("note", LIMITS.note, asParagraphs);
 export const readClaimNote = optional("note", LIMITS.claimNote, asOneLine);
-export const readAbout = optional("text", 1000 /* about */, asParagraphs);
+export const readAbout = optional("text", LIMITS.about, asParagraphs);
 export const readPrice = optional("price", LIMITS.priceText, (typed) =>
   // A no-break space inside a price is kept, so that it comes back as typed.
   asParagraphs(typed).replace(/[\n\t]+/g, " "),

@@ -61,7 +61,7 @@ export const claimReply = reply.object<api.Claim>("Claim", {
     .describe("My share is given. For anyone else: all of it is. Left out if false."),
   oldSince: reply.text
     .optional()
-    .describe(`\`YYYY-MM\`, on a claim that is unpurchased after ${60 /* oldClaimDays */} days.`),
+    .describe(`\`YYYY-MM\`, on a claim that is unpurchased after ${LIMITS.oldClaimDays} days.`),
   occasion: occasionReply.optional().describe("Only in the reply to my own write."),
 });
 

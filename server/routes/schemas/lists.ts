@@ -25,7 +25,7 @@ export const itemIdsBody = request.fields({
 });
 export const audienceBody = request.body<api.AudienceChange>({ ...itemIdsBody.shape, ...audienceFields });
 export const aboutBody = request.fields({
-  about: request.typed(readAbout, request.upTo(1000 /* about */)).nullable(),
+  about: request.typed(readAbout, request.upTo(LIMITS.about)).nullable(),
 });
 export const nudgeBody = request.fields({ groupId: request.anyId });
 
