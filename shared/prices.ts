@@ -74,7 +74,8 @@ function priceOf({ digits, after }: Figure, currency: string | null): Price | nu
   return { amount, currency };
 }
 
-function readAmount(typed: string): Price | null {
+/** `priceIn` without its memory, for texts that will not come again. */
+export function readAmount(typed: string): Price | null {
   const text = tidied(typed);
   if (FREE.test(text)) return { amount: 0, currency: null };
   const amounts = figuresIn(text).filter(

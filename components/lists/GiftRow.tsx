@@ -4,13 +4,14 @@ import { AppText } from "@/components/ui/AppText";
 import { CheckMark } from "@/components/ui/RoundCheck";
 import { Tag } from "@/components/ui/Tag";
 import { Tappable } from "@/components/ui/Tappable";
+import { useNeedsName } from "@/hooks/resources/linkDetails";
 import { tapHaptic } from "@/lib/device/haptics";
 import { shortMonthOf } from "@/lib/wording/dateWords";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
 import { audienceOf, isIdea, type Gift } from "./gifts";
 import { claimState, isAvailable, isPurchasedByAnother, oldClaimMonth } from "./giftState";
-import { audienceMark } from "./listWords";
+import { ADD_A_NAME, audienceMark } from "./listWords";
 import { RowButton } from "./RowButton";
 import { WishCard, type Remark } from "./WishCard";
 
@@ -55,7 +56,8 @@ export function GiftRow(props: GiftRowProps): ReactNode {
   const audience = audienceOf(gift);
   const month = oldClaimMonth(gift);
   const age = month && `Since ${shortMonthOf(`${month}-01`)} ${month.slice(0, 4)}`;
-  const warning = (changed && "Changed") || (mayBeDouble && "May be a double");
+  const needsName = useNeedsName(gift) && isIdea(gift) && gift.canEdit;
+  const warning = (changed && "Changed") || (mayBeDouble && "May be a double") || (needsName && ADD_A_NAME);
 
   function badges(): ReactNode {
     // On the viewer's own claim, the check beside a warning still shows whose it is.

@@ -42,3 +42,6 @@ export function wishMatcher(search: string): (wish: Wish) => boolean {
       matches({ name: [title, note, priceText, url && hostOf(url)].join(" ") }),
     );
 }
+
+/** For a wish that is called by the host of its link. */
+export const ADD_A_NAME = "Add a name";

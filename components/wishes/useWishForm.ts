@@ -1,13 +1,17 @@
-import type { Audience, IdeaInput, WishText } from "@shared/api";
+import type { Audience, IdeaInput, Wish, WishText } from "@shared/api";
 import { readLink } from "@shared/input/link";
 import { quantityAsTyped, readQuantity } from "@shared/input/quantity";
 import { readNote, readPrice, readTitle } from "@shared/input/text";
+import { useState } from "react";
 import { listAddress, openEditor } from "@/components/lists/addresses";
 import { useTypedForm, type TypedForm } from "@/hooks/mutations/useTypedForm";
+import { readLinks } from "@/hooks/resources/linkDetails";
 import { useAddIdea, useAddWish, useChangeWishPhoto, useEditWish } from "@/hooks/resources/wishes";
 import { leaveScreen } from "@/lib/ui/navigation";
+import { createStore } from "@/lib/utils/store";
 import type { EditorSubject } from "./editorSubject";
 import { quoted } from "./quoted";
+import { withLinkTitle } from "./withLinkTitle";
 
 const READERS = {
   title: readTitle,
@@ -39,7 +43,15 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
   };
   const choices: WishChoices = { audience, claim: undefined, photo: undefined };
 
-  return useTypedForm({
+  // A store, since the tap that saves also sets it.
+  const [typedTitle] = useState(() => createStore<string | undefined>(undefined));
+
+  function readLinkOf(saved: Wish): Wish {
+    readLinks(ownerId, [saved], typedTitle.get());
+    return saved;
+  }
+
+  const form = useTypedForm({
     readers: READERS,
     initial: item && { ...item, quantity: quantityAsTyped(item.quantity) },
     choices,
@@ -50,11 +62,14 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
       nameOf: ({ title }) => (kind === "wish" ? quoted(title) : "Your idea"),
       reopen: () => openEditor({ ownerId, itemId: item?.id, ...(kind === "idea" && { kind }) }),
       create: ({ audience: { groupIds, alsoGroupIds }, claim, quantity, photo: _, ...text }, key) =>
-        kind === "idea"
+        (kind === "idea"
           ? addIdea.send({ ownerId, ...text, claim }, key)
-          : addWish.send({ ownerId, ...text, quantity, groupIds, alsoGroupIds }, key),
+          : addWish.send({ ownerId, ...text, quantity, groupIds, alsoGroupIds }, key)
+        ).then(readLinkOf),
       update: (itemId, { audience: chosen, ...text }) =>
-        editWish.send({ ownerId, itemId, changes: { ...text, ...chosen } }),
+        editWish
+          .send({ ownerId, itemId, changes: { ...text, ...chosen } })
+          .then((saved) => (text.url ? readLinkOf(saved) : saved)),
       attachment: {
         field: "photo",
         write: (itemId, { photo = null }) => changePhoto.send({ ownerId, itemId, uri: photo }),
@@ -64,4 +79,5 @@ export function useWishForm({ owner, kind, item }: EditorSubject): TypedForm<typ
     message: kind === "wish" ? "Wish saved" : "Idea saved",
     onDone: () => leaveScreen(listAddress(ownerId)),
   });
+  return withLinkTitle(form, typedTitle.set);
 }

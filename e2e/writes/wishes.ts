@@ -2,7 +2,7 @@ import { button, control } from "../support/controls";
 import { textbox } from "../support/lists";
 import { pickPhoto } from "../support/photos";
 import { groupIsRenamed, inDialog, noteChanges, smallPhoto, tapping, titlesOn } from "./steps";
-import { write, type Cast, type Scene } from "./write";
+import { untried, write, type Cast, type Scene } from "./write";
 
 const editorOf = (wish: { id: string }): string => `/wish?itemId=${wish.id}`;
 
@@ -22,6 +22,11 @@ const adding = async (cast: Cast): Promise<Pick<Scene, "stored" | "wanted" | "me
 });
 
 export const WISH_WRITES = [
+  untried("POST /link-previews", "It only reads."),
+  untried(
+    "PUT /items/:id/link-details",
+    "No tap sends it. links.spec.ts has it meet a lost reply, a left screen and an edit meanwhile.",
+  ),
   write("POST /lists/:ownerId/items", "in the bar", async (cast) => ({
     ...(await adding(cast)),
     at: "/my-list",

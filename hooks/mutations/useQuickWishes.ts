@@ -6,6 +6,7 @@ import { isCorrection } from "@/lib/saving/correction";
 import { Draft } from "@/lib/saving/draft";
 import { openSaves, startSave } from "@/lib/saving/saves";
 import { useStoreValue } from "@/lib/utils/store";
+import { readLinks } from "../resources/linkDetails";
 import { useAddWish, useEditWish } from "../resources/wishes";
 
 interface QuickWishes {
@@ -53,7 +54,9 @@ export function useQuickWishes(ownerId: string, onAdded: (itemId: string) => voi
     const work = async (): Promise<void> => {
       const sending = queue.then(send);
       queue = sending.catch(() => undefined);
-      onAdded(await sending);
+      const id = await sending;
+      readLinks(ownerId, [{ id, ...values }], text);
+      onAdded(id);
       AccessibilityInfo.announceForAccessibility(`Added ${values.title}`);
     };
     typedFor.set(draft, text);

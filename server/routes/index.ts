@@ -6,6 +6,7 @@ import { groupRoutes } from "./groups";
 import { handOverRoutes } from "./hand-over";
 import { importRoutes } from "./imports";
 import { itemRoutes } from "./items";
+import { linkPreviewRoutes } from "./link-previews";
 import { listRoutes } from "./lists";
 import { newsRoutes } from "./news";
 import { peopleRoutes } from "./people";
@@ -17,6 +18,7 @@ export const ROUTES_BY_TOPIC = {
   Claims: claimRoutes,
   Groups: groupRoutes,
   Items: itemRoutes,
+  Links: linkPreviewRoutes,
   People: [...peopleRoutes, ...childLinkRoutes],
   Events: eventRoutes,
   News: newsRoutes,

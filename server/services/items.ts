@@ -26,7 +26,7 @@ import {
 import { changeAudience } from "./audiences";
 
 type ItemContent = Omit<WishInput, keyof Audience>;
-type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
+export type ItemRef = Pick<ItemAccess, "id" | "ownerId" | "isIdea">;
 
 /** Adds an item at the end of its list. With an author, it is an idea. */
 export async function appendItem(
@@ -89,7 +89,7 @@ export async function reviseItem(
   await signalWatchers(edit, item);
 }
 
-async function editText(edit: Change, item: ItemRef, text: Partial<ItemContent>): Promise<void> {
+export async function editText(edit: Change, item: ItemRef, text: Partial<ItemContent>): Promise<void> {
   const before = await readWish(edit.db, edit.actorId, item.id);
   const changes = CHANGEABLE_FIELDS.flatMap((field): WishChange[] => {
     if (field === "photo") return [];

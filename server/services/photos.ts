@@ -1,12 +1,12 @@
 import { CHANGES, type Me, type Wish } from "@shared/api";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { change } from "../db/change";
+import { change, type Change } from "../db/change";
 import { people, photos } from "../db/schema";
 import { onlyRow, type Db } from "../db/statement";
 import { reencode, type Jpegs } from "../lib/images";
 import { requireEditableItem, readWish, type PhotoSubject } from "../visibility";
-import { reviseItem } from "./items";
+import { reviseItem, type ItemRef } from "./items";
 import { readMe, signalPersonChanged } from "./profile";
 
 /** Gives the new version, or nothing when there was no photo before and is none now. */
@@ -27,6 +27,11 @@ async function replacePhoto(
   );
 }
 
+export async function storeItemPhoto(edit: Change, item: ItemRef, jpegs: Jpegs | null): Promise<void> {
+  const replaced = await replacePhoto(edit.db, { itemId: item.id }, jpegs);
+  if (replaced) await reviseItem(edit, item, replaced, [{ field: "photo", was: null, now: null }]);
+}
+
 /** Null removes the photo. */
 export async function setItemPhoto(caller: Caller, itemId: string, path: string | null): Promise<Wish> {
   // Checked before the costly decoding, and again under the lock.
@@ -34,8 +39,7 @@ export async function setItemPhoto(caller: Caller, itemId: string, path: string 
   const jpegs = path === null ? null : await reencode(path);
   return change(caller, itemId, async (edit) => {
     const item = await requireEditableItem(edit.db, edit.actorId, itemId);
-    const replaced = await replacePhoto(edit.db, { itemId }, jpegs);
-    if (replaced) await reviseItem(edit, item, replaced, [{ field: "photo", was: null, now: null }]);
+    await storeItemPhoto(edit, item, jpegs);
     return readWish(edit.db, edit.actorId, itemId);
   });
 }

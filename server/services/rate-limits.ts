@@ -9,6 +9,7 @@ const QUOTAS = {
   emailChanges: { max: 10, minutes: 60 },
   signUps: { max: 200, minutes: 60 },
   lists: { max: 100, minutes: 10 },
+  shopFetches: { max: 400, minutes: 10 },
   photos: { max: 100, minutes: 10 },
 };
 

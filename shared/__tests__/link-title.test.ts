@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
-import { titleFromLink } from "../input/link-title";
+import { isTitledByLink, titleFromLink } from "../input/link-title";
 import { readTitle } from "../input/text";
 
 it("titles a wish from the words in its link", () => {
@@ -37,4 +37,13 @@ it("always gives a title that can be saved", () => {
   const title = titleFromLink(`https://shop.example/${"very-long-".repeat(300)}`);
   assert.deepEqual(readTitle(title), { ok: true, value: title });
   assert.match(title, /^Very long .*…$/);
+});
+
+it("lets a shop replace only a title that nobody typed", () => {
+  const url = "https://shop.example/Kettle";
+  assert.equal(isTitledByLink("Kettle", url, `${url} £35`), true);
+  assert.equal(isTitledByLink("Kettle", url, `Kettle ${url}`), false);
+  assert.equal(isTitledByLink("Kettle", url, undefined), false);
+  assert.equal(isTitledByLink("The red one", url, url), false);
+  assert.equal(isTitledByLink("shop.example", "https://shop.example/d/9xQ", undefined), true);
 });

@@ -5,6 +5,7 @@ export * from "./events";
 export * from "./groups";
 export * from "./hand-over";
 export * from "./imports";
+export * from "./link-previews";
 export * from "./lists";
 export * from "./live";
 export * from "./news";

@@ -1,5 +1,6 @@
 /** What a wish is called until its shop's page has been read, or when it cannot be. */
 import { LIMITS } from "../limits";
+import { hostOf } from "./link";
 import { asOneLine, characterCount, firstCharacters } from "./text";
 
 /** Parts of a path that say what kind of page it is, and nothing about the product. */
@@ -62,7 +63,27 @@ export function titleFromLink(link: string): string {
     .filter((words) => words.length > 0);
   // Categories come before the product. A single word after a longer name is a colour or a tab.
   const words = names.filter(({ length }) => length > 1).pop() ?? names.pop();
-  if (!words) return fitTitle(address.hostname.replace(/^www\./, ""));
+  if (!words) return fitTitle(hostOf(link));
   const title = words.join(" ");
   return fitTitle(/^[a-z][A-Z]/.test(title) ? title : title.charAt(0).toUpperCase() + title.slice(1));
+}
+
+/** Its link held no words, and its page gave no name. */
+export const lacksName = ({ title, url }: { title: string; url: string | null }): boolean =>
+  url !== null && title === hostOf(url);
+
+/**
+ * Whether a shop's title may take this one's place. `typed` is the text that the wish was made from, since
+ * someone may have written the very words that are in the link.
+ */
+export function isTitledByLink(title: string, url: string, typed: string | undefined): boolean {
+  if (title !== titleFromLink(url)) return false;
+  if (lacksName({ title, url })) return true;
+  return (
+    typed !== undefined &&
+    !typed
+      .split(url.replace(/^https?:\/\//, ""))
+      .join(" ")
+      .includes(title)
+  );
 }

@@ -6,6 +6,8 @@ import { EVENT } from "./scene";
 
 const TITLE = { title: "New title" };
 const NAME = { name: "New name" };
+// The test server reads only loopback addresses, so it looks nothing up.
+const LINK = { url: "https://shop.example/mug" };
 const NAMED = { anonymous: false };
 const PASSWORD = "correct horse battery";
 
@@ -51,6 +53,10 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["ok  ok  ok  ok  ok  404 404 404 401", "GET /items/@toy/photo?size=thumb"],
   ["ok  403 403 403 403 403 404 404 401", "PUT /items/@claimed/photo"],
   ["404 403 ok  403 403 403 404 404 401", "PUT /items/@idea/photo"],
+  ["ok  ok  ok  ok  ok  ok  ok  ok  401", "POST /link-previews", LINK],
+  ["ok  403 403 403 403 403 404 404 401", "PUT /items/@claimed/link-details", LINK],
+  ["ok  404 404 404 404 404 404 404 401", "PUT /items/@private/link-details", LINK],
+  ["404 403 ok  403 403 403 404 404 401", "PUT /items/@idea/link-details", LINK],
   ["ok  403 403 403 403 403 404 404 401", "DELETE /items/@claimed/photo"],
   ["404 403 ok  403 403 403 404 404 401", "DELETE /items/@idea/photo"],
   ["ok  403 403 403 403 403 404 404 401", "PUT /items/@claimed/received"],

@@ -15,6 +15,7 @@ export interface Scene {
   focus: Label;
 }
 
+const LINK = { url: "https://shop.example/mug" };
 const NOBODY = "@unknown";
 const PASSWORD = "correct horse battery";
 
@@ -185,6 +186,8 @@ const WRITES: Record<string, Move> = {
     },
   },
   "DELETE /items/:id": { weight: 3 },
+  "POST /link-previews": { weight: 0.2, body: () => LINK },
+  "PUT /items/:id/link-details": { weight: 0.5, body: (scene) => ({ ...LINK, ...title(scene) }) },
   "PUT /items/:id/photo": { weight: 1 },
   "DELETE /items/:id/photo": { weight: 1 },
   "PUT /items/:id/received": { weight: 3 },

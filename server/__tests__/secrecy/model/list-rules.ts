@@ -101,6 +101,8 @@ export const LIST_RULES: Record<string, Rule> = {
     },
   ),
   "DELETE /items/:id": onItem(edits, (item, _, state) => (state.items = without(state.items, item))),
+  // No item of a history has that link, so none is filled in.
+  "PUT /items/:id/link-details": onItem(edits, () => {}),
   "PUT /items/:id/photo": onItem(edits, (item, { number }) =>
     Object.assign(item, { hasPhoto: true, edition: number }),
   ),
