@@ -5,56 +5,20 @@ import { useTestServer } from "../support/server";
 import { ANN, drawCast, KIT } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
 import { stepOf } from "./histories/lines";
-import { histories, isGivingOn, tours, withGiverAdded, type Setting } from "./histories/turns";
-import { isAllowed } from "./model/advance";
-import { groupOf, groupsWith, itemOf, type Label, type Step } from "./model/state";
+import { histories, tours } from "./histories/turns";
+import { type Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
+import { ownersHistories, playOwnersHistory, withoutSecretsOn } from "./worlds/owner-experiment";
 import { forHistories } from "./worlds/runs";
-import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
+import { differencesIn, writeScript, type Script } from "./worlds/script";
 import { World } from "./worlds/world";
 
 const server = useTestServer();
 
-/** A nudge reaches the owner only while her list is sparse, which must not depend on what is claimed. */
-function nudging({ state, number, focus }: Setting): Step[] {
-  const [groupId] = groupsWith(state, focus);
-  const actor = groupOf(state, groupId)?.members.find((member) => member !== focus);
-  return actor ? [{ ...stepOf([actor, `POST /lists/${focus}/nudge`, { groupId }]), number }] : [];
-}
-
-const withoutSecretsOn = (owner: Label, observer: Label): Experiment => ({
-  observer,
-  focus: owner,
-  beforeLooking: nudging,
-  counterparts: (step, before) => [isGivingOn(owner, before, step) ? null : step],
-});
-
-function coverageOf(script: Script, owner: Label) {
-  const secrets = differencesIn(script).map(({ step }) => step.route);
-  const touches = script.entries.flatMap(({ step, before }) => {
-    const item = itemOf(before, step.params.id);
-    if (step.actor !== ANN || item?.owner !== owner || step.route.startsWith("GET")) return [];
-    if (item.author) return ["the owner probes an idea"];
-    if (!item.claim) return [];
-    if (step.body?.quantity !== undefined) return ["the owner changes how many of a claimed wish"];
-    return [isAllowed(before, step) ? "the owner changes a claimed wish" : "the owner probes a claimed wish"];
-  });
-  const ownerActsOnSecrets = script.entries.some(
-    ({ step, before }) =>
-      step.actor === ANN &&
-      !step.route.startsWith("GET") &&
-      before.items.some((item) => item.owner === owner && item.claim),
-  );
-  return [...secrets, ...touches, ...(ownerActsOnSecrets ? ["the owner acts after a claim"] : [])];
-}
-
 test("an owner receives the same whether or not anything is claimed or suggested", async (context) => {
-  const mixed = histories({ giver: 3, observer: 3, prying: 2, anyone: 2 }, 22);
-  const { assertCovered } = await forHistories(context, server, mixed, { usually: 60 }, async (history) => {
-    const script = writeScript(withoutSecretsOn(ANN, ANN), withGiverAdded(history), false);
-    await assertWorldsAlike(server, script, { observer: ANN });
-    return coverageOf(script, ANN);
-  });
+  const { assertCovered } = await forHistories(context, server, ownersHistories, { usually: 60 }, (history) =>
+    playOwnersHistory(server, history),
+  );
   assertCovered({
     "the owner acts after a claim": 0.7,
     "the owner changes a claimed wish": 0.2,

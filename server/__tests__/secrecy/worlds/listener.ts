@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import { io } from "socket.io-client";
 import { findSession } from "../../../services/sessions";
 import type { Label } from "../model/state";
@@ -22,25 +21,29 @@ async function connect({ server, names }: World, user: Label) {
   return connected ? socket : void socket.close();
 }
 
-/** On PostgreSQL signals pass through the database, where a later one could overtake. One connection listens. */
-async function relaysDone({ server }: World) {
-  const { pool } = server.backend;
-  while (process.env.TEST_DATABASE_URL && pool.totalCount - pool.idleCount > 1) await sleep(1);
-}
+const trafficOn = new WeakMap<object, { addressed: Set<string>; relays: Set<Promise<unknown>> }>();
 
-const addressedOn = new WeakMap<object, Set<string>>();
-
-/** The ids to which the server has sent anything, or whose sessions it has closed. */
-function addressedBy({ server: { backend } }: World) {
-  const { live } = backend;
-  if (!addressedOn.has(live)) {
+/** The ids to which the server has sent anything or whose sessions it has closed, and its signals under way. */
+function trafficOf({ server: { backend } }: World) {
+  const { live, pool } = backend;
+  if (!trafficOn.has(live)) {
+    const [addressed, relays] = [new Set<string>(), new Set<Promise<unknown>>()];
+    trafficOn.set(live, { addressed, relays });
     const { announce, closeSessions } = live;
-    const ids = new Set<string>();
-    addressedOn.set(live, ids);
-    live.announce = (keysByUser) => (keysByUser.forEach((_, id) => ids.add(id)), announce(keysByUser));
-    live.closeSessions = (sessionIds) => (sessionIds.forEach((id) => ids.add(id)), closeSessions(sessionIds));
+    live.announce = (keysByUser) => (keysByUser.forEach((_, id) => addressed.add(id)), announce(keysByUser));
+    live.closeSessions = (ids) => (ids.forEach((id) => addressed.add(id)), closeSessions(ids));
+
+    const query = pool.query.bind(pool);
+    pool.query = (...args) => {
+      const result = query(...args);
+      if (typeof args[0] === "string" && args[0].includes("pg_notify")) {
+        relays.add(result);
+        void Promise.allSettled([result]).then(() => relays.delete(result));
+      }
+      return result;
+    };
   }
-  return addressedOn.get(live)!;
+  return trafficOn.get(live)!;
 }
 
 /** Keys come sorted, and so by random ids. Any other order could say something, and is left as it is. */
@@ -56,7 +59,7 @@ export async function listenAs(world: World, user: Label) {
   const messages: string[] = [];
   let markers = 0;
 
-  const addressed = addressedBy(world);
+  const { addressed, relays } = trafficOf(world);
   let session: Awaited<ReturnType<typeof findSession>>;
   const ownIds = () => [world.names.of(user), session?.sessionId ?? ""];
 
@@ -84,7 +87,8 @@ export async function listenAs(world: World, user: Label) {
      */
     async heard(always = false) {
       if (!always && !ownIds().some((id) => addressed.has(id))) return messages.splice(0);
-      await relaysDone(world);
+      // On PostgreSQL signals pass through the database, where the marker could overtake one.
+      await Promise.all(relays);
       if (socket?.connected) {
         const caughtUp = once(arrivals, "caught up");
         world.server.backend.live.announce(new Map([[room, new Set([`${MARKER} ${++markers}`])]]));

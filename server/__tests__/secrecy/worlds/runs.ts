@@ -16,6 +16,19 @@ interface Runs {
   share?: number;
 }
 
+export const checkHistories = (
+  histories: fc.Arbitrary<History>,
+  numRuns: number,
+  seed: number,
+  property: (history: History) => Promise<void>,
+) =>
+  fc.assert(fc.asyncProperty(fc.limitShrink(histories, SHRINKING_ATTEMPTS), property), {
+    numRuns,
+    seed,
+    unbiased: true,
+    includeErrorInReport: true,
+  });
+
 /** Checks a property of histories, which names the things that each history covered. Gives their shares. */
 export async function forHistories(
   context: TestContext,
@@ -28,14 +41,11 @@ export async function forHistories(
   const covered = new Map<string, number>();
   let played = 0;
 
-  await fc.assert(
-    fc.asyncProperty(fc.limitShrink(histories, SHRINKING_ATTEMPTS), async (history) => {
-      if (++played % HISTORIES_BETWEEN_WIPES === 0)
-        await server.backend.pool.query("truncate people, groups cascade");
-      for (const name of new Set(await property(history))) covered.set(name, (covered.get(name) ?? 0) + 1);
-    }),
-    { numRuns, seed: Number(SEED), unbiased: true, includeErrorInReport: true },
-  );
+  await checkHistories(histories, numRuns, Number(SEED), async (history) => {
+    if (++played % HISTORIES_BETWEEN_WIPES === 0)
+      await server.backend.pool.query("truncate people, groups cascade");
+    for (const name of new Set(await property(history))) covered.set(name, (covered.get(name) ?? 0) + 1);
+  });
 
   context.diagnostic(
     `${played} histories passed, seed ${SEED}: ${JSON.stringify(Object.fromEntries(covered))}`,
