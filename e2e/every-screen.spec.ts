@@ -69,6 +69,7 @@ const VISITS: Record<string, Visit> = {
   "(tabs)/events": { address: () => "/events", shows: "Lily's birthday" },
   "(tabs)/settings": { address: () => "/settings", shows: "Appearance" },
   "received/[ownerId]": { address: ({ maya }) => `/received/${maya.id}`, shows: "Teapot", wayBack: "Back" },
+  import: { address: () => "/import", shows: "Choose a CSV or text file", wayBack: "Close" },
   children: { address: () => "/children", shows: "Lily", wayBack: "Back" },
   child: { address: ({ lilyId }) => `/child?childId=${lilyId}`, shows: "Tom", wayBack: "Close" },
   "child-link": {

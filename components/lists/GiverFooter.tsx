@@ -1,5 +1,6 @@
 import type { Person } from "@shared/api";
 import type { ReactNode } from "react";
+import { CopyRow } from "@/components/imports/CopyRow";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { openEditor } from "./addresses";
 import { NudgeLine, explainsNudge, type NudgeProps } from "./Nudge";
@@ -21,6 +22,7 @@ export function GiverFooter(props: NudgeProps): ReactNode {
     <RowGroup>
       {explainsNudge(props.list) && <NudgeLine {...props} />}
       <IdeaLink owner={props.list.owner} />
+      {props.list.items.length > 0 && <CopyRow list={props.list} />}
     </RowGroup>
   );
 }

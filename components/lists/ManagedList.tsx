@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SeeAsGroupRow } from "@/components/groups/choices/SeeAsGroupRow";
+import { CopyRow } from "@/components/imports/CopyRow";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
@@ -79,6 +80,7 @@ function Links({ list }: { list: WishList }): ReactNode {
       <AboutRow owner={owner} about={list.about} />
       {groups.length > 1 && <SeeAsGroupRow owner={owner} groups={groups} />}
       <LinkRow icon="archive-outline" title="Received wishes" onPress={() => openReceived(owner.id)} />
+      <CopyRow list={list} managed />
       {owner.type === "user" && (
         <LinkRow
           icon="happy-outline"

@@ -1,13 +1,15 @@
-import { readTitle } from "@shared/input/text";
-import { splitQuickWish } from "@shared/input/wish-line";
+import { asOneLine, readTitle } from "@shared/input/text";
+import { isSeveralWishes, splitQuickWish } from "@shared/input/wish-line";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
+import { openImport } from "@/components/imports/pastedList";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { InputBox } from "@/components/ui/InputBox";
+import { PasteBox } from "@/components/ui/PasteBox";
 import { useIsLargeText } from "@/components/ui/screenSize";
 import { quoted } from "@/components/wishes/quoted";
 import { SPACE } from "@/constants/metrics";
+import { useHandedOverChildId } from "@/context/session";
 import { useQuickWishes } from "@/hooks/mutations/useQuickWishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 
@@ -16,12 +18,25 @@ interface QuickAddProps {
   onAdded: (itemId: string) => void;
 }
 
-/** A title or a shop's text, then Enter. The bar empties at once for the next wish; a failure brings the text back. */
+/**
+ * A title or a shop's text, then Enter. The bar empties at once for the next wish; a failure brings the text back.
+ * A pasted list opens its preview instead.
+ */
 export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
   const { text, type, add, isBusy } = useQuickWishes(ownerId, onAdded);
   const largeText = useIsLargeText();
   const input = useRef<TextInput>(null);
   const [problem, setProblem] = useState<string>();
+  const isChild = useHandedOverChildId() !== undefined;
+
+  function change(typed: string): void {
+    setProblem(undefined);
+    if (!isSeveralWishes(typed)) return type(/[\t\r\n]/.test(typed) ? asOneLine(typed) : typed);
+    if (isChild) return setProblem("Add one wish at a time.");
+    type("");
+    input.current?.blur();
+    openImport(ownerId, typed);
+  }
 
   function submit(): void {
     input.current?.focus();
@@ -33,17 +48,14 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <InputBox
+      <PasteBox
         ref={input}
         label="Add a wish"
         placeholder={largeText ? "Add a wish" : "Add a wish or paste a link"}
         enterKeyHint="done"
         value={text}
         invalid={problem !== undefined}
-        onChangeText={(typed) => {
-          type(typed);
-          setProblem(undefined);
-        }}
+        onChangeText={change}
         onSubmitEditing={submit}
         trailing={
           <ActionButton title="Add" look="quiet" compact busy={isBusy && text === ""} onPress={submit} />

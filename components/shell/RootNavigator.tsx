@@ -58,6 +58,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Protected guard={session.status === "ready"}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="children" />
+          <Stack.Screen name="import" />
           <Stack.Screen name="received/[ownerId]" />
           <Stack.Screen name="shown/[groupId]" />
           {FORMS.map((name) => (

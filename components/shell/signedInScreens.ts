@@ -17,6 +17,7 @@ export { GroupScreen } from "@/components/groups/roster/GroupScreen";
 export { ChildHome } from "@/components/hand-over/ChildHome";
 export { HandOverForm } from "@/components/hand-over/HandOverForm";
 export { TakeBackForm } from "@/components/hand-over/TakeBackForm";
+export { ImportScreen } from "@/components/imports/ImportScreen";
 export { WishListScreen } from "@/components/lists/WishListScreen";
 export { MyListScreen } from "@/components/lists/MyListScreen";
 export { ReceivedScreen } from "@/components/lists/ReceivedScreen";

@@ -10,6 +10,7 @@ import { AudienceField } from "./AudienceField";
 import { EditorFooter } from "./EditorFooter";
 import { editorTitle, type EditorSubject } from "./editorSubject";
 import { DoubleWarning, IdeaAudience, IdeaKindField } from "./IdeaFields";
+import { withTitleTyped } from "./pastedTitle";
 import { PhotoField } from "./PhotoField";
 import { QuantityField } from "./QuantityField";
 import { useWishForm } from "./useWishForm";
@@ -21,6 +22,12 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
   const isChild = useHandedOverChildId() !== undefined;
   const link = readLink(form.texts.url);
   const url = link.ok && link.value;
+
+  function typeTitle(typed: string): void {
+    const changes = withTitleTyped(form.texts, typed);
+    for (const name of ["title", "url", "priceText", "note"] as const)
+      if (changes[name] !== undefined) form.setText(name, changes[name]);
+  }
 
   return (
     <FormScreen
@@ -35,7 +42,13 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
       }
     >
       {kind === "idea" && <IdeaAudience owner={owner} />}
-      <TextField label="Title" placeholder="What is it?" autoFocus={!item} {...form.field("title")} />
+      <TextField
+        label="Title"
+        placeholder="What is it?"
+        autoFocus={!item}
+        {...form.field("title")}
+        onChangeText={typeTitle}
+      />
       {kind === "idea" && !item && !form.mayExist && (
         <DoubleWarning ownerId={owner.id} title={form.texts.title} />
       )}

@@ -60,6 +60,7 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     event: [`/event?eventId=${party.id}`, "15", "Open the calendar"],
     wish: [`/wish?ownerId=${ann.id}&itemId=${mug.id}`, "Mark as received"],
     "received/[ownerId]": [`/received/${ann.id}`, "Gloves"],
+    import: ["/import", "Choose a CSV or text file"],
     "new-group": ["/new-group", "Kit"],
     "join/index": ["/join", "Kit"],
     "join/[code]": ["/join/ABCD2345", "Kit"],

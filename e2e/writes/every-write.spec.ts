@@ -7,6 +7,7 @@ import { FAMILY_WRITES } from "./family";
 import { GIFT_WRITES } from "./gifts";
 import { GROUP_WRITES } from "./groups";
 import { HAND_OVER_WRITES } from "./hand-over";
+import { IMPORT_WRITES } from "./imports";
 import { Line, WRITE_ROUTES } from "./line";
 import { NEWS_WRITES } from "./news";
 import { arrive, doubleTapAfterEdit, failureAfterLeaving, lostReplyThenRetry, type Pass } from "./trials";
@@ -14,6 +15,7 @@ import { WISH_WRITES } from "./wishes";
 
 const WRITES = [
   ...WISH_WRITES,
+  ...IMPORT_WRITES,
   ...CLAIM_WRITES,
   ...GIFT_WRITES,
   ...GROUP_WRITES,

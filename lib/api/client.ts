@@ -14,13 +14,16 @@ interface CallOptions {
   signal?: AbortSignal;
 }
 
-export type RequestOf<Name extends RouteName> = ApiRoutes[Name]["request"] & CallOptions;
+export type RequestOf<Name extends RouteName> = CallOptions &
+  (ApiRoutes[Name]["request"] | (Name extends "POST /drafts" ? { form: FormData } : never));
 
 interface AnyRequest extends CallOptions {
   params?: Record<string, string>;
   query?: object;
   body?: object;
   photo?: string;
+  /** A file in place of the body. */
+  form?: FormData;
 }
 
 type Arguments<Request> = CallOptions extends Request ? [request?: Request] : [request: Request];
@@ -34,12 +37,13 @@ export async function callApi(name: string, request: AnyRequest = {}): Promise<u
   const { params = {}, query, body, photo, idempotencyKey, signal } = request;
   const [method, path = ""] = name.split(" ");
   const url = path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? ""));
+  const form = photo ? await photoForm(photo) : request.form;
   const config = {
     method,
     url,
     params: query,
-    data: photo ? await photoForm(photo) : body,
-    headers: { "Idempotency-Key": idempotencyKey, ...(photo && { "Content-Type": "multipart/form-data" }) },
+    data: form ?? body,
+    headers: { "Idempotency-Key": idempotencyKey, ...(form && { "Content-Type": "multipart/form-data" }) },
     signal,
   };
   return method === "DELETE" ? sendDeletion(url, () => callServer(config)) : callServer(config);

@@ -2,6 +2,7 @@
 import { Image } from "expo-image";
 import { appQueryClient } from "../api/queryCache";
 import { keepCacheIn } from "../api/storedCache";
+import { forgetListFiles } from "../device/listFiles";
 import { pushService } from "../push/service";
 import { answerQuestion } from "../ui/confirmation";
 import { clearToasts } from "../ui/toast";
@@ -23,6 +24,7 @@ export async function forgetDeviceData(): Promise<void> {
   await Promise.allSettled([
     eraseAccountStorage(),
     pushService.forget(),
+    forgetListFiles(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -66,9 +66,8 @@ test("any separator, any order of columns, with a heading or none", async () => 
       await gives(TWO, [
         [heading, ...body].join("\r\n"),
         ["Presents for Ann", "", heading, body[0], separator.repeat(2), heading, body[1], ""].join("\n"),
-        ...(separator === ", " && order[0] !== 0
-          ? []
-          : [body.join("\n"), ["My wish list", ...body].join("\n")]),
+        ...[[], ["My wish list"], ["# Exported: today"]].map((above) => [...above, ...body].join("\n")),
+        ["```csv", heading, ...body, "```"].join("\n"),
       ]);
     }
   }

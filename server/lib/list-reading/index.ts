@@ -13,6 +13,9 @@ const WISHES_PER_TURN = 50;
 /** A wish may take several lines, so this only bounds the work before wishes can be counted. */
 const MOST_LINES = 20 * LIMITS.wishesPerList;
 
+/** Chat apps put these lines around what is copied. */
+const CODE_FENCE = /^```\w*$/gm;
+
 const COPY_CELLS = "Open it, copy its cells and paste them here.";
 const COPY_TEXT = "Open it, copy the list and paste it here.";
 /** How other kinds of file begin, or what is left of them as text. */
@@ -39,7 +42,10 @@ export async function readDrafts(pasted: string): Promise<DraftsReply> {
   if (Buffer.byteLength(pasted) > LIMITS.listBytes) throw listTooLarge();
   const [, fault] = NOT_TEXT.find(([sign]) => sign.test(pasted)) ?? [];
   if (fault) throw unreadable(fault);
-  const text = pasted.replace(/^\ufeff+/, "").replace(/\r\n?|[\u2028\u2029]/g, "\n");
+  const text = pasted
+    .replace(/^\ufeff+/, "")
+    .replace(/\r\n?|[\u2028\u2029]/g, "\n")
+    .replace(CODE_FENCE, "");
   if (text.split("\n", MOST_LINES + 1).length > MOST_LINES) throw tooMany(MOST_LINES, "lines");
 
   const table = findTable(text);

@@ -63,6 +63,10 @@ function withTitleSplit(entry: Entry): Entry {
   return { ...entry, title, url: url ?? entry.url, priceText: priceText ?? entry.priceText, notes };
 }
 
+/** A blank row, a rule or a comment. */
+const isDecoration = (cells: string[]): boolean =>
+  cells.every((cell) => /^[\s:=_-]*$/.test(cell)) || (cells.length === 1 && /^#+ /.test(cells.join()));
+
 /** Without a heading, lone cells above the first full row are the table's title if a gap or their words say so. */
 function firstWishAt(rows: Row[]): number {
   const isLone = ({ cells }: Row): boolean => cells.filter(Boolean).length < 2;
@@ -81,8 +85,8 @@ export function* entriesOfRows({ rows: raw, headingAt }: Table): Generator<Entry
   const heading = all[headingAt]?.cells;
   const rows = all
     .slice(heading ? headingAt + 1 : firstWishAt(all))
-    // A heading may come again on each page, and a rule is no wish.
-    .filter(({ cells }) => cells.some((cell) => /[^\s:=_-]/.test(cell)) && cells.join() !== heading?.join());
+    // A heading may come again on each page.
+    .filter(({ cells }) => !isDecoration(cells) && cells.join() !== heading?.join());
   if (rows.length === 0) return;
   const columns = columnsOf(
     heading,

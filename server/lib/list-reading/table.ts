@@ -33,10 +33,12 @@ function rowsOf(text: string, delimiter: string, isSpaced: boolean): string[][] 
   return data;
 }
 
-/** Prose has commas too, but with a space after them or between digits. */
+/** Prose has commas too, but with a space after them or between digits, and seldom around a link. */
 function partsCells(line: string, separator: string): boolean {
   const bare = withoutMarkers(line.trim()).replace(LINK, "link");
   if (separator !== ",") return bare.includes(separator);
+  const cells = bare.split(", ");
+  if (cells.length > 2 && cells.includes("link")) return true;
   return /,[^\s,]/.test(bare.replace(/(^|[^,\d])(\d+),(?=\d)/g, "$1$2."));
 }
 
