@@ -8,6 +8,7 @@ import { shownPrices, type ShownPrice } from "./shown-prices";
 /** The score from which a shown price is believed by itself, and that from which it overrules a declared one. */
 const LIKELY = 3;
 const CONVINCING = 5;
+const MARGIN = 0.25;
 
 function readDeclared({ amount, currency }: DeclaredPrice): Price[] {
   // By the standard a point is always decimal, also in "12.500".
@@ -43,6 +44,11 @@ function withCurrency({ url }: Page, { amount, currency }: ShownPrice, declared:
   return { amount, currency: declared?.currency ?? meanings[country] ?? currency };
 }
 
+/** In a table of prices, or a list of products, the first is no likelier than the next. */
+const standsOut = (best: ShownPrice, shown: ShownPrice[]): boolean =>
+  best.score >= CONVINCING ||
+  (best.score >= LIKELY && !shown.some((other) => !isSame(other, best) && other.score > best.score - MARGIN));
+
 export function choosePrice(page: Page, products: DeclaredProduct[]): Price | null {
   const declared = [...products.flatMap(({ prices }) => prices), ...openGraphPrices(page)].flatMap(
     readDeclared,
@@ -55,7 +61,7 @@ export function choosePrice(page: Page, products: DeclaredProduct[]): Price | nu
   const isOverruled = best && best.score >= CONVINCING && (!confirmed || confirmed.isFormer);
   if (confirmed && !isOverruled) return withCurrency(page, confirmed, declaredAs(confirmed));
   // The declared price may be without tax, in cents, or from before a sale.
-  if (best && (isOverruled || (declared.length === 0 && best.score >= LIKELY)))
+  if (best && (isOverruled || (declared.length === 0 && standsOut(best, shown))))
     return withCurrency(page, best, declared[0]);
   return declared[0] ?? null;
 }

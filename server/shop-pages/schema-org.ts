@@ -52,7 +52,8 @@ function valueOf(element: Element, property: string): string {
 }
 
 /** Gives each item that is no property of another, shaped like JSON-LD. */
-function microdataIn({ document }: Page): Thing[] {
+function microdataIn({ document, elements }: Page): Thing[] {
+  if (!elements.some(({ attribs }) => attribs.itemtype)) return [];
   const items: Thing[] = [];
   function visit(element: Element, scope: Thing | undefined): void {
     const { itemscope, itemtype, itemprop } = element.attribs;

@@ -14,6 +14,7 @@ const NO_TEXT = new Set(["script", "style", "template", "noscript", "svg", "head
 const STRUCK = new Set(["del", "s", "strike"]);
 const MARGINS = new Set(["nav", "footer"]);
 const LONGEST_PRICE = 48;
+const BARE_AMOUNT = /^\D{0,12}\d[\d ,.]*[.,]\d\d\D{0,8}$/;
 
 const HIDDEN_STYLE = /display:\s*none/;
 const PRICE_LABEL = /pri[cjsx]|pre[cçiz][iosz]|cena|fiyat|cost|amount/i;
@@ -40,6 +41,7 @@ interface Sighting {
   text: string;
   /** The text before it, such as "Price:". */
   lead: string;
+  holder: ParentNode;
   setting: Setting;
   /** How many texts come before it. */
   place: number;
@@ -64,58 +66,75 @@ function settingIn(element: Element, outer: Setting): Setting {
 
 const PLAIN: Setting = { score: 0, isFormer: false, fromPriceLabel: Infinity };
 
-function findSightings({ document, heading }: Page): { sightings: Sighting[]; headingPlace?: number } {
+/** Worked out on demand, since few elements hold a price. */
+function settingReader({ heading }: Page): (node: ParentNode) => Setting {
+  const known = new Map<ParentNode, Setting>();
+  // What holds the heading holds the product, whatever it is called.
+  for (let node = heading?.parent; node; node = node.parent) known.set(node, PLAIN);
+  return function settingOf(node: ParentNode): Setting {
+    if (!isTag(node) || !node.parent || node.name === "body" || node.name === "html") return PLAIN;
+    const setting = known.get(node) ?? settingIn(node, settingOf(node.parent));
+    known.set(node, setting);
+    return setting;
+  };
+}
+
+/** Whether a price is only part of a longer one: "$19" of "$19.99", or an amount whose currency stands beside it. */
+const isPartOf = (whole: string, { price, text }: Sighting): boolean =>
+  !price.currency || /^[.,] ?\d\d(?!\d)/.test(whole.split(text)[1] ?? "");
+
+function findSightings(page: Page): { sightings: Sighting[]; headingPlace?: number } {
   const sightings: Sighting[] = [];
   const texts: string[] = [];
+  const amounts = new Map<string, Price | null>();
+  const settingOf = settingReader(page);
   let headingPlace: number | undefined;
-  // What holds the heading holds the product, whatever it is called.
-  const aroundHeading = new Set<ParentNode>();
-  for (let node = heading?.parent; node; node = node.parent) aroundHeading.add(node);
 
-  function look(text: string, place: number, setting: Setting): void {
-    if (text.length > LONGEST_PRICE || !/\d/.test(text)) return;
-    const price = readAmount(text);
-    if (!price?.amount) return;
-    const isBareAmount = setting.fromPriceLabel === 0 && /^\D{0,12}\d[\d ,.]*[.,]\d\d\D{0,8}$/.test(text);
-    if (price.currency || isBareAmount)
-      sightings.push({ price, text, lead: texts[place - 1] ?? "", setting, place });
+  function look(spaced: string, place: number, holder: ParentNode): Sighting | undefined {
+    const text = spaced.replace(/ +/g, " ").trim();
+    if (text.length > LONGEST_PRICE || !/\d/.test(text)) return undefined;
+    if (!amounts.has(text)) amounts.set(text, readAmount(text));
+    const price = amounts.get(text);
+    if (!price?.amount) return undefined;
+    const isPrice = price.currency || (BARE_AMOUNT.test(text) && settingOf(holder).fromPriceLabel === 0);
+    return isPrice ? { price, text, lead: texts[place - 1] ?? "", holder, setting: settingOf(holder), place } : undefined;
   }
 
-  /** A price is often set in several elements, so it is read from the smallest that holds it whole. */
-  function visit(parent: ParentNode, setting: Setting): string {
+  /** Gives the text within, or null once that is too long for a price. */
+  function visit(parent: ParentNode): string | null {
     const [place, seen] = [texts.length, sightings.length];
-    let joined = "";
-    const own: { text: string; place: number }[] = [];
+    const ownPlaces: number[] = [];
+    let whole: string | null = "";
     for (const child of parent.children) {
-      let part = "";
+      let part: string | null = "";
       if (isText(child)) {
-        part = child.data.replace(/\s+/g, " ");
-        if (part.trim()) own.push({ text: part.trim(), place: texts.push(part.trim()) - 1 });
+        const text = child.data.trim();
+        part = text ? child.data.replace(/\s+/g, " ") : " ";
+        if (text) ownPlaces.push(texts.push(part.trim()) - 1);
       } else if (isTag(child) && !NO_TEXT.has(child.name)) {
-        if (child === heading) headingPlace = texts.length;
-        const isOuter = aroundHeading.has(child) || child.name === "body" || child.name === "html";
-        part = visit(child, isOuter ? PLAIN : settingIn(child, setting));
+        if (child === page.heading) headingPlace = texts.length;
+        part = visit(child);
         // Cents that are raised, with no separator.
-        if (/^ ?\d\d ?$/.test(part) && /(?:^|[^\d.,])\d[\d,]* ?$/.test(joined))
-          joined = `${joined.trimEnd()}.`;
+        if (part && whole && /^ ?\d\d ?$/.test(part) && /(?:^|[^\d.,])\d[\d,]* ?$/.test(whole))
+          whole = `${whole.trimEnd()}.`;
       }
-      if (joined.length <= LONGEST_PRICE * 2) joined += part;
+      whole = whole === null || part === null || whole.length > LONGEST_PRICE * 2 ? null : whole + part;
     }
-    const whole = joined.length > LONGEST_PRICE * 2 ? joined : joined.replace(/ +/g, " ").trim();
-    const inner = sightings.length === seen + 1 ? sightings[seen] : undefined;
-    // "$19" within "$19.99", or an amount whose currency stands beside it.
-    const isPart =
-      inner && (!inner.price.currency || /^[.,] ?\d\d(?!\d)/.test(whole.split(inner.text)[1] ?? ""));
-    if (isPart && whole.length <= LONGEST_PRICE) {
-      sightings.pop();
-      look(whole, place, inner.setting);
-      if (sightings.length === seen) sightings.push(inner);
-    } else if (sightings.length === seen && whole.length <= LONGEST_PRICE) look(whole, place, setting);
-    else for (const text of own) look(text.text, text.place, setting);
-    return joined;
+
+    // A price is often set in several elements, so it is read from the smallest that holds it whole.
+    const inner = sightings[seen];
+    const isOpen = !inner || (sightings.length === seen + 1 && whole !== null && isPartOf(whole, inner));
+    const joined = whole && isOpen ? look(whole, place, inner?.holder ?? parent) : undefined;
+    if (joined) sightings[seen] = joined;
+    else
+      for (const own of ownPlaces) {
+        const sighting = look(texts[own] ?? "", own, parent);
+        if (sighting) sightings.push(sighting);
+      }
+    return whole;
   }
 
-  visit(document, PLAIN);
+  visit(page.document);
   return { sightings, headingPlace };
 }
 
