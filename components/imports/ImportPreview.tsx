@@ -26,7 +26,7 @@ export function ImportPreview({ ownerId, rows, onEdit }: ImportPreviewProps): Re
     rows,
     rows.filter(({ isOnList }) => !isOnList),
   );
-  const chosen = rows.filter(({ id }) => ticks.has(id)).map(({ draft }) => draft);
+  const chosen = rows.filter(({ id }) => ticks.has(id));
   const shownTicks = isSent ? { ...ticks, toggle: () => undefined } : ticks;
 
   return (

@@ -27,10 +27,10 @@ export function ImportScreen(): ReactNode {
   const [rows, setRows] = useState<PreviewRow[]>();
 
   async function preview(source: string | FormData): Promise<void> {
-    const { drafts } = await readDrafts(source);
+    const found = await readDrafts(source);
     // Afresh, since an earlier import whose reply was lost may be on it.
     const list = await appQueryClient.fetchQuery({ ...wishListQuery(ownerId), staleTime: 0 });
-    setRows(previewRows(drafts, list.items));
+    setRows(previewRows(found, list.items));
   }
   const form = useTypedForm({
     readers: { text: readList },

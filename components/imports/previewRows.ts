@@ -5,11 +5,13 @@ import { comparableTitle } from "@shared/similar-titles";
 export interface PreviewRow extends Wish {
   draft: WishDraft;
   isOnList: boolean;
+  /** Its shop's title may take the place of this one. */
+  isTitledByLink: boolean;
 }
 
 /** A wish is on the list already if one there has its link, or its title and no other link. */
 export function previewRows(
-  drafts: DraftsReply["drafts"],
+  { drafts, titledByLink }: DraftsReply,
   listed: Pick<Wish, "title" | "url">[],
 ): PreviewRow[] {
   const links = new Set(listed.map(({ url }) => url));
@@ -22,6 +24,7 @@ export function previewRows(
       ...draft,
       ...{ id: String(position), position, price: null, photoUrl: null, createdAt: "", updatedAt: "" },
       draft,
+      isTitledByLink: titledByLink.includes(position),
       isOnList: draft.url ? links.has(draft.url) || unlinked.has(title) : titles.has(title),
     };
   });

@@ -1,20 +1,35 @@
-import type { WishDraft } from "@shared/api";
 import { useState } from "react";
 import { listAddress } from "@/components/lists/addresses";
 import { wishCount } from "@/components/lists/listWords";
 import { useImportWishes } from "@/hooks/resources/imports";
+import { readLinks } from "@/hooks/resources/linkDetails";
 import { useIsStillHere } from "@/hooks/ui/useIsStillHere";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { failedWith, isWorthRetrying } from "@/lib/api/failure";
 import { randomKey } from "@/lib/device/randomKey";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { dismissToast, showFailure, showToast } from "@/lib/ui/toast";
+import type { PreviewRow } from "./previewRows";
 
 interface ImportSave {
-  save: (wishes: WishDraft[]) => void;
+  save: (wishes: PreviewRow[]) => void;
   isBusy: boolean;
   /** The server may have the wishes that were sent, so only the same ones can be sent again. */
   isSent: boolean;
+}
+
+/** Only those that had no title may take their shop's title. */
+function readLinksOf(ownerId: string, rows: PreviewRow[], itemIds: string[]): void {
+  const saved = rows.map((row, at) => ({ ...row, id: itemIds[at] ?? "" }));
+  readLinks(
+    ownerId,
+    saved.filter(({ isTitledByLink }) => isTitledByLink),
+    "",
+  );
+  readLinks(
+    ownerId,
+    saved.filter(({ isTitledByLink }) => !isTitledByLink),
+  );
 }
 
 /** One preview has one idempotency key, so no number of taps and retries adds its wishes twice. */
@@ -24,20 +39,26 @@ export function useImportSave(ownerId: string): ImportSave {
   const importWishes = useImportWishes(ownerId);
   const isStillHere = useIsStillHere();
 
-  function save(wishes: WishDraft[]): void {
+  function save(wishes: PreviewRow[]): void {
     if (refuseIfOffline()) return;
     dismissToast();
     setSent(true);
-    importWishes.send(wishes, key).then(
-      () => {
-        showToast(`Added ${wishCount(wishes.length)}`);
-        if (isStillHere()) leaveScreen(listAddress(ownerId));
-      },
-      (error: unknown) => {
-        if (!isWorthRetrying(error) && !failedWith(error, "OFFLINE")) setSent(false);
-        showFailure(error, () => save(wishes), `Adding ${wishCount(wishes.length)}`);
-      },
-    );
+    importWishes
+      .send(
+        wishes.map(({ draft }) => draft),
+        key,
+      )
+      .then(
+        ({ itemIds }) => {
+          readLinksOf(ownerId, wishes, itemIds);
+          showToast(`Added ${wishCount(wishes.length)}`);
+          if (isStillHere()) leaveScreen(listAddress(ownerId));
+        },
+        (error: unknown) => {
+          if (!isWorthRetrying(error) && !failedWith(error, "OFFLINE")) setSent(false);
+          showFailure(error, () => save(wishes), `Adding ${wishCount(wishes.length)}`);
+        },
+      );
   }
   return { save, isBusy: importWishes.isPending, isSent };
 }

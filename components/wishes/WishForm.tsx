@@ -25,6 +25,8 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
 
   function typeTitle(typed: string): void {
     const changes = withTitleTyped(form.texts, typed);
+    // The form keeps the whole text, to tell a typed title from one that was made of a link's words.
+    form.field("title").onChangeText(typed);
     for (const name of ["title", "url", "priceText", "note"] as const)
       if (changes[name] !== undefined) form.setText(name, changes[name]);
   }

@@ -91,6 +91,13 @@ test("other columns go into the note, but never who gives what", async () => {
   );
 });
 
+test("a title that was made from a link is told from the same words typed", async () => {
+  for (const text of [`Kettle\n${K}\n\n${S}`, `Item,Link\nKettle,${K}\n,${S}`]) {
+    const { drafts, titledByLink } = await readDrafts(text);
+    assert.deepEqual([drafts.map(({ title }) => title), titledByLink], [["Kettle", "Scarf"], [1]]);
+  }
+});
+
 test("a file is UTF-8, or what its byte-order mark says", async () => {
   const text = `Item,Price,Link\nKettle,£35,${K}\nScarf,£20,${S}`;
   const utf16 = Buffer.from(`\ufeff${text}`, "utf16le");

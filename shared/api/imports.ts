@@ -10,6 +10,8 @@ export interface WishDraft extends WishText {
 
 export interface DraftsReply {
   drafts: (WishDraft & Required<WishText>)[];
+  /** The indexes of the drafts that had no title, and are called by their link. */
+  titledByLink: number[];
 }
 
 export interface ImportInput {

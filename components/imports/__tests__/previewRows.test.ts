@@ -9,7 +9,8 @@ test("a draft is on the list by its link, or by its title unless the links diffe
     { title: "Kite", url: null },
   ];
   const isOnList = (title, url = null) =>
-    previewRows([{ title, url, note: null, priceText: null }], listed)[0].isOnList;
+    previewRows({ drafts: [{ title, url, note: null, priceText: null }], titledByLink: [] }, listed)[0]
+      .isOnList;
   assert.deepEqual([isOnList("creme mug!"), isOnList("Cup", a), isOnList("Kite", b)], [true, true, true]);
   assert.deepEqual([isOnList("Crème mug", b), isOnList("Kite string")], [false, false]);
 });

@@ -10,6 +10,8 @@ import { invalidField, type HttpError } from "../http-error";
 export interface Entry {
   /** Such as "Row 7", for a refusal. */
   place: string;
+  /** The line or the cell that the title was taken from. */
+  typed: string;
   title: string;
   url: string | null;
   priceText: string | null;

@@ -2,6 +2,7 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import type { DraftsReply } from "@shared/api";
+import { isTitledByLink } from "@shared/input/link-title";
 import { LIMITS } from "@shared/limits";
 import { HttpError } from "../http-error";
 import { draftOf, unreadable } from "./entry";
@@ -50,11 +51,14 @@ export async function readDrafts(pasted: string): Promise<DraftsReply> {
 
   const table = findTable(text);
   const drafts: DraftsReply["drafts"] = [];
+  const titledByLink: number[] = [];
   for (const entry of table ? entriesOfRows(table) : entriesOfLines(text)) {
     if (drafts.length === LIMITS.wishesPerList) throw tooMany(LIMITS.wishesPerList, "wishes");
-    drafts.push(draftOf(entry));
+    const draft = draftOf(entry);
+    if (draft.url && isTitledByLink(draft.title, draft.url, entry.typed)) titledByLink.push(drafts.length);
+    drafts.push(draft);
     if (drafts.length % WISHES_PER_TURN === 0) await yieldToOthers();
   }
   if (drafts.length === 0) throw unreadable("No wishes were found. Put each on a line or a row of its own.");
-  return { drafts };
+  return { drafts, titledByLink };
 }

@@ -90,7 +90,7 @@ export function* entriesOfLines(text: string): Generator<Entry> {
     const { note, ...wish } = splitWishLine(line.text);
     if (isTotal(wish.title)) continue;
     if (open) yield open.entry;
-    open = { line, entry: { ...wish, place: line.place, notes: note ? [note] : [] } };
+    open = { line, entry: { ...wish, place: line.place, typed: line.text, notes: note ? [note] : [] } };
   }
   if (open) yield open.entry;
 }

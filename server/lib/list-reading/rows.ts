@@ -29,7 +29,7 @@ function rowOf(raw: string[], index: number): Row {
 
 /** Gives whether the cell fitted its field. What does not fit is kept in the note. */
 function fill(entry: Entry, { role }: Column, cell: string): boolean {
-  if (role === "title") entry.title = asOneLine(cell);
+  if (role === "title") entry.typed = entry.title = asOneLine(cell);
   else if (role === "shownTo") entry.private ||= !FOR_EVERYONE.test(cell);
   else if (role === "private") entry.private ||= !/^(?:no?|false|0)$/i.test(cell);
   else if (role === "price" && !entry.priceText && readPrice(cell).ok) entry.priceText = cell;
@@ -43,7 +43,7 @@ function fill(entry: Entry, { role }: Column, cell: string): boolean {
 }
 
 function entryOf({ place, cells }: Row, columns: Column[], isOwnExport: boolean): Entry {
-  const entry: Entry = { place, title: "", url: null, priceText: null, notes: [] };
+  const entry: Entry = { place, typed: "", title: "", url: null, priceText: null, notes: [] };
   for (const [at, column] of columns.entries()) {
     const cell = unguardFormulas(cells[at] ?? "");
     const isBlank = cell === "" || (!isOwnExport && NOTHING.test(cell));

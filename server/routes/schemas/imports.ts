@@ -42,6 +42,7 @@ export const draftsReply = reply.object<api.DraftsReply>("Drafts", {
       private: z.boolean().optional().describe(PRIVATE),
     }),
   ),
+  titledByLink: z.array(reply.count).describe("Indexes of the drafts that had no title but their link."),
 });
 
 export const importReply = reply.object<api.ImportReply>("Import", {
