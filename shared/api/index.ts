@@ -9,4 +9,5 @@ export * from "./link-previews";
 export * from "./lists";
 export * from "./live";
 export * from "./news";
+export * from "./occasions";
 export * from "./people";

@@ -180,4 +180,3 @@ export interface ClaimsReply {
   /** Whether the viewer has given anything, in this reply or not. */
   hasGiven: boolean;
 }
-export * from "./occasions";

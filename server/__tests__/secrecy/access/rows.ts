@@ -32,6 +32,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["ok  403 403 403 403 403 404 404 401", "PUT /lists/@owner/received", { itemIds: ["@idea", "@claimed"] }],
   ["ok  403 403 403 403 403 404 404 401", "PUT /lists/@owner/audience", { itemIds: ["@idea", "@claimed"], groupIds: [] }],
   ["404 403 403 403 403 403 404 404 401", "PUT /lists/@owner/audience", { itemIds: [], groupIds: null, alsoGroupIds: ["@club"] }],
+  ["ok  403 403 403 403 403 404 404 401", "PUT /lists/@owner/about", { about: "Size 9" }],
+  ["403 403 403 403 ok  404 404 404 401", "PUT /lists/@kit/about", { about: "Size 9" }],
   ["ok  ok  ok  ok  ok  404 404 404 401", "POST /lists/@kit/nudge", { groupId: "@family" }],
   ["403 404 404 404 404 ok  404 404 401", "POST /lists/@owner/nudge", { groupId: "@work" }],
 
@@ -80,6 +82,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["own ok  403 403 403 403 404 404 401", "PATCH /items/@claimed/claim", NAMED],
   ["own 404 404 404 404 404 404 404 401", "PATCH /items/@free/claim", NAMED],
   ["403 ok  403 403 403 404 404 404 401", "PATCH /items/@toy/claim", NAMED],
+  ["own 403 ok  ok  ok  ok  404 404 401", "POST /items/@claimed/claim/ask"],
+  ["own 404 404 404 404 404 404 404 401", "POST /items/@free/claim/ask"],
   ["own ok  403 403 403 403 404 404 401", "DELETE /items/@claimed/claim"],
   ["own 404 404 404 404 404 404 404 401", "DELETE /items/@free/claim"],
   ["403 ok  403 403 403 404 404 404 401", "DELETE /items/@toy/claim"],

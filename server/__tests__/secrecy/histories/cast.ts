@@ -34,6 +34,7 @@ export function drawCast(dice: Dice, focus: Label): State {
     const showsKit = members.some((member) => parents.includes(member)) && dice.chance(0.85);
     const admins = [founder, ...dice.some(joiners, 0.3)];
     state.groups.push({ id, founder, members, admins, children: showsKit ? [KIT] : [] });
+    state.events.push({ id: `${id}Day`, group: id, creator: founder, isForAll: true });
   }
 
   const owners = [focus, focus, ...dice.some([focus, focus, KIT, ...state.users], 0.4)];

@@ -3,7 +3,16 @@ import { ROUTE_TABLE } from "../../../routes";
 import { linkLabel } from "../model/child-rules";
 import { RECORD } from "../model/list-rules";
 import { CODE } from "../model/people-rules";
-import { everyone, groupsWith, isParent, type Label, type State, type Step, nameOf } from "../model/state";
+import {
+  CHOSEN_DATE,
+  everyone,
+  groupsWith,
+  isParent,
+  type Label,
+  type State,
+  type Step,
+  nameOf,
+} from "../model/state";
 import type { Dice } from "./dice";
 
 export interface Scene {
@@ -141,6 +150,7 @@ const WRITES: Record<string, Move> = {
     weight: 3,
     body: (scene) => ({ itemIds: someItems(scene, 0.5), ...anAudience(scene) }),
   },
+  "PUT /lists/:ownerId/about": { weight: 0.5, body: ({ number }) => ({ about: `About ${number}` }) },
   "POST /lists/:ownerId/nudge": { weight: 2, body: (scene) => ({ groupId: aGroup(scene) }) },
 
   "POST /items/:id/claim": {
@@ -167,6 +177,11 @@ const WRITES: Record<string, Move> = {
         { anonymous: scene.dice.chance(0.5) },
         { changeSeen: true },
         scene.dice.pick([
+          { given: scene.dice.chance(0.7) },
+          { paid: `£${scene.number}` },
+          { occasion: { eventId: anyOf(scene, ids(scene.state.events)), date: CHOSEN_DATE } },
+        ]),
+        scene.dice.pick([
           { open: scene.dice.chance(0.7) },
           { note: `Note ${scene.number}` },
           { count: aCount(scene) ?? 1 },
@@ -174,6 +189,7 @@ const WRITES: Record<string, Move> = {
       ]);
     },
   },
+  "POST /items/:id/claim/ask": { weight: 1.5 },
   "DELETE /items/:id/claim": { weight: 2 },
   "PATCH /records/:id": { weight: 0.5, body: ({ dice }) => ({ given: dice.chance(0.7) }) },
   "DELETE /records/:id": { weight: 0.5 },
@@ -290,7 +306,15 @@ const WRITES: Record<string, Move> = {
 };
 
 /** What a curious person might add to an address. */
-const QUERIES = ["", "", "view=owner", "view=giver&filter=claimed&sort=claimed", "size=thumb"];
+const QUERIES = [
+  "",
+  "",
+  "view=owner",
+  "view=giver&filter=claimed&sort=claimed",
+  "size=thumb",
+  "given=true",
+  "from=2031-01-01",
+];
 
 export const READS = ROUTE_TABLE.filter(({ method }) => method === "GET").map(({ name }) => name);
 export const DRAWN_ROUTES = [...READS, ...Object.keys(WRITES)];

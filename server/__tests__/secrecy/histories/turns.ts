@@ -65,6 +65,7 @@ const GIVING = {
   "POST /items/:id/claim": 9,
   "PATCH /items/:id/claim": 5,
   "DELETE /items/:id/claim": 1.5,
+  "POST /items/:id/claim/ask": 1,
   "PUT /items/:id/claim/share": 3,
   "PUT /items/:id/claim/givers/:userId": 3,
   "DELETE /items/:id/claim/givers/:userId": 3,

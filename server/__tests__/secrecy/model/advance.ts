@@ -13,6 +13,7 @@ import {
   isPaidFor,
   itemOf,
   purchaseOf,
+  seesEvent,
   seesList,
   shareOf,
   sharesOn,
@@ -107,6 +108,7 @@ function settle(before: State, state: State, step: Step) {
   for (const event of state.events)
     if (event.birthdayOf && !groupsWith(state, event.birthdayOf).includes(event.group))
       delete event.birthdayOf;
+  for (const { share } of allShares(state)) if (!seesEvent(state, share.by, share.event!)) delete share.event;
   settlePurchases(state);
   tellOfLosses(before, state, step);
   settleNews(before, state, step);

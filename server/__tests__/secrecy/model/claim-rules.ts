@@ -3,7 +3,10 @@ import {
   countLeft,
   groupsWith,
   isForOne,
+  isGiven,
   knowsOf,
+  mayBeForgotten,
+  seesEvent,
   seesNameOn,
   shareOf,
   sharesOn,
@@ -34,9 +37,9 @@ const partOf = (item: ModelItem, user: Label) =>
 
 const holdsVisibly = (item: ModelItem, user: Label) => shareOf(item, user) && !shareOf(item, user)!.keptTitle;
 
-function mayRevise(_: State, { actor, body }: Step, item: ModelItem) {
+function mayRevise(state: State, { actor, body }: Step, item: ModelItem) {
   const own = shareOf(item, actor);
-  if (!own) return false;
+  if (!own || (body.occasion && !seesEvent(state, actor, body.occasion.eventId))) return false;
   const more = (body.count ?? own.count) - own.count;
   if (own.keptTitle) return more === 0 && body.open === undefined && body.note === undefined;
   return more <= 0 || (!item.received && hasEnoughLeft(item, more));
@@ -46,6 +49,9 @@ function revise(item: ModelItem, { actor, body }: Step) {
   const [claim, own] = [item.claim!, shareOf(item, actor)!];
   const { status = own.status, count = own.count, open = claim.open, note = claim.note } = body;
   own.anonymous = body.anonymous ?? own.anonymous;
+  own.markedGiven = body.given ?? own.markedGiven;
+  own.paid = body.paid ?? own.paid;
+  if (body.occasion !== undefined) own.event = body.occasion?.eventId;
   for (const share of partOf(item, actor)) Object.assign(share, { status, count });
   Object.assign(claim, { open, note });
 }
@@ -54,7 +60,8 @@ function mayJoin(state: State, step: Step, item: ModelItem) {
   const { actor, body } = step;
   if (shareOf(item, actor)) return mayRevise(state, step, item);
   if (!mayGive(state, actor, item)) return false;
-  return isForOne(item) ? item.claim?.open && (body.count ?? 1) === 1 : hasEnoughLeft(item, body.count);
+  const isOpen = item.claim?.open && !sharesOn(item).some((share) => isGiven(item, share));
+  return isForOne(item) ? isOpen && (body.count ?? 1) === 1 : hasEnoughLeft(item, body.count);
 }
 
 function join(item: ModelItem, step: Step) {
@@ -70,6 +77,7 @@ function join(item: ModelItem, step: Step) {
 function mayAdd(state: State, { actor, params: { userId } }: Step, item: ModelItem) {
   const isKnown = userId !== actor && groupsWith(state, actor, userId).length > 0;
   if (!holdsVisibly(item, actor) || !isKnown || !mayGive(state, userId, item)) return false;
+  if (isGiven(item, shareOf(item, actor)!)) return false;
   const present = shareOf(item, userId);
   if (present) return seesNameOn(state, actor, item, present) && partOf(item, actor).includes(present);
   return sharesOn(item).every((share) => seesNameOn(state, actor, item, share));
@@ -79,7 +87,8 @@ function add(item: ModelItem, { actor, params: { userId } }: Step) {
   if (shareOf(item, userId)) return;
   const own = shareOf(item, actor)!;
   own.team ??= crypto.randomUUID();
-  item.claim!.givers.push({ ...own, by: userId, anonymous: true });
+  const { part, count, status, team } = own;
+  item.claim!.givers.push({ part, count, status, team, by: userId, anonymous: true });
 }
 
 function mayTakeOff(_: State, { actor, params: { userId } }: Step, item: ModelItem) {
@@ -101,6 +110,11 @@ export const CLAIM_RULES: Record<string, Rule> = {
   "DELETE /items/:id/claim": onItem(
     (_, { actor }, item) => shareOf(item, actor)?.status === "claimed" || partOf(item, actor).length > 1,
     (item, { actor }) => takeOff(item, actor),
+  ),
+  "POST /items/:id/claim/ask": onItem(
+    (state, { actor }, item) =>
+      mayGive(state, actor, item) && !shareOf(item, actor) && mayBeForgotten(item) && !item.claim!.asked,
+    (item) => (item.claim!.asked = true),
   ),
   "PUT /items/:id/claim/share": onItem(mayJoin, join),
   "PUT /items/:id/claim/givers/:userId": onItem(mayAdd, add),

@@ -77,6 +77,9 @@ export const LIST_RULES: Record<string, Rule> = {
       for (const wish of wishesListed(state, actor, ownerId)) wish.received = body.itemIds.includes(wish.id);
     }),
 
+  "PUT /lists/:ownerId/about": (state, { actor, params }) =>
+    manages(state, actor, params.ownerId) && (() => {}),
+
   "POST /lists/:ownerId/nudge": (state, { actor, params: { ownerId }, body }) =>
     actor !== ownerId &&
     groupsWith(state, actor, ownerId).includes(body.groupId) &&

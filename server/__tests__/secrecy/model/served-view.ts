@@ -1,8 +1,9 @@
 /** A person's view in one form from two sources: as the server's replies give it, and as the model expects it. */
 import assert from "node:assert/strict";
 import type { World } from "../worlds/world";
+import { countToCover, EVENT_DAY } from "./coverage";
 import { expectedNews, servedNews } from "./news-rules";
-import { itemOf, type Label, type State } from "./state";
+import { CHOSEN_DATE, itemOf, type Label, type State } from "./state";
 import { viewOf } from "./view";
 
 const keyedBy = <Row>(rows: Row[], entry: (row: Row) => [string, unknown]) =>
@@ -31,7 +32,7 @@ export function expectedView(state: State, viewer: Label) {
   return {
     groups: keyedBy(groups, ({ id, wishes, ...roster }) => {
       const ownWishes = wishes.filter((wish) => itemOf(state, wish)!.owner === viewer);
-      const recipientCount = roster.giveTo?.length ?? roster.members.length + roster.children.length - 1;
+      const recipientCount = countToCover(state, viewer, id, roster.giveTo);
       return [id, { ...roster, ownWishes, recipientCount }];
     }),
     people: keyedBy(
@@ -45,7 +46,7 @@ export function expectedView(state: State, viewer: Label) {
             : open(items, false).filter(({ isAvailable }) => isAvailable).length,
           myClaimCount: namesake
             ? undefined
-            : claims.filter((claim) => claim.owner === owner && !claim.received).length,
+            : claims.filter((claim) => claim.owner === owner && !claim.received && !claim.given).length,
         },
       ],
     ),
@@ -63,12 +64,17 @@ export function expectedView(state: State, viewer: Label) {
   };
 }
 
-const byLabels = (claim) =>
-  claim && {
+function byLabels(served) {
+  if (!served) return served;
+  const { given = false, oldSince, ...claim } = served;
+  return {
     ...claim,
+    given,
+    isOld: oldSince !== undefined,
     claimer: claim.claimer?.id ?? null,
     givers: claim.givers.map((giver) => ({ ...giver, giver: giver.giver?.id ?? null })),
   };
+}
 
 export async function servedView(world: World, viewer: Label) {
   const read = async (route: string, params = {}, query?: string) => {
@@ -127,7 +133,9 @@ export async function servedView(world: World, viewer: Label) {
 
   const [{ groups }, { people }, { claims, records }, { events }, { notices, mutedGroupIds }] =
     await Promise.all([
-      ...["GET /groups", "GET /people", "GET /claims", "GET /events"].map((route) => read(route)),
+      ...["GET /groups", "GET /people", "GET /claims", "GET /events"].map((route) =>
+        read(route, {}, `today=${EVENT_DAY}`),
+      ),
       readNotices(),
     ]);
   const lossNotices = notices
@@ -143,7 +151,19 @@ export async function servedView(world: World, viewer: Label) {
     lists: Object.fromEntries(await Promise.all([viewer, ...people.map(({ id }) => id)].map(readList))),
     claims: keyedBy<any>(
       claims,
-      ({ item, recipient, status, anonymous, inSight, given, noLongerNeeded, purchasedAs, claim }) => [
+      ({
+        item,
+        recipient,
+        status,
+        anonymous,
+        inSight,
+        given,
+        received,
+        paid,
+        occasion,
+        purchasedAs,
+        claim,
+      }) => [
         item.id,
         {
           owner: recipient.id,
@@ -152,7 +172,9 @@ export async function servedView(world: World, viewer: Label) {
           anonymous,
           inSight,
           given,
-          received: given || noLongerNeeded,
+          received,
+          paid,
+          event: occasion?.date === CHOSEN_DATE ? occasion.eventId : null,
           purchasedAs,
           claim: byLabels(claim),
         },

@@ -17,6 +17,10 @@ export interface ModelShare {
   team?: string;
   /** Set while a purchase is hidden from this giver. */
   keptTitle?: string;
+  markedGiven?: boolean;
+  paid?: string;
+  /** The event that this giver chose, for as long as they see it. */
+  event?: Label;
 }
 
 export interface ModelClaim {
@@ -24,6 +28,8 @@ export interface ModelClaim {
   givers: ModelShare[];
   open: boolean;
   note: string | null;
+  /** Someone has asked whether it is still being bought. In these worlds every claim is old enough. */
+  asked?: boolean;
 }
 
 export interface ModelItem {
@@ -76,7 +82,7 @@ export interface State {
   groups: ModelGroup[];
   /** In the order of their lists. */
   items: ModelItem[];
-  events: { id: Label; group: Label; creator: Label; birthdayOf?: Label }[];
+  events: { id: Label; group: Label; creator: Label; birthdayOf?: Label; isForAll?: boolean }[];
   nudges: string[];
   /** Oldest first. */
   purchases: ModelPurchase[];
@@ -182,7 +188,19 @@ export function mayEdit(state: State, user: Label, item: ModelItem) {
 }
 
 export const isGiven = ({ received, author }: ModelItem, share: ModelShare) =>
-  Boolean(received && (author || share.status === "purchased"));
+  Boolean(share.markedGiven || (received && (author || share.status === "purchased")));
+
+export const isPartGiven = (item: ModelItem, { part }: ModelShare) =>
+  sharesOn(item).some((share) => share.part === part && isGiven(item, share));
+
+export const mayBeForgotten = (item: ModelItem) =>
+  sharesOn(item).some((share) => share.status === "claimed" && !isPartGiven(item, share));
+
+/** A later date of the yearly events than any that a claim starts with, so that a choice can be told apart. */
+export const CHOSEN_DATE = "2099-12-24";
+
+export const seesEvent = (state: State, viewer: Label, event: Label) =>
+  state.events.some(({ id, group }) => id === event && groupsWith(state, viewer).includes(group));
 
 export const isPaidFor = (item: ModelItem, share: ModelShare) =>
   share.status === "purchased" || isGiven(item, share);

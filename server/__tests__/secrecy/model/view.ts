@@ -5,8 +5,10 @@ import {
   groupsWith,
   isForOne,
   isGiven,
+  isPartGiven,
   knowsOf,
   manages,
+  mayBeForgotten,
   mayEdit,
   picksFor,
   purchaseOf,
@@ -31,12 +33,16 @@ function claimSeen(state: State, viewer: Label, item: ModelItem) {
   const givers = claim.givers.toSorted((a, b) => a.part - b.part);
   const nameOn = (share) => (seesNameOn(state, viewer, item, share) ? share.by : null);
   const own = shareOf(item, viewer);
+  const allGiven = givers.every((share) => isPartGiven(item, share));
+  const open = isForOne(item) ? claim.open && !allGiven : countLeft(item) > 0;
   return {
     status: own?.status ?? (givers.some(({ status }) => status === "claimed") ? "claimed" : "purchased"),
     anonymous: (own ?? givers[0]).anonymous,
     mine: Boolean(own),
     claimer: nameOn(own ?? givers[0]),
-    open: isForOne(item) ? claim.open : countLeft(item) > 0,
+    open,
+    given: own ? isGiven(item, own) : allGiven && !open,
+    isOld: mayBeForgotten(item),
     note: claim.note,
     givers: givers.map((share) => ({
       mine: share === own,
@@ -60,6 +66,8 @@ function giftSeen(state: State, item: ModelItem, share: ModelShare) {
     inSight,
     given,
     received,
+    paid: share.paid ?? null,
+    event: share.event ?? null,
     purchasedAs: purchaseOf(state, id, share.by)?.title ?? null,
     claim: isJoint && inSight && !given ? claimSeen(state, share.by, item) : null,
   };

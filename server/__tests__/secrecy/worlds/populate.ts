@@ -31,6 +31,15 @@ async function insertAll(db: Db, rows: Record<string, object[]>) {
   await db.$client.query({ name: digest(text).slice(0, 32), text, values });
 }
 
+const aged = new WeakSet<Db>();
+
+/** Every claim is made long ago, so that histories can ask about them. */
+async function ageAllClaims(db: Db) {
+  if (aged.has(db)) return;
+  aged.add(db);
+  await db.$client.query("alter table claim_shares alter created_at set default '2020-03-15'");
+}
+
 /** Writes a cast straight into the tables. Signing everyone up would cost more than the history that follows. */
 export async function populate(db: Db, cast: State, { of }: Names) {
   const { users, parents, groups, items } = cast;
@@ -68,10 +77,15 @@ export async function populate(db: Db, cast: State, { of }: Names) {
       rank,
       limited: audience !== null,
     })),
+    events: cast.events.map(({ id, group, creator }) => ({
+      ...{ id: of(id), groupId: of(group), createdBy: of(creator) },
+      ...{ title: id.slice(1), date: "2030-12-24", type: "holiday", yearly: true },
+    })),
     itemGroups: items.flatMap(({ id, owner, audience, picks }) =>
       (audience ?? picks ?? []).map((group) => ({ itemId: of(id), groupId: of(group), ownerId: of(owner) })),
     ),
   };
+  await ageAllClaims(db);
   await insertAll(db, rows);
 }
 
