@@ -1,5 +1,6 @@
 import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
+import { lacksName } from "@shared/input/link-title";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { quantityInWords } from "@/components/claims/jointWords";
@@ -57,7 +58,9 @@ function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): Re
 }
 
 function Headline({ wish, lines }: { wish: Wish; lines: number }): ReactNode {
-  const { title, url } = wish;
+  const { title } = wish;
+  // A wish without a name is called by its host already.
+  const url = lacksName(wish) ? null : wish.url;
   const facts = [quantityInWords(wish), wish.priceText].filter(Boolean).join(" · ");
   return (
     <View style={column.fill}>

@@ -46,7 +46,7 @@ export function WishForm({ subject }: { subject: EditorSubject }): ReactNode {
       {kind === "idea" && <IdeaAudience owner={owner} />}
       <TextField
         label="Title"
-        placeholder="What is it?"
+        placeholder={url ? "Taken from the link, if left empty" : "What is it?"}
         autoFocus={!item}
         {...form.field("title")}
         onChangeText={typeTitle}
