@@ -36,7 +36,7 @@ function TextCopy({ list }: CopyProps): ReactNode {
       <RowGroup>
         {audiences.includes("some") && (
           <CheckRow
-            title="With wishes for some groups only"
+            title="Include wishes for chosen groups"
             checked={withLimited}
             onChange={setWithLimited}
           />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native";
+import { SPACE } from "@/constants/metrics";
 import { InputBox, type InputBoxProps } from "./InputBox";
 
 /** Looks and submits like a one-line field, but a paste keeps its line breaks, which such a field would drop. */
@@ -21,7 +22,15 @@ const styles = StyleSheet.create({
     maxHeight: 120,
     textAlignVertical: "center",
     ...Platform.select<object>({
-      web: { fieldSizing: "fixed", whiteSpace: "pre", overflow: "hidden", paddingVertical: 14 },
+      web: {
+        fieldSizing: "fixed",
+        whiteSpace: "pre",
+        overflow: "hidden",
+        paddingVertical: 14,
+        paddingLeft: 0,
+        marginLeft: SPACE.md,
+        borderRadius: 0,
+      },
     }),
   },
 });

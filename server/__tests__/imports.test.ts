@@ -25,7 +25,7 @@ const textOf = (list, withLimited = false) => listAsText(list.owner.name, wishes
 const fieldsOf = ({ title, url, note, priceText, quantity }) => ({ title, url, note, priceText, quantity });
 
 test("a thousand wishes, past the usual size of a body, are saved once and in order, as one notice", async () => {
-  const { ann, bo } = await family();
+  const { ann, bo, group } = await family();
   const names = Array.from({ length: 1000 }, (_, at) => `Wish ${at}`);
   const text = names.map((name) => `${name} https://shop.example/p?q=${"x".repeat(150)}`).join("\n");
   const { drafts } = await ok(ann, "POST /drafts", { text });
@@ -37,6 +37,7 @@ test("a thousand wishes, past the usual size of a body, are saved once and in or
   const news = (await ok(bo, "GET /notices")).notices.filter(({ kind }) => kind === "item_added");
   assert.equal(news.length, 1);
   assert.match(news[0].message, /1,?000/);
+  assert.equal((await ok(bo, `GET /groups/${group.id}/activity`)).entries[0].subjectName, "Wish 29");
 });
 
 test("one bad wish, or one too many, saves none", async () => {

@@ -77,8 +77,9 @@ export async function reportWishes(
   ownerId: string,
   itemIds: string[],
   watcherIds: string[],
+  idsForFeed = itemIds,
 ): Promise<void> {
-  await insertWishEntries(change.db, { actorId: change.actorId, itemIds });
+  await insertWishEntries(change.db, { actorId: change.actorId, itemIds: idsForFeed });
   await announceWishes(change, ownerId, itemIds, watcherIds);
 }
 

@@ -13,7 +13,6 @@ import { requireManagedList } from "../visibility";
 import { reportWishes } from "./activity";
 import { signalWatchersOfMany } from "./items";
 import { listIsFull } from "./lists";
-import { groupsOf } from "./rosters";
 
 const insertWishes = bulkInsert(items, [
   ...(["id", "ownerId", "rank", "limited", "createdAt", "updatedAt"] as const),
@@ -30,14 +29,10 @@ const selectListEnd = statement({ ownerId: "uuid" }, ({ ownerId }) =>
     .where(and(eq(items.ownerId, ownerId), eq(items.isIdea, false))),
 );
 
-function requireRoom(count: number, room: number, groupCount: number): void {
+function requireRoom(count: number, room: number): void {
   if (room <= 0) throw listIsFull();
   if (count > room)
     throw new HttpError("LIMIT_REACHED", `${listIsFull().message} This one has room for ${room} more.`);
-  // Each wish gets an entry in the feed of each group.
-  const most = Math.max(1, Math.floor(LIMITS.wishesTimesGroups / groupCount));
-  if (count > most)
-    throw new HttpError("LIMIT_REACHED", `With so many groups, add at most ${most} wishes at a time.`);
 }
 
 /** Adds all of them to the end of the list or none, as one notice to others. */
@@ -45,7 +40,7 @@ export const importWishes = (caller: Caller, ownerId: string, drafts: WishDraft[
   change(caller, ownerId, async (addition) => {
     const { db, actorId } = addition;
     const { wishCount } = await requireManagedList(db, actorId, ownerId);
-    requireRoom(drafts.length, LIMITS.wishesPerList - wishCount, (await groupsOf(db, ownerId)).length);
+    requireRoom(drafts.length, LIMITS.wishesPerList - wishCount);
 
     const { lastRank, now } = onlyRow(await selectListEnd(db, { ownerId }));
     const rows = drafts.map(({ private: limited = false, quantity = 1, ...text }, index) => ({
@@ -61,6 +56,14 @@ export const importWishes = (caller: Caller, ownerId: string, drafts: WishDraft[
     await insertWishes(db, rows);
     const itemIds = rows.map(({ id }) => id);
     const watcherIds = await signalWatchersOfMany(addition, { ownerId, isIdea: false }, itemIds);
-    await reportWishes(addition, ownerId, itemIds, watcherIds);
+    // More than a page would bury each group's other news, and take longer to write than the wishes.
+    const forFeed = rows.toSorted((a, b) => Number(a.limited) - Number(b.limited)).slice(0, LIMITS.pageSize);
+    await reportWishes(
+      addition,
+      ownerId,
+      itemIds,
+      watcherIds,
+      forFeed.map(({ id }) => id),
+    );
     return { itemIds };
   });
