@@ -12,6 +12,7 @@ import { assertLossesForetold, assertNothingVanished } from "./model/giver-check
 import { expectedView, servedView } from "./model/served-view";
 import {
   allShares,
+  CHOSEN_DATE,
   itemOf,
   purchaseOf,
   seesList,
@@ -184,6 +185,23 @@ test("a given gift outlasts a fresh wish for it, a leave and its recipient", asy
     [CY, "POST /items/@again/claim", { anonymous: false }],
     [BO, "DELETE /groups/@family/members/@bo?purchases=release"],
     [ANN, "DELETE /me"],
+  ]);
+  assert.deepEqual(fates, [KEPT, RECORDED]);
+});
+
+test("a gift keeps its occasion and amount through a question, a giving and a leave", async () => {
+  const birthday = { groupId: "@family", personId: ANN, title: "Ann's day", date: "2030-12-24" };
+  const fates = await playLines([
+    [CY, "POST /events", { ...birthday, type: "birthday", yearly: true }, "@birthday"],
+    [BO, "POST /items/@boots/claim", { anonymous: true, open: true }],
+    [BO, "PATCH /items/@boots/claim", { paid: "£40", occasion: { eventId: "@birthday", date: CHOSEN_DATE } }],
+    [CY, "POST /items/@boots/claim/ask"],
+    [CY, "POST /items/@boots/claim/ask"],
+    [BO, "PATCH /items/@boots/claim", { given: true }],
+    [CY, "PUT /items/@boots/claim/share", { anonymous: false }],
+    [BO, "PUT /items/@boots/claim/givers/@cy"],
+    [BO, "DELETE /groups/@family/members/@bo"],
+    [ANN, "DELETE /items/@boots"],
   ]);
   assert.deepEqual(fates, [KEPT, RECORDED]);
 });
