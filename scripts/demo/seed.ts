@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { Child, Group, GroupEventInput } from "@shared/api";
+import type { Child, Group, Wish } from "@shared/api";
 import { addDays, format, subYears } from "date-fns";
 import { Actor } from "../lib/actor";
-import { SAMPLE_WISHES, type Giver, type ListOwner } from "./wishes";
+import { SAMPLE_ABOUT, SAMPLE_WISHES, type Giver, type ListOwner, type SampleClaim } from "./wishes";
 
 export interface Sample {
   people: Record<Giver, Actor>;
@@ -31,9 +31,10 @@ async function gatherPeople(serverUrl: string): Promise<Sample> {
     family: await maya.createGroup("The Bennetts", [tom, rose, jack]),
     office: await priya.createGroup("Studio gift swap", [maya, daniel]),
   };
+  await priya.call("PATCH", `/groups/${groups.office.id}`, { description: "Up to £15. Bring it wrapped." });
   const groupIds = [groups.family.id];
   const children = {
-    lily: await maya.addChild({ name: "Lily", birthday: inDays(12, 8), groupIds }),
+    lily: await maya.addChild({ name: "Lily", birthday: inDays(12, 8), shareBirthday: true, groupIds }),
     ben: await maya.addChild({ name: "Ben", birthday: inDays(140, 5), groupIds }),
   };
   for (const child of Object.values(children))
@@ -41,14 +42,27 @@ async function gatherPeople(serverUrl: string): Promise<Sample> {
   return { people, children, groups };
 }
 
-async function fillList({ people, children }: Sample, owner: ListOwner): Promise<void> {
+async function claimWish({ people }: Sample, wish: Wish, sampleClaim: SampleClaim): Promise<void> {
+  const { by, purchased, joinedBy, ...details } = sampleClaim;
+  const path = `/items/${wish.id}/claim`;
+  // With today's date, the server gives a claim its likely occasion.
+  const share = { anonymous: false, today: inDays(0) };
+  await people[by].call("POST", path, { ...share, ...details });
+  if (joinedBy) await people[joinedBy].call("PUT", `${path}/share`, share);
+  if (purchased) await people[by].call("PATCH", path, { status: "purchased" });
+}
+
+async function fillList(sample: Sample, owner: ListOwner): Promise<void> {
+  const { people, children } = sample;
   const isChild = owner === "lily" || owner === "ben";
   const writer = isChild ? people.maya : people[owner];
   for (const { photo, claim, ...text } of SAMPLE_WISHES[owner]) {
     const wish = await writer.addWish(text, isChild ? children[owner] : writer);
     if (photo) await writer.setPhoto(wish, await readFile(join(__dirname, "photos", `${photo}.png`)));
-    if (claim) await people[claim.by].claim(wish, claim);
+    if (claim) await claimWish(sample, wish, claim);
   }
+  const about = !isChild && SAMPLE_ABOUT[owner];
+  if (about) await writer.call("PUT", `/lists/${writer.id}/about`, { about });
 }
 
 async function addIdeas({ people: { maya, tom, rose, jack } }: Sample): Promise<void> {
@@ -63,14 +77,12 @@ async function addIdeas({ people: { maya, tom, rose, jack } }: Sample): Promise<
   );
 }
 
-async function addEvents({ people: { maya, rose, priya }, children, groups }: Sample): Promise<void> {
-  const yearly = { groupId: groups.family.id, yearly: true };
-  const familyEvents: GroupEventInput[] = [
-    { ...yearly, type: "birthday", title: "Lily's birthday", date: inDays(12), personId: children.lily.id },
-    { ...yearly, type: "birthday", title: "Grandma's birthday", date: inDays(33), personId: rose.id },
-    { ...yearly, type: "holiday", title: "Christmas", date: `${new Date().getFullYear()}-12-25` },
-  ];
-  for (const event of familyEvents) await maya.addEvent(event);
+async function addEvents({ people: { maya, rose, priya }, groups }: Sample): Promise<void> {
+  await rose.call("PATCH", "/me", { birthday: inDays(33, 71), shareBirthday: true });
+  const date = `${new Date().getFullYear()}-12-25`;
+  const christmas = { type: "holiday", title: "Christmas", date, yearly: true } as const;
+  await maya.addEvent({ ...christmas, groupId: groups.family.id });
+  await priya.addEvent({ ...christmas, groupId: groups.office.id });
   await priya.addEvent({
     groupId: groups.office.id,
     type: "other",
@@ -83,8 +95,8 @@ async function addEvents({ people: { maya, rose, priya }, children, groups }: Sa
 /** Fills an empty server, through its API, with a family and an office. Maya is in both. */
 export async function seedSample(serverUrl: string): Promise<Sample> {
   const sample = await gatherPeople(serverUrl);
+  await addEvents(sample);
   for (const owner of Object.keys(SAMPLE_WISHES) as ListOwner[]) await fillList(sample, owner);
   await addIdeas(sample);
-  await addEvents(sample);
   return sample;
 }

@@ -1,15 +1,27 @@
-import type { WishText } from "@shared/api";
+import type { ClaimInput, WishInput } from "@shared/api";
 import type { PhotoName } from "../artwork/sample-photos";
 
 export type Giver = "maya" | "tom" | "rose" | "jack" | "priya" | "daniel";
 export type ListOwner = Giver | "lily" | "ben";
 
-export interface SampleWish extends WishText {
+export interface SampleClaim extends Partial<ClaimInput> {
+  by: Giver;
+  purchased?: true;
+  /** Gives it together with them. */
+  joinedBy?: Giver;
+}
+
+export interface SampleWish extends WishInput {
   photo?: PhotoName;
-  claim?: { by: Giver; anonymous?: true; purchased?: true };
+  claim?: SampleClaim;
 }
 
 const shop = (page: string): string => `https://shop.example.test/${page}`;
+
+export const SAMPLE_ABOUT: Partial<Record<Giver, string>> = {
+  maya: "Size 12, shoes 6. Loves green.",
+  rose: "Anything for the garden. No more scarves, thank you.",
+};
 
 export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
   maya: [
@@ -19,7 +31,7 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       url: shop("over-ear-headphones"),
       note: "Over-ear, for the train.",
       photo: "headphones",
-      claim: { by: "tom", purchased: true },
+      claim: { by: "tom", purchased: true, paid: "£74" },
     },
     { title: "A pottery class", priceText: "£45", note: "Any Saturday. Even better if you come too." },
     { title: "Linen apron", priceText: "£28", url: shop("linen-apron"), claim: { by: "rose" } },
@@ -42,9 +54,10 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       claim: { by: "jack" },
     },
     { title: "A plant for the kitchen window", priceText: "under £20", photo: "plant" },
-    { title: "Photo book of the grandchildren", priceText: "£30", claim: { by: "maya", purchased: true } },
+    { title: "Photo book of the grandchildren", priceText: "£30", claim: { by: "maya", purchased: true, paid: "£27.50" } },
     { title: "Gardening gloves", priceText: "£12", note: "Medium.", claim: { by: "tom", anonymous: true } },
     { title: "1,000-piece jigsaw", priceText: "£16", url: shop("harbour-jigsaw"), note: "Not too much sky." },
+    { title: "Blue egg cups", priceText: "£6", quantity: 4, claim: { by: "tom", count: 2 } },
     { title: "Lavender hand cream", priceText: "£8" },
   ],
   // Short enough to be nudged.
@@ -55,7 +68,7 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       priceText: "£140",
       note: "20-inch wheels. Second-hand is fine.",
       photo: "bicycle",
-      claim: { by: "rose", purchased: true },
+      claim: { by: "rose", joinedBy: "jack", open: true, note: "£35 each, if four of us join." },
     },
     {
       title: "Watercolour set",

@@ -11,4 +11,8 @@ test("the demo's sample goes into an empty server", async () => {
   assert.equal(typeof items[0].photoUrl, "string");
   assert.equal(items[0].claim.claimer.name, "Uncle Jack");
   assert.equal(ideas.length, 1);
+  const { claims } = await maya.call("GET", "/claims");
+  const book = claims.find(({ item }) => item.title === "Photo book of the grandchildren");
+  assert.equal(book.paid, "£27.50");
+  assert.match(book.occasion.title, /Rose's birthday/);
 });
