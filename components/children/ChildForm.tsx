@@ -70,9 +70,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
     },
     onDone: backToChildren,
   });
-  const consequence = child
-    ? " Unticking a group releases its members' claims, unless purchased or seen through another group."
-    : "";
+  const consequence = child ? " If you untick a group, its members may lose their claims." : "";
 
   return (
     <FormScreen

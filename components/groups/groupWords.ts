@@ -5,7 +5,7 @@ import { dateInWords, timeOfDay } from "@/lib/wording/dateWords";
 import { inSeries } from "@/lib/wording/words";
 
 export function coverageInWords({ covered, total, occasion }: GroupOverview["coverage"]): string {
-  if (occasion && total === 1) return `${covered ? "You have a gift" : "No gift yet"} for ${occasion.title}`;
+  if (occasion && total === 1) return `${covered ? "You give a gift" : "No gift yet"} for ${occasion.title}`;
   const counts = `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
   return occasion ? `${occasion.title}: ${counts.toLowerCase()}` : counts;
 }

@@ -18,17 +18,14 @@ export function FirstClaim({ owner, onChoose }: FirstClaimProps): ReactNode {
         icon="eye-off-outline"
         text={`${owner.name} won't see that it is claimed, or by whom.`}
       />
-      <Callout
-        icon="people-outline"
-        text="Everyone else who can see this list, in any group, will see that it is claimed. They see your name unless you claim anonymously."
-      />
-      {owner.type === "child" && (
-        <Callout ink="child" icon="happy-outline" text={`${owner.name}'s parents always see your name.`} />
-      )}
+      <AppText>
+        Other givers, in any group, will see the claim.
+        {owner.type === "child" && ` ${owner.name}'s parents always see your name.`}
+      </AppText>
       <ActionButton title="Claim with my name" onPress={() => onChoose(false)} />
       <ActionButton title="Claim anonymously" look="outline" onPress={() => onChoose(true)} />
       <AppText kind="detail" ink="muted" centered>
-        Your choice is remembered, and you can switch it at any time.
+        You can switch this later.
       </AppText>
     </>
   );

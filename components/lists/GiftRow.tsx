@@ -10,7 +10,7 @@ import { shortMonthOf } from "@/lib/wording/dateWords";
 import { AudienceBadge } from "./AudienceBadge";
 import { ClaimBadge } from "./ClaimBadge";
 import { audienceOf, isIdea, type Gift } from "./gifts";
-import { claimState, isAvailable, isPurchasedByAnother, oldClaimMonth } from "./giftState";
+import { claimState, isAvailable, isOpenToJoin, isPurchasedByAnother, oldClaimMonth } from "./giftState";
 import { ADD_A_NAME, audienceMark } from "./listWords";
 import { RowButton } from "./RowButton";
 import { WishCard, type Remark } from "./WishCard";
@@ -85,6 +85,7 @@ export function GiftRow(props: GiftRowProps): ReactNode {
     <WishCard
       wish={gift}
       isIdea={isIdea(gift)}
+      taken={!isAvailable(gift) && !claim?.mine && !isOpenToJoin(gift)}
       badges={badges()}
       state={[audienceMark(audience), claimState(gift), age, warning].filter(Boolean).join(", ")}
       press={{ onPress: () => onOpen(gift) }}

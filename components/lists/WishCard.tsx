@@ -22,6 +22,8 @@ export type Remark = { text: string; ink: Ink };
 interface WishCardProps {
   wish: Wish;
   isIdea?: boolean;
+  /** Someone else has seen to it, so it steps back behind the free ones. */
+  taken?: boolean;
   /** Badges for the last line, and the same in words for screen readers. */
   badges?: ReactNode;
   state?: string;
@@ -40,36 +42,40 @@ const ACTION_WIDTH = 72;
 const PADDING = 9;
 const BADGE_PADDING = 8;
 
-function Thumbnail({ wish, isIdea }: Pick<WishCardProps, "wish" | "isIdea">): ReactNode {
-  const palette = usePalette();
+function Thumbnail({ wish: { photoUrl }, taken }: Pick<WishCardProps, "wish" | "taken">): ReactNode {
+  const backgroundColor = usePalette().tint.muted;
   const size = useIsNarrow() ? THUMB.narrow : THUMB.roomy;
-  const ink = isIdea ? "warning" : "accent";
+  if (!photoUrl) return null;
   return (
     <View
       aria-hidden
-      style={[styles.thumb, { width: size, height: size, backgroundColor: palette.tint[ink] }]}
+      style={[styles.thumb, { width: size, height: size, backgroundColor }, taken && styles.faded]}
     >
-      <Icon name={isIdea ? "bulb-outline" : "gift-outline"} ink={ink} />
-      {wish.photoUrl && (
-        <ServerPhoto path={thumbnailOf(wish.photoUrl)} label="" style={StyleSheet.absoluteFill} />
-      )}
+      <Icon name="gift-outline" ink="muted" />
+      <ServerPhoto path={thumbnailOf(photoUrl)} label="" style={StyleSheet.absoluteFill} />
     </View>
   );
 }
 
-function Headline({ wish, lines }: { wish: Wish; lines: number }): ReactNode {
+function Headline({
+  wish,
+  taken,
+  lines,
+}: Pick<WishCardProps, "wish" | "taken"> & { lines: number }): ReactNode {
   const { title } = wish;
   // A wish without a name is called by its host already.
   const url = lacksName(wish) ? null : wish.url;
   const facts = [quantityInWords(wish), wish.priceText].filter(Boolean).join(" · ");
   return (
     <View style={column.fill}>
-      <AppText kind="strong" numberOfLines={lines}>
+      <AppText kind="strong" ink={taken ? "muted" : "text"} numberOfLines={lines}>
         {title}
       </AppText>
       {Boolean(facts || url) && (
         <AppText kind="detail" ink="muted" numberOfLines={1}>
-          <AppText kind="label">{facts}</AppText>
+          <AppText kind="label" ink={taken ? "muted" : "text"}>
+            {facts}
+          </AppText>
           {facts && url ? " · " : null}
           {url && hostOf(url)}
         </AppText>
@@ -107,19 +113,18 @@ function Body({ wish, isIdea, state, press, mark, children }: PropsWithChildren<
 
 /** As tall with badges and an action as without, so that a claim moves nothing. */
 function CompactCard(props: WishCardProps): ReactNode {
-  const { wish, isIdea, badges, action, remark } = props;
+  const { wish, taken, badges, action, remark } = props;
   const scale = Math.max(useWindowDimensions().fontScale, 1);
-  const showsPicture = !useIsNarrow() || wish.photoUrl !== null;
   const slot = action === undefined ? 0 : ACTION_WIDTH * scale;
   const height = TYPE.badge.lineHeight * scale + BADGE_PADDING;
   const hasLastLine = Boolean(badges) || wish.note !== null;
   return (
     <>
       <Body {...props}>
-        {showsPicture && <Thumbnail wish={wish} isIdea={isIdea} />}
+        <Thumbnail wish={wish} taken={taken} />
         <View style={[column.fill, !hasLastLine && { paddingVertical: height / 2 }]}>
           <View style={styles.head}>
-            <Headline wish={wish} lines={2} />
+            <Headline wish={wish} taken={taken} lines={2} />
             <View style={[styles.slot, { width: slot }]}>
               {remark && (
                 <AppText kind="badge" ink={remark.ink} centered>
@@ -152,14 +157,14 @@ function CompactCard(props: WishCardProps): ReactNode {
 
 /** For large text: the title has the whole width, and the line beneath wraps rather than cut a badge short. */
 function StackedCard(props: WishCardProps): ReactNode {
-  const { wish, isIdea, badges, action, remark } = props;
+  const { wish, taken, badges, action, remark } = props;
   return (
     <>
       <Body {...props}>
         <View style={column.fill}>
           <View style={[styles.head, styles.spaced]}>
-            {wish.photoUrl && <Thumbnail wish={wish} isIdea={isIdea} />}
-            <Headline wish={wish} lines={3} />
+            <Thumbnail wish={wish} taken={taken} />
+            <Headline wish={wish} taken={taken} lines={3} />
           </View>
           {wish.note && (
             <AppText kind="detail" ink="muted" numberOfLines={1}>
@@ -186,7 +191,7 @@ function StackedCard(props: WishCardProps): ReactNode {
 export function WishCard(props: WishCardProps): ReactNode {
   const Card = useIsLargeText() ? StackedCard : CompactCard;
   return (
-    <Panel flush style={styles.card}>
+    <Panel flush style={[styles.card, props.taken && styles.takenCard]}>
       <Card {...props} />
     </Panel>
   );
@@ -194,6 +199,8 @@ export function WishCard(props: WishCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.sm },
+  takenCard: { backgroundColor: "transparent", boxShadow: "none" },
+  faded: { opacity: 0.55 },
   body: {
     flexDirection: "row",
     alignItems: "center",

@@ -95,7 +95,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.xs },
-  search: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.xs },
+  search: { flexDirection: "row", alignItems: "center", paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   aboveRows: { paddingVertical: SPACE.xs },
   footer: { gap: SPACE.md, paddingTop: SPACE.lg },
 });

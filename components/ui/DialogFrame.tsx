@@ -19,11 +19,18 @@ export interface DialogProps {
 }
 
 /** The native modal around a `DialogFrame`. Escape and Android's Back close it. */
-export function DialogModal({ title, onClose, children }: DialogProps): ReactNode {
+export function DialogModal({
+  title,
+  onClose,
+  children,
+  covered,
+}: Omit<DialogFrameProps, "above">): ReactNode {
   return (
     <Modal
       transparent
       aria-label={title}
+      // On the web, the dialog on top is a modal of its own, and this one stops being a dialog.
+      aria-hidden={Platform.OS === "web" && covered}
       // The web's Modal ignores Escape and leaves the focus behind until its fade ends, so index.html fades it.
       animationType={Platform.OS === "web" ? "none" : "fade"}
       onRequestClose={onClose}

@@ -10,7 +10,7 @@ function OpenSheet({ title, onClose, children }: DialogProps): ReactNode {
   const onTop = useLayer("sheet");
   const asking = useStoreValue(openQuestion) !== null && onTop;
   return (
-    <DialogModal title={title} onClose={asking ? () => answerQuestion(false) : onClose}>
+    <DialogModal title={title} covered={asking} onClose={asking ? () => answerQuestion(false) : onClose}>
       <DialogFrame title={title} onClose={onClose} covered={asking} above={onTop && <ToastBar />}>
         {children}
       </DialogFrame>

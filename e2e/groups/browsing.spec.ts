@@ -143,7 +143,7 @@ test("a child of two parents stands and counts once, and my row tells me nothing
   await expect(shown(page, "You have gifts for 0 of 3")).toBeVisible();
   await ann.claim(train);
   await expect(shown(page, "You have gifts for 1 of 3")).toBeVisible();
-  await expect(button(page, "Kit, 2 wishes, 1 available, You have a gift, child")).toHaveCount(1);
+  await expect(button(page, "Kit, 2 wishes, 1 available, You give 1 gift, child")).toHaveCount(1);
   await expect(card(page, "Sam")).toContainText("Parent of Kit");
   await expect(card(page, "Ann")).toHaveAccessibleName("Ann (you), 1 wish");
   await expectAccessible(page);

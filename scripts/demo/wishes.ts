@@ -54,7 +54,11 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       claim: { by: "jack" },
     },
     { title: "A plant for the kitchen window", priceText: "under £20", photo: "plant" },
-    { title: "Photo book of the grandchildren", priceText: "£30", claim: { by: "maya", purchased: true, paid: "£27.50" } },
+    {
+      title: "Photo book of the grandchildren",
+      priceText: "£30",
+      claim: { by: "maya", purchased: true, paid: "£27.50" },
+    },
     { title: "Gardening gloves", priceText: "£12", note: "Medium.", claim: { by: "tom", anonymous: true } },
     { title: "1,000-piece jigsaw", priceText: "£16", url: shop("harbour-jigsaw"), note: "Not too much sky." },
     { title: "Blue egg cups", priceText: "£6", quantity: 4, claim: { by: "tom", count: 2 } },

@@ -10,6 +10,7 @@ import { Loaded } from "@/components/ui/Loaded";
 import { ScreenBody } from "@/components/ui/ScreenBody";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useIsWide } from "@/components/ui/screenSize";
 import { useMe } from "@/context/session";
 import { useGroups } from "@/hooks/resources/groups";
 import { usePeople } from "@/hooks/resources/people";
@@ -17,6 +18,16 @@ import { TwoPanes } from "../TwoPanes";
 import { GroupsOverview } from "./GroupsOverview";
 
 const startGroup = (): void => router.push("/new-group");
+
+/** Beside a list, the round plus is that list's own. */
+function NewGroupButton(): ReactNode {
+  const button = { label: "Create a group", onPress: startGroup };
+  return useIsWide() ? (
+    <ActionButton title="Create" look="quiet" compact {...button} />
+  ) : (
+    <PlusButton {...button} />
+  );
+}
 
 function NoGroups(): ReactNode {
   return (
@@ -52,7 +63,7 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
           actions={
             <>
               <NoticeBell />
-              {hasGroups && <PlusButton label="Create a group" onPress={startGroup} />}
+              {hasGroups && <NewGroupButton />}
             </>
           }
         />
