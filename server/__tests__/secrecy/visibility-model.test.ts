@@ -44,6 +44,10 @@ const buying = (seed: number): Turn[] =>
     }),
   );
 
+/** And it ends with claimed wishes being deleted, so that purchases outlive their claims. */
+const clearing = (seed: number): Turn[] =>
+  [1, 2].map((step) => ({ role: "prying", route: "DELETE /items/:id", seed: seed + step }));
+
 function fatesOfClaims(before: State, after: State, { route }: Step) {
   return allShares(before).flatMap(({ item: { id }, share: { by, keptTitle } }) => {
     const item = itemOf(after, id);
@@ -130,7 +134,7 @@ test("everyone sees what the rules say, and is signalled when that changes", asy
   const runs = { usually: 12, share: 0.05 };
   const { assertCovered } = await forHistories(context, server, mixed, runs, ({ castSeed, turns }) => {
     const focus = castSeed % 2 === 0 ? KIT : ANN;
-    const moves = [...buying(castSeed), ...turns].map((turn, index) => (state: State) => {
+    const moves = [...buying(castSeed), ...turns, ...clearing(castSeed)].map((turn, index) => (state: State) => {
       const [step] = candidatesFor(turn, { state, number: index + 1, observer: ANN, focus });
       return step;
     });
