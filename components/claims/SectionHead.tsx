@@ -24,7 +24,7 @@ export function SectionHead({ line }: { line: SectionLine }): ReactNode {
           <AppText kind="detail" ink="muted" style={styles.shrinking}>
             {summary}
           </AppText>
-          {progress && (
+          {progress && progress.total > 1 && (
             <View style={styles.bar}>
               <ProgressLine
                 label={title ? `Purchased for ${title}` : "Purchased"}

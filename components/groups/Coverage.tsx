@@ -14,9 +14,11 @@ export function Coverage({ coverage }: Pick<GroupOverview, "coverage">): ReactNo
       <AppText kind="label" ink={covered === total ? "success" : "text"}>
         {coverageInWords(coverage)}
       </AppText>
-      <View aria-hidden>
-        <ProgressLine label="Gifts" done={covered} total={total} />
-      </View>
+      {total > 1 && (
+        <View aria-hidden>
+          <ProgressLine label="Gifts" done={covered} total={total} />
+        </View>
+      )}
     </View>
   );
 }

@@ -28,9 +28,10 @@ export function NudgeButton({ list, groupId, quiet }: NudgeProps & { quiet?: boo
   const nudge = useNudge(owner.id);
   const people = usePeople();
   const sharedGroupId = groupId ?? people.data?.find(({ id }) => id === owner.id)?.groupIds[0];
+  const hasEnough = items.length >= LIMITS.sparseList;
 
   function send(): void {
-    if (items.length >= LIMITS.sparseList)
+    if (hasEnough)
       showToast(`A nudge asks for more wishes, when a list has fewer than ${LIMITS.sparseList}.`);
     else if (sharedGroupId) nudge.attempt(sharedGroupId, () => showToast(`You nudged ${readerOf(list)}`));
   }
@@ -40,7 +41,7 @@ export function NudgeButton({ list, groupId, quiet }: NudgeProps & { quiet?: boo
       title="Nudge"
       icon={quiet ? undefined : "hand-right-outline"}
       compact
-      look={quiet ? "quiet" : "filled"}
+      look={hasEnough ? "muted" : quiet ? "quiet" : "filled"}
       disabled={!sharedGroupId}
       busy={nudge.isPending}
       onPress={send}

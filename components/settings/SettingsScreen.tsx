@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
         <LinkRow
           icon="happy-outline"
           title="Children"
-          detail="Keep a list for each child"
+          detail="Keep a list for a child"
           onPress={() => router.push("/children")}
         />
       </RowGroup>

@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 
-type ButtonLook = "filled" | "outline" | "quiet" | "neutral" | "destructive" | "quietDestructive";
+type ButtonLook = "filled" | "outline" | "quiet" | "neutral" | "muted" | "destructive" | "quietDestructive";
 
 interface ActionButtonProps {
   title: string;
@@ -27,6 +27,7 @@ const buttonLooks = (palette: Palette): Record<ButtonLook, { ink: Ink | "onFill"
   outline: { ink: "accent", box: { borderWidth: 1.5, borderColor: palette.fill } },
   quiet: { ink: "accent" },
   neutral: { ink: "text" },
+  muted: { ink: "muted" },
   destructive: { ink: "onFill", box: { backgroundColor: palette.danger } },
   quietDestructive: { ink: "danger" },
 });

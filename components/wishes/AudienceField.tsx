@@ -53,8 +53,7 @@ function GroupTicks({ groups, chosenIds, onChange }: GroupTicksProps): ReactNode
 function explain({ owner, audience }: AudienceFieldProps, reach: Reach, picks: boolean): string {
   const isChild = owner.type === "child";
   if (!audience.groupIds && picks) return "Groups that see all your wishes see it, and any that you tick.";
-  if (!audience.groupIds)
-    return `Everyone in ${isChild ? `${owner.name}'s` : "your"} groups sees it, also in groups joined later.`;
+  if (!audience.groupIds) return `All ${isChild ? `${owner.name}'s` : "your"} groups see it, now and later.`;
   if (!isPrivate(audience)) return "Only people in the ticked groups see it.";
   const privately = isChild ? `Only ${owner.name}'s parents see it` : "Only you see it";
   return reach === "chosen" ? `${privately} until you tick a group.` : `${privately}.`;

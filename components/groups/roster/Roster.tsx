@@ -6,7 +6,6 @@ import { UpcomingStrip } from "@/components/events/UpcomingStrip";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
-import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
 import { SearchableList } from "@/components/ui/SearchableList";
 import { SPACE } from "@/constants/metrics";
@@ -106,7 +105,7 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
           <UpcomingStrip groupId={group.id} />
           {everyone.length > 1 && (
             <View style={styles.coverage}>
-              <View style={column.yielding}>{coverage && <Coverage coverage={coverage} />}</View>
+              <View style={styles.progress}>{coverage && <Coverage coverage={coverage} />}</View>
               {/* A member has only Activity, which on a line of its own would pass for the main action. */}
               {!isAdmin && <GroupShortcuts group={group} />}
             </View>
@@ -120,6 +119,8 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
   coverage: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
+  // Its words wrap before the button beside them does.
+  progress: { flexGrow: 1, flexBasis: 160 },
   prompt: { gap: SPACE.xs },
   invite: { marginTop: SPACE.sm },
   underParent: { paddingLeft: SPACE.section },
