@@ -147,3 +147,15 @@ test("a shared birthday is a claim's occasion like any other event, also after a
   });
   assert.match(date, /^20\d\d-03-15$/);
 });
+
+test("a giver's record keeps no deleted person's name in its occasion", async () => {
+  const [zelda, bo] = await server.people("Zelda", "Bo");
+  await bo.createGroup("Family", [zelda]);
+  await ok(zelda, "PATCH /me", { birthday: "1990-05-01", shareBirthday: true });
+  await bo.claim(await zelda.addWish("Teapot"), { purchased: true });
+  assert.equal((await ok(bo, "GET /claims")).claims[0].occasion.title, "Zelda's birthday");
+
+  await ok(zelda, "DELETE /me");
+  const [{ title, recipientName, occasion }] = (await ok(bo, "GET /claims")).records;
+  assert.deepEqual([title, recipientName, occasion.title], ["Teapot", null, "Birthday"]);
+});

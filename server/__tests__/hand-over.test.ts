@@ -35,7 +35,7 @@ test("the child finds their wishes without private ones or groups, and a reorder
     itemIds: [yoyo.id, "00000000-0000-4000-8000-000000000000", bike.id],
   });
   const { items, ...rest } = await ok(phone, `GET ${list}`);
-  assert.deepEqual(Object.keys(rest), ["owner"]);
+  assert.deepEqual(Object.keys(rest), ["owner", "about"]);
   assert.deepEqual(
     items.map(({ title, position, groupIds, claim }) => [title, position, groupIds, claim]),
     [
@@ -176,3 +176,13 @@ for (const [ending, happen] of Object.entries(ENDINGS)) {
     await ok(phone, "GET /me");
   });
 }
+
+test("what a parent wrote for the list's givers is not for the child", async () => {
+  const { pat, sam, phone, handOver, list } = await household();
+  const about = "No bikes, we are getting one";
+  await ok(pat, `PUT ${list}/about`, { about });
+  await handOver();
+  assert.equal((await ok(phone, `GET ${list}`)).about, null);
+  assert.equal((await ok(sam, `GET ${list}`)).about, about);
+  assert.equal((await ok(pat, `GET ${list}?view=owner`)).about, about);
+});

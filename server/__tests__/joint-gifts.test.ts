@@ -180,3 +180,21 @@ test("a giver's new name reaches My claims of a fellow giver in another group", 
   await ok(bo, "PATCH /me", { displayName: "Bob" });
   assert.deepEqual(await socket.heard(), [["claims", `list:${ann.id}`]]);
 });
+
+test("unticking a joint gift releases a giver who stayed in it only for the purchase", async () => {
+  const { bo, cy, di, group, claim, claimSeenBy, giversSeenBy } = await family();
+  await ok(bo, `POST ${claim}`, NAMED);
+  await ok(bo, `PUT ${claim}/givers/${cy.id}`);
+  await ok(bo, `PATCH ${claim}`, { status: "purchased" });
+  await ok(cy, `DELETE /groups/${group.id}/members/${cy.id}`);
+  assert.equal((await giversSeenBy(di)).length, 2);
+
+  await ok(bo, `PATCH ${claim}`, { status: "claimed" });
+  assert.deepEqual(await giversSeenBy(di), [["Bo", 1]]);
+  const { claims, records } = await ok(cy, "GET /claims");
+  assert.deepEqual([claims, records], [[], []]);
+  const { kind, itemTitle } = (await claimNotices(cy)).at(-1);
+  assert.deepEqual([kind, itemTitle], ["claim_released", "Bike"]);
+  await ok(bo, `DELETE ${claim}`);
+  assert.equal(await claimSeenBy(di), null);
+});

@@ -42,9 +42,9 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
 
   member_joined: ({ personName, groupName }) => `${orSomeone(personName)} joined ${groupName}.`,
   child_added: ({ personName, groupName }) => `${personName} was added to ${groupName}.`,
-  // The reader gets `newWishesInWords`, with the number that they can see by then.
   child_has_account: ({ recipientName }) =>
     `${recipientName} has an account now, and asks you to move the list to it.`,
+  // The reader gets `newWishesInWords`, with the number that they can see by then.
   item_added: ({ recipientName }) => `${orSomeone(recipientName)} has something new on their list.`,
 
   member_removed: ({ groupName }) => `You were removed from ${groupName}.`,

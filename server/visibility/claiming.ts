@@ -19,7 +19,7 @@ import { readOwnClaim } from "./claim-shape";
 import { tellClaimers, tellOfDouble } from "./claimer-notices";
 import { reviseOwnGift } from "./gift-details";
 import { syncPurchases } from "./purchases";
-import { dropAbandonedIdeas } from "./release";
+import { dropAbandonedIdeas, releaseHiddenPartners } from "./release";
 import { addShare, recountClaims, removeShares, startClaim } from "./shares";
 
 export const alreadyClaimed = (): HttpError => new HttpError("ALREADY_CLAIMED", "Already claimed");
@@ -124,10 +124,9 @@ const revisePart: Revision = async (change, context, changes) => {
   await syncPurchases(change.db, [itemId]);
 
   const shareIds = partnersOf(context).map(({ id }) => id);
-  if (status !== own.status && shareIds.length > 0)
-    await tellClaimers(change, status === "purchased" ? "claim_purchased" : "claim_unpurchased", {
-      shareIds,
-    });
+  if (status === own.status || shareIds.length === 0) return true;
+  if (status === "claimed") await releaseHiddenPartners(change, shareIds);
+  await tellClaimers(change, status === "purchased" ? "claim_purchased" : "claim_unpurchased", { shareIds });
   return true;
 };
 

@@ -99,13 +99,14 @@ export async function addGiver(change: Change, itemId: string, userId: string): 
     );
 
   const teamId = own.teamId ?? randomUUID();
-  await db.update(shares).set({ teamId }).where(eq(shares.id, own.id));
   const shareId = await addShare(change, context, {
     ...samePartAs(own),
     giverId: userId,
     anonymous: true,
     teamId,
   });
+  // Only now: an edit of the occasion locks its event and then the shares, so the other order could deadlock.
+  await db.update(shares).set({ teamId }).where(eq(shares.id, own.id));
   await tellClaimers(change, "claim_added_you", { shareIds: [shareId] });
   await tellOfJoining(change, context, own);
   signalClaimChanged(change, context);

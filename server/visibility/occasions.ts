@@ -1,4 +1,5 @@
 /** The occasion of a giver's share or record. It is always an event of a group that this giver is in. */
+import { isDeepStrictEqual } from "node:util";
 import type { GroupEvent, Occasion, OccasionChoice } from "@shared/api";
 import { occasionsFor } from "@shared/occasions";
 import { calendarDate, nextOccurrence } from "@shared/occurrences";
@@ -26,6 +27,15 @@ const selectCandidates = statement({ giver: "uuid", recipient: "uuid" }, ({ give
     .orderBy(date, events.seq),
 );
 
+const selectVisibleEvent = statement({ viewer: "uuid", eventId: "uuid" }, ({ viewer, eventId }) =>
+  qb
+    .select(EVENT_COLUMNS)
+    .from(events)
+    .where(allOf(eq(id, eventId), isInGroup(viewer, groupId)))
+    // Held until the gift points at it, so that it cannot be deleted or moved in between.
+    .for("share"),
+);
+
 /** The next occasion that concerns the recipient. `today` is the giver's own date, where their device sent it. */
 export async function likelyOccasion(
   db: Db,
@@ -36,17 +46,13 @@ export async function likelyOccasion(
   const candidates = await selectCandidates(db, { giver, recipient });
   const person = { id: recipient, groupIds: candidates.map((event) => event.groupId) };
   const [next] = occasionsFor(person, candidates, today);
-  return next ? { eventId: next.id, title: next.title, date: next.nextDate } : null;
-}
+  if (!next) return null;
 
-const selectVisibleEvent = statement({ viewer: "uuid", eventId: "uuid" }, ({ viewer, eventId }) =>
-  qb
-    .select(EVENT_COLUMNS)
-    .from(events)
-    .where(allOf(eq(id, eventId), isInGroup(viewer, groupId)))
-    // Held until the gift points at it, so that it cannot be deleted or moved in between.
-    .for("share"),
-);
+  const [held] = await selectVisibleEvent(db, { viewer: giver, eventId: next.id });
+  const isUnchanged = candidates.some((event) => isDeepStrictEqual(event, held));
+  if (!isUnchanged) return likelyOccasion(db, giver, recipient, today);
+  return { eventId: next.id, title: next.title, date: next.nextDate };
+}
 
 export async function requireOccasion(
   db: Db,

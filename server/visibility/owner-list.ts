@@ -54,11 +54,12 @@ const selectListInGroup = statement(
 
 function ownerListOf(viewer: string, rows: Awaited<ReturnType<typeof selectOwnerList>>): OwnerList {
   const person = found(rows);
-  // A child's groups may be the other parent's, which whoever lent the phone must not learn of.
+  // A child's `about` is a parent's word to the givers. Their groups may be the other parent's, which whoever
+  // lent the phone must not learn of.
   const isChild = person.type === "child" && viewer === person.personId;
   return {
     owner: personOf(person),
-    about: person.about,
+    about: isChild ? null : person.about,
     items: person.wishes.map((row, position) =>
       Object.assign(wishOf(row, position), {
         groupIds: isChild ? null : row.groupIds,

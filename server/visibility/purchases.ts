@@ -98,7 +98,12 @@ export async function retitleOwnPurchase(
 const clearRecipients = statement({ personIds: "uuid[]" }, ({ personIds }) =>
   qb
     .update(purchases)
-    .set({ recipientId: null, recipientName: null })
+    .set({
+      recipientId: null,
+      recipientName: null,
+      // A birthday's title holds the name too.
+      occasionTitle: sql`regexp_replace(${purchases.occasionTitle}, '^.+''s birthday$', 'Birthday')`,
+    })
     .where(isAmong(purchases.recipientId, personIds))
     .returning({ id: purchases.giverId }),
 );

@@ -1,6 +1,6 @@
 /** What happens to claims and ideas when people can no longer see a wish. */
 import { CHANGES } from "@shared/api";
-import { eq, isNotNull, isNull, ne, not, notExists } from "drizzle-orm";
+import { eq, inArray, isNotNull, isNull, ne, not, notExists } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { allOf, anyOf, holds, idArray, isAmong, when } from "../db/expressions";
@@ -152,6 +152,18 @@ export async function dropAbandonedIdeas(
   { personIds = [], itemIds = [] }: { personIds?: string[]; itemIds?: string[] },
 ): Promise<void> {
   signalGivers(change, await deleteIdeas(change.db, { personIds, itemIds }));
+}
+
+/** When a joint purchase is unticked, no money spent keeps those of its other givers who no longer see the wish. */
+export async function releaseHiddenPartners(change: Change, partnerShareIds: string[]): Promise<void> {
+  const unpaid = await change.db
+    .select({ id: shares.id })
+    .from(shares)
+    .where(allOf(inArray(shares.id, partnerShareIds), isNotNull(shares.keptTitle), not(isPaidFor)));
+  if (unpaid.length === 0) return;
+  const shareIds = unpaid.map(({ id }) => id);
+  await tellClaimers(change, "claim_released", { shareIds });
+  await removeShares(change, shareIds);
 }
 
 interface Settling {

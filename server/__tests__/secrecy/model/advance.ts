@@ -42,6 +42,13 @@ function settleShare(before: State, state: State, item: ModelItem, share: ModelS
   if (!state.users.includes(share.by)) return false;
   if (hasSightOf(state, share.by, item)) return delete share.keptTitle;
 
+  const wasPurchased = shareOf(itemOf(before, item.id), share.by)?.status === "purchased";
+  if (wasPurchased && !isPaidFor(item, share) && actor !== share.by) {
+    // Another giver unticked it, and the record goes as it does for them.
+    state.purchases = state.purchases.filter((purchase) => purchase !== purchaseOf(state, item.id, share.by));
+    return false;
+  }
+
   const departed = route === "DELETE /groups/:id/members/:userId" && params.userId === share.by;
   const lostTheList = seesList(before, share.by, item.owner) && !seesList(state, share.by, item.owner);
   const choseToRelease = actor === share.by && query === "purchases=release" && !isGiven(item, share);
