@@ -79,3 +79,45 @@ test("a thousand ideas that go among 2,000 people bring the givers out of the da
     .flatMap((row) => Object.values(row).filter(Array.isArray).flat());
   assert.equal(giverIds.length, 1998);
 });
+
+test("a long list is reordered, and marked received in steps, keeping its order and telling each giver once", async () => {
+  const [ann, bo] = await server.people("Ann", "Bo");
+  await ann.createGroup("Family", [bo]);
+  await addItems(server.backend.pool, ann.id, 450);
+  await addClaims(server.backend.pool, [ann.id], [bo.id]);
+  const idsAt = async (path) => (await ok(ann, `GET /lists/${ann.id}${path}`)).items.map(({ id }) => id);
+  const itemIds = (await idsAt("")).reverse();
+
+  await ok(ann, `PUT /lists/${ann.id}/order`, { itemIds: itemIds.map((id) => id.toUpperCase()) });
+  assert.deepEqual(await idsAt(""), itemIds);
+  await ok(ann, `PUT /lists/${ann.id}/received`, { itemIds });
+  assert.deepEqual(await idsAt(""), []);
+  assert.deepEqual(await idsAt("/received"), itemIds);
+  const told = await server.backend.pool.query(
+    "select from notices where user_id = $1 and kind = 'claimed_item_received'",
+    [bo.id],
+  );
+  assert.equal(told.rowCount, 150);
+});
+
+test("an account whose children have long lists is deleted in steps, and leaves givers their records", async () => {
+  const { pool } = server.backend;
+  const [pat, bo] = await server.people("Pat", "Bo");
+  const childIds = [];
+  for (const name of ["Kit", "Lou", "Max"]) childIds.push((await pat.addChild(name)).id);
+  await pat.createGroup("Family", [bo]);
+  for (const id of childIds) await addItems(pool, id, 600);
+  await addClaims(pool, childIds, [bo.id]);
+
+  await ok(pat, "DELETE /me");
+  assert.equal(
+    (await pool.query("select from people where id = any($1)", [[pat.id, ...childIds]])).rowCount,
+    0,
+  );
+  const { claims, records } = await ok(bo, "GET /claims");
+  assert.deepEqual([claims.length, records.length], [0, 300]);
+  const told = await pool.query("select from notices where user_id = $1 and kind = 'claimed_item_removed'", [
+    bo.id,
+  ]);
+  assert.equal(told.rowCount, 600);
+});

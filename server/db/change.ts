@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import type { ChangeKey } from "@shared/api";
 import type { PoolClient } from "pg";
 import type { Backend, Caller } from "../backend";
@@ -112,4 +113,18 @@ export async function change<Result>(
     if (isPadded) await padding();
     live.announce(held);
   }
+}
+
+/** Lets other requests run between steps. */
+const REST_MS = 50;
+
+/**
+ * A change to who sees what that would hold up everyone if it were one transaction. `step` runs until it gives
+ * `"done"`. Each step must leave the data whole, and a repeated request must finish what a failed one began.
+ */
+export async function changeInSteps(
+  caller: Caller,
+  step: (change: Change) => Promise<"more" | "done">,
+): Promise<void> {
+  while ((await change(caller, ALL_VISIBILITY, step)) === "more") await pause(REST_MS);
 }

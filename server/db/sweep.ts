@@ -46,7 +46,7 @@ async function sweepPerson(db: Db, id: string, signal?: AbortSignal): Promise<vo
         .update(notices)
         .set({ listOwnerId: null })
         .where(firstRows(db, notices, and(aboutThem, inArray(notices.kind, [...CLAIM_NOTICE_KINDS])), 1000)),
-    deletion(db, items, theirs, 200),
+    deletion(db, items, theirs, 100),
   ];
   for (const batch of batches) await repeatUntilDone(batch, signal);
 

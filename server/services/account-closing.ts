@@ -1,12 +1,14 @@
 import { CHANGES } from "@shared/api";
+import { LIMITS } from "@shared/limits";
 import { and, desc, eq, inArray, ne, notExists, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change, type Change } from "../db/change";
-import { childParents, groups, memberships } from "../db/schema";
+import { changeInSteps, type Change } from "../db/change";
+import { childParents, groups, items, memberships } from "../db/schema";
 import type { Db } from "../db/statement";
 import { tellMembers } from "../notices/members";
 import { deleteClaimsOnList, viewersOfList } from "../visibility";
+import { eraseChild } from "./children";
 import { coParentsOf } from "./parents";
 import { erasePeople, groupsOf, retirePeople, settleRosters } from "./rosters";
 import { endSessions } from "./sessions";
@@ -51,35 +53,60 @@ async function replaceLostAdmins(closing: Change, groupIds: string[]): Promise<v
   await db.delete(groups).where(and(inArray(groups.id, groupIds), notExists(members)));
 }
 
-/** Deletes an account with its wishes, claims and memberships, and the children who have no other parent. */
+/** Gives the sessions that it ended. */
+async function eraseAccount(closing: Change, orphanIds: string[]): Promise<string[]> {
+  const { db, actorId: userId } = closing;
+  const groupIds = await groupsOf(db, userId);
+  const owners = [userId, ...orphanIds];
+  closing.signal(
+    [...(await viewersOfList(db, userId)), ...(await coParentsOf(db, userId))],
+    CHANGES.membership,
+  );
+
+  // The lists go first, so that their claimers hear of a removal and not of a release.
+  await retirePeople(closing, owners);
+  await erasePeople(db, orphanIds);
+  await deleteClaimsOnList(db, userId);
+
+  await db.delete(memberships).where(eq(memberships.personId, userId));
+  await db.delete(childParents).where(eq(childParents.userId, userId));
+  await settleRosters(closing, {
+    groupIds,
+    people: [userId],
+    departure: { userId, groupId: null, how: "closedAccount" },
+  });
+  await replaceLostAdmins(closing, groupIds);
+
+  const sessionIds = await endSessions(db, userId);
+  await erasePeople(db, [userId]);
+  return sessionIds;
+}
+
+async function holdMoreThanAFullList(db: Db, ownerIds: string[]): Promise<boolean> {
+  const beyond = await db
+    .select({ id: items.id })
+    .from(items)
+    .where(inArray(items.ownerId, ownerIds))
+    .offset(LIMITS.wishesPerList)
+    .limit(1);
+  return beyond.length > 0;
+}
+
+/**
+ * Deletes an account with its wishes, claims and memberships, and the children who have no other parent. That is one
+ * transaction, unless the children's lists are so long that it would hold up everyone: then they go first, one by one.
+ */
 export async function deleteAccount(caller: Caller): Promise<void> {
-  const ended = await change(caller, ALL_VISIBILITY, async (closing) => {
-    const { db, actorId: userId } = closing;
-    const groupIds = await groupsOf(db, userId);
-    const orphanIds = (await childrenWithNoOtherParent(db, userId)).map(({ id }) => id);
-    const owners = [userId, ...orphanIds];
-    closing.signal(
-      [...(await viewersOfList(db, userId)), ...(await coParentsOf(db, userId))],
-      CHANGES.membership,
-    );
-
-    // The lists go first, so that their claimers hear of a removal and not of a release.
-    await retirePeople(closing, owners);
-    await erasePeople(db, orphanIds);
-    await deleteClaimsOnList(db, userId);
-
-    await db.delete(memberships).where(eq(memberships.personId, userId));
-    await db.delete(childParents).where(eq(childParents.userId, userId));
-    await settleRosters(closing, {
-      groupIds,
-      people: [userId],
-      departure: { userId, groupId: null, how: "closedAccount" },
-    });
-    await replaceLostAdmins(closing, groupIds);
-
-    const sessionIds = await endSessions(db, userId);
-    await erasePeople(db, [userId]);
-    return sessionIds;
+  let ended: string[] = [];
+  await changeInSteps(caller, async (closing) => {
+    const orphanIds = (await childrenWithNoOtherParent(closing.db, closing.actorId)).map(({ id }) => id);
+    const [first] = orphanIds;
+    if (first && (await holdMoreThanAFullList(closing.db, orphanIds))) {
+      await eraseChild(closing, first);
+      return "more";
+    }
+    ended = await eraseAccount(closing, orphanIds);
+    return "done";
   });
   caller.live.closeSessions(ended);
 }

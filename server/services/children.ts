@@ -2,7 +2,7 @@ import { CHANGES, type Child, type ChildInput } from "@shared/api";
 import { and, eq, ne, exists, gt, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change } from "../db/change";
+import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { coalesce, when, holds } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { birthdays, childParents, children, people, childLinks, namesakes } from "../db/schema";
@@ -101,10 +101,14 @@ export const editChild = (
     return onlyRow(await readChildren(db, actorId, id));
   });
 
+export async function eraseChild(removal: Change, id: string): Promise<void> {
+  removal.signal(await viewersOfList(removal.db, id), CHANGES.membership);
+  await retirePeople(removal, [id]);
+  await erasePeople(removal.db, [id]);
+}
+
 export const deleteChild = (caller: Caller, id: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (removal) => {
     await requireParent(removal.db, removal.actorId, id);
-    removal.signal(await viewersOfList(removal.db, id), CHANGES.membership);
-    await retirePeople(removal, [id]);
-    await erasePeople(removal.db, [id]);
+    await eraseChild(removal, id);
   });

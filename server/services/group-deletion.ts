@@ -1,8 +1,7 @@
-import { setTimeout as pause } from "node:timers/promises";
 import { CHANGES } from "@shared/api";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change, type Change } from "../db/change";
+import { change, changeInSteps, type Change } from "../db/change";
 import { groups, memberships } from "../db/schema";
 import { HttpError } from "../lib/http-error";
 import { tellMembers } from "../notices/members";
@@ -11,18 +10,18 @@ import { membersOf, requireAdmin, settleRosters } from "./rosters";
 
 /** A group of up to this many goes in one transaction. A larger one would hold up everyone, and is emptied first. */
 const MEMBERS_AT_ONCE = 100;
-const MEMBERS_PER_STEP = 50;
 const SIGNALS_PER_STEP = 2000;
-/** Lets other requests run between steps. */
-const REST_MS = 50;
 
-/** Removes some members, or else deletes the group and gives true. Each step leaves a group that is whole. */
+/** The first steps are the heaviest, since they end claims both by and for those who go. They take 20 of 2,000. */
+const membersPerStep = (remaining: number): number => Math.min(50, Math.ceil(40_000 / remaining));
+
+/** Removes some members, or else deletes the group. Each step leaves a group that is whole. */
 async function takeStep(
   removal: Change,
   groupId: string,
   ifAlone: boolean,
   released: string[],
-): Promise<boolean> {
+): Promise<"more" | "done"> {
   const { db, actorId } = removal;
   await requireAdmin(removal, groupId);
   const members = await membersOf(db, [groupId]);
@@ -35,25 +34,24 @@ async function takeStep(
     await signallingOtherParents(removal, [groupId], () => db.delete(groups).where(eq(groups.id, groupId)));
     // Only members claim or add ideas, so settling theirs settles the children's lists too.
     await settleRosters(removal, { groupIds: [], people: members });
-    return true;
+    return "done";
   }
   const people = members
     .filter((id) => id !== actorId)
     .sort()
-    .slice(0, MEMBERS_PER_STEP);
+    .slice(0, membersPerStep(members.length));
   await tellMembers(removal, "group_deleted", groupId, people);
   await db
     .delete(memberships)
     .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, people)));
   await settleRosters(removal, { groupIds: [groupId], people, signalLater: released });
-  return false;
+  return "more";
 }
 
 /** `ifAlone` is for the only member's leave, which must not take the group from someone who has just joined. */
 export async function deleteGroup(caller: Caller, groupId: string, ifAlone: boolean): Promise<void> {
   const released: string[] = [];
-  while (!(await change(caller, ALL_VISIBILITY, (removal) => takeStep(removal, groupId, ifAlone, released))))
-    await pause(REST_MS);
+  await changeInSteps(caller, (removal) => takeStep(removal, groupId, ifAlone, released));
   // For givers in other groups. Finding them earlier would have gone through every member again for each list.
   while (released.length > 0)
     await change(caller, groupId, (signalling) =>

@@ -1,11 +1,10 @@
 import { CHANGES, type Wish, type WishInput, type WishList } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { and, eq, ne, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, eq, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change } from "../db/change";
 import { items } from "../db/schema";
-import { qb, statement } from "../db/statement";
+import { qb, statement, type Db } from "../db/statement";
 import { limitReached, type HttpError } from "../lib/http-error";
 import {
   isListedFor,
@@ -47,37 +46,40 @@ export const addWish = (
     return readWish(db, actorId, wish.id);
   });
 
-// The wishes that the viewer finds trade ranks among themselves, so a received or hidden one keeps its place.
-const updateRanks = statement(
-  { viewer: "uuid", owner: "uuid", itemIds: "uuid[]" },
-  ({ viewer, owner, itemIds }) => {
-    const wish = alias(items, "wish");
-    const ranked = qb
-      .select({
-        id: wish.id,
-        newRank:
-          sql`(array_agg(${wish.rank}) over (order by ${wish.rank} rows between unbounded preceding and unbounded following))
-        [row_number() over (order by array_position(${itemIds}, ${wish.id}), ${wish.rank})]`.as("new_rank"),
-      })
-      .from(wish)
-      .where(and(eq(wish.ownerId, owner), isListedFor(viewer, wish)))
-      .as("ranked");
-    return qb
-      .update(items)
-      .set({ rank: sql`${ranked.newRank}` })
-      .from(ranked)
-      .where(and(eq(items.id, ranked.id), ne(items.rank, ranked.newRank)));
-  },
+const selectRanks = statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) =>
+  qb
+    .select({ id: items.id, rank: items.rank })
+    .from(items)
+    .where(and(eq(items.ownerId, owner), isListedFor(viewer, items)))
+    .orderBy(items.rank),
 );
+
+const updateRanks = statement({ itemIds: "uuid[]", ranks: "int[]" }, ({ itemIds, ranks }) =>
+  qb
+    .update(items)
+    .set({ rank: sql`moved.rank` })
+    .from(sql`unnest(${itemIds}, ${ranks}) moved (id, rank)`)
+    .where(eq(items.id, sql`moved.id`)),
+);
+
+/** The wishes that the viewer finds trade ranks among themselves, so a received or hidden one keeps its place. */
+async function tradeRanks(db: Db, viewer: string, owner: string, wanted: string[]): Promise<void> {
+  const listed = await selectRanks(db, { viewer, owner });
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const order = [...new Set([...wanted.filter((id) => listedIds.has(id)), ...listedIds])];
+  const hasMoved = (_: unknown, place: number): boolean => order[place] !== listed[place]?.id;
+  await updateRanks(db, {
+    itemIds: order.filter(hasMoved),
+    ranks: listed.filter(hasMoved).map(({ rank }) => rank),
+  });
+}
 
 /** Unknown ids are ignored, and wishes left out follow in their order. */
 export const reorderWishes = (caller: Caller, owner: string, itemIds: string[]): Promise<void> =>
   change(caller, owner, async ({ db, actorId, signal }) => {
     await requireManagedList(db, actorId, owner);
     signal(
-      await viewersAffectedBy(orderViews(db, owner), () =>
-        updateRanks(db, { viewer: actorId, owner, itemIds }),
-      ),
+      await viewersAffectedBy(await orderViews(db, owner), () => tradeRanks(db, actorId, owner, itemIds)),
       CHANGES.list(owner),
     );
   });

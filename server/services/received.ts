@@ -1,7 +1,7 @@
 import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../backend";
-import { ALL_VISIBILITY, change, type Change } from "../db/change";
+import { ALL_VISIBILITY, change, changeInSteps, type Change } from "../db/change";
 import { items } from "../db/schema";
 import {
   requireItemAccess,
@@ -23,11 +23,13 @@ async function requireMarkableItem(marking: Change, itemId: string): Promise<Ite
   return item;
 }
 
+/** Gives the time that it stored, if it marked anything. */
 async function receive(
   marking: Change,
   { ownerId, isIdea }: Omit<ItemAccess, "id" | "canEdit">,
   which?: SQL,
-): Promise<void> {
+  at?: Date | null,
+): Promise<Date | null | undefined> {
   const { db } = marking;
   const open = await db
     .select({ id: items.id })
@@ -35,26 +37,35 @@ async function receive(
     .where(and(which, isNull(items.receivedAt)));
   const itemIds = open.map(({ id }) => id);
   await signalWatchersOfMany(marking, { ownerId, isIdea }, itemIds);
-  await db
+  const [marked] = await db
     .update(items)
-    .set({ receivedAt: sql`statement_timestamp()` })
-    .where(inArray(items.id, itemIds));
+    .set({ receivedAt: at ?? sql`statement_timestamp()` })
+    .where(inArray(items.id, itemIds))
+    .returning({ at: items.receivedAt });
   await syncPurchases(db, itemIds);
   await tellClaimers(marking, "claimed_item_received", { itemIds });
+  return marked?.at;
 }
 
 export const markReceived = (caller: Caller, itemId: string): Promise<void> =>
-  change(caller, itemId, async (marking) =>
-    receive(marking, await requireMarkableItem(marking, itemId), eq(items.id, itemId)),
-  );
-
-/** Ids that are not open wishes of this list are ignored. */
-export const markManyReceived = (caller: Caller, ownerId: string, itemIds: string[]): Promise<void> =>
-  change(caller, ALL_VISIBILITY, async (marking) => {
-    await requireManagedList(marking.db, marking.actorId, ownerId);
-    const chosenWishes = and(eq(items.ownerId, ownerId), not(items.isIdea), inArray(items.id, itemIds));
-    await receive(marking, { ownerId, isIdea: false }, chosenWishes);
+  change(caller, itemId, async (marking) => {
+    await receive(marking, await requireMarkableItem(marking, itemId), eq(items.id, itemId));
   });
+
+const WISHES_PER_STEP = 200;
+
+/** Ids that are not open wishes of this list are ignored. All get one time, which keeps their order in Received. */
+export function markManyReceived(caller: Caller, ownerId: string, itemIds: string[]): Promise<void> {
+  const waiting = [...new Set(itemIds)];
+  let at: Date | null | undefined;
+  return changeInSteps(caller, async (marking) => {
+    await requireManagedList(marking.db, marking.actorId, ownerId);
+    const next = waiting.splice(0, WISHES_PER_STEP);
+    const chosenWishes = and(eq(items.ownerId, ownerId), not(items.isIdea), inArray(items.id, next));
+    at = (await receive(marking, { ownerId, isIdea: false }, chosenWishes, at)) ?? at;
+    return waiting.length > 0 ? "more" : "done";
+  });
+}
 
 export const restoreReceived = (caller: Caller, itemId: string): Promise<void> =>
   change(caller, ALL_VISIBILITY, async (restoring) => {

@@ -85,31 +85,37 @@ interface View {
 
 export type Views = () => Promise<View[]>;
 
-const selectOrderViews = statement({ owner: "uuid" }, ({ owner }) => {
+const selectAlikeViewers = statement({ owner: "uuid" }, ({ owner }) => {
   const viewer = idTable(viewersOf(owner), "viewer");
-  // Viewers with the same rights and groups see the same wishes, so the first stands for them all.
-  const alike = qb
-    .select({ viewerIds: expression(sql`array_agg(${viewer.id})`, AS_IDS).as("viewer_ids") })
+  return qb
+    .select({ viewerIds: expression(sql`array_agg(${viewer.id})`, AS_IDS) })
     .from(viewer.table)
-    .groupBy(managesList(viewer.id, owner), sharedGroups(viewer.id, owner))
-    .as("alike");
+    .groupBy(managesList(viewer.id, owner), sharedGroups(viewer.id, owner));
+});
+
+const selectOrders = statement({ owner: "uuid", viewerIds: "uuid[]" }, ({ owner, viewerIds }) => {
+  const viewer = idTable(expression(viewerIds, AS_IDS), "viewer");
   const order = idArray(
     qb
       .select({ id: items.id })
       .from(items)
-      .where(allOf(eq(items.ownerId, owner), isListedFor(sql`${alike.viewerIds}[1]`, items)))
+      .where(allOf(eq(items.ownerId, owner), isListedFor(viewer.id, items)))
       .orderBy(items.rank),
   );
-  return qb
-    .select({ viewerIds: alike.viewerIds, seen: expression(sql`md5(${order}::text)`, AS_TEXT) })
-    .from(alike);
+  return qb.select({ id: viewer.id, seen: expression(sql`md5(${order}::text)`, AS_TEXT) }).from(viewer.table);
 });
 
 /** The order in which each viewer finds a list. */
-export const orderViews =
-  (db: Db, owner: string): Views =>
-  () =>
-    selectOrderViews(db, { owner });
+export async function orderViews(db: Db, owner: string): Promise<Views> {
+  // Viewers with the same rights and groups see the same wishes, so the first stands for them all.
+  const alike = await selectAlikeViewers(db, { owner });
+  const standsFor = new Map(alike.map(({ viewerIds }) => [onlyRow(viewerIds), viewerIds]));
+  return async () =>
+    (await selectOrders(db, { owner, viewerIds: [...standsFor.keys()] })).map(({ id, seen }) => ({
+      viewerIds: standsFor.get(id) ?? [],
+      seen,
+    }));
+}
 
 /** Makes an edit that may be invisible to some viewers, and gives those whose view it changed. */
 export async function viewersAffectedBy(views: Views, edit: () => Promise<unknown>): Promise<string[]> {

@@ -10,6 +10,8 @@ const ENGINE_SETTINGS = {
   shared_buffers: "32MB",
   min_wal_size: "16MB",
   max_wal_size: "128MB",
+  // The engine does nothing else during an ANALYZE, so it samples 3,000 rows and not 30,000.
+  default_statistics_target: "10",
   // A notice ahead of a reply would hide that a statement was prepared.
   client_min_messages: "error",
   // Only what stops the engine is printed, behind its SQLSTATE. Lesser errors quote people's data.

@@ -21,7 +21,7 @@ export const ideaBody = request.body<api.IdeaInput>({
 export const itemIdsBody = request.fields({
   itemIds: z
     .array(z.string("Must be an id."), "Must be a list of ids.")
-    .transform((list) => list.filter((id) => request.anyId.safeParse(id).success)),
+    .transform((list) => list.flatMap((id) => request.anyId.safeParse(id).data ?? [])),
 });
 export const audienceBody = request.body<api.AudienceChange>({ ...itemIdsBody.shape, ...audienceFields });
 export const aboutBody = request.fields({
