@@ -23,6 +23,7 @@ export interface ClaimControlsProps {
 /** All that can be done to one's own claim. */
 export function ClaimControls({ claim, actions, onClose, children }: ClaimControlsProps): ReactNode {
   const purchased = claim.status === "purchased";
+  const isMarkedGiven = claim.given && !claim.received;
   return (
     <>
       <RowGroup>
@@ -48,9 +49,9 @@ export function ClaimControls({ claim, actions, onClose, children }: ClaimContro
       {claim.inSight && !claim.given && !claim.noLongerNeeded && (
         <GivingTogether held={claim} actions={actions} />
       )}
-      {purchased && !isShared(claim) ? (
+      {(purchased || isMarkedGiven) && !isShared(claim) ? (
         <AppText kind="detail" ink="muted" centered>
-          To unclaim it, untick Purchased first.
+          {`To unclaim it, ${purchased ? "untick Purchased" : "choose Restore"} first.`}
         </AppText>
       ) : (
         <ActionButton
