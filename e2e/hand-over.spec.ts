@@ -64,6 +64,7 @@ test("a child tries every way out of a handed-over phone, and finds only their w
   await button(phone, "Hand the phone to Kit").click();
   await handOver(phone);
   await expectOnlyWishes(phone, "at once");
+  await expect(phone, "the history keeps titles").toHaveTitle("My list · Gift List");
   await expectOnlyWishes(otherTab, "another tab, with a form half filled");
   await otherTab.close();
 

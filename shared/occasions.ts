@@ -20,11 +20,11 @@ export function eventConcerns(event: EventFacts, { id, groupIds }: PersonInGroup
   return event.type !== "birthday" && groupIds.includes(event.groupId);
 }
 
-const comparableTitle = ({ title }: { title: string }): string => title.toLowerCase();
+const lowerCaseTitle = ({ title }: { title: string }): string => title.toLowerCase();
 
 /** The same for events of one date and person, or of one date and title where they name nobody. */
 export const occasionKey = (event: Pick<UpcomingEvent, "nextDate" | "personId" | "title">): string =>
-  `${event.nextDate} ${event.personId ?? comparableTitle(event)}`;
+  `${event.nextDate} ${event.personId ?? lowerCaseTitle(event)}`;
 
 /** The events that make one occasion. The first stands for them all. */
 export type SameOccasion<Event = UpcomingEvent> = [Event, ...Event[]];
@@ -33,12 +33,12 @@ export type SameOccasion<Event = UpcomingEvent> = [Event, ...Event[]];
 export function mergeOccasions<Event extends Upcoming<EventFacts>>(events: Event[]): SameOccasion<Event>[] {
   return groupedBy(events, occasionKey).flatMap((alike) => {
     const apart = groupedBy(alike, ({ groupId }) => groupId)
-      .filter((ofGroup) => new Set(ofGroup.map(comparableTitle)).size > 1)
+      .filter((ofGroup) => new Set(ofGroup.map(lowerCaseTitle)).size > 1)
       .flat();
-    const titles = apart.map(comparableTitle);
+    const titles = apart.map(lowerCaseTitle);
     // Another group's own title for the day joins the first of them.
     return groupedBy([...new Set([...apart, ...alike])], (event) =>
-      titles.includes(comparableTitle(event)) ? comparableTitle(event) : (titles[0] ?? ""),
+      titles.includes(lowerCaseTitle(event)) ? lowerCaseTitle(event) : (titles[0] ?? ""),
     );
   });
 }

@@ -12,10 +12,8 @@ import type { WishRef } from "@/hooks/resources/wishes";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import { showFailure, showToast } from "@/lib/ui/toast";
-import { useClaimToast } from "./useClaimToast";
+import { useClaimToast, type GiftFor } from "./useClaimToast";
 import { hasEvent } from "./useOccasions";
-
-type GiftFor = Pick<MyClaim, "item" | "recipient">;
 
 type Named = Pick<Person, "id" | "name">;
 

@@ -3,7 +3,7 @@ import { useChangeGift } from "@/hooks/resources/gifts";
 import { showToast, type ToastAction } from "@/lib/ui/toast";
 import { useOccasions } from "./useOccasions";
 
-type GiftFor = Pick<MyClaim, "item" | "recipient">;
+export type GiftFor = Pick<MyClaim, "item" | "recipient">;
 type ShowClaimToast = (
   gift: GiftFor,
   message: string,

@@ -1,9 +1,7 @@
 import { readBirthday } from "@shared/input/date";
 import { useState, type ReactNode } from "react";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
+import { FormSheet } from "@/components/ui/FormSheet";
 import { LinkRow } from "@/components/ui/Rows";
-import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useMe } from "@/context/session";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
@@ -27,7 +25,7 @@ function BirthdaySheet({ onClose }: { onClose: () => void }): ReactNode {
     onDone: onClose,
   });
   return (
-    <Sheet visible title="Your birthday" onClose={onClose}>
+    <FormSheet form={form} title="Your birthday" onClose={onClose}>
       <TextField
         label="Birthday"
         placeholder="14 March"
@@ -38,9 +36,7 @@ function BirthdaySheet({ onClose }: { onClose: () => void }): ReactNode {
         {...form.field("birthday")}
       />
       <ShareBirthdaySwitch title="Show it in my groups" form={form} />
-      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
-      <ActionButton title="Save" busy={form.isBusy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

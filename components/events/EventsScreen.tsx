@@ -86,14 +86,14 @@ function Agenda({ events }: { events: GroupEvent[] }): ReactNode {
 export function EventsScreen(): ReactNode {
   const events = useGroupEvents();
   const hasNoGroup = useGroups().data?.length === 0;
-  const blank = hasNoGroup ? <NeedsGroup /> : noEvents;
+  const empty = hasNoGroup ? <NeedsGroup /> : noEvents;
   return (
     <TabScreen
       title="Events"
       scroll={events.data?.length === 0}
       actions={!hasNoGroup && <PlusButton label="Add an event" onPress={addEvent} />}
     >
-      <Loaded query={events}>{(all) => (all.length > 0 ? <Agenda events={all} /> : blank)}</Loaded>
+      <Loaded query={events}>{(all) => (all.length > 0 ? <Agenda events={all} /> : empty)}</Loaded>
     </TabScreen>
   );
 }

@@ -72,6 +72,7 @@ export function ChildHome(): ReactNode {
   return (
     <TabScreen
       title={owner ? `Hi, ${owner.name}!` : "Hi!"}
+      windowTitle="My list"
       subtitle={owner && "What do you wish for?"}
       scroll={false}
       actions={

@@ -5,7 +5,7 @@ import { useImportWishes } from "@/hooks/resources/imports";
 import { readLinks } from "@/hooks/resources/linkDetails";
 import { useIsStillHere } from "@/hooks/ui/useIsStillHere";
 import { refuseIfOffline } from "@/lib/api/connectivity";
-import { failedWith, isWorthRetrying } from "@/lib/api/failure";
+import { isTemporary } from "@/lib/api/failure";
 import { randomKey } from "@/lib/device/randomKey";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { dismissToast, showFailure, showToast } from "@/lib/ui/toast";
@@ -55,7 +55,7 @@ export function useImportSave(ownerId: string): ImportSave {
           if (isStillHere()) leaveScreen(listAddress(ownerId));
         },
         (error: unknown) => {
-          if (!isWorthRetrying(error) && !failedWith(error, "OFFLINE")) setSent(false);
+          if (!isTemporary(error)) setSent(false);
           showFailure(error, () => save(wishes), `Adding ${wishCount(wishes.length)}`);
         },
       );

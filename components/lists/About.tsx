@@ -4,10 +4,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { Callout } from "@/components/ui/Callout";
+import { FormSheet } from "@/components/ui/FormSheet";
 import { LinkedText } from "@/components/ui/LinkedText";
 import { LinkRow } from "@/components/ui/Rows";
-import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { RADIUS, SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
@@ -60,7 +59,7 @@ function AboutSheet({ owner, about, onClose }: AboutProps & { onClose: () => voi
     onDone: onClose,
   });
   return (
-    <Sheet visible title={titleFor(owner)} onClose={onClose}>
+    <FormSheet form={form} title={titleFor(owner)} onClose={onClose}>
       <TextField
         label="Sizes and tastes"
         hint="Shown above the wishes, in every group."
@@ -68,9 +67,7 @@ function AboutSheet({ owner, about, onClose }: AboutProps & { onClose: () => voi
         autoFocus
         {...form.field("about")}
       />
-      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
-      <ActionButton title="Save" busy={form.isBusy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -25,7 +25,7 @@ export function EmptyView({ icon, title, message, ink = "accent", children }: Em
   const gutter = useMissingGutter();
   const short = useIsShort();
   return (
-    <View style={[styles.blank, { maxWidth: WORDS_WIDTH + 2 * gutter, paddingHorizontal: gutter }]}>
+    <View style={[styles.view, { maxWidth: WORDS_WIDTH + 2 * gutter, paddingHorizontal: gutter }]}>
       {!short && <IconDisc icon={icon} ink={ink} size={80} style={styles.disc} />}
       <AppText kind="heading" level={2} centered>
         {title}
@@ -41,7 +41,7 @@ export function EmptyView({ icon, title, message, ink = "accent", children }: Em
 }
 
 const styles = StyleSheet.create({
-  blank: {
+  view: {
     flexGrow: 1,
     width: "100%",
     alignSelf: "center",

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
 import type { FormStatus } from "@/hooks/mutations/useTypedForm";
-import { askToConfirm } from "@/lib/ui/confirmation";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { shownToasts } from "@/lib/ui/toast";
 import { useStoreValue } from "@/lib/utils/store";
@@ -14,6 +13,7 @@ import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Callout } from "./Callout";
 import { column } from "./column";
+import { askToDiscard, hasUnsavedEdits } from "./discarding";
 import { HasGutters } from "./gutters";
 import { IconButton } from "./IconButton";
 import { KeyboardScroll } from "./KeyboardScroll";
@@ -82,18 +82,12 @@ function SubmitBar({ form, title }: { form: FormStatus; title: string }): ReactN
   );
 }
 
-/** A modal form with one button. It asks before discarding. A save that is under way goes on without it. */
+/** A modal form with one button. It asks before discarding. */
 export function FormScreen({ form, submitTitle, footer, children, ...frame }: FormScreenProps): ReactNode {
   const navigation = useNavigation();
 
-  usePreventRemove(form.isDirty && !form.isBusy, ({ data }) => {
-    void askToConfirm({
-      title: "Discard your changes?",
-      message: form.standing,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      destructive: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
+  usePreventRemove(hasUnsavedEdits(form), ({ data }) => {
+    void askToDiscard(form).then((discard) => discard && navigation.dispatch(data.action));
   });
 
   return (

@@ -3,21 +3,36 @@ import { ScreenBody, type ScreenBodyProps } from "./ScreenBody";
 import { ScreenFrame } from "./ScreenFrame";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
-type FrameProps = Omit<ScreenHeaderProps, "large"> & ScreenBodyProps;
+type FrameProps = Omit<ScreenHeaderProps, "large"> &
+  ScreenBodyProps & {
+    /** For a title that names someone, since a browser's history outlasts the session. */
+    windowTitle?: string;
+  };
 
 /** The first screen of a tab, under a large title. */
-export function TabScreen({ scroll, children, ...header }: Omit<FrameProps, "backTo">): ReactNode {
+export function TabScreen({
+  scroll,
+  children,
+  windowTitle,
+  ...header
+}: Omit<FrameProps, "backTo">): ReactNode {
   return (
-    <ScreenFrame title={header.title}>
+    <ScreenFrame title={windowTitle ?? header.title}>
       <ScreenHeader large {...header} />
       <ScreenBody scroll={scroll}>{children}</ScreenBody>
     </ScreenFrame>
   );
 }
 
-export function PushedScreen({ scroll, children, backTo = "/", ...header }: FrameProps): ReactNode {
+export function PushedScreen({
+  scroll,
+  children,
+  windowTitle,
+  backTo = "/",
+  ...header
+}: FrameProps): ReactNode {
   return (
-    <ScreenFrame title={header.title}>
+    <ScreenFrame title={windowTitle ?? header.title}>
       <ScreenHeader backTo={backTo} {...header} />
       <ScreenBody scroll={scroll}>{children}</ScreenBody>
     </ScreenFrame>

@@ -1,6 +1,7 @@
 import type { WishText } from "@shared/api";
 import { readLink } from "@shared/input/link";
 import { splitQuickWish } from "@shared/input/wish-line";
+import { commonEnds } from "@/lib/utils/commonEnds";
 
 type Texts = Record<keyof WishText, string>;
 
@@ -8,10 +9,7 @@ type Texts = Record<keyof WishText, string>;
 const SHORTEST_PASTE = 12;
 
 function addedLength(before: string, after: string): number {
-  let [start, end] = [0, 0];
-  while (start < before.length && before[start] === after[start]) start++;
-  while (end < before.length - start && before[before.length - 1 - end] === after[after.length - 1 - end])
-    end++;
+  const { start, end } = commonEnds(before, after);
   return after.length - start - end;
 }
 

@@ -165,3 +165,15 @@ test("children who have not loaded yet come along, and a code being replaced can
   const { inviteCode } = await ann.call<{ inviteCode: string }>("GET", `/groups/${clubId}`);
   await expect(button(page, /^Share invite code/)).toContainText(inviteCode.slice(0, 4));
 });
+
+test("a sheet asks before it discards what was typed", async ({ circle: { ann }, open }) => {
+  const page = await open(ann, "/my-list");
+  await button(page, /^About me/).click();
+  await textbox(page, "Sizes and tastes").fill("Size 38, no lilies");
+  await page.keyboard.press("Escape");
+  await button(page, "Keep editing").click();
+  await expect(textbox(page, "Sizes and tastes")).toHaveValue("Size 38, no lilies");
+  await button(page, "Close").click();
+  await button(page, "Discard").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

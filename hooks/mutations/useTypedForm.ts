@@ -65,7 +65,7 @@ export interface FormStatus {
   /** Whether a submit has succeeded. */
   isSaved: boolean;
   /** How much is saved, for the question before discarding. */
-  standing: string;
+  unsavedWarning: string;
   /** A failure that belongs to no one field. */
   failure: string | null;
 }
@@ -85,7 +85,7 @@ export interface TypedForm<Fields, Choices = object> extends FormStatus {
   run: RunAction;
 }
 
-function standingOf({ warning, unsure, unanswered, confirmed }: DraftState): string {
+function unsavedWarningOf({ warning, unsure, unanswered, confirmed }: DraftState): string {
   if (warning) return warning;
   if (unsure.length + unanswered.length > 0)
     return "The server did not confirm your save. It may have gone through.";
@@ -184,7 +184,7 @@ export function useTypedForm<Fields extends Readers, Choices extends object = ob
     isBusy: save !== undefined && !save.failure,
     isDirty: hasEdits(state, stored),
     isSaved,
-    standing: standingOf(state),
+    unsavedWarning: unsavedWarningOf(state),
     failure: save?.failure && !isExplained ? failureText(error) : null,
   };
 }

@@ -37,5 +37,9 @@ export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Re
 export const isWorthRetrying = (error: unknown): boolean =>
   failedWith(error, "UNREACHABLE", "TIMEOUT", "BAD_REPLY", "INTERNAL", "UNAVAILABLE", "TOO_MANY_REQUESTS");
 
+/** The same, or the request was never sent because the app was offline. */
+export const isTemporary = (error: unknown): boolean =>
+  isWorthRetrying(error) || failedWith(error, "OFFLINE");
+
 export const failureText = (error: unknown): string =>
   error instanceof RequestFailure ? error.message : "Something went wrong. Try again.";

@@ -1,5 +1,5 @@
 import { randomKey } from "../device/randomKey";
-import { isWorthRetrying, failedWith } from "./failure";
+import { isTemporary, isWorthRetrying, failedWith } from "./failure";
 
 export type KeyedSender = <T>(submission: unknown, send: (key: string) => Promise<T>) => Promise<T>;
 
@@ -15,7 +15,7 @@ export function createKeyedSender(): KeyedSender {
       unanswered.delete(fingerprint);
       return result;
     } catch (error) {
-      if (!isWorthRetrying(error) && !failedWith(error, "OFFLINE")) unanswered.delete(fingerprint);
+      if (!isTemporary(error)) unanswered.delete(fingerprint);
       throw error;
     }
   };

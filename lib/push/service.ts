@@ -40,7 +40,7 @@ function permissionIn({ granted, canAskAgain }: Notifications.NotificationPermis
   return canAskAgain ? "askable" : "denied";
 }
 
-const handOver = (
+const scheduleNotification = (
   { id, title, body, path, at }: NotificationText & { at?: Date },
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<string> =>
@@ -60,7 +60,7 @@ async function reconcile(wanted: TimedMessage[]): Promise<void> {
   }
   // Also those already listed: their words may have changed, and a forced stop on Android drops their alarms.
   for (const message of nearest)
-    await handOver(message, {
+    await scheduleNotification(message, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: message.at,
       channelId: "reminders",
@@ -100,7 +100,7 @@ export const pushService: PushService = {
 
   schedule: (wanted) => inTurn(() => reconcile(wanted)),
 
-  show: async (message) => void (await inTurn(() => handOver(message, { channelId: "notices" }))),
+  show: async (message) => void (await inTurn(() => scheduleNotification(message, { channelId: "notices" }))),
 
   forget: () =>
     inTurn(async () => {

@@ -1,3 +1,5 @@
+import { commonEnds } from "../utils/commonEnds";
+
 const LETTERS = /^\p{L}{1,2}$/u;
 
 /**
@@ -5,13 +7,9 @@ const LETTERS = /^\p{L}{1,2}$/u;
  * swap a letter or two within a word: a second link from the same shop, pasted over the first, is another wish.
  */
 export function isCorrection(before: string, after: string): boolean {
-  const most = Math.min(before.length, after.length);
-  let start = 0;
-  while (start < most && before[start] === after[start]) start += 1;
-  let end = 0;
-  while (start + end < most && before[before.length - 1 - end] === after[after.length - 1 - end]) end += 1;
+  const { start, end } = commonEnds(before, after);
   if ((start + end) * 2 < before.length) return false;
-  if (start + end === most) return true;
+  if (start + end === Math.min(before.length, after.length)) return true;
   const swapped = [before, after].map((text) => text.slice(start, text.length - end));
   const neighbours = before.charAt(start - 1) + before.charAt(before.length - end);
   return !before.includes("/") && swapped.every((part) => LETTERS.test(part)) && /\p{L}/u.test(neighbours);

@@ -1,4 +1,4 @@
-import { failedWith, isWorthRetrying } from "../api/failure";
+import { isTemporary } from "../api/failure";
 import { createStore, type Store } from "../utils/store";
 
 /** The server allows one person four, which leaves room for a second device. */
@@ -31,7 +31,7 @@ export function createLinkQueue(pause: (ms: number) => Promise<void> = pauseFor)
       try {
         return await run();
       } catch (error) {
-        if (!isWorthRetrying(error) && !failedWith(error, "OFFLINE")) throw error;
+        if (!isTemporary(error)) throw error;
         await pause(ms);
       }
     }

@@ -1,5 +1,5 @@
 // Saves that are under way or have failed. They belong to no screen, so closing a form loses nothing.
-import { failedWith, failureText, isWorthRetrying } from "../api/failure";
+import { failedWith, failureText, isTemporary } from "../api/failure";
 import { activeAccount } from "../session/activeAccount";
 import { closeToast, showFailureToast, shownToasts } from "../ui/toast";
 import { createStore } from "../utils/store";
@@ -98,8 +98,7 @@ function announceFailure(save: Save, error: unknown): void {
       act();
     },
   });
-  const canRetry = isWorthRetrying(error) || failedWith(error, "OFFLINE");
-  const retry = canRetry ? action("Retry", () => void startSave(save)) : undefined;
+  const retry = isTemporary(error) ? action("Retry", () => void startSave(save)) : undefined;
   toastIds.set(
     draft,
     showFailureToast(message, job.reopen ? action("Open", job.reopen) : retry, { keep: true }),

@@ -91,7 +91,7 @@ export async function deleteOwnAccount(): Promise<void> {
 const refusalIsDue = sessionView(({ isRefused, deletion }) => isRefused && deletion !== "underWay");
 
 /** Any request can bring word of a hand-over, such as the first one after its reply was lost. */
-const lender = sessionView(({ account }) => account?.parentId);
+const handedOverBy = sessionView(({ account }) => account?.parentId);
 
 /** Restores the stored session, and then follows other tabs, the server's refusals and the connection. */
 export function watchSession(): () => void {
@@ -99,7 +99,7 @@ export function watchSession(): () => void {
     storeSignInProgress(),
     watchStoredAccount(() => void followStoredAccount()),
     refusalIsDue.watch(() => void (refusalIsDue.get() && followStoredAccount())),
-    lender.watch(() => void inTurn(syncDevice)),
+    handedOverBy.watch(() => void inTurn(syncDevice)),
     onlineManager.subscribe((isOnline) => void (isOnline && sendRevocations())),
     focusManager.subscribe((isInFront) => void (isInFront && sendRevocations())),
   ];

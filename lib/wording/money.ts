@@ -9,7 +9,7 @@ export function moneyInWords({ amount, currency }: Price): string {
 }
 
 /** One sum for each currency. A bare number counts in the others' currency when they have only one. */
-export function sumsOf(prices: Price[]): Price[] {
+function sumsOf(prices: Price[]): Price[] {
   const [only = null, another] = new Set(prices.flatMap(({ currency }) => currency ?? []));
   const thousandths = new Map<string | null, number>();
   for (const price of prices) {

@@ -1,6 +1,6 @@
 /** What a wish is called until its shop's page has been read, or when it cannot be. */
 import { LIMITS } from "../limits";
-import { hostOf } from "./link";
+import { hostOf, parseAddress } from "./link";
 import { asOneLine, characterCount, firstCharacters } from "./text";
 
 /** Parts of a path that say what kind of page it is, and nothing about the product. */
@@ -17,14 +17,6 @@ const WORD = /^(?:[A-Z]?[a-z']{2,}|[A-Z]{3,})$|[^\0-\x7f]/;
 /** Shortens a title that is too long, and marks the cut. */
 export const fitTitle = (words: string): string =>
   characterCount(words) <= LIMITS.title ? words : `${firstCharacters(words, LIMITS.title - 1).trimEnd()}…`;
-
-function parsed(link: string): URL | null {
-  try {
-    return new URL(link);
-  } catch {
-    return null;
-  }
-}
 
 function decoded(part: string): string {
   try {
@@ -55,7 +47,7 @@ function wordsOf(part: string): string[] {
 
 /** "Cast Iron Skillet" from `https://shop.example/Cast-Iron-Skillet/dp/B000`. The host, when a link holds no words. */
 export function titleFromLink(link: string): string {
-  const address = parsed(link);
+  const address = parseAddress(link);
   if (!address) return fitTitle(link);
   const names = address.pathname
     .split("/")

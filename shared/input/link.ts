@@ -14,7 +14,7 @@ const LONG_SLUG = /(?:-\w+){3}/;
 const REST_OF_PATH = /^(?:-|.\.) [a-z][\w.-]+\//;
 const NOT_A_LINK = "Enter a web link, such as https://shop.example/mug.";
 
-function parseAddress(link: string): URL | null {
+export function parseAddress(link: string): URL | null {
   try {
     return new URL(link);
   } catch {

@@ -1,9 +1,7 @@
 import type { Group } from "@shared/api";
 import { readGroupDescription, readGroupName } from "@shared/input/text";
 import type { ReactNode } from "react";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
-import { Sheet } from "@/components/ui/Sheet";
+import { FormSheet } from "@/components/ui/FormSheet";
 import { TextField } from "@/components/ui/TextField";
 import { quoted } from "@/components/wishes/quoted";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
@@ -48,15 +46,13 @@ export function GroupTextSheet({ group, text, onClose }: GroupTextSheetProps): R
     onDone: onClose,
   });
   return (
-    <Sheet visible title={SHEETS[text].title} onClose={onClose}>
+    <FormSheet form={form} title={SHEETS[text].title} onClose={onClose}>
       <TextField
         {...SHEETS[text].input}
         enterKeyHint={text === "name" ? "done" : undefined}
         autoFocus
         {...form.field(text)}
       />
-      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
-      <ActionButton title="Save" busy={form.isBusy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

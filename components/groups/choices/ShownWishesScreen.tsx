@@ -76,6 +76,7 @@ export function ShownWishesScreen(): ReactNode {
   return (
     <PushedScreen
       title={ownerId === me.id ? "My list" : (whole.data?.owner.name ?? "Wish list")}
+      windowTitle="Wish list"
       subtitle={group.data && `As ${group.data.name} sees it`}
       backTo={groupAddress(groupId)}
       scroll={false}

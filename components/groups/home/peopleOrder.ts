@@ -1,4 +1,5 @@
 import type { GroupEvent, GroupOverview, Recipient } from "@shared/api";
+import { groupedBy } from "@shared/grouping";
 import { asSearchable } from "@shared/input/text";
 import { eventConcerns, occasionsFor } from "@shared/occasions";
 import { upcomingEvents } from "@shared/occurrences";
@@ -44,14 +45,10 @@ export function byNextOccasion(
 
 /** For each person who shares a name with another: the group of theirs that the fewest of that name are in. */
 export function namesakeGroups(people: Recipient[], groups: GroupOverview[]): Map<string, string> {
-  const byName = new Map<string, Recipient[]>();
-  for (const person of people) {
-    const name = asSearchable(person.name);
-    if (!byName.get(name)?.push(person)) byName.set(name, [person]);
-  }
+  const byName = groupedBy(people, ({ name }) => asSearchable(name));
   const groupNames = new Map(groups.map(({ id, name }) => [id, name]));
   const found = new Map<string, string>();
-  for (const namesakes of [...byName.values()].filter(({ length }) => length > 1)) {
+  for (const namesakes of byName.filter(({ length }) => length > 1)) {
     const counts = new Map<string, number>();
     for (const id of namesakes.flatMap(({ groupIds }) => groupIds)) counts.set(id, (counts.get(id) ?? 0) + 1);
     for (const { id, groupIds } of namesakes) {
