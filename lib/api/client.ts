@@ -1,7 +1,7 @@
 // eslint-disable-next-line import/no-restricted-paths -- types only, so nothing of the server is bundled
 import type { ApiRoutes } from "@/server/routes";
+import { sendDeletion } from "./deletions";
 import { callServer } from "./http";
-import { sendDeletion } from "./idempotencyKeys";
 import { photoForm } from "./photoForm";
 
 /** Such as `GET /lists/:ownerId`. */

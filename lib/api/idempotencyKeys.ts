@@ -1,5 +1,5 @@
 import { randomKey } from "../device/randomKey";
-import { isTemporary, isWorthRetrying, failedWith } from "./failure";
+import { isTemporary } from "./failure";
 
 export type KeyedSender = <T>(submission: unknown, send: (key: string) => Promise<T>) => Promise<T>;
 
@@ -19,18 +19,4 @@ export function createKeyedSender(): KeyedSender {
       throw error;
     }
   };
-}
-
-const unansweredDeletions = new Set<string>();
-
-/** After a deletion that got no answer, "not found" means that it worked. */
-export async function sendDeletion(url: string, send: () => Promise<unknown>): Promise<unknown> {
-  const mayBeGone = unansweredDeletions.delete(url);
-  try {
-    return await send();
-  } catch (error) {
-    if (mayBeGone && failedWith(error, "NOT_FOUND")) return undefined;
-    if (isWorthRetrying(error) || (mayBeGone && failedWith(error, "OFFLINE"))) unansweredDeletions.add(url);
-    throw error;
-  }
 }
