@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { withoutViewer } from "@shared/claim-parts";
 import { readQuantity } from "@shared/input/quantity";
-import { jointFlagsOf } from "@/components/claims/jointWords";
+import { jointFactsOf } from "@/components/claims/jointWords";
 import { claimState, claimWords, isAvailable } from "../giftState";
 
 /** Each giver is a name, "me" or null, with a count. */
@@ -39,7 +39,7 @@ test("a wish with some left is available, and not purchased, whatever was bought
 });
 
 test("My claims says how many and with whom", () => {
-  const flags = jointFlagsOf({
+  const facts = jointFactsOf({
     item: { quantity: 4 } as any,
     claim: claimBy([
       ["Cy", 1],
@@ -47,10 +47,7 @@ test("My claims says how many and with whom", () => {
       ["me", 0],
     ]),
   });
-  assert.deepEqual(
-    flags.map(({ text }) => text),
-    ["× 2", "With Bo"],
-  );
+  assert.deepEqual(facts, ["× 2", "With Bo"]);
 });
 
 test("stepping out leaves a shared part's count with the others", () => {
