@@ -4,7 +4,7 @@ import { invitePath } from "@shared/input/invite";
 import { upcomingEvents } from "@shared/occurrences";
 import type { Caller } from "../backend";
 import type { Db } from "../db/statement";
-import { readGroupTallies, readPlannedGifts, readRoster } from "../visibility";
+import { readGroupTallies, readRoster } from "../visibility";
 import { readEvents } from "./events";
 
 export const invitationOf = (publicUrl: string, inviteCode: string): Invitation => ({
@@ -13,10 +13,9 @@ export const invitationOf = (publicUrl: string, inviteCode: string): Invitation 
 });
 
 export async function listGroups({ db, userId }: Caller, today: string): Promise<GroupsReply> {
-  const [tallies, events, gifts] = await Promise.all([
-    readGroupTallies(db, userId),
+  const [{ tallies, gifts }, events] = await Promise.all([
+    readGroupTallies(db, userId, today),
     readEvents(db, userId),
-    readPlannedGifts(db, userId, today),
   ]);
   const nextByGroup = new Map<string, UpcomingEvent>(
     upcomingEvents(events, today)

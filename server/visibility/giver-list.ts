@@ -37,7 +37,7 @@ const listStatement = (asParent: boolean) =>
         allOf(
           eq(items.ownerId, owner),
           isNull(items.receivedAt),
-          showsTo(viewer, items, isParent, seesAllWishes(viewer, owner)),
+          showsTo(viewer, items, isParent, seesAllWishes(viewer, owner), !asParent),
         ),
       );
     // A claim reaches the reply only on one of the items above.

@@ -25,7 +25,6 @@ export { hasGiftFor, movePurchases, releaseOwnShares } from "./moved-lists";
 export { readMyClaims } from "./my-claims";
 export { detachOutsiders, followEvent } from "./occasions";
 export { askClaimers } from "./old-claims";
-export { readPlannedGifts } from "./planned-gifts";
 export { signallingOtherParents } from "./other-groups";
 export { readListInGroup, readOwnerList, readReceived } from "./owner-list";
 export { deleteRecord, forgetRecipients, retitleOwnPurchase, syncPurchases } from "./purchases";

@@ -1,10 +1,10 @@
 /** The viewer's gifts that are not history. Indexes skip the rest, however many years of it there are. */
 import type { PlannedGift } from "@shared/coverage";
 import { eq, gte, type SQL } from "drizzle-orm";
-import { allOf, anyOf, isoTime, NO_TABLE } from "../db/expressions";
+import { allOf, anyOf, isoTime, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { currentUntil, purchases, shares } from "../db/schema/claims";
-import { onlyRow, qb, statement, type Db } from "../db/statement";
+import { qb } from "../db/statement";
 import { isRecordOf } from "./purchases";
 import { sharedGroups } from "./rules";
 
@@ -12,7 +12,15 @@ import { sharedGroups } from "./rules";
 export const isCurrent = (gifts: typeof shares | typeof purchases, from: SQL): SQL =>
   gte(currentUntil(gifts), from);
 
-const selectPlanned = statement({ viewer: "uuid", today: shares.occasionDate }, ({ viewer, today }) => {
+interface PlannedRow extends Pick<PlannedGift, "occasionDate" | "since"> {
+  id: string | null;
+  groupIds: string[];
+}
+
+type PlannedColumns = Record<"claimed" | "recorded", SQL<PlannedRow[]>>;
+
+/** For a statement to select, and `plannedGiftsOf` to read. */
+export function plannedColumns(viewer: SQL, today: SQL): PlannedColumns {
   const claimed = qb
     .select({
       id: shares.ownerId,
@@ -31,11 +39,10 @@ const selectPlanned = statement({ viewer: "uuid", today: shares.occasionDate }, 
     })
     .from(purchases)
     .where(allOf(isRecordOf(viewer), isCurrent(purchases, today)));
-  return qb.select({ claimed: packedRows(claimed), recorded: packedRows(recorded) }).from(NO_TABLE);
-});
+  return { claimed: packedRows(claimed), recorded: packedRows(recorded) };
+}
 
-export async function readPlannedGifts(db: Db, viewer: string, today: string): Promise<PlannedGift[]> {
-  const { claimed, recorded } = onlyRow(await selectPlanned(db, { viewer, today }));
+export function plannedGiftsOf({ claimed, recorded }: RowOf<PlannedColumns>): PlannedGift[] {
   return [...claimed, ...recorded].flatMap(({ id, groupIds, occasionDate, since }) =>
     id && groupIds ? { recipient: { id, groupIds }, occasionDate, since } : [],
   );

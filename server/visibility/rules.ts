@@ -127,18 +127,21 @@ export const isShownToOthers = (item: ItemTable): SQL =>
 /**
  * For someone who sees the item's list: an idea shows to its givers, a wish to its audience.
  * A child is in each group that their wish is limited to, and so finds all but the parents' private wishes.
- * A query that already knows `seesAll` passes it in, which keeps its plan small.
+ * A query that already knows `seesAll`, or that the viewer is a giver, passes it in, which keeps its plan small.
  */
 export const showsTo = (
   viewer: Id,
   item: ItemTable,
   isParent: SQL = isParentOf(viewer, item.ownerId),
   seesAll: SQL = seesAllWishes(viewer, item.ownerId),
-): SQL => sql`case
-  when ${item.isIdea} then ${isGiverTo(viewer, item.ownerId)}
-  when ${item.limited} then ${anyOf(isParent, allOf(eq(viewer, item.ownerId), isAccount(viewer)), exists(chosenGroups(viewer, item)))}
-  when ${seesAll} then true
-  else ${exists(chosenGroups(viewer, item))} end`;
+  isKnownGiver = false,
+): SQL => {
+  const isOwnAccount = isKnownGiver ? sql`false` : allOf(eq(viewer, item.ownerId), isAccount(viewer));
+  return sql`case
+    when ${item.isIdea} then ${isKnownGiver ? sql`true` : isGiverTo(viewer, item.ownerId)}
+    when case when ${item.limited} then ${anyOf(isParent, isOwnAccount)} else ${seesAll} end then true
+    else ${exists(chosenGroups(viewer, item))} end`;
+};
 
 export const seesItem = (viewer: Id, item: ItemTable): SQL =>
   allOf(showsTo(viewer, item), seesList(viewer, item.ownerId));

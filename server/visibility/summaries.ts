@@ -1,14 +1,27 @@
 /** People and groups with the counts that one viewer may know. */
 import type { GroupMember, MembershipChoices, PeopleReply, Role, Summary } from "@shared/api";
+import type { PlannedGift } from "@shared/coverage";
 import { count, eq, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { allOf, anyOf, idArray, isAmong, isoTime, NO_TABLE, when, type RowOf } from "../db/expressions";
+import { AS_NUMBER } from "../db/decoders";
+import {
+  allOf,
+  anyOf,
+  expression,
+  idArray,
+  isAmong,
+  isoTime,
+  NO_TABLE,
+  when,
+  type RowOf,
+} from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { childParents, groups, memberships, people } from "../db/schema";
 import { shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { found } from "../lib/http-error";
 import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
+import { plannedColumns, plannedGiftsOf } from "./planned-gifts";
 import { givesTo, giveToIds } from "./recipients";
 import { anyonePicksWishes, listsOpenTo, seesAllWishes, sharedGroups, type Id } from "./rules";
 import { byName, PERSON_COLUMNS, personOf } from "./shapes";
@@ -134,10 +147,10 @@ export interface GroupTally extends MembershipChoices {
   total: number;
 }
 
-const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
+const selectGroupTallies = statement({ viewer: "uuid", today: shares.occasionDate }, ({ viewer, today }) => {
   const isRecipient = allOf(ne(memberships.personId, viewer), givesTo(own, memberships.personId));
   const countWhere = (condition: SQL): SQL<number> =>
-    sql`${count()} filter (where ${condition})`.mapWith(Number);
+    expression(sql`${count()} filter (where ${condition})`, AS_NUMBER);
   const tally = qb
     .select({
       memberCount: countWhere(ne(memberships.role, "child")).as("member_count"),
@@ -146,7 +159,7 @@ const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
     .from(memberships)
     .where(eq(memberships.groupId, own.groupId))
     .as("tally");
-  return qb
+  const tallies = qb
     .select({
       id: groups.id,
       name: groups.name,
@@ -160,9 +173,18 @@ const selectGroupTallies = statement({ viewer: "uuid" }, ({ viewer }) => {
     .crossJoinLateral(tally)
     .where(eq(own.personId, viewer))
     .orderBy(own.seq);
+  return qb.select({ rows: packedRows(tallies), ...plannedColumns(viewer, today) }).from(NO_TABLE);
 });
 
-export const readGroupTallies = async (db: Db, viewer: string): Promise<GroupTally[]> =>
-  (await selectGroupTallies(db, { viewer })).flatMap(({ role, ...tally }) =>
-    role === "child" ? [] : { ...tally, role },
-  );
+/** The viewer's groups, and the gifts that they plan. */
+export async function readGroupTallies(
+  db: Db,
+  viewer: string,
+  today: string,
+): Promise<{ tallies: GroupTally[]; gifts: PlannedGift[] }> {
+  const { rows, ...planned } = onlyRow(await selectGroupTallies(db, { viewer, today }));
+  return {
+    tallies: rows.flatMap(({ role, ...tally }) => (role === "child" ? [] : { ...tally, role })),
+    gifts: plannedGiftsOf(planned),
+  };
+}
