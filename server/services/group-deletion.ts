@@ -1,12 +1,12 @@
 import { CHANGES } from "@shared/api";
-import { and, eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, changeInSteps, type Change } from "../db/change";
-import { groups, memberships } from "../db/schema";
+import { groups } from "../db/schema";
 import { HttpError } from "../lib/http-error";
 import { tellMembers } from "../notices/members";
 import { signallingOtherParents, signalReleased } from "../visibility";
-import { membersOf, requireAdmin, settleRosters } from "./rosters";
+import { dropMembers, membersOf, requireAdmin, settleRosters } from "./rosters";
 
 /** A group of up to this many goes in one transaction. A larger one would hold up everyone, and is emptied first. */
 const MEMBERS_AT_ONCE = 100;
@@ -41,9 +41,7 @@ async function takeStep(
     .sort()
     .slice(0, membersPerStep(members.length));
   await tellMembers(removal, "group_deleted", groupId, people);
-  await db
-    .delete(memberships)
-    .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, people)));
+  await dropMembers(db, groupId, people);
   await settleRosters(removal, { groupIds: [groupId], people, signalLater: released });
   return "more";
 }

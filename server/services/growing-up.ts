@@ -14,21 +14,16 @@ import {
   people,
   recipients,
 } from "../db/schema";
-import { limitReached } from "../lib/http-error";
 import { isOpenWish, movePurchases, releaseOwnShares, viewersOfList } from "../visibility";
 import { reportArrival } from "./activity";
 import { moveBirthday } from "./birthdays";
 import { listIsFull } from "./lists";
 import { askNamesakes } from "./namesakes";
-import { erasePeople, groupsOf, membersOf, settleRosters } from "./rosters";
+import { addMember, erasePeople, groupsOf, settleRosters } from "./rosters";
 
 async function joinGroups(move: Change, groupIds: string[]): Promise<void> {
   const { db, actorId: personId } = move;
-  for (const groupId of groupIds) {
-    if ((await membersOf(db, [groupId])).length >= LIMITS.membersPerGroup)
-      throw limitReached("A group", LIMITS.membersPerGroup, "members");
-    await db.insert(memberships).values({ groupId, personId, role: "member" });
-  }
+  for (const groupId of groupIds) await addMember(db, groupId, personId);
   await reportArrival(move, "member_joined", personId, groupIds);
 }
 

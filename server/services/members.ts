@@ -1,18 +1,19 @@
 import { CHANGES, type Group, type JoinRequest, type Losses, type Role } from "@shared/api";
-import { LIMITS } from "@shared/limits";
 import { sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change, type Change } from "../db/change";
 import { memberships } from "../db/schema";
 import type { Db } from "../db/statement";
-import { limitReached, HttpError } from "../lib/http-error";
+import { HttpError } from "../lib/http-error";
 import { tellMembers } from "../notices/members";
-import { detachOutsiders, lossesBy, type Departure } from "../visibility";
+import { lossesBy, type Departure } from "../visibility";
 import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
 import { groupWithCode } from "./invitations";
 import {
+  addMember,
+  dropMembers,
   isMembership,
   membersOf,
   requireAdmin,
@@ -25,12 +26,10 @@ export const joinByCode = (caller: Caller, { code, ...entry }: JoinRequest): Pro
   change(caller, ALL_VISIBILITY, async (joining) => {
     const { db, actorId } = joining;
     const { id: groupId } = await groupWithCode(db, code);
-    const members = await membersOf(db, [groupId]);
-    if (members.includes(actorId)) throw new HttpError("ALREADY_MEMBER", "Already a member", { groupId });
-    if (members.length >= LIMITS.membersPerGroup)
-      throw limitReached("A group", LIMITS.membersPerGroup, "members");
+    if ((await membersOf(db, [groupId])).includes(actorId))
+      throw new HttpError("ALREADY_MEMBER", "Already a member", { groupId });
 
-    await db.insert(memberships).values({ groupId, personId: actorId, role: "member", shows: entry.shows });
+    await addMember(db, groupId, actorId, entry.shows);
     await reportArrival(joining, "member_joined", actorId, [groupId]);
     const brought = await bringChildren(joining, groupId, entry);
     await settleRosters(joining, { groupIds: [groupId], people: [actorId, ...brought] });
@@ -80,8 +79,7 @@ export const endMembership = (
     const { db } = removal;
     const departure = await requireDeparture(removal, groupId, userId, releasePurchases);
     await requireAnotherAdmin(db, groupId, userId);
-    await db.delete(memberships).where(isMembership(groupId, userId));
-    await detachOutsiders(db, groupId);
+    await dropMembers(db, groupId, [userId]);
     await tellMembers(removal, "member_removed", groupId, [userId]);
     await settleRosters(removal, { groupIds: [groupId], people: [userId], departure });
     removal.signal([userId], CHANGES.membership);

@@ -1,12 +1,14 @@
 /** Who is in which group, and what follows when that changes. */
 import { CHANGES, type Role, type ShownWishes } from "@shared/api";
+import { LIMITS } from "@shared/limits";
 import { and, eq, inArray, isNotNull, ne, not, notExists, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { isAmong, NO_TABLE } from "../db/expressions";
 import { childParents, events, memberships, people } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
-import { forbidden, found, notFound } from "../lib/http-error";
+import { forbidden, found, limitReached, notFound } from "../lib/http-error";
 import {
+  detachOutsiders,
   forgetRecipients,
   isInGroup,
   settleClaims,
@@ -63,6 +65,25 @@ export async function membersOf(db: Db, groupIds: string[], role?: Role): Promis
     .from(memberships)
     .where(and(inArray(memberships.groupId, groupIds), role ? eq(memberships.role, role) : isAccount));
   return members.map(({ id }) => id);
+}
+
+export async function addMember(
+  db: Db,
+  groupId: string,
+  personId: string,
+  shows?: ShownWishes,
+): Promise<void> {
+  if ((await membersOf(db, [groupId])).length >= LIMITS.membersPerGroup)
+    throw limitReached("A group", LIMITS.membersPerGroup, "members");
+  await db.insert(memberships).values({ groupId, personId, role: "member", shows });
+}
+
+/** Follow it with `settleRosters`. */
+export async function dropMembers(db: Db, groupId: string, personIds: string[]): Promise<void> {
+  await db
+    .delete(memberships)
+    .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, personIds)));
+  await detachOutsiders(db, groupId);
 }
 
 /** The chosen ids, each once and all of them allowed. With no choice made, all that are allowed. */
