@@ -43,6 +43,8 @@ async function takeScreenshots(): Promise<void> {
   const server = await startThrowawayServer();
   const { people, groups } = await seedSample(server.url);
   const { maya, tom } = people;
+  // The server shares this process, and has limited what sharp reads to its own uploads.
+  sharp.unblock({ operation: ["VipsForeignLoadPngBuffer"] });
   const browser = await chromium.launch({ executablePath: findBrowser(), args: QUIET_BROWSER_FLAGS });
   await saveRow("phones", [
     await capture(browser, maya, "/"),

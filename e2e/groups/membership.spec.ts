@@ -161,6 +161,7 @@ test("leaving names the claims that will go, and no others", async ({ person, op
   await askToLeave(page);
   await expect(dialog(page, "Leave Work?")).toContainText("“Blue mug” for Ann");
   await expect(dialog(page, "Leave Work?")).not.toContainText(/Scarf|Kite/);
+  await expectAccessible(page);
   await button(page, "Leave").click();
   await expect(card(page, "Family")).toContainText("You have gifts for 1 of 1");
   await expect(card(page, "Work")).toHaveCount(0);

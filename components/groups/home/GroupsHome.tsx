@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { ListPane } from "@/components/lists/ListPane";
 import { NoticeBell } from "@/components/notices/NoticeBell";
 import { EmailReminder } from "@/components/settings/EmailReminder";
@@ -23,7 +24,7 @@ const startGroup = (): void => router.push("/new-group");
 function NewGroupButton(): ReactNode {
   const button = { label: "Create a group", onPress: startGroup };
   return useIsWide() ? (
-    <ActionButton title="Create" look="quiet" compact {...button} />
+    <ActionButton title="Create" look="quiet" compact style={styles.create} {...button} />
   ) : (
     <PlusButton {...button} />
   );
@@ -79,3 +80,5 @@ export function GroupsHome({ personId }: { personId: string | undefined }): Reac
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ create: { paddingHorizontal: 0 } });
