@@ -134,10 +134,12 @@ test("everyone sees what the rules say, and is signalled when that changes", asy
   const runs = { usually: 12, share: 0.05 };
   const { assertCovered } = await forHistories(context, server, mixed, runs, ({ castSeed, turns }) => {
     const focus = castSeed % 2 === 0 ? KIT : ANN;
-    const moves = [...buying(castSeed), ...turns, ...clearing(castSeed)].map((turn, index) => (state: State) => {
-      const [step] = candidatesFor(turn, { state, number: index + 1, observer: ANN, focus });
-      return step;
-    });
+    const moves = [...buying(castSeed), ...turns, ...clearing(castSeed)].map(
+      (turn, index) => (state: State) => {
+        const [step] = candidatesFor(turn, { state, number: index + 1, observer: ANN, focus });
+        return step;
+      },
+    );
     return playAgainstModel(drawCast(diceFrom(castSeed), focus), moves);
   });
   assertCovered({ [RELEASED]: 0.25, [RECORDED]: 0.1 });
@@ -298,6 +300,18 @@ test("a joint purchase stays with a giver who leaves, and each of the others goe
     [BO, "DELETE /items/@boots/claim"],
   ]);
   assert.deepEqual(fates, [KEPT, RELEASED, RECORDED]);
+});
+
+test("a joint purchase that is unticked no longer keeps a giver who left", async () => {
+  const fates = await playLines([
+    [BO, "POST /items/@boots/claim", { anonymous: true }],
+    [BO, "PUT /items/@boots/claim/givers/@cy"],
+    [CY, "PATCH /items/@boots/claim", { status: "purchased" }],
+    [BO, "DELETE /groups/@family/members/@bo"],
+    [CY, "PATCH /items/@boots/claim", { status: "claimed" }],
+    [BO, "POST /groups/join", { code: "@family.code" }],
+  ]);
+  assert.deepEqual(fates, [KEPT], "there is nothing to regain");
 });
 
 test("parts of a wish for several keep their counts and ticks while its number changes", async () => {
