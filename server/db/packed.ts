@@ -8,19 +8,17 @@ import { expression, type Query } from "./expressions";
 import { decoderOf, rowReader, selectionOf, type Decoder, type Field } from "./selection";
 
 const FIELD_END = "\x1f";
-const ROW_END = "\x1e";
 
-/** Null is packed as nothing, so text, which can be empty, gets a mark in front. */
-const MARKED_TEXT: Decoder = { mapFromDriverValue: (text: string) => text.slice(1) };
+/** Null is packed as nothing, except in text, which can be empty. */
+const NULL_TEXT = "\x1e";
 
-const EXPRESSION_DECODERS: Decoder[] = [AS_BOOLEAN, AS_IDS, AS_ISO_TIME, AS_NUMBER];
+const EXPRESSION_DECODERS: Decoder[] = [AS_BOOLEAN, AS_IDS, AS_ISO_TIME, AS_NUMBER, AS_TEXT];
 
 function textDecoderOf(field: Field): Decoder {
   const decoder = decoderOf(field);
-  if (decoder === AS_TEXT) return MARKED_TEXT;
   if (EXPRESSION_DECODERS.includes(decoder)) return decoder;
   if (is(decoder, Column)) {
-    if (decoder.columnType === "PgText") return MARKED_TEXT;
+    if (decoder.columnType === "PgText") return AS_TEXT;
     if (decoder.dataType === "string" || decoder.dataType === "date") return decoder;
     if (decoder.dataType === "number") return AS_NUMBER;
     if (decoder.dataType === "boolean") return AS_BOOLEAN;
@@ -33,19 +31,26 @@ export function packedRows<Row>(query: Query<Row>): SQL<Row[]> {
   const selection = selectionOf(query);
   const fields = Object.values(selection).map((field, index) => {
     const name = sql.identifier(`field_${index}`);
-    return { name, packed: textDecoderOf(field) === MARKED_TEXT ? sql`':' || ${name}` : name };
+    return { name, packed: textDecoderOf(field) === AS_TEXT ? sql`coalesce(${name}::text, chr(30))` : name };
   });
   const names = fields.map(({ name }) => name);
   const row = sql.join(
-    fields.map(({ packed }) => packed),
-    sql`, chr(31), `,
+    fields.map(({ packed }) => sql`${packed}, chr(31)`),
+    sql`, `,
   );
 
-  const readRow = rowReader(selection, textDecoderOf, "");
-  const unpack = (text: string): Row[] =>
-    text ? text.split(ROW_END).map((line) => readRow(line.split(FIELD_END)) as Row) : [];
+  const readRow = rowReader(selection, textDecoderOf, (decoder) => (decoder === AS_TEXT ? NULL_TEXT : ""));
+  function unpack(text: string): Row[] {
+    const values = text.split(FIELD_END);
+    const rows: Row[] = [];
+    for (let start = 0; start < values.length - 1; start += fields.length)
+      rows.push(readRow(values, start) as Row);
+    return rows;
+  }
   return expression(
-    sql`(select coalesce(string_agg(concat(${row}), chr(30)), '') from ${query} packed ${names})`,
-    { mapFromDriverValue: unpack },
+    sql`(select coalesce(string_agg(concat(${row}), ''), '') from ${query} packed ${names})`,
+    {
+      mapFromDriverValue: unpack,
+    },
   );
 }

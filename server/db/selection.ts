@@ -18,18 +18,21 @@ export function decoderOf(field: Field): Decoder {
   throw new Error("Select columns and expressions only, with no nested objects.");
 }
 
-/** Gives a function that makes a row of its values in the order selected. */
+/** Gives a function that makes a row of its values in the order selected, which begin at `start`. */
 export function rowReader(
   selection: Selection,
   decoderFor: (field: Field) => Decoder,
-  nullValue: string | null = null,
-): (values: unknown[]) => Record<string, unknown> {
-  const fields = Object.entries(selection).map(([name, field]) => ({ name, decoder: decoderFor(field) }));
+  nullFor: (decoder: Decoder) => string | null = () => null,
+): (values: unknown[], start?: number) => Record<string, unknown> {
+  const fields = Object.entries(selection).map(([name, field]) => {
+    const decoder = decoderFor(field);
+    return { name, decoder, nullValue: nullFor(decoder) };
+  });
   const nulls = Object.fromEntries(fields.map(({ name }) => [name, null]));
-  return (values) => {
+  return (values, start = 0) => {
     const row: Record<string, unknown> = { ...nulls };
-    let index = 0;
-    for (const { name, decoder } of fields) {
+    let index = start;
+    for (const { name, decoder, nullValue } of fields) {
       const value = values[index++];
       if (value !== nullValue) row[name] = decoder.mapFromDriverValue(value);
     }

@@ -73,7 +73,7 @@ export function statement<const Types extends ParameterTypes, Query extends SQLW
       rowMode: "array",
       types: parsers,
     });
-    return rows.map(readRow) as never;
+    return rows.map((row) => readRow(row)) as never;
   };
 }
 

@@ -15,14 +15,23 @@ import {
   isParentOf,
   seesAllWishes,
   seesList,
+  seesWholeListInGroup,
   showsTo,
 } from "./rules";
 import { byRank, PERSON_COLUMNS, personOf, WISH_COLUMNS, wishOf } from "./shapes";
 
-/** Parents and other givers get a statement each, so that no row has to ask which the viewer is. */
-const listStatement = (asParent: boolean) =>
+/**
+ * Each way of seeing a list gets a statement, so that no row has to ask which it is. The usual way gets the
+ * smallest, because every lookup in a plan costs time to set up, even one that never runs.
+ */
+const listStatement = (access: "whole list" | "parent" | "any giver") =>
   statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
+    const asParent = access === "parent";
     const isParent = sql`${asParent}`;
+    const [opensList, seesAll] =
+      access === "whole list"
+        ? [seesWholeListInGroup(viewer, owner), sql`true`]
+        : [seesList(viewer, owner), seesAllWishes(viewer, owner)];
     const itemRows = qb
       .select({
         ...WISH_COLUMNS,
@@ -37,14 +46,14 @@ const listStatement = (asParent: boolean) =>
         allOf(
           eq(items.ownerId, owner),
           isNull(items.receivedAt),
-          showsTo(viewer, items, isParent, seesAllWishes(viewer, owner), !asParent),
+          showsTo(viewer, items, isParent, seesAll, !asParent),
         ),
       );
     // A claim reaches the reply only on one of the items above.
     const onList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
     const isAllowed = asParent
       ? isParentOf(viewer, owner)
-      : allOf(isGiverTo(viewer, owner), not(isParentOf(viewer, owner)), seesList(viewer, owner));
+      : allOf(isGiverTo(viewer, owner), not(isParentOf(viewer, owner)), opensList);
     return qb
       .select({
         ...PERSON_COLUMNS,
@@ -57,13 +66,16 @@ const listStatement = (asParent: boolean) =>
       .where(allOf(eq(people.id, owner), isAllowed));
   });
 
-const selectAsGiver = listStatement(false);
-const selectAsParent = listStatement(true);
+const selectWholeList = listStatement("whole list");
+const selectAsParent = listStatement("parent");
+const selectAsAnyGiver = listStatement("any giver");
 
 /** Someone else's list, with its claims and ideas unless it may be the viewer's own. */
 export async function readGiverList(db: Db, viewer: string, owner: string): Promise<WishList> {
-  const [asGiver] = await selectAsGiver(db, { viewer, owner });
-  const person = asGiver ?? (await selectAsParent(db, { viewer, owner }))[0];
+  const pair = { viewer, owner };
+  const [whole] = await selectWholeList(db, pair);
+  const [asParent] = whole ? [] : await selectAsParent(db, pair);
+  const person = whole ?? asParent ?? (await selectAsAnyGiver(db, pair))[0];
   if (!person) return readNamesakeList(db, viewer, owner);
 
   const sharesOn = byItem(person.shareRows);
@@ -74,7 +86,7 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
     const rows = sharesOn.get(row.id);
     const claim = rows ? claimOf(viewer, rows, row.quantity, detailsOn.get(row.id)) : null;
     if (row.canEditIdea === null) {
-      const groupIds = asGiver ? undefined : row.groupIds;
+      const groupIds = asParent && row.groupIds;
       const inOtherGroups = row.inOtherGroups || undefined;
       list.items.push(Object.assign(wishOf(row, list.items.length), { claim, groupIds, inOtherGroups }));
     } else {

@@ -19,17 +19,21 @@ interface ListAccessPair {
   owner: Column;
 }
 
+const IN_GROUP = { viewer: mine.personId, owner: theirs.personId };
+
+const groupAccessPairs = (side: keyof ListAccessPair, only: SQL) =>
+  qb
+    .select({ id: IN_GROUP[side] })
+    .from(mine)
+    .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
+    .where(allOf(ne(mine.role, "child"), only));
+
 /** One side of the pairs of a viewer and a list that they may open: those in their groups, their children's, their own. */
 function listAccessPairs(side: keyof ListAccessPair, only: (pair: ListAccessPair) => SQL): SQL {
-  const inGroup = { viewer: mine.personId, owner: theirs.personId };
   const asParent = { viewer: parent.userId, owner: parent.childId };
   const own = { viewer: self.id, owner: self.id };
   const ways = [
-    qb
-      .select({ id: inGroup[side] })
-      .from(mine)
-      .innerJoin(theirs, eq(theirs.groupId, mine.groupId))
-      .where(allOf(ne(mine.role, "child"), only(inGroup))),
+    groupAccessPairs(side, only(IN_GROUP)),
     qb.select({ id: asParent[side] }).from(parent).where(only(asParent)),
     qb.select({ id: own[side] }).from(self).where(only(own)),
   ];
@@ -114,6 +118,27 @@ export const seesAllWishes = (viewer: Id, owner: Id): SQL =>
         .select({})
         .from(theirs)
         .where(allOf(eq(theirs.personId, owner), eq(theirs.shows, "all"), isInGroup(viewer, theirs.groupId))),
+    ),
+  );
+
+/** The usual way to see a list: through a group that is shown all of it. It implies `seesList` and `seesAllWishes`. */
+export const seesWholeListInGroup = (viewer: Id, owner: Id): SQL =>
+  exists(
+    groupAccessPairs(
+      "owner",
+      allOf(eq(mine.personId, viewer), eq(theirs.personId, owner), eq(theirs.shows, "all")),
+    ),
+  );
+
+/** As is usual, nobody shows the group only picked wishes. Then `seesAllWishes` holds between all its members. */
+export const everyoneShowsAll = (group: Id): SQL =>
+  // Not `exists`, which the planner may turn into a scan of everyone who picks.
+  holds(
+    scalar(
+      qb
+        .select({ all: holds(sql`every(${eq(member.shows, "all")})`) })
+        .from(member)
+        .where(eq(member.groupId, group)),
     ),
   );
 

@@ -124,24 +124,33 @@ export const isShownToOthers = (item: ItemTable): SQL =>
       ),
   );
 
+/** A child is in each group that their wish is limited to, and so finds all but the parents' private wishes. */
+function wishShowsTo(
+  viewer: Id,
+  wish: ItemTable,
+  isParent: SQL = isParentOf(viewer, wish.ownerId),
+  seesAll: SQL = seesAllWishes(viewer, wish.ownerId),
+  isKnownGiver = false,
+): SQL {
+  const isOwnAccount = isKnownGiver ? sql`false` : allOf(eq(viewer, wish.ownerId), isAccount(viewer));
+  return sql`case
+    when case when ${wish.limited} then ${anyOf(isParent, isOwnAccount)} else ${seesAll} end then true
+    else ${exists(chosenGroups(viewer, wish))} end`;
+}
+
 /**
  * For someone who sees the item's list: an idea shows to its givers, a wish to its audience.
- * A child is in each group that their wish is limited to, and so finds all but the parents' private wishes.
  * A query that already knows `seesAll`, or that the viewer is a giver, passes it in, which keeps its plan small.
  */
 export const showsTo = (
   viewer: Id,
   item: ItemTable,
-  isParent: SQL = isParentOf(viewer, item.ownerId),
-  seesAll: SQL = seesAllWishes(viewer, item.ownerId),
+  isParent?: SQL,
+  seesAll?: SQL,
   isKnownGiver = false,
-): SQL => {
-  const isOwnAccount = isKnownGiver ? sql`false` : allOf(eq(viewer, item.ownerId), isAccount(viewer));
-  return sql`case
-    when ${item.isIdea} then ${isKnownGiver ? sql`true` : isGiverTo(viewer, item.ownerId)}
-    when case when ${item.limited} then ${anyOf(isParent, isOwnAccount)} else ${seesAll} end then true
-    else ${exists(chosenGroups(viewer, item))} end`;
-};
+): SQL => sql`case
+  when ${item.isIdea} then ${isKnownGiver ? sql`true` : isGiverTo(viewer, item.ownerId)}
+  else ${wishShowsTo(viewer, item, isParent, seesAll, isKnownGiver)} end`;
 
 export const seesItem = (viewer: Id, item: ItemTable): SQL =>
   allOf(showsTo(viewer, item), seesList(viewer, item.ownerId));
@@ -150,7 +159,7 @@ export const isOpenWish = (item: ItemTable): SQL => allOf(not(item.isIdea), isNu
 
 /** For someone who sees the list: the wishes that they find on it, and that count. */
 export const isListedFor = (viewer: Id, item: ItemTable, seesAll?: SQL): SQL =>
-  allOf(isOpenWish(item), showsTo(viewer, item, undefined, seesAll));
+  allOf(isOpenWish(item), wishShowsTo(viewer, item, undefined, seesAll));
 
 const claimersOf = (item: ItemTable): SQL<string[]> =>
   idArray(

@@ -1,7 +1,7 @@
 /** People and groups with the counts that one viewer may know. */
 import type { GroupMember, MembershipChoices, PeopleReply, Role, Summary } from "@shared/api";
 import type { PlannedGift } from "@shared/coverage";
-import { count, eq, ne, not, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_NUMBER } from "../db/decoders";
 import {
@@ -23,13 +23,23 @@ import { found } from "../lib/http-error";
 import { claimedCount, isOpenClaimOf, wishCount } from "./counts";
 import { plannedColumns, plannedGiftsOf } from "./planned-gifts";
 import { givesTo, giveToIds } from "./recipients";
-import { anyonePicksWishes, listsOpenTo, seesAllWishes, sharedGroups, type Id } from "./rules";
+import {
+  anyonePicksWishes,
+  everyoneShowsAll,
+  listsOpenTo,
+  seesAllWishes,
+  sharedGroups,
+  type Id,
+} from "./rules";
 import { byName, PERSON_COLUMNS, personOf } from "./shapes";
 
 const own = alias(memberships, "own");
 const CHOICE_COLUMNS = { shows: own.shows, giveToIds: giveToIds(own) };
 
-/** `surelySeesAll` is a cheap test for the usual case, which saves asking the rule about each person. */
+/**
+ * `surelySeesAll` is a cheap test for the usual case, which saves asking the rule about each person.
+ * Where it is the constant `true`, the rule and the counts of picked wishes drop out of the plan.
+ */
 function summaryColumns(viewer: Id, surelySeesAll: SQL) {
   const seesAll = anyOf(surelySeesAll, seesAllWishes(viewer, people.id));
   return {
@@ -83,14 +93,14 @@ export async function readPeople(db: Db, viewer: string): Promise<PeopleReply> {
   };
 }
 
-const selectRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) => {
+function rosterQuery(viewer: Id, group: Id, surelySeesAll: SQL, only?: SQL) {
   const parents = qb
     .select({ id: childParents.userId })
     .from(childParents)
     .where(eq(childParents.childId, people.id));
   const rows = qb
     .select({
-      ...summaryColumns(viewer, eq(memberships.shows, "all")),
+      ...summaryColumns(viewer, surelySeesAll),
       role: memberships.role,
       joinedAt: isoTime(memberships.joinedAt),
       seq: memberships.seq,
@@ -110,8 +120,16 @@ const selectRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, gro
     })
     .from(groups)
     .innerJoin(own, allOf(eq(own.groupId, group), eq(own.personId, viewer)))
-    .where(eq(groups.id, group));
-});
+    .where(and(eq(groups.id, group), only));
+}
+
+const selectUsualRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) =>
+  rosterQuery(viewer, group, sql`true`, everyoneShowsAll(group)),
+);
+
+const selectAnyRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) =>
+  rosterQuery(viewer, group, eq(memberships.shows, "all")),
+);
 
 export interface Roster extends MembershipChoices {
   name: string;
@@ -123,7 +141,8 @@ export interface Roster extends MembershipChoices {
 
 /** Members in the order of joining, each with those of their children who are in the group. */
 export async function readRoster(db: Db, viewer: string, group: string): Promise<Roster> {
-  const { recipientIds, rows, ...facts } = found(await selectRoster(db, { viewer, group }));
+  const [usual] = await selectUsualRoster(db, { viewer, group });
+  const { recipientIds, rows, ...facts } = usual ?? found(await selectAnyRoster(db, { viewer, group }));
   const summaryOf = summariser(recipientIds);
   rows.sort((a, b) => a.seq - b.seq);
 
