@@ -97,7 +97,9 @@ function findSightings(page: Page): { sightings: Sighting[]; headingPlace?: numb
     const price = amounts.get(text);
     if (!price?.amount) return undefined;
     const isPrice = price.currency || (BARE_AMOUNT.test(text) && settingOf(holder).fromPriceLabel === 0);
-    return isPrice ? { price, text, lead: texts[place - 1] ?? "", holder, setting: settingOf(holder), place } : undefined;
+    return isPrice
+      ? { price, text, lead: texts[place - 1] ?? "", holder, setting: settingOf(holder), place }
+      : undefined;
   }
 
   /** Gives the text within, or null once that is too long for a price. */
