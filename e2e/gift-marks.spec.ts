@@ -18,7 +18,7 @@ test("a renamed purchase is marked on the list, with its note, and keeps its tit
   await expect(page.getByText("You purchased “Scarf”. The wish now says “Bicycle”.")).toBeVisible();
 
   await page.goto("/claims");
-  await expect(button(page, "Details of Scarf, Now “Bicycle”, Changed")).toBeVisible();
+  await expect(button(page, "Details of Scarf, Changed, Now “Bicycle”")).toBeVisible();
 });
 
 test("the idea form warns of a claimed wish of the same name", async ({ circle: { ann, bo, cy }, open }) => {
