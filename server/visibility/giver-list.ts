@@ -38,8 +38,10 @@ const listStatement = (access: "whole list" | "parent" | "any giver") =>
         rank: items.rank,
         /** Null for a wish. */
         canEditIdea: when(items.isIdea, holds(editsItem(viewer, items, isParent))),
-        groupIds: when(isParent, audienceOf(viewer, items)),
-        inOtherGroups: when(isParent, holds(isInOtherGroups(viewer, items))),
+        ...(asParent && {
+          groupIds: audienceOf(viewer, items),
+          inOtherGroups: holds(isInOtherGroups(viewer, items)),
+        }),
       })
       .from(items)
       .where(
@@ -73,9 +75,10 @@ const selectAsAnyGiver = listStatement("any giver");
 /** Someone else's list, with its claims and ideas unless it may be the viewer's own. */
 export async function readGiverList(db: Db, viewer: string, owner: string): Promise<WishList> {
   const pair = { viewer, owner };
-  const [whole] = await selectWholeList(db, pair);
-  const [asParent] = whole ? [] : await selectAsParent(db, pair);
-  const person = whole ?? asParent ?? (await selectAsAnyGiver(db, pair))[0];
+  const person =
+    (await selectWholeList(db, pair))[0] ??
+    (await selectAsParent(db, pair))[0] ??
+    (await selectAsAnyGiver(db, pair))[0];
   if (!person) return readNamesakeList(db, viewer, owner);
 
   const sharesOn = byItem(person.shareRows);
@@ -86,7 +89,7 @@ export async function readGiverList(db: Db, viewer: string, owner: string): Prom
     const rows = sharesOn.get(row.id);
     const claim = rows ? claimOf(viewer, rows, row.quantity, detailsOn.get(row.id)) : null;
     if (row.canEditIdea === null) {
-      const groupIds = asParent && row.groupIds;
+      const { groupIds } = row;
       const inOtherGroups = row.inOtherGroups || undefined;
       list.items.push(Object.assign(wishOf(row, list.items.length), { claim, groupIds, inOtherGroups }));
     } else {
