@@ -195,16 +195,20 @@ test("a claim is made anonymous, unclaimed, and brought back by Undo", async ({
   await expect(details(page, "Blue mug")).toContainText("Anonymous");
 });
 
-test("a purchase that is out of sight keeps its title, and can be reverted and unclaimed", async ({
+test("a purchase that is no longer shared keeps its title, and can be reverted and unclaimed", async ({
   circle: { ann, bo },
   shopping,
 }) => {
   const wish = await ann.addWish({ title: "Blue mug", priceText: "£12" });
   await bo.claim(wish, { purchased: true });
   await ann.call("PATCH", `/items/${wish.id}`, { groupIds: [] });
+  await ann.call("PATCH", `/items/${wish.id}`, { priceText: "£99" });
   const page = await shopping();
   await expect(details(page, "Blue mug")).toContainText("No longer shared");
-  await expect(page.getByText("£12")).toBeHidden();
+  await expect(details(page, "Blue mug")).not.toContainText("£");
+  // Totals count the price that it was bought at.
+  await expect(page.getByText("1 of 1 purchased · £12")).toBeVisible();
+  await expect(page.getByText("£99")).toBeHidden();
 
   await details(page, "Blue mug").click();
   await expect(control(page, "button", "Unclaim")).toBeHidden();
