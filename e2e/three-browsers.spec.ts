@@ -189,6 +189,8 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await button(ann, "Select all").click();
     await button(ann, "Mark 3 as received").click();
     await expect(ann.getByText("Add your first wish.")).toBeVisible();
+    await expect(claimRow(bo, "Boots 40")).toBeHidden();
+    await chip(bo, "All").click();
     await expect(claimRow(bo, "Boots 40")).toContainText("No longer needed");
     await chip(bo, "Given").click();
     await expect(claimRow(bo, "Blue mug")).toBeVisible();

@@ -26,6 +26,8 @@ interface WishScrollerProps<Row> extends ListSurround {
   besideSearch?: ReactNode;
   /** Between the search field and the rows. */
   aboveRows?: ReactNode;
+  /** For rows without a control, which a keyboard could not otherwise scroll. */
+  focusable?: boolean;
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
 }
 
@@ -45,6 +47,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
     revealId,
     besideSearch,
     aboveRows,
+    focusable,
   } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const revealed = useRef(revealId);
@@ -67,6 +70,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
   return (
     <LongList
       ref={list}
+      focusable={focusable}
       data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderRow(item, found[index - 1])}

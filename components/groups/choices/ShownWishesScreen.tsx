@@ -51,6 +51,7 @@ function ShownWishes(props: ShownWishesProps): ReactNode {
         )}
       </ModeBar>
       <WishScroller
+        focusable
         rows={shown.items}
         renderRow={(wish) => <WishCard wish={wish} />}
         empty={
