@@ -12,13 +12,13 @@ const PICTURE = Buffer.from(
   "base64",
 );
 
-/** These come before the tabs, and the journeys pass through them. */
-const SIGN_IN_COLOURS = ["sign-in/index", "welcome"];
+/** These need another kind of session, and the journeys pass through them. */
+const OUTSIDE_THE_TABS = ["sign-in/index", "welcome", "handed-over/index", "handed-over/take-back"];
 
 const routeFiles = getMockContext("./app")
   .keys()
   .map((file) => file.replace(/^\.\/|\(\w+\)\/|\.tsx?$/g, ""))
-  .filter((name) => !/_layout$|native-intent$/.test(name) && !SIGN_IN_COLOURS.includes(name));
+  .filter((name) => !/_layout$|native-intent$/.test(name) && !OUTSIDE_THE_TABS.includes(name));
 
 test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (size) => {
   const { ann, bo, group, mug, addEvent } = await family();
@@ -56,6 +56,7 @@ test.each(["phone", "tablet"] as const)("every screen opens on a %s", async (siz
     settings: ["/settings", `Signed in as ${ann.email}`],
     children: ["/children", "Kit"],
     child: [`/child?childId=${kit.id}`, "Add a co-parent"],
+    "hand-over": [`/hand-over?childId=${kit.id}`, "Hand over"],
     "child-link": ["/child-link#unknown", "You can't use this link"],
     event: [`/event?eventId=${party.id}`, "15", "Open the calendar"],
     wish: [`/wish?ownerId=${ann.id}&itemId=${mug.id}`, "Mark as received"],

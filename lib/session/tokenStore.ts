@@ -6,6 +6,7 @@ const TOKEN_KEY = "gift-list.token";
 // The iOS keychain outlives a reinstall and AsyncStorage does not, so a token counts only beside its user id.
 const USER_KEY = "gift-list.user";
 const PARENT_KEY = "gift-list.parent";
+const NO_PARENT = "none";
 // Background fetches run while the phone is locked.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -15,12 +16,12 @@ export async function loadAccount(): Promise<Account | null> {
     AsyncStorage.getItem(PARENT_KEY),
     SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN),
   ]);
-  if (userId && token) return { userId, token, ...(parentId && { parentId }) };
+  if (userId && token) return { userId, token, ...(parentId && parentId !== NO_PARENT && { parentId }) };
   await eraseAccount();
   return null;
 }
 
-export async function saveAccount({ userId, token, parentId = "" }: Account): Promise<void> {
+export async function saveAccount({ userId, token, parentId = NO_PARENT }: Account): Promise<void> {
   await SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN);
   await AsyncStorage.multiSet([
     [USER_KEY, userId],
