@@ -47,8 +47,7 @@ const EMBEDDED_CHORES: Chore[] = [
 ];
 
 /** Runs each chore now and then at its interval. Returns a function that stops them. */
-export function startUpkeep({ pool, kind }: Database, log: Log, others: Chore[] = []): () => void {
-  const db = dbOn(pool);
+export function startChores(db: Db, log: Log, chores: Chore[]): () => void {
   const stop = new AbortController();
 
   async function repeat({ name, everyMs, run }: Chore): Promise<void> {
@@ -65,7 +64,9 @@ export function startUpkeep({ pool, kind }: Database, log: Log, others: Chore[] 
     }
   }
 
-  for (const chore of [...CHORES, ...(kind === "postgres" ? [] : EMBEDDED_CHORES), ...others])
-    void repeat(chore);
+  for (const chore of chores) void repeat(chore);
   return () => stop.abort();
 }
+
+export const startUpkeep = ({ pool, kind }: Database, log: Log, others: Chore[] = []): (() => void) =>
+  startChores(dbOn(pool), log, [...CHORES, ...(kind === "postgres" ? [] : EMBEDDED_CHORES), ...others]);

@@ -49,6 +49,7 @@ export class Command {
       READ_LINKS: "loopback",
       RATE_LIMIT_SCALE: "1000",
       WRITE_PADDING_MS: "0",
+      DAILY_BACKUPS: "0",
       ...variables,
     };
     this.child = spawn(process.execPath, [...TEST_NODE_FLAGS, CLI, ...args], { env });
