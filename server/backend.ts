@@ -3,7 +3,7 @@ import type { Db } from "./db/statement";
 import type { Live } from "./lib/live";
 import type { Log } from "./lib/log";
 import type { Mailer } from "./lib/mail";
-import type { LinkReading } from "./settings";
+import type { LinkReading, SignUpRule } from "./settings";
 
 /** What a running server gives its services. */
 export interface Backend {
@@ -14,6 +14,7 @@ export interface Backend {
   log: Log;
   /** The base of links in mail and invitations. */
   publicUrl: string;
+  signUp: SignUpRule;
   readLinks: LinkReading;
   /** Multiplies every rate limit. */
   rateLimitScale: number;

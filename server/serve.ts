@@ -39,6 +39,7 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     log,
     mailer: createMailer(settings, log),
     publicUrl: settings.publicUrl ?? url,
+    signUp: settings.signUp,
     readLinks: settings.readLinks,
     rateLimitScale: settings.rateLimitScale,
     writePaddingMs: settings.writePaddingMs,

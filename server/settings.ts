@@ -8,6 +8,10 @@ const LINK_READING = ["public", "off", "loopback"] as const;
 /** Which shop pages the server may fetch. `loopback` is for tests: literal loopback addresses, with no name lookup. */
 export type LinkReading = (typeof LINK_READING)[number];
 
+const SIGN_UP_RULES = ["open", "invited"] as const;
+/** With `invited`, every account but the first needs an invitation. */
+export type SignUpRule = (typeof SIGN_UP_RULES)[number];
+
 export interface Settings {
   port: number;
   host: string;
@@ -20,6 +24,7 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom: string;
   trustedProxyHops: number;
+  signUp: SignUpRule;
   readLinks: LinkReading;
   rateLimitScale: number;
   writePaddingMs: number;
@@ -62,6 +67,7 @@ const environment = z
         wholeNumber("must be the number of proxies in front of the server, such as 1", 32),
       )
       .default(0),
+    SIGN_UP: z.enum(SIGN_UP_RULES, `must be one of ${SIGN_UP_RULES.join(", ")}`).default("open"),
     READ_LINKS: z.enum(LINK_READING, `must be one of ${LINK_READING.join(", ")}`).default("public"),
     RATE_LIMIT_SCALE: z.coerce
       .number("must be a number above 0")
@@ -86,6 +92,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? "Gift List <gift-list@localhost>",
     trustedProxyHops: data.TRUST_PROXY,
+    signUp: data.SIGN_UP,
     readLinks: data.READ_LINKS,
     rateLimitScale: data.RATE_LIMIT_SCALE,
     writePaddingMs: data.WRITE_PADDING_MS,

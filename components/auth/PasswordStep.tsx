@@ -1,5 +1,7 @@
 import { CHILD_LINK_PATH } from "@shared/api";
 import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/input/account";
+import { readInviteCode } from "@shared/input/invite";
+import { accept, type Reader } from "@shared/input/reading";
 import { LIMITS } from "@shared/limits";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -7,10 +9,12 @@ import { Callout } from "@/components/ui/Callout";
 import { PasswordField } from "@/components/ui/PasswordField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useSignIn, useSignUp } from "@/hooks/resources/account";
+import { failedWith } from "@/lib/api/failure";
 import { useSessionField } from "@/lib/session/store";
 import { EmailField } from "./EmailField";
 import { FormEnd } from "./FormEnd";
 import { InvitationNote } from "./InvitationNote";
+import { InviteCodeField } from "./InviteCodeField";
 import { SignInFrame } from "./SignInFrame";
 
 interface PasswordStepProps {
@@ -24,13 +28,24 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
   const hasChildLink = waitingPath.startsWith(CHILD_LINK_PATH);
   const [choseSignUp, setChoseSignUp] = useState<boolean>();
   const isNew = choseSignUp ?? (inviteCode !== undefined || hasChildLink);
+  const [isByInvitation, setByInvitation] = useState(false);
+  const asksForCode = isNew && isByInvitation;
+  const readCode: Reader<string | undefined> = asksForCode ? readInviteCode : () => accept(undefined);
   const signIn = useSignIn();
   const signUp = useSignUp();
   const form = useTypedForm({
-    readers: { email: isNew ? readNewEmail : readEmail, password: isNew ? readNewPassword : readPassword },
+    readers: {
+      email: isNew ? readNewEmail : readEmail,
+      password: isNew ? readNewPassword : readPassword,
+      inviteCode: readCode,
+    },
     initial: { email },
-    fieldOfFailure: { EMAIL_TAKEN: "email" },
-    onSubmit: isNew ? signUp.send : signIn.send,
+    fieldOfFailure: { EMAIL_TAKEN: "email", INVITATION_NEEDED: "inviteCode" },
+    onSubmit: (values) =>
+      (isNew ? signUp : signIn).send(values).catch((error: unknown) => {
+        if (failedWith(error, "INVITATION_NEEDED")) setByInvitation(true);
+        throw error;
+      }),
   });
 
   const switchMode = (): void => {
@@ -57,6 +72,7 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
         hint={isNew ? `At least ${LIMITS.passwordMin} characters.` : "Forgot it? Choose “Email me a link”."}
         {...form.field("password")}
       />
+      {asksForCode && <InviteCodeField {...form.field("inviteCode")} />}
       <FormEnd form={form} submitTitle={isNew ? "Sign up" : "Sign in"}>
         <ActionButton
           title="Email me a link"

@@ -6,17 +6,19 @@ import {
   type LinkProof,
   type Me,
   type MeChanges,
+  type NewAccount,
   type PasswordChange,
   type RedeemedLink,
   type SignedIn,
+  type SignUpInvitation,
 } from "@shared/api";
-import { readInviteCode } from "@shared/input/invite";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useRef } from "react";
 import { callApi } from "@/lib/api/client";
 import { failedWith, isWorthRetrying } from "@/lib/api/failure";
 import { appQueryClient } from "@/lib/api/queryCache";
 import { activeAccount } from "@/lib/session/activeAccount";
+import { invitationIn } from "@/lib/session/invitation";
 import { beginSession, deleteOwnAccount } from "@/lib/session/lifecycle";
 import { meQuery, storeMe } from "@/lib/session/meQuery";
 import { sessionStore } from "@/lib/session/store";
@@ -39,11 +41,16 @@ export function useCanConfirmEmail({ emailProven, needsEmail }: Me): boolean {
   return isUnconfirmed && sendsMail;
 }
 
-export function useSignUp(): ApiMutation<Credentials, SignedIn> {
+const waitingInvitation = (): SignUpInvitation => invitationIn(sessionStore.get().pendingRedirect);
+
+/** A typed `inviteCode` replaces the waiting one, and leads on to its group. */
+export function useSignUp(): ApiMutation<NewAccount, SignedIn> {
   return useApiMutation({
-    request: (credentials: Credentials, key) =>
-      callApi("POST /auth/sign-up", { body: credentials, idempotencyKey: key }),
-    onDone: beginSession,
+    request: ({ inviteCode, ...credentials }: NewAccount, key) => {
+      const body = { ...credentials, ...waitingInvitation(), ...(inviteCode && { inviteCode }) };
+      return callApi("POST /auth/sign-up", { body, idempotencyKey: key });
+    },
+    onDone: (signedIn, { inviteCode }) => beginSession({ ...signedIn, inviteCode }),
   });
 }
 
@@ -54,24 +61,20 @@ export function useSignIn(): ApiMutation<Credentials, SignedIn> {
   });
 }
 
-/** The invitation that is waiting for a sign-in goes with the mail, whose link may open in another browser. */
-function waitingInviteCode(): string | undefined {
-  const path = sessionStore.get().pendingRedirect;
-  const code = path?.startsWith("/join/") ? readInviteCode(path) : undefined;
-  return code?.ok ? code.value : undefined;
-}
-
+/** A waiting invitation goes with the mail, whose link may open in another browser. */
 export function useMailSignInLink(): ApiMutation<string> {
   return useApiMutation({
-    request: (email: string) =>
-      callApi("POST /auth/magic-link", { body: { email, inviteCode: waitingInviteCode() } }),
+    request: (email: string) => callApi("POST /auth/magic-link", { body: { email, ...waitingInvitation() } }),
   });
 }
 
 export function useRedeemSignInLink(): ApiMutation<LinkProof, RedeemedLink> {
   return useApiMutation({
     request: (proof: LinkProof, key) =>
-      callApi("POST /auth/magic-link/redeem", { body: proof, idempotencyKey: key }),
+      callApi("POST /auth/magic-link/redeem", {
+        body: { ...waitingInvitation(), ...proof },
+        idempotencyKey: key,
+      }),
     onDone: async (redeemed) => {
       await beginSession(redeemed);
       if (!redeemed.offerPassword) showToast("Email confirmed");

@@ -51,7 +51,7 @@ export const followStoredAccount = (): Promise<void> =>
     await syncDevice();
   });
 
-export const beginSession = ({ token, user, ...link }: SignedIn | RedeemedLink): Promise<void> =>
+export const beginSession = ({ token, user, ...link }: SignedIn & Partial<RedeemedLink>): Promise<void> =>
   changeSession({ type: "signedIn", account: { userId: user.id, token }, ...link }, user);
 
 /** Forgets the account at once, in every open tab. The server is told as soon as it can be reached. */

@@ -9,7 +9,7 @@ import {
   type ChildLinkOffer,
 } from "@shared/api";
 import { LIMITS } from "@shared/limits";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Caller } from "../backend";
 import { ALL_VISIBILITY, change } from "../db/change";
@@ -51,6 +51,9 @@ export const withdrawChildLinks = (caller: Caller, childId: string): Promise<voi
     await db.delete(childLinks).where(eq(childLinks.childId, childId));
   });
 
+export const isOpenChildLink = (tokenHash: string): SQL | undefined =>
+  and(eq(childLinks.tokenHash, tokenHash), gt(childLinks.expiresAt, sql`now()`));
+
 async function requireLink(
   db: Db,
   userId: string,
@@ -67,7 +70,7 @@ async function requireLink(
     .from(childLinks)
     .innerJoin(people, eq(people.id, childLinks.childId))
     .innerJoin(parent, eq(parent.id, childLinks.parentId))
-    .where(and(eq(childLinks.tokenHash, digest(token)), gt(childLinks.expiresAt, sql`now()`)));
+    .where(isOpenChildLink(digest(token)));
   if (!link) throw new HttpError("NOT_FOUND", "This link has been used or has expired. Ask for a new one.");
   if ((await parentsOf(db, link.childId)).includes(userId))
     throw forbidden(`You are ${link.childName}'s parent. Send this link to the person it is for.`);

@@ -1,15 +1,16 @@
 /** Writes that bear on how an address signs in all take that address as their scope. */
-import type { Credentials, PasswordChange, SignedIn } from "@shared/api";
+import type { Credentials, NewAccount, PasswordChange, SignedIn } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { eq, gt, sql } from "drizzle-orm";
 import type { Caller, Visitor } from "../backend";
-import { transact } from "../db/change";
+import { transact, type Transaction } from "../db/change";
 import { recallResult, rememberResult } from "../db/retries";
 import { accounts, sessions } from "../db/schema";
 import type { Db } from "../db/statement";
 import { invalidField, notSignedIn, HttpError } from "../lib/http-error";
-import { passwordMatches, hashPassword } from "../lib/secrets";
+import { digest, passwordMatches, hashPassword } from "../lib/secrets";
 import { accountsSigningInAs, createAccount, emailTaken, findAccount, type Account } from "./accounts";
+import { admitting, requireInvitation } from "./admission";
 import { readMe } from "./profile";
 import { limitPasswordGuesses, limitSignUps } from "./rate-limits";
 import { endSessions, createSession } from "./sessions";
@@ -47,22 +48,27 @@ export async function signInWithPassword(
   });
 }
 
-export async function signUpWithPassword(visitor: Visitor, credentials: Credentials): Promise<SignedIn> {
-  const { email, password } = credentials;
+export async function signUpWithPassword(visitor: Visitor, request: NewAccount): Promise<SignedIn> {
+  const { email, password, inviteCode, childLinkToken } = request;
   await limitSignUps(visitor, email);
   // The request's own fingerprint would be a fast digest of the password.
   const retry = visitor.retry && { key: visitor.retry.key, fingerprint: "sign-up" };
   const passwordHash = await hashPassword(password);
 
-  const created = await transact(visitor, email, async ({ db }) => {
+  const create = async ({ db }: Transaction): Promise<SignedIn | null> => {
     const existing = await findAccount(db, email);
     if (existing && retry && (await recallResult(db, existing.id, retry))) return null;
+    // First, so that a stranger does not learn which addresses have accounts.
+    const childLinkHash = childLinkToken && digest(childLinkToken);
+    await requireInvitation({ ...visitor, db }, { inviteCode, childLinkHash });
     if (existing) throw emailTaken("Sign in, or choose “Email me a link”.");
     const { id } = await createAccount(db, email, passwordHash);
     if (retry) await rememberResult(db, id, retry, null);
     return signedIn(db, id);
-  });
-  if (!created) return signInWithPassword(visitor, credentials);
+  };
+  const guess = { guesser: `${email} ${visitor.network}`, code: inviteCode };
+  const created = await admitting(visitor, guess, () => transact(visitor, email, create));
+  if (!created) return signInWithPassword(visitor, request);
   mailConfirmationLater(visitor, email);
   return created;
 }

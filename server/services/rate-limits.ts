@@ -139,3 +139,11 @@ export const limitInviteGuesses = <Result>(
     { wrong: "CODE_NOT_FOUND", guesser: "userId" in who ? who.userId : who.network, value: code },
     check,
   );
+
+/** The guesser is an address, so that a neighbour can still sign up. The quotas on sign-ups and mail bound addresses. */
+export const limitAdmissionGuesses = <Result>(
+  visitor: Visitor,
+  guesser: string,
+  code: string | undefined,
+  check: () => Promise<Result>,
+): Promise<Result> => limitGuesses(visitor, { wrong: "CODE_NOT_FOUND", guesser, value: code }, check);

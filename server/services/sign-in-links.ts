@@ -8,6 +8,7 @@ import { onlyRow, type Db } from "../db/statement";
 import { HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
 import { createAccount, findAccount } from "./accounts";
+import { admitting, requireInvitation } from "./admission";
 import { readMe } from "./profile";
 import { createSession, sessionOfVisitor } from "./sessions";
 
@@ -72,13 +73,16 @@ async function whoseAccount(db: Db, userId: string): Promise<HttpError> {
   return new HttpError("WHOSE_ACCOUNT", question, { name, createdAt: createdAt.toISOString() });
 }
 
-/** Anyone can sign up with someone else's address, so an unproven account opens only to a person who says it is theirs. */
+/**
+ * Anyone can sign up with someone else's address, so an unproven account opens only to a person who says it is theirs.
+ * Undefined if they need a new one.
+ */
 async function accountOfMailbox(
   { db, signal }: Transaction,
   email: string,
   answer: LinkProof["existing"],
   signedInAs: string | undefined,
-): Promise<string> {
+): Promise<string | undefined> {
   const holder = await findAccount(db, email);
   if (holder?.emailProven) return holder.id;
   if (holder) {
@@ -87,7 +91,19 @@ async function accountOfMailbox(
     if (answer !== "not-mine") return holder.id;
     await db.update(accounts).set({ emailDisowned: true }).where(eq(accounts.id, holder.id));
   }
-  return (await createAccount(db, email, null)).id;
+  return undefined;
+}
+
+/** An invitation that comes with the redemption replaces the one that the mail was asked with. */
+const withInvitation = (link: SignInLink, { inviteCode, childLinkToken }: LinkProof): SignInLink => ({
+  ...link,
+  inviteCode: inviteCode ?? link.inviteCode,
+  childLinkHash: childLinkToken ? digest(childLinkToken) : link.childLinkHash,
+});
+
+async function signUpByLink(visitor: Visitor, link: SignInLink): Promise<string> {
+  if (!link.byOperator) await requireInvitation(visitor, link);
+  return (await createAccount(visitor.db, link.email, null)).id;
 }
 
 export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Promise<RedeemedLink> {
@@ -98,13 +114,17 @@ export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Prom
 
   const redeem = async (transaction: Transaction): Promise<RedeemedLink | undefined> => {
     const { db } = transaction;
-    const link = await findLink(db);
+    const found = await findLink(db);
     // Not thrown, so that a wrong code's try is committed.
-    if (!link) return undefined;
+    if (!found) return undefined;
+    const link = withInvitation(found, proof);
     const carried = await sessionOfVisitor({ ...visitor, db });
-    const userId = await accountOfMailbox(transaction, link.email, proof.existing, carried?.userId);
+    const userId =
+      (await accountOfMailbox(transaction, link.email, proof.existing, carried?.userId)) ??
+      (await signUpByLink({ ...visitor, db }, link));
     await spendLinks(db, link, retryHash);
-    await db.update(accounts).set({ emailProven: true }).where(eq(accounts.id, userId));
+    // The operator's link was not mailed, so it proves nothing about the mailbox.
+    if (!link.byOperator) await db.update(accounts).set({ emailProven: true }).where(eq(accounts.id, userId));
 
     const token = (carried?.userId === userId && visitor.token) || (await createSession(db, userId));
     await db
@@ -117,7 +137,9 @@ export async function redeemSignInLink(visitor: Visitor, proof: LinkProof): Prom
   };
 
   const email = "token" in proof ? (await findLink(visitor.db))?.email : proof.email;
-  const redeemed = email && (await transact(visitor, email, redeem));
+  // Counted apart from sign-ups with a password, where anyone can name this address.
+  const guess = { guesser: `mailbox ${email}`, code: proof.inviteCode };
+  const redeemed = email && (await admitting(visitor, guess, () => transact(visitor, email, redeem)));
   if (redeemed) return redeemed;
   throw new HttpError(
     "BAD_CREDENTIALS",

@@ -17,22 +17,48 @@ const CONFIRM = {
   ifNotYou: "If you did not give this address, someone has mistyped theirs. You can ignore this email.",
 };
 
-async function mailLink(backend: Backend, request: LinkRequest, confirmsEmail: boolean): Promise<void> {
-  const { db, mailer, publicUrl } = backend;
-  const { email, inviteCode } = request;
+type LinkPurpose = Omit<typeof signInLinks.$inferInsert, "tokenHash" | "codeHash" | "expiresAt">;
+type LinkMaker = Pick<Backend, "db" | "publicUrl">;
+
+interface NewLink {
+  url: string;
+  code: string;
+}
+
+async function createLink(
+  { db, publicUrl }: LinkMaker,
+  purpose: LinkPurpose,
+): Promise<NewLink & { tokenHash: string }> {
   const token = randomSecret();
   const code = randomCode("0123456789", 6);
   const tokenHash = digest(token);
   const expiresAt = sql`now() + make_interval(mins => ${LIMITS.signInLinkMinutes})`;
-  await db
-    .insert(signInLinks)
-    .values({ tokenHash, email, codeHash: digest(code), confirmsEmail, inviteCode, expiresAt });
+  await db.insert(signInLinks).values({ ...purpose, tokenHash, codeHash: digest(code), expiresAt });
+  // In the fragment, the token reaches no log and no other site.
+  return { url: `${publicUrl}/sign-in/link#${token}`, code, tokenHash };
+}
+
+/** For whoever runs the server to pass on. It is not mailed, and its address needs no invitation. */
+export async function createOperatorLink(backend: LinkMaker, email: string): Promise<NewLink> {
+  const { url, code } = await createLink(backend, { email, byOperator: true });
+  return { url, code };
+}
+
+async function mailLink(backend: Backend, request: LinkRequest, confirmsEmail: boolean): Promise<void> {
+  const { db, mailer } = backend;
+  const { email, inviteCode, childLinkToken } = request;
+  const childLinkHash = childLinkToken && digest(childLinkToken);
+  const { url, code, tokenHash } = await createLink(backend, {
+    email,
+    confirmsEmail,
+    inviteCode,
+    childLinkHash,
+  });
 
   const { subject, ifNotYou } = confirmsEmail ? CONFIRM : SIGN_IN;
   const text = [
     `Type this code in Gift List: ${code}`,
-    // In the fragment, the token reaches no log and no other site.
-    `Or open this link:\n${publicUrl}/sign-in/link#${token}`,
+    `Or open this link:\n${url}`,
     `Either works once, for ${LIMITS.signInLinkMinutes} minutes.\n${ifNotYou}`,
   ].join("\n\n");
   try {

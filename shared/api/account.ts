@@ -50,17 +50,25 @@ export interface Credentials {
   password: string;
 }
 
-export interface LinkRequest {
-  email: string;
-  /** An invitation to follow after signing in, on whichever device that happens. */
+/** Either lets a new account in where sign-up is by invitation. Neither joins anything. */
+export interface SignUpInvitation {
   inviteCode?: string;
+  childLinkToken?: string;
+}
+
+export interface NewAccount extends Credentials, SignUpInvitation {}
+
+/** The invitation goes with the mailed link, to whichever device opens it. */
+export interface LinkRequest extends SignUpInvitation {
+  email: string;
 }
 
 /** The answer to `WHOSE_ACCOUNT`. */
 export const ACCOUNT_ANSWERS = ["mine", "not-mine"] as const;
 export type AccountAnswer = (typeof ACCOUNT_ANSWERS)[number];
 
-export type LinkProof = ({ token: string } | { email: string; code: string }) & { existing?: AccountAnswer };
+export type LinkProof = ({ token: string } | { email: string; code: string }) &
+  SignUpInvitation & { existing?: AccountAnswer };
 
 export interface SignedIn {
   token: string;

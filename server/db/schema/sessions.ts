@@ -35,6 +35,10 @@ export const signInLinks = pgTable(
     confirmsEmail: boolean().notNull().default(false),
     /** The invitation that was open when the mail was asked for. */
     inviteCode: text(),
+    /** The digest of the child link that was open then. */
+    childLinkHash: text(),
+    /** Made by whoever runs the server, so its address needs no invitation. */
+    byOperator: boolean().notNull().default(false),
     /** The digest of the `Idempotency-Key` that spent the link. Only that request may be repeated. */
     spentBy: text(),
     expiresAt: instant().notNull(),

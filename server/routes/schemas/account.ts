@@ -24,25 +24,38 @@ const newPassword = request.typed(
 
 const currentPassword = z.preprocess((value) => value || undefined, password.optional());
 
-export const signUpBody = request.body<api.Credentials>({
+const invitation = {
+  inviteCode: request
+    .typed(
+      readInviteCode,
+      "Admits a new account where sign-up is by invitation. A redeemed link gives it back.",
+    )
+    .optional(),
+  childLinkToken: z
+    .string("Must be text.")
+    .trim()
+    .optional()
+    .describe("A child link's token, which admits one too."),
+};
+
+export const signUpBody = request.body<api.NewAccount>({
   email: newEmail,
   password: newPassword,
+  ...invitation,
 });
 export const signInBody = request.body<api.Credentials>({ email, password });
-export const linkRequestBody = request.body<api.LinkRequest>({
-  email,
-  inviteCode: request.typed(readInviteCode, "Comes back when the link is redeemed.").optional(),
-});
+export const linkRequestBody = request.body<api.LinkRequest>({ email, ...invitation });
 export const linkProofBody: z.ZodType<api.LinkProof> = request
   .fields({
     token: opaque.optional(),
     email: email.optional(),
     code: request.typed(readSignInCode, "The six digits from the mail.").optional(),
     existing: request.oneOf(api.ACCOUNT_ANSWERS).optional().describe("The answer to `WHOSE_ACCOUNT`."),
+    ...invitation,
   })
-  .transform(({ token, email, code, existing }, context) => {
-    if (token) return { token, existing };
-    if (email && code) return { email, code, existing };
+  .transform(({ token, email, code, ...rest }, context) => {
+    if (token) return { token, ...rest };
+    if (email && code) return { email, code, ...rest };
     context.addIssue({ code: "custom", path: ["code"], message: "Send a token, or an email and a code." });
     return z.NEVER;
   });
