@@ -50,6 +50,61 @@ export const SAMPLE_PHOTOS = {
       <circle cx="200" cy="166" r="24" fill="#6FC3E8" stroke="#26335A" stroke-width="7"/>
     </g>`,
   ],
+  pan: [
+    "#FBEFD5",
+    `<g transform="rotate(-38 200 200)">
+      <rect x="250" y="183" width="136" height="34" rx="17" fill="#2F3A4A"/><circle cx="368" cy="200" r="7" fill="#FBEFD5"/>
+      <circle cx="160" cy="200" r="116" fill="#2F3A4A"/><circle cx="160" cy="200" r="96" fill="#465366"/>
+      <path d="M104 190c0-44 52-62 84-40s44 60 14 88-98 14-98-48z" fill="#fff"/><circle cx="160" cy="198" r="26" fill="#F6B93B"/>
+    </g>`,
+  ],
+  paints: [
+    "#EFE8FA",
+    `<g transform="rotate(-8 200 200)">
+      <rect x="56" y="92" width="288" height="176" rx="22" fill="#fff"/>
+      ${["#E04F4F", "#F28C38", "#F6C945", "#63B06C", "#2A8C80", "#4A90D9", "#7B5CC4", "#E57FB0"]
+        .map(
+          (colour, nth) =>
+            `<circle cx="${101 + (nth % 4) * 66}" cy="${nth < 4 ? 144 : 216}" r="26" fill="${colour}"/>`,
+        )
+        .join("")}
+      <path d="M76 306h190" stroke="#B5733F" stroke-width="14" stroke-linecap="round"/>
+      <path d="M262 296q44-16 76 10-32 26-76 10z" fill="#4A90D9"/>
+    </g>`,
+  ],
+  sharks: [
+    "#FDE9E0",
+    `${shadow(110)}
+    <rect x="100" y="66" width="204" height="260" rx="12" fill="#2E7FC1"/><path d="M112 66h14v260h-14q-12 0-12-12V78q0-12 12-12z" fill="#1D5C94"/>
+    <path d="M160 110h112M184 136h64" stroke="#fff" stroke-width="12" stroke-linecap="round"/>
+    <path d="M172 262q16-76 84-88-16 44 6 88z" fill="#E6EDF3"/>
+    <path d="M126 258q22-18 44 0t45 0 45 0 44 0v56q0 12-12 12H126z" fill="#6FC3E8"/>`,
+  ],
+  skates: [
+    "#DFF4F1",
+    `${shadow(120)}
+    <path d="M104 76h100v84q4 22 50 30t54 62H100q-8-40 6-80z" fill="#F0779B"/>
+    <path d="M176 110h30M176 136h30M182 166l26-8" stroke="#fff" stroke-width="8" stroke-linecap="round"/>
+    <rect x="94" y="246" width="220" height="20" rx="10" fill="#fff"/>
+    <g fill="#fff" stroke="#F6B93B" stroke-width="20"><circle cx="140" cy="298" r="20"/><circle cx="266" cy="298" r="20"/></g>`,
+  ],
+  eggcups: [
+    "#FCF1DE",
+    `${shadow(140)}
+    ${[128, 272]
+      .map(
+        (x) => `<g transform="translate(${x})"><ellipse cy="180" rx="46" ry="64" fill="#E3B183"/>
+        <path d="M-56 196h112q0 68-42 86v22l26 22h-80l26-22v-22q-42-18-42-86z" fill="#3F7CC4"/>
+        <path d="M-53 222h106" stroke="#fff" stroke-width="10"/></g>`,
+      )
+      .join("")}`,
+  ],
+  apron: [
+    "#FBE9E7",
+    `<g fill="none" stroke="#B5733F" stroke-width="9" stroke-linecap="round"><path d="M162 120c-6-86 82-86 76 0M116 200q-52 8-54 66M284 200q52 8 54 66"/></g>
+    <path d="M154 112h92q2 70 42 82v132q0 16-16 16H128q-16 0-16-16V194q40-12 42-82z" fill="#6E9B72"/>
+    <path d="M158 236h84v38q0 20-20 20h-44q-20 0-20-20z" fill="#527D58"/>`,
+  ],
 } satisfies Record<string, [ground: string, shapes: string]>;
 
 export type PhotoName = keyof typeof SAMPLE_PHOTOS;

@@ -6,7 +6,7 @@ import { seedSample } from "./seed";
 import type { Giver } from "./wishes";
 
 const WHO_IS_WHO: Record<Giver, string> = {
-  maya: "start here: a parent of Lily and Ben, in both groups",
+  maya: "start here: a parent of Lily and Ben, in all three groups",
   tom: "their other parent",
   rose: "their grandmother, who cannot see what has been claimed for her",
   jack: "their uncle, whose list could do with a nudge",

@@ -8,7 +8,7 @@ import { SAMPLE_ABOUT, SAMPLE_WISHES, type Giver, type ListOwner, type SampleCla
 export interface Sample {
   people: Record<Giver, Actor>;
   children: Record<"lily" | "ben", Child>;
-  groups: Record<"family" | "office", Group>;
+  groups: Record<"family" | "office" | "climbers", Group>;
 }
 
 /** Dates follow today's, so that something is always coming up. */
@@ -30,8 +30,10 @@ async function gatherPeople(serverUrl: string): Promise<Sample> {
   const groups = {
     family: await maya.createGroup("The Bennetts", [tom, rose, jack]),
     office: await priya.createGroup("Studio gift swap", [maya, daniel]),
+    climbers: await jack.createGroup("Tuesday climbers", [maya, daniel]),
   };
   await priya.call("PATCH", `/groups/${groups.office.id}`, { description: "Up to £15. Bring it wrapped." });
+  await maya.call("PATCH", `/groups/${groups.office.id}/membership`, { giveToIds: [priya.id] });
   const groupIds = [groups.family.id];
   const children = {
     lily: await maya.addChild({ name: "Lily", birthday: inDays(12, 8), shareBirthday: true, groupIds }),
@@ -56,25 +58,26 @@ async function fillList(sample: Sample, owner: ListOwner): Promise<void> {
   const { people, children } = sample;
   const isChild = owner === "lily" || owner === "ben";
   const writer = isChild ? people.maya : people[owner];
-  for (const { photo, claim, ...text } of SAMPLE_WISHES[owner]) {
+  for (const { photo, claim, laterChange, received, ...text } of SAMPLE_WISHES[owner]) {
     const wish = await writer.addWish(text, isChild ? children[owner] : writer);
     if (photo) await writer.setPhoto(wish, await readFile(join(__dirname, "photos", `${photo}.png`)));
     if (claim) await claimWish(sample, wish, claim);
+    if (laterChange) await writer.call("PATCH", `/items/${wish.id}`, laterChange);
+    if (received) await writer.call("PUT", `/items/${wish.id}/received`);
   }
   const about = !isChild && SAMPLE_ABOUT[owner];
   if (about) await writer.call("PUT", `/lists/${writer.id}/about`, { about });
 }
 
-async function addIdeas({ people: { maya, tom, rose, jack } }: Sample): Promise<void> {
+async function addIdeas(sample: Sample): Promise<void> {
+  const { maya, tom, rose, jack } = sample.people;
   await tom.addIdea(
     { title: "Bird feeder", priceText: "£20", note: "She admired ours in the summer." },
     rose,
   );
   await jack.addIdea({ title: "Framed print of the harbour", note: "Where they got engaged." }, maya);
-  await maya.addIdea(
-    { title: "Head torch", priceText: "£24", claim: { anonymous: false, status: "purchased" } },
-    jack,
-  );
+  const torch = await maya.addIdea({ title: "Head torch", priceText: "£24" }, jack);
+  await claimWish(sample, torch, { by: "maya", purchased: true });
 }
 
 async function addEvents({ people: { maya, rose, priya }, groups }: Sample): Promise<void> {
@@ -92,7 +95,7 @@ async function addEvents({ people: { maya, rose, priya }, groups }: Sample): Pro
   });
 }
 
-/** Fills an empty server, through its API, with a family and an office. Maya is in both. */
+/** Fills an empty server, through its API, with a family, an office and a club. Maya is in all three. */
 export async function seedSample(serverUrl: string): Promise<Sample> {
   const sample = await gatherPeople(serverUrl);
   await addEvents(sample);

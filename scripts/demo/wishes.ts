@@ -14,6 +14,9 @@ export interface SampleClaim extends Partial<ClaimInput> {
 export interface SampleWish extends WishInput {
   photo?: PhotoName;
   claim?: SampleClaim;
+  /** What its owner changes once it is claimed, which the claimer hears of. */
+  laterChange?: Partial<WishInput>;
+  received?: true;
 }
 
 const shop = (page: string): string => `https://shop.example.test/${page}`;
@@ -34,15 +37,31 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       claim: { by: "tom", purchased: true, paid: "£74" },
     },
     { title: "A pottery class", priceText: "£45", note: "Any Saturday. Even better if you come too." },
-    { title: "Linen apron", priceText: "£28", url: shop("linen-apron"), claim: { by: "rose" } },
+    {
+      title: "Linen apron",
+      priceText: "£28",
+      url: shop("linen-apron"),
+      photo: "apron",
+      claim: { by: "rose" },
+    },
     { title: "Dark chocolate with sea salt", claim: { by: "priya", anonymous: true } },
     { title: "Wool walking socks", priceText: "£15", note: "Size 6, any colour but grey." },
+    { title: "A weekend in Lisbon", note: "One day.", groupIds: [] },
+    { title: "Silver earrings", priceText: "£32", claim: { by: "tom", purchased: true }, received: true },
   ],
   tom: [
-    { title: "Cast-iron frying pan", priceText: "£40", url: shop("skillet-28"), claim: { by: "maya" } },
+    {
+      title: "Cast-iron frying pan",
+      priceText: "£40",
+      url: shop("skillet-28"),
+      photo: "pan",
+      claim: { by: "maya" },
+      laterChange: { note: "The 28 cm one." },
+    },
     { title: "Bike lights", priceText: "£25", note: "Rechargeable.", claim: { by: "jack", anonymous: true } },
     { title: "Tickets to any jazz night", note: "I'll sort out the babysitter." },
-    { title: "Coffee beans", priceText: "£10 to £15", note: "Whole, medium roast." },
+    { title: "Coffee beans", priceText: "£10 to £15", note: "Whole, medium roast.", quantity: null },
+    { title: "Cycling atlas", priceText: "£19", claim: { by: "maya", purchased: true }, received: true },
   ],
   rose: [
     {
@@ -61,8 +80,15 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
     },
     { title: "Gardening gloves", priceText: "£12", note: "Medium.", claim: { by: "tom", anonymous: true } },
     { title: "1,000-piece jigsaw", priceText: "£16", url: shop("harbour-jigsaw"), note: "Not too much sky." },
-    { title: "Blue egg cups", priceText: "£6", quantity: 4, claim: { by: "tom", count: 2 } },
+    {
+      title: "Blue egg cups",
+      priceText: "£6",
+      quantity: 4,
+      photo: "eggcups",
+      claim: { by: "tom", count: 2 },
+    },
     { title: "Lavender hand cream", priceText: "£8" },
+    { title: "Theatre tickets", priceText: "£60", claim: { by: "maya", open: true, joinedBy: "tom" } },
   ],
   // Short enough to be nudged.
   jack: [{ title: "Climbing chalk bag", priceText: "£18", url: shop("chalk-bag") }],
@@ -78,10 +104,12 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
       title: "Watercolour set",
       priceText: "£14",
       url: shop("watercolours"),
+      photo: "paints",
       claim: { by: "jack", anonymous: true },
     },
-    { title: "A big book about sharks", priceText: "£12", claim: { by: "maya" } },
-    { title: "Roller skates", priceText: "£35", note: "Size 1, adjustable." },
+    { title: "A big book about sharks", priceText: "£12", photo: "sharks", claim: { by: "maya" } },
+    { title: "Roller skates", priceText: "£35", note: "Size 1, adjustable.", photo: "skates" },
+    { title: "Glow-in-the-dark stars", priceText: "£6", claim: { by: "maya", purchased: true } },
   ],
   ben: [
     { title: "Wooden rocket", priceText: "£22", url: shop("wooden-rocket"), photo: "rocket" },
