@@ -18,6 +18,8 @@ export interface Settings {
   dataDir: string;
   /** Unset: the embedded database in `dataDir`. */
   databaseUrl?: string;
+  /** How many to keep. */
+  dailyBackups: number;
   /** Unset: the listening address. */
   publicUrl?: string;
   /** Unset: mail is written to the outbox in `dataDir`. */
@@ -33,6 +35,9 @@ export interface Settings {
 
 const wholeNumber = (error: string, max: number): z.ZodType<number> =>
   z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });
+
+const numberOrOff = (error: string, max: number): z.ZodType<number> =>
+  z.preprocess((set) => (set === "off" || set === "false" ? 0 : set), wholeNumber(error, max));
 
 const PUBLIC_URL_FORM = "must be an http(s) address without a path, such as https://gifts.example.com";
 const SMTP_URL_FORM =
@@ -51,6 +56,7 @@ const environment = z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
       .optional(),
+    DAILY_BACKUPS: numberOrOff("must be the number of backups to keep, from 0 to 365", 365).default(7),
     PUBLIC_URL: z
       .url({ protocol: /^https?$/, error: PUBLIC_URL_FORM })
       .transform((address) => new URL(address))
@@ -61,12 +67,9 @@ const environment = z
       .string()
       .regex(/[^\s<]@[^\s>]/, "must be a mail address, such as Gift List <gifts@example.com>")
       .optional(),
-    TRUST_PROXY: z
-      .preprocess(
-        (hops) => (hops === "off" || hops === "false" ? 0 : hops),
-        wholeNumber("must be the number of proxies in front of the server, such as 1", 32),
-      )
-      .default(0),
+    TRUST_PROXY: numberOrOff("must be the number of proxies in front of the server, such as 1", 32).default(
+      0,
+    ),
     SIGN_UP: z.enum(SIGN_UP_RULES, `must be one of ${SIGN_UP_RULES.join(", ")}`).default("open"),
     READ_LINKS: z.enum(LINK_READING, `must be one of ${LINK_READING.join(", ")}`).default("public"),
     RATE_LIMIT_SCALE: z.coerce
@@ -88,6 +91,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    dailyBackups: data.DAILY_BACKUPS,
     publicUrl: data.PUBLIC_URL?.origin,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? "Gift List <gift-list@localhost>",

@@ -30,6 +30,7 @@ describe("the gift-list command", () => {
       SMTP_URL: ["mail.example.com", "smtp://", "smtp:mail.example.com", "smtps://ann:secret#1@localhost"],
       MAIL_FROM: ["Gift List", "Gift List <@>"],
       TRUST_PROXY: ["true"],
+      DAILY_BACKUPS: ["-1", "daily"],
       READ_LINKS: ["on", "all"],
       RATE_LIMIT_SCALE: ["0", "1,5"],
       WRITE_PADDING_MS: ["-1", "30ms"],
