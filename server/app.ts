@@ -2,6 +2,7 @@ import express, { Router, type Express } from "express";
 import type { Backend } from "./backend";
 import { notFound } from "./lib/http-error";
 import { WEB_APP_FOLDER } from "./lib/paths";
+import { stopPages } from "./mail/stop-pages";
 import { readJson } from "./middleware/bodies";
 import { dispatch } from "./middleware/dispatch";
 import { answerErrors } from "./middleware/errors";
@@ -39,5 +40,6 @@ export const assembleApp = (backend: Backend, { trustedProxyHops, dataDir }: Set
     .disable("x-powered-by")
     .use(securityHeaders(backend.publicUrl))
     .use("/api", apiRouter(backend, dataDir))
+    .use(stopPages(backend))
     .use(serveWebApp(WEB_APP_FOLDER))
     .use(answerErrors(backend));

@@ -7,6 +7,7 @@ import { drain, listenOn } from "./lib/listener";
 import { openLive } from "./lib/live";
 import type { Log } from "./lib/log";
 import { createMailer } from "./lib/mail";
+import { mailChore } from "./mail/rounds";
 import { removeAbandonedUploads, UPLOAD_LIFETIME_MS } from "./middleware/photo-upload";
 import { findSession } from "./services/sessions";
 import type { Settings } from "./settings";
@@ -47,7 +48,9 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
   };
   // Socket.IO goes in front of the handlers that it finds, so it comes second.
   live.attach(httpServer.on("request", assembleApp(backend, settings)));
+  const mailing = mailChore(backend);
   const stopUpkeep = startUpkeep(database, log, [
+    mailing,
     { name: "uploads", everyMs: UPLOAD_LIFETIME_MS, run: () => removeAbandonedUploads(settings.dataDir) },
   ]);
 
@@ -56,7 +59,7 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     backend,
     async close() {
       stopUpkeep();
-      await drain(httpServer, live.close);
+      await Promise.all([drain(httpServer, live.close), mailing.settled()]);
       await database.close();
     },
   };

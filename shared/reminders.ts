@@ -12,8 +12,11 @@ export interface Reminder {
 }
 
 const DAYS_AHEAD: Record<Reminder["kind"], number> = { week: 7, day: 0 };
+const WHEN: Record<Reminder["kind"], string> = { week: "In one week", day: "Today" };
 
-const morningOf = (date: string): Date => parseISO(`${date}T09:00`);
+export const REMINDER_HOUR = 9;
+
+const morningOf = (date: string): Date => new Date(parseISO(date).setHours(REMINDER_HOUR));
 
 /** The date of the next 09:00 on this device's clock: the first day on which a reminder can still come. */
 export const firstReminderDate = (now: Date): string =>
@@ -38,4 +41,21 @@ export function remindersFor(events: GroupEvent[], now: Date): Reminder[] {
     ...remindersOfKind("day", events, firstMorning),
     ...remindersOfKind("week", events, firstMorning),
   ].sort((a, b) => a.at.getTime() - b.at.getTime());
+}
+
+/** The reminders that come on one calendar date, whatever the clock's time zone. */
+export const remindersOn = (events: GroupEvent[], date: string): Reminder[] =>
+  remindersFor(events, parseISO(date)).filter(({ at }) => calendarDate(at) === date);
+
+/** The dates that those reminders are about. */
+export const datesRemindedOn = (date: string): string[] =>
+  Object.values(DAYS_AHEAD).map((days) => calendarDate(addDays(parseISO(date), days)));
+
+/** What a notification or a mail says, and the screen that it leads to. */
+export function reminderInWords(
+  { event: { title, groupName, personId }, kind }: Reminder,
+  readerId: string,
+): Record<"title" | "when" | "body" | "path", string> {
+  const path = personId && personId !== readerId ? `/lists/${personId}` : "/events";
+  return { title, when: WHEN[kind], body: `${WHEN[kind]} · ${groupName}`, path };
 }

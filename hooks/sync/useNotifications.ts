@@ -5,6 +5,7 @@ import { useIsOffline } from "@/lib/api/connectivity";
 import { reportError } from "@/lib/device/crashReports";
 import { announce } from "@/lib/push/announce";
 import { remindOf } from "@/lib/push/remind";
+import { reportDevice } from "@/lib/push/reportDevice";
 import { pushService } from "@/lib/push/service";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { usePreferences } from "@/lib/session/preferences";
@@ -46,6 +47,7 @@ function useReminders(): void {
   const { data: permission, dataUpdatedAt: checkedAt } = useNotificationPermission();
   useEffect(() => {
     if (events && permission === "granted") remindOf(events, me).catch(reportError);
+    if (permission && permission !== "granted") reportDevice(me, false).catch(reportError);
   }, [events, me, permission, checkedAt]);
 }
 

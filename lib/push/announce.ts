@@ -1,4 +1,5 @@
-import { isAboutClaim, type Notice } from "@shared/api";
+import { pathOfNotice, type Notice } from "@shared/api";
+import { activeAccount } from "../session/activeAccount";
 import { changePreferences, currentPreferences } from "../session/preferences";
 import { pushService } from "./service";
 import type { NotificationText } from "./types";
@@ -11,7 +12,7 @@ function messageOf(notice: Notice): NotificationText {
   const { kind, message, listOwnerId } = notice;
   // The notice of a list's new wishes replaces the one before it, in the system's tray as in the app.
   const id = kind === "item_added" ? `wishes-of-${listOwnerId}` : notice.id;
-  const path = listOwnerId && !isAboutClaim(notice) ? `/lists/${listOwnerId}` : "/notices";
+  const path = pathOfNotice(notice, activeAccount.get()?.userId);
   return { id, title: "Gift List", body: message, path };
 }
 

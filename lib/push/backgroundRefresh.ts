@@ -7,6 +7,7 @@ import { activeAccount } from "../session/activeAccount";
 import { followStoredAccount } from "../session/lifecycle";
 import { announce } from "./announce";
 import { remindOf } from "./remind";
+import { reportDevice } from "./reportDevice";
 import { pushService, REFRESH_TASK } from "./service";
 
 async function refresh(): Promise<void> {
@@ -15,9 +16,9 @@ async function refresh(): Promise<void> {
   const account = activeAccount.get();
   if (!account || account.parentId) return;
   const me = await callApi("GET /me");
-  if ((await pushService.permission()) !== "granted") return;
-  await remindOf((await callApi("GET /events")).events, me);
+  if ((await pushService.permission()) !== "granted") return reportDevice(me, false);
   await announce((await callApi("GET /notices")).notices);
+  await remindOf((await callApi("GET /events")).events, me);
 }
 
 defineTask(REFRESH_TASK, async () => {

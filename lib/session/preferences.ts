@@ -16,6 +16,8 @@ export interface Preferences {
   /** By list, the day on which "What did you get?" was last answered or dismissed. */
   askedWhatReceived?: Record<string, string>;
   deviceToken?: string;
+  /** What `reportDevice` last sent, and on which day. */
+  lastReport?: string;
 }
 
 const ENTRY = "preferences";

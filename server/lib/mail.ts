@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { createTransport } from "nodemailer";
+import { createTransport, type Transporter } from "nodemailer";
 import type { Settings } from "../settings";
 import { HttpError } from "./http-error";
 import type { Log } from "./log";
@@ -12,10 +12,20 @@ export interface Letter {
   text: string;
 }
 
+export interface QueuedLetter extends Letter {
+  messageId: string;
+  headers: Record<string, string>;
+}
+
+/** Waits for the mail server's last word. A "refused" address is not worth another try. */
+export type Courier = (letter: QueuedLetter) => Promise<"sent" | "refused" | "failed">;
+
 export interface Mailer {
   /** False when letters go to the outbox folder. */
   sendsMail: boolean;
   send: (letter: Letter) => Promise<void>;
+  /** For mail that no request waits for. Only with SMTP. */
+  courier?: Courier;
   /** False from a failed delivery until the mail server answers again, which is tried in the background. */
   isWorking: () => boolean;
 }
@@ -24,6 +34,16 @@ const CONNECT_TIMEOUT_MS = 4000;
 const SILENCE_TIMEOUT_MS = 8000;
 /** The app gives up on a request after 15 s. A mail server that is still answering by now is left to finish. */
 const LONGEST_WAIT_MS = 12_000;
+/** Giving up early on a mail that is then accepted would send it twice. */
+const COURIER_TIMEOUT_MS = 30_000;
+
+const refusesAddress = ({
+  command,
+  responseCode = 0,
+}: {
+  command?: string;
+  responseCode?: number;
+}): boolean => command === "RCPT TO" && responseCode >= 500;
 
 function outboxMailer({ dataDir, mailFrom }: Settings): Mailer {
   const composer = createTransport({ streamTransport: true, buffer: true }, { from: mailFrom });
@@ -40,15 +60,10 @@ function outboxMailer({ dataDir, mailFrom }: Settings): Mailer {
 }
 
 function smtpMailer(url: string, from: string, log: Log): Mailer {
-  const transport = createTransport(
-    {
-      url,
-      connectionTimeout: CONNECT_TIMEOUT_MS,
-      greetingTimeout: CONNECT_TIMEOUT_MS,
-      socketTimeout: SILENCE_TIMEOUT_MS,
-    },
-    { from },
-  );
+  const transportWith = (connectionTimeout: number, socketTimeout: number): Transporter =>
+    createTransport({ url, connectionTimeout, greetingTimeout: connectionTimeout, socketTimeout }, { from });
+  const transport = transportWith(CONNECT_TIMEOUT_MS, SILENCE_TIMEOUT_MS);
+  const patientTransport = transportWith(COURIER_TIMEOUT_MS, COURIER_TIMEOUT_MS);
   let working = true;
   let probing = false;
 
@@ -58,22 +73,29 @@ function smtpMailer(url: string, from: string, log: Log): Mailer {
     probing = false;
   }
 
-  async function deliver(letter: Letter): Promise<void> {
+  async function attempt(through: Transporter, letter: Letter): ReturnType<Courier> {
     try {
-      await transport.sendMail(letter);
+      await through.sendMail(letter);
       working = true;
+      return "sent";
     } catch (error) {
       working = false;
       log.error({ error }, "Mail could not be sent");
-      throw new HttpError(
-        "UNAVAILABLE",
-        "The email could not be sent. Check the address, or try again in a while.",
-      );
+      return refusesAddress(error as object) ? "refused" : "failed";
     }
+  }
+
+  async function deliver(letter: Letter): Promise<void> {
+    if ((await attempt(transport, letter)) === "sent") return;
+    throw new HttpError(
+      "UNAVAILABLE",
+      "The email could not be sent. Check the address, or try again in a while.",
+    );
   }
 
   return {
     sendsMail: true,
+    courier: (letter) => attempt(patientTransport, letter),
     isWorking() {
       if (!working && !probing) void probe();
       return working;

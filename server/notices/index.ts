@@ -1,5 +1,5 @@
 /** The only place that creates notices. Callers say what happened and to whom; who is spared is decided here. */
-import { ACTIVITY_KINDS, type NoticeKind } from "@shared/api";
+import { ACTIVITY_KINDS, isAboutClaim, type NoticeKind, type NoticeMailKind } from "@shared/api";
 import { not } from "drizzle-orm";
 import type { Change } from "../db/change";
 import { allOf, bulkInsert, isAmong } from "../db/expressions";
@@ -24,7 +24,15 @@ type NoticeDetails = Pick<typeof notices.$inferInsert, (typeof DETAILS)[number]>
 
 export type NoticeDraft<Kind extends NoticeKind> = NoticeDetails & NoticeFacts[Kind];
 
-const insertNotices = bulkInsert(notices, ["kind", "message", "read", ...DETAILS]);
+const insertNotices = bulkInsert(notices, ["kind", "message", "read", "awaitedMail", ...DETAILS]);
+
+const isActivity = (kind: NoticeKind): boolean => ACTIVITY_KINDS.some((activity) => activity === kind);
+
+function mailFor(kind: NoticeKind): NoticeMailKind | null {
+  if (isAboutClaim({ kind })) return "claims";
+  if (isActivity(kind)) return "digest";
+  return kind === "nudged" ? "nudges" : null;
+}
 
 const selectOptedOut = statement({ userIds: "uuid[]" }, ({ userIds }) =>
   qb
@@ -34,7 +42,7 @@ const selectOptedOut = statement({ userIds: "uuid[]" }, ({ userIds }) =>
 );
 
 async function optedOutOf(db: Db, kind: NoticeKind, userIds: string[]): Promise<string[]> {
-  if (!ACTIVITY_KINDS.some((activity) => activity === kind)) return [];
+  if (!isActivity(kind)) return [];
   return (await selectOptedOut(db, { userIds })).map(({ id }) => id);
 }
 
@@ -63,6 +71,7 @@ export async function sendNotices<Kind extends NoticeKind>(
     ...details,
     kind,
     message,
+    awaitedMail: mailFor(kind),
     // Someone who has just deleted a gift needs no bell for it.
     read: kind === "claimed_item_removed" && details.userId === actorId,
   });

@@ -15,7 +15,7 @@ import { allOf, anyOf, expression, holds, idArray, isAmong, isoTime, scalar, whe
 import { packedRows } from "../db/packed";
 import { CURSOR_PARAMETERS, isAfterCursor, newestFirst, PAGE_LIMIT, toPage, type Cursor } from "../db/paging";
 import { items, mutedGroups, notices, people } from "../db/schema";
-import { onlyRow, qb, statement } from "../db/statement";
+import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { isAnnouncedTo } from "../notices/new-wishes";
 import { newWishesInWords } from "../notices/wording";
 import { isListedFor, listsOpenTo } from "../visibility";
@@ -127,6 +127,20 @@ export async function readNotices({ db, userId: viewer }: Caller, cursor: Cursor
     unreadAboutClaims: toPage(fetched.filter(({ isPinned }) => isPinned)).rows.map(toNotice),
     ...onlyRow(totals),
   };
+}
+
+const selectUnread = statement({ viewer: "uuid", ids: "uuid[]" }, ({ viewer, ids }) =>
+  newestShown(viewer, allOf(isAmong(notices.id, ids), not(notices.read)), false),
+);
+
+/** Up to a page of these notices, if they are still shown and unread, newest first. */
+export async function readUnread(
+  db: Db,
+  viewer: string,
+  ids: string[],
+): Promise<{ notices: Notice[]; hasMore: boolean }> {
+  const { rows, nextCursor } = toPage(await selectUnread(db, { viewer, ids }));
+  return { notices: rows.map(toNotice), hasMore: nextCursor !== null };
 }
 
 const updateRead = statement(

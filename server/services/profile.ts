@@ -1,5 +1,5 @@
 import { CHANGES, type Me, type MeChanges } from "@shared/api";
-import { eq, isNotNull, ne } from "drizzle-orm";
+import { eq, isNotNull, ne, sql } from "drizzle-orm";
 import type { Caller } from "../backend";
 import { change, type Change } from "../db/change";
 import { allOf, holds } from "../db/expressions";
@@ -8,6 +8,7 @@ import { qb, statement, type Db } from "../db/statement";
 import { found, notSignedIn } from "../lib/http-error";
 import { avatarUrlOf, seesList, signalClaimerRenamed, viewersOfList } from "../visibility";
 import { BIRTHDAY_FIELDS, saveBirthday, showBirthdays } from "./birthdays";
+import { phoneReminds, saveDeviceReport } from "./devices";
 import { askNamesakes } from "./namesakes";
 import { coParentsOf } from "./parents";
 import { groupsOf } from "./rosters";
@@ -27,6 +28,12 @@ const selectMe = statement({ userId: "uuid" }, ({ userId }) =>
       christmasMode: accounts.christmasMode,
       notifyEvents: accounts.notifyEvents,
       notifyActivity: accounts.notifyActivity,
+      mailReminders: accounts.mailReminders,
+      mailNudges: accounts.mailNudges,
+      mailClaims: accounts.mailClaims,
+      mailDigest: accounts.mailDigest,
+      timeZone: accounts.timeZone,
+      phoneReminds: holds(phoneReminds(userId, sql`now()`)),
       ...BIRTHDAY_FIELDS,
       partnerId: accounts.partnerId,
     })
@@ -57,7 +64,15 @@ const selectPartner = statement({ userId: "uuid", partnerId: "uuid" }, ({ userId
 
 export const editMe = (
   caller: Caller,
-  { displayName, pushToken, birthday, shareBirthday, ...preferences }: MeChanges,
+  {
+    displayName,
+    pushToken,
+    timeZone,
+    schedulesReminders,
+    birthday,
+    shareBirthday,
+    ...preferences
+  }: MeChanges,
 ): Promise<Me> =>
   change(caller, caller.userId, async (edit) => {
     const { db, actorId } = edit;
@@ -65,6 +80,7 @@ export const editMe = (
     if (partnerId) found(await selectPartner(db, { userId: actorId, partnerId }));
     if (pushToken !== undefined)
       await db.update(sessions).set({ pushToken }).where(eq(sessions.id, caller.sessionId));
+    await saveDeviceReport(edit, caller.sessionId, { timeZone, schedulesReminders });
 
     const accountChanges = { ...preferences, ...(displayName !== undefined && { nameLocked: true }) };
     if (Object.keys(accountChanges).length > 0) {

@@ -1,3 +1,4 @@
+import type { MailSwitches } from "./mail";
 import type { Birthday } from "./people";
 
 export const BACKGROUNDS = [
@@ -12,7 +13,7 @@ export const BACKGROUNDS = [
 ] as const;
 export type Background = (typeof BACKGROUNDS)[number];
 
-export interface Me extends Birthday {
+export interface Me extends Birthday, MailSwitches {
   id: string;
   email: string;
   /** True once a mail to the address has been redeemed. */
@@ -28,21 +29,33 @@ export interface Me extends Birthday {
   christmasMode: boolean;
   notifyEvents: boolean;
   notifyActivity: boolean;
+  /** Null until a device has reported one. */
+  timeZone: string | null;
+  /** A phone of theirs schedules reminders, so none are mailed. */
+  phoneReminds: boolean;
   /** Whom this person usually gives with. Nobody else sees it. */
   partnerId: string | null;
+}
+
+/** What the app says of the device that it runs on. */
+export interface DeviceReport {
+  timeZone: string;
+  schedulesReminders: boolean;
 }
 
 export type MeChanges = Partial<
   Pick<
     Me,
     | keyof Birthday
+    | keyof MailSwitches
     | "displayName"
     | "background"
     | "christmasMode"
     | "notifyEvents"
     | "notifyActivity"
     | "partnerId"
-  >
+  > &
+    DeviceReport
 > & { pushToken?: string | null };
 
 export interface Credentials {

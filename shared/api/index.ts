@@ -8,6 +8,7 @@ export * from "./imports";
 export * from "./link-previews";
 export * from "./lists";
 export * from "./live";
+export * from "./mail";
 export * from "./news";
 export * from "./occasions";
 export * from "./people";

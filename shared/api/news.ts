@@ -90,7 +90,14 @@ export interface Notice {
   createdAt: string;
 }
 
-export const isAboutClaim = ({ kind }: Notice): boolean => CLAIM_NOTICE_KINDS.some((other) => other === kind);
+export const isAboutClaim = ({ kind }: Pick<Notice, "kind">): boolean =>
+  CLAIM_NOTICE_KINDS.some((other) => other === kind);
+
+/** Where a notification or a mail leads. For a claim, even that must not tell whose list it is. */
+export function pathOfNotice({ kind, listOwnerId }: Notice, readerId: string | undefined): string {
+  if (!listOwnerId || isAboutClaim({ kind })) return "/notices";
+  return listOwnerId === readerId ? "/my-list" : `/lists/${listOwnerId}`;
+}
 
 export interface NoticePage {
   notices: Notice[];

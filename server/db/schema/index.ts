@@ -2,6 +2,7 @@ export * from "./child-links";
 export * from "./groups";
 export * from "./items";
 export * from "./live";
+export * from "./mail";
 export * from "./news";
 export * from "./events";
 export * from "./people";

@@ -1,4 +1,4 @@
-import { ACTIVITY_KINDS, type NoticeKind, type WishChange } from "@shared/api";
+import { ACTIVITY_KINDS, type NoticeKind, type NoticeMailKind, type WishChange } from "@shared/api";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -67,6 +67,8 @@ export const notices = pgTable(
     /** Set on `nudged`, whose message holds the sender's name and so goes with their account. */
     senderId: uuid().references(() => accounts.id, cascade),
     read: boolean().notNull().default(false),
+    /** The mail that is to tell of it if it stays unread. Null once that is queued. */
+    awaitedMail: text().$type<NoticeMailKind>(),
     createdAt: stamp(),
     seq: arrivalOrder(),
   },
@@ -75,6 +77,9 @@ export const notices = pgTable(
     index("notices_unread_index")
       .on(table.userId, table.listOwnerId)
       .where(sql`not ${table.read}`),
+    index("notices_awaiting_mail_index")
+      .on(table.awaitedMail, table.createdAt)
+      .where(sql`${table.awaitedMail} <> 'digest' and not ${table.read}`),
     index().on(table.listOwnerId),
     index()
       .on(table.senderId)

@@ -1,7 +1,7 @@
 import type { Background } from "@shared/api";
 import { sql } from "drizzle-orm";
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { arrivalOrder, cascade, plainText, randomId, setNull, stamp } from "./columns";
+import { arrivalOrder, cascade, instant, plainText, randomId, setNull, stamp } from "./columns";
 
 export const personType = pgEnum("person_type", ["user", "child"]);
 
@@ -38,11 +38,26 @@ export const accounts = pgTable(
     christmasMode: boolean().notNull().default(false),
     notifyEvents: boolean().notNull().default(true),
     notifyActivity: boolean().notNull().default(true),
+    mailReminders: boolean().notNull().default(true),
+    mailNudges: boolean().notNull().default(true),
+    mailClaims: boolean().notNull().default(true),
+    mailDigest: boolean().notNull().default(false),
+    /** Signs the links that stop mail. */
+    mailKey: uuid().notNull().defaultRandom(),
+    /** As the app last reported it. */
+    timeZone: text(),
+    /** When to look next for a morning's mail. The epoch until the first look. */
+    morningAt: instant()
+      .notNull()
+      .default(sql`'epoch'`),
     /** Whom this person usually gives with. */
     partnerId: uuid().references(() => people.id, setNull),
   },
   (table) => [
     index().on(table.email),
+    index()
+      .on(table.morningAt)
+      .where(sql`${table.emailProven}`),
     index()
       .on(table.partnerId)
       .where(sql`${table.partnerId} is not null`),

@@ -12,6 +12,8 @@ export const sessions = pgTable(
       .references(() => accounts.id, cascade),
     tokenHash: text().notNull().unique("sessions_token_hash_unique"),
     pushToken: text(),
+    /** When this device last said that it schedules reminders. */
+    remindersSetAt: instant(),
     /** When this device last redeemed a mailed link, which stands in for a forgotten password. */
     provenAt: instant(),
     isHandedOver: boolean().notNull().default(false),

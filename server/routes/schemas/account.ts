@@ -7,6 +7,7 @@ import {
   readSignInCode,
 } from "@shared/input/account";
 import { readInviteCode } from "@shared/input/invite";
+import { accept, reject } from "@shared/input/reading";
 import { LIMITS } from "@shared/limits";
 import { z } from "zod";
 import * as reply from "./reply";
@@ -37,6 +38,14 @@ const invitation = {
     .optional()
     .describe("A child link's token, which admits one too."),
 };
+
+const timeZone = request.typed((name) => {
+  try {
+    return accept(new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone);
+  } catch {
+    return reject("Must be a time zone, such as Europe/London.");
+  }
+}, "An IANA name, such as Europe/London.");
 
 export const signUpBody = request.body<api.NewAccount>({
   email: newEmail,
@@ -73,6 +82,14 @@ export const meBody = request.partialBody<api.MeChanges>({
   christmasMode: request.flag,
   notifyEvents: request.flag,
   notifyActivity: request.flag,
+  mailReminders: request.flag,
+  mailNudges: request.flag,
+  mailClaims: request.flag,
+  mailDigest: request.flag,
+  timeZone,
+  schedulesReminders: request.flag.describe(
+    "Whether this device does. A yes holds mailed reminders back for three days.",
+  ),
   birthday: request.birthday.nullable(),
   shareBirthday: request.flag,
   partnerId: request.anyId.nullable(),
@@ -98,6 +115,12 @@ export const meReply = reply.object<api.Me>("Me", {
   christmasMode: reply.flag,
   notifyEvents: reply.flag,
   notifyActivity: reply.flag,
+  mailReminders: reply.flag,
+  mailNudges: reply.flag,
+  mailClaims: reply.flag,
+  mailDigest: reply.flag,
+  timeZone: reply.optionalText,
+  phoneReminds: reply.flag,
   birthday: reply.date.nullable(),
   shareBirthday: reply.flag,
   partnerId: reply.id
