@@ -10,7 +10,7 @@ import { queueMornings } from "./mornings";
 import { leaseNext, markDone, retryLater } from "./queue";
 import { queueNotices } from "./unread-notices";
 
-const ROUND_EVERY_MS = 15_000;
+const ROUND_EVERY_MS = 5_000;
 const SENT_AT_ONCE = 3;
 const LONGEST_SHUTDOWN_MS = 10_000;
 
