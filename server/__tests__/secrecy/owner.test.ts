@@ -8,6 +8,7 @@ import { stepOf } from "./histories/lines";
 import { histories, tours } from "./histories/turns";
 import { type Step } from "./model/state";
 import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
+import { compareOwnersMail } from "./worlds/mail-experiment";
 import { ownersHistories, playOwnersHistory, withoutSecretsOn } from "./worlds/owner-experiment";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Script } from "./worlds/script";
@@ -43,6 +44,19 @@ test("that holds for an owner who calls every route, with every id", async (cont
     return [];
   });
   assertEveryRouteCalled(ANN, scripts);
+});
+
+test("her reminders, nudges and digest are the same too, and leave in the same round", async (context) => {
+  const runs = { usually: 6, share: 0.05 };
+  const { assertCovered } = await forHistories(context, server, ownersHistories, runs, (history) =>
+    compareOwnersMail(server, history),
+  );
+  assertCovered({
+    "the owner gets reminders": 0.3,
+    "the owner gets nudges": 0.1,
+    "the owner gets digest": 0.1,
+    "the givers' mail differs": 0.3,
+  });
 });
 
 test("a parent who asks for the owner's view gets the same list whatever is claimed", async (context) => {
