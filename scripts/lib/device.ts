@@ -8,10 +8,13 @@ export interface DeviceOptions extends BrowserContextOptions {
 }
 
 /** What the web app leaves in storage after a sign-in; see lib/tokenStore.web.ts. */
-async function signedInStorage(person: Actor): Promise<BrowserContextOptions["storageState"]> {
+export async function signedInStorage(
+  person: Actor,
+  origin = person.serverUrl,
+): Promise<NonNullable<BrowserContextOptions["storageState"]>> {
   const { token } = await person.newSession();
   const account = { name: "gift-list.account", value: JSON.stringify({ userId: person.id, token }) };
-  return { cookies: [], origins: [{ origin: person.serverUrl, localStorage: [account] }] };
+  return { cookies: [], origins: [{ origin, localStorage: [account] }] };
 }
 
 /** The options for a browser context that stands for one person's device, or with null for a new one. */
