@@ -1,33 +1,32 @@
 #!/usr/bin/env node
 import { constants } from "node:os";
-import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { version } from "../package.json";
-import { restoreBackup, writeBackup } from "./db/backup";
-import { locateDatabase } from "./db/open";
-import { createLog } from "./lib/log";
+import { serve } from "./commands/serve";
 import { SetupError } from "./lib/setup-error";
-import { readSettings, type Settings } from "./settings";
-import { startServer } from "./start";
+import { readSettings } from "./settings";
 
 const HELP = `Gift List ${version}: shared wish lists, with the web app and its server in one.
 
 Usage
-  gift-list                  Start the server
-  gift-list backup <file>    Write everything, photos included, to a file
-  gift-list restore <file>   Read a backup into an empty database
-  gift-list --help, -h       Show this text
-  gift-list --version, -v    Show the version
+  gift-list                       Start the server
+  gift-list backup <file>         Write everything, photos included, to a file, also while the server runs
+  gift-list restore <file>        Read a backup into an empty database
+  gift-list sign-in-link <email>  Print a link that signs that address in, or up, without mail
+  gift-list --help, -h            Show this text
+  gift-list --version, -v         Show the version
 
 Settings, as environment variables
   PORT               Port to listen on (3000)
   HOST               Address to listen on (127.0.0.1; 0.0.0.0 lets other devices in)
-  DATA_DIR           Folder of the embedded database, the outbox and uploads (your user's data folder)
+  DATA_DIR           Folder of the embedded database, backups, outbox and uploads (your user's data folder)
   DATABASE_URL       PostgreSQL to use in place of the embedded database
+  DAILY_BACKUPS      Number of daily backups to keep in DATA_DIR, or 0 for none (7)
   PUBLIC_URL         Address that links in mail and invites begin with (the listening address)
   SMTP_URL           Server to send mail through (none: mail is written to the outbox)
   MAIL_FROM          Sender of mail, needed with SMTP_URL
   TRUST_PROXY        Number of proxies in front of the server (off)
+  SIGN_UP            open, or invited: after the first account, a new one needs an invitation (open)
   READ_LINKS         Shop pages that the server may fetch: public, off or loopback (public)
   RATE_LIMIT_SCALE   Multiplies every limit on the rate of requests (1)
   WRITE_PADDING_MS   Least time that an edit takes, so that its time gives no claim away (30)
@@ -35,30 +34,15 @@ Settings, as environment variables
 
 const misuse = (problem: string): SetupError => new SetupError(`${problem} See gift-list --help.`);
 
-async function serve(settings: Settings): Promise<void> {
-  const location = locateDatabase(settings);
-  const server = await startServer(settings, location);
-  // Ctrl+C under npm arrives twice, from the terminal and from npm, so the listeners stay on.
-  const stopAsked = new Promise((asked) => process.on("SIGINT", asked).on("SIGTERM", asked));
-
-  console.log(`Gift List is ready at ${server.url}`);
-  console.log(`Data: ${location.kind === "embedded" ? location.folder : "the PostgreSQL of DATABASE_URL"}`);
-  if (!settings.smtpUrl) console.log(`Mail: not sent, but written to ${join(settings.dataDir, "outbox")}`);
-  if (!settings.publicUrl && ["0.0.0.0", "::"].includes(settings.host))
-    console.log("Links: invitations and mail point to localhost. Set PUBLIC_URL for other devices.");
-
-  await stopAsked;
-  await server.close();
-}
-
-async function transfer(direction: "backup" | "restore", file: string, settings: Settings): Promise<void> {
-  const move = direction === "backup" ? writeBackup : restoreBackup;
-  // Left to Node, a signal would skip the exit handler that removes an unfinished backup.
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const)
-    process.on(signal, () => process.exit(128 + constants.signals[signal]));
-  await move(locateDatabase(settings), file, createLog(settings.logLevel));
-  console.log(direction === "backup" ? `Backed up to ${file}` : `Restored from ${file}`);
-}
+// Loaded on demand, so that a server's embedded database can begin to start before most code is read.
+const COMMANDS = new Map([
+  ["backup", { takes: "file", load: async () => (await import("./commands/backup")).backUp }],
+  ["restore", { takes: "file", load: async () => (await import("./commands/backup")).restore }],
+  [
+    "sign-in-link",
+    { takes: "email address", load: async () => (await import("./commands/sign-in-link")).printSignInLink },
+  ],
+]);
 
 async function runCommand(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -71,11 +55,16 @@ async function runCommand(args: string[]): Promise<void> {
   const [unknownOption] = Object.keys(values);
   if (unknownOption) throw misuse(`There is no option "${unknownOption}".`);
 
-  const [command, file, ...extra] = positionals;
-  if (command === undefined) return serve(readSettings(process.env));
-  if (command !== "backup" && command !== "restore") throw misuse(`There is no command "${command}".`);
-  if (!file || extra.length > 0) throw misuse(`gift-list ${command} takes one file.`);
-  return transfer(command, resolve(file), readSettings(process.env));
+  const [name, argument, ...extra] = positionals;
+  if (name === undefined) return serve(readSettings(process.env));
+  const command = COMMANDS.get(name);
+  if (!command) throw misuse(`There is no command "${name}".`);
+  if (!argument || extra.length > 0) throw misuse(`gift-list ${name} takes one ${command.takes}.`);
+  // Left to Node, a signal would skip the exit handler that removes an unfinished backup.
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const)
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
+  const run = await command.load();
+  return run(readSettings(process.env), argument);
 }
 
 runCommand(process.argv.slice(2)).catch((error: unknown) => {

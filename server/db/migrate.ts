@@ -20,7 +20,7 @@ export const knownMigrations = (): MigrationMeta[] =>
   readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
 
 /** A migration goes by the time it was generated, which unlike its hash survives a change of line endings. */
-export async function appliedMigrations(client: ClientBase): Promise<number[]> {
+export async function appliedMigrations(client: Pick<ClientBase, "query">): Promise<number[]> {
   const { rows } = await client.query<{ created_at: string }>(
     "select created_at from drizzle.__drizzle_migrations order by created_at",
   );

@@ -5,7 +5,7 @@
  */
 import { setTimeout as pause } from "node:timers/promises";
 import { CLAIM_NOTICE_KINDS } from "@shared/api";
-import { and, eq, inArray, isNull, notExists, notInArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, notExists, notInArray, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { deletedPeople, items, notices, photos } from "./schema";
 import type { Db } from "./statement";
@@ -65,7 +65,14 @@ async function sweepPerson(db: Db, id: string, signal?: AbortSignal): Promise<vo
     );
 }
 
+/**
+ * A backup of the embedded database reads photos after its snapshot (backup/snapshot.ts). All connections share one
+ * session there, so its cursors show here.
+ */
+const noBackupNeedsPhotos = sql`not exists (select from pg_cursors where is_holdable)`;
+
 export async function sweepDeleted(db: Db, signal?: AbortSignal): Promise<void> {
   for (const { id } of await db.select().from(deletedPeople)) await sweepPerson(db, id, signal);
-  await repeatUntilDone(deletion(db, photos, and(isNull(photos.itemId), isNull(photos.personId)), 4), signal);
+  const isUnused = and(isNull(photos.itemId), isNull(photos.personId), noBackupNeedsPhotos);
+  await repeatUntilDone(deletion(db, photos, isUnused, 4), signal);
 }

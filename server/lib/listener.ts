@@ -11,6 +11,11 @@ export interface Listener {
   url: string;
 }
 
+export function listeningUrl(host: string, port: number): string {
+  const shownHost = host === "0.0.0.0" || host === "::" ? "localhost" : isIPv6(host) ? `[${host}]` : host;
+  return `http://${shownHost}:${port}`;
+}
+
 export async function listenOn(host: string, port: number): Promise<Listener> {
   // Longer than a proxy keeps an idle connection, so that it never reuses one that was just closed.
   const httpServer = createServer({ keepAliveTimeout: 125_000 }).listen(port, host);
@@ -21,8 +26,7 @@ export async function listenOn(host: string, port: number): Promise<Listener> {
         : `Cannot listen on HOST ${host} and PORT ${port} (${code}).`,
     );
   });
-  const shownHost = host === "0.0.0.0" || host === "::" ? "localhost" : isIPv6(host) ? `[${host}]` : host;
-  return { httpServer, url: `http://${shownHost}:${(httpServer.address() as AddressInfo).port}` };
+  return { httpServer, url: listeningUrl(host, (httpServer.address() as AddressInfo).port) };
 }
 
 /** Lets running requests finish while `close` waits for them, and ends each connection as it falls idle. */

@@ -15,8 +15,10 @@ async function replacePhoto(
   subject: PhotoSubject,
   jpegs: Jpegs | null,
 ): Promise<{ photoVersion: string | null } | undefined> {
+  // Only the sweep erases a photo, since a backup under way may still need it.
   const { rowCount } = await db
-    .delete(photos)
+    .update(photos)
+    .set({ itemId: null, personId: null })
     .where("itemId" in subject ? eq(photos.itemId, subject.itemId) : eq(photos.personId, subject.personId));
   if (!jpegs) return rowCount ? { photoVersion: null } : undefined;
   return onlyRow(

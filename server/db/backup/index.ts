@@ -1,2 +1,3 @@
+export { startDailyBackups } from "./daily";
 export { restoreBackup } from "./restore";
-export { writeBackup } from "./write";
+export { saveBackup, streamBackup, writeBackup } from "./write";

@@ -1,7 +1,8 @@
-import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from "node:fs";
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync, statSync } from "node:fs";
 import { chmod, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { SetupError } from "../../lib/setup-error";
+import { asSetupError } from "../problem";
 import { runInitdb } from "./blank-cluster";
 import { POSTGRES_MAJOR } from "./tuning";
 
@@ -21,6 +22,17 @@ export async function lockFolder(folder: string): Promise<() => void> {
   throw new SetupError(
     `Another Gift List is already using ${folder}. Stop it first, or set DATA_DIR to a different folder.`,
   );
+}
+
+/** Root could open a service's folder, but would leave files in it that the service cannot read. */
+export function refuseOthersFolder(folder: string): void {
+  try {
+    const owner = statSync(folder, { throwIfNoEntry: false })?.uid;
+    if (owner !== undefined && process.getuid && owner !== process.getuid())
+      throw new Error(`it belongs to another user. Run the command as that user, with sudo -u '#${owner}'`);
+  } catch (error) {
+    throw asSetupError(error, `Cannot open the database in ${folder}`);
+  }
 }
 
 async function makePrivateAndDurable(path: string): Promise<void> {
