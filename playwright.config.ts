@@ -2,13 +2,23 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { QUIET_BROWSER_FLAGS, findBrowser } from "./scripts/lib/browser";
 
+/** Most of a test is the app's start, which these make a third cheaper. None changes what a page does. */
+const FAST_START_FLAGS = [
+  // With one process for all tabs of a device, only its first tab compiles the app.
+  "--process-per-site",
+  // A streamed script is parsed again at every start, and no page lives long enough to gain from optimized code.
+  "--js-flags=--no-script-streaming --no-flush-bytecode --no-maglev --no-turbofan --single-threaded-gc",
+  "--disable-gpu",
+];
+
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
-  // Tests make their own people, so they can share a worker's server in any order.
+  globalSetup: "./e2e/support/shared-server.ts",
+  // Tests make their own people, so they can share the server in any order.
   fullyParallel: true,
-  // Each worker runs a browser and a server.
-  workers: Math.max(2, availableParallelism() - 1),
+  // One more than the cores, since a test spends part of its time waiting.
+  workers: Math.min(availableParallelism() + 1, 8),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -16,8 +26,7 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     locale: "en-GB",
-    // With one process for all tabs of a device, only its first tab compiles the app.
-    launchOptions: { executablePath: findBrowser(), args: [...QUIET_BROWSER_FLAGS, "--process-per-site"] },
+    launchOptions: { executablePath: findBrowser(), args: [...QUIET_BROWSER_FLAGS, ...FAST_START_FLAGS] },
     // Requests that pass through one cannot be held or failed by a test.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

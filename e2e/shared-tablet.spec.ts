@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { expect, test, type Actor } from "./support";
+import { expect, SCREENS, test, type Actor } from "./support";
 import { control, signInAs, signOutInSettings } from "./support/controls";
 import { claimFirstTime } from "./support/lists";
 import { tracesIn } from "./support/traces";
@@ -48,6 +48,7 @@ for (const [leaves, leave] of Object.entries(WAYS_TO_LEAVE)) {
     // A full page load leaves an earlier page behind the Back button.
     await tablet.goto("/claims?again");
     const secondTab = await tablet.context().newPage();
+    await secondTab.setViewportSize(SCREENS.tablet);
     await secondTab.goto("/claims");
     await expect(secondTab.getByText("Surprise kite")).toBeVisible();
 

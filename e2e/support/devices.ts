@@ -15,7 +15,7 @@ const WATCHED_EVENTS = ["console", "weberror", "request", "page"];
 const LASTING_CALLS = {
   context: [
     ...["addInitScript", "close", "exposeBinding", "exposeFunction", "grantPermissions", "route"],
-    ...["routeWebSocket", "setExtraHTTPHeaders", "setGeolocation", "setOffline"],
+    ...["routeWebSocket", "setExtraHTTPHeaders", "setGeolocation"],
   ],
   clock: ["fastForward", "install", "pauseAt", "resume", "runFor", "setFixedTime", "setSystemTime"],
 };
@@ -30,17 +30,22 @@ function onCall(target: object, methods: string[], notice: () => void): void {
   }
 }
 
-async function resetStorage({ context, keeper }: Device, state: BrowserContextOptions["storageState"]) {
+type Stored = Record<string, string>;
+
+/** What the web app leaves in storage after a sign-in; see lib/session/tokenStore.web.ts. */
+export const storedAccount = (who: { id: string; token: string } | null): Stored =>
+  who ? { "gift-list.account": JSON.stringify({ userId: who.id, token: who.token }) } : {};
+
+/** Leaves a lent device with nothing but this in its storage. No tab may be running the app. */
+export async function resetStorage(context: BrowserContext, stored: Stored): Promise<void> {
+  const [keeper] = context.pages();
   await context.clearCookies();
-  await keeper.evaluate(
-    async (entries) => {
-      for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
-      for (const name of await caches.keys()) await caches.delete(name);
-      localStorage.clear();
-      for (const { name, value } of entries) localStorage.setItem(name, value);
-    },
-    typeof state === "object" ? state.origins.flatMap((origin) => origin.localStorage) : [],
-  );
+  await keeper!.evaluate(async (entries) => {
+    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
+    for (const name of await caches.keys()) await caches.delete(name);
+    localStorage.clear();
+    Object.assign(localStorage, entries);
+  }, stored);
 }
 
 /** Lends browser contexts and wipes them for the next test, since a new one spends a second compiling the app. */
@@ -53,12 +58,12 @@ export class DevicePool {
     private readonly serverUrl: string,
   ) {}
 
-  async borrow({ storageState, ...options }: BrowserContextOptions): Promise<BrowserContext> {
+  async borrow(options: BrowserContextOptions, stored: Stored = {}): Promise<BrowserContext> {
     const kind = JSON.stringify(options);
     const place = this.idle.findLastIndex((device) => device.kind === kind);
     const device = place < 0 ? await this.create(kind, options) : this.idle.splice(place, 1)[0]!;
     this.lent.push(device);
-    await resetStorage(device, storageState);
+    await resetStorage(device.context, stored);
     return device.context;
   }
 
@@ -70,6 +75,7 @@ export class DevicePool {
         continue;
       }
       for (const page of context.pages()) if (page !== keeper) await page.close();
+      await context.setOffline(false);
       for (const event of WATCHED_EVENTS) context.removeAllListeners(event);
       this.idle.push(device);
     }

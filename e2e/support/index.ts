@@ -1,18 +1,18 @@
 import { test as base, expect, type Page } from "@playwright/test";
-import { Actor } from "@/scripts/lib/actor";
-import { deviceOf, type DeviceOptions } from "@/scripts/lib/device";
-import { DevicePool } from "./devices";
+import { Actor, freshEmail, SAMPLE_PASSWORD } from "@/scripts/lib/actor";
+import type { DeviceOptions } from "@/scripts/lib/device";
+import { SCREENS } from "@/scripts/lib/screens";
+import { DevicePool, storedAccount } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
-import { forkServer, type ForkedServer } from "./server";
+import type { TestServer } from "./server";
+import { sharedServer } from "./shared-server";
 import { PageWatch, type ExpectedFailure } from "./watch";
 
-export { expect };
-export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
+export { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, type Actor };
 export { expectAccessible } from "./accessibility";
-export { SCREENS } from "@/scripts/lib/screens";
 
 interface JourneyFixtures {
-  /** Signs someone up through the API. With an empty name, the app will ask for one. */
+  /** Gives someone an account. With an empty name, the app will ask for one. */
   person: (name: string) => Promise<Actor>;
   /** Opens an address on a device of the person's own, signed in; with null, signed out. */
   open: (person: Actor | null, path?: string, options?: DeviceOptions) => Promise<Page>;
@@ -24,6 +24,14 @@ interface JourneyFixtures {
   watch: PageWatch;
 }
 
+async function addPerson(server: TestServer, name: string): Promise<Actor> {
+  const email = freshEmail();
+  const { id, token } = await server.addAccount(email);
+  const person = new Actor(server.url, id, name, email, SAMPLE_PASSWORD, token);
+  if (name) await person.call("PATCH", "/me", { displayName: name });
+  return person;
+}
+
 /** Called while the pages are open, since a browser may report a failure after the test's last step. */
 async function awaitExpectedFailures(watch: PageWatch): Promise<void> {
   if (base.info().status !== "passed") return;
@@ -33,16 +41,9 @@ async function awaitExpectedFailures(watch: PageWatch): Promise<void> {
     .toEqual([]);
 }
 
-export const test = base.extend<JourneyFixtures, { server: ForkedServer; devices: DevicePool }>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const server = await forkServer();
-      await provide(server);
-      await server.close();
-    },
-    { scope: "worker" },
-  ],
+export const test = base.extend<JourneyFixtures, { server: TestServer; devices: DevicePool }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: [({}, provide) => provide(sharedServer()), { scope: "worker" }],
 
   baseURL: ({ server }, provide) => provide(server.url),
 
@@ -64,20 +65,28 @@ export const test = base.extend<JourneyFixtures, { server: ForkedServer; devices
   ],
 
   // Devices are reused by their options, so any option that a file sets with `test.use` must be named here.
-  open: async ({ devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions }, provide) => {
-    const ofFile = { serviceWorkers, timezoneId, locale, hasTouch, permissions };
-    await provide(async (person, path = "/", options) => {
-      const device = await devices.borrow({ ...ofFile, ...(await deviceOf(person, options)) });
+  open: async (
+    { server, devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions },
+    provide,
+  ) => {
+    const ofFile = { viewport: SCREENS.phone, serviceWorkers, timezoneId, locale, hasTouch, permissions };
+    await provide(async (person, path = "/", options = {}) => {
+      // What a tab can set for itself needs no device of its own.
+      const { size, viewport = size && SCREENS[size], colorScheme, reducedMotion, ...ofDevice } = options;
+      const stored = storedAccount(person && { id: person.id, token: await server.addSession(person.id) });
+      const device = await devices.borrow({ ...ofFile, ...ofDevice }, stored);
       watch.observe(device);
       const page = await device.newPage();
-      await page.goto(path);
+      if (viewport) await page.setViewportSize(viewport);
+      if (colorScheme || reducedMotion) await page.emulateMedia({ colorScheme, reducedMotion });
+      if (path !== page.url()) await page.goto(path);
       return page;
     });
     await awaitExpectedFailures(watch);
     await (base.info().status === "passed" ? devices.takeAllBack() : devices.closeLent());
   },
 
-  person: ({ server }, provide) => provide((name) => Actor.signUp(server.url, name)),
+  person: ({ server }, provide) => provide((name) => addPerson(server, name)),
   expectFailure: ({ watch }, provide) => provide((failure, path) => watch.expectFailure(failure, path)),
   allowFailure: ({ watch }, provide) => provide((failure, path) => watch.allowFailure(failure, path)),
   mailTo: ({ server }, provide) => provide((address, nth) => waitForMail(server.outbox, address, nth)),

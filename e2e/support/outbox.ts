@@ -14,7 +14,10 @@ export interface Mail {
 
 async function mailsTo(outbox: string, address: string): Promise<Mail[]> {
   const files = (await glob("*.eml", { cwd: outbox, absolute: true })).sort();
-  const mails = await Promise.all(files.map(async (file) => simpleParser(await readFile(file))));
+  const sources = await Promise.all(files.map((file) => readFile(file)));
+  const mails = await Promise.all(
+    sources.filter((raw) => raw.includes(address)).map((raw) => simpleParser(raw)),
+  );
   return mails
     .filter(({ to }) => [to].flat().some((recipient) => recipient?.text.includes(address)))
     .map(({ subject = "", text = "" }) => ({

@@ -1,17 +1,24 @@
 // Runs in a process of its own, since the embedded database works in neither test runner's module loader.
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { json } from "node:stream/consumers";
 import { startThrowawayServer } from "@/scripts/lib/throwaway-server";
-import * as crowd from "@/server/__tests__/support/crowd";
+import * as seeds from "./seeds";
+import type { ServerAddress } from "./server";
 
-const actions = {
-  ...crowd,
-  moveClockTo: async (_: unknown, moment: number) => globalThis.moveClockTo(moment),
-};
-
-void startThrowawayServer().then(({ url, outbox, close, pool }) => {
-  // The channel also closes when the test runner is killed, so no server is left behind.
-  process.once("disconnect", close);
-  process.on("message", ([name, ...args]: [keyof typeof actions, ...unknown[]]) => {
-    void actions[name](pool, ...args).then(() => process.send?.("done"));
+void startThrowawayServer().then(async ({ url, outbox, close, pool }) => {
+  const seeder = createServer(async (request, response) => {
+    try {
+      const [name, ...args] = (await json(request)) as [keyof typeof seeds, ...unknown[]];
+      response.end(JSON.stringify({ result: await Reflect.apply(seeds[name], null, [pool, ...args]) }));
+    } catch (error) {
+      response.end(JSON.stringify({ error: String(error) }));
+    }
   });
-  process.send?.({ url, outbox });
+  await once(seeder.listen(0, "127.0.0.1"), "listening");
+  // The channel also closes when the test runner is killed, so no server is left behind.
+  process.once("disconnect", () => seeder.close(close));
+  const seedUrl = `http://127.0.0.1:${(seeder.address() as AddressInfo).port}`;
+  process.send?.({ url, outbox, seedUrl } satisfies ServerAddress);
 });

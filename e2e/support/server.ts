@@ -1,29 +1,54 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
-import type { ThrowawayServer } from "@/scripts/lib/throwaway-server";
+import axios from "axios";
+import type { Pool } from "pg";
 // Jest loads this file before its path aliases.
 import { TEST_NODE_FLAGS } from "../../scripts/lib/test-node";
+import type * as seeds from "./seeds";
 
-export interface ForkedServer extends ThrowawayServer {
-  /** Adds "Member 1" and so on to a group, without signing them up. */
-  addCrowd(groupId: string, size: number): Promise<void>;
-  /** Puts "Wish 1" and so on, in that order, on an empty list. */
-  addNumberedWishes(ownerId: string, count: number): Promise<void>;
-  /** Makes the person the admin of "Club 1" and so on, joined in that order. */
-  addClubs(personId: string, count: number): Promise<void>;
-  /** Makes the claim on a wish a year old. */
-  ageClaim(itemId: string): Promise<void>;
-  /** Needs `movableClock`. The clock runs on from that moment. */
-  moveClockTo(moment: number): Promise<void>;
+export interface ServerAddress {
+  url: string;
+  /** The folder that its mail is written to. */
+  outbox: string;
+  seedUrl: string;
+}
+
+type WithoutPool<Seed> = Seed extends (pool: Pool, ...args: infer Args) => infer Result
+  ? (...args: Args) => Result
+  : never;
+
+export type TestServer = ServerAddress & { [Name in keyof typeof seeds]: WithoutPool<(typeof seeds)[Name]> };
+
+export function serverAt(address: ServerAddress): TestServer {
+  const seed =
+    (name: keyof typeof seeds) =>
+    async (...args: unknown[]) => {
+      const options = { proxy: false, headers: { Connection: "close" } } as const;
+      const { data } = await axios.post(address.seedUrl, [name, ...args], options);
+      if (data.error) throw new Error(`${name}: ${data.error}`);
+      return data.result;
+    };
+  return {
+    ...address,
+    addAccount: seed("addAccount"),
+    addSession: seed("addSession"),
+    addCrowd: seed("addCrowd"),
+    addNumberedWishes: seed("addNumberedWishes"),
+    addClubs: seed("addClubs"),
+    ageClaim: seed("ageClaim"),
+    moveClockTo: seed("moveClockTo"),
+  };
 }
 
 /** Starts the real server, on a database in memory and a free port. */
-export async function forkServer({ movableClock = false } = {}): Promise<ForkedServer> {
+export async function forkServer({ movableClock = false, nodeFlags = TEST_NODE_FLAGS } = {}): Promise<
+  TestServer & { close(): Promise<void> }
+> {
   // Unlike a flag, this reaches the database's thread too.
   const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, "movable-clock.cjs"))}`;
   const child = fork(join(__dirname, "server-process.ts"), {
-    execArgv: [...TEST_NODE_FLAGS, "--import", "tsx"],
+    execArgv: [...nodeFlags, "--import", "tsx"],
     env: { ...process.env, ...(movableClock && { NODE_OPTIONS }) },
   });
   const exited = once(child, "exit");
@@ -31,19 +56,8 @@ export async function forkServer({ movableClock = false } = {}): Promise<ForkedS
     once(child, "message"),
     exited.then(() => Promise.reject(new Error("The test server stopped before it was ready."))),
   ]);
-  const seeding =
-    (name: string) =>
-    async (...args: unknown[]) => {
-      child.send([name, ...args]);
-      await once(child, "message");
-    };
   return {
-    ...address,
-    addCrowd: seeding("addCrowd"),
-    addNumberedWishes: seeding("addNumberedWishes"),
-    addClubs: seeding("addClubs"),
-    ageClaim: seeding("ageClaim"),
-    moveClockTo: seeding("moveClockTo"),
+    ...serverAt(address),
     close: async () => {
       child.disconnect();
       await exited;

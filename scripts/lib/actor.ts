@@ -42,7 +42,7 @@ async function request<Reply>(url: string, method: Method, body?: unknown, token
 
 /** Someone who uses a running server through its HTTP API, for the demo and for setting up tests. */
 export class Actor {
-  private constructor(
+  constructor(
     readonly serverUrl: string,
     readonly id: string,
     readonly name: string,
