@@ -1,9 +1,6 @@
-export const FONT = {
-  regular: "Inter_400Regular",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
-  icons: "GiftListIcons",
-} as const;
+import { FONT } from "./fontFamilies";
+
+export { FONT };
 
 export const TYPE = {
   title: { fontFamily: FONT.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },

@@ -1,15 +1,16 @@
 // Cuts Ionicons (MIT licence) down to the glyphs that the app names, and Inter (SIL Open Font License) down
-// to European scripts for the web. Whole, the four files are 1.4 MB that sign-in would wait for.
+// to European scripts for the web. Whole, the four files are 1.4 MB.
 // To add icons: npx tsx scripts/subset-fonts.ts rocket rocket-outline
 import { readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { resolve } from "node:path";
+import { INTER_PARTS, INTER_WEIGHTS } from "./build/fonts";
 
 type Glyphs = Record<string, number>;
 type Subset = (
   font: Buffer,
   text: string,
-  options: { targetFormat: "truetype" | "woff2" },
+  options: { targetFormat: "truetype" | "woff2"; keepFeatures?: string[]; noHinting?: boolean },
 ) => Promise<Buffer>;
 
 const VENDOR = "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons";
@@ -34,25 +35,32 @@ async function writeIconFont(added: string[]): Promise<void> {
     "assets/fonts/GiftListIcons.ttf",
     await subsetFont(whole, text, { targetFormat: "truetype" }),
   );
+  await writeFile(
+    "assets/fonts/GiftListIcons.woff2",
+    await subsetFont(whole, text, { targetFormat: "woff2" }),
+  );
   await writeFile(GLYPHS_IN_USE, `${JSON.stringify(kept, null, 2)}\n`);
 }
 
-/** First and last code points: Latin, Greek and Cyrillic, Vietnamese, punctuation and currency signs. */
-const WEB_RANGES = [
-  [0x20, 0x24f],
-  [0x300, 0x4ff],
-  [0x1e9e, 0x1ef9],
-  [0x2000, 0x2122],
-] as const;
+/** Kerning and accents. The rest are alternative glyphs, which are most of the font. */
+const FEATURES = ["kern", "ccmp", "locl", "mark", "mkmk"];
 
-async function writeWebFont(weight: string): Promise<void> {
-  const whole = await readFile(`node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
-  const codePoints = WEB_RANGES.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, at) => first + at),
+async function writeWebFont(family: string): Promise<void> {
+  const whole = await readFile(
+    `node_modules/@expo-google-fonts/inter/${family.replace("Inter_", "")}/${family}.ttf`,
   );
-  const subset = await subsetFont(whole, String.fromCodePoint(...codePoints), { targetFormat: "woff2" });
-  await writeFile(`assets/fonts/Inter_${weight}.woff2`, subset);
+  for (const [part, ranges] of Object.entries(INTER_PARTS)) {
+    const codePoints = ranges.flatMap(([first, last]) =>
+      Array.from({ length: last - first + 1 }, (_, at) => first + at),
+    );
+    const subset = await subsetFont(whole, String.fromCodePoint(...codePoints), {
+      targetFormat: "woff2",
+      keepFeatures: FEATURES,
+      noHinting: true,
+    });
+    await writeFile(`assets/fonts/${family}-${part}.woff2`, subset);
+  }
 }
 
-void Promise.all(["400Regular", "600SemiBold", "700Bold"].map(writeWebFont));
+void Promise.all(INTER_WEIGHTS.map(({ family }) => writeWebFont(family)));
 void writeIconFont(process.argv.slice(2));

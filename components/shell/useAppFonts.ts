@@ -1,6 +1,8 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import { FONT } from "@/constants/typography";
-import { Inter_400Regular, Inter_600SemiBold, Inter_700Bold } from "./interFiles";
 
 const FONT_FILES = {
   [FONT.regular]: Inter_400Regular,

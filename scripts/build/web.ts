@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from "node:zlib";
 import { build } from "esbuild";
 import { glob } from "tinyglobby";
 import { runExpo } from "../lib/expo";
+import { completePage } from "./page";
 
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
@@ -38,7 +39,8 @@ export async function exportWebApp(folder: string): Promise<void> {
     EXPO_NO_DOTENV: "1",
     EXPO_PUBLIC_API_URL: "",
   });
+  await completePage(folder);
   await bundleServiceWorker(folder);
-  const compressible = await glob(`${folder}/**/*.{js,css,html,ttf,svg}`);
+  const compressible = await glob(`${folder}/**/*.{js,css,html,svg}`);
   await Promise.all(compressible.map(precompress));
 }

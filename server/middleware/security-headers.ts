@@ -1,5 +1,7 @@
 import type { RequestHandler } from "express";
 import helmet from "helmet";
+import { WEB_APP_FOLDER } from "../lib/paths";
+import { inlineScriptHashes } from "../lib/web-page";
 
 const SELF = "'self'";
 
@@ -10,7 +12,7 @@ export function securityHeaders(publicUrl: string): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF],
+        scriptSrc: [SELF, ...inlineScriptHashes(WEB_APP_FOLDER)],
         // React Native for the web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, "blob:", "data:"],
