@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { ChildLink } from "@shared/api";
 import { LIMITS } from "@shared/limits";
 import { globSync } from "tinyglobby";
-import { seedSample } from "@/scripts/demo/seed";
+import { seedSampleWith } from "@/scripts/demo/seed";
 import { deviceOf } from "@/scripts/lib/device";
 import { test as base, expect, expectAccessible, SCREENS, type Actor } from "./support";
 import { control } from "./support/controls";
@@ -116,8 +116,8 @@ const VISITS: Record<string, Visit> = {
   welcome: { address: () => "/welcome", shows: "Your name", wayBack: "Sign out", as: "newcomer" },
 };
 
-async function seedWorld(serverUrl: string): Promise<World> {
-  const { people, children, groups } = await seedSample(serverUrl);
+async function seedWorld(person: (name: string) => Promise<Actor>): Promise<World> {
+  const { people, children, groups } = await seedSampleWith(person);
   const { maya, rose } = people;
   const wish = await maya.addWish("Walking boots");
   await maya.call("PUT", `/items/${(await maya.addWish("Teapot")).id}/received`);
@@ -134,9 +134,15 @@ async function seedWorld(serverUrl: string): Promise<World> {
   };
 }
 
-const test = base.extend<object, { world: World }>({
-  world: [async ({ server }, provide) => provide(await seedWorld(server.url)), { scope: "worker" }],
+let seeded: Promise<World> | undefined;
+
+// A fixture of the worker would start new workers for this file.
+const test = base.extend<{ world: World }>({
+  world: async ({ person }, provide) => provide(await (seeded ??= seedWorld(person))),
 });
+
+// One worker takes the whole file, and so seeds once.
+test.describe.configure({ mode: "default" });
 
 /** Words and controls that reach past the window's side, other than in a strip that scrolls sideways. */
 const overflowing = (page: Page): Promise<string[]> =>

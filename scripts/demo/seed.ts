@@ -15,9 +15,9 @@ export interface Sample {
 const inDays = (days: number, yearsAgo = 0): string =>
   format(subYears(addDays(new Date(), days), yearsAgo), "yyyy-MM-dd");
 
-async function gatherPeople(serverUrl: string): Promise<Sample> {
-  const signUp = (name: string, mailbox: Giver): Promise<Actor> =>
-    Actor.signUp(serverUrl, name, `${mailbox}@example.test`);
+type SignUp = (name: string, mailbox: Giver) => Promise<Actor>;
+
+async function gatherPeople(signUp: SignUp): Promise<Sample> {
   const people = {
     maya: await signUp("Maya", "maya"),
     tom: await signUp("Tom", "tom"),
@@ -96,10 +96,13 @@ async function addEvents({ people: { maya, rose, priya }, groups }: Sample): Pro
 }
 
 /** Fills an empty server, through its API, with a family, an office and a club. Maya is in all three. */
-export async function seedSample(serverUrl: string): Promise<Sample> {
-  const sample = await gatherPeople(serverUrl);
+export async function seedSampleWith(signUp: SignUp): Promise<Sample> {
+  const sample = await gatherPeople(signUp);
   await addEvents(sample);
   for (const owner of Object.keys(SAMPLE_WISHES) as ListOwner[]) await fillList(sample, owner);
   await addIdeas(sample);
   return sample;
 }
+
+export const seedSample = (serverUrl: string): Promise<Sample> =>
+  seedSampleWith((name, mailbox) => Actor.signUp(serverUrl, name, `${mailbox}@example.test`));
