@@ -29,7 +29,7 @@ export function refuseOthersFolder(folder: string): void {
   try {
     const owner = statSync(folder, { throwIfNoEntry: false })?.uid;
     if (owner !== undefined && process.getuid && owner !== process.getuid())
-      throw new Error(`it belongs to another user. Run the command as that user, with sudo -u '#${owner}'`);
+      throw new Error("it belongs to another user. Run the command as that user, with the same settings");
   } catch (error) {
     throw asSetupError(error, `Cannot open the database in ${folder}`);
   }
