@@ -7,7 +7,7 @@ import { startThrowawayServer } from "@/scripts/lib/throwaway-server";
 import * as seeds from "./seeds";
 import type { ServerAddress } from "./server";
 
-void startThrowawayServer().then(async ({ url, outbox, close, pool }) => {
+void startThrowawayServer(JSON.parse(process.argv[2]!)).then(async ({ url, outbox, close, pool }) => {
   const seeder = createServer(async (request, response) => {
     try {
       const [name, ...args] = (await json(request)) as [keyof typeof seeds, ...unknown[]];

@@ -41,13 +41,15 @@ export function serverAt(address: ServerAddress): TestServer {
   };
 }
 
-/** Starts the real server, on a database in memory and a free port. */
-export async function forkServer({ movableClock = false, nodeFlags = TEST_NODE_FLAGS } = {}): Promise<
-  TestServer & { close(): Promise<void> }
-> {
+/** Starts the real server, on a database in memory and a free port. `variables` are its settings. */
+export async function forkServer({
+  movableClock = false,
+  nodeFlags = TEST_NODE_FLAGS,
+  variables = {},
+} = {}): Promise<TestServer & { close(): Promise<void> }> {
   // Unlike a flag, this reaches the database's thread too.
   const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, "movable-clock.cjs"))}`;
-  const child = fork(join(__dirname, "server-process.ts"), {
+  const child = fork(join(__dirname, "server-process.ts"), [JSON.stringify(variables)], {
     execArgv: [...nodeFlags, "--import", "tsx"],
     env: { ...process.env, ...(movableClock && { NODE_OPTIONS }) },
   });
