@@ -42,4 +42,6 @@ export interface Visitor extends Backend {
 export interface Caller extends Visitor {
   userId: string;
   sessionId: string;
+  /** Set while the session is handed over. */
+  childId?: string;
 }

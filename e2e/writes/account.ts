@@ -113,6 +113,8 @@ export const ACCOUNT_WRITES = [
     wanted: () => false,
     meanwhile: noteChanges(bo, await bo.addWish("Mug")),
   })),
+  untried("PUT /auth/recovery", "The app sends it by itself, and it stores nothing."),
+  untried("POST /auth/recovery", "It stores nothing. recovery.spec.ts loses its reply."),
   untried("POST /auth/sign-out", "The app signs out through POST /auth/revoke."),
   untried(
     "POST /auth/revoke",

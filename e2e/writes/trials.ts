@@ -28,6 +28,7 @@ async function awaitQuiet({ page, line }: Pass): Promise<void> {
 export async function arrive({ page, scene, who }: Pass): Promise<void> {
   // No app runs at this address, so nothing writes to storage meanwhile.
   await page.goto("/api/health");
+  await page.context().clearCookies();
   const account = who && JSON.stringify({ userId: who.id, token: who.token });
   await page.evaluate((stored) => {
     localStorage.clear();

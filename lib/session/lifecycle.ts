@@ -7,6 +7,8 @@ import { failedWith, isWorthRetrying } from "../api/failure";
 import { showToast } from "../ui/toast";
 import { forgetDeviceData, loadDeviceData } from "./deviceData";
 import { storeMe } from "./meQuery";
+import { recoverAccount, renewRecovery } from "./recovery";
+import { deleteRecoveryKey } from "./recoveryKey";
 import type { Account, SessionEffects, SessionEvent } from "./reducer";
 import { queueRevocation, sendRevocations } from "./revocations";
 import { restoreSignInProgress, storeSignInProgress } from "./signInProgress";
@@ -16,16 +18,22 @@ import { eraseAccount, loadAccount, saveAccount, watchStoredAccount } from "./to
 /** Storage is read and written one turn at a time, so one person's erasure never meets the next one's data. */
 const inTurn = pLimit(1);
 
+const RECOVERY_RETRY_MS = 3000;
+
 const EXPLANATIONS = {
   refused: "You've been signed out. Sign in again to carry on.",
   deleted: "Your account was deleted.",
 };
 
 async function storeEffects(account: Account | null, effects: SessionEffects): Promise<void> {
+  if (effects.endRecovery) deleteRecoveryKey();
   // A full disk must not stand in the way of a sign-out.
   await Promise.allSettled(effects.revokeTokens.map(queueRevocation));
   if (effects.storeAccount) await (account ? saveAccount(account) : eraseAccount());
 }
+
+/** Nothing waits for these, and what fails is tried again the next time. */
+const updateServer = (): Promise<unknown> => Promise.all([sendRevocations(), renewRecovery()]);
 
 /** Brings the device in line with the state as it is by now. `me` saves a request after a sign-in. */
 async function syncDevice(me?: Me): Promise<void> {
@@ -35,7 +43,7 @@ async function syncDevice(me?: Me): Promise<void> {
   if (me && me.id === account?.userId) storeMe(me);
   if (account) dispatchSession({ type: "accountLoaded", userId: account.userId });
   if (effects.explain) showToast(EXPLANATIONS[effects.explain]);
-  void sendRevocations();
+  void updateServer();
 }
 
 function changeSession(event: SessionEvent, me?: Me): Promise<void> {
@@ -88,6 +96,12 @@ export async function deleteOwnAccount(): Promise<void> {
   await changeSession({ type: "deletionFinished", userId });
 }
 
+/** Start-up waits for the first try only. If that gets no answer, Sign in shows until a later one does. */
+const recoverUntilAnswered = (): Promise<void> =>
+  recoverAccount().catch(() => {
+    setTimeout(() => void recoverUntilAnswered().then(followStoredAccount), RECOVERY_RETRY_MS);
+  });
+
 const refusalIsDue = sessionView(({ isRefused, deletion }) => isRefused && deletion !== "underWay");
 
 /** Any request can bring word of a hand-over, such as the first one after its reply was lost. */
@@ -100,10 +114,11 @@ export function watchSession(): () => void {
     watchStoredAccount(() => void followStoredAccount()),
     refusalIsDue.watch(() => void (refusalIsDue.get() && followStoredAccount())),
     handedOverBy.watch(() => void inTurn(syncDevice)),
-    onlineManager.subscribe((isOnline) => void (isOnline && sendRevocations())),
-    focusManager.subscribe((isInFront) => void (isInFront && sendRevocations())),
+    onlineManager.subscribe((isOnline) => void (isOnline && updateServer())),
+    focusManager.subscribe((isInFront) => void (isInFront && updateServer())),
   ];
   void inTurn(restoreSignInProgress);
+  void inTurn(recoverUntilAnswered);
   void followStoredAccount();
   return () => stops.forEach((stop) => stop());
 }

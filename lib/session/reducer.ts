@@ -14,6 +14,8 @@ export interface Account {
 export interface SessionEffects {
   /** `account` is newer than what is stored. */
   storeAccount: boolean;
+  /** The recovery cookies are for an account that this device has left. */
+  endRecovery: boolean;
   /** Sessions that this device has left, and the server still honours. */
   revokeTokens: string[];
   /** Why the server ended the session, which the person should hear. */
@@ -49,6 +51,8 @@ export type SessionEvent =
   | { type: "takenBack"; token: string }
   /** At start-up, after another tab has written, and before acting on a refusal. */
   | { type: "storageRead"; account: Account | null }
+  /** The browser had lost its storage, and its cookies brought the session back. */
+  | { type: "recovered"; account: Account }
   | { type: "accountLoaded"; userId: string }
   | { type: "tokenRefused"; token: string }
   | { type: "deletionStarted" | "deletionFinished" | "accountSeen"; userId: string }
@@ -61,7 +65,12 @@ export type SessionEvent =
   | { type: "codeSent"; email: string | null }
   | ({ type: "progressRestored" } & Partial<SignInProgress>);
 
-const NO_EFFECTS: SessionEffects = { storeAccount: false, revokeTokens: [], explain: null };
+const NO_EFFECTS: SessionEffects = {
+  storeAccount: false,
+  endRecovery: false,
+  revokeTokens: [],
+  explain: null,
+};
 
 export const INITIAL_SESSION: SessionModel = {
   account: null,
@@ -114,14 +123,19 @@ function replaceAccount(state: SessionModel, account: Account | null): SessionMo
   const left = state.account && state.account.token !== account?.token ? [state.account.token] : [];
   return {
     ...withAccount(state, account),
-    effects: { storeAccount: true, revokeTokens: [...effects.revokeTokens, ...left], explain: null },
+    effects: {
+      storeAccount: true,
+      endRecovery: true,
+      revokeTokens: [...effects.revokeTokens, ...left],
+      explain: null,
+    },
   };
 }
 
 /** The server has ended the session already. */
 const loseAccount = (state: SessionModel, explain: SessionEffects["explain"]): SessionModel => ({
   ...withAccount(state, null),
-  effects: { ...state.effects, storeAccount: true, explain },
+  effects: { ...state.effects, storeAccount: true, endRecovery: true, explain },
 });
 
 /** Whoever signs in next starts afresh. */
@@ -154,6 +168,12 @@ function followStorage(state: SessionModel, stored: Account | null): SessionMode
   return next.deletion ? afterDeletion(next) : loseAccount(next, "refused");
 }
 
+/** It gives way to whatever has happened on this device since it was asked for. */
+const recover = (state: SessionModel, account: Account): SessionModel =>
+  state.account || state.effects.storeAccount
+    ? state
+    : { ...withAccount(state, account), effects: { ...state.effects, storeAccount: true } };
+
 export function reduceSession(state: SessionModel, event: SessionEvent): SessionModel {
   if ("userId" in event && event.userId !== state.account?.userId) return state;
   switch (event.type) {
@@ -170,6 +190,8 @@ export function reduceSession(state: SessionModel, event: SessionEvent): Session
       return changeHands(state, event);
     case "storageRead":
       return followStorage(state, event.account);
+    case "recovered":
+      return recover(state, event.account);
     case "accountLoaded":
       return { ...state, loadedUserId: event.userId };
     case "tokenRefused":

@@ -1,3 +1,4 @@
+import { deleteRecoveryKey } from "./recoveryKey";
 import type { Account } from "./reducer";
 
 const ACCOUNT_KEY = "gift-list.account";
@@ -16,7 +17,9 @@ export async function eraseAccount(): Promise<void> {
 
 /** Reports a sign-in or sign-out in another tab. */
 export function watchStoredAccount(onChange: () => void): () => void {
-  const onStorage = ({ key }: StorageEvent): void => {
+  const onStorage = ({ key, oldValue }: StorageEvent): void => {
+    // The other tab has deleted it too, but a reply to this one may have put it back since.
+    if (key === ACCOUNT_KEY && oldValue) deleteRecoveryKey();
     if (key === ACCOUNT_KEY || key === null) onChange();
   };
   // A page kept for the Back button hears no storage events. It goes blank, and returns only to the same account.

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Backend, Retry } from "../backend";
 import { invalidField, notFound, HttpError } from "../lib/http-error";
 import { digest } from "../lib/secrets";
-import { isIdParameter, usualStatus, WithStatus, type Route } from "../routes/route";
+import { isIdParameter, SetCookies, usualStatus, WithStatus, type Route } from "../routes/route";
 import { anyId } from "../routes/schemas/request";
 import { handedOver } from "../services/hand-over";
 import { networkOf } from "./request-limits";
@@ -56,7 +56,8 @@ export const dispatch =
     const params = pathIdsOf(request);
     const body = route.body && parse(route.body, request.body ?? {});
     const query = route.query && parse(route.query, request.query);
-    const input = { params, body, query, photo: request.file?.path ?? "" };
+    const cookies = (route.readsCookies && request.headers.cookie) || "";
+    const input = { params, body, query, cookies, photo: request.file?.path ?? "" };
     const childId = response.locals.session?.childId;
     if (childId && typeof route.forChild === "function" && !route.forChild(input, childId))
       throw handedOver(childId);
@@ -68,6 +69,7 @@ export const dispatch =
       retry: retryOf(request, [route.name, params, body]),
     };
     const result = await route.handle(who, input);
+    if (result instanceof SetCookies) response.setHeader("Set-Cookie", result.cookies);
     if (result instanceof WithStatus) send(response, result.status, result.body);
     else send(response, usualStatus(route), result);
   };

@@ -10,6 +10,7 @@ import { linkPreviewRoutes } from "./link-previews";
 import { listRoutes } from "./lists";
 import { newsRoutes } from "./news";
 import { peopleRoutes } from "./people";
+import { recoveryRoutes } from "./recovery";
 import type { Route } from "./route";
 
 export const ROUTES_BY_TOPIC = {
@@ -24,6 +25,7 @@ export const ROUTES_BY_TOPIC = {
   News: newsRoutes,
   Account: accountRoutes,
   "Handing over": handOverRoutes,
+  Recovery: recoveryRoutes,
 } satisfies Record<string, Route[]>;
 
 export const ROUTE_TABLE: Route[] = Object.values(ROUTES_BY_TOPIC).flat();

@@ -15,6 +15,11 @@ export class WithStatus<Body> {
   ) {}
 }
 
+/** A reply with no body and these `Set-Cookie` headers. */
+export class SetCookies {
+  constructor(readonly cookies: string[]) {}
+}
+
 export type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
 /** `SentBody` and `SentQuery` are what a caller sends; `Body` and `Query` are what is parsed from it. */
@@ -26,6 +31,8 @@ interface Description<Body, Query, Reply, SentBody = unknown, SentQuery = unknow
   takesPhoto?: TakesPhoto;
   /** Its body may be as large as a whole list. With "or file", the multipart field `file` can stand for `text`. */
   takesList?: true | "or file";
+  /** Only a route that says so is given the request's cookies. */
+  readsCookies?: true;
   reply?: z.ZodType<Reply>;
   givesPhoto?: true;
   /** Default: 200, or 204 without a reply. */
@@ -39,6 +46,8 @@ interface RouteInput<Params extends string, Body, Query> {
   query: Query;
   /** The path of the uploaded file. */
   photo: string;
+  /** The `Cookie` header. */
+  cookies: string;
 }
 
 interface ChildAccess<Input> {
@@ -52,7 +61,7 @@ interface ChildAccess<Input> {
 type Handler<Who, Params extends string, Body, Query, Reply> = (
   who: Who,
   input: RouteInput<Params, Body, Query>,
-) => Promise<Reply | WithStatus<Reply> | Buffer>;
+) => Promise<Reply | WithStatus<Reply> | SetCookies | Buffer>;
 
 /** A row of the route table, which the server, the API reference and the secrecy tests all read. */
 export interface Route

@@ -1,3 +1,4 @@
+import type { RecoveredSession } from "@shared/recovery";
 import DataLoader from "dataloader";
 import { and, eq, gt, isNotNull, lt, ne, sql } from "drizzle-orm";
 import type { Caller, Visitor } from "../backend";
@@ -56,6 +57,18 @@ function holderOf(row: SessionRow | undefined, asChild = false): SessionHolder |
 
 export const findSession = async (db: Db, token: string): Promise<SessionHolder | undefined> =>
   holderOf((await findSessions(db, [token]))[0]);
+
+/** What a device stores about its session. That includes the parent's id, which it needs after a take-back. */
+export async function describeSession(
+  db: Db,
+  token: string,
+  asChild: boolean,
+): Promise<RecoveredSession | undefined> {
+  const [row] = await findSessions(db, [token]);
+  const holder = holderOf(row, asChild);
+  if (!row || !holder) return undefined;
+  return { token, userId: holder.childId ?? row.userId, parentId: holder.childId ? row.userId : null };
+}
 
 /** For a route that needs no session, and acts differently with one. */
 export const sessionOfVisitor = async ({ db, token }: Visitor): Promise<SessionHolder | undefined> =>

@@ -1,35 +1,26 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { activeAccountOf, INITIAL_SESSION } from "../reducer";
 import {
-  activeAccountOf,
-  INITIAL_SESSION,
-  reduceSession,
-  type Account,
-  type SessionEvent,
-  type SessionModel,
-} from "../reducer";
-
-const ANN = { userId: "ann", token: "ann-1" };
-const ANN_AFRESH = { userId: "ann", token: "ann-2" };
-const BO = { userId: "bo", token: "bo-1" };
-
-const after = (state: SessionModel, ...events: SessionEvent[]) => events.reduce(reduceSession, state);
-const read = (account: Account | null): SessionEvent => ({ type: "storageRead", account });
-const signIn = (account: Account): SessionEvent => ({ type: "signedIn", account });
-const refuse = ({ token }: Account): SessionEvent => ({ type: "tokenRefused", token });
-const loaded = ({ userId }: Account): SessionEvent => ({ type: "accountLoaded", userId });
-
-const signedOut = after(INITIAL_SESSION, read(null));
-const asAnn = after(INITIAL_SESSION, read(ANN), loaded(ANN));
-
-const KIT = { userId: "kit", token: ANN.token, parentId: "ann" };
-const handOver = ({ token }: Account): SessionEvent => ({ type: "handedOver", token, childId: "kit" });
+  after,
+  ANN,
+  ANN_AFRESH,
+  asAnn,
+  BO,
+  handOver,
+  KIT,
+  loaded,
+  read,
+  refuse,
+  signedOut,
+  signIn,
+} from "./events";
 
 test("a hand-over drops the parent's screens and waiting links at once, and keeps the session", () => {
   const state = after(asAnn, { type: "redirectRequested", path: "/notices" }, handOver(ANN), loaded(ANN));
   assert.equal(activeAccountOf(state), undefined);
   assert.equal(state.pendingRedirect, null);
-  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [], explain: null });
+  assert.deepEqual(state.effects, { storeAccount: true, endRecovery: true, revokeTokens: [], explain: null });
   assert.deepEqual(activeAccountOf(after(state, handOver(ANN), read(ANN), loaded(KIT))), KIT);
 });
 
@@ -53,7 +44,12 @@ test("start-up lasts until the stored account's data is loaded, and writes nothi
 test("a sign-out holds at once, and leaves its session to be revoked", () => {
   const state = after(asAnn, { type: "signedOut" }, { type: "signedOut" });
   assert.equal(activeAccountOf(state), null);
-  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [ANN.token], explain: null });
+  assert.deepEqual(state.effects, {
+    storeAccount: true,
+    endRecovery: true,
+    revokeTokens: [ANN.token],
+    explain: null,
+  });
 });
 
 test("a switch revokes the first session, and nobody is active until the second one's data is loaded", () => {
@@ -85,7 +81,12 @@ test("another tab's change is followed, and left to that tab to store and revoke
 test("a refusal signs out with an explanation, and keeps the link that was opened", () => {
   const state = after(asAnn, { type: "linkOpened", link: "/claims" }, refuse(ANN), read(ANN));
   assert.equal(activeAccountOf(state), null);
-  assert.deepEqual(state.effects, { storeAccount: true, revokeTokens: [], explain: "refused" });
+  assert.deepEqual(state.effects, {
+    storeAccount: true,
+    endRecovery: true,
+    revokeTokens: [],
+    explain: "refused",
+  });
   assert.equal(after(state, { type: "linkNeedsSignIn" }).pendingRedirect, "/claims");
 });
 

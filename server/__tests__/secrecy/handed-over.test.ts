@@ -34,6 +34,7 @@ const OPEN_TO_CHILD: [answer: string, request: string, body?: unknown][] = [
   ["ok", "PUT /items/@toy/photo"],
   ["ok", "DELETE /items/@toy/photo"],
   ["ok", "DELETE /items/@toy"],
+  ["ok", "PUT /auth/recovery"],
   ["BAD_CREDENTIALS", "POST /auth/take-back", { pin: "0000" }],
 ];
 const ON_ONE_ITEM = [

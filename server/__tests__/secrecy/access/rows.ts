@@ -165,6 +165,8 @@ export const ROWS: [answers: string, line: string, body?: unknown][] = [
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PUT /me/avatar"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "DELETE /me/avatar"],
   ["ok  ok  ok  ok  ok  ok  ok  ok  401", "POST /auth/sign-out"],
+  ["ok  ok  ok  ok  ok  ok  ok  ok  401", "PUT /auth/recovery"],
+  ["401 401 401 401 401 401 401 401 401", "POST /auth/recovery"],
 
   // Open to all, and a session is no shortcut
   ["ok  ok  ok  ok  ok  ok  ok  ok  ok ", "GET /health"],

@@ -291,6 +291,8 @@ const WRITES: Record<string, Move> = {
   "DELETE /me/avatar": { weight: 0.2 },
   "POST /auth/sign-out": { weight: 0.2 },
   "POST /auth/revoke": { weight: 0.1, body: () => ({ tokenHash: "0".repeat(64) }) },
+  "PUT /auth/recovery": { weight: 0 },
+  "POST /auth/recovery": { weight: 0 },
   "POST /auth/magic-link": { weight: 0.2, body: email },
   "POST /auth/magic-link/redeem": {
     weight: 0.2,

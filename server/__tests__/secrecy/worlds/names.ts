@@ -36,6 +36,7 @@ export class Names {
   /** Puts labels in the place of ids, codes and tokens. Other ids are numbered in the order of their first sight. */
   blank(text: string) {
     return text
+      .replace(/(?<=^Set-Cookie: [\w.-]+=)[^;]+/gm, (value) => `${value.length} characters`)
       .replace(/[\w-]+@example\.test|(?<![\w-])(?:[A-Z2-9]{8}|[\w-]{43})(?![\w-])/g, (value) => {
         return this.labels.get(value) ?? value;
       })
