@@ -20,10 +20,7 @@ interface MailStepProps {
 function NoMailNote(): ReactNode {
   if (useHealth().data?.mail !== false) return null;
   return (
-    <Callout
-      ink="warning"
-      text="This server sends no mail. Whoever runs it can find your link and code in its outbox folder."
-    />
+    <Callout ink="warning" text="This server sends no mail. Ask whoever runs it for your link or code." />
   );
 }
 

@@ -1,10 +1,9 @@
 import { createContext, use } from "react";
 import { useWindowDimensions } from "react-native";
 import { WIDTH } from "@/constants/metrics";
+import { ROOMY_FROM, TALL_FROM } from "@/constants/windowSizes";
 
 const LARGE_TEXT_FROM = 1.3;
-const ROOMY_FROM = 360;
-const TALL_FROM = 480;
 
 /** With a phone's text set this large, decoration is left out to make room for words. */
 export function useIsLargeText(): boolean {

@@ -1,4 +1,5 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
+import { READY_PAGE_ID } from "@shared/ready-page";
 
 interface Device {
   context: BrowserContext;
@@ -92,6 +93,11 @@ export class DevicePool {
 
   private async create(kind: string, options: BrowserContextOptions): Promise<Device> {
     const context = await this.browser.newContext(options);
+    // So a form that a test can see is the app's own. ready-page.spec.ts covers what comes before it.
+    await context.addInitScript(
+      (id) => addEventListener("DOMContentLoaded", () => document.getElementById(id)?.remove()),
+      READY_PAGE_ID,
+    );
     const keeper = await context.newPage();
     await keeper.goto(`${this.serverUrl}/manifest.webmanifest`);
     const device = { context, keeper, kind, reusable: options.serviceWorkers === "block" };
