@@ -1,0 +1,15 @@
+// Metro compiles each file once for iOS and once for Android, though most come out the same.
+const { getDefaultConfig } = require("expo/metro-config");
+
+const expoWorker = require(getDefaultConfig(process.cwd()).transformerPath);
+
+/** What Babel replaces with the platform's name. */
+const NAMES_PLATFORM = /\bPlatform\b|EXPO_OS/;
+const compiled = new Map();
+
+exports.transform = (config, projectRoot, file, source, options) => {
+  const isShared = options.type === "module" && !NAMES_PLATFORM.test(String(source));
+  const key = `${isShared ? "both" : options.platform} ${file}`;
+  if (!compiled.has(key)) compiled.set(key, expoWorker.transform(config, projectRoot, file, source, options));
+  return compiled.get(key);
+};
