@@ -11,19 +11,26 @@ interface Stage {
 }
 
 const LINES_REPEATED = 120;
+/** Compilers make much garbage, and collect it less often with this. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
 
-const npmRun = (name: string): Stage => ({
-  name,
-  command: [process.execPath, npmScript(), "run", "--silent", name],
+const npmRun = (...script: string[]): Stage => ({
+  name: script.join(" "),
+  command: [process.execPath, npmScript(), "run", "--silent", ...script],
 });
 
-const QUICK = ["build", "lint", "typecheck", "format:check"].map(npmRun);
-// The longest come first, so that the cores stay busy to the end.
-const SUITES = ["test:e2e", "test:server", "test:native"].map(npmRun);
-const RELEASE = [
-  { name: "test:server on PostgreSQL", command: [".ci/with-postgres", ...npmRun("test:server").command] },
-  ...["test:bundles", "test:package"].map(npmRun),
+const forRelease = (stage: Stage): Stage[] => (process.argv.includes("--release") ? [stage] : []);
+
+const SERVER = npmRun("test:server");
+// Those that keep one core busy for long come first, and short ones fill the cores at the end.
+const BESIDE_THE_BROWSER = [
+  npmRun("test:native"),
+  SERVER,
+  ...forRelease(npmRun("test:bundles")),
+  ...forRelease({ name: "test:server on PostgreSQL", command: [".ci/with-postgres", ...SERVER.command] }),
+  ...["lint", "typecheck", "format:check"].map((name) => npmRun(name)),
 ];
+const AFTER_THE_BUILD = ["test:package"].flatMap((name) => forRelease(npmRun(name)));
 
 const secondsSince = (start: number): string => `${Math.round((performance.now() - start) / 1000)} s`;
 
@@ -31,7 +38,10 @@ const secondsSince = (start: number): string => `${Math.round((performance.now()
 async function runStage({ name, command: [program = "", ...args] }: Stage): Promise<string[]> {
   console.log(`== ${name} started`);
   const start = performance.now();
-  const child = spawn(program, args, { stdio: ["ignore", "pipe", "pipe"] });
+  const child = spawn(program, args, {
+    stdio: ["ignore", "pipe", "pipe"],
+    env: { ...process.env, NODE_OPTIONS },
+  });
   let output = "";
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding("utf8").on("data", (text: string) => (output += text));
@@ -42,21 +52,30 @@ async function runStage({ name, command: [program = "", ...args] }: Stage): Prom
   return exitCode === 0 ? [] : [`${output.split("\n").slice(-LINES_REPEATED).join("\n")}${verdict}`];
 }
 
-async function runSideBySide(stages: Stage[], atOnce: number): Promise<string[]> {
-  const limit = pLimit(atOnce);
-  return (await Promise.all(stages.map((stage) => limit(runStage, stage)))).flat();
+async function runEveryStage(): Promise<string[]> {
+  const serverFailures = await runStage(npmRun("build", "server"));
+  if (serverFailures.length > 0) return serverFailures;
+
+  // Suites have workers of their own, and other stages fill the time that those spend waiting.
+  const limit = pLimit(Math.max(2, availableParallelism()));
+  const webBuild = runStage(npmRun("build", "web"));
+  const runOnceBuilt = async (stage: Stage): Promise<string[]> =>
+    (await webBuild).length > 0 ? [] : runStage(stage);
+  const failures = await Promise.all([
+    webBuild,
+    limit(runOnceBuilt, npmRun("test:e2e")),
+    ...BESIDE_THE_BROWSER.map((stage) => limit(runStage, stage)),
+    ...AFTER_THE_BUILD.map((stage) => limit(runOnceBuilt, stage)),
+  ]);
+  return failures.flat();
 }
 
-async function testAll(release: boolean): Promise<void> {
-  const failures = await runSideBySide(QUICK, availableParallelism());
-  // Each suite has workers of its own, and a second suite fills the time that they spend waiting.
-  if (failures.length === 0)
-    failures.push(...(await runSideBySide([...SUITES, ...(release ? RELEASE : [])], 2)));
-
+async function testAll(): Promise<void> {
+  const failures = await runEveryStage();
   if (failures.length > 0) process.exitCode = 1;
   console.log(
     ["", ...failures, `== ${failures.length > 0 ? "Failed" : "Passed"} in ${secondsSince(0)}`].join("\n\n"),
   );
 }
 
-void testAll(process.argv.includes("--release"));
+void testAll();
