@@ -115,7 +115,7 @@ test("with event reminders off, Events says so and shows none", async ({ person,
   const { id: groupId } = await ann.createGroup("Family");
   await ann.addEvent({ groupId, title: "Christmas", date: "2020-12-25", type: "holiday", yearly: true });
   const page = await open(ann, "/settings");
-  await expect(page.getByText("In a browser, reminders show in Events")).toBeVisible();
+  await expect(page.getByText("This server sends no email")).toBeVisible();
   await control(page, "switch", /^Event reminders/).click();
   await control(page, "tab", "Events").click();
   await expect(page.getByText("Event reminders are off.")).toBeVisible();

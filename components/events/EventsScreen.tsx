@@ -3,16 +3,17 @@ import type { SameOccasion } from "@shared/occasions";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ReminderReachLine } from "@/components/reminders/ReminderReachLine";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
+import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { PlusButton } from "@/components/ui/IconButton";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { TabScreen } from "@/components/ui/Screens";
+import { useIsLargeText, useIsWide } from "@/components/ui/screenSize";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SPACE } from "@/constants/metrics";
-import { useMe } from "@/context/session";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { useGroups } from "@/hooks/resources/groups";
 import { useToday } from "@/hooks/ui/useToday";
@@ -23,16 +24,6 @@ import { NeedsGroup } from "./NeedsGroup";
 
 const addEvent = (): void => router.push("/event");
 const openEvent = ({ id }: GroupEvent): void => router.push({ pathname: "/event", params: { eventId: id } });
-
-const remindersOff = (
-  <Callout
-    icon="notifications-off-outline"
-    text="Event reminders are off."
-    action={
-      <ActionButton title="Settings" look="quiet" compact onPress={() => router.navigate("/settings")} />
-    }
-  />
-);
 
 const noEvents = (
   <EmptyView
@@ -46,7 +37,8 @@ const noEvents = (
 
 function Agenda({ events }: { events: GroupEvent[] }): ReactNode {
   const today = useToday();
-  const { notifyEvents } = useMe();
+  const largeText = useIsLargeText();
+  const perRow = useIsWide() && !largeText ? 2 : 1;
   const [choosingAmong, setChoosingAmong] = useState<SameOccasion<GroupEvent> | null>(null);
   // Each group's event is edited apart. Those from a profile are all the same.
   const open = (alike: SameOccasion<GroupEvent>): void =>
@@ -56,18 +48,24 @@ function Agenda({ events }: { events: GroupEvent[] }): ReactNode {
   return (
     <>
       <LongList
-        data={agendaLines(events, today)}
+        data={agendaLines(events, today, perRow)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         // An event that is added at the top belongs in view.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={notifyEvents ? null : remindersOff}
+        ListHeaderComponent={<ReminderReachLine withRemedy />}
         renderItem={({ item: line }) => (
           <View style={styles.line}>
             {line.kind === "heading" ? (
               <SectionHeading title={line.key} />
             ) : (
-              <GroupEventCard events={line.events} onPress={() => open(line.events)} />
+              <View style={styles.row}>
+                {Array.from({ length: perRow }, (_, place) => line.occasions[place]).map((alike, place) => (
+                  <View key={place} style={column.fill}>
+                    {alike && <GroupEventCard events={alike} onPress={() => open(alike)} />}
+                  </View>
+                ))}
+              </View>
             )}
           </View>
         )}
@@ -98,4 +96,7 @@ export function EventsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  line: { paddingBottom: SPACE.md },
+  row: { flexDirection: "row", gap: SPACE.md },
+});

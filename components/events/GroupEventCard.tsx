@@ -16,13 +16,14 @@ import { inSeries } from "@/lib/wording/words";
 import { reminderNote, type ReminderNote } from "./agenda";
 import { TYPE_LOOKS } from "./eventTypes";
 
-function ReminderLine({ text, isDue }: ReminderNote): ReactNode {
+/** Spelled out once a reminder is near, and until then just its day. */
+function ReminderMark({ text, nextDay, isDue }: ReminderNote): ReactNode {
   const ink = isDue ? "accent" : "muted";
   return (
     <View style={styles.reminder}>
       <Icon name={isDue ? "notifications" : "notifications-outline"} size={13} ink={ink} />
       <AppText kind="badge" ink={ink} style={styles.reminderText}>
-        {text}
+        {isDue ? text : nextDay}
       </AppText>
     </View>
   );
@@ -47,19 +48,18 @@ export function GroupEventCard({ events, onPress }: GroupEventCardProps): ReactN
 
   const when = `${weekdayOf(date)}, ${whenInWords(date, today).replace(/^on /, "")}`;
   const groupNames = new Map(events.map(({ groupId, groupName }) => [groupId, groupName]));
-  const subject = event.personName ?? (event.type !== "other" && typeName);
-  // A birthday from a profile has the name in its title.
-  const about = [inSeries([...groupNames.values()]), !event.fromProfile && subject];
-  const facts = [...about, event.yearly && "Yearly"].filter(Boolean).join(" · ");
+  const person = event.personName && !event.title.includes(event.personName) && event.personName;
+  const about = [inSeries([...groupNames.values()]), person].filter(Boolean).join(" · ");
+  const sort = [event.type !== "other" && typeName, event.yearly && "Yearly"].filter(Boolean).join(" · ");
   const reminder = notifyEvents ? reminderNote(event, today, firstReminderDate) : null;
-  const label = [event.title, when, facts, reminder?.text].filter(Boolean).join(". ");
+  const label = [event.title, when, about, sort, reminder?.text].filter(Boolean).join(". ");
   const press = onPress ? { onPress, label } : {};
   const mostLines = onPress && (largeText ? 3 : 2);
   return (
     <Panel
       {...press}
       stripe={nextDate ? palette.decoration[stripe] : palette.outline}
-      style={[styles.card, !largeText && styles.dateBeside]}
+      style={[styles.card, onPress && styles.inRow, !largeText && styles.dateBeside]}
     >
       <View style={largeText ? styles.dateLine : styles.date}>
         <AppText kind="badge" ink={nextDate ? "accent" : "muted"}>
@@ -70,25 +70,35 @@ export function GroupEventCard({ events, onPress }: GroupEventCardProps): ReactN
         </AppText>
       </View>
       <View style={!largeText && styles.words}>
-        <AppText kind="strong" numberOfLines={mostLines}>
-          {event.title}
-        </AppText>
-        <AppText kind="detail">{when}</AppText>
+        <View style={!largeText && styles.titleLine}>
+          <AppText kind="strong" numberOfLines={mostLines} style={!largeText && styles.words}>
+            {event.title}
+          </AppText>
+          {reminder?.isDue === false && <ReminderMark {...reminder} />}
+        </View>
         <AppText kind="detail" ink="muted" numberOfLines={mostLines}>
-          {facts}
+          <AppText kind="detail">{when}</AppText> · {about}
         </AppText>
-        {reminder && <ReminderLine {...reminder} />}
+        {!onPress && sort ? (
+          <AppText kind="detail" ink="muted">
+            {sort}
+          </AppText>
+        ) : null}
+        {reminder?.isDue && <ReminderMark {...reminder} />}
       </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 14, paddingHorizontal: SPACE.lg },
+  card: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg },
+  // As tall as the card beside it.
+  inRow: { flexGrow: 1 },
   dateBeside: { flexDirection: "row", gap: SPACE.md },
   dateLine: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
   date: { minWidth: 36, alignItems: "center", paddingTop: 2 },
   words: { flex: 1 },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.sm },
   reminder: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginTop: SPACE.xs },
   reminderText: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { useCanConfirmEmail, useChangeSettings } from "@/hooks/resources/account
 import { signOutHere } from "@/lib/session/lifecycle";
 import { BackgroundSwatches } from "./BackgroundSwatches";
 import { DeleteAccountRow } from "./DeleteAccountRow";
+import { MailSettings } from "./MailSettings";
 import { ProfilePanel } from "./ProfilePanel";
 
 export function SettingsScreen(): ReactNode {
@@ -59,6 +60,7 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <ReminderSettings />
+      <MailSettings />
 
       <SectionHeading title="Account" />
       <RowGroup>

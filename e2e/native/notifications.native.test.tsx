@@ -1,3 +1,4 @@
+import type { Me } from "@shared/api";
 import { format } from "date-fns/format";
 import { AndroidImportance, type DateTriggerInput } from "expo-notifications";
 import { Linking } from "react-native";
@@ -8,6 +9,7 @@ import { registeredTasks, runBackgroundTasks } from "./support/backgroundTasks";
 import { family, inDays } from "./support/family";
 import { keychain } from "./support/keychain";
 import { moveAppTo, quitApp } from "./support/lifecycle";
+import { mailedToken } from "./support/mail";
 import { requests, setConnected } from "./support/network";
 import { centre, tapNotification } from "./support/notifications";
 
@@ -99,7 +101,7 @@ test("the device registers a token of its own, and permission is asked once ther
   expect(centre.prompts).toBe(0);
 
   await bo.createGroup("Work");
-  await screen.findByText(/^Notifications are on/);
+  await screen.findByText("Reminders come to this device at 09:00.");
   expect(centre.prompts).toBe(1);
 });
 
@@ -120,6 +122,21 @@ test("with permission denied, reminders show in Events and Settings says how to 
   moveAppTo("active");
   await expectScheduled(...remindersOf("Party", 10));
   expect(centre.prompts).toBe(1);
+});
+
+test("the server is told when this phone reminds, and when it no longer may", async () => {
+  const { bo } = await family();
+  await bo.call("POST", "/auth/magic-link", { email: bo.email });
+  await bo.call("POST", "/auth/magic-link/redeem", { token: await mailedToken(bo.email) });
+  const expectMe = (facts: Partial<Me>) =>
+    waitFor(async () => expect(await bo.call<Me>("GET", "/me")).toMatchObject(facts));
+  await launch(bo, "/settings");
+  await expectMe({ phoneReminds: true, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone });
+
+  await quitApp();
+  centre.permission = "denied";
+  await runBackgroundTasks();
+  await expectMe({ phoneReminds: false });
 });
 
 test("a notice is shown live and once, those from before sign-in never, and a tap opens its list", async () => {
