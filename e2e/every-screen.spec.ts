@@ -65,7 +65,7 @@ const VISITS: Record<string, Visit> = {
   },
   "(tabs)/(home)/notices": { address: () => "/notices", shows: "Today", wayBack: "Back" },
   "(tabs)/my-list": { address: () => "/my-list", shows: "Mark received" },
-  "(tabs)/claims": { address: () => "/claims", shows: "purchased" },
+  "(tabs)/claims": { address: () => "/claims", shows: "A big book about sharks" },
   "(tabs)/events": { address: () => "/events", shows: "Lily's birthday" },
   "(tabs)/settings": { address: () => "/settings", shows: "Appearance" },
   "received/[ownerId]": { address: ({ maya }) => `/received/${maya.id}`, shows: "Teapot", wayBack: "Back" },

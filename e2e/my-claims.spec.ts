@@ -2,7 +2,7 @@ import type { Page, Route } from "@playwright/test";
 import type { ClaimsReply } from "@shared/api";
 import { calendarDate } from "@shared/occurrences";
 import { addDays } from "date-fns";
-import { expect, type Actor } from "./support";
+import { expect, SCREENS, type Actor } from "./support";
 import { test as inCircle } from "./support/circle";
 import { control } from "./support/controls";
 import { holdThenFail } from "./support/lists";
@@ -51,25 +51,54 @@ test("acceptance check 12: My claims lists the claims of every group", async ({
   );
 });
 
-test("eight gifts for three people fit a phone's screen", async ({
+test("eight gifts for five people and four occasions fit a phone's screen, and a tablet adds them up", async ({
   circle: { ann, bo, cy },
-  person,
   open,
 }) => {
-  const di = await person("Di");
-  const { id: groupId } = await bo.createGroup("Clan", [ann, cy, di]);
-  await bo.addEvent({
-    groupId,
-    title: "Fair",
-    date: calendarDate(addDays(new Date(), 9)),
-    type: "other",
-    yearly: false,
-  });
-  for (const [index, owner] of [ann, ann, ann, cy, cy, cy, di, di].entries())
-    await bo.claim(await owner.addWish({ title: `Gift ${index + 1}`, priceText: "£10" }));
+  const [lily, ben, finn] = [
+    await ann.addChild("Lily"),
+    await ann.addChild("Benjamin"),
+    await cy.addChild("Finn"),
+  ];
+  const { id: groupId } = await bo.createGroup("Clan", [ann, cy]);
+  const occasions = [
+    {
+      title: "Lily's birthday",
+      personId: lily.id,
+      gifts: { "Roller skates": lily, "A big book about sharks": lily },
+    },
+    { title: "Ann's graduation", personId: ann.id, gifts: { "Fountain pen": ann } },
+    {
+      title: "Christmas",
+      gifts: {
+        "Cast-iron frying pan": cy,
+        "Wool walking socks": ann,
+        "Dinosaur pyjamas": ben,
+        "Wooden rocket": finn,
+      },
+    },
+    { title: "Benjamin's birthday", personId: ben.id, gifts: { "Magnetic building tiles": ben } },
+  ];
+  for (const [nth, { gifts, ...event }] of occasions.entries()) {
+    const date = calendarDate(addDays(new Date(), 9 + 15 * nth));
+    const { id: eventId } = await bo.addEvent({ ...event, groupId, date, type: "other", yearly: false });
+    for (const [title, owner] of Object.entries(gifts)) {
+      const writer = owner === cy || owner === finn ? cy : ann;
+      const wish = await writer.addWish({ title, priceText: "£10", url: "https://shop.example/it" }, owner);
+      await bo.call("POST", `/items/${wish.id}/claim`, { anonymous: false, occasion: { eventId, date } });
+    }
+  }
+
   const page = await open(bo, "/claims");
-  await expect(page.getByText("0 of 8 purchased · £80")).toBeVisible();
-  await expect(tick(page, "Gift 8")).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByText("0 of 4 purchased · £40")).toBeVisible();
+  await expect(control(page, "button", "Nothing yet for Lily")).toBeVisible();
+  await expect(page.getByRole("checkbox")).toHaveCount(8);
+  for (const row of await page.getByRole("checkbox").all()) await expect(row).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText("£10"), "each price shows once").toHaveCount(8);
+
+  await page.setViewportSize(SCREENS.tablet);
+  await expect(page.getByText("£80", { exact: true })).toBeVisible();
+  await expect(page.getByText("£20 · 2 gifts · 2 to buy")).toHaveCount(3);
 });
 
 test("an empty My claims fills by itself, and a failed load is not shown as empty", async ({
@@ -95,7 +124,7 @@ test("a ticked row stays in its place until the filter changes", async ({ circle
   const before = [await topOf(page, "Blue mug"), await topOf(page, "Scarf")];
 
   await tick(page, "Blue mug").press("Space");
-  await expect(page.getByText("1 of 2 purchased")).toBeVisible();
+  await expect(page.getByText("1 still to buy")).toBeVisible();
   await expect.poll(async () => (await claimsOf(bo))[0]?.status).toBe("purchased");
   expect([await topOf(page, "Blue mug"), await topOf(page, "Scarf")]).toEqual(before);
 
@@ -207,7 +236,8 @@ test("a purchase that is no longer shared keeps its title, and can be reverted a
   await expect(details(page, "Blue mug")).toContainText("No longer shared");
   await expect(details(page, "Blue mug")).not.toContainText("£");
   // Totals count the price that it was bought at.
-  await expect(page.getByText("1 of 1 purchased · £12")).toBeVisible();
+  await expect(control(page, "heading", "Shopping list").locator("..")).toHaveText("Shopping list£12");
+  await expect(tick(page, "Blue mug")).toBeChecked();
   await expect(page.getByText("£99")).toBeHidden();
 
   await details(page, "Blue mug").click();

@@ -21,7 +21,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
       await expectAccessible(page);
     };
-    await checkOnceShowing("1 of 2 purchased");
+    await checkOnceShowing("Shopping list");
     await control(page, "button", /^Details of Boots/).click();
     await checkOnceShowing("Size 40");
     await control(page, "button", "Close").click();

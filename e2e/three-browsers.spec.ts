@@ -84,8 +84,8 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await button(bo, "Claim").click();
     await button(bo, "Claim with my name").click();
     await expect(wishRow(cy, "Blue mug")).toContainText("Claimed by Bo");
-    await expect(bo.getByText("You have gifts for 1 of 2").filter({ visible: true })).toBeVisible();
-    await expect(personRow(bo, "Ann")).toHaveAccessibleName(/4 wishes, 3 available, You give 1 gift/);
+    await expect(bo.getByText("Gifts chosen for 1 of 2 people").filter({ visible: true })).toBeVisible();
+    await expect(personRow(bo, "Ann")).toHaveAccessibleName(/4 wishes, 3 available, 1 gift from you/);
     await expect(personRow(bo, "Bo (you)")).not.toHaveAccessibleName(/available|gift/);
   });
 

@@ -68,7 +68,8 @@ test("two birthdays, Christmas with a joint gift, the days after, and a clean ne
     await expect(text(page, "You claimed “Scarf” for Christmas")).toBeVisible();
     await control(page, "tab", "My claims").click();
     await control(page, "checkbox", "Teapot purchased").click();
-    await expect(text(page, "1 of 1 purchased · £24")).toBeVisible();
+    await expect(text(page, "1 still to buy")).toBeVisible();
+    await expect(button(page, "Details of Teapot, £24")).toBeVisible();
     await expectTopToBottom([
       heading(page, "Tom's birthday"),
       heading(page, "Christmas"),
@@ -99,12 +100,13 @@ test("two birthdays, Christmas with a joint gift, the days after, and a clean ne
     await expect(text(page, "You claimed “Earrings” for Meg's birthday")).toBeVisible();
     await travelTo("03-04", "/claims");
     await button(page, "Keep Earrings for next time").click();
-    await expect(text(page, "0 of 2 purchased · £58.50")).toBeVisible();
+    await expect(heading(page, "Christmas").locator("..")).toHaveText("Christmas25 Dec£58.50");
+    await expect(text(page, "2 still to buy")).toBeVisible();
   });
 
   await test.step("November: Bo joins Meg in the bike, and Tom asks about the earrings", async () => {
     await travelTo("11-20", "/");
-    await expect(text(page, "Christmas: you have gifts for 2 of 3")).toBeVisible();
+    await expect(button(page, /Christmas on 25 December, Gifts chosen for 2 of 3 people$/)).toBeVisible();
     await meg.call("POST", `/items/${bike.id}/claim`, { anonymous: false, open: true });
     await control(page, "tab", "My claims").click();
     await button(page, "Nothing yet for Cy").click();
@@ -116,7 +118,8 @@ test("two birthdays, Christmas with a joint gift, the days after, and a clean ne
     await button(page, "Save").click();
     await expect(button(page, "You paid 100")).toBeVisible();
     await visit(page, "/claims");
-    await expect(text(page, "0 of 3 purchased · £158.50")).toBeVisible();
+    await expect(heading(page, "Christmas").locator("..")).toHaveText("Christmas25 Dec£158.50");
+    await expect(text(page, "3 still to buy")).toBeVisible();
 
     await visit(toms, `/lists/${meg.id}`);
     await expect(text(toms, `Since Feb ${YEAR}`)).toBeVisible();
@@ -140,7 +143,7 @@ test("two birthdays, Christmas with a joint gift, the days after, and a clean ne
 
   await test.step("next Christmas starts clean", async () => {
     await travelTo("12-01", "/", YEAR + 1);
-    await expect(text(page, "Christmas: you have gifts for 0 of 3")).toBeVisible();
+    await expect(button(page, /Christmas in 24 days, Gifts chosen for 0 of 3 people$/)).toBeVisible();
     await control(page, "tab", "My claims").click();
     await button(page, "Nothing yet for Meg").click();
     await expect(button(page, "Show 1 already given")).toBeVisible();

@@ -2,7 +2,7 @@ import type { MyClaim } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { SPACE } from "@/constants/metrics";
+import { SPACE, TARGET } from "@/constants/metrics";
 import type { GiftEntry } from "./giftEntries";
 import type { GiftActions } from "./useGiftActions";
 
@@ -43,6 +43,6 @@ export function AfterTheDay({ entry, actions, onUnclaim }: AfterTheDayProps): Re
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: "row", flexWrap: "wrap", paddingLeft: 40 },
+  answers: { flexDirection: "row", flexWrap: "wrap", paddingLeft: TARGET },
   answer: { paddingHorizontal: SPACE.sm },
 });

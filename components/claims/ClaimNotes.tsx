@@ -32,7 +32,7 @@ export function ClaimNotes({ claim, actions }: Pick<ClaimControlsProps, "claim" 
       {!claim.inSight && (
         <Callout
           icon="lock-closed-outline"
-          text="This is no longer shared with you. Its title stays here because you purchased it."
+          text="This wish is no longer shared with you. Your purchase stays."
         />
       )}
     </>

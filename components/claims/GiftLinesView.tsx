@@ -1,13 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { LongList } from "@/components/ui/LongList";
+import { SPACE, TARGET } from "@/constants/metrics";
 import { AfterTheDay } from "./AfterTheDay";
 import { CardSlice } from "./CardSlice";
 import { ClaimSheet } from "./ClaimSheet";
 import type { GiftEntry } from "./giftEntries";
-import type { CardLine, ClaimsLine } from "./giftLines";
+import type { CardLine, ClaimsLine, SectionLine } from "./giftLines";
 import { MissingPeople } from "./MissingPeople";
 import { MyClaimRow } from "./MyClaimRow";
-import { RecipientHead } from "./RecipientHead";
 import { RecordSheet } from "./RecordSheet";
 import { SectionHead } from "./SectionHead";
 import type { ClaimActions } from "./useClaimActions";
@@ -20,6 +22,9 @@ interface GiftLinesViewProps {
   inHistory?: boolean;
   empty: ReactElement;
 }
+
+const turnsToOthers = (line: CardLine): boolean =>
+  line.kind === "missing" || (line.kind === "gift" && line.recipient !== undefined);
 
 /** Draws the shopping list or the history, and the sheet of the gift that is opened. */
 export function GiftLinesView({
@@ -36,14 +41,20 @@ export function GiftLinesView({
   // Once its claim is gone the sheet stays shut, even if Undo brings the claim back.
   if (openKey && !opened) close();
 
-  function contentOf(line: CardLine): ReactNode {
-    if (line.kind === "recipient") return <RecipientHead line={line} />;
+  function contentOf(line: Exclude<CardLine, SectionLine>): ReactNode {
+    if (line.kind === "subtotal")
+      return (
+        <AppText kind="badge" ink="muted" style={styles.subtotal}>
+          {line.text}
+        </AppText>
+      );
     if (line.kind === "missing") return <MissingPeople key={line.key} people={line.people} />;
-    const { entry, isOverdue } = line;
+    const { entry, recipient, isOverdue } = line;
     return (
       <>
         <MyClaimRow
           entry={entry}
+          recipient={recipient}
           inHistory={inHistory}
           onPurchased={actions.setPurchased}
           onOpen={setOpenKey}
@@ -59,11 +70,11 @@ export function GiftLinesView({
     );
   }
 
-  const renderLine = (line: ClaimsLine): ReactElement =>
+  const renderLine = (line: ClaimsLine, above: ClaimsLine | undefined): ReactElement =>
     line.kind === "section" ? (
       <SectionHead line={line} />
     ) : (
-      <CardSlice isFirst={line.isFirst} isLast={line.isLast} isParted={line.kind !== "gift"}>
+      <CardSlice isLast={line.isLast} isParted={above?.kind !== "section" && turnsToOthers(line)}>
         {contentOf(line)}
       </CardSlice>
     );
@@ -77,10 +88,14 @@ export function GiftLinesView({
         // It would hide a section that arrives at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={empty}
-        renderItem={({ item }) => renderLine(item)}
+        renderItem={({ item, index }) => renderLine(item, lines[index - 1])}
       />
       {opened?.claim && <ClaimSheet claim={opened.claim} actions={actions} onClose={close} />}
       {opened?.record && <RecordSheet record={opened.record} onClose={close} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  subtotal: { paddingLeft: TARGET + SPACE.sm, paddingRight: SPACE.md, paddingBottom: 6 },
+});

@@ -23,7 +23,7 @@ export function GivenBefore({ person, onClose }: { person: Person; onClose: () =
       <Loaded query={given}>
         {() =>
           entries.length === 0 ? (
-            <AppText ink="muted">Nothing that is marked as given.</AppText>
+            <AppText ink="muted">Nothing yet.</AppText>
           ) : (
             entries.map((entry) => (
               <View key={entry.key}>

@@ -12,7 +12,7 @@ const nothingGiven = (
   <EmptyView
     icon="gift-outline"
     title="Nothing given yet"
-    message="A gift moves here once you mark it as given, or its purchase is received."
+    message="Gifts move here once they are given or received."
   />
 );
 

@@ -1,6 +1,6 @@
 import type { Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { openListFromClaims } from "@/components/lists/addresses";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -9,13 +9,13 @@ import { SPACE } from "@/constants/metrics";
 const AT_FIRST = 4;
 const EACH_TIME = 20;
 
-/** Who still has nothing from the viewer. Each name opens that list. */
+/** Who still has nothing from the viewer, on one line that scrolls sideways. Each name opens that list. */
 export function MissingPeople({ people }: { people: Person[] }): ReactNode {
   const [most, setMost] = useState(AT_FIRST);
   const more = people.length - most;
   const name = { look: "quiet", compact: true, style: styles.name } as const;
   return (
-    <View style={styles.line}>
+    <ScrollView horizontal contentContainerStyle={styles.line}>
       <AppText kind="detail" ink="muted">
         Nothing yet for
       </AppText>
@@ -35,11 +35,11 @@ export function MissingPeople({ people }: { people: Person[] }): ReactNode {
           {...name}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingHorizontal: SPACE.md },
+  line: { alignItems: "center", paddingHorizontal: SPACE.md },
   name: { paddingHorizontal: 6 },
 });

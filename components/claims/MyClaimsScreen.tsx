@@ -2,15 +2,21 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { ChipStrip } from "@/components/ui/ChipStrip";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { Loaded } from "@/components/ui/Loaded";
-import { TabScreen } from "@/components/ui/Screens";
+import { ScreenBody } from "@/components/ui/ScreenBody";
+import { ScreenFrame } from "@/components/ui/ScreenFrame";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useIsNarrow, useIsWide } from "@/components/ui/screenSize";
 import { Spinner } from "@/components/ui/Spinner";
 import { SPACE } from "@/constants/metrics";
+import { usePalette } from "@/context/appearance";
 import { useMyGifts } from "@/hooks/resources/claims";
 import { useGroupEvents } from "@/hooks/resources/events";
 import { usePeople } from "@/hooks/resources/people";
+import { ClaimsOverview } from "./ClaimsOverview";
 import { leftToBuyInWords } from "./claimWords";
 import { entriesOf } from "./giftEntries";
 import { GivenLines } from "./GivenLines";
@@ -30,7 +36,7 @@ const nothingClaimed = (
   <EmptyView
     icon="bag-check-outline"
     title="Nothing claimed yet."
-    message="Claim a wish on someone's list and it lands here, as one shopping list for all your groups."
+    message="What you claim, in any group, becomes your shopping list."
   >
     <ActionButton title="Browse lists" onPress={() => router.navigate("/")} />
   </EmptyView>
@@ -46,6 +52,10 @@ export function MyClaimsScreen(): ReactNode {
   const orderKnown = [people, events].every(({ data, isFetched }) => data !== undefined || isFetched);
   const hasGifts = entries.length > 0 || claims.data?.hasGiven === true;
   const isEmpty = claims.data !== undefined && !hasGifts;
+  const leftToBuy = hasGifts ? leftToBuyInWords(entries) : undefined;
+  const palette = usePalette();
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
 
   function lines(): ReactNode {
     if (filter === "given") return <GivenLines />;
@@ -53,25 +63,52 @@ export function MyClaimsScreen(): ReactNode {
   }
 
   return (
-    <TabScreen title="My claims" subtitle={hasGifts ? leftToBuyInWords(entries) : undefined} scroll={isEmpty}>
-      <Loaded query={claims}>
-        {() =>
-          isEmpty ? (
-            nothingClaimed
-          ) : (
-            <>
-              <View style={styles.filters}>
-                <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-              </View>
-              {lines()}
-            </>
-          )
-        }
-      </Loaded>
-    </TabScreen>
+    <ScreenFrame title="My claims">
+      <View style={styles.panes}>
+        <View style={styles.gifts}>
+          <ScreenHeader
+            large
+            title="My claims"
+            // Beside the title where it fits, which leaves its line to the gifts.
+            subtitle={isNarrow ? leftToBuy : undefined}
+            actions={
+              !isNarrow && (
+                <AppText kind="detail" ink="muted">
+                  {leftToBuy}
+                </AppText>
+              )
+            }
+          />
+          <ScreenBody scroll={isEmpty}>
+            <Loaded query={claims}>
+              {() =>
+                isEmpty ? (
+                  nothingClaimed
+                ) : (
+                  <>
+                    <View style={styles.filters}>
+                      <ChipStrip label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+                    </View>
+                    {lines()}
+                  </>
+                )
+              }
+            </Loaded>
+          </ScreenBody>
+        </View>
+        {isWide && hasGifts && (
+          <View style={[styles.overview, { borderColor: palette.hairline }]}>
+            <ClaimsOverview entries={entries} />
+          </View>
+        )}
+      </View>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  gifts: { flex: 7 },
+  overview: { flex: 5, borderLeftWidth: 1 },
   filters: { marginBottom: SPACE.sm },
 });

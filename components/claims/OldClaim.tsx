@@ -10,9 +10,7 @@ export function OldClaim({ itemId, month }: { itemId: string; month: string }): 
   const asking = useAskClaimer();
   return (
     <>
-      <Callout
-        text={`Claimed in ${monthInWords(month)}, and not marked as purchased. You can ask without giving your name.`}
-      />
+      <Callout text={`Claimed in ${monthInWords(month)}, and not yet purchased. Asking is anonymous.`} />
       <ActionButton
         title="Ask “Still getting this?”"
         look="outline"

@@ -1,48 +1,44 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { ProgressLine } from "@/components/ui/ProgressLine";
-import { SPACE } from "@/constants/metrics";
+import { RADIUS, SPACE } from "@/constants/metrics";
+import { usePalette } from "@/context/appearance";
 import type { SectionLine } from "./giftLines";
+import { OCCASION_LOOKS } from "./occasionLooks";
 
-export function SectionHead({ line }: { line: SectionLine }): ReactNode {
-  const { title, when, summary, progress } = line;
+export function SectionHead({ line: { title, when, summary, type } }: { line: SectionLine }): ReactNode {
+  const palette = usePalette();
+  const ink = type ? OCCASION_LOOKS[type].ink : "muted";
   return (
-    <View style={styles.head}>
-      {title !== "" && (
-        <View style={styles.line}>
-          <AppText kind="name" level={2} numberOfLines={2} style={styles.shrinking}>
-            {title}
-          </AppText>
-          <AppText kind="detail" ink="muted">
-            {when}
-          </AppText>
-        </View>
-      )}
+    <View style={[styles.band, { backgroundColor: palette.tint[ink], borderColor: palette.hairline }]}>
+      <AppText kind="strong" level={2} numberOfLines={2} style={styles.words}>
+        {title}
+      </AppText>
+      <AppText kind="label" ink={ink} style={styles.when}>
+        {when}
+      </AppText>
       {summary !== "" && (
-        <View style={[styles.line, styles.centred]}>
-          <AppText kind="detail" ink="muted" style={styles.shrinking}>
-            {summary}
-          </AppText>
-          {progress && progress.total > 1 && (
-            <View style={styles.bar}>
-              <ProgressLine
-                label={title ? `Purchased for ${title}` : "Purchased"}
-                done={progress.purchased}
-                total={progress.total}
-              />
-            </View>
-          )}
-        </View>
+        <AppText kind="detail" style={styles.words}>
+          {summary}
+        </AppText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { paddingBottom: 6 },
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
-  centred: { alignItems: "center" },
-  shrinking: { flexShrink: 1, maxWidth: "100%" },
-  bar: { flexGrow: 1, minWidth: 32, paddingVertical: SPACE.xs },
+  band: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  words: { flexShrink: 1, maxWidth: "100%" },
+  when: { flexGrow: 1 },
 });

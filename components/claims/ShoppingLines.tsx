@@ -44,7 +44,9 @@ export function ShoppingLines({ entries, filter }: { entries: GiftEntry[]; filte
         people,
         events,
         today,
-        givesTo: (person) => givesTo(groups, person),
+        // A whole group's event goes by whom the viewer gives to in that group.
+        givesTo: (person, { personId, groupId }) =>
+          givesTo(groups, personId ? person : { ...person, groupIds: [groupId] }),
       })}
       entries={entries}
       actions={{ ...actions, setPurchased }}

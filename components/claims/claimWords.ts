@@ -1,5 +1,4 @@
 import type { MyClaim, Person } from "@shared/api";
-import { hostOf } from "@shared/input/link";
 import { quoted } from "@/components/wishes/quoted";
 import type { Ink } from "@/constants/palette";
 import { moneyInWords } from "@/lib/wording/money";
@@ -28,7 +27,6 @@ function aboutTheWish({ title, paid }: GiftEntry, claim: MyClaim): Words[] {
     !claim.inSight && "No longer shared",
     claim.isIdea && "Idea",
     claim.anonymous && "Anonymous",
-    !isRenamed && item.url && hostOf(item.url),
   ];
 }
 
@@ -44,6 +42,10 @@ export function factsOf(entry: GiftEntry, inHistory: boolean): GiftFact[] {
     ...inInk("muted", ...(claim ? aboutTheWish(entry, claim) : [!given && "Purchased, no longer claimed"])),
   ];
 }
+
+/** Whether a gift's row already says what it costs. */
+export const showsItsCost = ({ paid, claim, title, cost }: GiftEntry): boolean =>
+  Boolean(paid) || (claim?.item.title === title && claim?.item.price?.amount === cost?.amount);
 
 export function whoSeesTheName(anonymous: boolean, recipient: Person): string {
   if (!anonymous) return "Other givers see your name";

@@ -2,7 +2,7 @@ import type { Recipient } from "@shared/api";
 import { groupedBy } from "@shared/grouping";
 import { counted } from "@/lib/wording/words";
 import type { GiftEntry } from "./giftEntries";
-import { asCard, byRecipient, giftLine, totalOf, type ClaimsLine } from "./giftLines";
+import { asCard, byRecipient, giftLinesOf, subtotalOf, totalOf, type ClaimsLine } from "./giftLines";
 
 const dateOf = ({ occasion, since }: GiftEntry): string => occasion?.date ?? since.slice(0, 10);
 
@@ -16,9 +16,9 @@ export const historyLines = (entries: GiftEntry[], people: Recipient[]): ClaimsL
   groupedBy(latestFirst(entries), yearOf).flatMap((ofYear): ClaimsLine[] => {
     const year = yearOf(ofYear[0]);
     const summary = [counted(ofYear.length, "gift"), totalOf(ofYear)].filter(Boolean).join(" · ");
-    const lines = byRecipient(year, ofYear, people).flatMap(({ head, entries: own }) => [
-      head,
-      ...own.map((entry) => giftLine(entry)),
+    const lines = byRecipient(ofYear, people).flatMap((bundle) => [
+      ...giftLinesOf(bundle),
+      ...subtotalOf(bundle, ofYear),
     ]);
-    return [{ kind: "section", key: year, title: year, when: "", summary, progress: null }, ...asCard(lines)];
+    return asCard({ kind: "section", key: year, title: year, when: "", summary }, lines);
   });

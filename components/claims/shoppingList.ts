@@ -3,9 +3,10 @@ import { giftCovers } from "@shared/coverage";
 import { groupedBy } from "@shared/grouping";
 import { eventConcerns, occasionKey } from "@shared/occasions";
 import { nextOccurrence, upcomingEvents } from "@shared/occurrences";
-import { dateInWords, daysAway, whenInWords } from "@/lib/wording/dateWords";
+import { dateInWords, daysAway, whenInBrief } from "@/lib/wording/dateWords";
+import { showsItsCost } from "./claimWords";
 import { plannedFor, type GiftEntry } from "./giftEntries";
-import { asCard, byRecipient, giftLine, progressOf, totalOf } from "./giftLines";
+import { asCard, byRecipient, giftLinesOf, progressOf, subtotalOf, totalOf } from "./giftLines";
 import type { CardLine, ClaimsLine, SectionLine } from "./giftLines";
 
 export type ClaimFilter = "all" | "claimed" | "purchased";
@@ -16,30 +17,36 @@ export interface ShoppingSources {
   /** For each gift ticked on this visit, whether it was purchased before. It keeps its place under the thumb. */
   ticked: Record<string, boolean>;
   people: Recipient[];
-  givesTo: (person: Recipient) => boolean;
+  givesTo: (person: Recipient, event: GroupEvent) => boolean;
   events: GroupEvent[];
   today: string;
 }
 
 /** An occasion this near has its place even before anything is claimed for it. */
 const NEAR_DAYS = 30;
+/** Fewer ticks than this need no counting. */
+const COUNTED_FROM = 4;
 const NO_OCCASION = "none";
 
 interface Section {
   key: string;
-  occasion: Pick<Occasion, "title" | "date"> | null;
+  occasion: Occasion | null;
   entries: GiftEntry[];
 }
 
 const fallsOn = (event: GroupEvent, date: string): boolean => nextOccurrence(event, date) === date;
 
 /** A gift whose event is gone stays with another group's event of that title and date. */
-function keyOf({ eventId, title, date }: Occasion, events: GroupEvent[]): string {
-  const event =
-    events.find(({ id }) => id === eventId) ??
-    events.find((other) => other.title === title && fallsOn(other, date));
-  return occasionKey({ nextDate: date, title, personId: event?.personId ?? null });
-}
+const eventOf = ({ eventId, title, date }: Occasion, events: GroupEvent[]): GroupEvent | undefined =>
+  events.find(({ id }) => id === eventId) ??
+  events.find((other) => other.title === title && fallsOn(other, date));
+
+const keyOf = (occasion: Occasion, events: GroupEvent[]): string =>
+  occasionKey({
+    nextDate: occasion.date,
+    title: occasion.title,
+    personId: eventOf(occasion, events)?.personId ?? null,
+  });
 
 /** Soonest first, which puts those that have passed at the top. Gifts without an occasion come last. */
 function sectionsOf({ entries, events, today }: ShoppingSources): Section[] {
@@ -53,7 +60,7 @@ function sectionsOf({ entries, events, today }: ShoppingSources): Section[] {
     .filter(({ nextDate }) => daysAway(nextDate, today) <= NEAR_DAYS)
     .map((event) => ({
       key: occasionKey(event),
-      occasion: { title: event.title, date: event.nextDate },
+      occasion: { eventId: event.id, title: event.title, date: event.nextDate },
       entries: [],
     }));
   const dateOf = ({ occasion }: Section): string => occasion?.date ?? "9999";
@@ -71,29 +78,29 @@ function stillWithout({ key, occasion }: Section, sources: ShoppingSources): Rec
   );
   return people.filter(
     (person) =>
-      its.some((event) => eventConcerns(event, person)) &&
-      givesTo(person) &&
+      its.some((event) => eventConcerns(event, person) && givesTo(person, event)) &&
       !plannedFor(person, entries).some((gift) => giftCovers(gift, date, events, today)),
   );
 }
 
-function headingOf({ key, occasion, entries }: Section, isAlone: boolean, today: string): SectionLine {
-  const line = { kind: "section", key, title: occasion?.title ?? (isAlone ? "" : "No occasion") } as const;
-  if (occasion && occasion.date < today)
-    return {
-      ...line,
-      when: `was on ${dateInWords(occasion.date, today)}`,
-      summary: "What did you give?",
-      progress: null,
-    };
-  const progress = progressOf(entries);
-  const bought = progress.total > 0 && `${progress.purchased} of ${progress.total} purchased`;
-  return {
-    ...line,
-    when: occasion ? whenInWords(occasion.date, today) : "",
-    summary: [bought, totalOf(entries)].filter(Boolean).join(" · "),
-    progress: bought ? progress : null,
-  };
+/** Says only what the rows beneath do not show at a glance. */
+function summaryOf(entries: GiftEntry[]): string {
+  const { purchased, total } = progressOf(entries);
+  const repeatsItsRow = entries.length === 1 && entries.every(showsItsCost);
+  return [total >= COUNTED_FROM && `${purchased} of ${total} purchased`, !repeatsItsRow && totalOf(entries)]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function headingOf(section: Section, isAlone: boolean, { events, today }: ShoppingSources): SectionLine {
+  const { key, occasion, entries } = section;
+  const line = { kind: "section", key, when: "", summary: summaryOf(entries) } as const;
+  if (!occasion) return { ...line, title: isAlone ? "Shopping list" : "No occasion" };
+  const { title, date } = occasion;
+  const type = eventOf(occasion, events)?.type;
+  return date < today
+    ? { ...line, title, type, when: `was on ${dateInWords(date, today)}`, summary: "What did you give?" }
+    : { ...line, title, type, when: whenInBrief(date, today) };
 }
 
 function cardOf(section: Section, sources: ShoppingSources): CardLine[] {
@@ -107,13 +114,16 @@ function cardOf(section: Section, sources: ShoppingSources): CardLine[] {
   const rankOf = ({ key, purchased, needed }: GiftEntry): number =>
     Number((ticked[key] ?? purchased) || !needed);
 
-  const bundles = byRecipient(section.key, section.entries, people).flatMap(({ head, entries }) => {
-    const shown = entries.filter(isShown).sort((a, b) => rankOf(a) - rankOf(b));
-    return shown[0] ? { head, shown, rank: rankOf(shown[0]) } : [];
+  const bundles = byRecipient(section.entries, people).flatMap((bundle) => {
+    const shown = bundle.entries.filter(isShown).sort((a, b) => rankOf(a) - rankOf(b));
+    return shown[0] ? { bundle, shown, rank: rankOf(shown[0]) } : [];
   });
   const lines: CardLine[] = bundles
     .sort((a, b) => a.rank - b.rank)
-    .flatMap(({ head, shown }) => [head, ...shown.map((entry) => giftLine(entry, isPast))]);
+    .flatMap(({ bundle, shown }) => [
+      ...giftLinesOf({ ...bundle, entries: shown }, isPast),
+      ...(filter === "all" ? subtotalOf(bundle, section.entries) : []),
+    ]);
   const without = filter === "all" ? stillWithout(section, sources) : [];
   return without.length > 0
     ? [...lines, { kind: "missing", key: `${section.key} missing`, people: without }]
@@ -125,8 +135,7 @@ export function shoppingLines(sources: ShoppingSources): ClaimsLine[] {
   const cards = sectionsOf(sources)
     .map((section) => ({ section, lines: cardOf(section, sources) }))
     .filter(({ lines }) => lines.length > 0);
-  return cards.flatMap(({ section, lines }) => [
-    headingOf(section, cards.length === 1, sources.today),
-    ...asCard(lines),
-  ]);
+  return cards.flatMap(({ section, lines }) =>
+    asCard(headingOf(section, cards.length === 1, sources), lines),
+  );
 }

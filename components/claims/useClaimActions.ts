@@ -119,7 +119,7 @@ export function useClaimActions(): ClaimActions {
       return release(held, () => claim(held, claimingAgain(held)));
     const agreed = await askToConfirm({
       title: `Unclaim ${quoted(held.item.title)}?`,
-      message: "It is no longer on a list that you can see, so you won't be able to claim it again.",
+      message: "You won't be able to claim it again.",
       confirmLabel: "Unclaim",
       destructive: true,
     });

@@ -11,7 +11,7 @@ export function Coverage({ coverage }: Pick<GroupOverview, "coverage">): ReactNo
   if (total === 0) return null;
   return (
     <View style={styles.coverage}>
-      <AppText kind="label" ink={covered === total ? "success" : "text"}>
+      <AppText kind={covered === total ? "label" : "detail"} ink={covered === total ? "success" : "muted"}>
         {coverageInWords(coverage)}
       </AppText>
       {total > 1 && (

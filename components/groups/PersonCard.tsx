@@ -5,11 +5,12 @@ import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { Panel } from "@/components/ui/Panel";
 import { PersonAvatar } from "@/components/ui/PersonAvatar";
-import { useIsLargeText } from "@/components/ui/screenSize";
+import { useIsLargeText, useIsNarrow } from "@/components/ui/screenSize";
 import { Tag } from "@/components/ui/Tag";
 import { SPACE } from "@/constants/metrics";
 import { useMe } from "@/context/session";
 import { useGiftSummary } from "./useGiftSummary";
+import { WishPhotos } from "./WishPhotos";
 
 interface PersonCardProps {
   person: Summary;
@@ -27,6 +28,7 @@ export function PersonCard(props: PersonCardProps): ReactNode {
   const isChild = person.type === "child";
   // Initials only repeat the name.
   const showsAvatar = !useIsLargeText() || person.avatarUrl !== null;
+  const isNarrow = useIsNarrow();
   const name = person.id === useMe().id ? `${person.name} (you)` : person.name;
   const { wishes, gifts, spoken } = useGiftSummary(person, name);
   return (
@@ -43,9 +45,8 @@ export function PersonCard(props: PersonCardProps): ReactNode {
           <AppText kind={isChild ? "strong" : "name"} numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          {isAdmin && <Tag text="Admin" ink="accent" />}
+          {isAdmin && <Tag text="Admin" />}
           {isChild && !underParent && <Tag text="Child" ink="child" />}
-          {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
         </View>
         <AppText kind="detail" ink="muted">
           {wishes}
@@ -55,7 +56,9 @@ export function PersonCard(props: PersonCardProps): ReactNode {
             {remark}
           </AppText>
         ) : null}
+        {gifts !== null && <Tag text={gifts} ink="success" icon="checkmark" />}
       </View>
+      {!isNarrow && <WishPhotos ownerId={person.id} />}
     </Panel>
   );
 }

@@ -5,6 +5,7 @@ import { column } from "@/components/ui/column";
 import { PaneScroll } from "@/components/ui/LongList";
 import { BackAction } from "@/components/ui/ScreenHeader";
 import { PaneWidth, useIsWide } from "@/components/ui/screenSize";
+import { WIDTH } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useCloseList, useDropSpareTwin, usePaneMemories } from "./usePanes";
 
@@ -27,10 +28,8 @@ export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps
   useDropSpareTwin();
   const memories = usePaneMemories();
   const wide = useIsWide();
-  const width = Math.min(
-    SIDE.most,
-    Math.max(SIDE.least, Math.round(useWindowDimensions().width * SIDE.share)),
-  );
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(SIDE.most, Math.max(SIDE.least, Math.round(windowWidth * SIDE.share)));
 
   return (
     <View style={styles.panes}>
@@ -43,13 +42,15 @@ export function TwoPanes({ personId, groupId, resting, children }: TwoPanesProps
       )}
       {(wide || personId !== undefined) && (
         <View style={column.fill}>
-          <BackAction value={wide ? null : closeList}>
-            {personId ? (
-              <ListPane key={personId} ownerId={personId} groupId={groupId} />
-            ) : (
-              <PaneScroll value={memories.resting}>{resting}</PaneScroll>
-            )}
-          </BackAction>
+          <PaneWidth value={wide ? windowWidth - WIDTH.rail - width : null}>
+            <BackAction value={wide ? null : closeList}>
+              {personId ? (
+                <ListPane key={personId} ownerId={personId} groupId={groupId} />
+              ) : (
+                <PaneScroll value={memories.resting}>{resting}</PaneScroll>
+              )}
+            </BackAction>
+          </PaneWidth>
         </View>
       )}
     </View>

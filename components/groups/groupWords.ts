@@ -5,9 +5,9 @@ import { dateInWords, timeOfDay } from "@/lib/wording/dateWords";
 import { inSeries } from "@/lib/wording/words";
 
 export function coverageInWords({ covered, total, occasion }: GroupOverview["coverage"]): string {
-  if (occasion && total === 1) return `${covered ? "You give a gift" : "No gift yet"} for ${occasion.title}`;
-  const counts = `You have gifts for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")}`;
-  return occasion ? `${occasion.title}: ${counts.toLowerCase()}` : counts;
+  const counts = `Gifts chosen for ${covered.toLocaleString("en")} of ${total.toLocaleString("en")} people`;
+  const words = total > 1 ? counts : covered ? "Gift chosen" : "No gift chosen yet";
+  return occasion ? `${occasion.title}: ${words.toLowerCase()}` : words;
 }
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];

@@ -24,9 +24,9 @@ export function AboutText({ owner, about }: AboutProps): ReactNode {
   if (!about) return null;
   const isLong = about.length > FOLDED.characters || about.split("\n").length > FOLDED.lines;
   return (
-    <View style={[styles.about, { backgroundColor: palette.tint.muted }]}>
+    <View style={[styles.about, { backgroundColor: palette.tint.child }]}>
       <View style={styles.words}>
-        <AppText kind="badge" ink="muted" numberOfLines={1}>{`About ${owner.name}`}</AppText>
+        <AppText kind="badge" ink="child" numberOfLines={1}>{`About ${owner.name}`}</AppText>
         <LinkedText kind="detail" text={about} numberOfLines={isLong && !isOpen ? FOLDED.lines : undefined} />
       </View>
       {isLong && (

@@ -2,7 +2,6 @@ import type { Person } from "@shared/api";
 import type { ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { Callout } from "@/components/ui/Callout";
 
 interface FirstClaimProps {
   owner: Person;
@@ -13,20 +12,12 @@ interface FirstClaimProps {
 export function FirstClaim({ owner, onChoose }: FirstClaimProps): ReactNode {
   return (
     <>
-      <Callout
-        ink="success"
-        icon="eye-off-outline"
-        text={`${owner.name} won't see that it is claimed, or by whom.`}
-      />
       <AppText>
-        Other givers, in any group, will see the claim.
+        {`${owner.name} won't see your claim. Other givers will, in any group.`}
         {owner.type === "child" && ` ${owner.name}'s parents always see your name.`}
       </AppText>
       <ActionButton title="Claim with my name" onPress={() => onChoose(false)} />
       <ActionButton title="Claim anonymously" look="outline" onPress={() => onChoose(true)} />
-      <AppText kind="detail" ink="muted" centered>
-        You can switch this later.
-      </AppText>
     </>
   );
 }

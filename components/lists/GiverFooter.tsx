@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { CopyRow } from "@/components/imports/CopyRow";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { openEditor } from "./addresses";
-import { NudgeLine, explainsNudge, type NudgeProps } from "./Nudge";
+import { NudgeLine, isNudgeAbove, isSparse, type NudgeProps } from "./Nudge";
 
 export function IdeaLink({ owner }: { owner: Person }): ReactNode {
   return (
     <LinkRow
       icon="bulb-outline"
       title="Thought of something else?"
-      detail={`Add a gift that ${owner.name} won't see.`}
+      detail={`${owner.name} won't see it.`}
       onPress={() => openEditor({ ownerId: owner.id, kind: "idea" })}
     />
   );
@@ -20,9 +20,10 @@ export function IdeaLink({ owner }: { owner: Person }): ReactNode {
 export function GiverFooter(props: NudgeProps): ReactNode {
   return (
     <RowGroup>
-      {explainsNudge(props.list) && <NudgeLine {...props} />}
+      {isSparse(props.list) && !isNudgeAbove(props.list) && <NudgeLine {...props} />}
       <IdeaLink owner={props.list.owner} />
       {props.list.items.length > 0 && <CopyRow list={props.list} />}
+      {!isSparse(props.list) && <NudgeLine {...props} />}
     </RowGroup>
   );
 }

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { NamesakeList } from "@/components/children/NamesakeList";
-import { HandOverButton } from "@/components/hand-over/HandOverButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -23,7 +22,7 @@ import { GiverFooter } from "./GiverFooter";
 import { GiverRows } from "./GiverRows";
 import { listSummary } from "./listWords";
 import { ManagedList } from "./ManagedList";
-import { NudgeButton, explainsNudge } from "./Nudge";
+import { NudgeButton, isNudgeAbove } from "./Nudge";
 
 interface ListPaneProps {
   ownerId: string;
@@ -80,7 +79,7 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         empty={
           <EmptyView icon="gift-outline" title="No wishes yet" message={`${name} hasn't added anything.`} />
         }
-        besideFilters={!explainsNudge(loaded) && <NudgeButton list={loaded} groupId={groupId} quiet />}
+        besideFilters={isNudgeAbove(loaded) && <NudgeButton list={loaded} groupId={groupId} quiet />}
         footer={<GiverFooter list={loaded} groupId={groupId} />}
       />
     );
@@ -96,7 +95,6 @@ export function ListPane({ ownerId, groupId, large, switcher }: ListPaneProps): 
         actions={list && (manages || isGiverList(list)) && addButton}
       />
       {switcher}
-      {child && <HandOverButton child={child} />}
       {/* Keyed, so that a filter or a half-typed wish never carries over to another list. */}
       <ScreenBody key={ownerId} scroll={false}>
         <Loaded query={query} gone={gone}>

@@ -76,6 +76,13 @@ function Links({ list }: { list: WishList }): ReactNode {
   const groups = useGroupsShowing(owner);
   return (
     <RowGroup>
+      {owner.type === "child" && (
+        <LinkRow
+          icon="happy-outline"
+          title={`Hand the phone to ${owner.name}`}
+          onPress={() => router.push({ pathname: "/hand-over", params: { childId: owner.id } })}
+        />
+      )}
       {isGiverList(list) && <IdeaLink owner={owner} />}
       <AboutRow owner={owner} about={list.about} />
       {groups.length > 1 && <SeeAsGroupRow owner={owner} groups={groups} />}
@@ -129,6 +136,6 @@ export function ManagedList({ list }: { list: WishList }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.lg },
+  tools: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.sm },
   tool: { paddingHorizontal: 0 },
 });

@@ -20,20 +20,23 @@ export interface NudgeProps {
 const readerOf = ({ owner }: GiverList): string =>
   owner.type === "child" ? `${owner.name}'s parents` : owner.name;
 
-/** Beneath so few rows, a line of its own is in view. Any longer list has the button above it. */
-export const explainsNudge = (list: GiverList): boolean => giftsOf(list).length < LIMITS.sparseList;
+export const isSparse = ({ items }: GiverList): boolean => items.length < LIMITS.sparseList;
+
+/** Nudge belongs at the foot of a list, unless it is wanted and ideas have pushed the foot out of view. */
+export const isNudgeAbove = (list: GiverList): boolean =>
+  isSparse(list) && giftsOf(list).length >= LIMITS.sparseList;
 
 export function NudgeButton({ list, groupId, quiet }: NudgeProps & { quiet?: boolean }): ReactNode {
-  const { owner, items } = list;
+  const { owner } = list;
   const nudge = useNudge(owner.id);
   const people = usePeople();
   const sharedGroupId = groupId ?? people.data?.find(({ id }) => id === owner.id)?.groupIds[0];
-  const hasEnough = items.length >= LIMITS.sparseList;
 
   function send(): void {
-    if (hasEnough)
-      showToast(`A nudge asks for more wishes, when a list has fewer than ${LIMITS.sparseList}.`);
-    else if (sharedGroupId) nudge.attempt(sharedGroupId, () => showToast(`You nudged ${readerOf(list)}`));
+    if (sharedGroupId)
+      nudge.attempt(sharedGroupId, () =>
+        showToast(`Your nudge is waiting for ${readerOf(list)} in Gift List`),
+      );
   }
 
   return (
@@ -41,8 +44,8 @@ export function NudgeButton({ list, groupId, quiet }: NudgeProps & { quiet?: boo
       title="Nudge"
       icon={quiet ? undefined : "hand-right-outline"}
       compact
-      look={hasEnough ? "muted" : quiet ? "quiet" : "filled"}
-      disabled={!sharedGroupId}
+      look={!isSparse(list) ? "neutral" : quiet ? "quiet" : "filled"}
+      disabled={!sharedGroupId || !isSparse(list)}
       busy={nudge.isPending}
       onPress={send}
       style={quiet && styles.quiet}
@@ -55,7 +58,9 @@ export function NudgeLine(props: NudgeProps): ReactNode {
   return (
     <View style={[styles.line, !stacked && styles.sideBySide]}>
       <AppText kind="detail" ink="muted" style={!stacked && column.fill}>
-        {`Not much to choose from? Ask ${readerOf(props.list)} for more wishes.`}
+        {isSparse(props.list)
+          ? `Not much to choose from? Ask ${readerOf(props.list)} for more wishes.`
+          : `You can nudge when a list has fewer than ${LIMITS.sparseList} wishes.`}
       </AppText>
       <NudgeButton {...props} />
     </View>

@@ -16,7 +16,7 @@ const nothingYet = (
   <EmptyView
     icon="archive-outline"
     title="Nothing received yet"
-    message="After an occasion, choose Mark received on the list. Those wishes are kept here."
+    message="Wishes that you mark as received are kept here."
   />
 );
 

@@ -2,7 +2,7 @@ import { thumbnailOf, type Wish } from "@shared/api";
 import { hostOf } from "@shared/input/link";
 import { lacksName } from "@shared/input/link-title";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { quantityInWords } from "@/components/claims/jointWords";
 import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
@@ -37,31 +37,36 @@ interface WishCardProps {
   mark?: ReactNode;
 }
 
-const THUMB = { roomy: 52, narrow: 40 };
+const PHOTO_WIDTH = { roomy: 80, narrow: 60 };
 const ACTION_WIDTH = 72;
 const PADDING = 9;
 const BADGE_PADDING = 8;
 
-function Thumbnail({ wish: { photoUrl }, taken }: Pick<WishCardProps, "wish" | "taken">): ReactNode {
+function Thumbnail({
+  wish: { photoUrl },
+  taken,
+  style,
+}: Pick<WishCardProps, "wish" | "taken"> & { style: StyleProp<ViewStyle> }): ReactNode {
   const backgroundColor = usePalette().tint.muted;
-  const size = useIsNarrow() ? THUMB.narrow : THUMB.roomy;
   if (!photoUrl) return null;
   return (
-    <View
-      aria-hidden
-      style={[styles.thumb, { width: size, height: size, backgroundColor }, taken && styles.faded]}
-    >
-      <Icon name="gift-outline" ink="muted" />
-      <ServerPhoto path={thumbnailOf(photoUrl)} label="" style={StyleSheet.absoluteFill} />
+    <View aria-hidden style={[styles.thumb, style, { backgroundColor }]}>
+      {!taken && <Icon name="gift-outline" ink="muted" />}
+      <ServerPhoto
+        path={thumbnailOf(photoUrl)}
+        label=""
+        style={[StyleSheet.absoluteFill, taken && styles.faded]}
+      />
     </View>
   );
 }
 
 function Headline({
   wish,
+  isIdea,
   taken,
   lines,
-}: Pick<WishCardProps, "wish" | "taken"> & { lines: number }): ReactNode {
+}: Pick<WishCardProps, "wish" | "isIdea" | "taken"> & { lines: number }): ReactNode {
   const { title } = wish;
   // A wish without a name is called by its host already.
   const url = lacksName(wish) ? null : wish.url;
@@ -71,8 +76,14 @@ function Headline({
       <AppText kind="strong" ink={taken ? "muted" : "text"} numberOfLines={lines}>
         {title}
       </AppText>
-      {Boolean(facts || url) && (
+      {Boolean(isIdea || facts || url) && (
         <AppText kind="detail" ink="muted" numberOfLines={1}>
+          {isIdea && (
+            <AppText kind="label" ink="warning">
+              <Icon name="bulb-outline" size={14} ink="warning" />
+              {facts || url ? " Idea · " : " Idea"}
+            </AppText>
+          )}
           <AppText kind="label" ink={taken ? "muted" : "text"}>
             {facts}
           </AppText>
@@ -113,18 +124,19 @@ function Body({ wish, isIdea, state, press, mark, children }: PropsWithChildren<
 
 /** As tall with badges and an action as without, so that a claim moves nothing. */
 function CompactCard(props: WishCardProps): ReactNode {
-  const { wish, taken, badges, action, remark } = props;
+  const { wish, isIdea, taken, badges, action, remark } = props;
   const scale = Math.max(useWindowDimensions().fontScale, 1);
   const slot = action === undefined ? 0 : ACTION_WIDTH * scale;
   const height = TYPE.badge.lineHeight * scale + BADGE_PADDING;
+  const photoWidth = useIsNarrow() ? PHOTO_WIDTH.narrow : PHOTO_WIDTH.roomy;
   const hasLastLine = Boolean(badges) || wish.note !== null;
   return (
     <>
       <Body {...props}>
-        <Thumbnail wish={wish} taken={taken} />
+        <Thumbnail wish={wish} taken={taken} style={[styles.edgePhoto, { width: photoWidth }]} />
         <View style={[column.fill, !hasLastLine && { paddingVertical: height / 2 }]}>
           <View style={styles.head}>
-            <Headline wish={wish} taken={taken} lines={2} />
+            <Headline wish={wish} isIdea={isIdea} taken={taken} lines={2} />
             <View style={[styles.slot, { width: slot }]}>
               {remark && (
                 <AppText kind="badge" ink={remark.ink} centered>
@@ -157,14 +169,14 @@ function CompactCard(props: WishCardProps): ReactNode {
 
 /** For large text: the title has the whole width, and the line beneath wraps rather than cut a badge short. */
 function StackedCard(props: WishCardProps): ReactNode {
-  const { wish, taken, badges, action, remark } = props;
+  const { wish, isIdea, taken, badges, action, remark } = props;
   return (
     <>
       <Body {...props}>
         <View style={column.fill}>
           <View style={[styles.head, styles.spaced]}>
-            <Thumbnail wish={wish} taken={taken} />
-            <Headline wish={wish} taken={taken} lines={3} />
+            <Thumbnail wish={wish} taken={taken} style={styles.smallPhoto} />
+            <Headline wish={wish} isIdea={isIdea} taken={taken} lines={3} />
           </View>
           {wish.note && (
             <AppText kind="detail" ink="muted" numberOfLines={1}>
@@ -190,8 +202,13 @@ function StackedCard(props: WishCardProps): ReactNode {
 /** One row of a list. It knows nothing of claims. */
 export function WishCard(props: WishCardProps): ReactNode {
   const Card = useIsLargeText() ? StackedCard : CompactCard;
+  const { gold } = usePalette().decoration;
   return (
-    <Panel flush style={[styles.card, props.taken && styles.takenCard]}>
+    <Panel
+      flush
+      stripe={props.isIdea ? gold : undefined}
+      style={[styles.card, props.taken && styles.takenCard]}
+    >
       <Card {...props} />
     </Panel>
   );
@@ -200,7 +217,7 @@ export function WishCard(props: WishCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.sm },
   takenCard: { backgroundColor: "transparent", boxShadow: "none" },
-  faded: { opacity: 0.55 },
+  faded: { opacity: 0.5 },
   body: {
     flexDirection: "row",
     alignItems: "center",
@@ -210,11 +227,20 @@ const styles = StyleSheet.create({
     paddingRight: PADDING + SPACE.xs,
     borderRadius: RADIUS.card,
   },
-  thumb: { borderRadius: RADIUS.control, alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  thumb: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  // It reaches through the body's padding to the card's outline.
+  edgePhoto: {
+    alignSelf: "stretch",
+    marginVertical: -PADDING,
+    marginLeft: -SPACE.md,
+    borderTopLeftRadius: RADIUS.card - 1,
+    borderBottomLeftRadius: RADIUS.card - 1,
+  },
+  smallPhoto: { width: 40, height: 40, borderRadius: RADIUS.control },
   head: { flexDirection: "row", alignItems: "center" },
   spaced: { gap: SPACE.md },
   // In line with the actions, which lie outside the body's padding.
-  slot: { left: SPACE.xs },
+  slot: { left: SPACE.xs, marginLeft: SPACE.xs },
   // A note with no room for a few words beside the badges wraps out of sight.
   lastLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, overflow: "hidden" },
   badges: { flexDirection: "row", maxWidth: "100%", paddingTop: 2 },

@@ -99,7 +99,7 @@ export function WishScroller<Row extends Wish>(props: WishScrollerProps<Row>): R
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.xs },
-  search: { flexDirection: "row", alignItems: "center", paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  search: { flexDirection: "row", alignItems: "center", paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   aboveRows: { paddingVertical: SPACE.xs },
   footer: { gap: SPACE.md, paddingTop: SPACE.lg },
 });

@@ -7,10 +7,13 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Panel } from "@/components/ui/Panel";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { Tag } from "@/components/ui/Tag";
 import { SPACE } from "@/constants/metrics";
 import type { Ink } from "@/constants/palette";
 import { useMe } from "@/context/session";
+import { usePeople } from "@/hooks/resources/people";
 import { pastDayInWords } from "@/lib/wording/dateWords";
 import { changeInWords } from "./changeWords";
 
@@ -63,6 +66,9 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
   const me = useMe();
   const { message, listOwnerId } = notice;
   const { icon, ink } = KIND_LOOKS[notice.kind] ?? PLAIN_LOOK;
+  const largeText = useIsLargeText();
+  const people = usePeople().data;
+  const wisher = notice.kind === "item_added" && people?.find(({ id }) => id === listOwnerId);
   const gift = giftInWords(notice);
   const changes = (notice.changes ?? []).map(changeInWords);
   const day = pastDayInWords(notice.createdAt, today);
@@ -77,7 +83,13 @@ export function NoticeCard({ notice, isNew, today }: NoticeCardProps): ReactNode
     : {};
   return (
     <Panel {...link} style={styles.card}>
-      <IconDisc icon={icon} ink={ink} style={styles.disc} />
+      {wisher && !largeText ? (
+        <View style={styles.disc}>
+          <PersonAvatar person={wisher} size={40} />
+        </View>
+      ) : (
+        <IconDisc icon={icon} ink={ink} style={styles.disc} />
+      )}
       <View style={styles.words}>
         <AppText kind={isNew ? "strong" : "body"}>{message}</AppText>
         {gift ? <AppText kind="detail">{gift}</AppText> : null}

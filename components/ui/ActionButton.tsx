@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 
-type ButtonLook = "filled" | "outline" | "quiet" | "neutral" | "muted" | "destructive" | "quietDestructive";
+type ButtonLook = "filled" | "tinted" | "outline" | "quiet" | "neutral" | "destructive" | "quietDestructive";
 
 interface ActionButtonProps {
   title: string;
@@ -24,10 +24,10 @@ interface ActionButtonProps {
 
 const buttonLooks = (palette: Palette): Record<ButtonLook, { ink: Ink | "onFill"; box?: ViewStyle }> => ({
   filled: { ink: "onFill", box: { backgroundColor: palette.fill } },
+  tinted: { ink: "accent", box: { backgroundColor: palette.tint.accent } },
   outline: { ink: "accent", box: { borderWidth: 1.5, borderColor: palette.fill } },
   quiet: { ink: "accent" },
   neutral: { ink: "text" },
-  muted: { ink: "muted" },
   destructive: { ink: "onFill", box: { backgroundColor: palette.danger } },
   quietDestructive: { ink: "danger" },
 });

@@ -13,15 +13,16 @@ interface SearchableListProps<Row> {
   size: number;
   rowsFor: (search: string) => Row[];
   renderRow: (row: Row) => ReactNode;
-  /** It gives way to the results of a search. */
+  /** Both give way to the results of a search. */
   header?: ReactElement;
+  footer?: ReactElement;
 }
 
 /** A long column of cards, under a search field once there are many. */
 export function SearchableList<Row extends { key: string; kind?: string }>(
   props: SearchableListProps<Row>,
 ): ReactNode {
-  const { searchLabel, size, rowsFor, renderRow, header } = props;
+  const { searchLabel, size, rowsFor, renderRow, header, footer } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const [typed, setTyped] = useState("");
   const search = typed.trim();
@@ -47,6 +48,7 @@ export function SearchableList<Row extends { key: string; kind?: string }>(
         automaticallyAdjustKeyboardInsets
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={search ? null : header}
+        ListFooterComponent={search ? null : footer}
         ListEmptyComponent={
           <EmptyView
             icon="search"

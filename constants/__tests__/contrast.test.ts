@@ -32,6 +32,8 @@ function assertReadable(palette: Palette): void {
     assertContrast(palette.text, palette.tint[ink]);
     assertContrast(palette.muted, palette.tint[ink]);
   }
+  for (const ink of ["accent", "warning", "child"] as const)
+    assertContrast(palette.success, palette.tint[ink]);
   for (const fill of [palette.fill, palette.success, palette.danger]) assertContrast(palette.onFill, fill);
   assertContrast(palette.toast.text, palette.toast.ground);
   assertContrast(palette.toast.action, palette.toast.ground);

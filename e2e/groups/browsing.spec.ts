@@ -108,7 +108,7 @@ test("home shows each person once, and a claim is two taps from opening the app"
 
   const page = await open(bo);
   await expect(card(page, "Family")).toHaveAccessibleName(
-    "Family, 2 members, Picnic in 5 days, No gift yet for Picnic",
+    "Family, 2 members, Picnic in 5 days, No gift chosen yet",
   );
   await expect(card(page, "Ann")).toHaveCount(1);
   await expectAccessible(page);
@@ -124,7 +124,7 @@ test("home shows each person once, and a claim is two taps from opening the app"
   await button(page, "Claim Blue mug").click();
   await expect.poll(claimed).toBe(2);
   await button(page, "Back").click();
-  await expect(card(page, "Work")).toContainText("You have gifts for 1 of 1");
+  await expect(card(page, "Work")).toContainText("Gift chosen");
 });
 
 test("a child of two parents stands and counts once, and my row tells me nothing", async ({
@@ -140,10 +140,10 @@ test("a child of two parents stands and counts once, and my row tells me nothing
   await sam.claim(await ann.addWish("Blue mug"));
 
   const page = await open(ann, `/groups/${group.id}`);
-  await expect(shown(page, "You have gifts for 0 of 3")).toBeVisible();
+  await expect(shown(page, "Gifts chosen for 0 of 3 people")).toBeVisible();
   await ann.claim(train);
-  await expect(shown(page, "You have gifts for 1 of 3")).toBeVisible();
-  await expect(button(page, "Kit, 2 wishes, 1 available, You give 1 gift, child")).toHaveCount(1);
+  await expect(shown(page, "Gifts chosen for 1 of 3 people")).toBeVisible();
+  await expect(button(page, "Kit, 2 wishes, 1 available, 1 gift from you, child")).toHaveCount(1);
   await expect(card(page, "Sam")).toContainText("Parent of Kit");
   await expect(card(page, "Ann")).toHaveAccessibleName("Ann (you), 1 wish");
   await expectAccessible(page);

@@ -52,9 +52,10 @@ test("a group of 2,000 draws only the people near the screen, and search finds a
   await expectOnlyNearbyRows(members);
 
   await button(page, /^Firm, 2,000 members/).click();
-  await expect(card(page, "Ann")).toBeVisible();
+  await expect(button(page, "Activity")).toBeVisible();
   await expectOnlyNearbyRows(members);
   await scrollToReach(card(page, "Member 1"), card(page, "Member 1999"));
+  await expect(card(page, "Ann"), "my own card comes last").toBeVisible();
   await expectOnlyNearbyRows(members);
   await page.getByRole("textbox", { name: "Search this group" }).fill("1234");
   await expect(members).toHaveCount(1);

@@ -95,7 +95,7 @@ test("a group named 🎄 is made, and its whole invitation, pasted, joins it", a
   await joinWith(page, invitation);
   await expect(heading(page, "🎄")).toBeVisible();
   await expect(card(page, "Ann")).toBeVisible();
-  await expect(button(page, "Invite")).toHaveCount(0);
+  await expect(button(page, /^Invite/)).toHaveCount(0);
   await expect(button(page, "Settings")).toHaveCount(0);
 
   await annPage.goBack();

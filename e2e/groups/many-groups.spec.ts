@@ -46,13 +46,13 @@ test("one person in four groups has little more to do or to read than in one", a
 
   await test.step("one gift is the whole job there", async () => {
     await maya.claim(await colleague.addWish("Pen"));
-    await expect(shown(page, /gifts for 1 of 2/)).toBeVisible();
+    await expect(shown(page, /[Gg]ifts chosen for 1 of 2 people/)).toBeVisible();
     await button(page, "More options").click();
     await button(page, /^Whom I give to/).click();
     await chip(page, "Only some").click();
     await control(page, "checkbox", "Sam").click();
     await button(page, "Save").click();
-    await expect(shown(page, /gifts for 1 of 1/)).toBeVisible();
+    await expect(shown(page, /^Gift chosen$|: gift chosen$/)).toBeVisible();
     await button(page, "Back").click();
   });
 

@@ -163,7 +163,7 @@ test("leaving names the claims that will go, and no others", async ({ person, op
   await expect(dialog(page, "Leave Work?")).not.toContainText(/Scarf|Kite/);
   await expectAccessible(page);
   await button(page, "Leave").click();
-  await expect(card(page, "Family")).toContainText("You have gifts for 1 of 1");
+  await expect(card(page, "Family")).toContainText("Gift chosen");
   await expect(card(page, "Work")).toHaveCount(0);
 });
 

@@ -24,6 +24,11 @@ export function useWishList(ownerId: string): UseQueryResult<WishList> {
   return useQuery(wishListQuery(ownerId));
 }
 
+/** The list if the device has it. It asks the server for nothing. */
+export function useStoredWishList(ownerId: string): WishList | undefined {
+  return useQuery({ ...wishListQuery(ownerId), enabled: false }).data;
+}
+
 const cachedList = (ownerId: string): WishList | undefined => appQueryClient.getQueryData(wishesKey(ownerId));
 
 /** Edits the cached list, and drops any fetch under way, whose reply would be older. */

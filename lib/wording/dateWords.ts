@@ -41,6 +41,13 @@ export function whenInWords(date: string, today: string): string {
   return days > 0 && days <= COUNTED_DAYS ? `in ${days} days` : `on ${dateInWords(date, today)}`;
 }
 
+/** Where a line is short: "in 12 days", or further off "9 Dec". A year or more away, it has its year. */
+export function whenInBrief(date: string, today: string): string {
+  const days = daysAway(date, today);
+  if (days <= COUNTED_DAYS) return whenInWords(date, today);
+  return days < 365 ? `${dayOf(date)} ${shortMonthOf(date)}` : dateAsTyped(date);
+}
+
 /** The local day of a moment that has passed: "Today", "Yesterday" or "9 December". */
 export function pastDayInWords(moment: string, today: string): string {
   const date = calendarDate(new Date(moment));

@@ -1,29 +1,24 @@
-import type { ActivityEntry, ActivityKind } from "@shared/api";
+import type { ActivityEntry, Person } from "@shared/api";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { column } from "@/components/ui/column";
 import { EmptyView } from "@/components/ui/EmptyView";
-import type { IconName } from "@/components/ui/Icon";
-import { IconDisc } from "@/components/ui/IconDisc";
 import { Loaded } from "@/components/ui/Loaded";
 import { LongList } from "@/components/ui/LongList";
 import { Panel } from "@/components/ui/Panel";
+import { PersonAvatar } from "@/components/ui/PersonAvatar";
+import { useIsLargeText } from "@/components/ui/screenSize";
 import { SPACE } from "@/constants/metrics";
-import type { Ink } from "@/constants/palette";
 import { useActivity } from "@/hooks/resources/activity";
+import { useGroup } from "@/hooks/resources/groups";
 import { useOlderPage } from "@/hooks/ui/useOlderPage";
 import { useToday } from "@/hooks/ui/useToday";
 import { pastDayInWords, timeOfDay } from "@/lib/wording/dateWords";
 import { GroupGone } from "../GroupGone";
+import { everyoneIn } from "../roster/rosterRows";
 import { entryInWords } from "./activityWords";
-
-const KIND_LOOKS: Record<ActivityKind, { icon: IconName; ink: Ink }> = {
-  member_joined: { icon: "person-add-outline", ink: "success" },
-  item_added: { icon: "gift-outline", ink: "accent" },
-  child_added: { icon: "happy-outline", ink: "child" },
-};
 
 const nothingYet = (
   <EmptyView
@@ -35,13 +30,15 @@ const nothingYet = (
 
 interface EntryCardProps {
   entry: ActivityEntry;
+  /** With their picture, which an entry lacks. */
+  owner: Person | undefined;
   previous: ActivityEntry | undefined;
   onOpen: (personId: string) => void;
 }
 
-function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
+function EntryCard({ entry, owner, previous, onOpen }: EntryCardProps): ReactNode {
   const today = useToday();
-  const { icon, ink } = KIND_LOOKS[entry.kind];
+  const largeText = useIsLargeText();
   const [sentence, day, time] = [
     entryInWords(entry),
     pastDayInWords(entry.createdAt, today),
@@ -60,9 +57,9 @@ function EntryCard({ entry, previous, onOpen }: EntryCardProps): ReactNode {
         onPress={() => onOpen(entry.listOwner.id)}
         style={styles.card}
       >
-        <IconDisc icon={icon} ink={ink} />
-        <View style={column.fill}>
-          <AppText>{sentence}</AppText>
+        {!largeText && <PersonAvatar person={owner ?? entry.listOwner} size={36} />}
+        <View style={styles.words}>
+          <AppText style={column.yielding}>{sentence}</AppText>
           <AppText kind="detail" ink="muted">
             {time}
           </AppText>
@@ -79,6 +76,8 @@ export function ActivityFeed({
 }: Pick<EntryCardProps, "onOpen"> & { groupId: string }): ReactNode {
   const query = useActivity(groupId);
   const older = useOlderPage(query);
+  const group = useGroup(groupId).data;
+  const people = new Map(group && everyoneIn(group).map((person) => [person.id, person]));
   return (
     <Loaded query={query} gone={<GroupGone />}>
       {({ entries }) => (
@@ -87,7 +86,12 @@ export function ActivityFeed({
           ListEmptyComponent={nothingYet}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item, index }) => (
-            <EntryCard entry={item} previous={entries[index - 1]} onOpen={onOpen} />
+            <EntryCard
+              entry={item}
+              owner={people.get(item.listOwner.id)}
+              previous={entries[index - 1]}
+              onOpen={onOpen}
+            />
           )}
           // So that a new entry comes into view at the top.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -106,4 +110,5 @@ const styles = StyleSheet.create({
   entry: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   laterDay: { marginTop: SPACE.md },
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
+  words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.md },
 });

@@ -35,7 +35,7 @@ function NoGroups(): ReactNode {
     <EmptyView
       icon="people-outline"
       title="Who do you swap gifts with?"
-      message="Start a group for family, friends or work. You see each other's wishes, and nobody sees what is claimed for them."
+      message="Share wishes with family, friends or work. What is claimed stays a surprise."
     >
       <ActionButton title="Create a group" icon="add" onPress={startGroup} />
       <ActionButton

@@ -42,7 +42,8 @@ export function GroupsOverview({ groups, selectedId }: GroupsOverviewProps): Rea
 
   const renderRow = (row: HomeRow): ReactNode => {
     if (row.kind === "heading") return <SectionHeading title={row.title} />;
-    if (row.kind === "group") return <GroupCard group={row.group} onOpen={() => openGroup(row.key)} />;
+    if (row.kind === "group")
+      return <GroupCard group={row.group} people={people} onOpen={() => openGroup(row.key)} />;
     return (
       <PersonCard
         person={row.person}

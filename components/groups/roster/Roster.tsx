@@ -12,13 +12,13 @@ import { SPACE } from "@/constants/metrics";
 import { usePalette } from "@/context/appearance";
 import { useMe } from "@/context/session";
 import { useGroups } from "@/hooks/resources/groups";
-import { groupAddress, groupPageAddress } from "../addresses";
+import { groupAddress } from "../addresses";
 import { PickPrompt } from "../choices/PickPrompt";
 import { Coverage } from "../Coverage";
 import { namesakeInWords, parenthoodInWords } from "../groupWords";
 import { PersonCard } from "../PersonCard";
 import { useOpenList } from "../usePanes";
-import { GroupShortcuts } from "./GroupShortcuts";
+import { ActivityLink, InviteButton } from "./GroupLinks";
 import { everyoneIn, rosterRows, type RosterRow } from "./rosterRows";
 
 function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
@@ -27,15 +27,8 @@ function InvitationPrompt({ groupId }: { groupId: string }): ReactNode {
       <AppText kind="name" level={2}>
         Only you so far
       </AppText>
-      <AppText ink="muted">
-        Send a link to the others. It opens in any browser, with nothing to install.
-      </AppText>
-      <ActionButton
-        title="Invite people"
-        icon="person-add-outline"
-        onPress={() => router.push(groupPageAddress(groupId, "invite"))}
-        style={styles.invite}
-      />
+      <AppText ink="muted">Send the others a link. There is nothing to install.</AppText>
+      <InviteButton groupId={groupId} look="filled" />
     </Panel>
   );
 }
@@ -48,7 +41,7 @@ function NamesakePrompt({ members }: Pick<Group, "members">): ReactNode {
   return (
     <Callout
       ink="warning"
-      text={`Someone else here is called ${me.name}. Add a surname or a picture, so that givers know which list is yours.`}
+      text={`Someone else here is called ${me.name}. Add a surname or a picture to tell you apart.`}
       action={
         <ActionButton
           title="Change"
@@ -68,7 +61,6 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
   const openPerson = useOpenList((personId) => groupAddress(group.id, personId));
   const everyone = everyoneIn(group);
   const coverage = useGroups().data?.find(({ id }) => id === group.id)?.coverage;
-  const isAdmin = group.role === "admin";
 
   const remarkOn = (member: GroupMember, hasChildElsewhere = false): string =>
     [namesakeInWords(member, group.members), hasChildElsewhere && parenthoodInWords(member)]
@@ -98,31 +90,31 @@ export function Roster({ group, selectedId }: { group: Group; selectedId: string
       header={
         <View style={styles.header}>
           {group.description ? <AppText selectable>{group.description}</AppText> : null}
-          {isAdmin && <GroupShortcuts group={group} />}
           {group.members.length === 1 && <InvitationPrompt groupId={group.id} />}
           {group.shows === "picked" && <PickPrompt groupId={group.id} />}
           <NamesakePrompt members={group.members} />
           <UpcomingStrip groupId={group.id} />
-          {everyone.length > 1 && (
-            <View style={styles.coverage}>
-              <View style={styles.progress}>{coverage && <Coverage coverage={coverage} />}</View>
-              {/* A member has only Activity, which on a line of its own would pass for the main action. */}
-              {!isAdmin && <GroupShortcuts group={group} />}
-            </View>
-          )}
+          <View style={styles.coverage}>
+            <View style={styles.progress}>{coverage && <Coverage coverage={coverage} />}</View>
+            <ActivityLink groupId={group.id} />
+          </View>
         </View>
+      }
+      footer={
+        group.role === "admin" && group.members.length > 1 ? (
+          <InviteButton groupId={group.id} look="tinted" />
+        ) : undefined
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingBottom: SPACE.lg },
-  coverage: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
+  header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  coverage: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.gutter },
   // Its words wrap before the button beside them does.
   progress: { flexGrow: 1, flexBasis: 160 },
   prompt: { gap: SPACE.xs },
-  invite: { marginTop: SPACE.sm },
   underParent: { paddingLeft: SPACE.section },
   branch: {
     position: "absolute",

@@ -16,12 +16,12 @@ export function everyoneIn({ members }: Group): Summary[] {
   return [...new Map(people.map((person) => [person.id, person])).values()];
 }
 
-/** The viewer, then the others in joining order. A child appears once, under the first of their parents. */
+/** The others in joining order, then the viewer. A child appears once, under the first of their parents. */
 export function rosterRows({ members }: Group, viewerId: string, search: string): RosterRow[] {
   const placed = new Set<string>();
   const matches = nameMatcher(search);
   return [...members]
-    .sort((a, b) => Number(b.id === viewerId) - Number(a.id === viewerId))
+    .sort((a, b) => Number(a.id === viewerId) - Number(b.id === viewerId))
     .flatMap((member): RosterRow[] => {
       const below = member.children.filter(({ id }) => !placed.has(id));
       for (const { id } of below) placed.add(id);
