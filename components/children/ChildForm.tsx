@@ -25,7 +25,7 @@ interface ChildFormProps {
 }
 
 const ONE_LIST_HINT =
-  "If another parent has added this child, ask to be a co-parent instead. Two lists lead to double gifts.";
+  "Has another parent added this child? Ask to be a co-parent, so that there is one list.";
 
 const backToChildren = (): void => leaveScreen("/children");
 
@@ -70,7 +70,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
     },
     onDone: backToChildren,
   });
-  const consequence = child ? " If you untick a group, its members may lose their claims." : "";
+  const consequence = child ? " Unticking one can undo claims." : "";
 
   return (
     <FormScreen
@@ -98,7 +98,7 @@ export function ChildForm({ title, child, groups }: ChildFormProps): ReactNode {
       <CalendarField
         label="Birthday"
         placeholder="9 Mar 2019"
-        hint="Optional. The year can be left out."
+        hint="Optional, and so is the year."
         {...form.field("birthday")}
       />
       {form.texts.birthday.trim() !== "" && (

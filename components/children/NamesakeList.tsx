@@ -23,7 +23,7 @@ export function NamesakeList({ list: { owner, items, namesake } }: { list: Owner
         <Callout
           ink="child"
           icon="gift-outline"
-          text="We've asked your parents for a link that makes this list your own. If it isn't yours after all, tell them."
+          text="We've asked your parents to hand this list over. Not yours after all? Tell them."
         />
         {items.map((wish) => (
           <WishCard key={wish.id} wish={wish} />

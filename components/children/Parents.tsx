@@ -64,9 +64,7 @@ export function Parents({ child, runAndLeave }: ParentsProps): ReactNode {
     );
   };
 
-  const whoRemoves = mayRemoveOthers
-    ? ""
-    : ` Only ${longestStanding?.name}, who came first, can remove another parent.`;
+  const whoRemoves = mayRemoveOthers ? "" : ` Only ${longestStanding?.name} can remove a parent.`;
   return (
     <FormSection title="Parents" explanation={`They edit this list and see every claim on it.${whoRemoves}`}>
       <RowGroup>

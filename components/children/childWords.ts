@@ -49,7 +49,7 @@ export const parentRemovalQuestion = (child: Child, { name }: Person): Question 
   title: `Remove ${name} as a parent?`,
   message:
     `${name} will no longer manage ${child.name}'s list or see who claimed anonymously. ` +
-    `${child.name} leaves any group that has none of the remaining parents in it.`,
+    `${child.name} stays only in groups that have another parent.`,
   confirmLabel: "Remove",
   destructive: true,
 });
@@ -58,7 +58,7 @@ export const steppingDownQuestion = ({ name }: Child): Question => ({
   title: "Step down as a parent?",
   message:
     `You'll no longer manage ${name}'s list, and only another parent can add you again. ` +
-    `${name} leaves any group that has none of the remaining parents in it.`,
+    `${name} stays only in groups that have another parent.`,
   confirmLabel: "Step down",
   destructive: true,
 });

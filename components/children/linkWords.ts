@@ -41,8 +41,8 @@ export const offerWords = ({ kind, childName, parentName }: ChildLinkOffer): Off
     ? {
         title: `Are you ${childName}?`,
         message:
-          `${parentName} is giving you this list. Its wishes are added to yours, and you join its groups, ` +
-          "which will see your wishes. You won't see what is claimed. This can't be undone.",
+          `${parentName} is giving you this list. You get its wishes and join its groups. ` +
+          "Those groups see your other wishes too. You won't see what is claimed. This can't be undone.",
         accept: "Make it my list",
         done: "The list is yours now.",
       }

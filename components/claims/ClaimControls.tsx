@@ -9,7 +9,7 @@ import { claimEntry } from "./giftEntries";
 import { GivingTogether } from "./GivingTogether";
 import { isShared, type ClaimActions } from "./useClaimActions";
 
-const TEAMMATES_SEE = ". Givers who added one another see each other.";
+const TEAMMATES_SEE = ". Anyone you added, or who added you, knows.";
 
 export interface ClaimControlsProps {
   claim: MyClaim;

@@ -18,11 +18,10 @@ function PinChoice({ child: { id, name } }: { child: Child }): ReactNode {
   return (
     <FormScreen {...FRAME} form={{ ...form, isDirty: false }} submitTitle="Hand over">
       <AppText ink="muted">
-        {name} can then add, change and reorder wishes, and sees nothing else: no claims, no ideas and no
-        private wishes.
+        {name} can then write the list, and sees no claims, ideas or private wishes.
       </AppText>
       <PinField
-        hint={`Choose ${PIN_FORM} to take the phone back with. If you forget them, just sign in again.`}
+        hint={`Choose ${PIN_FORM} to take the phone back. If you forget, sign in again.`}
         {...form.field("pin")}
       />
     </FormScreen>

@@ -52,7 +52,7 @@ function GroupTicks({ groups, chosenIds, onChange }: GroupTicksProps): ReactNode
 
 function explain({ owner, audience }: AudienceFieldProps, reach: Reach, picks: boolean): string {
   const isChild = owner.type === "child";
-  if (!audience.groupIds && picks) return "Groups that see all your wishes see it, and any that you tick.";
+  if (!audience.groupIds && picks) return "Your usual groups see it. Tick any others that should.";
   if (!audience.groupIds) return `All ${isChild ? `${owner.name}'s` : "your"} groups see it, now and later.`;
   if (!isPrivate(audience)) return "Only people in the ticked groups see it.";
   const privately = isChild ? `Only ${owner.name}'s parents see it` : "Only you see it";

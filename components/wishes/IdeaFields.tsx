@@ -14,7 +14,7 @@ export function IdeaAudience({ owner }: { owner: Person }): ReactNode {
     <Callout
       ink="success"
       icon="eye-off-outline"
-      text={`${owner.name} never sees this. Everyone else who can see the list does, in any group.`}
+      text={`${owner.name} never sees this. Other givers do, in any group.`}
     />
   );
 }
@@ -49,7 +49,7 @@ export function IdeaKindField({ owner, claim, onChange, disabled }: IdeaKindFiel
       <CheckRow
         role="radio"
         title="I already bought this"
-        detail="It shows as purchased, so nobody buys it twice."
+        detail="So that nobody buys it twice."
         checked={claim !== undefined}
         disabled={disabled}
         onChange={() => onChange(claim ?? { status: "purchased", anonymous: claimAnonymously })}

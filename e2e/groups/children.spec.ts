@@ -66,7 +66,7 @@ test("co-parents are added with a warning, removed only by the first, and can st
   const samPage = await open(sam, "/children");
   await expect(shown(samPage, "Managed with Pat and Cy")).toBeVisible();
   await button(samPage, "Edit Kit").click();
-  await expect(shown(samPage, "Only Pat, who came first")).toBeVisible();
+  await expect(shown(samPage, "Only Pat can remove a parent")).toBeVisible();
   await expect(button(samPage, /^Remove/)).toHaveCount(0);
   await button(samPage, "Step down").click();
   await button(dialog(samPage, "Step down as a parent?"), "Step down").click();

@@ -26,7 +26,7 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
       {ON_THIS_COMPUTER.test(inviteUrl) && (
         <Callout
           ink="warning"
-          text="This link works only on this computer. To invite others, whoever runs the server must give it an address that they can reach (PUBLIC_URL)."
+          text="This link works only on this computer. To invite others, the server needs a public address (PUBLIC_URL)."
         />
       )}
       <Panel style={styles.card}>

@@ -43,7 +43,7 @@ export const leavingQuestion = (
 ): Question => ({
   title: `Leave ${name}?`,
   message: inParagraphs(
-    "You and its members stop seeing each other's lists, unless you share another group. To come back you'll need an invitation.",
+    "You stop sharing lists through this group. To come back, you'll need an invitation.",
     ...lossesInWords(losses),
   ),
   option:
@@ -58,8 +58,8 @@ export const deletionQuestion = ({ name, members }: Group, losses: Losses): Ques
   title: `Delete ${name}?`,
   message: inParagraphs(
     members.length === 1
-      ? "You are its only member. The group, its events and its activity are deleted for good. You keep your list."
-      : "The group, its events and its activity are deleted for everyone, for good. Everyone keeps their own list and their purchases. Other claims on wishes that go out of view are released.",
+      ? "You are its only member. The group and its events are deleted for good. You keep your list."
+      : "The group and its events are deleted for good. Everyone keeps their list and their purchases, but may lose other claims.",
     ...lossesInWords(losses),
   ),
   confirmLabel: "Delete",
@@ -68,7 +68,7 @@ export const deletionQuestion = ({ name, members }: Group, losses: Losses): Ques
 
 export const SUCCESSOR_QUESTION: Question = {
   title: "You're the only admin",
-  message: "A group needs an admin. Make someone else an admin first, and then you can leave.",
+  message: "Make someone else an admin before you leave.",
   confirmLabel: "Choose an admin",
 };
 
@@ -80,7 +80,7 @@ export const REGENERATION_QUESTION: Question = {
 
 export const regenerationOffer = ({ name }: GroupMember): Question => ({
   ...REGENERATION_QUESTION,
-  message: `${name} was removed, but could join again with the current code. Regenerating it stops the old code and link. Everyone else stays.`,
+  message: `${name} was removed, but could join again with the current code or link. A new code stops that.`,
   cancelLabel: "Keep the code",
 });
 
@@ -93,7 +93,7 @@ export const removalQuestion = (
   title: `Remove ${member.name}?`,
   message: inParagraphs(
     memberInWords(member, members, today),
-    "They lose this group at once, and their claims on wishes that they can no longer see are released." +
+    "They lose this group, and the claims that depend on it." +
       (member.children.length > 0 ? " Their children leave too, unless another parent stays." : ""),
     ...lossesInWords(losses),
   ),

@@ -51,7 +51,7 @@ function GiveToForm({ group }: { group: Group }): ReactNode {
       <View style={styles.choice}>
         <Chips label="Whom I give to" options={OPTIONS} value={whom} onChange={setChosen} />
         <AppText kind="detail" ink="muted">
-          Only they count as still needing a gift from you. Nobody else sees your choice.
+          Who should get a gift from you? Only you see this.
         </AppText>
       </View>
       <View style={column.fill}>

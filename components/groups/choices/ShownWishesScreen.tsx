@@ -26,9 +26,8 @@ interface ShownWishesProps {
 
 function summaryOf({ group, shown, whole }: ShownWishesProps): string {
   const share = `${shown.items.length.toLocaleString("en")} of ${wishCount(whole.items.length)}`;
-  if (shown.owner.type === "child") return `It sees ${share}.`;
-  const rule = group.shows === "picked" ? "only the wishes that you pick" : "each wish that you don't limit";
-  return `It sees ${rule}: ${share}.`;
+  const isPicked = shown.owner.type === "user" && group.shows === "picked";
+  return isPicked ? `It sees only what you pick: ${share}.` : `It sees ${share}.`;
 }
 
 function ShownWishes(props: ShownWishesProps): ReactNode {

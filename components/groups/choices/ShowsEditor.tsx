@@ -25,9 +25,8 @@ interface ShowsEditorProps {
 }
 
 const EXPLANATIONS = {
-  all: "It will see every wish, later ones too, except those that you limit to other groups.",
-  picked:
-    "Tick what it sees. Later wishes stay hidden until you pick them. A claim on a wish that its giver no longer sees is released, unless purchased.",
+  all: "It sees every wish that you don't hide, new ones too.",
+  picked: "It sees only what you tick. Unticking a wish can undo a claim.",
 };
 
 const PRIVATE: Audience = { groupIds: [] };

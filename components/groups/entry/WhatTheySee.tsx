@@ -18,10 +18,7 @@ export function WhatTheySee({
 }): ReactNode {
   const { data: children = [], isPending, isLoadingError, refetch } = useChildren();
   const { shows } = form.choices;
-  const wishes =
-    shows === "all"
-      ? "your wishes, except any that you limit to other groups"
-      : "the wishes that you pick for it later";
+  const wishes = shows === "all" ? "the wishes that you don't hide" : "the wishes that you pick later";
   return (
     <FormSection
       title="What this group will see"
