@@ -40,7 +40,7 @@ async function saveRow(file: string, pictures: Buffer[]): Promise<void> {
 }
 
 async function takeScreenshots(): Promise<void> {
-  const server = await startThrowawayServer();
+  const server = await startThrowawayServer({ READ_LINKS: "off" });
   const { people, groups } = await seedSample(server.url);
   const { maya, tom } = people;
   // The server shares this process, and has limited what sharp reads to its own uploads.
