@@ -1,5 +1,6 @@
 /** The page declares these families: see scripts/build/fonts.ts. */
-const withStandIns = (family: string): string => `${family}, ${family}_Arial, ${family}_Roboto, sans-serif`;
+const withStandIns = (family: string): string =>
+  `"${family}", "${family}_Arial", "${family}_Roboto", sans-serif`;
 
 export const FONT = {
   regular: withStandIns("Inter_400Regular"),

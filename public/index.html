@@ -43,6 +43,24 @@
         background: url("/icons/icon-192.png") center / 72px no-repeat;
         animation: appear 400ms 300ms backwards;
       }
+      /* The sign-in form before the app's script has run: see lib/early/readyPage.ts. */
+      #ready-page {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+      }
+      #ready-page + #root::before {
+        display: none;
+      }
+      #ready-page div:has(> input:focus) {
+        outline: 2px solid CanvasText;
+        outline-offset: -1px;
+      }
+      #ready-page [aria-busy="true"] {
+        opacity: 0.65;
+        cursor: progress;
+      }
       /* The rail clips whatever is drawn outside a tab. */
       [role="tab"]:focus-visible {
         outline-offset: -3px;
@@ -50,6 +68,14 @@
       @media (prefers-reduced-motion: no-preference) {
         [aria-modal="true"] {
           animation: appear 150ms ease-out;
+        }
+        #ready-page [aria-busy="true"] {
+          animation: waiting 600ms infinite alternate;
+        }
+      }
+      @keyframes waiting {
+        to {
+          opacity: 0.35;
         }
       }
       @keyframes appear {

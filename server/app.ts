@@ -6,6 +6,7 @@ import { stopPages } from "./mail/stop-pages";
 import { readJson } from "./middleware/bodies";
 import { dispatch } from "./middleware/dispatch";
 import { answerErrors } from "./middleware/errors";
+import { serveInvitationPage } from "./middleware/invitation-page";
 import { readList } from "./middleware/list-upload";
 import { photoUploads } from "./middleware/photo-upload";
 import { limitPhotos, limitRequests } from "./middleware/request-limits";
@@ -41,5 +42,6 @@ export const assembleApp = (backend: Backend, { trustedProxyHops, dataDir }: Set
     .use(securityHeaders(backend.publicUrl))
     .use("/api", apiRouter(backend, dataDir))
     .use(stopPages(backend))
+    .use(serveInvitationPage(backend, WEB_APP_FOLDER))
     .use(serveWebApp(WEB_APP_FOLDER))
     .use(answerErrors(backend));

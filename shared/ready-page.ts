@@ -10,17 +10,18 @@ export const FORM_LIVE_EVENT = "gift-list:form-live";
 export const GROUP_NAME_SLOT = "{group}";
 export const INVITATION_META = "invitation";
 
-export interface ReadyScreen {
-  isInvitation: boolean;
-  /** The media query of the windows that it is for. The first screen that matches is shown. */
+export interface ReadyLayout {
+  /** The media query of the windows that it is for. The first layout that matches is shown. */
   media: string;
   html: string;
 }
 
-export interface ReadyScreens {
+export interface ReadyScreen {
   css: string;
-  screens: ReadyScreen[];
+  layouts: ReadyLayout[];
 }
+
+export type ReadyScreens = Record<"signIn" | "invitation", ReadyScreen>;
 
 /** Both values are percent-encoded, so that neither can be read as markup. */
 export const withInvitation = (page: string, code: string, groupName: string): string =>

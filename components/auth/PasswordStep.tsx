@@ -3,13 +3,14 @@ import { readEmail, readNewEmail, readNewPassword, readPassword } from "@shared/
 import { readInviteCode } from "@shared/input/invite";
 import { accept, type Reader } from "@shared/input/reading";
 import { LIMITS } from "@shared/limits";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { PasswordField } from "@/components/ui/PasswordField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useSignIn, useSignUp } from "@/hooks/resources/account";
 import { failedWith } from "@/lib/api/failure";
+import { takeOverReadyPage } from "@/lib/device/readyPage";
 import { useSessionField } from "@/lib/session/store";
 import { EmailField } from "./EmailField";
 import { FormEnd } from "./FormEnd";
@@ -47,6 +48,12 @@ export function PasswordStep({ email, onUseMail }: PasswordStepProps): ReactNode
         throw error;
       }),
   });
+
+  // Until the opened link has been dealt with, this form may still turn into the invitation's.
+  const isSettled = useSessionField("openedLink") === null;
+  useEffect(() => {
+    if (isSettled) takeOverReadyPage();
+  }, [isSettled]);
 
   const switchMode = (): void => {
     form.clearErrors();

@@ -1,2 +1,4 @@
 // The early script. The build writes it into the page, so it runs before the app has been downloaded. Keep it small.
-export {};
+import { showReadyPage } from "./readyPage";
+
+showReadyPage();

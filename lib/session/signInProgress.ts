@@ -2,6 +2,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { LIMITS } from "@shared/limits";
 import type { SignInProgress } from "./reducer";
+import { progressKey } from "./storageKeys";
 import { dispatchSession, sessionView } from "./store";
 
 type Field = keyof SignInProgress;
@@ -9,16 +10,14 @@ type Field = keyof SignInProgress;
 const KEPT_MINUTES: Record<Field, number> = { pendingRedirect: 60, codeSentTo: LIMITS.signInLinkMinutes };
 const FIELDS = Object.keys(KEPT_MINUTES) as Field[];
 
-const keyOf = (field: Field): string => `gift-list.${field}`;
-
 function write(field: Field, value: string | null): Promise<void> {
-  if (value === null) return AsyncStorage.removeItem(keyOf(field));
+  if (value === null) return AsyncStorage.removeItem(progressKey(field));
   const until = Date.now() + KEPT_MINUTES[field] * 60_000;
-  return AsyncStorage.setItem(keyOf(field), JSON.stringify({ value, until }));
+  return AsyncStorage.setItem(progressKey(field), JSON.stringify({ value, until }));
 }
 
 async function restore(field: Field): Promise<void> {
-  const stored = await AsyncStorage.getItem(keyOf(field));
+  const stored = await AsyncStorage.getItem(progressKey(field));
   if (!stored) return;
   const { value, until } = JSON.parse(stored) as { value: string; until: number };
   if (until > Date.now()) dispatchSession({ type: "progressRestored", [field]: value });

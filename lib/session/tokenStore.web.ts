@@ -1,7 +1,6 @@
 import { deleteRecoveryKey } from "./recoveryKey";
 import type { Account } from "./reducer";
-
-const ACCOUNT_KEY = "gift-list.account";
+import { ACCOUNT_KEY } from "./storageKeys";
 
 export async function loadAccount(): Promise<Account | null> {
   return JSON.parse(localStorage.getItem(ACCOUNT_KEY) ?? "null") as Account | null;

@@ -1,6 +1,8 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { build } from "esbuild";
+import { READY_SCREENS_ID } from "../../shared/ready-page";
 import { publishFonts } from "./fonts";
+import { drawReadyScreens } from "./ready-screens";
 
 const ROOT = '<div id="root"></div>';
 
@@ -16,6 +18,12 @@ async function earlyScript(): Promise<string> {
   return `<script>${outputFiles[0]?.text.trim()}</script>`;
 }
 
+/** As data, which a browser skips over far faster than the markup of every layout. */
+async function readyScreens(folder: string, page: string): Promise<string> {
+  const json = JSON.stringify(await drawReadyScreens(folder, page)).replaceAll("</", "<\\/");
+  return `<script type="application/json" id="${READY_SCREENS_ID}">${json}</script>`;
+}
+
 /** Adds to the exported page what must not wait for the app's script. */
 export async function completePage(folder: string): Promise<void> {
   const file = `${folder}/index.html`;
@@ -24,8 +32,9 @@ export async function completePage(folder: string): Promise<void> {
     publishFonts(folder),
     earlyScript(),
   ]);
+  const screens = await readyScreens(folder, exported);
   const page = exported
     .replace("</head>", (end) => `<style>${fonts}</style>${end}`)
-    .replace(ROOT, (root) => root + script);
+    .replace(ROOT, (root) => root + screens + script);
   await writeFile(file, page);
 }

@@ -92,6 +92,15 @@ test("looking up an invitation counts as a guess, and stops no neighbour from jo
   await ok(bo, JOIN, { code });
 });
 
+test("opening an invitation's page counts as a guess too", async () => {
+  const [ann] = await server.people("Ann");
+  const { inviteCode: code } = await ann.createGroup("Tinselton");
+  const pageFor = async (tried: unknown) => (await fetch(`${server.serverUrl}/join/${tried}`)).text();
+  await atOnce(10, (n) => pageFor(wrongCode(n).code));
+  await refused("TOO_MANY_REQUESTS", { serverUrl: server.serverUrl }, `GET /invitations/${code}`);
+  assert.doesNotMatch(await pageFor(code), /Tinselton/);
+});
+
 test("a hundred wrong guesses on a network leave each neighbour two tries", async () => {
   const [ann, bo, cy] = await server.people("Ann", "Bo", "Cy");
   const { inviteCode: code } = await ann.createGroup("Family");

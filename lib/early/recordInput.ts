@@ -1,0 +1,95 @@
+// Keeps what someone does on the ready page, and repeats it in the app. Controls are matched by their labels.
+
+type Texts = Map<string, string>;
+
+/** A tap or Enter, with what the fields held at that moment. */
+interface Action {
+  label: string;
+  texts: Texts;
+}
+
+/** A click follows the lifting of the finger within this time. */
+const CLICK_MS = 50;
+const LONGEST_PRESS_MS = 1500;
+
+const labelOf = (control: Element): string => control.getAttribute("aria-label") ?? "";
+
+const controlIn = (app: Element, label: string): HTMLElement | undefined =>
+  [...app.querySelectorAll<HTMLElement>("input, button")].find((control) => labelOf(control) === label);
+
+const textsIn = (page: Element): Texts =>
+  new Map([...page.querySelectorAll("input")].map((field) => [labelOf(field), field.value]));
+
+/** Only what has changed is typed, so that what the browser filled into the app's own fields stays. */
+function typeInto(app: Element, texts: Texts, before?: Texts): void {
+  for (const [label, text] of texts) {
+    const field = controlIn(app, label);
+    if (!field || text === (before?.get(label) ?? "")) continue;
+    // React ignores a value that is set through the field's own property.
+    Reflect.set(HTMLInputElement.prototype, "value", text, field);
+    field.dispatchEvent(new Event("input", { bubbles: true }));
+  }
+}
+
+function press(control: HTMLElement | undefined): void {
+  if (control instanceof HTMLInputElement)
+    control.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter", bubbles: true }));
+  else control?.click();
+}
+
+function moveFocus(page: Element, app: Element): void {
+  const from = document.activeElement;
+  if (!from || !page.contains(from)) return;
+  const to = controlIn(app, labelOf(from));
+  to?.focus({ preventScroll: true });
+  // A browser does not tell where the caret is in an email field.
+  if (from instanceof HTMLInputElement && to instanceof HTMLInputElement && from.selectionStart !== null)
+    to.setSelectionRange(from.selectionStart, from.selectionEnd);
+}
+
+/** Starts recording. The result repeats it all in the app's form. */
+export function recordInput(page: HTMLElement): (app: Element) => Promise<void> {
+  let lastAction: Action | undefined;
+  let revealedBy: string | undefined;
+  let pressedUntil = 0;
+
+  function queue(control: Element): void {
+    lastAction = { label: labelOf(control), texts: textsIn(page) };
+    page.querySelector("[aria-busy=true]")?.removeAttribute("aria-busy");
+    control.setAttribute("aria-busy", "true");
+  }
+
+  page.addEventListener("keydown", ({ key, target, isComposing }) => {
+    if (key === "Enter" && !isComposing && target instanceof HTMLInputElement) queue(target);
+  });
+  page.addEventListener("click", ({ target }) => {
+    const button = (target as Element).closest("button");
+    if (!button) return;
+    const field = button.previousElementSibling;
+    if (!(field instanceof HTMLInputElement)) return queue(button);
+    // The eye in the password's box works at once.
+    revealedBy = revealedBy ? undefined : labelOf(button);
+    field.type = revealedBy ? "text" : "password";
+  });
+  page.addEventListener("pointerdown", () => (pressedUntil = performance.now() + LONGEST_PRESS_MS));
+  page.addEventListener("pointerup", () => (pressedUntil = performance.now() + CLICK_MS));
+
+  return async (app) => {
+    // A tap that began on this page and ended on the app would be lost.
+    do await new Promise((resolve) => setTimeout(resolve, CLICK_MS));
+    while (performance.now() < pressedUntil);
+
+    const twins = app.querySelectorAll("main *");
+    page
+      .querySelectorAll("main *")
+      .forEach(({ scrollTop }, at) => scrollTop && twins[at]?.scrollTo(0, scrollTop));
+    const texts = textsIn(page);
+    typeInto(app, lastAction?.texts ?? texts);
+    if (revealedBy) press(controlIn(app, revealedBy));
+    if (lastAction) press(controlIn(app, lastAction.label));
+    // React draws the result in a microtask.
+    await Promise.resolve();
+    if (lastAction) typeInto(app, texts, lastAction.texts);
+    moveFocus(page, app);
+  };
+}

@@ -1,0 +1,6 @@
+// The early script reads these too, and must not pull in the app.
+import type { SignInProgress } from "./reducer";
+
+export const ACCOUNT_KEY = "gift-list.account";
+
+export const progressKey = (field: keyof SignInProgress): string => `gift-list.${field}`;
