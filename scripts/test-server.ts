@@ -9,7 +9,10 @@ import { TEST_NODE_FLAGS } from "./lib/test-node";
 
 const READS_DATABASE_URL = "server/__tests__/support/database.ts";
 /** Loading the server costs more than most files' tests, so each of these folders runs in one process. */
-const SHARE_A_PROCESS = ["server/__tests__", "server/__tests__/secrecy"];
+const SHARE_A_PROCESS = ["server/__tests__", "server/__tests__/secrecy", "server/__tests__/faults"];
+const TEARDOWN = "server/__tests__/support/teardown.ts";
+
+const load = (file: string): string => `require(${JSON.stringify(resolve(file))})`;
 
 const needsPostgres = (file: string): boolean => file.endsWith(".pg.test.ts");
 
@@ -37,12 +40,13 @@ function entryPointsFor(files: string[]): string[] {
   const shared = SHARE_A_PROCESS.flatMap((folder) => {
     const suites = files
       .filter((file) => dirname(file) === folder)
-      .map(
-        (file) => `describe(${JSON.stringify(file)}, () => void require(${JSON.stringify(resolve(file))}));`,
-      );
+      .map((file) => `describe(${JSON.stringify(file)}, () => void ${load(file)});`);
     if (suites.length === 0) return [];
     const script = join(scripts, `${basename(folder)}.cjs`);
-    writeFileSync(script, [`const { describe } = require("node:test");`, ...suites].join("\n"));
+    writeFileSync(
+      script,
+      [`const { describe } = require("node:test");`, `${load(TEARDOWN)};`, ...suites].join("\n"),
+    );
     return script;
   });
   return [...shared, ...files.filter((file) => !SHARE_A_PROCESS.includes(dirname(file)))];

@@ -3,9 +3,9 @@ import { test } from "node:test";
 import { calendarDate } from "@shared/occurrences";
 import { addMonths } from "date-fns/addMonths";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const eventsOf = async (who) => (await ok(who, "GET /events")).events;
 const linesOf = async (who) =>
   (await eventsOf(who)).map(({ groupName, title, date }) => `${groupName}: ${title} ${date}`);

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const tree = ({ members }) =>
   members.map(({ name, children }) => [name, ...children.map((child) => child.name)].join());
 

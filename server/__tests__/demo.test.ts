@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { seedSample } from "@/scripts/demo/seed";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 test("the demo's sample goes into an empty server", async () => {
   const { maya, rose } = (await seedSample(server.serverUrl)).people;

@@ -3,9 +3,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 /** Bo has purchased Ann's scarf. */
 async function family() {

@@ -3,9 +3,9 @@ import { test } from "node:test";
 import { LIMITS } from "@shared/limits";
 import sharp from "sharp";
 import { ok, photoForm, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const titlesOf = ({ items }) => items.map(({ title, position }) => `${position} ${title}`);
 const choose = (who, group, choices) => ok(who, `PATCH /groups/${group.id}/membership`, choices);

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { invitationText } from "@shared/input/invite";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const join = "POST /groups/join";
 
 test("the creator is the admin, and only admins get the code", async () => {

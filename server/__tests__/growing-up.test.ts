@@ -5,9 +5,9 @@ import sharp from "sharp";
 import { items } from "../db/schema";
 import { sweepDeleted } from "../db/sweep";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const ACCEPT = "POST /children/links/accept";
 
 async function household() {

@@ -3,9 +3,9 @@ import { once } from "node:events";
 import { test } from "node:test";
 import { LIMITS } from "@shared/limits";
 import { ok, refused, send } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const PIN = { pin: "2412" };
 const WRONG = { pin: "0000" };

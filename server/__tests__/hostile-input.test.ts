@@ -5,9 +5,9 @@ import { z } from "zod";
 import { createLog } from "../lib/log";
 import { ROUTE_TABLE } from "../routes";
 import { send } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const RUNS_PER_ROUTE = 40;
 
 const awkwardText = fc.oneof(

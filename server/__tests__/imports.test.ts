@@ -4,9 +4,9 @@ import { listAsText, wishesToShare } from "@shared/list-export";
 import Papa from "papaparse";
 import { listAsCsv } from "@/lib/wording/listCsv";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 async function family() {
   const [ann, bo, cy] = await server.people("Ann", "Bo", "Cy");

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { comparableFirstName } from "@shared/first-names";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 /** Helen keeps Jake's list, on which Gran has a claim and an idea. */
 async function family(newcomerName: string) {

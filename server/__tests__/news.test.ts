@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const messagesFor = async (who) => (await ok(who, "GET /notices")).notices.map(({ message }) => message);
 
 test("the feed shows joins, wishes and children, and nothing of claims, ideas or deleted wishes", async () => {

@@ -4,9 +4,9 @@ import { change } from "../db/change";
 import { reportWishes } from "../services/activity";
 import { addItems } from "./support/crowd";
 import { ok, refused } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const inbox = (who) => ok(who, "GET /notices");
 const messagesFor = async (who) => (await inbox(who)).notices.map(({ message }) => message);
 const readAll = async (who) => ok(who, "PUT /notices/read", { upToId: (await inbox(who)).notices[0].id });

@@ -6,9 +6,9 @@ import { listTables, qualified } from "../db/backup/catalogue";
 import { sweepDeleted } from "../db/sweep";
 import { eventually } from "./faults/rig/scratch";
 import { ok } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 async function tablesHolding(ids: string[]) {
   const { pool } = server.backend;

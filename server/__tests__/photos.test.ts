@@ -10,9 +10,9 @@ import sharp from "sharp";
 import { removeAbandonedUploads } from "../middleware/photo-upload";
 import { eventually, scratchFolder } from "./faults/rig/scratch";
 import { ok, photoForm, refused, send } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: "teal" } });
 const fetchPhoto = (who, url: string) => send(who, `GET ${url.replace("/api", "")}`);

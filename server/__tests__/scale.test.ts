@@ -4,9 +4,9 @@ import { Client } from "pg";
 import { addClaims } from "./support/bulk-claims";
 import { addClubs, addCrowd, addItems } from "./support/crowd";
 import { ok } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 test("home, Group, My claims, Events and Notices cost the same queries in 500 groups and among 2,000 people", async (t) => {
   const { pool } = server.backend;

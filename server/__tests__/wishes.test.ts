@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok, refused, send } from "./support/http";
-import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 const titles = (items) => items.map(({ title }) => title);
 
 async function family() {

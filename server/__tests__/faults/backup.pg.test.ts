@@ -10,7 +10,7 @@ import { openDatabase } from "@/server/db/open";
 import { blankPostgres } from "./rig/databases";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { eventually, quiet, scratchFolder } from "./rig/scratch";
-import { Command, locationOf, newPlace, serve, type Place } from "./rig/server-process";
+import { Command, initializedPlace, locationOf, newPlace, serve, type Place } from "./rig/server-process";
 
 const onPostgres = async (): Promise<Place> => newPlace({ DATABASE_URL: await blankPostgres() });
 
@@ -33,7 +33,7 @@ const untilHeldUp = ({ DATABASE_URL }: Place): Promise<void> =>
   eventually(async () => assert.equal((await runSql(DATABASE_URL, `select ${WAITING}`)).length, 1));
 
 it("moves a family from a running PostgreSQL to the embedded database and back", async (t) => {
-  const [first, embedded, second] = [await onPostgres(), newPlace(), await onPostgres()];
+  const [first, embedded, second] = [await onPostgres(), await initializedPlace(), await onPostgres()];
   await settleFamily((await serve(t, first)).url);
   const original = await backUp(first);
 

@@ -3,17 +3,18 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sweepDeleted } from "../../db/sweep";
 import { ROUTE_TABLE } from "../../routes";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
+import { takeSnapshot } from "../support/snapshot";
 import { ROWS } from "./access/rows";
 import { ADDING_PHOTOS, CAST, SETTING_UP, VIEWERS } from "./access/scene";
-import { stepOf } from "./histories/lines";
+import { stepOf, type Line } from "./histories/lines";
 import { advance } from "./model/advance";
 import { CODE } from "./model/people-rules";
 import { everyone, groupsWith, knowsOf, seesList, type Label, type State, type Step } from "./model/state";
 import type { Answer } from "./worlds/wire";
 import { World } from "./worlds/world";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const STATE = SETTING_UP.map(stepOf).reduce(advance, CAST);
 const TABLES =
@@ -29,20 +30,33 @@ function hiddenFrom(viewer: Label, state: State) {
   ];
 }
 
-async function setScene(route: string) {
-  const world = await World.of(server, CAST);
-  const showsPhoto = ROUTE_TABLE.find(({ name }) => name === route)!.givesPhoto;
-  for (const line of [...SETTING_UP, ...(showsPhoto ? ADDING_PHOTOS : [])]) {
+const DIGESTS = TABLES.split(" ").map((table) => `(select sum(hashtext(t::text)) from ${table} t)`);
+
+async function storedData() {
+  const text = `select concat_ws(' ', ${DIGESTS.join()}) as digest`;
+  return (await server.backend.pool.query({ name: "stored_data", text })).rows[0].digest;
+}
+
+/** Plays the lines once. Gives a function that brings back the world as they left it, which is far cheaper. */
+async function setScene(world: World, lines: Line[]) {
+  const { db, pool } = server.backend;
+  for (const line of lines) {
     const { status, text } = await world.perform(stepOf(line));
     assert.ok(status < 300, `${line[1]} gave ${text}`);
   }
-  return world;
+  const [original, data, restore] = [world.copy(), await storedData(), await takeSnapshot(pool)];
+  return async () => {
+    await sweepDeleted(db);
+    await restore();
+    assert.equal(await storedData(), data);
+    return { world: original.copy(), data };
+  };
 }
 
-async function storedData() {
-  const digests = TABLES.split(" ").map((table) => `(select sum(hashtext(t::text)) from ${table} t)`);
-  return (await server.backend.pool.query(`select concat_ws(' ', ${digests.join()}) as digest`)).rows[0]
-    .digest;
+async function setScenes() {
+  await server.backend.pool.query("truncate people, groups, items cascade");
+  const world = await World.of(server, CAST);
+  return { plain: await setScene(world, SETTING_UP), withPhotos: await setScene(world, ADDING_PHOTOS) };
 }
 
 function shorthandOf({ status, text }: Answer) {
@@ -79,22 +93,20 @@ test("every route has a row", () => {
   assert.deepEqual(missed, [], "Add a row for each of these routes to access/rows.ts.");
 });
 
+let scenes: ReturnType<typeof setScenes> | undefined;
 /** A scene lasts until a request changes it. */
 let unchanged: { world: World; data: string } | undefined;
 
 for (const [answers, request, body] of ROWS) {
   test(`${request} ${JSON.stringify(body) ?? ""}`, async () => {
+    const { plain, withPhotos } = await (scenes ??= setScenes());
     const got: Record<Label, string> = {};
     if (/^GET .*(photo|avatar)/.test(request)) unchanged = undefined;
 
     for (const viewer of VIEWERS) {
       const step = stepOf([viewer, request, body]);
-      if (!unchanged) {
-        await server.backend.pool.query("delete from groups; delete from people");
-        await sweepDeleted(server.backend.db);
-        unchanged = { world: await setScene(step.route), data: await storedData() };
-      }
-      const { world, data } = unchanged;
+      const { givesPhoto } = ROUTE_TABLE.find(({ name }) => name === step.route)!;
+      const { world, data } = unchanged ?? (await (givesPhoto ? withPhotos() : plain()));
       unchanged = undefined;
 
       const answer = await world.perform(step);

@@ -1,6 +1,6 @@
 /** Bo and Di trade their anonymous claims and their ideas in the second world, and Cy must not notice. */
 import { test } from "node:test";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ANN, BO, CY, DI, KIT } from "./histories/cast";
 import { histories, isGivingOn, tours, withGiverAdded, type History } from "./histories/turns";
 import { itemOf, shareOf } from "./model/state";
@@ -8,7 +8,7 @@ import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const STAND_INS = { [BO]: DI, [DI]: BO };
 

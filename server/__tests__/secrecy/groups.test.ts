@@ -1,6 +1,6 @@
 /** Wes is only at Work. The second world leaves out what happens only in other groups, and he must not notice. */
 import { test } from "node:test";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ANN, KIT, WES, WORK } from "./histories/cast";
 import { histories, tours, type History } from "./histories/turns";
 import { groupOfCode } from "./model/people-rules";
@@ -10,7 +10,7 @@ import { assertEveryRouteCalled, assertWorldsAlike } from "./worlds/compare";
 import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Experiment, type Script } from "./worlds/script";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const isForeign = (state: State, group?: Label) => group !== WORK && groupOf(state, group)?.founder !== WES;
 

@@ -1,7 +1,7 @@
 /** A child who gets an account: their columns of the access matrix, and their two worlds. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ADDING_PHOTOS, CAST, SETTING_UP } from "./access/scene";
 import { KIT } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
@@ -14,7 +14,7 @@ import { forHistories } from "./worlds/runs";
 import { writeScript, type Experiment, type Script, type WrittenTurn } from "./worlds/script";
 import { World } from "./worlds/world";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const TEEN = "@teen";
 const ACCEPT = "POST /children/links/accept";

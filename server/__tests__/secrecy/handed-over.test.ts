@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ROUTE_TABLE } from "../../routes";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ROWS } from "./access/rows";
 import { ADDING_PHOTOS, CAST, SETTING_UP } from "./access/scene";
 import { ANN, KIT } from "./histories/cast";
@@ -16,7 +16,7 @@ import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Entry } from "./worlds/script";
 import { World } from "./worlds/world";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const handingOver = (parent: Label): Line => [parent, "POST /children/@kit/hand-over", { pin: "2412" }];
 const TITLE = { title: "New title" };

@@ -1,5 +1,5 @@
 // `tsx server/__tests__/secrecy/long-run.ts <histories> [seed] [processes]`: many of the owner's histories, on every
-// core. It is cheaper than the test, whose runner tracks every promise and which plays one history at a time.
+// core. It is cheaper than the test, whose runner tracks every promise.
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { availableParallelism } from "node:os";
@@ -7,23 +7,16 @@ import { startTestServer } from "../support/server";
 import { ownersHistories, playOwnersHistory } from "./worlds/owner-experiment";
 import { checkHistories } from "./worlds/runs";
 
-/** Histories at once in one process, so that each wake-up of the server and the database finds more to do. */
-const LANES = 4;
-
 const [total, seed = 1, processes = availableParallelism()] = process.argv.slice(2).map(Number);
-const numRuns = Math.ceil(total / processes / LANES);
+const count = Math.ceil(total / processes);
 
 async function playShard(shard: number) {
   const server = await startTestServer();
   let played = 0;
-  const playLane = (lane: number) =>
-    checkHistories(ownersHistories, numRuns, (seed * processes + shard) * LANES + lane, async (history) => {
-      await playOwnersHistory(server, history);
-      if (++played % 250 === 0) console.log(`Process ${shard + 1}: ${played} of ${numRuns * LANES}`);
-    });
-  const lanes = await Promise.allSettled(Array.from({ length: LANES }, (_, lane) => playLane(lane)));
-  await server.close();
-  for (const lane of lanes) if (lane.status === "rejected") throw lane.reason;
+  await checkHistories(ownersHistories, { seed: seed * processes + shard, count }, async (history) => {
+    await playOwnersHistory(server, history);
+    if (++played % 250 === 0) console.log(`Process ${shard + 1}: ${played} of ${count}`);
+  }).finally(server.close);
 }
 
 async function playAll() {
@@ -37,9 +30,7 @@ async function playAll() {
     ),
   );
   if (exits.some(([code]) => code !== 0)) throw new Error("Some histories failed.");
-  console.log(
-    `${numRuns * LANES * processes} histories passed in ${Math.round(process.uptime())} s, seed ${seed}.`,
-  );
+  console.log(`${count * processes} histories passed in ${Math.round(process.uptime())} s, seed ${seed}.`);
 }
 
 void (process.env.SHARD ? playShard(Number(process.env.SHARD)) : playAll());

@@ -1,7 +1,7 @@
 /** Generated histories seldom make all of a year's steps in a row, so these two worlds are written out. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ANN, BO, CY, SMALL_FAMILY } from "./histories/cast";
 import { stepOf, type Line } from "./histories/lines";
 import { lookEverywhere } from "./histories/looking";
@@ -9,7 +9,7 @@ import { advance, isAllowed } from "./model/advance";
 import { CHOSEN_DATE, type Label } from "./model/state";
 import { assertWorldsAlike } from "./worlds/compare";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const dayIn = (groupId: Label, title: string, date: string) => ({
   groupId,

@@ -1,7 +1,7 @@
 /** The owner learns nothing: each history is played twice, once without what others did in secret. */
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ANN, drawCast, KIT } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
 import { stepOf } from "./histories/lines";
@@ -14,7 +14,7 @@ import { forHistories } from "./worlds/runs";
 import { differencesIn, writeScript, type Script } from "./worlds/script";
 import { World } from "./worlds/world";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 test("an owner receives the same whether or not anything is claimed or suggested", async (context) => {
   const { assertCovered } = await forHistories(context, server, ownersHistories, { usually: 60 }, (history) =>
@@ -47,7 +47,7 @@ test("that holds for an owner who calls every route, with every id", async (cont
 });
 
 test("her reminders, nudges and digest are the same too, and leave in the same round", async (context) => {
-  const runs = { usually: 6, share: 0.05 };
+  const runs = { usually: 6, share: 0.05, atOnce: 1 };
   const { assertCovered } = await forHistories(context, server, ownersHistories, runs, (history) =>
     compareOwnersMail(server, history),
   );

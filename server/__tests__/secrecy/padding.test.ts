@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { paddedDuration } from "../../lib/padding";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 test("work of different lengths ends at the same few moments", () => {
   const durations = [0, 5, 26, 28, 56, 58, 200].map((elapsed) => paddedDuration(elapsed, 30));

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isDeepStrictEqual } from "node:util";
-import { useTestServer } from "../support/server";
+import { useSharedServer } from "../support/shared-server";
 import { ANN, BO, CY, DI, drawCast, KIT, SMALL_FAMILY } from "./histories/cast";
 import { diceFrom } from "./histories/dice";
 import { stepOf, type Line } from "./histories/lines";
@@ -25,7 +25,7 @@ import { listenAs } from "./worlds/listener";
 import { forHistories } from "./worlds/runs";
 import { describeStep, World } from "./worlds/world";
 
-const server = useTestServer();
+const server = useSharedServer();
 
 const RELEASED = "a claim is released";
 const KEPT = "a purchase is kept out of sight";
@@ -131,7 +131,8 @@ async function playAgainstModel(cast: State, moves: ((state: State) => Step | un
 
 test("everyone sees what the rules say, and is signalled when that changes", async (context) => {
   const mixed = histories({ giver: 2, anyone: 2, shifting: 7 }, 30);
-  const runs = { usually: 12, share: 0.05 };
+  // Each history already reads the views of its whole cast at once.
+  const runs = { usually: 12, share: 0.05, atOnce: 2 };
   const { assertCovered } = await forHistories(context, server, mixed, runs, ({ castSeed, turns }) => {
     const focus = castSeed % 2 === 0 ? KIT : ANN;
     const moves = [...buying(castSeed), ...turns, ...clearing(castSeed)].map(

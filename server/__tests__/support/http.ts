@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { ERROR_STATUS, type ErrorCode } from "@shared/api";
 import { ROUTE_TABLE } from "../../routes";
 import { errorReply } from "../../routes/schemas/errors";
+import { roundTrip } from "./round-trip";
 
 export interface Sender {
   serverUrl: string;
@@ -22,30 +23,45 @@ const patterns = ROUTE_TABLE.map((route) => ({
 
 const routeOf = (line: string) => patterns.find(({ pattern }) => pattern.test(line))?.route;
 
+async function encoded(body: unknown): Promise<{ type?: string; payload?: string | Uint8Array }> {
+  if (body === undefined) return {};
+  if (!(body instanceof FormData))
+    return { type: "application/json", payload: body instanceof Uint8Array ? body : JSON.stringify(body) };
+  const form = new Response(body);
+  return { type: form.headers.get("Content-Type")!, payload: new Uint8Array(await form.arrayBuffer()) };
+}
+
 /**
  * Sends a line such as `POST /items/<id>/claim`, and gives the reply whatever its status. Every reply is held to
  * its route's schema, so that no test can pass on an undocumented field.
  */
 export async function send(who: Sender, line: string, body?: unknown, headers = {}): Promise<Reply> {
   const [, method, path] = /^(\w+) (.*)$/s.exec(line)!;
-  const isRaw = body instanceof FormData || body instanceof Uint8Array;
-  const response = await fetch(`${who.serverUrl}/api${path}`, {
+  const { type, payload } = await encoded(body);
+  const { response, bytes } = await roundTrip(
+    `${who.serverUrl}/api${path}`,
     method,
-    headers: {
+    {
       ...(who.token && { Authorization: `Bearer ${who.token}` }),
-      ...(body !== undefined && !(body instanceof FormData) && { "Content-Type": "application/json" }),
+      ...(type && { "Content-Type": type }),
       ...headers,
     },
-    body: isRaw ? body : JSON.stringify(body),
-  });
-  const bytes = Buffer.from(await response.arrayBuffer());
-  const isJson = response.headers.get("Content-Type")?.includes("json");
+    payload,
+  );
+  const isJson = response.headers["content-type"]?.includes("json");
   const parsed = isJson ? JSON.parse(bytes.toString()) : bytes.length > 0 ? bytes : undefined;
 
   const schema = parsed?.error ? errorReply : routeOf(line)?.reply;
   const problem = isJson && schema?.safeParse(parsed).error;
   assert.ok(!problem, `${line} does not match its schema: ${problem}`);
-  return { status: response.status, headers: response.headers, body: parsed };
+  return {
+    status: response.statusCode!,
+    body: parsed,
+    get headers() {
+      const named = Object.entries(response.headersDistinct);
+      return new Headers(named.flatMap(([name, values]) => values!.map((value) => [name, value])));
+    },
+  };
 }
 
 /** The body of a request that must succeed. */

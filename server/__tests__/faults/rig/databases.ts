@@ -1,15 +1,12 @@
-import { after } from "node:test";
 import type { DatabaseLocation } from "@/server/db/open";
 import { freshDatabase } from "../../support/database";
-
-// Dropped when the file ends, by which time every server on them has stopped.
-const drops: (() => Promise<void>)[] = [];
-after(() => Promise.all(drops.map((drop) => drop())));
+import { afterAllFiles } from "../../support/teardown";
 
 /** A database without tables, on whichever engine this run of the tests is for. */
 export async function blankDatabase(): Promise<DatabaseLocation> {
   const { location, drop } = await freshDatabase();
-  drops.push(drop);
+  // By then every server on it has stopped.
+  afterAllFiles(drop);
   return location;
 }
 

@@ -49,5 +49,5 @@ export function assertEveryRouteCalled(observer: Label, scripts: Script[]) {
   const steps = scripts.flatMap(({ entries }) => entries.map(({ step }) => step));
   const called = new Set(steps.filter(({ actor }) => actor === observer).map(({ route }) => route));
   const missed = ROUTE_TABLE.map(({ name }) => name).filter((name) => !called.has(name));
-  assert.deepEqual(missed, [], "Give each of these routes a move in histories/moves.ts.");
+  assert.deepEqual(missed, [], "Give each of these routes a move in histories/*-moves.ts.");
 }

@@ -29,6 +29,11 @@ export class Names {
 
   of = (label: Label): string => this.values.get(label) ?? this.bind(label, invent(label));
 
+  copy() {
+    const { values, labels, unlabelled } = this;
+    return Object.assign(new Names(), structuredClone({ values, labels, unlabelled }));
+  }
+
   /** Puts values in the place of the labels in a body. */
   fill = (body: unknown) =>
     body && JSON.parse(JSON.stringify(body).replace(/(?<=")@[\w.]+(?=")/g, (label) => this.of(label)));

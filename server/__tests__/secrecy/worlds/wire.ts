@@ -1,7 +1,7 @@
-/** A bare HTTP client. It keeps every header as sent, judges nothing, and costs a third of what `fetch` does. */
+/** A bare HTTP client. It keeps every header as sent, and judges nothing. */
 import { createHash } from "node:crypto";
-import { Agent, request } from "node:http";
 import sharp from "sharp";
+import { roundTrip } from "../../support/round-trip";
 
 export interface Answer {
   status: number;
@@ -19,7 +19,6 @@ export interface Call {
   withPhoto?: boolean;
 }
 
-const agent = new Agent({ keepAlive: true });
 const BOUNDARY = "photo-boundary";
 
 const photoForm = sharp({ create: { width: 4, height: 4, channels: 3, background: "teal" } })
@@ -33,27 +32,20 @@ const photoForm = sharp({ create: { width: 4, height: 4, channels: 3, background
     ]),
   );
 
-export async function exchange(serverUrl: string, { method, path, headers, json, withPhoto }: Call) {
+export async function exchange(
+  serverUrl: string,
+  { method, path, headers, json, withPhoto }: Call,
+): Promise<Answer> {
   const body = withPhoto ? await photoForm : JSON.stringify(json);
   const type = withPhoto ? `multipart/form-data; boundary=${BOUNDARY}` : "application/json";
-  const options = { agent, method, headers: body ? { ...headers, "Content-Type": type } : headers };
-
-  return new Promise<Answer>((resolve, reject) => {
-    const sending = request(`${serverUrl}/api${path}`, options, (response) => {
-      const chunks: Buffer[] = [];
-      response.on("data", (chunk) => chunks.push(chunk)).on("error", reject);
-      response.on("end", () => {
-        const bytes = Buffer.concat(chunks);
-        const isImage = response.headers["content-type"]?.startsWith("image/");
-        resolve({
-          status: response.statusCode!,
-          headers: response.rawHeaders.flatMap((name, index, raw) =>
-            index % 2 === 0 && name !== "Date" ? [`${name}: ${raw[index + 1]}`] : [],
-          ),
-          text: isImage ? createHash("sha256").update(bytes).digest("hex") : bytes.toString(),
-        });
-      });
-    });
-    sending.on("error", reject).end(body);
-  });
+  const allHeaders = body ? { ...headers, "Content-Type": type } : headers;
+  const { response, bytes } = await roundTrip(`${serverUrl}/api${path}`, method, allHeaders, body);
+  const isImage = response.headers["content-type"]?.startsWith("image/");
+  return {
+    status: response.statusCode!,
+    headers: response.rawHeaders.flatMap((name, index, raw) =>
+      index % 2 === 0 && name !== "Date" ? [`${name}: ${raw[index + 1]}`] : [],
+    ),
+    text: isImage ? createHash("sha256").update(bytes).digest("hex") : bytes.toString(),
+  };
 }

@@ -25,11 +25,13 @@ const mailboxes = new Map<string, Letter[]>();
 
 /** One cast on the real server. Many worlds share a server, as strangers do. */
 export class World {
-  readonly names = new Names();
   private clock = new StepClock();
   private postsBy = new Map<Label, number>();
 
-  private constructor(readonly server: TestServer) {}
+  private constructor(
+    readonly server: TestServer,
+    readonly names = new Names(),
+  ) {}
 
   static async of(server: TestServer, cast: State, furnish = async (_world: World) => {}) {
     const world = new World(server);
@@ -41,6 +43,11 @@ export class World {
       await furnish(world);
     });
     return world;
+  }
+
+  /** What this world knows now, for use after its rows have been restored. */
+  copy() {
+    return Object.assign(new World(this.server, this.names.copy()), { postsBy: new Map(this.postsBy) });
   }
 
   /** Makes the text of one world comparable with that of another. */
