@@ -41,3 +41,18 @@ test("a HEIC photo that the browser cannot read is named as the cause", async ({
   await pickPhoto(page, Buffer.from("\0\0\0\x18ftypheic"), "heic");
   await expect(page.getByRole("alert")).toContainText("Save it as a JPEG first");
 });
+
+test("a person's card in a group shows a wish's photo, until the wish is hidden", async ({
+  person,
+  open,
+}) => {
+  const [ann, bo] = [await person("Ann"), await person("Bo")];
+  const group = await ann.createGroup("Family", [bo]);
+  const create = { width: 80, height: 80, channels: 3, background: "teal" } as const;
+  const wish = await ann.setPhoto(await ann.addWish("Blue mug"), await sharp({ create }).png().toBuffer());
+  const page = await open(bo, `/groups/${group.id}`);
+  const photo = control(page, "button", /^Ann,/).locator("img");
+  await expect(photo).toBeVisible();
+  await ann.call("PATCH", `/items/${wish.id}`, { groupIds: [] });
+  await expect(photo).toBeHidden();
+});

@@ -1,4 +1,3 @@
-import { givesTo } from "@shared/recipients";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState, type ComponentProps, type ReactNode } from "react";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -37,17 +36,7 @@ export function ShoppingLines({ entries, filter }: { entries: GiftEntry[]; filte
   };
   return (
     <GiftLinesView
-      lines={shoppingLines({
-        entries,
-        filter,
-        ticked,
-        people,
-        events,
-        today,
-        // A whole group's event goes by whom the viewer gives to in that group.
-        givesTo: (person, { personId, groupId }) =>
-          givesTo(groups, personId ? person : { ...person, groupIds: [groupId] }),
-      })}
+      lines={shoppingLines({ entries, filter, ticked, people, events, today, groups })}
       entries={entries}
       actions={{ ...actions, setPurchased }}
       empty={<EmptyView {...NONE_MATCH[filter]} />}

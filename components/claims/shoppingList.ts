@@ -1,8 +1,9 @@
-import type { GroupEvent, Occasion, Recipient } from "@shared/api";
+import type { GroupEvent, GroupOverview, Occasion, Recipient } from "@shared/api";
 import { giftCovers } from "@shared/coverage";
 import { groupedBy } from "@shared/grouping";
 import { eventConcerns, occasionKey } from "@shared/occasions";
 import { nextOccurrence, upcomingEvents } from "@shared/occurrences";
+import { givesTo } from "@shared/recipients";
 import { dateInWords, daysAway, whenInBrief } from "@/lib/wording/dateWords";
 import { showsItsCost } from "./claimWords";
 import { plannedFor, type GiftEntry } from "./giftEntries";
@@ -17,7 +18,7 @@ export interface ShoppingSources {
   /** For each gift ticked on this visit, whether it was purchased before. It keeps its place under the thumb. */
   ticked: Record<string, boolean>;
   people: Recipient[];
-  givesTo: (person: Recipient, event: GroupEvent) => boolean;
+  groups: Pick<GroupOverview, "id" | "giveToIds">[];
   events: GroupEvent[];
   today: string;
 }
@@ -70,15 +71,18 @@ function sectionsOf({ entries, events, today }: ShoppingSources): Section[] {
 }
 
 function stillWithout({ key, occasion }: Section, sources: ShoppingSources): Recipient[] {
-  const { entries, people, givesTo, events, today } = sources;
+  const { entries, people, groups, events, today } = sources;
   if (!occasion || occasion.date < today) return [];
   const { date } = occasion;
   const its = events.filter(
     (event) => occasionKey({ ...event, nextDate: date }) === key && fallsOn(event, date),
   );
+  // A whole group's event goes by whom the viewer gives to in that group.
+  const isOwed = (person: Recipient, { personId, groupId }: GroupEvent): boolean =>
+    givesTo(groups, personId ? person : { ...person, groupIds: [groupId] });
   return people.filter(
     (person) =>
-      its.some((event) => eventConcerns(event, person) && givesTo(person, event)) &&
+      its.some((event) => eventConcerns(event, person) && isOwed(person, event)) &&
       !plannedFor(person, entries).some((gift) => giftCovers(gift, date, events, today)),
   );
 }

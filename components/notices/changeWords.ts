@@ -9,7 +9,9 @@ export function changeInWords({ field, was, now }: WishChange): string {
     return `It now asks for ${now ?? "any number"} instead of ${was ?? "any number"}.`;
   const subject = `The ${FIELD_NAMES[field]}`;
   const [before, after] = [was, now].map((text) => text && `“${field === "url" ? hostOf(text) : text}”`);
+  // A note often brings its own full stop.
+  const stop = /[.!?]”$/.test(after ?? "") ? "" : ".";
   if (before === after) return `${subject} changed.`;
-  if (!before) return `${subject} is now ${after}.`;
-  return after ? `${subject} was ${before}, and is now ${after}.` : `${subject} ${before} was removed.`;
+  if (!before) return `${subject} is now ${after}${stop}`;
+  return after ? `${subject} was ${before}, and is now ${after}${stop}` : `${subject} ${before} was removed.`;
 }

@@ -61,6 +61,15 @@ export const SAMPLE_WISHES: Record<ListOwner, SampleWish[]> = {
     { title: "Bike lights", priceText: "£25", note: "Rechargeable.", claim: { by: "jack", anonymous: true } },
     { title: "Tickets to any jazz night", note: "I'll sort out the babysitter." },
     { title: "Coffee beans", priceText: "£10 to £15", note: "Whole, medium roast.", quantity: null },
+    // With these the list is long enough for search and Price.
+    { title: "Bread knife", priceText: "£32" },
+    { title: "Merino running top", priceText: "£45", note: "Large, not black." },
+    { title: "Guitar strings", priceText: "£8", quantity: 3 },
+    { title: "Chilli seeds", priceText: "£4" },
+    { title: "A good umbrella", priceText: "£25" },
+    { title: "Cryptic crossword book", priceText: "£9" },
+    { title: "Camping stove", priceText: "£55", url: shop("camping-stove") },
+    { title: "Slippers", priceText: "£20", note: "Size 10." },
     { title: "Cycling atlas", priceText: "£19", claim: { by: "maya", purchased: true }, received: true },
   ],
   rose: [

@@ -56,7 +56,7 @@ const shopping = (sources) =>
       filter: "all",
       ticked: {},
       people,
-      givesTo: () => true,
+      groups: [],
       events,
       today: "2030-11-01",
       ...sources,
@@ -110,11 +110,21 @@ test("a near occasion shows before anything is claimed for it, for those whom I 
     claim("teapot", { given: true, occasion: birthday }),
     claim("pen", { given: true }),
   ]);
+  const groups = ["family", "club"].map((id) => ({ id, giveToIds: ["Ann", "Di"] }));
   assert.deepEqual(shopping({ entries: teapot }), []);
-  assert.deepEqual(shopping({ entries: teapot, today: "2030-12-01", givesTo: (person) => person !== cy }), [
+  assert.deepEqual(shopping({ entries: teapot, today: "2030-12-01", groups }), [
     "# Christmas: ",
     "nothing for Ann,Di",
   ]);
+});
+
+test("a group's own occasion asks only for those whom I give to in that group", () => {
+  const groups = [
+    { id: "family", giveToIds: null },
+    { id: "club", giveToIds: [cy.id] },
+  ];
+  const swap = event("swap", "club", "Swap", "2030-11-10");
+  assert.deepEqual(shopping({ entries: [], groups, events: [swap] }), ["# Swap: ", "nothing for Cy"]);
 });
 
 test("the filters list just what the counts call still to buy and purchased", () => {
