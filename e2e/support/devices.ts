@@ -1,5 +1,6 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
 import { READY_PAGE_ID } from "@shared/ready-page";
+import { newTab, runsSignedInApp, type TabOptions } from "./tabs";
 
 interface Device {
   context: BrowserContext;
@@ -7,18 +8,24 @@ interface Device {
   keeper: Page;
   kind: string;
   reusable: boolean;
+  /** The tab that was lent last, while it could be lent again. */
+  tab?: { page: Page; kind: string };
 }
 
 const MOST_IDLE = 5;
-const WATCHED_EVENTS = ["console", "weberror", "request", "page"];
 
-/** Calls that change a whole context. One that has had any is closed after its test. */
+const WATCHED_EVENTS = {
+  context: ["console", "weberror", "request", "page"],
+  page: ["request", "requestfailed", "response", "websocket", "filechooser"],
+};
+
+const SCRIPTING = ["addInitScript", "exposeBinding", "exposeFunction", "route", "routeWebSocket"];
+
+/** Calls whose effect would outlast a test. A context or tab that has had any is closed after it. */
 const LASTING_CALLS = {
-  context: [
-    ...["addInitScript", "close", "exposeBinding", "exposeFunction", "grantPermissions", "route"],
-    ...["routeWebSocket", "setExtraHTTPHeaders", "setGeolocation"],
-  ],
+  context: [...SCRIPTING, "close", "grantPermissions", "setExtraHTTPHeaders", "setGeolocation"],
   clock: ["fastForward", "install", "pauseAt", "resume", "runFor", "setFixedTime", "setSystemTime"],
+  page: [...SCRIPTING, "close", "addScriptTag", "addStyleTag", "emulateMedia", "evaluate", "setViewportSize"],
 };
 
 function onCall(target: object, methods: string[], notice: () => void): void {
@@ -31,27 +38,9 @@ function onCall(target: object, methods: string[], notice: () => void): void {
   }
 }
 
-type Stored = Record<string, string>;
-
-/** What the web app leaves in storage after a sign-in; see lib/session/tokenStore.web.ts. */
-export const storedAccount = (who: { id: string; token: string } | null): Stored =>
-  who ? { "gift-list.account": JSON.stringify({ userId: who.id, token: who.token }) } : {};
-
-/** Leaves a lent device with nothing but this in its storage. No tab may be running the app. */
-export async function resetStorage(context: BrowserContext, stored: Stored): Promise<void> {
-  const [keeper] = context.pages();
-  await context.clearCookies();
-  await keeper!.evaluate(async (entries) => {
-    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
-    for (const name of await caches.keys()) await caches.delete(name);
-    localStorage.clear();
-    Object.assign(localStorage, entries);
-  }, stored);
-}
-
-/** Lends browser contexts and wipes them for the next test, since a new one spends a second compiling the app. */
+/** Lends browser contexts again and again, since a new one spends two seconds compiling the app. */
 export class DevicePool {
-  private readonly idle: Device[] = [];
+  private readonly idle = new Set<Device>();
   private readonly lent: Device[] = [];
 
   constructor(
@@ -59,28 +48,42 @@ export class DevicePool {
     private readonly serverUrl: string,
   ) {}
 
-  async borrow(options: BrowserContextOptions, stored: Stored = {}): Promise<BrowserContext> {
-    const kind = JSON.stringify(options);
-    const place = this.idle.findLastIndex((device) => device.kind === kind);
-    const device = place < 0 ? await this.create(kind, options) : this.idle.splice(place, 1)[0]!;
+  /** Gives a tab for `showAfresh`. Unless `blank`, it may still run the app for someone from an earlier test. */
+  async borrow(options: BrowserContextOptions, tabOptions: TabOptions, blank: boolean): Promise<Page> {
+    const [kind, tabKind] = [JSON.stringify(options), JSON.stringify(tabOptions)];
+    const fitting = [...this.idle].filter((device) => device.kind === kind);
+    const running = blank ? undefined : fitting.findLast(({ tab }) => tab?.kind === tabKind);
+    const device =
+      running ?? fitting.find(({ tab }) => !tab) ?? fitting[0] ?? (await this.create(kind, options));
+    this.idle.delete(device);
     this.lent.push(device);
-    await resetStorage(device.context, stored);
-    return device.context;
+    if (running) return running.tab!.page;
+
+    await device.tab?.page.close();
+    const page = await newTab(device.context, tabOptions);
+    device.tab = { page, kind: tabKind };
+    onCall(page, LASTING_CALLS.page, () => delete device.tab);
+    return page;
   }
 
-  async takeAllBack(): Promise<void> {
+  async takeAllBack({ keepTabs }: { keepTabs: boolean }): Promise<void> {
     for (const device of this.lent.splice(0)) {
-      const { context, keeper, reusable } = device;
+      const { context, keeper, reusable, tab } = device;
       if (!reusable) {
         await context.close();
         continue;
       }
-      for (const page of context.pages()) if (page !== keeper) await page.close();
+      const kept = keepTabs && tab && (await runsSignedInApp(tab.page)) ? tab.page : undefined;
+      for (const page of context.pages()) if (page !== keeper && page !== kept) await page.close();
       await context.setOffline(false);
-      for (const event of WATCHED_EVENTS) context.removeAllListeners(event);
-      this.idle.push(device);
+      for (const event of WATCHED_EVENTS.context) context.removeAllListeners(event);
+      for (const event of WATCHED_EVENTS.page) kept?.removeAllListeners(event);
+      this.idle.add(device);
     }
-    while (this.idle.length > MOST_IDLE) await this.idle.shift()!.context.close();
+    for (const device of [...this.idle].slice(0, -MOST_IDLE)) {
+      this.idle.delete(device);
+      await device.context.close();
+    }
   }
 
   /** After a failed test. Playwright describes a closing context's first tab, which must be the app's. */

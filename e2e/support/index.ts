@@ -2,20 +2,28 @@ import { test as base, expect, type Page } from "@playwright/test";
 import { Actor, freshEmail, SAMPLE_PASSWORD } from "@/scripts/lib/actor";
 import type { DeviceOptions } from "@/scripts/lib/device";
 import { SCREENS } from "@/scripts/lib/screens";
-import { DevicePool, storedAccount } from "./devices";
+import { DevicePool } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
 import type { TestServer } from "./server";
 import { sharedServer } from "./shared-server";
+import { needsNoStart, showAfresh, type TabOptions } from "./tabs";
 import { PageWatch, type ExpectedFailure } from "./watch";
 
 export { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, type Actor };
 export { expectAccessible } from "./accessibility";
 
+interface OpenOptions extends DeviceOptions, TabOptions {
+  /** For a test of the app's start or of the tab's history. Otherwise a running app may change hands. */
+  newTab?: boolean;
+}
+
 interface JourneyFixtures {
   /** Gives someone an account. With an empty name, the app will ask for one. */
   person: (name: string) => Promise<Actor>;
   /** Opens an address on a device of the person's own, signed in; with null, signed out. */
-  open: (person: Actor | null, path?: string, options?: DeviceOptions) => Promise<Page>;
+  open: (person: Actor | null, path?: string, options?: OpenOptions) => Promise<Page>;
+  /** The first half of `open`, for a test that calls `showAfresh` itself. */
+  borrowTab: (options: OpenOptions) => Promise<Page>;
   /** Requires a failed request, perhaps to a certain path, by the end of this test. */
   expectFailure: (failure: ExpectedFailure, path?: string) => void;
   /** For a request that fails or is never sent, as a race decides. Say which race. */
@@ -65,26 +73,34 @@ export const test = base.extend<JourneyFixtures, { server: TestServer; devices: 
   ],
 
   // Devices are reused by their options, so any option that a file sets with `test.use` must be named here.
-  open: async (
-    { server, devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions },
+  borrowTab: async (
+    { devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions },
     provide,
   ) => {
     const ofFile = { viewport: SCREENS.phone, serviceWorkers, timezoneId, locale, hasTouch, permissions };
-    await provide(async (person, path = "/", options = {}) => {
+    let hearsSignals = false;
+    await provide(async ({ newTab = false, signals = true, size, ...options }) => {
       // What a tab can set for itself needs no device of its own.
-      const { size, viewport = size && SCREENS[size], colorScheme, reducedMotion, ...ofDevice } = options;
-      const stored = storedAccount(person && { id: person.id, token: await server.addSession(person.id) });
-      const device = await devices.borrow({ ...ofFile, ...ofDevice }, stored);
-      watch.observe(device);
-      const page = await device.newPage();
-      if (viewport) await page.setViewportSize(viewport);
-      if (colorScheme || reducedMotion) await page.emulateMedia({ colorScheme, reducedMotion });
-      if (path !== page.url()) await page.goto(path);
+      const { viewport = size && SCREENS[size], colorScheme, reducedMotion, ...ofDevice } = options;
+      const ofTab = { viewport, colorScheme, reducedMotion, signals };
+      const page = await devices.borrow({ ...ofFile, ...ofDevice }, ofTab, newTab);
+      watch.observe(page.context());
+      hearsSignals ||= signals;
       return page;
     });
     await awaitExpectedFailures(watch);
-    await (base.info().status === "passed" ? devices.takeAllBack() : devices.closeLent());
+    // A late signal could make a request fail once more, in the next test.
+    const keepTabs = !(hearsSignals && watch.permitsFailures);
+    await (base.info().status === "passed" ? devices.takeAllBack({ keepTabs }) : devices.closeLent());
   },
+
+  open: ({ server, borrowTab }, provide) =>
+    provide(async (person, path = "/", options) => {
+      const holder = person && { id: person.id, token: await server.addSession(person.id) };
+      const page = await borrowTab({ newTab: !needsNoStart(holder, path), ...options });
+      await showAfresh(page, holder, path);
+      return page;
+    }),
 
   person: ({ server }, provide) => provide((name) => addPerson(server, name)),
   expectFailure: ({ watch }, provide) => provide((failure, path) => watch.expectFailure(failure, path)),

@@ -1,4 +1,4 @@
-import type { BrowserContext } from "@playwright/test";
+import type { BrowserContext, Page } from "@playwright/test";
 
 /** A failure that a test brings about on purpose: a status, or requests that get no answer at all. */
 export type ExpectedFailure = number | "network";
@@ -31,7 +31,9 @@ export class PageWatch {
     });
     context.on("weberror", (thrown) => this.seen.push(`Uncaught ${thrown.error().stack}`));
     context.on("request", (request) => this.checkHost(request.url()));
-    context.on("page", (page) => page.on("websocket", (socket) => this.checkHost(socket.url())));
+    const watchSockets = (page: Page) => page.on("websocket", (socket) => this.checkHost(socket.url()));
+    context.pages().forEach(watchSockets);
+    context.on("page", watchSockets);
   }
 
   expectFailure(failure: ExpectedFailure, path = ""): void {
@@ -40,6 +42,10 @@ export class PageWatch {
 
   allowFailure(failure: ExpectedFailure, path = ""): void {
     this.allowed.push({ failure, path });
+  }
+
+  get permitsFailures(): boolean {
+    return this.expected.length + this.allowed.length > 0;
   }
 
   get problems(): string[] {

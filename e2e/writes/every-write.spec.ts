@@ -32,13 +32,11 @@ test("every write of the route table is in this suite", () => {
 
 for (const { route, name, stage, exempt = {} } of WRITES) {
   if (!stage) continue;
-  test(`${route}: ${name}`, async ({ open, person, mailTo, allowFailure, server }) => {
+  test(`${route}: ${name}`, async ({ borrowTab, person, mailTo, allowFailure, server }) => {
     // What the trials bring about, and the refusals that a repeat may meet.
     for (const failure of ["network", 400, 401, 403, 404, 500] as const) allowFailure(failure, "/api/");
-    allowFailure(404, "favicon");
-    const page = await open(null, "/api/health");
     // Without signals, the screen does not hear of the other person's edit.
-    await page.routeWebSocket(/socket\.io/, () => undefined);
+    const page = await borrowTab({ signals: false, reducedMotion: "reduce" });
     const line = new Line(page, route);
 
     async function begin(): Promise<Pass> {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, type Actor } from "../support";
 import { button, control } from "../support/controls";
+import { showAfresh } from "../support/tabs";
 import { SERVER_FAULT, type Line } from "./line";
 import type { Scene } from "./write";
 
@@ -24,17 +25,9 @@ async function awaitQuiet({ page, line }: Pass): Promise<void> {
   await expect(page.locator("[aria-busy=true]").filter({ visible: true })).toHaveCount(0);
 }
 
-/** Starts the app on a device that holds nothing but the session, and goes to the control. */
+/** Opens the scene on a device that holds nothing but the session, and goes to the control. */
 export async function arrive({ page, scene, who }: Pass): Promise<void> {
-  // No app runs at this address, so nothing writes to storage meanwhile.
-  await page.goto("/api/health");
-  await page.context().clearCookies();
-  const account = who && JSON.stringify({ userId: who.id, token: who.token });
-  await page.evaluate((stored) => {
-    localStorage.clear();
-    if (stored) localStorage.setItem("gift-list.account", stored);
-  }, account);
-  await page.goto(scene.at);
+  await showAfresh(page, who, scene.at);
   await scene.reach?.();
   await scene.field?.fill(wordsOf(scene)[0]);
 }
@@ -98,7 +91,7 @@ export async function lostReplyThenRetry(pass: Pass): Promise<void> {
   const failure = page.getByRole("alert").filter({ hasText: /offline/i });
   await expect(scene.settlesAs ? failure.or(scene.settlesAs).first() : failure).toBeVisible();
   // Saves the wait for the app's next try.
-  await page.evaluate(() => window.dispatchEvent(new Event("online")));
+  await page.locator("html").dispatchEvent("online");
   await expect(page.getByText("Offline", { exact: true })).toBeHidden();
   if (scene.settlesAs) return expect(scene.settlesAs).toBeVisible();
 
