@@ -1,15 +1,7 @@
 import { expect } from "./support";
 import { test } from "./support/circle";
 import { button } from "./support/controls";
-import {
-  addWishes,
-  chip,
-  claimFirstTime,
-  goWithoutSignals,
-  holdThenFail,
-  loseNextReply,
-  wishRow,
-} from "./support/lists";
+import { addWishes, chip, claimFirstTime, holdThenFail, loseNextReply, wishRow } from "./support/lists";
 
 test("rows keep their place and size when claimed, also under Available", async ({
   circle: { ann, bo, cy, annsList },
@@ -63,8 +55,7 @@ test("a claim whose reply is lost turns out to be mine", async ({
   expectFailure,
 }) => {
   await ann.addWish("Blue mug");
-  const page = await open(bo, "about:blank");
-  await goWithoutSignals(page, annsList);
+  const page = await open(bo, annsList, { signals: false });
   await loseNextReply(page, "**/claim");
   expectFailure("network");
   await claimFirstTime(page, "Blue mug");

@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 import type { EventsReply, GroupEventInput } from "@shared/api";
 import { expect, test, type Actor } from "./support";
 import { control } from "./support/controls";
+import { answerUntilRetry, tapRetry } from "./support/lists";
+import { showAfresh } from "./support/tabs";
 
 const card = (page: Page, title: string) => control(page, "button", new RegExp(`^${title}\\. `));
 const eventsOf = async (person: Actor) => (await person.call<EventsReply>("GET", "/events")).events;
@@ -62,26 +64,33 @@ const DATE_CASES = [
   },
 ];
 
-for (const { date, now, zones, days } of DATE_CASES) {
-  for (const timezoneId of zones) {
-    test(`a yearly ${date} reminds on ${days.join(" and ")} in ${timezoneId}`, async ({ person, open }) => {
-      const ann = await person("Ann");
-      await ann.createGroup("Family");
-      const page = await open(ann, "about:blank", { timezoneId });
-      await showEventsAt(page, now);
-      await saveEvent(page, "Big day", date);
+test("a yearly date reminds on the right days in every time zone", async ({ person, open }) => {
+  test.slow();
+  const page = await open(null, "about:blank");
+  const devtools = await page.context().newCDPSession(page);
+  for (const { date, now, zones, days } of DATE_CASES)
+    for (const timezoneId of zones)
+      await test.step(`${date} reminds on ${days.join(" and ")} in ${timezoneId}`, async () => {
+        const ann = await person("Ann");
+        await ann.createGroup("Family");
+        await showAfresh(page, ann, "about:blank");
+        await devtools.send("Emulation.setTimezoneOverride", { timezoneId });
+        await page.clock.setSystemTime(now);
+        await page.goto("/events");
+        const epochIn = (timeZone?: string) => new Date(0).toLocaleString("sv", { timeZone });
+        expect(await page.evaluate(epochIn, undefined), "the page's zone").toBe(epochIn(timezoneId));
+        await saveEvent(page, "Big day", date);
 
-      const [first, second] = days.map((day) => day.replace(/(?<= \w{3})\w+/, ""));
-      await expect(card(page, "Big day")).toContainText(days[1]!);
-      await expect(card(page, "Big day").getByText(first!, { exact: true })).toBeVisible();
-      await expect(card(page, "Big day")).toHaveAccessibleName(
-        new RegExp(`Reminders ${first} and ${second}, 09:00$`),
-      );
-      await card(page, "Big day").click();
-      await expect(control(page, "textbox", "Date")).toHaveValue(date);
-    });
-  }
-}
+        const [first, second] = days.map((day) => day.replace(/(?<= \w{3})\w+/, ""));
+        await expect(card(page, "Big day")).toContainText(days[1]!);
+        await expect(card(page, "Big day").getByText(first!, { exact: true })).toBeVisible();
+        await expect(card(page, "Big day")).toHaveAccessibleName(
+          new RegExp(`Reminders ${first} and ${second}, 09:00$`),
+        );
+        await card(page, "Big day").click();
+        await expect(control(page, "textbox", "Date")).toHaveValue(date);
+      });
+});
 
 test("events are sorted by next occurrence, and promise no reminder after its time", async ({
   person,
@@ -194,13 +203,12 @@ test("the choice of a person says when the group could not be loaded", async ({
   const page = await open(ann, "/event");
   await expect(page.getByText("Events belong to a group")).toBeVisible();
   expectFailure(502, "/api/groups/");
-  await page.route("**/api/groups/*", (route) => route.fulfill({ status: 502 }));
+  await answerUntilRetry(page, "**/api/groups/*", { status: 502 });
   await ann.createGroup("Family");
   await control(page, "button", "Person, Nobody in particular").click();
   await expect(page.getByRole("dialog")).toContainText("This couldn't be loaded");
 
-  await page.unrouteAll();
-  await control(page, "button", "Retry").click();
+  await tapRetry(page);
   await expect(control(page, "radio", "Ann")).toBeVisible();
 });
 

@@ -47,7 +47,7 @@ test("a device is lent again with nothing of the last test on it, or not at all"
   const device = page.context();
   await expect(page.getByText(ann.email).first()).toBeVisible();
   await leaveTraces(page);
-  await devices.takeAllBack({ keepTabs: true });
+  await devices.takeAllBack();
 
   expect(await open(bo, "/settings")).toBe(page);
   await expect(page.getByText(bo.email).first()).toBeVisible();
@@ -55,11 +55,11 @@ test("a device is lent again with nothing of the last test on it, or not at all"
   await leaveTraces(page);
   await showAfresh(page, null, "about:blank");
   expect(await device.storageState()).toEqual({ cookies: [], origins: [] });
-  await devices.takeAllBack({ keepTabs: true });
+  await devices.takeAllBack();
   expect(page.isClosed()).toBe(true);
 
   const next = (await open(null, "about:blank")).context();
   await next.clock.setFixedTime(0);
-  await devices.takeAllBack({ keepTabs: true });
+  await devices.takeAllBack();
   expect(next.pages(), "a device whose clock was set is closed").toEqual([]);
 });

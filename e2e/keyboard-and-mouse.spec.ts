@@ -59,8 +59,9 @@ test("a sheet takes the focus, keeps it, and gives it back on an early Escape", 
 test("the wheel scrolls a list from the empty room beside it, also while reordering", async ({
   circle,
   open,
+  server,
 }) => {
-  for (let nth = 1; nth <= 20; nth++) await circle.ann.addWish(`Wish ${nth}`);
+  await server.addNumberedWishes(circle.ann.id, 20);
   const page = await open(circle.ann, "/my-list", { size: "desktop" });
 
   async function wheelFromFirstToLast(labelOf: (title: string) => string): Promise<void> {
@@ -77,9 +78,9 @@ test("the wheel scrolls a list from the empty room beside it, also while reorder
   await wheelFromFirstToLast((title) => `Move ${title} down`);
 });
 
-test("Tab follows a long list's rows in order, down and back up", async ({ circle, open }) => {
+test("Tab follows a long list's rows in order, down and back up", async ({ circle, open, server }) => {
   const titles = Array.from({ length: 30 }, (_, index) => `Wish ${index + 1}`);
-  for (const title of titles) await circle.ann.addWish(title);
+  await server.addNumberedWishes(circle.ann.id, titles.length);
   const page = await open(circle.ann, "/my-list", { size: "smallPhone" });
 
   await tabTo(page, control(page, "button", "Wish 1"));

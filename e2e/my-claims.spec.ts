@@ -106,10 +106,11 @@ test("an empty My claims fills by itself, and a failed load is not shown as empt
   open,
   expectFailure,
 }) => {
-  const page = await open(bo, "about:blank");
   expectFailure(500, "/api/claims");
-  await page.route("**/api/claims?*", (route) => route.fulfill({ status: 500, body: "<h1>Oops</h1>" }));
-  await page.goto("/claims");
+  const page = await open(bo, "/claims", {
+    prepare: (tab) =>
+      tab.route("**/api/claims?*", (route) => route.fulfill({ status: 500, body: "<h1>Oops</h1>" })),
+  });
   await expect(page.getByText("This couldn't be loaded")).toBeVisible();
   await page.unroute("**/api/claims?*");
   await page.reload();

@@ -1,26 +1,18 @@
-import type { Page } from "@playwright/test";
 import { expect, expectAccessible } from "./support";
-import { test as inCircle } from "./support/circle";
+import { test } from "./support/circle";
 import { button } from "./support/controls";
 import {
   addWishes,
+  answerUntilRetry,
   expectTopToBottom,
   failNext,
-  goWithoutSignals,
   holdThenFail,
   quickAdd,
   savedTitles,
+  tapRetry,
   textbox,
   wishRow,
 } from "./support/lists";
-
-const test = inCircle.extend<{ unopened: Page }>({
-  /** Ann's device before it has loaded her list, which holds "Blue mug". */
-  unopened: async ({ circle: { ann }, open }, provide) => {
-    await ann.addWish("Blue mug");
-    await provide(await open(ann, "about:blank"));
-  },
-});
 
 test("wishes are added one after another from the bar, typed or pasted", async ({
   circle: { ann },
@@ -43,8 +35,8 @@ test("wishes are added one after another from the bar, typed or pasted", async (
   await expectAccessible(page);
 });
 
-test("a wish added to a long list is scrolled into view", async ({ circle: { ann }, open }) => {
-  for (let nth = 1; nth <= 40; nth += 1) await ann.addWish(`Wish ${nth}`);
+test("a wish added to a long list is scrolled into view", async ({ circle: { ann }, open, server }) => {
+  await server.addNumberedWishes(ann.id, 40);
   const page = await open(ann, "/my-list");
   await expect(wishRow(page, "Wish 1")).toBeInViewport();
   await quickAdd(page, "Kite");
@@ -206,30 +198,32 @@ const BAD_ANSWERS = [
 
 for (const answer of BAD_ANSWERS) {
   test(`a ${answer.status} is an error with Retry, never an empty list`, async ({
-    unopened: page,
+    circle: { ann },
+    open,
     expectFailure,
   }) => {
-    // The fault lasts until a tap, or fetching ahead could mend the list before Retry is tried.
-    await page.addInitScript(() => addEventListener("click", () => (window.name = "tapped"), true));
-    await page.route("**/api/lists/*", async (route) =>
-      (await page.evaluate(() => window.name)) === "tapped" ? route.continue() : route.fulfill(answer),
-    );
+    await ann.addWish("Blue mug");
     expectFailure(answer.status, "/lists/");
-    await goWithoutSignals(page, "/my-list");
+    const page = await open(ann, "/my-list", {
+      signals: false,
+      prepare: (tab) => answerUntilRetry(tab, "**/api/lists/*", answer),
+    });
     await expect(page.getByText("This couldn't be loaded")).toBeVisible();
     await expect(page.getByText("Add your first wish.")).toBeHidden();
 
-    await button(page, "Retry").click();
+    await tapRetry(page);
     await expect(wishRow(page, "Blue mug")).toBeVisible();
-    await page.unrouteAll({ behavior: "wait" });
   });
 }
 
 // The browser itself times a request, out of reach of Playwright's clock, so this waits the real 15 seconds.
-test("a slow list shows a spinner, then times out with Retry", async ({ unopened: page }) => {
+test("a slow list shows a spinner, then times out with Retry", async ({ circle: { ann }, open }) => {
+  await ann.addWish("Blue mug");
   let answering = false;
-  await page.route("**/api/lists/*", (route) => (answering ? route.continue() : undefined));
-  await goWithoutSignals(page, "/my-list");
+  const page = await open(ann, "/my-list", {
+    signals: false,
+    prepare: (tab) => tab.route("**/api/lists/*", (route) => (answering ? route.continue() : undefined)),
+  });
   await expect(page.getByRole("heading", { name: "My list" })).toBeVisible();
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await expect(page.getByText("The server took too long to answer.")).toBeVisible({ timeout: 45_000 });

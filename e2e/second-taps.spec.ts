@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import { expect } from "./support";
 import { test } from "./support/circle";
 import { button, control } from "./support/controls";
-import { addWishes, claimFirstTime, goWithoutSignals, wishRow } from "./support/lists";
+import { addWishes, claimFirstTime, wishRow } from "./support/lists";
 
 async function centreOf(target: Locator): Promise<[number, number]> {
   await target.click({ trial: true });
@@ -84,8 +84,7 @@ test("toasts cover no control, keep a failure in view, and stay on their tab", a
 }) => {
   const mug = await ann.addWish("Blue mug");
   await addWishes(ann, ["Atlas", "Kite", "Scarf", "Lamp", "Socks", "Teapot", "Plant"]);
-  const page = await open(bo, "about:blank");
-  await goWithoutSignals(page, annsList);
+  const page = await open(bo, annsList, { signals: false });
   const toasts = page.getByRole("alert");
   const edges = async (target: Locator) => {
     const { y, height } = (await target.boundingBox())!;

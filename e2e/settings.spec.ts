@@ -3,7 +3,7 @@ import type { ChildrenReply, Group, Me } from "@shared/api";
 import sharp from "sharp";
 import { expect, test, type Actor } from "./support";
 import { control, signInAs, signOutInSettings } from "./support/controls";
-import { goWithoutSignals, holdThenFail } from "./support/lists";
+import { holdThenFail } from "./support/lists";
 
 const accountOf = (person: Actor) => person.call<Me>("GET", "/me");
 const rootColour = (page: Page) => page.evaluate(() => getComputedStyle(document.body).backgroundColor);
@@ -56,10 +56,9 @@ test("a swatch and a toggle answer at once, and roll back when refused", async (
   expectFailure,
 }) => {
   const ann = await person("Ann");
-  const page = await open(ann, "/settings");
   expectFailure(500, "/api/me");
   // Without signals nothing is refetched, so the request that is held is the swatch's.
-  await goWithoutSignals(page, "/settings");
+  const page = await open(ann, "/settings", { signals: false });
   const activity = control(page, "switch", /^Group activity/);
   await expect(activity).toBeChecked();
   const refuse = await holdThenFail(page, "**/api/me");
@@ -97,9 +96,9 @@ for (const [reducedMotion, twinkles] of [
   ["reduce", false],
 ] as const) {
   test(`the lights ${twinkles ? "twinkle" : "keep still under reduced motion"}`, async ({ person, open }) => {
-    const page = await open(await person("Ann"), "/settings", { reducedMotion });
+    const page = await open(await person("Ann"), "about:blank", { reducedMotion });
     await page.clock.install();
-    await page.reload();
+    await page.goto("/settings");
     await control(page, "switch", /^Christmas mode/).click();
     const frames = new Set<string>();
     for (let step = 0; step < 4; step += 1) {

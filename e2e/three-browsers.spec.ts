@@ -4,6 +4,7 @@ import { test } from "./support/circle";
 import { button } from "./support/controls";
 import { chip, claimFirstTime, quickAdd, textbox, wishRow } from "./support/lists";
 import { pickPhoto, sidewaysPhoto } from "./support/photos";
+import { showAfresh } from "./support/tabs";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name });
 const personRow = (page: Page, name: string) => wishRow(page, name).first();
@@ -34,7 +35,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
   expectFailure,
 }) => {
   test.slow();
-  const { group } = circle;
+  const { group, annsList } = circle;
   const ann = await open(circle.ann, "about:blank");
   const annsTraffic = recordTraffic(ann);
   await ann.goto("/my-list");
@@ -62,6 +63,7 @@ test("an owner and two givers, all at once, from the first wish to after the occ
   });
 
   const annsScreen = await ann.locator("body").innerHTML();
+  const annsLabel = (await wishRow(ann, "Blue mug").getAttribute("aria-label"))!;
   const annsTrafficBefore = [...annsTraffic];
   const secretStep = (title: string, steps: () => Promise<void>) =>
     test.step(title, async () => {
@@ -82,23 +84,53 @@ test("an owner and two givers, all at once, from the first wish to after the occ
     await expect(button(cy, "Claim Blue mug")).toBeVisible();
 
     await button(bo, "Claim").click();
+    await expect(bo.getByRole("dialog").last()).toContainText(
+      "Ann won't see your claim. Other givers will, in any group.",
+    );
+    await expectAccessible(bo);
     await button(bo, "Claim with my name").click();
-    await expect(wishRow(cy, "Blue mug")).toContainText("Claimed by Bo");
+    await expect(wishRow(bo, "Blue mug")).toContainText("Claimed by you");
     await expect(bo.getByText("Gifts chosen for 1 of 2 people").filter({ visible: true })).toBeVisible();
     await expect(personRow(bo, "Ann")).toHaveAccessibleName(/4 wishes, 3 available, 1 gift from you/);
     await expect(personRow(bo, "Bo (you)")).not.toHaveAccessibleName(/available|gift/);
   });
 
-  await secretStep("the next claim is one tap, with Undo, and its name can be switched", async () => {
+  await secretStep("acceptance check 1: a claim is hidden from the owner", async () => {
+    // Her own tab, and the address that givers use, also with a filter added.
+    const owner = await open(circle.ann, "about:blank");
+    for (const path of ["/my-list", annsList, `${annsList}?view=giver&filter=claimed`]) {
+      await showAfresh(owner, circle.ann, path);
+      await expect(wishRow(owner, "Blue mug")).toHaveAccessibleName(annsLabel);
+      expect(await owner.getByRole("main").ariaSnapshot()).not.toMatch(/claim|available|purchased|\bBo\b/i);
+    }
+  });
+
+  await secretStep("acceptance check 2: a named claim is visible to others", async () => {
+    await expect(wishRow(cy, "Blue mug").getByText("Claimed by Bo", { exact: true })).toBeVisible();
+    await expect(button(cy, "Claim Blue mug")).toBeHidden();
+    await expectAccessible(cy);
+  });
+
+  await secretStep("the next claim is one tap, with Undo", async () => {
     await bo.getByRole("switch", { name: "Claim anonymously" }).click();
     await button(bo, "Claim Atlas").click();
     await expect(wishRow(cy, "Atlas")).toHaveAccessibleName("Atlas, Claimed anonymously");
     await expect(bo.getByRole("alert")).toContainText("You claimed “Atlas” anonymously");
     await button(bo, "Undo").click();
     await expect(button(cy, "Claim Atlas")).toBeVisible();
+  });
 
+  await secretStep("acceptance check 3: an anonymous claim shows no name", async () => {
     await button(bo, "Claim Boots 38").click();
+    await expect(wishRow(cy, "Boots 38").getByText("Claimed", { exact: true })).toBeVisible();
     await expect(wishRow(cy, "Boots 38")).toHaveAccessibleName("Boots 38, Claimed anonymously");
+    await wishRow(cy, "Boots 38").click();
+    await expect(cy.getByRole("dialog").getByRole("img", { name: "Claimed anonymously" })).toBeVisible();
+    await expect(cy.getByText(/\bBo\b/).filter({ visible: true }), "only on the mug").toHaveCount(1);
+    await button(cy, "Close").click();
+  });
+
+  await secretStep("a claim's name can be switched on", async () => {
     await wishRow(bo, "Boots 38").click();
     await bo.getByRole("switch", { name: /^Anonymous/ }).click();
     await expect(wishRow(cy, "Boots 38")).toContainText("Claimed by Bo");

@@ -157,11 +157,12 @@ test("groups that cannot be loaded show an error with Retry, not the empty state
   const ann = await person("Ann");
   await ann.createGroup("Family");
   expectFailure(500);
-  const page = await open(ann, "/manifest.webmanifest");
-  await page.route(/api\/(groups|people|events)/, (route) =>
-    route.fulfill({ status: 500, body: "<h1>Oops</h1>" }),
-  );
-  await page.goto("/");
+  const page = await open(ann, "/", {
+    prepare: (tab) =>
+      tab.route(/api\/(groups|people|events)/, (route) =>
+        route.fulfill({ status: 500, body: "<h1>Oops</h1>" }),
+      ),
+  });
   await expect(heading(page, "This couldn't be loaded")).toBeVisible();
   await expect(button(page, "Create a group")).toHaveCount(0);
 

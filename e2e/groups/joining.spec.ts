@@ -63,9 +63,9 @@ test("the form says so when it could not offer one's children", async ({ person,
   const pat = await person("Pat");
   await pat.addChild("Kit");
   expectFailure(500, "/children");
-  const page = await open(pat, "about:blank");
-  await page.route("**/api/children", (route) => route.fulfill({ status: 500 }));
-  await page.goto("/new-group");
+  const page = await open(pat, "/new-group", {
+    prepare: (tab) => tab.route("**/api/children", (route) => route.fulfill({ status: 500 })),
+  });
   await expect(shown(page, "none of yours would be shown in this group")).toBeVisible();
   await expect(button(page, "Retry")).toBeVisible();
 });

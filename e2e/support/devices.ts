@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
 import { READY_PAGE_ID } from "@shared/ready-page";
-import { newTab, runsSignedInApp, type TabOptions } from "./tabs";
+import { makeSignalsOptional, vacate } from "./tabs";
 
 interface Device {
   context: BrowserContext;
@@ -9,7 +9,7 @@ interface Device {
   kind: string;
   reusable: boolean;
   /** The tab that was lent last, while it could be lent again. */
-  tab?: { page: Page; kind: string };
+  tab?: Page;
 }
 
 const MOST_IDLE = 5;
@@ -19,13 +19,13 @@ const WATCHED_EVENTS = {
   page: ["request", "requestfailed", "response", "websocket", "filechooser"],
 };
 
-const SCRIPTING = ["addInitScript", "exposeBinding", "exposeFunction", "route", "routeWebSocket"];
+const SCRIPTING = ["addInitScript", "exposeBinding", "exposeFunction", "routeWebSocket"];
 
 /** Calls whose effect would outlast a test. A context or tab that has had any is closed after it. */
 const LASTING_CALLS = {
-  context: [...SCRIPTING, "close", "grantPermissions", "setExtraHTTPHeaders", "setGeolocation"],
+  context: [...SCRIPTING, "close", "grantPermissions", "route", "setExtraHTTPHeaders", "setGeolocation"],
   clock: ["fastForward", "install", "pauseAt", "resume", "runFor", "setFixedTime", "setSystemTime"],
-  page: [...SCRIPTING, "close", "addScriptTag", "addStyleTag", "emulateMedia", "evaluate", "setViewportSize"],
+  page: [...SCRIPTING, "close", "addScriptTag", "addStyleTag", "evaluate"],
 };
 
 function onCall(target: object, methods: string[], notice: () => void): void {
@@ -38,6 +38,11 @@ function onCall(target: object, methods: string[], notice: () => void): void {
   }
 }
 
+async function resetTab(tab: Page): Promise<void> {
+  for (const event of WATCHED_EVENTS.page) tab.removeAllListeners(event);
+  await tab.unrouteAll({ behavior: "ignoreErrors" });
+}
+
 /** Lends browser contexts again and again, since a new one spends two seconds compiling the app. */
 export class DevicePool {
   private readonly idle = new Set<Device>();
@@ -48,36 +53,33 @@ export class DevicePool {
     private readonly serverUrl: string,
   ) {}
 
-  /** Gives a tab for `showAfresh`. Unless `blank`, it may still run the app for someone from an earlier test. */
-  async borrow(options: BrowserContextOptions, tabOptions: TabOptions, blank: boolean): Promise<Page> {
-    const [kind, tabKind] = [JSON.stringify(options), JSON.stringify(tabOptions)];
+  /** Gives a tab for `showAfresh`: a blank one, or unless that is asked for, one whose app has been signed out. */
+  async borrow(options: BrowserContextOptions, { blank }: { blank: boolean }): Promise<Page> {
+    const kind = JSON.stringify(options);
     const fitting = [...this.idle].filter((device) => device.kind === kind);
-    const running = blank ? undefined : fitting.findLast(({ tab }) => tab?.kind === tabKind);
     const device =
-      running ?? fitting.find(({ tab }) => !tab) ?? fitting[0] ?? (await this.create(kind, options));
+      fitting.findLast(({ tab }) => blank === !tab) ?? fitting[0] ?? (await this.create(kind, options));
     this.idle.delete(device);
     this.lent.push(device);
-    if (running) return running.tab!.page;
+    if (device.tab && !blank) return device.tab;
 
-    await device.tab?.page.close();
-    const page = await newTab(device.context, tabOptions);
-    device.tab = { page, kind: tabKind };
-    onCall(page, LASTING_CALLS.page, () => delete device.tab);
-    return page;
+    await device.tab?.close();
+    device.tab = await device.context.newPage();
+    onCall(device.tab, LASTING_CALLS.page, () => delete device.tab);
+    return device.tab;
   }
 
-  async takeAllBack({ keepTabs }: { keepTabs: boolean }): Promise<void> {
+  async takeAllBack(): Promise<void> {
     for (const device of this.lent.splice(0)) {
       const { context, keeper, reusable, tab } = device;
       if (!reusable) {
         await context.close();
         continue;
       }
-      const kept = keepTabs && tab && (await runsSignedInApp(tab.page)) ? tab.page : undefined;
-      for (const page of context.pages()) if (page !== keeper && page !== kept) await page.close();
-      await context.setOffline(false);
       for (const event of WATCHED_EVENTS.context) context.removeAllListeners(event);
-      for (const event of WATCHED_EVENTS.page) kept?.removeAllListeners(event);
+      for (const page of context.pages()) if (page !== keeper && page !== tab) await page.close();
+      if (tab) await ((await vacate(tab)) ? resetTab(tab) : tab.close());
+      await context.setOffline(false);
       this.idle.add(device);
     }
     for (const device of [...this.idle].slice(0, -MOST_IDLE)) {
@@ -101,6 +103,7 @@ export class DevicePool {
       (id) => addEventListener("DOMContentLoaded", () => document.getElementById(id)?.remove()),
       READY_PAGE_ID,
     );
+    await makeSignalsOptional(context);
     const keeper = await context.newPage();
     await keeper.goto(`${this.serverUrl}/manifest.webmanifest`);
     const device = { context, keeper, kind, reusable: options.serviceWorkers === "block" };

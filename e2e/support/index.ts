@@ -6,13 +6,17 @@ import { DevicePool } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
 import type { TestServer } from "./server";
 import { sharedServer } from "./shared-server";
-import { needsNoStart, showAfresh, type TabOptions } from "./tabs";
+import { needsNoStart, showAfresh } from "./tabs";
 import { PageWatch, type ExpectedFailure } from "./watch";
 
 export { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, type Actor };
 export { expectAccessible } from "./accessibility";
 
-interface OpenOptions extends DeviceOptions, TabOptions {
+interface OpenOptions extends DeviceOptions {
+  /** With false, the socket never delivers, so that the screen goes stale. */
+  signals?: boolean;
+  /** Runs before the app shows the address, to set up routes. */
+  prepare?: (page: Page) => Promise<unknown>;
   /** For a test of the app's start or of the tab's history. Otherwise a running app may change hands. */
   newTab?: boolean;
 }
@@ -23,7 +27,7 @@ interface JourneyFixtures {
   /** Opens an address on a device of the person's own, signed in; with null, signed out. */
   open: (person: Actor | null, path?: string, options?: OpenOptions) => Promise<Page>;
   /** The first half of `open`, for a test that calls `showAfresh` itself. */
-  borrowTab: (options: OpenOptions) => Promise<Page>;
+  borrowTab: (options?: OpenOptions) => Promise<Page>;
   /** Requires a failed request, perhaps to a certain path, by the end of this test. */
   expectFailure: (failure: ExpectedFailure, path?: string) => void;
   /** For a request that fails or is never sent, as a race decides. Say which race. */
@@ -78,27 +82,25 @@ export const test = base.extend<JourneyFixtures, { server: TestServer; devices: 
     provide,
   ) => {
     const ofFile = { viewport: SCREENS.phone, serviceWorkers, timezoneId, locale, hasTouch, permissions };
-    let hearsSignals = false;
-    await provide(async ({ newTab = false, signals = true, size, ...options }) => {
+    await provide(async ({ newTab = false, size = "phone", ...options } = {}) => {
       // What a tab can set for itself needs no device of its own.
-      const { viewport = size && SCREENS[size], colorScheme, reducedMotion, ...ofDevice } = options;
-      const ofTab = { viewport, colorScheme, reducedMotion, signals };
-      const page = await devices.borrow({ ...ofFile, ...ofDevice }, ofTab, newTab);
+      const { viewport, colorScheme = "light", reducedMotion = "no-preference", ...ofDevice } = options;
+      const page = await devices.borrow({ ...ofFile, ...ofDevice }, { blank: newTab });
+      await page.setViewportSize(viewport ?? SCREENS[size]);
+      await page.emulateMedia({ colorScheme, reducedMotion });
       watch.observe(page.context());
-      hearsSignals ||= signals;
       return page;
     });
     await awaitExpectedFailures(watch);
-    // A late signal could make a request fail once more, in the next test.
-    const keepTabs = !(hearsSignals && watch.permitsFailures);
-    await (base.info().status === "passed" ? devices.takeAllBack({ keepTabs }) : devices.closeLent());
+    await (base.info().status === "passed" ? devices.takeAllBack() : devices.closeLent());
   },
 
   open: ({ server, borrowTab }, provide) =>
-    provide(async (person, path = "/", options) => {
+    provide(async (person, path = "/", { signals, prepare, ...options } = {}) => {
       const holder = person && { id: person.id, token: await server.addSession(person.id) };
       const page = await borrowTab({ newTab: !needsNoStart(holder, path), ...options });
-      await showAfresh(page, holder, path);
+      await prepare?.(page);
+      await showAfresh(page, holder, path, { signals });
       return page;
     }),
 

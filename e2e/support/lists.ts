@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Locator, type Page, type Route } from "@playwright/test";
 import type { Actor } from "@/scripts/lib/actor";
 import { button } from "./controls";
 
@@ -44,12 +44,6 @@ export async function expectTopToBottom(rows: Locator[]): Promise<void> {
   }).toPass({ timeout: 15_000 });
 }
 
-/** Opens an address with a socket that never delivers, so that the screen goes stale. */
-export async function goWithoutSignals(page: Page, path: string): Promise<void> {
-  await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.goto(path);
-}
-
 /** Lets one request reach the server, and drops its reply. */
 export async function loseNextReply(page: Page, url: string): Promise<void> {
   await page.route(
@@ -73,4 +67,24 @@ export async function holdThenFail(page: Page, url: string): Promise<() => void>
 
 export async function failNext(page: Page, url: string): Promise<void> {
   (await holdThenFail(page, url))();
+}
+
+/** Gives this answer until `tapRetry`. Were it to stop sooner, a refetch could take Retry away. */
+export async function answerUntilRetry(
+  page: Page,
+  url: string,
+  answer: Parameters<Route["fulfill"]>[0],
+): Promise<void> {
+  const frame = page.mainFrame();
+  const hasRetried = () => frame.evaluate(() => "retried" in localStorage).catch(() => false);
+  await page.route(url, async (route) => ((await hasRetried()) ? route.continue() : route.fulfill(answer)));
+}
+
+export async function tapRetry(page: Page): Promise<void> {
+  await page
+    .mainFrame()
+    .evaluate(() =>
+      addEventListener("click", () => (localStorage.retried = "yes"), { capture: true, once: true }),
+    );
+  await button(page, "Retry").click();
 }

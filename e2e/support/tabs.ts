@@ -1,86 +1,93 @@
-import type { BrowserContext, BrowserContextOptions, Page, ViewportSize } from "@playwright/test";
-
-export interface TabOptions extends Pick<BrowserContextOptions, "colorScheme" | "reducedMotion"> {
-  viewport?: ViewportSize | null;
-  /** With false, the socket never delivers, so that the screen goes stale. */
-  signals?: boolean;
-}
+// The app follows a sign-out or sign-in in another tab: it forgets the last person, and draws every screen afresh.
+// That costs under half of a start, so tabs change hands in the same way between tests.
+import type { BrowserContext, Page } from "@playwright/test";
 
 /** Whose session a device holds. Null: nobody's. */
 export type Holder = { id: string; token: string } | null;
 
-/** Addresses at which no app runs, where a test can prepare a page. */
+/** See lib/session/tokenStore.web.ts. */
+const ACCOUNT_KEY = "gift-list.account";
+const NO_SIGNALS_COOKIE = "no-signals";
+/** Addresses at which no app runs. */
 const OUTSIDE_THE_APP = /^(about:blank|\/api\/|\/manifest)/;
 
-export async function newTab(context: BrowserContext, options: TabOptions): Promise<Page> {
-  const { viewport, colorScheme, reducedMotion, signals = true } = options;
-  const page = await context.newPage();
-  if (viewport) await page.setViewportSize(viewport);
-  if (colorScheme || reducedMotion) await page.emulateMedia({ colorScheme, reducedMotion });
-  if (!signals) await page.routeWebSocket(/socket\.io/, () => undefined);
-  return page;
-}
-
-/** What the web app leaves in storage after a sign-in; see lib/session/tokenStore.web.ts. */
-const accountEntry = (holder: Holder) => ({
-  key: "gift-list.account",
+const storedAccount = (holder: Holder) => ({
+  key: ACCOUNT_KEY,
   value: holder && JSON.stringify({ userId: holder.id, token: holder.token }),
 });
 
-/** Leaves a device with nothing but the session. No tab may be running the app. */
-async function resetStorage(context: BrowserContext, holder: Holder): Promise<void> {
-  const [keeper] = context.pages();
-  await context.clearCookies();
+/** Lets `showAfresh` silence the socket. Playwright's own routing of a socket cannot be undone. */
+export async function makeSignalsOptional(context: BrowserContext): Promise<void> {
+  await context.addInitScript((cookie) => {
+    window.WebSocket = new Proxy(WebSocket, {
+      construct: (real, args) =>
+        document.cookie.includes(cookie) ? { close() {} } : Reflect.construct(real, args),
+    });
+  }, NO_SIGNALS_COOKIE);
+}
+
+/** Whether an app that is already running can show this. */
+export const needsNoStart = (holder: Holder, address: string): boolean =>
+  holder !== null && !OUTSIDE_THE_APP.test(address);
+
+/** Tabs whose app has been signed out here, and waits for the next person. */
+const vacant = new WeakSet<Page>();
+
+/** Signs a running app out. False unless someone is using it: half a sign-in would pass to the next person. */
+export async function vacate(page: Page): Promise<boolean> {
+  if (vacant.has(page)) return true;
+  const isVacant = await page.mainFrame().evaluate(async (key) => {
+    if (!document.querySelector("#root h1") || !(key in localStorage) || location.pathname === "/welcome")
+      return false;
+    localStorage.clear();
+    dispatchEvent(new StorageEvent("storage"));
+    await new Promise((resolve) => setTimeout(resolve));
+    return true;
+  }, ACCOUNT_KEY);
+  if (isVacant) vacant.add(page);
+  return isVacant;
+}
+
+async function moveIn(page: Page, holder: Holder, address: string): Promise<void> {
+  await page.mainFrame().evaluate(
+    async ({ key, value, address }) => {
+      localStorage.setItem(key, value!);
+      dispatchEvent(new StorageEvent("storage"));
+      // The screens are gone by now, and the router keeps the address for the new ones, as at a start.
+      await new Promise((resolve) => setTimeout(resolve));
+      history.replaceState(null, "", address);
+      dispatchEvent(new PopStateEvent("popstate"));
+    },
+    { ...storedAccount(holder), address },
+  );
+}
+
+async function start(page: Page, holder: Holder, address: string): Promise<void> {
+  const [keeper] = page.context().pages();
   await keeper!.evaluate(async ({ key, value }) => {
     for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
     for (const name of await caches.keys()) await caches.delete(name);
     localStorage.clear();
     if (value) localStorage.setItem(key, value);
-  }, accountEntry(holder));
-}
-
-/** Whether an app that is running for someone else can show this. */
-export const needsNoStart = (holder: Holder, address: string): boolean =>
-  holder !== null && !OUTSIDE_THE_APP.test(address);
-
-export const runsSignedInApp = (page: Page): Promise<boolean> =>
-  page
-    .mainFrame()
-    .evaluate(
-      ({ key }) => document.querySelector("#root h1") !== null && key in localStorage,
-      accountEntry(null),
-    );
-
-/**
- * Has a running app follow a sign-out and a sign-in, as it does another tab's, and then a change of address. It
- * forgets the last person and draws every screen afresh, at under half the cost of a start.
- */
-async function changeHolder(page: Page, holder: Holder, address: string): Promise<void> {
-  await page.context().clearCookies();
-  await page.mainFrame().evaluate(
-    async ({ key, value, address }) => {
-      const tellApp = () => {
-        dispatchEvent(new StorageEvent("storage"));
-        return new Promise((resolve) => setTimeout(resolve));
-      };
-      localStorage.clear();
-      await tellApp();
-      localStorage.setItem(key, value!);
-      await tellApp();
-      history.replaceState(null, "", address);
-      dispatchEvent(new PopStateEvent("popstate"));
-    },
-    { ...accountEntry(holder), address },
-  );
-}
-
-/** Shows an address in a tab from the pool, on a device that then holds nothing but the holder's session. */
-export async function showAfresh(page: Page, holder: Holder, address: string): Promise<void> {
-  if (page.url() !== "about:blank") {
-    if (needsNoStart(holder, address) && (await runsSignedInApp(page)))
-      return changeHolder(page, holder, address);
-    await page.goto("about:blank");
-  }
-  await resetStorage(page.context(), holder);
+  }, storedAccount(holder));
   if (address !== "about:blank") await page.goto(address);
+}
+
+/** Shows an address in a tab from the pool, on a device that holds nothing but the holder's session. */
+export async function showAfresh(
+  page: Page,
+  holder: Holder,
+  address: string,
+  { signals = true } = {},
+): Promise<void> {
+  const isBlank = page.url() === "about:blank";
+  const keepsRunning = !isBlank && needsNoStart(holder, address) && (await vacate(page));
+  vacant.delete(page);
+  if (!isBlank && !keepsRunning) await page.goto("about:blank");
+
+  const context = page.context();
+  await context.clearCookies();
+  if (!signals)
+    await context.addCookies([{ name: NO_SIGNALS_COOKIE, value: "1", url: context.pages()[0]!.url() }]);
+  await (keepsRunning ? moveIn : start)(page, holder, address);
 }

@@ -44,10 +44,6 @@ export class PageWatch {
     this.allowed.push({ failure, path });
   }
 
-  get permitsFailures(): boolean {
-    return this.expected.length + this.allowed.length > 0;
-  }
-
   get problems(): string[] {
     const declared = [...this.expected, ...this.allowed];
     return this.seen.filter((text) => !declared.some((declaration) => matches(declaration, text)));

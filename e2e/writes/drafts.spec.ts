@@ -145,9 +145,7 @@ test("children who have not loaded yet come along, and a code being replaced can
   open,
 }) => {
   await ann.addChild({ name: "Kit", groupIds: [] });
-  const page = await open(ann, "/api/health");
-  await hold(page, "GET", "**/api/children");
-  await page.goto("/new-group");
+  const page = await open(ann, "/new-group", { prepare: (tab) => hold(tab, "GET", "**/api/children") });
   await textbox(page, "Group name").fill("Club");
   await button(page, "Create group").click();
   await expect.poll(async () => (await childrenOf(ann))[0]!.groupIds).toHaveLength(1);

@@ -35,8 +35,7 @@ for (const { route, name, stage, exempt = {} } of WRITES) {
   test(`${route}: ${name}`, async ({ borrowTab, person, mailTo, allowFailure, server }) => {
     // What the trials bring about, and the refusals that a repeat may meet.
     for (const failure of ["network", 400, 401, 403, 404, 500] as const) allowFailure(failure, "/api/");
-    // Without signals, the screen does not hear of the other person's edit.
-    const page = await borrowTab({ signals: false, reducedMotion: "reduce" });
+    const page = await borrowTab({ reducedMotion: "reduce" });
     const line = new Line(page, route);
 
     async function begin(): Promise<Pass> {

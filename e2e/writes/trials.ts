@@ -27,7 +27,8 @@ async function awaitQuiet({ page, line }: Pass): Promise<void> {
 
 /** Opens the scene on a device that holds nothing but the session, and goes to the control. */
 export async function arrive({ page, scene, who }: Pass): Promise<void> {
-  await showAfresh(page, who, scene.at);
+  // Without signals, the screen does not hear of the other person's edit.
+  await showAfresh(page, who, scene.at, { signals: false });
   await scene.reach?.();
   await scene.field?.fill(wordsOf(scene)[0]);
 }
