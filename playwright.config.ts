@@ -6,8 +6,8 @@ import { QUIET_BROWSER_FLAGS, findBrowser } from "./scripts/lib/browser";
 const FAST_START_FLAGS = [
   // With one process for all tabs of a device, only its first tab compiles the app.
   "--process-per-site",
-  // A streamed script is parsed again at every start, and the last tier of optimizing never pays back.
-  "--js-flags=--no-script-streaming --no-flush-bytecode --no-turbofan --single-threaded-gc",
+  // A streamed script is parsed again at every start, and optimizing costs more than it wins back.
+  "--js-flags=--no-script-streaming --no-flush-bytecode --no-maglev --no-turbofan --single-threaded-gc",
   "--disable-gpu",
 ];
 
