@@ -30,12 +30,11 @@ function deriveSession(
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useStoreValue(activeAccount);
   const link = useSessionField("openedLink");
-  const { data, error, isFetchedAfterMount } = useQuery(
-    meQuery(account?.parentId ? undefined : account?.userId),
-  );
+  const { data, error, isStale } = useQuery(meQuery(account?.parentId ? undefined : account?.userId));
   const session = deriveSession(account, data, error);
   const { status } = session;
-  const confirmed = status === "handedOver" || (status === "ready" && isFetchedAfterMount && !error);
+  // A stored copy is stale until the server has answered.
+  const confirmed = status === "handedOver" || (status === "ready" && !isStale && !error);
 
   useEffect(() => watchSession(), []);
 

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { RootOverlays } from "@/components/ui/Overlays";
 import { usePalette } from "@/context/appearance";
 import { useSessionState } from "@/context/session";
@@ -32,7 +32,9 @@ export function RootNavigator(): ReactNode {
   const palette = usePalette();
   const fontsReady = useAppFonts();
   const storageRead = useStoreValue(activeAccount) !== undefined;
-  const canDraw = fontsReady && storageRead;
+  // expo-router records no keys for the screens of its first render, so the browser's Back would draw them all anew.
+  const routerStarted = useDeferredValue(true, false);
+  const canDraw = fontsReady && storageRead && routerStarted;
 
   useEffect(() => {
     if (canDraw) hideSplash();

@@ -4,15 +4,11 @@ import { LoadFailure } from "@/components/ui/LoadFailure";
 import { Spinner } from "@/components/ui/Spinner";
 import { localFailure } from "@/lib/api/failure";
 import { activeAccount } from "@/lib/session/activeAccount";
-import { createStore, useStoreValue } from "@/lib/utils/store";
-
-type Screens = typeof import("./signedInScreens");
-
-// Not `lazy`: React holds a Suspense fallback for 300 ms, however soon the download is done.
-const download = createStore<Screens | "failed" | null>(null);
+import { useStoreValue } from "@/lib/utils/store";
+import { downloadScreens, screensDownload, type SignedInScreens } from "./screensDownload";
 
 function fetchScreens(): void {
-  if (activeAccount.get()) import("./signedInScreens").then(download.set, () => download.set("failed"));
+  if (activeAccount.get()) downloadScreens();
 }
 activeAccount.watch(fetchScreens);
 onlineManager.subscribe(fetchScreens);
@@ -21,11 +17,11 @@ onlineManager.subscribe(fetchScreens);
 const reload = (): void => window.location.reload();
 
 export function signedInScreen<Props extends object>(
-  pick: (all: Screens) => ComponentType<Props>,
+  pick: (all: SignedInScreens) => ComponentType<Props>,
   { invisible = false } = {},
 ): ComponentType<Props> {
   return function DownloadedScreen(props: Props): ReactNode {
-    const screens = useStoreValue(download);
+    const screens = useStoreValue(screensDownload);
     if (screens === null || screens === "failed") {
       if (invisible) return null;
       return screens ? <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} /> : <Spinner />;

@@ -10,6 +10,9 @@ import { useScrollPlace, type ScrollMemory } from "./useScrollPlace";
 /** Lets the list in a pane keep its place while the pane is not drawn. */
 export const PaneScroll = createContext<ScrollMemory | undefined>(undefined);
 
+/** FlashList would fill its first screen two rows at a time, with a layout of the page after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 type LongListProps<Row> = FlashListProps<Row> & { ref?: RefObject<FlashListRef<Row> | null> };
 
 /** FlashList with the page's gutters. It scrolls by itself, so its screen takes `scroll={false}`. */
@@ -24,6 +27,7 @@ export function LongList<Row>({ ref, ...props }: LongListProps<Row>): ReactNode 
       <FlashList
         ref={list}
         keyboardShouldPersistTaps="handled"
+        overrideProps={FIRST_DRAW}
         CellRendererComponent={ListCell}
         style={props.horizontal ? undefined : { marginHorizontal: -margin }}
         // A toast shortens the list, and must not cut off its last row.

@@ -1,16 +1,17 @@
-import { CHANGES, type ChangeKey, type LiveMessages } from "@shared/api";
+import { CHANGES, type ChangeKey, type LiveMessages, type LiveQuestions } from "@shared/api";
 import { focusManager } from "@tanstack/react-query";
-import { io, type Socket } from "socket.io-client";
+import type { io as Connect, Socket } from "socket.io-client";
 import { createThrottle } from "../utils/throttle";
-import { queryKeyOf, refetchChanged, refetchEverything, appQueryClient } from "./queryCache";
+import { cacheAgeMs, queryKeyOf, refetchChanged, refetchEverything, appQueryClient } from "./queryCache";
 import { serverAddress } from "./serverAddress";
 import { probeServer } from "./transport";
 
 const RECONNECT_MS = 5000;
+const ANSWER_MS = 2000;
 
 /** Keeps the cache current until the result is called. */
-export function listenForChanges(token: string): () => void {
-  const socket: Socket<LiveMessages> = io(serverAddress(), {
+export function listenForChanges(io: typeof Connect, token: string): () => void {
+  const socket: Socket<LiveMessages, LiveQuestions> = io(serverAddress(), {
     transports: ["websocket"],
     auth: { token },
     forceNew: true,
@@ -31,8 +32,13 @@ export function listenForChanges(token: string): () => void {
   });
 
   socket.on("changed", ({ keys }) => keys.forEach(refetchSoon));
-  // Signals sent while the socket was down are lost.
-  socket.on("connect", refetchEverything);
+  // Signals sent while the socket was down are lost. At start-up there usually were none, and nothing is fetched twice.
+  socket.once("connect", () => {
+    socket.timeout(ANSWER_MS).emit("quietFor", (error, quietMs) => {
+      if (error || quietMs <= cacheAgeMs()) refetchEverything();
+    });
+    socket.on("connect", refetchEverything);
+  });
   socket.on("connect_error", () => {
     if (!socket.active) checkSession();
   });

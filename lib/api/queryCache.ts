@@ -26,6 +26,11 @@ export const appQueryClient = new QueryClient({
   },
 });
 
+const createdAt = Date.now();
+
+/** Nothing that counts as fresh was asked for longer ago than this. */
+export const cacheAgeMs = (): number => Math.abs(Date.now() - createdAt);
+
 /** Every query key starts with the name that the server's signals use for it. */
 export const queryKeyOf = (key: ChangeKey): QueryKey =>
   key.startsWith("list:") ? ["lists", key.slice("list:".length)] : [key];

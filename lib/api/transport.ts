@@ -12,6 +12,8 @@ const SLOW_MS = 5000;
 const axios = create({
   timeout: TIMEOUT_MS,
   validateStatus: null,
+  // Otherwise every request first waits for the browser to look up a cookie that is never set.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true, silentJSONParsing: true, forcedJSONParsing: true },
 });
 

@@ -1,8 +1,8 @@
 /** What this device holds about an account, apart from its token. */
-import { Image } from "expo-image";
 import { appQueryClient } from "../api/queryCache";
 import { keepCacheIn } from "../api/storedCache";
 import { forgetListFiles } from "../device/listFiles";
+import { forgetPhotos } from "../device/photoCache";
 import { pushService } from "../push/service";
 import { answerQuestion } from "../ui/confirmation";
 import { clearToasts } from "../ui/toast";
@@ -21,13 +21,7 @@ export async function forgetDeviceData(): Promise<void> {
   clearToasts();
   answerQuestion(false);
   // Whatever else keeps something of an account on the device belongs in this list.
-  await Promise.allSettled([
-    eraseAccountStorage(),
-    pushService.forget(),
-    forgetListFiles(),
-    Image.clearMemoryCache(),
-    Image.clearDiskCache(),
-  ]);
+  await Promise.allSettled([eraseAccountStorage(), pushService.forget(), forgetListFiles(), forgetPhotos()]);
 }
 
 /** Erases everyone else's first. */

@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from "node:http";
-import type { ChangeKey, ErrorCode, LiveMessages } from "@shared/api";
+import type { ChangeKey, ErrorCode, LiveMessages, LiveQuestions } from "@shared/api";
 import type { Pool } from "pg";
 import { Server } from "socket.io";
 import { relayThroughPostgres } from "./live-relay";
@@ -21,14 +21,28 @@ interface LiveOptions {
   log: Log;
 }
 
+interface Listener {
+  userId: string;
+  isHandedOver: boolean;
+}
+
 const handshakeError = (code: ErrorCode): Error => new Error(code);
 
 export async function openLive({ identify, sharedPool, log }: LiveOptions): Promise<Live> {
-  const io = new Server<Record<string, never>, LiveMessages, Record<string, never>, { userId: string }>({
+  const io = new Server<LiveQuestions, LiveMessages, Record<string, never>, Listener>({
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
   const stopRelay = sharedPool && (await relayThroughPostgres(io, sharedPool, log));
+
+  const startedAt = performance.now();
+  const lastSignalAt = new Map<string, number>();
+
+  function quietFor({ userId, isHandedOver }: Listener): number {
+    // Other servers' signals do not pass through here, and a child must not learn when givers act.
+    if (sharedPool || isHandedOver) return 0;
+    return Math.floor(performance.now() - (lastSignalAt.get(userId) ?? startedAt));
+  }
 
   io.use((socket, next) => {
     const { token } = socket.handshake.auth;
@@ -39,7 +53,7 @@ export async function openLive({ identify, sharedPool, log }: LiveOptions): Prom
         // Rooms are named by user id and by session id; both are random, so they cannot collide.
         // A handed-over session gets no signals: their timing would tell the child what givers do.
         void socket.join(session.childId ? session.sessionId : [session.userId, session.sessionId]);
-        socket.data.userId = session.userId;
+        socket.data = { userId: session.userId, isHandedOver: Boolean(session.childId) };
         next();
       },
       () => next(handshakeError("UNAVAILABLE")),
@@ -54,6 +68,9 @@ export async function openLive({ identify, sharedPool, log }: LiveOptions): Prom
       },
       () => socket.conn.close(),
     );
+    socket.on("quietFor", (answer) => {
+      if (typeof answer === "function") answer(quietFor(socket.data));
+    });
   });
 
   return {
@@ -61,6 +78,7 @@ export async function openLive({ identify, sharedPool, log }: LiveOptions): Prom
     announce(keysByUser) {
       const audiences = new Map<string, { keys: ChangeKey[]; userIds: string[] }>();
       for (const [userId, keySet] of keysByUser) {
+        lastSignalAt.set(userId, performance.now());
         // Sorted, so that their order does not tell which step added which.
         const keys = [...keySet].sort();
         const audience = audiences.get(keys.join()) ?? { keys, userIds: [] };

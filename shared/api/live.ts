@@ -58,6 +58,12 @@ export const CHANGES = {
   notices: ["notices"],
 } satisfies Record<string, ChangeKey[] | ((id: string) => ChangeKey[])>;
 
+/** What a client can ask over its socket. */
+export interface LiveQuestions {
+  /** The milliseconds for which the user is known to have been sent no signal. */
+  quietFor: (answer: (milliseconds: number) => void) => void;
+}
+
 /** The Socket.IO messages that the server sends. They carry no data. */
 export interface LiveMessages {
   changed: (signal: { keys: ChangeKey[] }) => void;

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { drawnOnceSeen } from "@/components/shell/drawnOnceSeen";
 import { useIsWide } from "@/components/ui/screenSize";
 
 export const unstable_settings = { anchor: "index" };
@@ -9,7 +10,7 @@ export default function GroupsStack(): ReactNode {
   // Two panes stay in place while their content changes.
   const animation = useIsWide() ? "none" : "default";
   return (
-    <Stack screenOptions={{ headerShown: false, animation }}>
+    <Stack screenOptions={{ headerShown: false, animation }} screenLayout={drawnOnceSeen}>
       <Stack.Screen name="index" />
     </Stack>
   );

@@ -2,7 +2,6 @@ import type { Group } from "@shared/api";
 import { spacedInviteCode } from "@shared/input/invite";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
@@ -12,13 +11,18 @@ import { Spinner } from "@/components/ui/Spinner";
 import { RADIUS, SPACE, WIDTH } from "@/constants/metrics";
 import { QR_PLATE } from "@/constants/palette";
 import { useGroupProgress } from "@/hooks/resources/groups";
+import { useDownload } from "@/hooks/ui/useDownload";
 import { copyText } from "@/lib/device/clipboard";
 import { shareInvitation } from "./shareInvitation";
 
 const ON_THIS_COMPUTER = /^https?:\/\/(?:localhost|127(?:\.\d+){3}|\[::1\])[:/]/;
+const QR_SIZE = 168;
+
+const downloadQrCode = (): Promise<typeof import("./InviteQrCode")> => import("./InviteQrCode");
 
 export function InviteCard({ group }: { group: Group }): ReactNode {
   const { inviteCode, inviteUrl } = group;
+  const qrCode = useDownload("QR code", downloadQrCode);
   if (useGroupProgress(group.id).isRegenerating) return <Spinner />;
   if (!inviteCode || !inviteUrl) return null;
   return (
@@ -45,7 +49,9 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
           style={styles.share}
         />
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.plate}>
-          <QRCode value={inviteUrl} size={168} color={QR_PLATE.ink} backgroundColor={QR_PLATE.ground} />
+          <View style={styles.qrCode}>
+            {qrCode && <qrCode.InviteQrCode url={inviteUrl} size={QR_SIZE} />}
+          </View>
         </View>
         <AppText kind="detail" ink="muted" centered>
           Anyone with the code or the link can join and see the lists in this group.
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.md },
   code: { letterSpacing: 2 },
   share: { width: "100%", maxWidth: WIDTH.dialog, alignSelf: "center" },
+  qrCode: { width: QR_SIZE, height: QR_SIZE },
   plate: {
     alignSelf: "center",
     padding: SPACE.gutter,
