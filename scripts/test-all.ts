@@ -30,7 +30,7 @@ const BESIDE_THE_BROWSER = [
   ...forRelease({ name: "test:server on PostgreSQL", command: [".ci/with-postgres", ...SERVER.command] }),
   ...["lint", "typecheck", "format:check"].map((name) => npmRun(name)),
 ];
-const AFTER_THE_BUILD = ["test:package"].flatMap((name) => forRelease(npmRun(name)));
+const AFTER_THE_BUILD = ["test:package", "test:webkit"].flatMap((name) => forRelease(npmRun(name)));
 
 const secondsSince = (start: number): string => `${Math.round((performance.now() - start) / 1000)} s`;
 
