@@ -8,9 +8,10 @@ import { useTestServer } from "./support/server";
 import { smtpError, type ReceivedMail } from "./support/smtp";
 
 const server = useTestServer();
-const { readers, prove, mailAt, behave } = useMailRounds(server);
+const { readers, prove, mailAt, behave, newMailer } = useMailRounds(server);
 
 const DAY = 24 * 60;
+const dateIn = (days: number) => new Date(inMinutes(days * DAY)).toISOString().slice(0, 10);
 const heads = (mails: ReceivedMail[]) => mails.map(({ to, subject }) => `${to}: ${subject}`).sort();
 const to = (people: { email: string }[], subject: string) =>
   people.map(({ email }) => `${email}: ${subject}`).sort();
@@ -90,7 +91,7 @@ test("a morning is one mail with each occasion once, on the server's clock until
 test("a phone holds reminders back only while it is allowed to remind, signed in, its owner's and heard from", async () => {
   const people = await readers("Phone", "Denied", "Out", "Lent", "Silent");
   const [phone, denied, out, lent, silent] = people;
-  const tomorrow = new Date(inMinutes(DAY)).toISOString().slice(0, 10);
+  const tomorrow = dateIn(1);
   await (await circle(...people)).party(tomorrow);
   for (const who of people) await ok(who, "PATCH /me", { schedulesReminders: true });
   const browser = { ...server, ...(await phone.newSession()) };
@@ -126,15 +127,34 @@ test("a failed mail is tried again after longer and longer pauses, under one Mes
   );
 });
 
-test("an address that is refused for good is not tried again, and holds nobody up", async () => {
-  const [ann, bo] = await readers("Ann", "Bo");
-  const { nudge } = await circle(ann, bo);
-  await nudge(bo);
-  await nudge(ann, bo);
-  behave({ onAddress: (address) => (address === bo.email ? smtpError(550) : undefined) });
-  assert.deepEqual(heads(await mailAt()), to([ann], "Bo would love more ideas on your wish list."));
+test("bad mailboxes hold nobody up, and only one that is refused for good is not tried again", async () => {
+  const [ann, gone, ...full] = await readers("Ann", "Gone", "Full 1", "Full 2", "Full 3");
+  const { nudge } = await circle(ann, gone, ...full);
+  for (const owner of [gone, ...full]) await nudge(owner);
+  behave({
+    onAddress: (address) =>
+      address === ann.email ? undefined : smtpError(address === gone.email ? 550 : 452),
+  });
+  assert.deepEqual(await mailAt(), []);
+  await nudge(ann, gone);
+  const sentence = "would love more ideas on your wish list.";
+  assert.deepEqual(heads(await mailAt(inMinutes(2))), to([ann], `Gone ${sentence}`));
   behave();
-  assert.deepEqual(await mailAt(inMinutes(90)), []);
+  assert.deepEqual(heads(await mailAt(inMinutes(90))), to(full, `Ann ${sentence}`));
+});
+
+test("a bad mailbox is no fault of the mail server's health, and a failed delivery is", async () => {
+  const letter = { to: "bo@example.test", subject: "Hello", text: "", messageId: "<1@test>", headers: {} };
+  for (const [behaviour, isWorking] of [
+    [{ onAddress: () => smtpError(550) }, true],
+    [{ onAddress: () => smtpError(452) }, true],
+    [failing, false],
+  ] as const) {
+    const mailer = newMailer();
+    behave(behaviour);
+    await mailer.courier!(letter);
+    assert.equal(mailer.isWorking(), isWorking);
+  }
 });
 
 test("a waiting mail follows what has changed since, and is dropped once its day is over", async () => {
@@ -203,12 +223,37 @@ test("notices about claims that stay unread for ten minutes make one mail, which
   assert.deepEqual(await mailAt(inMinutes(90)), []);
 });
 
+test("news of a claim for a child waits while that child holds one of the reader's devices", async () => {
+  const [pat, ann, bo] = await readers("Pat", "Ann", "Bo");
+  const kit = await pat.addChild("Kit");
+  await circle(pat, ann, bo);
+  const forKit = (title: string) => ok(pat, `POST /lists/${kit.id}/items`, { title });
+  const [kite, drum, scarf] = [await forKit("Kite"), await forKit("Drum"), await ann.addWish("Scarf")];
+  for (const wish of [kite, scarf]) await pat.claim(wish);
+  await bo.claim(drum);
+  await ok(pat, `POST /children/${kit.id}/hand-over`, { pin: "1234" });
+  for (const { id } of [kite, drum]) await ok(pat, `PATCH /items/${id}`, { note: "Red" });
+  assert.deepEqual(heads(await mailAt(inMinutes(11))), to([bo], "An item you claimed was changed."));
+
+  await ok(ann, `DELETE /items/${scarf.id}`);
+  assert.deepEqual(heads(await mailAt(inMinutes(12))), to([pat], "An item you claimed was removed."));
+  await ok(pat, "POST /auth/take-back", { pin: "1234" });
+  assert.deepEqual(heads(await mailAt(inMinutes(13))), to([pat], "An item you claimed was changed."));
+});
+
+test("the notices of an account that has just been deleted hold up nobody's mail", async () => {
+  const [ann, bo, gone] = await readers("Ann", "Bo", "Gone");
+  const { nudge } = await circle(ann, bo, gone);
+  for (const owner of [bo, gone]) await nudge(owner);
+  await ok(gone, "DELETE /me");
+  assert.deepEqual(heads(await mailAt()), to([bo], "Ann would love more ideas on your wish list."));
+});
+
 test("the digest is for those who ask, and tells once of what they can still see", async () => {
   const [ann, bo, cy] = await readers("Ann", "Bo", "Cy");
   await circle(ann, bo, cy);
   await ok(bo, "PATCH /me", { mailDigest: true });
-  const morning = (days: number) => `${new Date(inMinutes(days * DAY)).toISOString().slice(0, 10)}T09:00Z`;
-  const [first, second] = [morning(1), morning(2)];
+  const [first, second] = [`${dateIn(1)}T09:00Z`, `${dateIn(2)}T09:00Z`];
   await ann.addWish("Teapot");
   await ann.addWish("Scarf");
   await ok(cy, `DELETE /items/${(await cy.addWish("Slip")).id}`);
@@ -221,15 +266,29 @@ test("the digest is for those who ask, and tells once of what they can still see
   assert.deepEqual(await mailAt(second), []);
 });
 
+test("a new time zone after the day's digest leaves later news for the next one", async () => {
+  const [ann, bo] = await readers("Ann", "Bo");
+  await circle(ann, bo);
+  await ok(bo, "PATCH /me", { mailDigest: true });
+  const [today, tomorrow] = [dateIn(0), dateIn(1)];
+  await ann.addWish("Teapot");
+  await mailAt(`${today}T08:00Z`);
+  assert.deepEqual(heads(await mailAt(`${today}T09:00Z`)), to([bo], "Ann has a new wish."));
+
+  await ann.addWish("Scarf");
+  await ok(bo, "PATCH /me", { timeZone: "Atlantic/Cape_Verde" });
+  assert.deepEqual(await mailAt(`${tomorrow}T00:30Z`), []);
+  assert.deepEqual(heads(await mailAt(`${tomorrow}T10:00Z`)), to([bo], "Ann added 2 wishes."));
+});
+
 test("when mail starts, or starts again after days, old notices and past mornings stay unsent", async () => {
   const [ann, bo] = await readers("Ann", "Bo");
   const { nudge, party } = await circle(ann, bo);
   await nudge(bo);
-  const date = (days: number) => new Date(inMinutes(days * DAY)).toISOString().slice(0, 10);
-  for (const days of [3, 4, 5]) await party(date(days), { title: `Day ${days}` });
+  for (const days of [3, 4, 5]) await party(dateIn(days), { title: `Day ${days}` });
   assert.equal(server.backend.mailer.courier, undefined);
-  assert.deepEqual(await mailAt(`${date(3)}T15:00Z`), []);
-  assert.deepEqual(heads(await mailAt(`${date(5)}T15:00Z`)), to([ann, bo], "Today: Day 5"));
+  assert.deepEqual(await mailAt(`${dateIn(3)}T15:00Z`), []);
+  assert.deepEqual(heads(await mailAt(`${dateIn(5)}T15:00Z`)), to([ann, bo], "Today: Day 5"));
 });
 
 test("a mail's link stops its kind on a POST, and nothing when opened, altered or left at an old address", async () => {

@@ -17,8 +17,11 @@ export interface QueuedLetter extends Letter {
   headers: Record<string, string>;
 }
 
-/** Waits for the mail server's last word. A "refused" address is not worth another try. */
-export type Courier = (letter: QueuedLetter) => Promise<"sent" | "refused" | "failed">;
+/** An address is "refused" for good or "deferred" for now. Any other trouble is "failed", and may hit every letter. */
+type Delivery = "sent" | "refused" | "deferred" | "failed";
+
+/** Sends a letter, and waits for the mail server's answer. */
+export type Courier = (letter: QueuedLetter) => Promise<Delivery>;
 
 export interface Mailer {
   /** False when letters go to the outbox folder. */
@@ -36,14 +39,13 @@ const SILENCE_TIMEOUT_MS = 8000;
 const LONGEST_WAIT_MS = 12_000;
 /** Giving up early on a mail that is then accepted would send it twice. */
 const COURIER_TIMEOUT_MS = 30_000;
+/** The SMTP reply of a server that is shutting down or overloaded. It can answer any command. */
+const SERVICE_CLOSING = 421;
 
-const refusesAddress = ({
-  command,
-  responseCode = 0,
-}: {
-  command?: string;
-  responseCode?: number;
-}): boolean => command === "RCPT TO" && responseCode >= 500;
+function deliveryOf({ command, responseCode = 0 }: { command?: string; responseCode?: number }): Delivery {
+  if (command !== "RCPT TO" || responseCode === SERVICE_CLOSING) return "failed";
+  return responseCode >= 500 ? "refused" : "deferred";
+}
 
 function outboxMailer({ dataDir, mailFrom }: Settings): Mailer {
   const composer = createTransport({ streamTransport: true, buffer: true }, { from: mailFrom });
@@ -73,15 +75,16 @@ function smtpMailer(url: string, from: string, log: Log): Mailer {
     probing = false;
   }
 
-  async function attempt(through: Transporter, letter: Letter): ReturnType<Courier> {
+  async function attempt(through: Transporter, letter: Letter): Promise<Delivery> {
     try {
       await through.sendMail(letter);
       working = true;
       return "sent";
     } catch (error) {
-      working = false;
-      log.error({ error }, "Mail could not be sent");
-      return refusesAddress(error as object) ? "refused" : "failed";
+      const delivery = deliveryOf(error as object);
+      working = delivery !== "failed";
+      log.error({ error, delivery }, "Mail could not be sent");
+      return delivery;
     }
   }
 

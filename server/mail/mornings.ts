@@ -6,23 +6,20 @@ import { datesRemindedOn, REMINDER_HOUR } from "@shared/reminders";
 import { addDays } from "date-fns/addDays";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
-import { eq, exists, lte, sql } from "drizzle-orm";
+import { eq, exists, lte, notExists, sql } from "drizzle-orm";
 import { allOf, holds, isAmong } from "../db/expressions";
-import { accounts, events, memberships } from "../db/schema";
+import { accounts, events, mails, memberships } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { enqueue, type PlannedMail } from "./queue";
 import { gatherNotices } from "./unread-notices";
 
 const READERS_AT_ONCE = 100;
-/** For a reader whose app has reported none. */
-const SERVER_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const selectDue = statement({ now: accounts.morningAt }, ({ now }) =>
   qb
     .select({
       id: accounts.id,
       timeZone: accounts.timeZone,
-      mailDigest: accounts.mailDigest,
       isFirstLook: holds(sql`${accounts.morningAt} = 'epoch'`),
     })
     .from(accounts)
@@ -51,15 +48,28 @@ const selectWithEvents = statement({ ids: "uuid[]", days: "text[]" }, ({ ids, da
     .where(allOf(isAmong(memberships.personId, ids), holds(exists(onThoseDays))));
 });
 
-const idsOf = (readers: Reader[]): string[] => readers.map(({ id }) => id);
+/** A change of time zone brings a morning round again. News since that day's digest must stay for the next one. */
+const selectAwaitingDigest = statement({ ids: "uuid[]", date: "text" }, ({ ids, date }) => {
+  const queued = qb
+    .select({})
+    .from(mails)
+    .where(allOf(eq(mails.userId, accounts.id), eq(mails.kind, "digest"), eq(mails.topic, date)));
+  return qb
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(allOf(isAmong(accounts.id, ids), accounts.mailDigest, holds(notExists(queued))));
+});
+
+const idsOf = (readers: { id: string }[]): string[] => readers.map(({ id }) => id);
 
 async function mailOfDay(db: Db, readers: Reader[], now: TZDate): Promise<PlannedMail[]> {
   const topic = calendarDate(now);
   const expiresAt = new Date(startOfDay(addDays(now, 1)).getTime());
-  // A rough sieve, which spares most people a row. `remindersOn` has the last word, when the mail is sent.
+  // Only people with an event on such a day and month get a row. `remindersOn` decides when the mail is written.
   const days = [...datesRemindedOn(topic).map((date) => date.slice("YYYY-".length)), "02-29"];
   const reminded = await selectWithEvents(db, { ids: idsOf(readers), days });
-  const digests = await gatherNotices(db, "digest", idsOf(readers.filter((one) => one.mailDigest)), now);
+  const awaitingDigest = await selectAwaitingDigest(db, { ids: idsOf(readers), date: topic });
+  const digests = await gatherNotices(db, "digest", idsOf(awaitingDigest), now);
   return [
     ...reminded.map(({ userId }) => ({
       userId,
@@ -76,7 +86,8 @@ async function mailOfDay(db: Db, readers: Reader[], now: TZDate): Promise<Planne
 export async function queueMornings(db: Db, now: Date): Promise<boolean> {
   const due = await selectDue(db, { now });
   for (const readers of groupedBy(due, ({ timeZone }) => String(timeZone))) {
-    const localNow = new TZDate(now, readers[0].timeZone ?? SERVER_ZONE);
+    // Until a reader's app has reported a zone, the server's counts.
+    const localNow = new TZDate(now, readers[0].timeZone ?? undefined);
     const morning = setHours(startOfDay(localNow), REMINDER_HOUR);
     const hasCome = morning <= now;
     // Someone who is new to mail starts with the next morning.

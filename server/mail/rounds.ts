@@ -33,9 +33,11 @@ async function sendQueued(backend: Backend, { courier, clock, stopped }: Round):
     const mail = await leaseNext(db, clock());
     if (!mail) return;
     const letter = await writeLetter(backend, mail, clock());
+    const delivery = letter && (await courier(letter));
+    if (delivery === "deferred" || delivery === "failed") await retryLater(db, mail, clock());
+    else await markDone(db, mail);
     // The rest wait for the next round, so that a mail server in trouble is not hammered.
-    if (letter && (await courier(letter)) === "failed") return void (await retryLater(db, mail, clock()));
-    await markDone(db, mail);
+    if (delivery === "failed") return;
   }
 }
 
@@ -47,7 +49,7 @@ export async function runMailRound(backend: Backend, round: Round): Promise<void
       hasMore = await transact(backend, "mail", ({ db }) => plan(db, round.clock()));
   }
   const senders = Array.from({ length: SENT_AT_ONCE }, () => sendQueued(backend, round));
-  // One's failure must not end the round while the others are sending.
+  // One sender's error must not end the round while the others are sending.
   await Promise.allSettled(senders);
   await Promise.all(senders);
 }

@@ -3,9 +3,9 @@ import type { NoticeMailKind } from "@shared/api";
 import { groupedBy } from "@shared/grouping";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
-import { eq, lte, ne, not } from "drizzle-orm";
-import { allOf, idArray, isAmong } from "../db/expressions";
-import { notices } from "../db/schema";
+import { eq, exists, lte, ne, not, notExists, type SQL } from "drizzle-orm";
+import { allOf, anyOf, holds, idArray, isAmong } from "../db/expressions";
+import { accounts, notices, sessions } from "../db/schema";
 import { qb, statement, type Db } from "../db/statement";
 import { enqueue, type PlannedMail } from "./queue";
 
@@ -15,11 +15,36 @@ const WAIT_MINUTES = { nudges: 0, claims: 10 };
 const FRESH_DAYS = 2;
 const NOTICES_AT_ONCE = 100;
 
+/** A deleted account's notices stay until they are swept. */
+const readerExists = exists(qb.select({}).from(accounts).where(eq(accounts.id, notices.userId)));
+
+/** A mail's preview would show on that device, and tell the child that the wish they just edited is claimed. */
+const listOwnerHoldsNoDevice = notExists(
+  qb
+    .select({})
+    .from(sessions)
+    .where(
+      allOf(
+        eq(sessions.userId, notices.userId),
+        sessions.isHandedOver,
+        eq(sessions.childId, notices.listOwnerId),
+      ),
+    ),
+);
+
+const awaitsMail = (kind: SQL): SQL =>
+  allOf(
+    eq(notices.awaitedMail, kind),
+    not(notices.read),
+    holds(readerExists),
+    anyOf(ne(notices.awaitedMail, "claims"), listOwnerHoldsNoDevice),
+  );
+
 const takeAwaited = statement({ kind: "text", userIds: "uuid[]" }, ({ kind, userIds }) => {
   const awaited = qb
     .select({ id: notices.id })
     .from(notices)
-    .where(allOf(isAmong(notices.userId, userIds), not(notices.read), eq(notices.awaitedMail, kind)))
+    .where(allOf(isAmong(notices.userId, userIds), awaitsMail(kind)))
     .for("update", { skipLocked: true });
   return qb
     .update(notices)
@@ -51,9 +76,9 @@ const selectOverdue = statement({ kind: "text", before: notices.createdAt }, ({ 
     .from(notices)
     .where(
       allOf(
-        // The condition of the index.
-        allOf(ne(notices.awaitedMail, "digest"), not(notices.read)),
-        eq(notices.awaitedMail, kind),
+        awaitsMail(kind),
+        // Spelled out so that the plan can use the partial index.
+        ne(notices.awaitedMail, "digest"),
         lte(notices.createdAt, before),
       ),
     )

@@ -27,9 +27,11 @@ export function useMailRounds(server: TestServer) {
     server.backend.pool.query("update users set email_proven = true where id = any($1)", [
       users.map(({ id }) => id),
     ]);
+  const newMailer = () => createMailer(readSettings(smtp.variables), createLog("silent"));
 
   return {
     behave,
+    newMailer,
     prove,
     /** New accounts with proven addresses. */
     async readers<Names extends string[]>(...names: Names) {
@@ -39,8 +41,7 @@ export function useMailRounds(server: TestServer) {
     },
     /** What SMTP receives from a round at that moment. By default, just after the last write. */
     async mailAt(moment: string | number = Date.now() + 1000) {
-      const { courier } = createMailer(readSettings(smtp.variables), createLog("silent"));
-      await runMailRound(server.backend, { courier: courier!, clock: () => new Date(moment) });
+      await runMailRound(server.backend, { courier: newMailer().courier!, clock: () => new Date(moment) });
       return smtp.received.splice(0);
     },
   };
