@@ -55,6 +55,24 @@ test("only its giver marks a record as given or removes it, and only once its cl
   assert.deepEqual(await recordsOf(bo), []);
 });
 
+test("whoever steps out of a purchase and returns has it once, with what they paid", async () => {
+  const { bo, cy, scarf } = await family();
+  const claim = `/items/${scarf.id}/claim`;
+  await ok(bo, `PATCH ${claim}`, { open: true });
+  await ok(cy, `PUT ${claim}/share`, { anonymous: false, paid: "£10" });
+  const join = () => ok(cy, `PUT ${claim}/share`, { anonymous: false });
+  const beAdded = () => ok(bo, `PUT ${claim}/givers/${cy.id}`);
+  const joinUnticked = () => ok(bo, `PATCH ${claim}`, { status: "claimed" }).then(join);
+
+  for (const comeBack of [join, beAdded, joinUnticked]) {
+    await ok(cy, `DELETE ${claim}`);
+    assert.deepEqual(await recordsOf(cy), [["Scarf", "Ann", false]]);
+    await comeBack();
+    const { claims, records } = await ok(cy, "GET /claims");
+    assert.deepEqual([claims.map(({ paid }) => paid), records], [["£10"], []], comeBack.name);
+  }
+});
+
 test("a giver's correction of their own idea corrects its record", async () => {
   const { ann, bo } = await family();
   const idea = await bo.addIdea({ title: "Tikets", claim: { anonymous: true, status: "purchased" } }, ann);

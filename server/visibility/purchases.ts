@@ -42,6 +42,7 @@ const insertPurchases = statement({ itemIds: "uuid[]" }, ({ itemIds }) => {
     ...GIFT_AS_SEEN,
     ...followsShare,
     shareId: shares.id,
+    itemId: shares.itemId,
     giverId: shares.giverId,
     recipientId: shares.ownerId,
     priceText: when(isNull(shares.keptTitle), items.priceText),
@@ -119,6 +120,21 @@ export async function forgetRecipients({ db, signal }: Change, personIds: string
 
 export const isRecordOf = (giver: SQL | string): SQL =>
   allOf(eq(purchases.giverId, giver), isNull(purchases.shareId));
+
+/**
+ * A giver who returns to a gift has it as a claim again, so its record must go or it would count twice. One that
+ * was given is history, unless they return to the purchase itself.
+ */
+export const takeBackRecord = statement(
+  { giverId: "uuid", itemId: "uuid", isPurchase: "boolean" },
+  ({ giverId, itemId, isPurchase }) =>
+    qb
+      .delete(purchases)
+      .where(
+        allOf(isRecordOf(giverId), eq(purchases.itemId, itemId), anyOf(not(purchases.given), isPurchase)),
+      )
+      .returning({ paid: purchases.paid }),
+);
 
 export async function deleteRecord({ db, actorId, signal }: Change, id: string): Promise<void> {
   const isThatRecord = allOf(eq(purchases.id, id), isRecordOf(actorId));

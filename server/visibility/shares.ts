@@ -8,7 +8,7 @@ import { claims, shares } from "../db/schema/claims";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { tellClaimers } from "./claimer-notices";
 import { likelyOccasion, occasionColumns } from "./occasions";
-import { syncPurchases } from "./purchases";
+import { syncPurchases, takeBackRecord } from "./purchases";
 
 const ofItem = (itemId: SQL, column: Column): SQL =>
   scalar(
@@ -75,6 +75,7 @@ const insertShare = statement(
     count: "int",
     status: shares.status,
     teamId: "uuid?",
+    paid: "text?",
     occasionEventId: shares.occasionEventId,
     occasionTitle: shares.occasionTitle,
     occasionDate: shares.occasionDate,
@@ -92,10 +93,13 @@ export async function addShare(
   item: { id: string; ownerId: string; quantity: number | null },
   share: NewShare,
 ): Promise<string> {
-  const occasion = await likelyOccasion(db, share.giverId, item.ownerId, share.today);
-  const { id } = onlyRow(await insertShare(db, { ...share, ...occasionColumns(occasion), itemId: item.id }));
+  const isPurchase = share.status === "purchased";
+  const occasion = occasionColumns(await likelyOccasion(db, share.giverId, item.ownerId, share.today));
+  const [record] = await takeBackRecord(db, { giverId: share.giverId, itemId: item.id, isPurchase });
+  const paid = record?.paid ?? null;
+  const { id } = onlyRow(await insertShare(db, { ...share, ...occasion, paid, itemId: item.id }));
   if (item.quantity !== 1) await recountClaims(db, [item.id]);
-  if (share.status === "purchased") await syncPurchases(db, [item.id]);
+  if (isPurchase) await syncPurchases(db, [item.id]);
   return id;
 }
 

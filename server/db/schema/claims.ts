@@ -146,6 +146,8 @@ export const purchases = pgTable(
     shareId: uuid()
       .unique("purchases_one_per_share")
       .references(() => shares.id, setNull),
+    /** Recognises the gift if its giver returns to it. No foreign key, since the wish may be long gone. */
+    itemId: uuid(),
     /** Both are null once the recipient is deleted. */
     recipientId: uuid().references(() => people.id, setNull),
     recipientName: text(),
@@ -162,6 +164,9 @@ export const purchases = pgTable(
     index().on(table.giverId, table.given),
     index("purchases_current_records_index")
       .on(table.giverId, currentUntil(table))
+      .where(sql`${table.shareId} is null`),
+    index("purchases_records_by_item_index")
+      .on(table.itemId)
       .where(sql`${table.shareId} is null`),
     index().on(table.recipientId),
     index()

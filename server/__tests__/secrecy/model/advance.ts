@@ -66,6 +66,14 @@ function settleClaim(before: State, state: State, item: ModelItem, step: Step) {
   else delete item.claim;
 }
 
+/** Whoever returns to a gift has it once. */
+function takeBackRecords(before: State, state: State) {
+  state.purchases = state.purchases.filter(({ by, boughtFrom, given }) => {
+    const [was, is] = [before, state].map((moment) => shareOf(itemOf(moment, boughtFrom), by));
+    return was || !is || (given && is.status !== "purchased");
+  });
+}
+
 /** A purchase is recorded with its title of the day, and only its givers take it back. */
 function settlePurchases(state: State) {
   state.purchases = state.purchases.filter((purchase) => {
@@ -79,7 +87,14 @@ function settlePurchases(state: State) {
   for (const { item, share } of allShares(state)) {
     const { by, keptTitle: title = item.title } = share;
     if (isPaidFor(item, share) && !purchaseOf(state, item.id, by))
-      state.purchases.push({ by, item: item.id, owner: item.owner, title, given: isGiven(item, share) });
+      state.purchases.push({
+        by,
+        item: item.id,
+        boughtFrom: item.id,
+        owner: item.owner,
+        title,
+        given: isGiven(item, share),
+      });
   }
 }
 
@@ -116,6 +131,7 @@ function settle(before: State, state: State, step: Step) {
     if (event.birthdayOf && !groupsWith(state, event.birthdayOf).includes(event.group))
       delete event.birthdayOf;
   for (const { share } of allShares(state)) if (!seesEvent(state, share.by, share.event!)) delete share.event;
+  takeBackRecords(before, state);
   settlePurchases(state);
   tellOfLosses(before, state, step);
   settleNews(before, state, step);

@@ -55,6 +55,8 @@ export interface ModelPurchase {
   by: Label;
   /** Unset once the claim is gone. */
   item?: Label;
+  /** The same, but it stays. */
+  boughtFrom?: Label;
   /** Unset once the recipient is deleted. */
   owner?: Label;
   title: string;
