@@ -5,6 +5,7 @@ import { TextField } from "@/components/ui/TextField";
 import { useTypedForm } from "@/hooks/mutations/useTypedForm";
 import { useChangeClaim } from "@/hooks/resources/claims";
 import type { WishRef } from "@/hooks/resources/wishes";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 
 const READERS = { note: readClaimNote };
 
@@ -21,7 +22,9 @@ export function ClaimNoteField({ wish, note }: { wish: WishRef; note: string | n
     },
     message: "Note saved",
   });
-  // A sheet closes at a touch beside it, which must not lose what was typed.
+  // Closing the sheet saves the note, so only one that cannot be saved is worth a question.
+  const reading = readClaimNote(form.texts.note);
+  useUnsavedInput(!reading.ok, reading.ok ? undefined : `Your note can't be saved. ${reading.message}`);
   const saveWhatIsLeft = useEffectEvent(() => form.isDirty && !form.isBusy && form.submit());
   useEffect(() => () => void saveWhatIsLeft(), []);
 

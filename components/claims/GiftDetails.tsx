@@ -1,8 +1,7 @@
 import { readPaid } from "@shared/input/paid";
 import { useState, type ReactNode } from "react";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
 import { FewOfMany } from "@/components/ui/FewOfMany";
+import { ShortForm } from "@/components/ui/FormSheet";
 import { CheckRow, LinkRow, RowGroup } from "@/components/ui/Rows";
 import { TextField } from "@/components/ui/TextField";
 import { quoted } from "@/components/wishes/quoted";
@@ -62,7 +61,7 @@ function PaidForm({ entry, onDone }: EditorProps): ReactNode {
     onDone,
   });
   return (
-    <>
+    <ShortForm form={form}>
       <TextField
         label="What you paid"
         hint="Only you see this. It counts in your totals."
@@ -70,9 +69,7 @@ function PaidForm({ entry, onDone }: EditorProps): ReactNode {
         autoFocus
         {...form.field("paid")}
       />
-      {form.failure !== null && <Callout ink="danger" text={form.failure} />}
-      <ActionButton title="Save" busy={form.isBusy} onPress={form.submit} />
-    </>
+    </ShortForm>
   );
 }
 

@@ -8,6 +8,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { PushedScreen } from "@/components/ui/Screens";
 import { Tag } from "@/components/ui/Tag";
 import { useTicks } from "@/hooks/ui/useTicks";
+import { leaveOrAsk } from "@/hooks/ui/useUnsavedInput";
 import type { PreviewRow } from "./previewRows";
 import { useImportSave } from "./useImportSave";
 
@@ -21,12 +22,12 @@ const markOf = ({ isOnList, draft }: PreviewRow): string =>
   [isOnList && "Already on the list", draft.private && "Private"].filter(Boolean).join(" · ");
 
 export function ImportPreview({ ownerId, rows, onEdit }: ImportPreviewProps): ReactNode {
-  const { save, isBusy, isSent } = useImportSave(ownerId);
   const ticks = useTicks(
     rows,
     rows.filter(({ isOnList }) => !isOnList),
   );
   const chosen = rows.filter(({ id }) => ticks.has(id));
+  const { save, isBusy, isSent } = useImportSave(ownerId, chosen);
   const shownTicks = isSent ? { ...ticks, toggle: () => undefined } : ticks;
 
   return (
@@ -38,7 +39,7 @@ export function ImportPreview({ ownerId, rows, onEdit }: ImportPreviewProps): Re
           look="outline"
           compact
           disabled={isSent}
-          onPress={onEdit}
+          onPress={() => leaveOrAsk(onEdit, ticks.isChanged ? ["Changing the list resets its ticks."] : [])}
         />
       </ModeBar>
       <WishScroller
@@ -55,7 +56,7 @@ export function ImportPreview({ ownerId, rows, onEdit }: ImportPreviewProps): Re
         title={chosen.length > 0 ? `Add ${wishCount(chosen.length)}` : "Add wishes"}
         disabled={chosen.length === 0}
         busy={isBusy}
-        onPress={() => save(chosen)}
+        onPress={save}
       />
     </PushedScreen>
   );

@@ -52,8 +52,15 @@ export function ImportScreen(): ReactNode {
   }
 
   if (rows) return <ImportPreview ownerId={ownerId} rows={rows} onEdit={() => setRows(undefined)} />;
+  // A preview saves nothing, so the text stays unsaved after one.
+  const isDirty = form.texts.text.trim() !== "";
   return (
-    <FormScreen title="Add a whole list" backTo={listAddress(ownerId)} form={form} submitTitle="Preview">
+    <FormScreen
+      title="Add a whole list"
+      backTo={listAddress(ownerId)}
+      form={{ ...form, isDirty }}
+      submitTitle="Preview"
+    >
       <TextField
         label="Your list"
         placeholder="One wish to a line, or cells copied from a spreadsheet"

@@ -4,6 +4,7 @@ import { wishCount } from "@/components/lists/listWords";
 import { useImportWishes } from "@/hooks/resources/imports";
 import { readLinks } from "@/hooks/resources/linkDetails";
 import { useIsStillHere } from "@/hooks/ui/useIsStillHere";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 import { isTemporary } from "@/lib/api/failure";
 import { randomKey } from "@/lib/device/randomKey";
@@ -12,7 +13,7 @@ import { dismissToast, showFailure, showToast } from "@/lib/ui/toast";
 import type { PreviewRow } from "./previewRows";
 
 interface ImportSave {
-  save: (wishes: PreviewRow[]) => void;
+  save: () => void;
   isBusy: boolean;
   /** The server may have the wishes that were sent, so only the same ones can be sent again. */
   isSent: boolean;
@@ -33,13 +34,17 @@ function readLinksOf(ownerId: string, rows: PreviewRow[], itemIds: string[]): vo
 }
 
 /** One preview has one idempotency key, so no number of taps and retries adds its wishes twice. */
-export function useImportSave(ownerId: string): ImportSave {
+export function useImportSave(ownerId: string, wishes: PreviewRow[]): ImportSave {
   const [key] = useState(randomKey);
   const [isSent, setSent] = useState(false);
   const importWishes = useImportWishes(ownerId);
   const isStillHere = useIsStillHere();
+  useUnsavedInput(
+    wishes.length > 0 && !importWishes.isSent,
+    `These wishes ${isSent ? "may not have" : "have not"} been added.`,
+  );
 
-  function save(wishes: PreviewRow[]): void {
+  function save(): void {
     if (refuseIfOffline()) return;
     dismissToast();
     setSent(true);
@@ -56,7 +61,7 @@ export function useImportSave(ownerId: string): ImportSave {
         },
         (error: unknown) => {
           if (!isTemporary(error)) setSent(false);
-          showFailure(error, () => save(wishes), `Adding ${wishCount(wishes.length)}`);
+          showFailure(error, save, `Adding ${wishCount(wishes.length)}`);
         },
       );
   }

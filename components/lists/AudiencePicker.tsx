@@ -5,6 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { AudienceField } from "@/components/wishes/AudienceField";
 import { useSetAudiences } from "@/hooks/resources/memberships";
 import { useTicks } from "@/hooks/ui/useTicks";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { showToast } from "@/lib/ui/toast";
 import { AudienceBadge } from "./AudienceBadge";
 import { audienceMark, wishCount } from "./listWords";
@@ -18,25 +19,25 @@ interface AudiencePickerProps {
   onDone: () => void;
 }
 
-function AudienceSheet(props: AudiencePickerProps & { onClose: () => void }): ReactNode {
-  const { owner, wishes, onDone, onClose } = props;
+function AudienceForm({ owner, wishes, onDone }: AudiencePickerProps): ReactNode {
   const setAudiences = useSetAudiences(owner.id);
-  const [audience, setAudience] = useState<Audience>({
+  const [chosen, setChosen] = useState<Audience>();
+  const audience = chosen ?? {
     groupIds: wishes[0]?.groupIds ?? null,
     alsoGroupIds: wishes[0]?.alsoGroupIds ?? [],
     inOtherGroups: wishes.some(({ inOtherGroups }) => inOtherGroups),
-  });
-  const these = wishCount(wishes.length);
+  };
+  useUnsavedInput(chosen !== undefined && !setAudiences.isSent);
   const save = (): void =>
     setAudiences.attempt({ ...audience, itemIds: wishes.map(({ id }) => id) }, () => {
-      showToast(`Saved who sees ${these}`);
+      showToast(`Saved who sees ${wishCount(wishes.length)}`);
       onDone();
     });
   return (
-    <Sheet visible title={`For ${these}`} onClose={onClose}>
-      <AudienceField owner={owner} audience={audience} onChange={setAudience} />
+    <>
+      <AudienceField owner={owner} audience={audience} onChange={setChosen} />
       <ActionButton title="Save" busy={setAudiences.isPending} onPress={save} />
-    </Sheet>
+    </>
   );
 }
 
@@ -45,10 +46,11 @@ export function AudiencePicker({ owner, wishes, onDone }: AudiencePickerProps): 
   const ticks = useTicks(wishes);
   const [choosing, setChoosing] = useState(false);
   const count = ticks.ids.length;
+  const askFirst = useUnsavedInput(ticks.isChanged);
   return (
     <>
       <ModeBar hint="Tick wishes, then choose who sees them.">
-        <ActionButton title="Cancel" look="outline" compact onPress={onDone} />
+        <ActionButton title="Cancel" look="outline" compact onPress={() => askFirst(onDone)} />
       </ModeBar>
       <WishScroller
         rows={wishes}
@@ -71,14 +73,9 @@ export function AudiencePicker({ owner, wishes, onDone }: AudiencePickerProps): 
         disabled={count === 0}
         onPress={() => setChoosing(true)}
       />
-      {choosing && (
-        <AudienceSheet
-          owner={owner}
-          wishes={wishes.filter(({ id }) => ticks.has(id))}
-          onDone={onDone}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      <Sheet visible={choosing} title={`For ${wishCount(count)}`} onClose={() => setChoosing(false)}>
+        <AudienceForm owner={owner} wishes={wishes.filter(({ id }) => ticks.has(id))} onDone={onDone} />
+      </Sheet>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { quoted } from "@/components/wishes/quoted";
 import { SPACE } from "@/constants/metrics";
 import { useHandedOverChildId } from "@/context/session";
 import { useQuickWishes } from "@/hooks/mutations/useQuickWishes";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { refuseIfOffline } from "@/lib/api/connectivity";
 
 interface QuickAddProps {
@@ -28,6 +29,7 @@ export function QuickAdd({ ownerId, onAdded }: QuickAddProps): ReactNode {
   const input = useRef<TextInput>(null);
   const [problem, setProblem] = useState<string>();
   const isChild = useHandedOverChildId() !== undefined;
+  useUnsavedInput(text.trim() !== "", "The wish that you typed has not been added.");
 
   function change(typed: string): void {
     setProblem(undefined);

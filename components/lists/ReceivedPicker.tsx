@@ -3,6 +3,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { useMarkReceived } from "@/hooks/resources/lists";
 import { useTicks } from "@/hooks/ui/useTicks";
 import { localToday } from "@/hooks/ui/useToday";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { showToast } from "@/lib/ui/toast";
 import { openReceived } from "./addresses";
 import { wishCount } from "./listWords";
@@ -16,6 +17,7 @@ export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): Reac
   const markReceived = useMarkReceived(ownerId);
   const ticks = useTicks(wishes);
   const chosenIds = ticks.ids;
+  const askFirst = useUnsavedInput(ticks.isChanged && !markReceived.isSent);
 
   const finish = (): void =>
     markReceived.attempt(chosenIds, () => {
@@ -30,7 +32,7 @@ export function ReceivedPicker({ ownerId, wishes, onDone }: ListModeProps): Reac
   return (
     <>
       <ModeBar hint="Tick what was received.">
-        <ActionButton title="Cancel" look="outline" compact onPress={onDone} />
+        <ActionButton title="Cancel" look="outline" compact onPress={() => askFirst(onDone)} />
       </ModeBar>
       <WishScroller rows={wishes} renderRow={(wish) => <TickCard wish={wish} ticks={ticks} />} />
       <TickBar

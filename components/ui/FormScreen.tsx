@@ -1,11 +1,11 @@
-import { useIsFocused, useNavigation, type Href } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { useIsFocused, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "@/constants/metrics";
 import { MOST_SCALE } from "@/constants/typography";
 import type { FormStatus } from "@/hooks/mutations/useTypedForm";
+import { useUnsavedForm } from "@/hooks/ui/useUnsavedInput";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { shownToasts } from "@/lib/ui/toast";
 import { useStoreValue } from "@/lib/utils/store";
@@ -13,7 +13,6 @@ import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Callout } from "./Callout";
 import { column } from "./column";
-import { askToDiscard, hasUnsavedEdits } from "./discarding";
 import { HasGutters } from "./gutters";
 import { IconButton } from "./IconButton";
 import { KeyboardScroll } from "./KeyboardScroll";
@@ -84,12 +83,7 @@ function SubmitBar({ form, title }: { form: FormStatus; title: string }): ReactN
 
 /** A modal form with one button. It asks before discarding. */
 export function FormScreen({ form, submitTitle, footer, children, ...frame }: FormScreenProps): ReactNode {
-  const navigation = useNavigation();
-
-  usePreventRemove(hasUnsavedEdits(form), ({ data }) => {
-    void askToDiscard(form).then((discard) => discard && navigation.dispatch(data.action));
-  });
-
+  useUnsavedForm(form);
   return (
     <ModalScreen {...frame} pinned={<SubmitBar form={form} title={submitTitle} />}>
       {children}

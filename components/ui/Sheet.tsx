@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { leaveOrAsk, UnsavedInSheet } from "@/hooks/ui/useUnsavedInput";
 import { answerQuestion, openQuestion } from "@/lib/ui/confirmation";
 import { useStoreValue } from "@/lib/utils/store";
 import { ConfirmDialog } from "./ConfirmDialog";
@@ -9,10 +10,12 @@ import { ToastBar } from "./ToastBar";
 function OpenSheet({ title, onClose, children }: DialogProps): ReactNode {
   const onTop = useLayer("sheet");
   const asking = useStoreValue(openQuestion) !== null && onTop;
+  const [unsaved] = useState(() => new Map<string, string>());
+  const close = (): void => leaveOrAsk(onClose, unsaved.values());
   return (
-    <DialogModal title={title} covered={asking} onClose={asking ? () => answerQuestion(false) : onClose}>
-      <DialogFrame title={title} onClose={onClose} covered={asking} above={onTop && <ToastBar />}>
-        {children}
+    <DialogModal title={title} covered={asking} onClose={asking ? () => answerQuestion(false) : close}>
+      <DialogFrame title={title} onClose={close} covered={asking} above={onTop && <ToastBar />}>
+        <UnsavedInSheet value={unsaved}>{children}</UnsavedInSheet>
       </DialogFrame>
       {onTop && <ConfirmDialog inSheet />}
     </DialogModal>

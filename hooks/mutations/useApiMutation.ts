@@ -29,6 +29,8 @@ export interface ApiMutation<Input, Result = void> {
   /** For buttons: a failure becomes a toast, with Retry where that could help. */
   attempt: (input: Input, onDone?: (result: Result) => void) => void;
   isPending: boolean;
+  /** The latest call is under way or has succeeded, so leaving loses nothing of it. */
+  isSent: boolean;
   /** The input of the latest call, while it is under way. */
   pendingInput: Input | undefined;
 }
@@ -40,7 +42,7 @@ export function useApiMutation<Input = void, Result = void>(
   const { name, request, changes = [], optimistic, onDone } = recipe;
   const [sendKeyed] = useState(createKeyedSender);
 
-  const { mutateAsync, isPending, variables } = useMutation({
+  const { mutateAsync, isPending, isSuccess, variables } = useMutation({
     // Optimistic writes can be fired faster than they are answered, and must arrive in order.
     scope: optimistic && { id: "optimistic" },
     mutationKey: name ? [name] : undefined,
@@ -65,7 +67,13 @@ export function useApiMutation<Input = void, Result = void>(
     send(input).then(afterwards, (error: unknown) => showFailure(error, () => attempt(input, afterwards)));
   }
 
-  return { send, attempt, isPending, pendingInput: isPending ? variables.input : undefined };
+  return {
+    send,
+    attempt,
+    isPending,
+    isSent: isPending || isSuccess,
+    pendingInput: isPending ? variables.input : undefined,
+  };
 }
 
 /** The inputs of the named writes that are under way, whichever screen began them. */

@@ -8,6 +8,7 @@ export interface TickedRows {
   ids: string[];
   /** The rows whose tick now differs from the stored one in this way. */
   changedTo: (ticked: boolean) => string[];
+  isChanged: boolean;
   toggle: (id: string) => void;
   setAll: (ticked: boolean, among?: Rows) => void;
 }
@@ -24,6 +25,7 @@ export function useTicks(rows: Rows, stored: Rows = []): TickedRows {
     has,
     ids: allIds.filter(has),
     changedTo: (ticked) => allIds.filter((id) => has(id) === ticked && storedIds.has(id) !== ticked),
+    isChanged: allIds.some((id) => has(id) !== storedIds.has(id)),
     toggle: (id) => setAll(!has(id), [{ id }]),
     setAll,
   };

@@ -18,6 +18,7 @@ import { useGroup } from "@/hooks/resources/groups";
 import { useEditMembership } from "@/hooks/resources/memberships";
 import { useIsStillHere } from "@/hooks/ui/useIsStillHere";
 import { useTicks } from "@/hooks/ui/useTicks";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { groupAddress } from "../addresses";
 import { GroupGone } from "../GroupGone";
@@ -34,12 +35,14 @@ function GiveToForm({ group }: { group: Group }): ReactNode {
   const editMembership = useEditMembership(group.id);
   const isStillHere = useIsStillHere();
   const [chosen, setChosen] = useState<"everyone" | "some">();
-  const whom = chosen ?? (group.giveToIds ? "some" : "everyone");
+  const stored = group.giveToIds ? "some" : "everyone";
+  const whom = chosen ?? stored;
   const rows = rosterRows(group, me.id, "").filter(({ key }) => key !== me.id);
   const ticks = useTicks(
     rows.map(({ person }) => person),
     group.giveToIds?.map((id) => ({ id })),
   );
+  useUnsavedInput((whom !== stored || (whom === "some" && ticks.isChanged)) && !editMembership.isSent);
   const save = (): void =>
     editMembership.attempt(
       { giveToIds: whom === "some" ? ticks.ids : null },

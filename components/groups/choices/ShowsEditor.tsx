@@ -11,6 +11,7 @@ import { AppText } from "@/components/ui/AppText";
 import { SPACE } from "@/constants/metrics";
 import { useEditMembership } from "@/hooks/resources/memberships";
 import { useTicks } from "@/hooks/ui/useTicks";
+import { useUnsavedInput } from "@/hooks/ui/useUnsavedInput";
 import { showToast } from "@/lib/ui/toast";
 import { ShowsChips } from "./ShowsChips";
 
@@ -39,6 +40,8 @@ export function ShowsEditor({ group, wishes, shown, onDone }: ShowsEditorProps):
     group.shows === "picked" ? shown : wishes.filter(({ groupIds }) => groupIds?.includes(group.id));
   const ticks = useTicks(wishes, picks);
   const isPicking = shows === "picked";
+  const isChanged = shows !== group.shows || (isPicking && ticks.isChanged);
+  const askFirst = useUnsavedInput(isChanged && !editMembership.isSent);
 
   const save = (): void =>
     editMembership.attempt(
@@ -57,7 +60,7 @@ export function ShowsEditor({ group, wishes, shown, onDone }: ShowsEditorProps):
   return (
     <>
       <ModeBar hint="Choose what this group sees.">
-        <ActionButton title="Cancel" look="outline" compact onPress={onDone} />
+        <ActionButton title="Cancel" look="outline" compact onPress={() => askFirst(onDone)} />
       </ModeBar>
       <WishScroller
         rows={isPicking ? wishes : []}
