@@ -10,7 +10,9 @@ import { tellMembers } from "../notices/members";
 import { deleteClaimsOnList, viewersOfList } from "../visibility";
 import { eraseChild } from "./children";
 import { coParentsOf } from "./parents";
-import { erasePeople, groupsOf, retirePeople, settleRosters } from "./rosters";
+import { erasePeople, prepareToErase } from "./person-deletion";
+import { settleRosters } from "./roster-changes";
+import { groupsOf } from "./rosters";
 import { endSessions } from "./sessions";
 
 function childrenWithNoOtherParent(db: Db, parentId: string): Promise<{ id: string }[]> {
@@ -64,7 +66,7 @@ async function eraseAccount(closing: Change, orphanIds: string[]): Promise<strin
   );
 
   // The lists go first, so that their claimers hear of a removal and not of a release.
-  await retirePeople(closing, owners);
+  await prepareToErase(closing, owners);
   await erasePeople(db, orphanIds);
   await deleteClaimsOnList(db, userId);
 

@@ -6,7 +6,8 @@ import { signallingOtherParents } from "../visibility";
 import { reportArrival } from "./activity";
 import { askNamesakes } from "./namesakes";
 import { childrenOf } from "./parents";
-import { chosenAmong, groupsOf, settleRosters } from "./rosters";
+import { settleRosters } from "./roster-changes";
+import { chosenAmong, groupsOf } from "./rosters";
 
 async function linkChild(change: Change, childId: string, groupIds: string[]): Promise<string[]> {
   if (groupIds.length === 0) return [];

@@ -11,8 +11,8 @@ import { avatarUrlOf, seesList, sharedGroups, viewersOfList } from "../visibilit
 import { BIRTHDAY_FIELDS, saveBirthday, showBirthdays } from "./birthdays";
 import { setChildGroups } from "./child-groups";
 import { makeParent, requireParent } from "./parents";
+import { erasePeople, prepareToErase } from "./person-deletion";
 import { signalPersonChanged } from "./profile";
-import { erasePeople, retirePeople } from "./rosters";
 
 const selectChildren = statement({ viewer: "uuid", only: "uuid?" }, ({ viewer, only }) => {
   const link = alias(childParents, "link");
@@ -103,7 +103,7 @@ export const editChild = (
 
 export async function eraseChild(removal: Change, id: string): Promise<void> {
   removal.signal(await viewersOfList(removal.db, id), CHANGES.membership);
-  await retirePeople(removal, [id]);
+  await prepareToErase(removal, [id]);
   await erasePeople(removal.db, [id]);
 }
 

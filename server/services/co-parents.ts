@@ -8,7 +8,8 @@ import { tellNewParent } from "../notices/members";
 import { requireListAccess } from "../visibility";
 import { namesakeAnswer } from "./namesakes";
 import { makeParent, requireParent, parentsOf } from "./parents";
-import { commonGroups, settleRosters } from "./rosters";
+import { settleRosters } from "./roster-changes";
+import { commonGroups } from "./rosters";
 
 async function settleParenthood(
   edit: Change,

@@ -6,7 +6,8 @@ import { groups } from "../db/schema";
 import { HttpError } from "../lib/http-error";
 import { tellMembers } from "../notices/members";
 import { signallingOtherParents, signalReleased } from "../visibility";
-import { dropMembers, membersOf, requireAdmin, settleRosters } from "./rosters";
+import { dropMembers, settleRosters } from "./roster-changes";
+import { membersOf, requireAdmin } from "./rosters";
 
 /** A group of up to this many goes in one transaction. A larger one would hold up everyone, and is emptied first. */
 const MEMBERS_AT_ONCE = 100;

@@ -19,7 +19,9 @@ import { reportArrival } from "./activity";
 import { moveBirthday } from "./birthdays";
 import { listIsFull } from "./lists";
 import { askNamesakes } from "./namesakes";
-import { addMember, erasePeople, groupsOf, settleRosters } from "./rosters";
+import { erasePeople } from "./person-deletion";
+import { addMember, settleRosters } from "./roster-changes";
+import { groupsOf } from "./rosters";
 
 async function joinGroups(move: Change, groupIds: string[]): Promise<void> {
   const { db, actorId: personId } = move;

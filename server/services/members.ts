@@ -11,16 +11,8 @@ import { reportArrival } from "./activity";
 import { bringChildren } from "./child-groups";
 import { readGroup } from "./group-views";
 import { groupWithCode } from "./invitations";
-import {
-  addMember,
-  dropMembers,
-  isMembership,
-  membersOf,
-  requireAdmin,
-  roleIn,
-  settleRosters,
-  unlinkChildrenWithoutParent,
-} from "./rosters";
+import { addMember, dropMembers, settleRosters, unlinkChildrenWithoutParent } from "./roster-changes";
+import { isMembership, membersOf, requireAdmin, roleIn } from "./rosters";
 
 export const joinByCode = (caller: Caller, { code, ...entry }: JoinRequest): Promise<Group> =>
   change(caller, ALL_VISIBILITY, async (joining) => {

@@ -1,23 +1,12 @@
-/** Who is in which group, and what follows when that changes. */
-import { CHANGES, type Role, type ShownWishes } from "@shared/api";
-import { LIMITS } from "@shared/limits";
-import { and, eq, inArray, isNotNull, ne, not, notExists, type SQL } from "drizzle-orm";
+/** Reads who is in which group, and in what role. `roster-changes.ts` changes that. */
+import type { Role, ShownWishes } from "@shared/api";
+import { and, eq, inArray, ne, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { isAmong, NO_TABLE } from "../db/expressions";
-import { childParents, events, memberships, people } from "../db/schema";
+import { NO_TABLE } from "../db/expressions";
+import { memberships } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
-import { forbidden, found, limitReached, notFound } from "../lib/http-error";
-import {
-  detachOutsiders,
-  forgetRecipients,
-  isInGroup,
-  settleClaims,
-  sharedGroups,
-  signallingOtherParents,
-  tellClaimers,
-  type Departure,
-} from "../visibility";
-import { showBirthdays } from "./birthdays";
+import { forbidden, found, notFound } from "../lib/http-error";
+import { sharedGroups } from "../visibility";
 
 const isAccount = ne(memberships.role, "child");
 
@@ -67,99 +56,10 @@ export async function membersOf(db: Db, groupIds: string[], role?: Role): Promis
   return members.map(({ id }) => id);
 }
 
-export async function addMember(
-  db: Db,
-  groupId: string,
-  personId: string,
-  shows?: ShownWishes,
-): Promise<void> {
-  if ((await membersOf(db, [groupId])).length >= LIMITS.membersPerGroup)
-    throw limitReached("A group", LIMITS.membersPerGroup, "members");
-  await db.insert(memberships).values({ groupId, personId, role: "member", shows });
-}
-
-/** Follow it with `settleRosters`. */
-export async function dropMembers(db: Db, groupId: string, personIds: string[]): Promise<void> {
-  await db
-    .delete(memberships)
-    .where(and(eq(memberships.groupId, groupId), inArray(memberships.personId, personIds)));
-  await detachOutsiders(db, groupId);
-}
-
 /** The chosen ids, each once and all of them allowed. With no choice made, all that are allowed. */
 export function chosenAmong(allowed: string[], chosen: string[] = allowed): string[] {
   const wanted = new Set(chosen);
   const valid = allowed.filter((id) => wanted.has(id));
   if (valid.length < wanted.size) throw notFound();
   return valid;
-}
-
-/** Their claims and memberships go at once. Their items and notices then show to nobody, and `sweep.ts` takes them. */
-export async function erasePeople(db: Db, personIds: string[]): Promise<void> {
-  await db.delete(people).where(inArray(people.id, personIds));
-}
-
-export const unlinkChildrenWithoutParent = statement({ groupIds: "uuid[]" }, ({ groupIds }) => {
-  const parentsInGroup = qb
-    .select({})
-    .from(childParents)
-    .where(
-      and(
-        eq(childParents.childId, memberships.personId),
-        isInGroup(childParents.userId, memberships.groupId),
-      ),
-    );
-  return qb
-    .delete(memberships)
-    .where(
-      and(isAmong(memberships.groupId, groupIds), eq(memberships.role, "child"), notExists(parentsInGroup)),
-    )
-    .returning({ id: memberships.personId });
-});
-
-const clearAbsentFromEvents = statement({ groupIds: "uuid[]" }, ({ groupIds }) =>
-  qb
-    .update(events)
-    .set({ personId: null })
-    .where(
-      and(
-        isAmong(events.groupId, groupIds),
-        isNotNull(events.personId),
-        not(isInGroup(events.personId, events.groupId)),
-      ),
-    ),
-);
-
-/** The first step of deleting people, while they are still in their groups: what others hold of them goes. */
-export async function retirePeople(deletion: Change, personIds: string[]): Promise<void> {
-  await tellClaimers(deletion, "claimed_item_removed", { ownerIds: personIds });
-  await forgetRecipients(deletion, personIds);
-  await deletion.db
-    .delete(events)
-    .where(and(inArray(events.personId, personIds), eq(events.type, "birthday")));
-}
-
-interface RosterChange {
-  /** The groups that gained or lost someone. */
-  groupIds: string[];
-  /** Those who came or went. */
-  people: string[];
-  departure?: Departure;
-  /** See `settleClaims`. */
-  signalLater?: string[];
-}
-
-/** The last step of every change of membership or parenthood. */
-export async function settleRosters(
-  change: Change,
-  { groupIds, people, departure, signalLater }: RosterChange,
-): Promise<void> {
-  const { db } = change;
-  const unlinked = await signallingOtherParents(change, groupIds, () =>
-    unlinkChildrenWithoutParent(db, { groupIds }),
-  );
-  await clearAbsentFromEvents(db, { groupIds });
-  await showBirthdays(change, people);
-  await settleClaims(change, [...people, ...unlinked.map(({ id }) => id)], { departure, signalLater });
-  change.signal([change.actorId, ...(await membersOf(db, groupIds))], CHANGES.membership);
 }
