@@ -7,15 +7,12 @@ import { textbox } from "./support/lists";
 import { forkServer } from "./support/server";
 
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const server = await forkServer({ variables: { SIGN_UP: "invited" } });
-      await provide(server);
-      await server.close();
-    },
-    { scope: "worker" },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    const server = await forkServer({ variables: { SIGN_UP: "invited" } });
+    await provide(server);
+    await server.close();
+  },
 });
 
 async function signUp(page: Page): Promise<void> {

@@ -6,17 +6,14 @@ import { forkServer } from "./support/server";
 
 let smtp: Smtp;
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      smtp = await startSmtp();
-      const server = await forkServer({ variables: smtp.variables });
-      await provide(server);
-      await server.close();
-      await smtp.close();
-    },
-    { scope: "worker" },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    smtp = await startSmtp();
+    const server = await forkServer({ variables: smtp.variables });
+    await provide(server);
+    await server.close();
+    await smtp.close();
+  },
 });
 
 async function textOfMail(address: string, subject: RegExp) {

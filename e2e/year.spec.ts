@@ -6,15 +6,12 @@ import { chip, claimFirstTime, expectTopToBottom, textbox, wishRow } from "./sup
 import { forkServer } from "./support/server";
 
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const server = await forkServer({ movableClock: true });
-      await provide(server);
-      await server.close();
-    },
-    { scope: "worker" },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    const server = await forkServer({ movableClock: true });
+    await provide(server);
+    await server.close();
+  },
 });
 
 const YEAR = new Date().getFullYear() + 1;

@@ -105,8 +105,9 @@ export class DevicePool {
     );
     await makeSignalsOptional(context);
     const keeper = await context.newPage();
-    await keeper.goto(`${this.serverUrl}/manifest.webmanifest`);
-    const device = { context, keeper, kind, reusable: options.serviceWorkers === "block" };
+    await keeper.goto("/manifest.webmanifest");
+    const reusable = options.serviceWorkers === "block" && options.baseURL === this.serverUrl;
+    const device = { context, keeper, kind, reusable };
     const retire = () => (device.reusable = false);
     onCall(context, LASTING_CALLS.context, retire);
     onCall(context.clock, LASTING_CALLS.clock, retire);

@@ -34,14 +34,14 @@ interface JourneyFixtures {
   allowFailure: (failure: ExpectedFailure, path?: string) => void;
   mailTo: (address: string, nth?: number) => Promise<Mail>;
   watch: PageWatch;
+  /** The one of the whole run. A file that needs other settings overrides it with `forkServer`. */
+  server: TestServer;
 }
 
 async function addPerson(server: TestServer, name: string): Promise<Actor> {
   const email = freshEmail();
-  const { id, token } = await server.addAccount(email);
-  const person = new Actor(server.url, id, name, email, SAMPLE_PASSWORD, token);
-  if (name) await person.call("PATCH", "/me", { displayName: name });
-  return person;
+  const { id, token } = await server.addAccount(email, name);
+  return new Actor(server.url, id, name, email, SAMPLE_PASSWORD, token);
 }
 
 /** Called while the pages are open, since a browser may report a failure after the test's last step. */
@@ -53,9 +53,9 @@ async function awaitExpectedFailures(watch: PageWatch): Promise<void> {
     .toEqual([]);
 }
 
-export const test = base.extend<JourneyFixtures, { server: TestServer; devices: DevicePool }>({
+export const test = base.extend<JourneyFixtures, { devices: DevicePool }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: [({}, provide) => provide(sharedServer()), { scope: "worker" }],
+  server: ({}, provide) => provide(sharedServer()),
 
   baseURL: ({ server }, provide) => provide(server.url),
 
@@ -72,16 +72,24 @@ export const test = base.extend<JourneyFixtures, { server: TestServer; devices: 
   },
 
   devices: [
-    ({ browser, server }, provide) => provide(new DevicePool(browser, server.url)),
+    ({ browser }, provide) => provide(new DevicePool(browser, sharedServer().url)),
     { scope: "worker" },
   ],
 
   // Devices are reused by their options, so any option that a file sets with `test.use` must be named here.
   borrowTab: async (
-    { devices, watch, serviceWorkers, timezoneId, locale, hasTouch, permissions },
+    { devices, watch, baseURL, serviceWorkers, timezoneId, locale, hasTouch, permissions },
     provide,
   ) => {
-    const ofFile = { viewport: SCREENS.phone, serviceWorkers, timezoneId, locale, hasTouch, permissions };
+    const ofFile = {
+      viewport: SCREENS.phone,
+      baseURL,
+      serviceWorkers,
+      timezoneId,
+      locale,
+      hasTouch,
+      permissions,
+    };
     await provide(async ({ newTab = false, size = "phone", ...options } = {}) => {
       // What a tab can set for itself needs no device of its own.
       const { viewport, colorScheme = "light", reducedMotion = "no-preference", ...ofDevice } = options;

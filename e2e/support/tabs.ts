@@ -1,12 +1,11 @@
 // The app follows a sign-out or sign-in in another tab: it forgets the last person, and draws every screen afresh.
 // That costs under half of a start, so tabs change hands in the same way between tests.
 import type { BrowserContext, Page } from "@playwright/test";
+import { ACCOUNT_KEY, progressKey } from "@/lib/session/storageKeys";
 
 /** Whose session a device holds. Null: nobody's. */
 export type Holder = { id: string; token: string } | null;
 
-/** See lib/session/tokenStore.web.ts. */
-const ACCOUNT_KEY = "gift-list.account";
 const NO_SIGNALS_COOKIE = "no-signals";
 /** Addresses at which no app runs. */
 const OUTSIDE_THE_APP = /^(about:blank|\/api\/|\/manifest)/;
@@ -33,17 +32,21 @@ export const needsNoStart = (holder: Holder, address: string): boolean =>
 /** Tabs whose app has been signed out here, and waits for the next person. */
 const vacant = new WeakSet<Page>();
 
-/** Signs a running app out. False unless someone is using it: half a sign-in would pass to the next person. */
+/** Signs a running app out. False if nobody was using it, or a link in it would await the next person. */
 export async function vacate(page: Page): Promise<boolean> {
   if (vacant.has(page)) return true;
-  const isVacant = await page.mainFrame().evaluate(async (key) => {
-    if (!document.querySelector("#root h1") || !(key in localStorage) || location.pathname === "/welcome")
-      return false;
-    localStorage.clear();
-    dispatchEvent(new StorageEvent("storage"));
-    await new Promise((resolve) => setTimeout(resolve));
-    return true;
-  }, ACCOUNT_KEY);
+  const isVacant = await page.mainFrame().evaluate(
+    async ({ account, link }) => {
+      if (!document.querySelector("#root h1") || !(account in localStorage) || link in localStorage)
+        return false;
+      localStorage.clear();
+      dispatchEvent(new StorageEvent("storage"));
+      for (let frames = 0; frames < 60 && location.pathname !== "/sign-in"; frames++)
+        await new Promise(requestAnimationFrame);
+      return location.pathname === "/sign-in" && !(link in localStorage);
+    },
+    { account: ACCOUNT_KEY, link: progressKey("pendingRedirect") },
+  );
   if (isVacant) vacant.add(page);
   return isVacant;
 }
