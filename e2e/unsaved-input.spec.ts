@@ -8,7 +8,7 @@ test("sheets and screens ask before they drop what was typed or ticked", async (
   open,
 }) => {
   await bo.claim(await ann.addWish("Bike"));
-  const page = await open(bo, `/groups/${group.id}/give-to`);
+  const page = await open(bo, `/groups/${group.id}/give-to`, { newTab: true });
   async function expectQuestion(leave: () => Promise<void>, expectKept: () => Promise<void>) {
     await leave();
     await button(page, "Keep editing").click();
@@ -18,6 +18,12 @@ test("sheets and screens ask before they drop what was typed or ticked", async (
     await expect(page.getByRole("dialog")).toHaveCount(0);
   }
   const tap = (name: string) => () => button(page, name).click();
+  // `page.goBack` would wait for a navigation that is held.
+  async function pressBrowserBack() {
+    const browser = await page.context().newCDPSession(page);
+    const { entries, currentIndex } = await browser.send("Page.getNavigationHistory");
+    await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1]!.id });
+  }
 
   await test.step("ticks", async () => {
     const tick = control(page, "checkbox", /^Ann/);
@@ -47,7 +53,7 @@ test("sheets and screens ask before they drop what was typed or ticked", async (
     await control(page, "tab", "My list").click();
     await textbox(page, "Add a wish").fill("Socks\nTea\nMap");
     await expect(button(page, "Add 3 wishes")).toBeVisible();
-    await expectQuestion(tap("Back"), () => expect(button(page, "Add 3 wishes")).toBeVisible());
+    await expectQuestion(pressBrowserBack, () => expect(button(page, "Add 3 wishes")).toBeVisible());
     await expect(page).toHaveURL("/my-list");
   });
 });

@@ -1,6 +1,7 @@
-import { useNavigation } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { createContext, use, useEffect, useId } from "react";
+import { createContext, use, useCallback, useEffect, useId } from "react";
+import { holdBrowserBack } from "@/lib/device/browserBack";
 import { askToConfirm } from "@/lib/ui/confirmation";
 import type { FormStatus } from "../mutations/useTypedForm";
 
@@ -33,6 +34,12 @@ export function useUnsavedInput(
   const askFirst = (leave: () => void): void => leaveOrAsk(leave, isUnsaved ? [warning] : []);
 
   usePreventRemove(isUnsaved, ({ data }) => askFirst(() => navigation.dispatch(data.action)));
+  useFocusEffect(
+    useCallback(
+      () => (isUnsaved ? holdBrowserBack((goOn) => leaveOrAsk(goOn, [warning])) : undefined),
+      [isUnsaved, warning],
+    ),
+  );
   useEffect(() => {
     if (isUnsaved) sheet?.set(id, warning);
     return () => void sheet?.delete(id);
