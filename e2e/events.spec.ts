@@ -124,11 +124,17 @@ test("an occasion that several groups hold is one card, which leads to each grou
   open,
 }) => {
   const ann = await person("Ann");
-  for (const name of ["Family", "In-laws", "Work"]) {
+  const family = await ann.createGroup("Family");
+  for (const name of ["In-laws", "Work"]) {
     const { id: groupId } = await ann.createGroup(name);
     await ann.addEvent({ groupId, title: "Christmas", date: "2020-12-25", type: "holiday", yearly: true });
   }
-  const page = await open(ann, "/events");
+  const page = await open(ann, `/event?groupId=${family.id}`);
+  await control(page, "textbox", "Title").fill("Christmas");
+  await expect(control(page, "radio", "Holiday")).toBeChecked();
+  await control(page, "textbox", "Date").fill("25 Dec 2019");
+  await control(page, "button", "Save event").click();
+  await control(page, "tab", "Events").click();
   await expect(card(page, "Christmas")).toContainText("Family, In-laws and Work");
   await card(page, "Christmas").click();
   await control(page, "button", "Work").click();

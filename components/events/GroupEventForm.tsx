@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { namesakeInWords } from "@/components/groups/groupWords";
 import { everyoneIn } from "@/components/groups/roster/rosterRows";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { CalendarField } from "@/components/ui/CalendarField";
 import { Callout } from "@/components/ui/Callout";
 import { Chips } from "@/components/ui/Chips";
@@ -24,7 +25,7 @@ import { askToConfirm } from "@/lib/ui/confirmation";
 import { leaveScreen } from "@/lib/ui/navigation";
 import { dateAsTyped, dateInWords } from "@/lib/wording/dateWords";
 import { ChoiceRow } from "./ChoiceRow";
-import { repeatsByDefault, storedChoices } from "./eventChoices";
+import { likelyType, repeatsByDefault, storedChoices } from "./eventChoices";
 import { TYPE_LOOKS } from "./eventTypes";
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
@@ -44,6 +45,7 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
   const edit = useEditEvent();
   const remove = useDeleteEvent();
   const [yearlyWasSet, setYearlyWasSet] = useState(event !== undefined);
+  const [typeWasSet, setTypeWasSet] = useState(event !== undefined);
   const form = useTypedForm({
     readers: { title: readTitle, date: readYearlyDate },
     initial: { title: event?.title, date: dateAsTyped(event?.date) },
@@ -67,8 +69,15 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
   const typedDate = readYearlyDate(form.texts.date);
   const fallsOn = (birthday: string): boolean =>
     typedDate.ok && typedDate.value.endsWith(birthday.slice("YYYY".length));
-  const chooseType = (type: GroupEventType): void =>
+  const chooseType = (type: GroupEventType): void => {
+    setTypeWasSet(true);
     choose({ type, yearly: yearlyWasSet ? choices.yearly : repeatsByDefault(type) });
+  };
+  const typeTitle = (title: string): void => {
+    form.setText("title", title);
+    if (!typeWasSet && likelyType(title) !== likelyType(form.texts.title))
+      choose({ type: likelyType(title) });
+  };
   const takeBirthday = ({ name, birthday }: Child): void => {
     if (!form.texts.title.trim()) form.setText("title", `${name}'s birthday`);
     form.setText("date", dateAsTyped(birthday));
@@ -108,7 +117,13 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
         )
       }
     >
-      <TextField label="Title" placeholder="Grandma's birthday" autoFocus={!event} {...form.field("title")} />
+      <TextField
+        label="Title"
+        placeholder="Grandma's birthday"
+        autoFocus={!event}
+        {...form.field("title")}
+        onChangeText={typeTitle}
+      />
       <CalendarField label="Date" {...form.field("date")} />
       <FieldGroup label="Type">
         <Chips label="Type" options={TYPE_OPTIONS} value={choices.type} onChange={chooseType} />
@@ -141,6 +156,11 @@ export function GroupEventForm({ event, firstGroupId }: GroupEventFormProps): Re
           onChoose={(personId) => choose({ personId })}
         />
       </RowGroup>
+      {choices.type === "birthday" && !choices.personId && (
+        <AppText kind="detail" ink="muted">
+          Choose whose birthday it is, to plan gifts for it.
+        </AppText>
+      )}
       {child?.birthday && !child.shareBirthday && !fallsOn(child.birthday) ? (
         <Callout
           ink="child"
