@@ -83,7 +83,7 @@ test("two birthdays, Christmas with a joint gift, the days after, and a clean ne
     await expect(heading(page, "Tom's birthday")).toBeHidden();
 
     await visit(toms, "/my-list");
-    await expect(text(toms, "What did you get for Tom's birthday?")).toBeVisible();
+    await expect(text(toms, "What did you get for your birthday?")).toBeVisible();
     await button(toms, "Tick off what was received").click();
     await control(toms, "checkbox", /^Teapot/).click();
     await button(toms, "Mark 1 as received").click();

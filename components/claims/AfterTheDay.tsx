@@ -24,12 +24,14 @@ export function AfterTheDay({ entry, actions, onUnclaim }: AfterTheDayProps): Re
         onPress={() => actions.setGiven(entry, true)}
         {...answer}
       />
-      <ActionButton
-        title="Keep for next time"
-        label={`Keep ${title} for next time`}
-        onPress={() => actions.keep(entry)}
-        {...answer}
-      />
+      {!claim?.noLongerNeeded && (
+        <ActionButton
+          title="Keep for next time"
+          label={`Keep ${title} for next time`}
+          onPress={() => actions.keep(entry)}
+          {...answer}
+        />
+      )}
       {claim && !purchased && (
         <ActionButton
           title="Unclaim"

@@ -102,9 +102,10 @@ export function useClaimActions(): ClaimActions {
     );
 
   async function stepOut(held: MyClaim): Promise<void> {
+    const record = held.status === "purchased" ? " You keep a record of the purchase." : "";
     const agreed = await askToConfirm({
       title: `Step out of ${quoted(held.item.title)}?`,
-      message: "The others go on giving it, and are told that someone has left.",
+      message: `The others go on giving it, and are told that someone has left.${record}`,
       confirmLabel: "Step out",
       destructive: true,
     });

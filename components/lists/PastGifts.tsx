@@ -1,8 +1,10 @@
 import type { Person } from "@shared/api";
 import { useState, type ReactNode } from "react";
+import { entriesOf } from "@/components/claims/giftEntries";
 import { GivenBefore } from "@/components/claims/GivenBefore";
 import { LinkRow, RowGroup } from "@/components/ui/Rows";
 import { useMyGifts } from "@/hooks/resources/claims";
+import { useGivenGifts } from "@/hooks/resources/gifts";
 
 interface PastGiftsProps {
   owner: Person;
@@ -14,7 +16,8 @@ interface PastGiftsProps {
 
 /** Beneath a list: the wishes that are given, and what the viewer gave in the past. */
 export function PastGifts({ owner, givenCount, isUnfolded, onUnfold }: PastGiftsProps): ReactNode {
-  const hasGiven = useMyGifts().data?.hasGiven === true;
+  const given = useGivenGifts(owner.id, useMyGifts().data?.hasGiven === true).data;
+  const hasGiven = given !== undefined && entriesOf(given).length > 0;
   const [isLookingBack, setLookingBack] = useState(false);
   if (givenCount === 0 && !hasGiven) return null;
   return (

@@ -27,11 +27,12 @@ export function WhatDidYouGet({ list, onAnswer }: { list: WishList; onAnswer: ()
   const occasion = recentOccasionFor({ id: owner.id, groupIds }, events, today);
   if (!occasion || askedOn > occasion.nextDate) return null;
   if (items.every(({ createdAt }) => calendarDate(new Date(createdAt)) > occasion.nextDate)) return null;
+  const [who, whose] = owner.type === "child" ? [owner.name, "their"] : ["you", "your"];
   return (
     <Callout
       ink="accent"
       icon="gift-outline"
-      text={`What did ${owner.type === "child" ? owner.name : "you"} get for ${occasion.title}?`}
+      text={`What did ${who} get for ${occasion.type === "birthday" ? `${whose} birthday` : occasion.title}?`}
       action={
         <View style={styles.answers}>
           <ActionButton

@@ -36,7 +36,7 @@ export const NOTICE_WORDING: { [Kind in NoticeKind]: (facts: NoticeFacts[Kind]) 
   claim_added_you: () => "You were added to a joint gift. You can step out if you prefer.",
   claim_removed_you: () => "You were taken off a joint gift that you had been added to.",
   claim_giver_joined: () => "Someone joined a gift that you are giving.",
-  claim_giver_left: () => "Someone is no longer giving an item that you claimed too.",
+  claim_giver_left: () => "Someone left a gift that you are giving.",
   claim_purchased: () => "A gift that you are giving together was purchased.",
   claim_unpurchased: () => "A gift that you are giving together is no longer marked as purchased.",
 
