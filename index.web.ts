@@ -1,5 +1,3 @@
-// Installs the loader that `import()` needs.
-import "expo";
 import { getHeadStart } from "./components/shell/headStart";
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run first

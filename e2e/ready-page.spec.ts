@@ -1,26 +1,11 @@
 // `open` takes the ready page away, so these tests use Playwright's own page.
 import type { Page } from "@playwright/test";
-import { READY_PAGE_ID } from "@shared/ready-page";
 import { RECOVERY_KEY_COOKIE } from "@shared/recovery";
 import { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, test } from "./support";
 import { button, control } from "./support/controls";
-import { storedAccount } from "./support/devices";
+import { openWithoutApp, readyPage, storeAccount } from "./support/ready-page";
 
-const readyPage = (page: Page) => page.locator(`#${READY_PAGE_ID}`);
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-
-/** Opens an address with the app's script held back. The result lets it through, and waits until the app has taken over. */
-async function openWithoutApp(page: Page, path: string): Promise<() => Promise<void>> {
-  let release = (): void => undefined;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route("**/_expo/**", (route) => released.then(() => route.continue()));
-  await page.goto(path, { waitUntil: "commit" });
-  await page.waitForFunction(() => document.readyState === "interactive");
-  return async () => {
-    release();
-    await expect(readyPage(page)).toHaveCount(0);
-  };
-}
 
 /** Every element's place, words and styles. */
 const appearanceOf = (page: Page) =>
@@ -129,10 +114,7 @@ test("the ready form gives way to another screen, and never shows to someone who
   await expect(readyPage(page)).toHaveCount(0);
 
   await page.context().clearCookies();
-  await page.evaluate(
-    (stored) => void Object.assign(localStorage, stored),
-    storedAccount(await person("Ann")),
-  );
+  await storeAccount(page, await person("Ann"));
   await openWithoutApp(page, "/");
   await expect(readyPage(page)).toHaveCount(0);
 });

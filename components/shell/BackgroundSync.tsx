@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { useKeptScreens } from "@/hooks/sync/useKeptScreens";
 import { useLiveUpdates } from "@/hooks/sync/useLiveUpdates";
 import { useNotifications } from "@/hooks/sync/useNotifications";
 import { usePrefetch } from "@/hooks/sync/usePrefetch";
 
 function BackgroundWork(): null {
+  useKeptScreens();
   useLiveUpdates();
   useNotifications();
   usePrefetch();

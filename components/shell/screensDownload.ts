@@ -1,3 +1,5 @@
+// Installs the loader that `import()` needs.
+import "expo";
 import { createStore } from "@/lib/utils/store";
 
 export type SignedInScreens = typeof import("./signedInScreens");

@@ -1,4 +1,5 @@
 // The early script. The build writes it into the page, so it runs before the app has been downloaded. Keep it small.
-import { showReadyPage } from "./readyPage";
+import { showKeptScreen, showReadyPage } from "./readyPage";
 
 showReadyPage();
+showKeptScreen();

@@ -9,6 +9,7 @@ import {
 import { recoveryKey } from "../session/recoveryKey.web";
 import { ACCOUNT_KEY, progressKey } from "../session/storageKeys";
 import { invitationInPage } from "./invitation";
+import { keptScreen, showsLoadedScreen } from "./keptScreen";
 import { recordInput } from "./recordInput";
 
 /** Whether the app will open on the very form that is ready. */
@@ -23,14 +24,17 @@ function opensOnReadyForm(isInvitation: boolean): boolean {
   return !hasOwnScreen && !isStored(progressKey("pendingRedirect"));
 }
 
+const pageOf = (css: string, html: string): HTMLElement =>
+  Object.assign(document.createElement("div"), {
+    id: READY_PAGE_ID,
+    innerHTML: `<style>${css}</style>${html}`,
+  });
+
 function drawReadyPage(groupName: string | undefined): HTMLElement {
   const screens = JSON.parse(document.getElementById(READY_SCREENS_ID)?.textContent ?? "") as ReadyScreens;
   const { css, layouts } = groupName ? screens.invitation : screens.signIn;
   const layout = layouts.find(({ media }) => matchMedia(media).matches);
-  const page = Object.assign(document.createElement("div"), {
-    id: READY_PAGE_ID,
-    innerHTML: `<style>${css}</style>${layout?.html}`,
-  });
+  const page = pageOf(css, layout?.html ?? "");
   const texts = document.createTreeWalker(page, NodeFilter.SHOW_TEXT);
   while (groupName && texts.nextNode()) {
     const text = texts.currentNode as Text;
@@ -63,4 +67,20 @@ export function showReadyPage(): void {
   };
   watcher.observe(app, { childList: true, subtree: true });
   window.addEventListener(FORM_LIVE_EVENT, onLive, { once: true });
+}
+
+/** The same for someone who returns to a screen of which the app has kept a copy. */
+export function showKeptScreen(): void {
+  const [kept, app] = [keptScreen(), document.getElementById("root")];
+  if (!app || !kept) return;
+  const page = pageOf(kept.css, kept.html);
+  app.before(page);
+  const handOver = recordInput(page);
+  window.addEventListener("storage", ({ key }) => key === ACCOUNT_KEY && page.remove());
+
+  new MutationObserver((_, watcher) => {
+    if (!showsLoadedScreen(app)) return;
+    watcher.disconnect();
+    if (page.isConnected) void handOver(app).finally(() => page.remove());
+  }).observe(app, { childList: true, subtree: true });
 }

@@ -4,7 +4,7 @@ type Texts = Map<string, string>;
 
 /** A tap or Enter, with what the fields held at that moment. */
 interface Action {
-  label: string;
+  control: Element;
   texts: Texts;
 }
 
@@ -12,10 +12,21 @@ interface Action {
 const CLICK_MS = 50;
 const LONGEST_PRESS_MS = 1500;
 
+const CONTROLS = "input, button, [aria-checked]";
+
 const labelOf = (control: Element): string => control.getAttribute("aria-label") ?? "";
 
-const controlIn = (app: Element, label: string): HTMLElement | undefined =>
-  [...app.querySelectorAll<HTMLElement>("input, button")].find((control) => labelOf(control) === label);
+const controlsIn = (root: Element, label: string): HTMLElement[] =>
+  [...root.querySelectorAll<HTMLElement>(CONTROLS)].filter((control) => labelOf(control) === label);
+
+const controlIn = (app: Element, label: string): HTMLElement | undefined => controlsIn(app, label)[0];
+
+/** Two wishes may have one title. There is no twin if newer data would give the tap another meaning. */
+function twinOf(control: Element, page: Element, app: Element): HTMLElement | undefined {
+  const [before, now] = [controlsIn(page, labelOf(control)), controlsIn(app, labelOf(control))];
+  const twin = before.length === now.length ? now[before.findIndex((each) => each === control)] : undefined;
+  return twin?.getAttribute("aria-checked") === control.getAttribute("aria-checked") ? twin : undefined;
+}
 
 const textsIn = (page: Element): Texts =>
   new Map([...page.querySelectorAll("input")].map((field) => [labelOf(field), field.value]));
@@ -40,7 +51,7 @@ function press(control: HTMLElement | undefined): void {
 function moveFocus(page: Element, app: Element): void {
   const from = document.activeElement;
   if (!from || !page.contains(from)) return;
-  const to = controlIn(app, labelOf(from));
+  const to = twinOf(from, page, app);
   to?.focus({ preventScroll: true });
   // A browser does not tell where the caret is in an email field.
   if (from instanceof HTMLInputElement && to instanceof HTMLInputElement && from.selectionStart !== null)
@@ -54,7 +65,7 @@ export function recordInput(page: HTMLElement): (app: Element) => Promise<void> 
   let pressedUntil = 0;
 
   function queue(control: Element): void {
-    lastAction = { label: labelOf(control), texts: textsIn(page) };
+    lastAction = { control, texts: textsIn(page) };
     page.querySelector("[aria-busy=true]")?.removeAttribute("aria-busy");
     control.setAttribute("aria-busy", "true");
   }
@@ -63,10 +74,11 @@ export function recordInput(page: HTMLElement): (app: Element) => Promise<void> 
     if (key === "Enter" && !isComposing && target instanceof HTMLInputElement) queue(target);
   });
   page.addEventListener("click", ({ target }) => {
-    const button = (target as Element).closest("button");
+    const button = (target as Element).closest("button, [aria-checked]");
     if (!button) return;
     const field = button.previousElementSibling;
-    if (!(field instanceof HTMLInputElement)) return queue(button);
+    if (!(field instanceof HTMLInputElement && (field.type === "password" || revealedBy)))
+      return queue(button);
     // The eye in the password's box works at once.
     revealedBy = revealedBy ? undefined : labelOf(button);
     field.type = revealedBy ? "text" : "password";
@@ -86,7 +98,7 @@ export function recordInput(page: HTMLElement): (app: Element) => Promise<void> 
     const texts = textsIn(page);
     typeInto(app, lastAction?.texts ?? texts);
     if (revealedBy) press(controlIn(app, revealedBy));
-    if (lastAction) press(controlIn(app, lastAction.label));
+    if (lastAction) press(twinOf(lastAction.control, page, app));
     // React draws the result in a microtask.
     await Promise.resolve();
     if (lastAction) typeInto(app, texts, lastAction.texts);

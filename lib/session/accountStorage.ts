@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-
-const PREFIX = "gift-list/";
+import { ACCOUNT_ENTRY_PREFIX, accountEntryKey } from "./storageKeys";
 
 export interface AccountStorage {
   getItem: (name: string) => Promise<string | null>;
@@ -12,7 +11,7 @@ let opened: AccountStorage | null = null;
 
 /** Storage under one user's id. Once closed it ignores writes, so a late one cannot bring anything back. */
 export function openAccountStorage(userId: string): AccountStorage {
-  const keyOf = (name: string): string => `${PREFIX}${userId}/${name}`;
+  const keyOf = (name: string): string => accountEntryKey(userId, name);
   const storage: AccountStorage = {
     getItem: (name) => AsyncStorage.getItem(keyOf(name)),
     setItem: async (name, value) => {
@@ -33,6 +32,8 @@ export function closeAccountStorage(): void {
 /** Erases what is stored for every account, or for all but one. */
 export async function eraseAccountStorage(keptUserId?: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  const doomed = keys.filter((key) => key.startsWith(PREFIX) && key.split("/")[1] !== keptUserId);
+  const doomed = keys.filter(
+    (key) => key.startsWith(ACCOUNT_ENTRY_PREFIX) && key.split("/")[1] !== keptUserId,
+  );
   if (doomed.length > 0) await AsyncStorage.multiRemove(doomed);
 }

@@ -3,4 +3,9 @@ import type { SignInProgress } from "./reducer";
 
 export const ACCOUNT_KEY = "gift-list.account";
 
+export const ACCOUNT_ENTRY_PREFIX = "gift-list/";
+
+export const accountEntryKey = (userId: string, name: string): string =>
+  `${ACCOUNT_ENTRY_PREFIX}${userId}/${name}`;
+
 export const progressKey = (field: keyof SignInProgress): string => `gift-list.${field}`;
