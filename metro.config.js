@@ -9,10 +9,15 @@ const LEFT_OUT_OF_WEB = [
   /\/expo-router\/build\/react-navigation\/elements\/Header\/Header(BackButton)?\.js$/,
   // expo-router runs its own forks of these.
   /\/expo-router\/build\/react-navigation\/(native\/NavigationContainer|core\/getStateFromPath)\.js$/,
+  // The tab bar would mix the colours that it is not given.
+  /\/node_modules\/color\/index\.js$/,
   // In a browser axios uses XMLHttpRequest.
   /\/axios\/lib\/adapters\/fetch\.js$/,
   /\/expo-crypto\/build\/aes\//,
 ];
+
+/** Only expo-router and FlashList go through react-native-web's index. Whoever imports one of these still gets it. */
+const LEFT_OUT_OF_INDEX = /^\.\/exports\/(Touchable\w*|CheckBox|ImageBackground|Picker|ProgressBar|Switch)$/;
 
 const metroConfig = getDefaultConfig(__dirname);
 
@@ -20,7 +25,7 @@ metroConfig.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
   if (platform !== "web" || found.type !== "sourceFile") return found;
   const path = found.filePath.replaceAll("\\", "/");
-  return LEFT_OUT_OF_WEB.some((pattern) => pattern.test(path))
+  return LEFT_OUT_OF_INDEX.test(name) || LEFT_OUT_OF_WEB.some((pattern) => pattern.test(path))
     ? { type: "sourceFile", filePath: require.resolve("./scripts/build/left-out.js") }
     : found;
 };

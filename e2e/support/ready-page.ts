@@ -19,4 +19,6 @@ export async function openWithoutApp(page: Page, path: string): Promise<() => Pr
 }
 
 export const storeAccount = (page: Page, { id, token }: Actor): Promise<void> =>
-  page.evaluate((stored) => void Object.assign(localStorage, stored), { [ACCOUNT_KEY]: JSON.stringify({ userId: id, token }) });
+  page.evaluate((stored) => void Object.assign(localStorage, stored), {
+    [ACCOUNT_KEY]: JSON.stringify({ userId: id, token }),
+  });
