@@ -27,11 +27,13 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     sharedPool: database.kind === "postgres" ? pool : undefined,
     log,
   });
-  const { httpServer, url } = await listenOn(settings.host, settings.port).catch(async (error: unknown) => {
-    await live.close();
-    await database.close();
-    throw error;
-  });
+  const { httpServer, url, answerWith } = await listenOn(settings.host, settings.port).catch(
+    async (error: unknown) => {
+      await live.close();
+      await database.close();
+      throw error;
+    },
+  );
 
   const backend: Backend = {
     pool,
@@ -46,8 +48,9 @@ export async function serveOn(database: Database, settings: Settings, log: Log):
     writePaddingMs: settings.writePaddingMs,
     storage: { full: false },
   };
+  answerWith(assembleApp(backend, settings));
   // Socket.IO goes in front of the handlers that it finds, so it comes second.
-  live.attach(httpServer.on("request", assembleApp(backend, settings)));
+  live.attach(httpServer);
   const mailing = mailChore(backend);
   const stopUpkeep = startUpkeep(database, log, [
     mailing,
