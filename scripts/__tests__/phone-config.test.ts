@@ -26,7 +26,8 @@ const BARE = { BUILD_PROFILE: "", GOOGLE_SERVICES_JSON: "absent", GOOGLE_SERVICE
 
 async function run(args: string[], variables: Variables, cwd?: string): Promise<string> {
   const env = { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: "1", ...BARE, ...variables };
-  return (await promisify(execFile)(process.execPath, args, { env, cwd })).stdout;
+  // Each ends too soon to gain from optimizing.
+  return (await promisify(execFile)(process.execPath, ["--no-opt", ...args], { env, cwd })).stdout;
 }
 
 const ask = async (tool: string, args: string[], variables: Variables, cwd?: string) =>

@@ -3,9 +3,10 @@ import { describe, test } from "node:test";
 import { addCrowd, addItems } from "./support/crowd";
 import { ok, refused } from "./support/http";
 import { useTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 
 describe("sizes", () => {
-  const server = useTestServer();
+  const server = useSharedServer();
   const full = async (...request: [any, string, unknown?]) =>
     (await refused("LIMIT_REACHED", ...request)).message;
 

@@ -3,10 +3,11 @@ import { describe, it, type TestContext } from "node:test";
 import sharp from "sharp";
 import { UNREAD } from "../shop-pages/unread";
 import { ok, send } from "./support/http";
-import { startTestServer, useTestServer } from "./support/server";
+import { startTestServer } from "./support/server";
+import { useSharedServer } from "./support/shared-server";
 import { KETTLE, startShop } from "./support/shop";
 
-const server = useTestServer();
+const server = useSharedServer();
 const preview = (who, url: string) => ok(who, "POST /link-previews", { url });
 const fill = (who, { id }, details) => ok(who, `PUT /items/${id}/link-details`, details);
 

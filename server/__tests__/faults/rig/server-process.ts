@@ -26,6 +26,8 @@ export const locationOf = (place: Place): DatabaseLocation => locateDatabase(rea
 
 /** The bundle that ships, which `npm run test:server` builds first. */
 const CLI = fileURLToPath(new URL("../../../../dist/server/cli.mjs", import.meta.url));
+/** These processes end too soon to gain from optimized JavaScript either. */
+const NODE_FLAGS = [...TEST_NODE_FLAGS, "--no-opt"];
 const SETTING = /^(HOST|DATA_DIR|DATABASE_URL|PUBLIC_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|NODE_TEST_CONTEXT)$/;
 const inherited = { ...process.env };
 for (const name of Object.keys(inherited)) if (SETTING.test(name)) delete inherited[name];
@@ -52,7 +54,7 @@ export class Command {
       DAILY_BACKUPS: "0",
       ...variables,
     };
-    this.child = spawn(process.execPath, [...TEST_NODE_FLAGS, CLI, ...args], { env });
+    this.child = spawn(process.execPath, [...NODE_FLAGS, CLI, ...args], { env });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream?.setEncoding("utf8").on("data", (text: string) => (this.output += text));
     this.ended = once(this.child, "close").then(([exitCode]) => ({ exitCode, output: this.output }));

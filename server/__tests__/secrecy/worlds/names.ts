@@ -42,7 +42,7 @@ export class Names {
   blank(text: string) {
     return text
       .replace(/(?<=^Set-Cookie: [\w.-]+=)[^;]+/gm, (value) => `${value.length} characters`)
-      .replace(/[\w-]+@example\.test|(?<![\w-])(?:[A-Z2-9]{8}|[\w-]{43})(?![\w-])/g, (value) => {
+      .replace(/(?<![\w-])(?:[\w-]+@example\.test|(?:[A-Z2-9]{8}|[\w-]{43})(?![\w-]))/g, (value) => {
         return this.labels.get(value) ?? value;
       })
       .replace(UUID, (id) => {
