@@ -30,16 +30,16 @@ export async function recoverAccount(): Promise<void> {
 }
 
 const oneAtATime = pLimit(1);
-let renewed: { account: Account; key: string | undefined; until: number } | undefined;
+let renewed: { account: Account; until: number } | undefined;
 
-/** Asks for the cookies once a visit, and again when the account changes or the last request failed. */
+/** Asks for the cookies once a visit, and again when the account changes, the key has gone or the request failed. */
 export const renewRecovery = (): Promise<void> =>
   oneAtATime(async () => {
     const account = activeAccount.get();
     if (!usesRecovery || !account) return;
-    if (renewed?.account === account && renewed.key === recoveryKey() && renewed.until > Date.now()) return;
+    if (renewed?.account === account && renewed.until > Date.now() && recoveryKey()) return;
     renewed = await callApi("PUT /auth/recovery").then(
-      () => ({ account, key: recoveryKey(), until: Date.now() + RENEW_AFTER_MS }),
+      () => ({ account, until: Date.now() + RENEW_AFTER_MS }),
       () => undefined,
     );
     // A reply that outlived a sign-out has put the key back.
