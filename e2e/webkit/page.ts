@@ -17,6 +17,12 @@ const SHOWN_WITH_NAMES = `
     .filter((element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest("[aria-hidden=true]"))
     .map((element) => [element, (element.ariaLabel ?? element.labels?.[0]?.innerText ?? element.innerText).trim()]);`;
 
+const NOTE_CLICK = `
+  window.wasClicked = false;
+  arguments[0].addEventListener("click", () => (window.wasClicked = true), { capture: true });`;
+
+const pathOf = (element: object): string => `/element/${Object.values(element)[0]}`;
+
 /** Finds things by role and name, and waits for them. */
 export class WebKitPage {
   constructor(private readonly command: Command) {}
@@ -33,19 +39,26 @@ export class WebKitPage {
     return eventually(() => this.find(role, name));
   }
 
+  /** Clicks again if the control moved from under the pointer, as it may while a screen loads. */
   click(role: Role, name: RegExp): Promise<void> {
-    return eventually(async () => this.command(`${await this.find(role, name)}/click`));
+    return eventually(async () => {
+      const element = await this.find(role, name);
+      await this.run(NOTE_CLICK, element);
+      await this.command(`${pathOf(element)}/click`);
+      assert.ok(await this.run("return window.wasClicked"), `The click missed ${role} ${name}`);
+    });
   }
 
   type(name: RegExp, text: string): Promise<void> {
-    return eventually(async () => this.command(`${await this.find("textbox", name)}/value`, { text }));
+    return eventually(async () =>
+      this.command(`${pathOf(await this.find("textbox", name))}/value`, { text }),
+    );
   }
 
-  /** Gives the element's path in the session. */
-  private async find(role: Role, name: RegExp): Promise<string> {
+  private async find(role: Role, name: RegExp): Promise<object> {
     const shown = await this.run<[object, string][]>(SHOWN_WITH_NAMES, SELECTORS[role]);
     const [element] = shown.findLast(([, label]) => name.test(label)) ?? [];
     assert.ok(element, `No ${role} ${name} among ${JSON.stringify(shown.map(([, label]) => label))}`);
-    return `/element/${Object.values(element)[0]}`;
+    return element;
   }
 }
