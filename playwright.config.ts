@@ -2,7 +2,7 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { QUIET_BROWSER_FLAGS, findBrowser } from "./scripts/lib/browser";
 
-/** Most of a test is the app's start, which these make a third cheaper. None changes what a page does. */
+/** These make the app's start cheaper. None changes what a page does. */
 const FAST_START_FLAGS = [
   // With one process for all tabs of a device, only its first tab compiles the app.
   "--process-per-site",
