@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { mkdirSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { it } from "node:test";
-import { backUpDay, type Shelf } from "../db/backup/daily";
+import { backUpDay, type BackupFolder } from "../db/backup/daily";
 import { dailyBackupFolder } from "../db/backup/daily-folder";
 import { readSettings } from "../settings";
 import { scratchFolder } from "./faults/rig/scratch";
@@ -12,9 +12,9 @@ const server = useTestServer();
 
 const OLD_BYTES = 100_000;
 const nameOf = (day: number): string => `automatic-2030-01-0${day}.backup`;
-const namesOn = ({ folder }: Shelf): string[] => readdirSync(folder).sort();
+const namesIn = ({ folder }: BackupFolder): string[] => readdirSync(folder).sort();
 
-function shelfWith(days: number[], { total = 1e12, free = 1e11, keep = 7 }): Shelf {
+function folderWith(days: number[], { total = 1e12, free = 1e11, keep = 7 }): BackupFolder {
   const folder = scratchFolder();
   for (const day of days) writeFileSync(join(folder, nameOf(day)), Buffer.alloc(OLD_BYTES));
   const used = () => readdirSync(folder).reduce((sum, name) => sum + statSync(join(folder, name)).size, 0);
@@ -26,57 +26,57 @@ function shelfWith(days: number[], { total = 1e12, free = 1e11, keep = 7 }): She
   };
 }
 
-const backUp = (shelf: Shelf, day: number, stopped?: AbortSignal) =>
+const backUp = (target: BackupFolder, day: number, stopped?: AbortSignal) =>
   backUpDay(
     { pool: server.backend.pool, kind: process.env.TEST_DATABASE_URL ? "postgres" : "memory" },
-    shelf,
+    target,
     `2030-01-0${day}`,
     stopped,
   );
 
 it("keeps one private backup for each of the last days, and touches no other file", async () => {
-  const shelf = shelfWith([2, 3, 4], { keep: 2 });
+  const target = folderWith([2, 3, 4], { keep: 2 });
   const others = [`${nameOf(2)}.copy`, "family.backup", "family.backup.0123abcd.unfinished"];
   for (const name of [...others, `${nameOf(3)}.0123abcd.unfinished`])
-    writeFileSync(join(shelf.folder, name), "");
-  mkdirSync(join(shelf.folder, nameOf(1)));
+    writeFileSync(join(target.folder, name), "");
+  mkdirSync(join(target.folder, nameOf(1)));
 
-  assert.equal(statSync((await backUp(shelf, 5))!).mode & 0o777, 0o600);
-  assert.equal(await backUp(shelf, 5), undefined);
-  assert.deepEqual(namesOn(shelf), [...[1, 4, 5].map(nameOf), ...others].sort());
+  assert.equal(statSync((await backUp(target, 5))!).mode & 0o777, 0o600);
+  assert.equal(await backUp(target, 5), undefined);
+  assert.deepEqual(namesIn(target), [...[1, 4, 5].map(nameOf), ...others].sort());
 });
 
 it("keeps the new backup when a wrong clock has dated others after it", async () => {
-  const shelf = shelfWith([8, 9], { keep: 1 });
-  await backUp(shelf, 1);
-  assert.deepEqual(namesOn(shelf), [nameOf(1)]);
+  const target = folderWith([8, 9], { keep: 1 });
+  await backUp(target, 1);
+  assert.deepEqual(namesIn(target), [nameOf(1)]);
 });
 
 it("gives up the oldest backup to stay within its share, or to leave the disk room", async () => {
   for (const disk of [{ total: 5 * 3 * OLD_BYTES }, { free: 1e9 }]) {
-    const shelf = shelfWith([1, 2, 3], disk);
-    await backUp(shelf, 4);
-    assert.deepEqual(namesOn(shelf), [2, 3, 4].map(nameOf));
+    const target = folderWith([1, 2, 3], disk);
+    await backUp(target, 4);
+    assert.deepEqual(namesIn(target), [2, 3, 4].map(nameOf));
   }
 });
 
 it("says when a backup does not fit, and deletes neither the last one nor any in vain", async () => {
-  for (const shelf of [
-    shelfWith([3], { total: 5 * OLD_BYTES, keep: 1 }),
-    shelfWith([1, 2, 3], { free: 5e8 }),
+  for (const target of [
+    folderWith([3], { total: 5 * OLD_BYTES, keep: 1 }),
+    folderWith([1, 2, 3], { free: 5e8 }),
   ]) {
-    const before = namesOn(shelf);
-    await assert.rejects(backUp(shelf, 4), /does not fit in .* 20% of the disk, and leave 1 GB free/);
-    assert.deepEqual(namesOn(shelf), before);
+    const before = namesIn(target);
+    await assert.rejects(backUp(target, 4), /does not fit in .* 20% of the disk, and leave 1 GB free/);
+    assert.deepEqual(namesIn(target), before);
   }
 });
 
 it("leaves the old backup, and no cursor, when the server stops in mid-backup", async () => {
-  const shelf = shelfWith([1], { keep: 1 });
+  const target = folderWith([1], { keep: 1 });
   const stop = new AbortController();
-  const measureDisk = () => (stop.abort(), shelf.measureDisk());
-  await assert.rejects(backUp({ ...shelf, measureDisk }, 2, stop.signal), /aborted/);
-  assert.deepEqual(namesOn(shelf), [nameOf(1)]);
+  const measureDisk = () => (stop.abort(), target.measureDisk());
+  await assert.rejects(backUp({ ...target, measureDisk }, 2, stop.signal), /aborted/);
+  assert.deepEqual(namesIn(target), [nameOf(1)]);
   assert.equal((await server.backend.pool.query("select from pg_cursors where name <> ''")).rowCount, 0);
 });
 

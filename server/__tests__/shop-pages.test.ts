@@ -69,15 +69,22 @@ describe("a page's title", () => {
   });
 
   it("is none on a robot check or an error page", () => {
-    for (const title of ["Just a moment...", "Robot Check", "Access Denied", "Page not found | Acme"])
+    for (const title of [
+      "Just a moment...",
+      "One moment, please...",
+      "Robot Check",
+      "Access Denied",
+      "Page not found | Acme",
+    ])
       assert.deepEqual(read(`<title>${title}</title><h1>Sorry</h1><p class="price">£5</p>`), UNREAD);
+    assert.equal(read("<title>One Moment in Time | Acme</title>").title, "One Moment in Time");
   });
 });
 
 it("a page's photo is the product's, never the logo", () => {
   const logo = `<meta property="og:image" content="/img/logo.png"><img src="/head.png" alt="Acme logo">`;
   assert.equal(read(HEAD + logo).imageUrl, null);
-  const lazy = `<img src="data:," data-src="../mug.jpg" alt="Blue mug">`;
+  const lazy = `<img src="data:," data-src="../mug.jpg" width="" alt="Blue mug">`;
   assert.equal(read(HEAD + logo + lazy).imageUrl, "https://www.acme.example/mug.jpg");
   assert.equal(read(`${HEAD}<meta property="og:image" content="file:///mug.jpg">`).imageUrl, null);
 });

@@ -74,6 +74,9 @@ export function idTable(ids: SQL<readonly (string | null)[]>, name: string): { t
 export const countRows = (table: PgTable | SQL, condition: SQL): SQL<number> =>
   expression(qb.select({ count: count() }).from(table).where(condition), AS_NUMBER);
 
+/** The number is written into the SQL, so that a prepared statement can hold it. */
+export const daysAgo = (days: number): SQL => sql.raw(`now() - interval '${days} days'`);
+
 /** A time as the API writes it, without the cost of a `Date` in between. */
 export const isoTime = (time: AnyColumn<{ data: Date; notNull: true }>): SQL<string> =>
   expression(time, AS_ISO_TIME);

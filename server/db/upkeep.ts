@@ -1,9 +1,10 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { LIMITS } from "@shared/limits";
-import { lt, sql, type SQL } from "drizzle-orm";
+import { lt } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Log } from "../lib/log";
 import { checkpoint, vacuumChangedTables } from "./embedded/chores";
+import { daysAgo } from "./expressions";
 import type { Database } from "./open";
 import { attempts, mails, notices, nudges, retryKeys, sessions, signInLinks, childLinks } from "./schema";
 import { dbOn, type Db } from "./statement";
@@ -16,8 +17,6 @@ export interface UpkeepJob {
 }
 
 const NOTICE_DAYS = 400;
-
-const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
 
 /** A row is deleted this many days after the time in this column. */
 const LIFETIMES: [PgColumn, number][] = [

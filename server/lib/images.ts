@@ -32,8 +32,8 @@ const LIGHT = { pixels: LARGE_PIXELS ** 2, bytes: 48e6 };
 const lightQueue = pLimit(1);
 const heavyQueue = pLimit(1);
 
-/** Refuses an image that is past a limit. */
-function weigh(metadata: Metadata): "light" | "heavy" {
+/** Says which queue decodes an image, and refuses one that is past a limit. */
+function classify(metadata: Metadata): "light" | "heavy" {
   const { width, height, compression } = metadata;
   if (width * height > LIMITS.photoPixels)
     throw new HttpError("TOO_LARGE", `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
@@ -55,6 +55,7 @@ async function shrinkInChildProcess(path: string): Promise<Jpegs> {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
   });
+  // A child that ends without a message was killed. `explain` takes the word "memory" as the reason.
   let outcome = new Error("The process was ended, as it is when memory runs out.") as Jpegs | Error;
   child.on("message", (sent: Jpegs | Error) => (outcome = sent));
   await once(child, "close");
@@ -66,6 +67,6 @@ async function shrinkInChildProcess(path: string): Promise<Jpegs> {
 export async function reencode(path: string): Promise<Jpegs> {
   if ((await stat(path)).size === 0) throw badPhoto("That file is empty.");
   const fail = (error: Error): Promise<never> => Promise.reject(explain(error));
-  const weight = weigh(await (await openImage(path)).metadata().catch(fail));
+  const weight = classify(await (await openImage(path)).metadata().catch(fail));
   return (weight === "light" ? lightQueue(shrink, path) : heavyQueue(shrinkInChildProcess, path)).catch(fail);
 }

@@ -11,8 +11,11 @@ export const digest = (secret: string): string => createHash("sha256").update(se
 export const hashPassword = (password: string): Promise<string> => hash(password);
 
 /** Takes as long without a stored password as with one, so the time does not tell who has an account. */
-export async function passwordMatches(sealed: string | null | undefined, password: string): Promise<boolean> {
-  if (sealed) return verify(sealed, password);
+export async function passwordMatches(
+  storedHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  if (storedHash) return verify(storedHash, password);
   await hash(password);
   return false;
 }

@@ -19,14 +19,14 @@ function parse(schema: z.ZodType, input: unknown): unknown {
   throw new HttpError("INVALID_INPUT", Object.values(details).join(" "), details);
 }
 
-function pathIdsOf(request: Request): Record<string, string> {
-  const ids: Record<string, string> = {};
+function pathParamsOf(request: Request): Record<string, string> {
+  const params: Record<string, string> = {};
   for (const [name, value] of Object.entries(request.params)) {
     const data = isIdParameter(name) ? anyId.safeParse(value).data : String(value);
     if (!data) throw notFound();
-    ids[name] = data;
+    params[name] = data;
   }
-  return ids;
+  return params;
 }
 
 function retryOf(request: Request, asked: unknown[]): Retry | undefined {
@@ -53,7 +53,7 @@ function send(response: Response, status: number, body: unknown): void {
 export const dispatch =
   (route: Route, backend: Backend): RequestHandler =>
   async (request, response) => {
-    const params = pathIdsOf(request);
+    const params = pathParamsOf(request);
     const body = route.body && parse(route.body, request.body ?? {});
     const query = route.query && parse(route.query, request.query);
     const cookies = (route.readsCookies && request.headers.cookie) || "";

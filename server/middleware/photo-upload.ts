@@ -71,7 +71,7 @@ export function photoUploads(dataDir: string): (handle: RequestHandler) => Reque
   };
 }
 
-/** Those that a crash left behind. Recent ones may belong to another server that shares the folder. */
+/** Deletes the uploads that a crash left behind. Recent ones may belong to another server that shares the folder. */
 export async function removeAbandonedUploads(dataDir: string): Promise<void> {
   const folder = uploadsIn(dataDir);
   for (const name of await readdir(folder).catch(() => [])) {

@@ -1,7 +1,7 @@
 /** The address of the product's photo. A logo is worse than none. */
 import { LIMITS } from "@shared/limits";
 import type { Element } from "domhandler";
-import { fitWith, highest, labelOf, type Page } from "./page";
+import { wordOverlapWith, highest, classAndId, type Page } from "./page";
 import type { DeclaredProduct } from "./schema-org";
 
 const NOT_A_PHOTO =
@@ -18,22 +18,22 @@ function likeliestImage(
   title: string,
   isPhoto: (source?: string) => boolean,
 ): string | undefined {
-  const fit = fitWith(title);
+  const fit = wordOverlapWith(title);
   const images = page.elements.filter((element) => {
     const { width, height, alt = "" } = element.attribs;
-    const isSmall = [width, height].some((side) => Number(side) < SMALLEST_SIDE);
+    const isSmall = [width, height].some((side) => side && Number(side) < SMALLEST_SIDE);
     return (
       element.name === "img" &&
       !isSmall &&
-      !/logo/i.test(alt + labelOf(element)) &&
+      !/logo/i.test(alt + classAndId(element)) &&
       isPhoto(sourceOf(element))
     );
   });
   const scoreOf = (image: Element): number => {
-    const parent = image.parent && "attribs" in image.parent ? labelOf(image.parent) : "";
+    const parent = image.parent && "attribs" in image.parent ? classAndId(image.parent) : "";
     const isNamed = fit(image.attribs.alt ?? "") >= fit(title) * 0.7;
-    const isMain = MAIN_LABEL.test(labelOf(image) + parent);
-    return (isNamed ? 2 : 0) + (isMain ? 1 : 0) - (/thumb/i.test(labelOf(image) + parent) ? 0.5 : 0);
+    const isMain = MAIN_LABEL.test(classAndId(image) + parent);
+    return (isNamed ? 2 : 0) + (isMain ? 1 : 0) - (/thumb/i.test(classAndId(image) + parent) ? 0.5 : 0);
   };
   const best = highest(images, scoreOf);
   return best && scoreOf(best) > 0 ? sourceOf(best) : undefined;

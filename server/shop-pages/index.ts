@@ -17,6 +17,7 @@ const AT_ONCE = { inAll: 16, perPerson: 4 };
 /** Anything smaller is an icon or a tracking pixel. */
 const SMALLEST_SIDE = 50;
 
+/** For each fetch under way, the id of the person who asked. */
 const underWay: string[] = [];
 
 async function fetchFor<Result>(

@@ -30,17 +30,17 @@ export interface Page {
 export const textOf = (element: Element): string => asOneLine(textContent(element));
 
 /** The class and id, in which shops say what a part is for. */
-export const labelOf = ({ attribs }: Element): string => `${attribs.class ?? ""} ${attribs.id ?? ""}`;
+export const classAndId = ({ attribs }: Element): string => `${attribs.class ?? ""} ${attribs.id ?? ""}`;
 
 const wordsIn = (text: string): string[] => asSearchable(text.slice(0, 300)).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Gives a measure of how well a name fits these titles: the words it shares with them, less those it does not. */
-export function fitWith(...titles: (string | undefined)[]): (name: string) => number {
+export function wordOverlapWith(...titles: (string | undefined)[]): (name: string) => number {
   const known = new Set(titles.flatMap((title) => wordsIn(title ?? "")));
   return (name) => [...new Set(wordsIn(name))].reduce((sum, word) => sum + (known.has(word) ? 1 : -0.5), 0);
 }
 
-/** The first of the best. */
+/** The item with the highest score, and of several the first. */
 export function highest<Item>(items: Item[], scoreOf: (item: Item) => number): Item | undefined {
   let best: { item: Item; score: number } | undefined;
   for (const item of items) {
@@ -69,12 +69,12 @@ function mainHeading(elements: Element[], fit: (name: string) => number): Elemen
   return best && (scoreOf(best) > 0 || best.name === "h1") ? best : undefined;
 }
 
-/** Most of a page is code and styles, which a pattern skips many times faster than the parser does. */
-const UNREAD_PARTS =
+/** Most of a page is code and styles, which a pattern skips many times faster than the parser does. JSON-LD is kept. */
+const SCRIPTS_AND_COMMENTS =
   /<!--[^]*?(?:-->|$)|<script\b[^>]{0,500}ld\+json[^]*?(?:<\/script>|$)|<(script|style)[\s>][^]*?(?:<\/\1\s*>|$)/gi;
 
 const withoutCode = (html: string): string =>
-  html.replace(UNREAD_PARTS, (part, code) => (code || part.startsWith("<!") ? "" : part));
+  html.replace(SCRIPTS_AND_COMMENTS, (part, code) => (code || part.startsWith("<!") ? "" : part));
 
 function markupOf(bytes: Uint8Array, charset: string | undefined): string {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -94,6 +94,6 @@ export function parsePage({ url, bytes, charset }: Download): Page {
   }
   const titleElement = elements.find(({ name }) => name === "title");
   const title = titleElement ? textOf(titleElement) : "";
-  const heading = mainHeading(elements, fitWith(title, meta.get("og:title")));
+  const heading = mainHeading(elements, wordOverlapWith(title, meta.get("og:title")));
   return { url, document, elements, meta, title, heading };
 }

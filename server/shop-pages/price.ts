@@ -5,10 +5,11 @@ import { highest, type Page } from "./page";
 import type { DeclaredPrice, DeclaredProduct } from "./schema-org";
 import { shownPrices, type ShownPrice } from "./shown-prices";
 
-/** The score from which a shown price is believed by itself, and that from which it overrules a declared one. */
+/** With no declared price, a shown one needs this score, and must lead every other by the margin. */
 const LIKELY = 3;
-const CONVINCING = 5;
 const MARGIN = 0.25;
+/** From this score, a shown price overrules a declared one that the page does not show as current. */
+const CONVINCING = 5;
 
 function readDeclared({ amount, currency }: DeclaredPrice): Price[] {
   // By the standard a point is always decimal, also in "12.500".
@@ -26,7 +27,8 @@ const openGraphPrices = ({ meta }: Page): DeclaredPrice[] =>
     return amount ? { amount, currency: meta.get(`${key}:currency`) } : [];
   });
 
-const isSame = (one: Price, other: Price): boolean => Math.abs(one.amount - other.amount) < 0.006;
+export const isSameAmount = (one: Price, other: Price): boolean =>
+  Math.abs(one.amount - other.amount) < 0.006;
 
 /** Signs that several countries write ($, ¥, 元, kr, Rs), as they are first read, and what they mean in a country's domain. */
 const LOCAL_MEANINGS: Record<string, Record<string, string>> = {
@@ -47,7 +49,8 @@ function withCurrency({ url }: Page, { amount, currency }: ShownPrice, declared:
 /** In a table of prices, or a list of products, the first is no likelier than the next. */
 const standsOut = (best: ShownPrice, shown: ShownPrice[]): boolean =>
   best.score >= CONVINCING ||
-  (best.score >= LIKELY && !shown.some((other) => !isSame(other, best) && other.score > best.score - MARGIN));
+  (best.score >= LIKELY &&
+    !shown.some((other) => !isSameAmount(other, best) && other.score > best.score - MARGIN));
 
 export function choosePrice(page: Page, products: DeclaredProduct[]): Price | null {
   const declared = [...products.flatMap(({ prices }) => prices), ...openGraphPrices(page)].flatMap(
@@ -55,7 +58,7 @@ export function choosePrice(page: Page, products: DeclaredProduct[]): Price | nu
   );
   const shown = shownPrices(page);
   const best = highest(shown, ({ score }) => score);
-  const declaredAs = (price: Price): Price | undefined => declared.find((one) => isSame(one, price));
+  const declaredAs = (price: Price): Price | undefined => declared.find((one) => isSameAmount(one, price));
 
   const confirmed = highest(shown.filter(declaredAs), ({ score }) => score);
   const isOverruled = best && best.score >= CONVINCING && (!confirmed || confirmed.isFormer);

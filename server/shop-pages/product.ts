@@ -2,26 +2,28 @@ import type { LinkPreview, Price } from "@shared/api";
 import { priceIn } from "@shared/prices";
 import { chooseImage } from "./image";
 import { parsePage, type Download } from "./page";
-import { choosePrice } from "./price";
+import { choosePrice, isSameAmount } from "./price";
 import { declaredProducts } from "./schema-org";
-import { chooseTitle, isRefusal } from "./title";
+import { chooseTitle, isErrorPage } from "./title";
 import { UNREAD } from "./unread";
 
 /** A wish keeps its price as text, so this is a form that reads back as the same amount. */
-function priceAsText({ amount, currency }: Price): string | null {
+function priceAsText(price: Price): string | null {
+  const { amount, currency } = price;
   const digits = { minimumFractionDigits: Number.isInteger(amount) ? 0 : 2, maximumFractionDigits: 2 };
   const text =
     currency && /^[A-Z]{3}$/.test(currency)
       ? amount.toLocaleString("en", { ...digits, style: "currency", currency })
       : `${amount.toLocaleString("en", digits)} ${currency ?? ""}`.trim();
-  return Math.abs((priceIn(text)?.amount ?? 0) - amount) < 0.006 && amount >= 0.01 ? text : null;
+  const readBack = priceIn(text);
+  return readBack && isSameAmount(readBack, price) && amount >= 0.01 ? text : null;
 }
 
 /** Takes milliseconds, and seconds for a page that is made to be slow, so the server calls it in a thread. */
 export function readProduct(download: Download): LinkPreview {
   const page = parsePage(download);
   const products = declaredProducts(page);
-  if (products.length === 0 && isRefusal(page)) return UNREAD;
+  if (products.length === 0 && isErrorPage(page)) return UNREAD;
   const title = chooseTitle(page, products);
   const price = choosePrice(page, products);
   const priceText = price && priceAsText(price);

@@ -1,7 +1,7 @@
 /** What a page declares about its product in schema.org's terms, as JSON-LD or as microdata. */
 import { isTag, type Element } from "domhandler";
 import { textContent } from "domutils";
-import { fitWith, highest, textOf, type Page } from "./page";
+import { wordOverlapWith, highest, textOf, type Page } from "./page";
 
 type Thing = Record<string, unknown>;
 
@@ -97,7 +97,7 @@ const describe = (product: Thing): DeclaredProduct => ({
 export function declaredProducts(page: Page): DeclaredProduct[] {
   const products = productsIn([jsonLdIn(page), microdataIn(page)]).map(describe);
   if (products.length < 2) return products;
-  const fit = fitWith(page.title, page.meta.get("og:title"), page.heading && textOf(page.heading));
+  const fit = wordOverlapWith(page.title, page.meta.get("og:title"), page.heading && textOf(page.heading));
   const fitOf = ({ name }: DeclaredProduct): number => fit(name ?? "");
   const best = highest(products, fitOf);
   return products.filter((product) => best && (fitOf(product) === fitOf(best) || product.name === undefined));

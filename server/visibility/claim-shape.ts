@@ -5,7 +5,7 @@ import { LIMITS } from "@shared/limits";
 import { eq, exists, isNotNull, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { AS_TEXT } from "../db/decoders";
-import { allOf, anyOf, expression, when, type RowOf } from "../db/expressions";
+import { allOf, anyOf, daysAgo, expression, when, type RowOf } from "../db/expressions";
 import { packedRows } from "../db/packed";
 import { items, people } from "../db/schema";
 import { claims, shares } from "../db/schema/claims";
@@ -15,9 +15,7 @@ import { seesGiverName, type Id } from "./rules";
 
 const namedGiver = alias(people, "named_giver");
 
-export const daysAgo = (days: number): SQL => sql.raw(`now() - interval '${days} days'`);
-
-/** It has long gone unpurchased, and may be forgotten. */
+/** A share that has long gone unpurchased, so that its giver may have forgotten it. */
 export const isOldShare = allOf(
   eq(shares.status, "claimed"),
   not(shares.given),
@@ -36,7 +34,7 @@ const SHARE_COLUMNS = {
   giverName: namedGiver.name,
 };
 
-/** A name that the viewer may not see is not read. */
+/** Joins a share to its giver only if the viewer may see the name, so a hidden one never leaves the database. */
 const isNamedFor = (viewer: Id, isParent?: SQL): SQL =>
   eq(namedGiver.id, when(seesGiverName(viewer, shares, isParent), shares.giverId));
 
@@ -45,7 +43,7 @@ export type ShareRow = Omit<RowOf<typeof SHARE_COLUMNS>, "giverId" | "giverName"
   giverName: string | null;
 };
 
-/** In the order of joining. */
+/** The shares that `which` selects, in the order in which their givers joined. */
 export const shareRows = (viewer: Id, which: SQL, isParent?: SQL): SQL<ShareRow[]> =>
   packedRows(
     qb
@@ -82,7 +80,7 @@ export const detailRows = (owner: Id): SQL<(ClaimDetails & { itemId: string })[]
 const nameOn = ({ giverId, giverName }: ShareRow): ClaimGiver["giver"] =>
   giverId === null || giverName === null ? null : { id: giverId, name: giverName };
 
-/** The fields that describe one giver describe the viewer if they are one, and otherwise the first. */
+/** `anonymous` and `claimer` describe the viewer if they are one of the givers, and otherwise the first giver. */
 export function claimOf(
   viewer: string,
   rows: ShareRow[],
@@ -92,6 +90,7 @@ export function claimOf(
   if (rows.length > 1) rows.sort((a, b) => a.part - b.part);
   const givers = rows.map((row, at) => ({
     mine: row.giverId === viewer,
+    // Those who give one part together share its count, which is shown on the first of them.
     count: at > 0 && rows[at - 1]?.part === row.part ? 0 : row.count,
     giver: nameOn(row),
   }));
@@ -139,7 +138,7 @@ export async function readOwnClaim(db: Db, viewer: string, itemId: string): Prom
 
 type JointRow = ShareRow & ClaimDetails & { quantity: number | null };
 
-/** All the shares of those of the viewer's claims that are more than one giver's one gift, and not given yet. */
+/** Every share of the viewer's ungiven claims that are open, have a note or other givers, or are on a wish for several. */
 export function jointRows(viewer: Id): SQL<JointRow[]> {
   const own = alias(shares, "own_share");
   const other = alias(shares, "other_share");
@@ -168,7 +167,7 @@ export function jointRows(viewer: Id): SQL<JointRow[]> {
   );
 }
 
-/** By item. */
+/** Those rows as claims, by their item's id. */
 export const jointClaimsOf = (viewer: string, rows: JointRow[]): Map<string, Claim> =>
   new Map(
     [...byItem(rows)].map(([itemId, all]) => [

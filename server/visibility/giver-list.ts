@@ -28,6 +28,8 @@ const listStatement = (access: "whole list" | "parent" | "any giver") =>
   statement({ viewer: "uuid", owner: "uuid" }, ({ viewer, owner }) => {
     const asParent = access === "parent";
     const isParent = sql`${asParent}`;
+    // `isAllowed`, below, has checked that.
+    const isKnownGiver = !asParent;
     const [opensList, seesAll] =
       access === "whole list"
         ? [seesWholeListInGroup(viewer, owner), sql`true`]
@@ -48,11 +50,11 @@ const listStatement = (access: "whole list" | "parent" | "any giver") =>
         allOf(
           eq(items.ownerId, owner),
           isNull(items.receivedAt),
-          showsTo(viewer, items, isParent, seesAll, !asParent),
+          showsTo(viewer, items, isParent, seesAll, isKnownGiver),
         ),
       );
     // A claim reaches the reply only on one of the items above.
-    const onList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
+    const sharesOnList = shareRows(viewer, allOf(eq(shares.ownerId, owner), shares.isOnList), isParent);
     const isAllowed = asParent
       ? isParentOf(viewer, owner)
       : allOf(isGiverTo(viewer, owner), not(isParentOf(viewer, owner)), opensList);
@@ -61,7 +63,7 @@ const listStatement = (access: "whole list" | "parent" | "any giver") =>
         ...PERSON_COLUMNS,
         about: people.about,
         itemRows: packedRows(itemRows),
-        shareRows: onList,
+        shareRows: sharesOnList,
         detailRows: detailRows(owner),
       })
       .from(people)
@@ -72,9 +74,10 @@ const selectWholeList = listStatement("whole list");
 const selectAsParent = listStatement("parent");
 const selectAsAnyGiver = listStatement("any giver");
 
-/** Someone else's list, with its claims and ideas unless it may be the viewer's own. */
+/** Someone else's list, with its claims and ideas. A viewer who may be that child gets it without them. */
 export async function readGiverList(db: Db, viewer: string, owner: string): Promise<WishList> {
   const pair = { viewer, owner };
+  // A statement gives no row to a viewer whom it is not for.
   const person =
     (await selectWholeList(db, pair))[0] ??
     (await selectAsParent(db, pair))[0] ??

@@ -2,11 +2,11 @@
 import { LIMITS } from "@shared/limits";
 import { eq, isNull, lt, ne, sql } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { allOf, anyOf } from "../db/expressions";
+import { allOf, anyOf, daysAgo } from "../db/expressions";
 import { claims, shares } from "../db/schema/claims";
 import { forbidden, HttpError, notFound } from "../lib/http-error";
 import { requireGiver } from "./claim-access";
-import { daysAgo, isOldShare } from "./claim-shape";
+import { isOldShare } from "./claim-shape";
 import { tellClaimers } from "./claimer-notices";
 
 /** "Still getting this?" The notice names nobody, and the reply says nothing of who got it. */

@@ -58,6 +58,7 @@ function summariser(recipientIds: string[]): (row: RowOf<ReturnType<typeof summa
   for (const id of recipientIds) giftCounts.set(id, (giftCounts.get(id) ?? 0) + 1);
   return (row) => {
     const { itemCount, claimedCount } = row;
+    // Null on the viewer's own list, and on that of a child who may be the viewer.
     if (claimedCount === null) return Object.assign(personOf(row), { itemCount });
     return Object.assign(personOf(row), {
       itemCount,
@@ -123,6 +124,7 @@ function rosterQuery(viewer: Id, group: Id, surelySeesAll: SQL, only?: SQL) {
     .where(and(eq(groups.id, group), only));
 }
 
+/** The smaller plan, which gives no row if any member shows the group only picked wishes. */
 const selectUsualRoster = statement({ viewer: "uuid", group: "uuid" }, ({ viewer, group }) =>
   rosterQuery(viewer, group, sql`true`, everyoneShowsAll(group)),
 );
@@ -163,6 +165,7 @@ export interface GroupTally extends MembershipChoices {
   name: string;
   role: Role;
   memberCount: number;
+  /** How many people in the group the viewer gives to. */
   total: number;
 }
 

@@ -17,13 +17,13 @@ const SHARE_OF_DISK = 0.2;
 const BYTES_LEFT_FREE = 1e9;
 const OWN_NAME = /^automatic-\d{4}-\d\d-\d\d\.backup$/;
 
-export interface Shelf {
+export interface BackupFolder {
   folder: string;
   keep: number;
   measureDisk(): Promise<{ bsize: number; blocks: number; bavail: number }>;
 }
 
-interface Kept {
+interface KeptBackup {
   file: string;
   size: number;
 }
@@ -37,10 +37,10 @@ class NoRoom extends SetupError {
   }
 }
 
-const sizeOf = (backups: Kept[]): number => backups.reduce((sum, { size }) => sum + size, 0);
+const sizeOf = (backups: KeptBackup[]): number => backups.reduce((sum, { size }) => sum + size, 0);
 
 /** Oldest first. */
-async function listKept(folder: string): Promise<Kept[]> {
+async function listKept(folder: string): Promise<KeptBackup[]> {
   const files = (await readdir(folder, { withFileTypes: true }))
     .filter((entry) => entry.isFile() && OWN_NAME.test(entry.name))
     .map(({ name }) => join(folder, name));
@@ -48,15 +48,19 @@ async function listKept(folder: string): Promise<Kept[]> {
 }
 
 /** A backup's size is not known ahead, so old ones give way as it grows. The newest never does. */
-async function* makingRoom(shelf: Shelf, kept: Kept[], bytes: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+async function* makingRoom(
+  target: BackupFolder,
+  kept: KeptBackup[],
+  bytes: AsyncIterable<Buffer>,
+): AsyncGenerator<Buffer> {
   let written = 0;
   for await (const chunk of bytes) {
-    const { bsize, blocks, bavail } = await shelf.measureDisk();
+    const { bsize, blocks, bavail } = await target.measureDisk();
     let room = Math.min(
       SHARE_OF_DISK * blocks * bsize - sizeOf(kept) - written,
       bavail * bsize - BYTES_LEFT_FREE,
     );
-    if (chunk.length > room + sizeOf(kept.slice(0, -1))) throw new NoRoom(shelf.folder);
+    if (chunk.length > room + sizeOf(kept.slice(0, -1))) throw new NoRoom(target.folder);
     while (chunk.length > room) {
       const oldest = kept.shift()!;
       await rm(oldest.file, { force: true });
@@ -70,11 +74,11 @@ async function* makingRoom(shelf: Shelf, kept: Kept[], bytes: AsyncIterable<Buff
 /** Gives the new file, or nothing if that day has its backup. */
 export async function backUpDay(
   database: Source,
-  shelf: Shelf,
+  target: BackupFolder,
   day: string,
   stopped?: AbortSignal,
 ): Promise<string | undefined> {
-  const { folder, keep } = shelf;
+  const { folder, keep } = target;
   const file = join(folder, `automatic-${day}.backup`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const kept = await listKept(folder);
@@ -82,14 +86,14 @@ export async function backUpDay(
 
   await removeUnfinished(folder, (name) => OWN_NAME.test(name));
   await saveBackup(file, (save) =>
-    streamBackup(database, (bytes) => save(makingRoom(shelf, kept, bytes)), stopped),
+    streamBackup(database, (bytes) => save(makingRoom(target, kept, bytes)), stopped),
   );
   for (const surplus of kept.reverse().slice(keep - 1)) await rm(surplus.file, { force: true });
   return file;
 }
 
 /** On connections without a request's deadlines. Does nothing while another server is at it. */
-const aloneOnPostgres = (
+const withPostgresBackupLock = (
   settings: Settings,
   log: Log,
   work: (database: Source) => Promise<void>,
@@ -106,24 +110,24 @@ const aloneOnPostgres = (
 /** Looks every hour whether the day has its backup. Returns a function that stops it. */
 export function startDailyBackups(served: Source, settings: Settings, log: Log): () => void {
   const folder = dailyBackupFolder(settings);
-  const shelf: Shelf = { folder, keep: settings.dailyBackups, measureDisk: () => statfs(folder) };
-  let settledDay: string | undefined;
+  const target: BackupFolder = { folder, keep: settings.dailyBackups, measureDisk: () => statfs(folder) };
+  let finishedDay: string | undefined;
 
   async function run(db: Db, stopped: AbortSignal): Promise<void> {
     const day = new Date().toISOString().slice(0, 10);
     // A database that was lost and made anew must not push out the backups of the old one.
-    if (day === settledDay || (await db.$count(accounts)) === 0) return;
+    if (day === finishedDay || (await db.$count(accounts)) === 0) return;
     const backUp = async (database: Source): Promise<void> => {
-      const file = await backUpDay(database, shelf, day, stopped);
+      const file = await backUpDay(database, target, day, stopped);
       if (file) log.info({ file }, "made the daily backup");
-      settledDay = day;
+      finishedDay = day;
     };
     try {
-      await (served.kind === "postgres" ? aloneOnPostgres(settings, log, backUp) : backUp(served));
+      await (served.kind === "postgres" ? withPostgresBackupLock(settings, log, backUp) : backUp(served));
     } catch (error) {
       if (stopped.aborted || !(error instanceof SetupError)) throw error;
       // Finding that out may have taken gigabytes of writing, which is not worth repeating every hour.
-      if (error instanceof NoRoom) settledDay = day;
+      if (error instanceof NoRoom) finishedDay = day;
       log.error(error.message);
     }
   }
@@ -131,6 +135,6 @@ export function startDailyBackups(served: Source, settings: Settings, log: Log):
   return startChores(
     dbOn(served.pool),
     log,
-    shelf.keep > 0 ? [{ name: "daily backup", everyMs: 3_600_000, run }] : [],
+    target.keep > 0 ? [{ name: "daily backup", everyMs: 3_600_000, run }] : [],
   );
 }

@@ -13,11 +13,11 @@ export interface Backup {
 /** Not readline, which in newer Nodes also ends a line at U+2028, a character that a wish may hold. */
 async function* linesOf(file: string): AsyncGenerator<string> {
   const text = pipeline(createReadStream(file), createGunzip(), () => {}).setEncoding("utf8");
-  let open = "";
+  let partial = "";
   for await (const chunk of text as AsyncIterable<string>) {
     const lines = chunk.split("\n");
-    lines[0] = open + lines[0];
-    open = lines.pop()!;
+    lines[0] = partial + lines[0];
+    partial = lines.pop()!;
     yield* lines;
   }
 }

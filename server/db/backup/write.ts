@@ -18,7 +18,7 @@ export const streamBackup = (database: Source, sink: BackupSink, signal?: AbortS
 
 const UNFINISHED_SUFFIX = /\.[0-9a-f]{8}\.unfinished$/;
 
-/** What backups left that were killed outright. `isOurs` is asked about the name that each was to get. */
+/** Deletes the partial files of backups that were killed. `isOurs` is given each one's final name. */
 export async function removeUnfinished(folder: string, isOurs: (name: string) => boolean): Promise<void> {
   for (const name of await readdir(folder))
     if (UNFINISHED_SUFFIX.test(name) && isOurs(name.replace(UNFINISHED_SUFFIX, "")))

@@ -1,4 +1,4 @@
-// The little of PostgreSQL's wire protocol that carrying it takes. A message is a type byte, a
+// The parts of PostgreSQL's wire protocol that are needed to pass messages to the engine. A message is a type byte, a
 // four-byte length that counts itself, and a body.
 
 const typeByte = (letter: string): number => letter.charCodeAt(0);
@@ -12,7 +12,8 @@ function message(letter: string, body: string): Buffer {
 const READY_AND_IDLE = message("Z", "I");
 const BATCH_ENDINGS = new Set(["Q", "S", "H"].map(typeByte));
 
-export const WELCOME = Buffer.concat([message("R", "\0\0\0\0"), READY_AND_IDLE]);
+/** AuthenticationOk and ReadyForQuery. */
+export const STARTUP_REPLY = Buffer.concat([message("R", "\0\0\0\0"), READY_AND_IDLE]);
 export const PARSE_COMPLETE = message("1", "");
 export const ROLLBACK = message("Q", "rollback\0");
 
@@ -34,7 +35,7 @@ export function leadingNamedParse(batch: Uint8Array): Buffer | null {
   return bytes.subarray(0, 1 + bytes.readInt32BE(1));
 }
 
-/** Unlike Buffer.concat, never a view of a shared slab, all of which would be copied between threads. */
+/** Unlike Buffer.concat, never a view of Node's buffer pool, all of which would be copied between threads. */
 export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const whole = Buffer.allocUnsafeSlow(parts.reduce((length, part) => length + part.length, 0));
   let filled = 0;

@@ -5,7 +5,7 @@ export const POSTGRES_MAJOR = "19";
 
 const ENGINE_SETTINGS = {
   ...SESSION_SETTINGS,
-  // Emscripten's fdatasync, which the default method calls, cannot be given a body.
+  // The default method calls Emscripten's fdatasync, which does nothing. synced-files.ts can only replace its fsync.
   wal_sync_method: "fsync",
   shared_buffers: "32MB",
   min_wal_size: "16MB",

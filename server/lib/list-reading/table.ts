@@ -13,7 +13,7 @@ export interface Table {
 const SEPARATORS = ["\t", ";", "|", ","];
 const SAMPLE_LINES = 30;
 const SAMPLE_WIDTH = 6000;
-// A link may hold a separator. One before a capital or a sign ends it.
+// A link may hold a separator, but ends at one that is followed by a capital, a symbol or another link.
 const LINK = /https?:\/\/(?:[^\s,;|]|[,;|](?=[a-z\d%])(?!https?:))+/g;
 
 /** Every row gets an index of its own, blank ones too, so that a refusal names the row that a spreadsheet shows. */
@@ -34,7 +34,7 @@ function rowsOf(text: string, delimiter: string, isSpaced: boolean): string[][] 
 }
 
 /** Prose has commas too, but with a space after them or between digits, and seldom around a link. */
-function partsCells(line: string, separator: string): boolean {
+function separatesCells(line: string, separator: string): boolean {
   const bare = withoutMarkers(line.trim()).replace(LINK, "link");
   if (separator !== ",") return bare.includes(separator);
   const cells = bare.split(", ");
@@ -66,8 +66,8 @@ export function findTable(whole: string): Table | null {
     }
   }
   const separator = separators.find((mark) => {
-    const parted = sample.filter((line) => partsCells(line, mark)).length;
-    return parted * 2 >= sample.length && parted >= (mark === "\t" ? 1 : 2);
+    const separated = sample.filter((line) => separatesCells(line, mark)).length;
+    return separated * 2 >= sample.length && separated >= (mark === "\t" ? 1 : 2);
   });
   return separator ? { rows: rowsOf(text, separator, false), headingAt: -1 } : null;
 }
