@@ -11,7 +11,7 @@ export const TYPE = {
   label: { fontFamily: FONT.semibold, fontSize: 14, lineHeight: 20 },
   detail: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
   badge: { fontFamily: FONT.semibold, fontSize: 12, lineHeight: 16 },
-  tab: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
+  tab: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 export type TypeStyle = keyof typeof TYPE;
 

@@ -60,7 +60,8 @@ export default function MainTabs(): ReactNode {
           tabBarActiveTintColor: palette.accent,
           tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: "below-icon",
-          tabBarLabelStyle: TYPE.tab,
+          // On the smallest phones "My claims" needs its tab's padding too.
+          tabBarLabelStyle: { ...TYPE.tab, maxWidth: "120%" },
           // The bar has one height and five labels; larger ones would be cut off.
           tabBarAllowFontScaling: false,
           ...placement,
