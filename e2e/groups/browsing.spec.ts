@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { addDays, format } from "date-fns";
 import { SCREENS, expect, expectAccessible, test } from "../support";
 import { button } from "../support/controls";
@@ -157,17 +158,15 @@ test("groups that cannot be loaded show an error with Retry, not the empty state
   const ann = await person("Ann");
   await ann.createGroup("Family");
   expectFailure(500);
-  const page = await open(ann, "/", {
-    prepare: (tab) =>
-      tab.route(/api\/(groups|people|events)/, (route) =>
-        route.fulfill({ status: 500, body: "<h1>Oops</h1>" }),
-      ),
-  });
+  async function prepare(tab: Page): Promise<void> {
+    for (const url of [/api\/groups/, /api\/(people|events)/])
+      await tab.route(url, (route) => route.fulfill({ status: 500, body: "<h1>Oops</h1>" }));
+  }
+  const page = await open(ann, "/", { prepare });
   await expect(heading(page, "This couldn't be loaded")).toBeVisible();
   await expect(button(page, "Create a group")).toHaveCount(0);
 
-  await page.unrouteAll();
-  await page.route(/api\/(people|events)/, (route) => route.fulfill({ status: 500, body: "<h1>Oops</h1>" }));
+  await page.unroute(/api\/groups/);
   await page.reload();
   await expect(card(page, "Family")).toBeVisible();
   await expect(shown(page, "The people in your groups couldn't be loaded.")).toBeVisible();
