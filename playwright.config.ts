@@ -17,8 +17,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/shared-server.ts",
   // Tests make their own people, so they can share the server in any order.
   fullyParallel: true,
-  // One more than the cores, since a test spends part of its time waiting.
-  workers: Math.min(availableParallelism() + 1, 8),
+  workers: Math.min(availableParallelism(), 8),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
