@@ -5,6 +5,7 @@ import { Spinner } from "@/components/ui/Spinner";
 import { localFailure } from "@/lib/api/failure";
 import { activeAccount } from "@/lib/session/activeAccount";
 import { useStoreValue } from "@/lib/utils/store";
+import { BareScreen } from "./BareScreen";
 import { downloadScreens, screensDownload, type SignedInScreens } from "./screensDownload";
 
 function fetchScreens(): void {
@@ -24,7 +25,12 @@ export function signedInScreen<Props extends object>(
     const screens = useStoreValue(screensDownload);
     if (screens === null || screens === "failed") {
       if (invisible) return null;
-      return screens ? <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} /> : <Spinner />;
+      if (!screens) return <Spinner />;
+      return (
+        <BareScreen>
+          <LoadFailure error={localFailure("UNREACHABLE")} onRetry={reload} />
+        </BareScreen>
+      );
     }
     const Screen = pick(screens);
     return <Screen {...props} />;

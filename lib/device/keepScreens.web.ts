@@ -2,7 +2,9 @@
 import type { QueryCacheNotifyEvent } from "@tanstack/react-query";
 import { appQueryClient } from "../api/queryCache";
 import { KEPT_SCREENS_ENTRY, showsLoadedScreen, situation, type KeptScreens } from "../early/keptScreen";
+import { isField } from "../early/recordInput";
 import type { AccountStorage } from "../session/accountStorage";
+import { currentPreferences, watchPreferences } from "../session/preferences";
 
 const KEPT_PATHS = /^\/(|my-list|claims|(lists|groups)\/[^/]+)$/;
 const MOST_KEPT = 4;
@@ -22,7 +24,7 @@ function copyScreen(app: HTMLElement): string | undefined {
   const isInUse = (element: Element): boolean =>
     element.scrollTop > 0 ||
     element.scrollLeft > 0 ||
-    (element instanceof HTMLInputElement && element.value !== "" && element.offsetParent !== null);
+    (isField(element) && element.value !== "" && element.offsetParent !== null);
   if (!KEPT_PATHS.test(location.pathname) || [...app.querySelectorAll("*")].some(isInUse)) return undefined;
   const [copy] = copyOfShown(app) as [HTMLElement];
   return showsLoadedScreen(copy) && !copy.querySelector("[role=alert]") ? copy.innerHTML : undefined;
@@ -35,6 +37,12 @@ function copyStyles(): string {
 
 const outdatesScreens = (event: QueryCacheNotifyEvent): boolean =>
   event.type === "removed" || (event.type === "updated" && event.action.type === "invalidate");
+
+/** What Claim does. A copy must not promise an anonymous claim after that was switched off. */
+function claimStyle(): string {
+  const { claimAnonymously, givesWithPartner } = currentPreferences();
+  return [claimAnonymously, givesWithPartner].join();
+}
 
 /** Stores the last few screens that were seen since anything changed, until the result is called. */
 export function keepScreensIn(storage: AccountStorage): () => void {
@@ -57,6 +65,12 @@ export function keepScreensIn(storage: AccountStorage): () => void {
     timer = setTimeout(store, SETTLE_MS);
   }
 
+  function startAfresh(): void {
+    if (seen.length > 0) void storage.removeItem(KEPT_SCREENS_ENTRY);
+    seen = [];
+    storeSoon();
+  }
+
   const watcher = new MutationObserver(storeSoon);
   watcher.observe(app, {
     subtree: true,
@@ -65,16 +79,19 @@ export function keepScreensIn(storage: AccountStorage): () => void {
     attributeFilter: ["aria-hidden"],
   });
   const stopWatchingCache = appQueryClient.getQueryCache().subscribe((event) => {
-    if (!outdatesScreens(event)) return;
-    if (seen.length > 0) void storage.removeItem(KEPT_SCREENS_ENTRY);
-    seen = [];
-    storeSoon();
+    if (outdatesScreens(event)) startAfresh();
+  });
+  let keptStyle = claimStyle();
+  const stopWatchingPreferences = watchPreferences(() => {
+    if (claimStyle() !== keptStyle) startAfresh();
+    keptStyle = claimStyle();
   });
   store();
 
   return () => {
     watcher.disconnect();
     stopWatchingCache();
+    stopWatchingPreferences();
     clearTimeout(timer);
   };
 }

@@ -77,6 +77,8 @@ export function showKeptScreen(): void {
   app.before(page);
   const handOver = recordInput(page);
   window.addEventListener("storage", ({ key }) => key === ACCOUNT_KEY && page.remove());
+  // After Back the app opens on another address, and a page that was left may come back to another person.
+  for (const leaving of ["popstate", "pagehide"]) window.addEventListener(leaving, () => page.remove());
 
   new MutationObserver((_, watcher) => {
     if (!showsLoadedScreen(app)) return;

@@ -12,7 +12,15 @@ interface Action {
 const CLICK_MS = 50;
 const LONGEST_PRESS_MS = 1500;
 
-const CONTROLS = "input, button, [aria-checked]";
+const FIELDS = "input, textarea";
+const CONTROLS = `${FIELDS}, button, [aria-checked]`;
+
+type Field = HTMLInputElement | HTMLTextAreaElement;
+
+export const isField = (target: unknown): target is Field =>
+  target instanceof Element && target.matches(FIELDS);
+
+const isTick = (control: Element): boolean => control.matches("[role=checkbox], [role=switch]");
 
 const labelOf = (control: Element): string => control.getAttribute("aria-label") ?? "";
 
@@ -21,15 +29,22 @@ const controlsIn = (root: Element, label: string): HTMLElement[] =>
 
 const controlIn = (app: Element, label: string): HTMLElement | undefined => controlsIn(app, label)[0];
 
-/** Two wishes may have one title. There is no twin if newer data would give the tap another meaning. */
+function labelsUpTo(control: Element, root: Element): string {
+  const all = [...root.querySelectorAll(CONTROLS)];
+  return all.slice(0, all.indexOf(control)).map(labelOf).join();
+}
+
+/** There is no twin if newer data or another order would give the tap another meaning. */
 function twinOf(control: Element, page: Element, app: Element): HTMLElement | undefined {
   const [before, now] = [controlsIn(page, labelOf(control)), controlsIn(app, labelOf(control))];
   const twin = before.length === now.length ? now[before.findIndex((each) => each === control)] : undefined;
-  return twin?.getAttribute("aria-checked") === control.getAttribute("aria-checked") ? twin : undefined;
+  if (twin?.getAttribute("aria-checked") !== control.getAttribute("aria-checked")) return undefined;
+  // Two gifts may have one title, and then only what stands above them tells which is which.
+  return now.length === 1 || labelsUpTo(twin, app) === labelsUpTo(control, page) ? twin : undefined;
 }
 
 const textsIn = (page: Element): Texts =>
-  new Map([...page.querySelectorAll("input")].map((field) => [labelOf(field), field.value]));
+  new Map([...page.querySelectorAll<Field>(FIELDS)].map((field) => [labelOf(field), field.value]));
 
 /** Only what has changed is typed, so that what the browser filled into the app's own fields stays. */
 function typeInto(app: Element, texts: Texts, before?: Texts): void {
@@ -37,14 +52,13 @@ function typeInto(app: Element, texts: Texts, before?: Texts): void {
     const field = controlIn(app, label);
     if (!field || text === (before?.get(label) ?? "")) continue;
     // React ignores a value that is set through the field's own property.
-    Reflect.set(HTMLInputElement.prototype, "value", text, field);
+    Reflect.set(Object.getPrototypeOf(field) as object, "value", text, field);
     field.dispatchEvent(new Event("input", { bubbles: true }));
   }
 }
 
 function press(control: HTMLElement | undefined): void {
-  if (control instanceof HTMLInputElement)
-    control.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter", bubbles: true }));
+  if (isField(control)) control.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter", bubbles: true }));
   else control?.click();
 }
 
@@ -54,24 +68,30 @@ function moveFocus(page: Element, app: Element): void {
   const to = twinOf(from, page, app);
   to?.focus({ preventScroll: true });
   // A browser does not tell where the caret is in an email field.
-  if (from instanceof HTMLInputElement && to instanceof HTMLInputElement && from.selectionStart !== null)
+  if (isField(from) && isField(to) && from.selectionStart !== null)
     to.setSelectionRange(from.selectionStart, from.selectionEnd);
 }
 
 /** Starts recording. The result repeats it all in the app's form. */
 export function recordInput(page: HTMLElement): (app: Element) => Promise<void> {
-  let lastAction: Action | undefined;
+  let actions: Action[] = [];
   let revealedBy: string | undefined;
   let pressedUntil = 0;
 
+  /** Every tick counts. Anything else may leave the screen, so only the last of those does. */
   function queue(control: Element): void {
-    lastAction = { control, texts: textsIn(page) };
-    page.querySelector("[aria-busy=true]")?.removeAttribute("aria-busy");
-    control.setAttribute("aria-busy", "true");
+    for (const action of actions) action.control.removeAttribute("aria-busy");
+    actions = actions.filter(
+      ({ control: earlier }) => earlier !== control && [earlier, control].some(isTick),
+    );
+    actions.push({ control, texts: textsIn(page) });
+    for (const action of actions) action.control.setAttribute("aria-busy", "true");
   }
 
-  page.addEventListener("keydown", ({ key, target, isComposing }) => {
-    if (key === "Enter" && !isComposing && target instanceof HTMLInputElement) queue(target);
+  page.addEventListener("keydown", (event) => {
+    if (event.key !== "Enter" || event.isComposing || !isField(event.target)) return;
+    event.preventDefault();
+    queue(event.target);
   });
   page.addEventListener("click", ({ target }) => {
     const button = (target as Element).closest("button, [aria-checked]");
@@ -96,12 +116,18 @@ export function recordInput(page: HTMLElement): (app: Element) => Promise<void> 
       .querySelectorAll("main *")
       .forEach(({ scrollTop }, at) => scrollTop && twins[at]?.scrollTo(0, scrollTop));
     const texts = textsIn(page);
-    typeInto(app, lastAction?.texts ?? texts);
+    const steps = actions.map((action) => ({ ...action, twin: twinOf(action.control, page, app) }));
+    let typed: Texts | undefined;
     if (revealedBy) press(controlIn(app, revealedBy));
-    if (lastAction) press(twinOf(lastAction.control, page, app));
-    // React draws the result in a microtask.
-    await Promise.resolve();
-    if (lastAction) typeInto(app, texts, lastAction.texts);
+    for (const step of steps) {
+      typeInto(app, step.texts, typed);
+      typed = step.texts;
+      // After an earlier step, a list may have reused the row for another gift.
+      if (step.twin && labelOf(step.twin) === labelOf(step.control)) press(step.twin);
+      // React draws the result in a microtask.
+      await Promise.resolve();
+    }
+    typeInto(app, texts, typed);
     moveFocus(page, app);
   };
 }

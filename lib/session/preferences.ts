@@ -30,6 +30,7 @@ export async function restorePreferences(storage: AccountStorage): Promise<void>
 export const forgetPreferences = (): void => preferences.set({});
 
 export const currentPreferences = preferences.get;
+export const watchPreferences = preferences.watch;
 
 export function usePreferences(): Preferences {
   return useStoreValue(preferences);
