@@ -5,7 +5,8 @@ import { activeAccount } from "@/lib/session/activeAccount";
 import { useStoreValue } from "@/lib/utils/store";
 import { useDownload } from "../ui/useDownload";
 
-const downloadSocketIo = (): Promise<typeof import("@/lib/api/socketClient")> => import("@/lib/api/socketClient");
+const downloadSocketIo = (): Promise<typeof import("@/lib/api/socketClient")> =>
+  import("@/lib/api/socketClient");
 
 /** Holds the socket open while the server can be reached. */
 export function useLiveUpdates(): void {
