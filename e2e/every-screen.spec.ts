@@ -208,7 +208,6 @@ for (const [route, { address, shows, wayBack, as }] of Object.entries(VISITS)) {
     const page = await open(visitor, as === "child" ? `/hand-over?childId=${world.lilyId}` : address(world), {
       size: "smallPhone",
       reducedMotion: "reduce",
-      newTab: true,
     });
     if (as === "child") {
       // The parent's requests may be under way at the hand-over.

@@ -41,15 +41,15 @@ test("a device is lent again with nothing of the last test on it, or not at all"
   devices,
 }) => {
   const [ann, bo] = [await person("Ann"), await person("Bo")];
-  const leaveTraces = (page: Page) =>
-    page.mainFrame().evaluate(`localStorage.left = document.cookie = "left=behind"`);
-  const page = await open(ann, "/settings");
-  const device = page.context();
-  await expect(page.getByText(ann.email).first()).toBeVisible();
-  await leaveTraces(page);
+  const leaveTraces = (page: Page) => page.evaluate(`localStorage.left = document.cookie = "left=behind"`);
+  const annsPage = await open(ann, "/settings");
+  const device = annsPage.context();
+  await expect(annsPage.getByText(ann.email).first()).toBeVisible();
+  await leaveTraces(annsPage);
   await devices.takeAllBack();
 
-  expect(await open(bo, "/settings")).toBe(page);
+  const page = await open(bo, "/settings");
+  expect(page.context()).toBe(device);
   await expect(page.getByText(bo.email).first()).toBeVisible();
   expect(await tracesIn(page, [ann.email, ann.id, "left=behind", `"behind"`])).toEqual([]);
   await leaveTraces(page);

@@ -37,7 +37,7 @@ for (const size of ["phone", "tablet"] as const)
     allowFailure,
   }) => {
     const { bo } = await shopping(person);
-    const page = await open(bo, "/settings", { size, newTab: true });
+    const page = await open(bo, "/settings", { size });
     await settle(page);
     // A request may set out before the app notices that it is offline.
     allowFailure("network");

@@ -41,7 +41,7 @@ for (const [leaves, leave] of Object.entries(WAYS_TO_LEAVE)) {
     allowFailure(401);
     allowFailure("network");
 
-    const tablet = await open(bo, `/lists/${ann.id}`, { size: "tablet", newTab: true });
+    const tablet = await open(bo, `/lists/${ann.id}`, { size: "tablet" });
     await claimFirstTime(tablet, "Blue mug");
     await control(tablet, "tab", "My claims").click();
     await expect(control(tablet, "button", "Details of Blue mug")).toBeVisible();

@@ -8,7 +8,7 @@ test("sheets and screens ask before they drop what was typed or ticked", async (
   open,
 }) => {
   await bo.claim(await ann.addWish("Bike"));
-  const page = await open(bo, `/groups/${group.id}/give-to`, { newTab: true });
+  const page = await open(bo, `/groups/${group.id}/give-to`);
   async function expectQuestion(leave: () => Promise<void>, expectKept: () => Promise<void>) {
     await leave();
     await button(page, "Keep editing").click();

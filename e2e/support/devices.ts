@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
 import { READY_PAGE_ID } from "@shared/ready-page";
-import { makeSignalsOptional, vacate } from "./tabs";
+import { makeSignalsOptional } from "./tabs";
 
 interface Device {
   context: BrowserContext;
@@ -8,24 +8,19 @@ interface Device {
   keeper: Page;
   kind: string;
   reusable: boolean;
-  /** The tab that was lent last, while it could be lent again. */
-  tab?: Page;
 }
 
 const MOST_IDLE = 5;
 
-const WATCHED_EVENTS = {
-  context: ["console", "weberror", "request", "page"],
-  page: ["request", "requestfailed", "response", "websocket", "filechooser"],
-};
+const WATCHED_EVENTS = ["console", "weberror", "request", "page"];
 
-const SCRIPTING = ["addInitScript", "exposeBinding", "exposeFunction", "routeWebSocket"];
-
-/** Calls whose effect would outlast a test. A context or tab that has had any is closed after it. */
+/** Calls that change a whole context. One that has had any is closed after its test. */
 const LASTING_CALLS = {
-  context: [...SCRIPTING, "close", "grantPermissions", "route", "setExtraHTTPHeaders", "setGeolocation"],
+  context: [
+    ...["addInitScript", "close", "exposeBinding", "exposeFunction", "grantPermissions", "route"],
+    ...["routeWebSocket", "setExtraHTTPHeaders", "setGeolocation"],
+  ],
   clock: ["fastForward", "install", "pauseAt", "resume", "runFor", "setFixedTime", "setSystemTime"],
-  page: [...SCRIPTING, "close", "addScriptTag", "addStyleTag", "evaluate"],
 };
 
 function onCall(target: object, methods: string[], notice: () => void): void {
@@ -38,11 +33,6 @@ function onCall(target: object, methods: string[], notice: () => void): void {
   }
 }
 
-async function resetTab(tab: Page): Promise<void> {
-  for (const event of WATCHED_EVENTS.page) tab.removeAllListeners(event);
-  await tab.unrouteAll({ behavior: "ignoreErrors" });
-}
-
 /** Lends browser contexts again and again, since a new one spends two seconds compiling the app. */
 export class DevicePool {
   private readonly idle = new Set<Device>();
@@ -53,32 +43,25 @@ export class DevicePool {
     private readonly serverUrl: string,
   ) {}
 
-  /** Gives a tab for `showAfresh`: a blank one, or unless that is asked for, one whose app has been signed out. */
-  async borrow(options: BrowserContextOptions, { blank }: { blank: boolean }): Promise<Page> {
+  /** Gives a blank tab for `showAfresh`. A running app is never lent again: its history would reach the next test. */
+  async borrow(options: BrowserContextOptions): Promise<Page> {
     const kind = JSON.stringify(options);
-    const fitting = [...this.idle].filter((device) => device.kind === kind);
     const device =
-      fitting.findLast(({ tab }) => blank === !tab) ?? fitting[0] ?? (await this.create(kind, options));
+      [...this.idle].findLast((each) => each.kind === kind) ?? (await this.create(kind, options));
     this.idle.delete(device);
     this.lent.push(device);
-    if (device.tab && !blank) return device.tab;
-
-    await device.tab?.close();
-    device.tab = await device.context.newPage();
-    onCall(device.tab, LASTING_CALLS.page, () => delete device.tab);
-    return device.tab;
+    return device.context.newPage();
   }
 
   async takeAllBack(): Promise<void> {
     for (const device of this.lent.splice(0)) {
-      const { context, keeper, reusable, tab } = device;
+      const { context, keeper, reusable } = device;
       if (!reusable) {
         await context.close();
         continue;
       }
-      for (const event of WATCHED_EVENTS.context) context.removeAllListeners(event);
-      for (const page of context.pages()) if (page !== keeper && page !== tab) await page.close();
-      if (tab) await ((await vacate(tab)) ? resetTab(tab) : tab.close());
+      for (const event of WATCHED_EVENTS) context.removeAllListeners(event);
+      for (const page of context.pages()) if (page !== keeper) await page.close();
       await context.setOffline(false);
       this.idle.add(device);
     }

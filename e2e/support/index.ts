@@ -6,7 +6,7 @@ import { DevicePool } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
 import type { TestServer } from "./server";
 import { sharedServer } from "./shared-server";
-import { needsNoStart, showAfresh } from "./tabs";
+import { showAfresh } from "./tabs";
 import { PageWatch, type ExpectedFailure } from "./watch";
 
 export { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, type Actor };
@@ -17,8 +17,6 @@ interface OpenOptions extends DeviceOptions {
   signals?: boolean;
   /** Runs before the app shows the address, to set up routes. */
   prepare?: (page: Page) => Promise<unknown>;
-  /** For a test of the app's start or of the tab's history. Otherwise a running app may change hands. */
-  newTab?: boolean;
 }
 
 interface JourneyFixtures {
@@ -90,10 +88,10 @@ export const test = base.extend<JourneyFixtures, { devices: DevicePool }>({
       hasTouch,
       permissions,
     };
-    await provide(async ({ newTab = false, size = "phone", ...options } = {}) => {
+    await provide(async ({ size = "phone", ...options } = {}) => {
       // What a tab can set for itself needs no device of its own.
       const { viewport, colorScheme = "light", reducedMotion = "no-preference", ...ofDevice } = options;
-      const page = await devices.borrow({ ...ofFile, ...ofDevice }, { blank: newTab });
+      const page = await devices.borrow({ ...ofFile, ...ofDevice });
       await page.setViewportSize(viewport ?? SCREENS[size]);
       await page.emulateMedia({ colorScheme, reducedMotion });
       watch.observe(page.context());
@@ -106,7 +104,7 @@ export const test = base.extend<JourneyFixtures, { devices: DevicePool }>({
   open: ({ server, borrowTab }, provide) =>
     provide(async (person, path = "/", { signals, prepare, ...options } = {}) => {
       const holder = person && { id: person.id, token: await server.addSession(person.id) };
-      const page = await borrowTab({ newTab: !needsNoStart(holder, path), ...options });
+      const page = await borrowTab(options);
       await prepare?.(page);
       await showAfresh(page, holder, path, { signals });
       return page;
