@@ -8,7 +8,7 @@ export interface ReminderReach {
   remedy?: { title: string; path: "/settings" | "/confirm-email" };
 }
 
-const IN_SETTINGS = { title: "Settings", path: "/settings" } as const;
+const IN_SETTINGS = { title: "Set up", path: "/settings" } as const;
 
 const arriving = (how: string): ReminderReach => ({ text: `Reminders come ${how} at 09:00.`, arrives: true });
 const missing = (text: string, remedy?: ReminderReach["remedy"]): ReminderReach => ({
