@@ -11,8 +11,6 @@ interface Stage {
 }
 
 const LINES_REPEATED = 120;
-/** Compilers make much garbage, and collect it less often with this. */
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
 
 const npmRun = (...script: string[]): Stage => ({
   name: script.join(" "),
@@ -37,10 +35,7 @@ const secondsSince = (start: number): string => `${Math.round((performance.now()
 async function runStage({ name, command: [program = "", ...args] }: Stage): Promise<string[]> {
   console.log(`== ${name} started`);
   const start = performance.now();
-  const child = spawn(program, args, {
-    stdio: ["ignore", "pipe", "pipe"],
-    env: { ...process.env, NODE_OPTIONS },
-  });
+  const child = spawn(program, args, { stdio: ["ignore", "pipe", "pipe"] });
   let output = "";
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding("utf8").on("data", (text: string) => (output += text));
