@@ -2,7 +2,9 @@
 import { rm } from "node:fs/promises";
 import { fingerprintOf, isFresh, recordBuild, type Part } from "../lib/freshness.mjs";
 import { bundleServer } from "./server";
-import { exportWebApp } from "./web";
+
+// Loaded on demand: it takes a second, and most runs find the build fresh.
+const exportWebApp = async (folder: string): Promise<void> => (await import("./web")).exportWebApp(folder);
 
 const BUILDS: { part: Part; label: string; build: (folder: string) => Promise<void> }[] = [
   { part: "server", label: "the server", build: bundleServer },

@@ -3,6 +3,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { build } from "esbuild";
+import { minify } from "oxc-minify";
 import { glob } from "tinyglobby";
 import { runExpo } from "../lib/expo";
 import { completePage } from "./page";
@@ -11,6 +12,16 @@ async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+/** Metro would minify module by module, which takes a third of the build and leaves 5% more to download. */
+async function minifyScript(file: string): Promise<void> {
+  const { code, errors } = await minify(file, await readFile(file, "utf8"), {
+    compress: { target: "es2020" },
+    codegen: { asciiOnly: true },
+  });
+  if (errors.length > 0) throw new Error(`Cannot minify ${file}: ${errors[0]?.message}`);
+  await writeFile(file, code);
 }
 
 /** Has Chromium compile the script on another thread while it arrives, and not function by function as it runs. */
@@ -43,10 +54,11 @@ async function bundleServiceWorker(folder: string): Promise<void> {
 
 export async function exportWebApp(folder: string): Promise<void> {
   // The web app talks to the server that served it, whatever address is set for the phone app.
-  runExpo(["export", "--platform", "web", "--output-dir", folder], {
+  runExpo(["export", "--platform", "web", "--no-minify", "--output-dir", folder], {
     EXPO_NO_DOTENV: "1",
     EXPO_PUBLIC_API_URL: "",
   });
+  await Promise.all((await glob(`${folder}/_expo/**/*.js`)).map(minifyScript));
   const atStart = await glob(`${folder}/_expo/**/{index,signedInScreens}-*.js`);
   await Promise.all(atStart.map(hintEagerCompile));
   await completePage(folder);
