@@ -4,7 +4,7 @@
  */
 import { CHANGES, type Birthday } from "@shared/api";
 import { NO_YEAR } from "@shared/input/date";
-import { eq, inArray, ne, notExists, sql } from "drizzle-orm";
+import { eq, inArray, notExists, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "../db/change";
 import { AS_TEXT } from "../db/decoders";
@@ -12,6 +12,7 @@ import { allOf, expression, holds, isAmong } from "../db/expressions";
 import { birthdays, events, memberships, people } from "../db/schema";
 import { qb, statement } from "../db/statement";
 import { followEvent } from "../visibility";
+import { membersOf } from "./rosters";
 
 /** For a select with a left join on `birthdays`. */
 export const BIRTHDAY_FIELDS = { birthday: birthdays.date, shareBirthday: holds(birthdays.shared) };
@@ -40,19 +41,9 @@ const selectDue = statement({ personIds: "uuid[]" }, ({ personIds }) => {
     .orderBy(memberships.seq);
 });
 
-const selectMembers = statement({ groupIds: "uuid[]" }, ({ groupIds }) =>
-  qb
-    .selectDistinct({ id: memberships.personId })
-    .from(memberships)
-    .where(allOf(isAmong(memberships.groupId, groupIds), ne(memberships.role, "child"))),
-);
-
 async function signalGroups({ db, signal }: Change, changed: { groupId: string }[]): Promise<void> {
-  const members = await selectMembers(db, { groupIds: changed.map(({ groupId }) => groupId) });
-  signal(
-    members.map(({ id }) => id),
-    CHANGES.event,
-  );
+  const groupIds = changed.map(({ groupId }) => groupId);
+  signal(await membersOf(db, groupIds), CHANGES.event);
 }
 
 /** PostgreSQL takes 65,535 values in one statement, and a person can be in any number of groups. */

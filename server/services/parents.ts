@@ -1,7 +1,7 @@
 import { LIMITS } from "@shared/limits";
 import { eq, inArray } from "drizzle-orm";
 import { childParents } from "../db/schema";
-import type { Db } from "../db/statement";
+import { qb, statement, type Db } from "../db/statement";
 import { forbidden, limitReached } from "../lib/http-error";
 import { requireListAccess } from "../visibility";
 
@@ -14,15 +14,17 @@ export async function childrenOf(db: Db, userId: string): Promise<string[]> {
   return links.map(({ childId }) => childId);
 }
 
-/** Longest-standing first. */
-export async function parentsOf(db: Db, childId: string): Promise<string[]> {
-  const links = await db
-    .select()
+const selectParents = statement({ childId: "uuid" }, ({ childId }) =>
+  qb
+    .select({ userId: childParents.userId })
     .from(childParents)
     .where(eq(childParents.childId, childId))
-    .orderBy(childParents.seq);
-  return links.map(({ userId }) => userId);
-}
+    .orderBy(childParents.seq),
+);
+
+/** Longest-standing first. */
+export const parentsOf = async (db: Db, childId: string): Promise<string[]> =>
+  (await selectParents(db, { childId })).map(({ userId }) => userId);
 
 /** The parents of a child, or all who have a child with a user. */
 export async function coParentsOf(db: Db, personId: string): Promise<string[]> {

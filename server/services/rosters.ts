@@ -1,8 +1,8 @@
 /** Reads who is in which group, and in what role. `roster-changes.ts` changes that. */
 import type { Role, ShownWishes } from "@shared/api";
-import { and, eq, inArray, ne, type SQL } from "drizzle-orm";
+import { and, eq, ne, not, or, type SQL } from "drizzle-orm";
 import type { Change } from "../db/change";
-import { NO_TABLE } from "../db/expressions";
+import { isAmong, NO_TABLE } from "../db/expressions";
 import { memberships } from "../db/schema";
 import { onlyRow, qb, statement, type Db } from "../db/statement";
 import { forbidden, found, notFound } from "../lib/http-error";
@@ -48,11 +48,21 @@ const selectCommonGroups = statement({ viewer: "uuid", other: "uuid" }, ({ viewe
 export const commonGroups = async (db: Db, viewer: string, other: string): Promise<string[]> =>
   onlyRow(await selectCommonGroups(db, { viewer, other })).ids;
 
-export async function membersOf(db: Db, groupIds: string[], role?: Role): Promise<string[]> {
-  const members = await db
+const selectMembers = statement({ groupIds: "uuid[]", onlyAdmins: "boolean" }, ({ groupIds, onlyAdmins }) =>
+  qb
     .selectDistinct({ id: memberships.personId })
     .from(memberships)
-    .where(and(inArray(memberships.groupId, groupIds), role ? eq(memberships.role, role) : isAccount));
+    .where(
+      and(
+        isAmong(memberships.groupId, groupIds),
+        isAccount,
+        or(not(onlyAdmins), eq(memberships.role, "admin")),
+      ),
+    ),
+);
+
+export async function membersOf(db: Db, groupIds: string[], role?: "admin"): Promise<string[]> {
+  const members = await selectMembers(db, { groupIds, onlyAdmins: role === "admin" });
   return members.map(({ id }) => id);
 }
 
