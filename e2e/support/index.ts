@@ -1,9 +1,10 @@
 import { test as base, expect, type Page } from "@playwright/test";
-import { Actor, freshEmail, SAMPLE_PASSWORD } from "@/scripts/lib/actor";
+import { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
 import type { DeviceOptions } from "@/scripts/lib/device";
 import { SCREENS } from "@/scripts/lib/screens";
 import { DevicePool } from "./devices";
 import { waitForMail, type Mail } from "./outbox";
+import { addPerson } from "./people";
 import type { TestServer } from "./server";
 import { sharedServer } from "./shared-server";
 import { showAfresh } from "./tabs";
@@ -11,6 +12,9 @@ import { PageWatch, type ExpectedFailure } from "./watch";
 
 export { expect, freshEmail, SAMPLE_PASSWORD, SCREENS, type Actor };
 export { expectAccessible } from "./accessibility";
+
+// Playwright takes a stack trace for each message to the browser, and would have each hold 200 calls.
+Error.stackTraceLimit = 10;
 
 interface OpenOptions extends DeviceOptions {
   /** With false, the socket never delivers, so that the screen goes stale. */
@@ -34,12 +38,6 @@ interface JourneyFixtures {
   watch: PageWatch;
   /** The one of the whole run. A file that needs other settings overrides it with `forkServer`. */
   server: TestServer;
-}
-
-async function addPerson(server: TestServer, name: string): Promise<Actor> {
-  const email = freshEmail();
-  const { id, token } = await server.addAccount(email, name);
-  return new Actor(server.url, id, name, email, SAMPLE_PASSWORD, token);
 }
 
 /** Called while the pages are open, since a browser may report a failure after the test's last step. */

@@ -1,10 +1,12 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
 import { join } from "node:path";
 import axios from "axios";
 import type { Pool } from "pg";
 // Jest loads this file before its path aliases.
 import { TEST_NODE_FLAGS } from "../../scripts/lib/test-node";
+import { bundleScript } from "../../scripts/lib/test-suites";
 import type * as seeds from "./seeds";
 
 export interface ServerAddress {
@@ -49,15 +51,17 @@ export async function forkServer({
 } = {}): Promise<TestServer & { close(): Promise<void> }> {
   // Unlike a flag, this reaches the database's thread too.
   const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, "movable-clock.cjs"))}`;
-  const child = fork(join(__dirname, "server-process.ts"), [JSON.stringify(variables)], {
-    execArgv: [...nodeFlags, "--import", "tsx"],
+  const folder = await mkdtemp("dist/test-server-");
+  const script = await bundleScript("e2e/support/server-process.ts", join(folder, "server.cjs"));
+  const child = fork(script, [JSON.stringify(variables)], {
+    execArgv: [...nodeFlags, "--enable-source-maps"],
     env: { ...process.env, ...(movableClock && { NODE_OPTIONS }) },
   });
   const exited = once(child, "exit");
   const [address] = await Promise.race([
     once(child, "message"),
     exited.then(() => Promise.reject(new Error("The test server stopped before it was ready."))),
-  ]);
+  ]).finally(() => rm(folder, { recursive: true }));
   return {
     ...serverAt(address),
     close: async () => {

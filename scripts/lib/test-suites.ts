@@ -34,16 +34,10 @@ const keepLocations: Plugin = {
 
 const load = (file: string): string => `require(${JSON.stringify(`./${file}`)})`;
 
-async function bundleSuite(files: string[], outfile: string): Promise<string> {
-  const contents = [
-    `const { describe } = require("node:test");`,
-    `${load(TEARDOWN)};`,
-    ...files.map((file) => `describe(${JSON.stringify(file)}, () => void ${load(file)});`),
-  ].join("\n");
-  const stdin = { contents, resolveDir: resolve() };
+async function bundle(lines: string[], outfile: string): Promise<string> {
   await build({
     ...BUNDLING,
-    stdin,
+    stdin: { contents: lines.join("\n"), resolveDir: resolve() },
     outfile,
     sourcemap: true,
     sourcesContent: false,
@@ -51,6 +45,19 @@ async function bundleSuite(files: string[], outfile: string): Promise<string> {
   });
   return outfile;
 }
+
+/** For a script that runs the server, which starts and answers faster from a bundle than from its source. */
+export const bundleScript = (file: string, outfile: string): Promise<string> => bundle([load(file)], outfile);
+
+const bundleSuite = (files: string[], outfile: string): Promise<string> =>
+  bundle(
+    [
+      `const { describe } = require("node:test");`,
+      `${load(TEARDOWN)};`,
+      ...files.map((file) => `describe(${JSON.stringify(file)}, () => void ${load(file)});`),
+    ],
+    outfile,
+  );
 
 /** Writes a script for each suite into `folder`, which must be able to reach node_modules. */
 export const bundleSuites = (files: string[], folder: string): Promise<string[]> =>

@@ -5,8 +5,10 @@ import { getMockContext } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
 import { saveAccount } from "@/lib/session/tokenStore";
 import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
-import { Actor } from "@/scripts/lib/actor";
+import type { Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "@/scripts/lib/screens";
+import { addPerson } from "../../support/people";
+import { sharedServer } from "../../support/shared-server";
 import { wipeApp } from "./lifecycle";
 import { requests, setConnected } from "./network";
 import { resetCentre } from "./notifications";
@@ -15,9 +17,6 @@ export { expect, screen };
 export { test } from "@jest/globals";
 export { waitFor, within } from "@testing-library/react-native";
 export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
-
-// The router's testing library swaps in a mock of Reanimated that lacks what the app's libraries use.
-jest.dontMock("react-native-reanimated");
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -35,8 +34,8 @@ export async function typeInto(label: string | RegExp, text: string): Promise<vo
 
 export const openTab = async (name: string): Promise<void> => user.press(await screen.findByLabelText(name));
 
-/** Signs someone up through the API. With an empty name, the app will ask for one. */
-export const person = (name: string): Promise<Actor> => Actor.signUp(process.env.EXPO_PUBLIC_API_URL!, name);
+/** Gives someone an account. With an empty name, the app will ask for one. */
+export const person = (name: string): Promise<Actor> => addPerson(sharedServer(), name);
 
 /** Rotates or resizes the device. */
 export async function resizeTo(size: ScreenName): Promise<void> {
@@ -50,7 +49,7 @@ export async function launch(
   path = "/",
   { size = "phone" }: { size?: ScreenName } = {},
 ): Promise<void> {
-  if (who) await saveAccount({ userId: who.id, token: (await who.newSession()).token });
+  if (who) await saveAccount({ userId: who.id, token: await sharedServer().addSession(who.id) });
   await resizeTo(size);
   // iOS is asked for the link that opened the app through Expo, and Android through React Native.
   const link = `giftlist:/${path}`;

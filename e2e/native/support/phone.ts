@@ -9,6 +9,9 @@ Object.assign(globalThis, {
   setTimeout: (...timer: Parameters<typeof setTimeout>) => startTimer(...timer).unref(),
 });
 
+// React takes a stack trace for each element that it makes, and Jest would have each hold 100 calls.
+Error.stackTraceLimit = 10;
+
 type StandIns = Record<string, object>;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -18,8 +21,15 @@ jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
+// The router's testing library swaps in this mock, which lacks what the app's libraries use.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-haptics");
+jest.mock("expo-image-picker", () => ({
+  getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 jest.mock("@/node_modules/expo-linking/build/ExpoLinking", () => ({ getLinkingURL: jest.fn() }));
 jest.mock("expo-network", () => jest.requireActual<StandIns>("./network").expoNetwork);

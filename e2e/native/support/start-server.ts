@@ -4,6 +4,6 @@ import { forkServer } from "../../support/server";
 export default async function startServerForApp(): Promise<void> {
   const server = await forkServer();
   process.env.EXPO_PUBLIC_API_URL = server.url;
-  process.env.TEST_OUTBOX = server.outbox;
+  process.env.TEST_SERVER = JSON.stringify(server);
   Object.assign(globalThis, { stopServer: server.close });
 }

@@ -4,14 +4,14 @@ import { AndroidImportance, type DateTriggerInput } from "expo-notifications";
 import { Linking } from "react-native";
 import "@/lib/push/backgroundRefresh";
 import { currentPreferences } from "@/lib/session/preferences";
-import { expect, heading, launch, openTab, person, press, screen, test, typeInto, waitFor } from "./support";
-import { registeredTasks, runBackgroundTasks } from "./support/backgroundTasks";
-import { family, inDays } from "./support/family";
-import { keychain } from "./support/keychain";
-import { moveAppTo, quitApp } from "./support/lifecycle";
-import { mailedToken } from "./support/mail";
-import { requests, setConnected } from "./support/network";
-import { centre, tapNotification } from "./support/notifications";
+import { expect, heading, launch, openTab, person, press, screen, test, typeInto, waitFor } from "../support";
+import { registeredTasks, runBackgroundTasks } from "../support/backgroundTasks";
+import { family, inDays } from "../support/family";
+import { keychain } from "../support/keychain";
+import { moveAppTo, quitApp } from "../support/lifecycle";
+import { mailedToken } from "../support/mail";
+import { requests, setConnected } from "../support/network";
+import { centre, tapNotification } from "../support/notifications";
 
 const scheduled = () =>
   centre.scheduled

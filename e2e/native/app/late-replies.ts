@@ -2,8 +2,8 @@
 import { callApi } from "@/lib/api/client";
 import { beginSession } from "@/lib/session/lifecycle";
 import { sendRevocations } from "@/lib/session/revocations";
-import { expect, person, test, type Actor } from "./support";
-import { detour } from "./support/network";
+import { expect, person, test, type Actor } from "../support";
+import { detour } from "../support/network";
 
 const signIn = async (who: Actor): Promise<void> => beginSession(await who.newSession());
 

@@ -4,8 +4,8 @@ import { router } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import * as claims from "@/hooks/resources/claims";
 import * as crashReports from "@/lib/device/crashReports";
-import { expect, heading, launch, loggedErrors, person, press, screen, test } from "./support";
-import { family } from "./support/family";
+import { expect, heading, launch, loggedErrors, person, press, screen, test } from "../support";
+import { family } from "../support/family";
 
 const PICTURE = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==",
@@ -88,7 +88,7 @@ test("a screen that throws is reported, and Try again leads back", async () => {
   await heading("Groups");
 
   loggedErrors.mockImplementationOnce(() => undefined);
-  const broken = jest.spyOn(claims, "useMyClaims").mockImplementation(() => {
+  const broken = jest.spyOn(claims, "useMyGifts").mockImplementation(() => {
     throw fault;
   });
   router.navigate("/claims");

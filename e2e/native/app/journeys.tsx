@@ -1,4 +1,3 @@
-// Many journeys share this file, because each file loads the whole app afresh.
 import { describe, jest } from "@jest/globals";
 import { fireEvent } from "@testing-library/react-native";
 import axios from "axios";
@@ -24,20 +23,14 @@ import {
   test,
   typeInto,
   waitFor,
-} from "./support";
-import { registeredTasks } from "./support/backgroundTasks";
-import { family } from "./support/family";
-import { keychain } from "./support/keychain";
-import { quitApp, storedEntries } from "./support/lifecycle";
-import { mailedToken } from "./support/mail";
-import { detour, requests, setConnected } from "./support/network";
-import { centre, tapNotification } from "./support/notifications";
-
-jest.mock("expo-haptics");
-jest.mock("expo-image-picker", () => ({
-  getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
-  launchImageLibraryAsync: jest.fn(),
-}));
+} from "../support";
+import { registeredTasks } from "../support/backgroundTasks";
+import { family } from "../support/family";
+import { keychain } from "../support/keychain";
+import { quitApp, storedEntries } from "../support/lifecycle";
+import { mailedToken } from "../support/mail";
+import { detour, requests, setConnected } from "../support/network";
+import { centre, tapNotification } from "../support/notifications";
 
 async function typeCredentials(email: string): Promise<void> {
   await typeInto("Email", email);
