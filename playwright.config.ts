@@ -9,6 +9,10 @@ const FAST_START_FLAGS = [
   // A streamed script is parsed again at every start, and optimizing costs more than it wins back.
   "--js-flags=--no-script-streaming --no-flush-bytecode --no-maglev --no-turbofan --single-threaded-gc",
   "--disable-gpu",
+  // Messages between processes cost more than those within one.
+  "--in-process-gpu",
+  "--enable-features=NetworkServiceInProcess2",
+  "--disable-features=RenderDocument,SpareRendererForSitePerProcess,PaintHolding,AvoidUnnecessaryBeforeUnloadCheckSync",
 ];
 
 export default defineConfig({
@@ -25,7 +29,10 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     locale: "en-GB",
-    launchOptions: { executablePath: findBrowser(), args: [...QUIET_BROWSER_FLAGS, ...FAST_START_FLAGS] },
+    launchOptions: {
+      executablePath: findBrowser(),
+      args: [...QUIET_BROWSER_FLAGS, ...FAST_START_FLAGS],
+    },
     // Requests that pass through one cannot be held or failed by a test.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

@@ -46,17 +46,27 @@ test("a device is lent again with nothing of the last test on it, or not at all"
   const device = annsPage.context();
   await expect(annsPage.getByText(ann.email).first()).toBeVisible();
   await leaveTraces(annsPage);
+  const overheard: string[] = [];
+  annsPage.on("request", (request) => overheard.push(request.url()));
+  await annsPage.route("**/settings", (route) => route.abort());
+  const devtools = await device.newCDPSession(annsPage);
+  await devtools.send("Emulation.setTimezoneOverride", { timezoneId: "Pacific/Chatham" });
   await devices.takeAllBack();
 
   const page = await open(bo, "/settings");
   expect(page.context()).toBe(device);
   await expect(page.getByText(bo.email).first()).toBeVisible();
   expect(await tracesIn(page, [ann.email, ann.id, "left=behind", `"behind"`])).toEqual([]);
+  expect(overheard).not.toContain(page.url());
+  expect(await page.evaluate("Intl.DateTimeFormat().resolvedOptions().timeZone")).not.toBe("Pacific/Chatham");
   await leaveTraces(page);
   await showAfresh(page, null, "about:blank");
   expect(await device.storageState()).toEqual({ cookies: [], origins: [] });
   await devices.takeAllBack();
-  expect(page.isClosed()).toBe(true);
+  expect([page.url(), await page.evaluate("history.length")], "the app is gone, and its history").toEqual([
+    "about:blank",
+    1,
+  ]);
 
   const next = (await open(null, "about:blank")).context();
   await next.clock.setFixedTime(0);

@@ -1,39 +1,22 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
 import { READY_PAGE_ID } from "@shared/ready-page";
+import { followChanges, type Changes } from "./device-changes";
 import { makeSignalsOptional } from "./tabs";
 
 interface Device {
   context: BrowserContext;
   /** A tab without the app. It keeps the renderer, and so the compiled app, alive between tests. */
   keeper: Page;
+  /** The tab that is lent. A new one would first start a renderer of its own. */
+  tab: Page;
   kind: string;
   reusable: boolean;
+  changes: Changes;
 }
 
 const MOST_IDLE = 5;
 
-const WATCHED_EVENTS = ["console", "weberror", "request", "page"];
-
-/** Calls that change a whole context. One that has had any is closed after its test. */
-const LASTING_CALLS = {
-  context: [
-    ...["addInitScript", "close", "exposeBinding", "exposeFunction", "grantPermissions", "route"],
-    ...["routeWebSocket", "setExtraHTTPHeaders", "setGeolocation"],
-  ],
-  clock: ["fastForward", "install", "pauseAt", "resume", "runFor", "setFixedTime", "setSystemTime"],
-};
-
-function onCall(target: object, methods: string[], notice: () => void): void {
-  for (const method of methods) {
-    const original = Reflect.get(target, method).bind(target);
-    Reflect.set(target, method, (...args: unknown[]) => {
-      notice();
-      return original(...args);
-    });
-  }
-}
-
-/** Lends browser contexts again and again, since a new one spends two seconds compiling the app. */
+/** Lends browser contexts again and again, since a new one has to compile the app. */
 export class DevicePool {
   private readonly idle = new Set<Device>();
   private readonly lent: Device[] = [];
@@ -50,20 +33,15 @@ export class DevicePool {
       [...this.idle].findLast((each) => each.kind === kind) ?? (await this.create(kind, options));
     this.idle.delete(device);
     this.lent.push(device);
-    return device.context.newPage();
+    return device.tab;
   }
 
   async takeAllBack(): Promise<void> {
     for (const device of this.lent.splice(0)) {
-      const { context, keeper, reusable } = device;
-      if (!reusable) {
-        await context.close();
-        continue;
-      }
-      for (const event of WATCHED_EVENTS) context.removeAllListeners(event);
-      for (const page of context.pages()) if (page !== keeper) await page.close();
-      await context.setOffline(false);
-      this.idle.add(device);
+      if (device.reusable && !device.changes.areLasting()) {
+        await device.changes.undo();
+        this.idle.add(device);
+      } else await device.context.close();
     }
     for (const device of [...this.idle].slice(0, -MOST_IDLE)) {
       this.idle.delete(device);
@@ -89,11 +67,8 @@ export class DevicePool {
     await makeSignalsOptional(context);
     const keeper = await context.newPage();
     await keeper.goto("/manifest.webmanifest");
+    const tab = await context.newPage();
     const reusable = options.serviceWorkers === "block" && options.baseURL === this.serverUrl;
-    const device = { context, keeper, kind, reusable };
-    const retire = () => (device.reusable = false);
-    onCall(context, LASTING_CALLS.context, retire);
-    onCall(context.clock, LASTING_CALLS.clock, retire);
-    return device;
+    return { context, keeper, tab, kind, reusable, changes: await followChanges(tab) };
   }
 }
