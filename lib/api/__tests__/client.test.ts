@@ -81,12 +81,15 @@ test("a server that hangs takes the app offline by the time that a request gives
 });
 
 test("a probe that hangs while other requests are answered is no outage", async (t) => {
-  t.mock.timers.enable({ apis: ["setTimeout"] });
+  // Node 20's mock timers lose the probe's timer when the other request clears its own.
+  const timers = t.mock.method(globalThis, "setTimeout").mock;
   answer = (url) => (url === "/api/health" ? "hang" : [200, {}]);
   const probe = probeServer();
+  const [giveUp, afterMs] = timers.calls[0].arguments;
+  assert.equal(afterMs, 10_000);
   await nextRequest();
   await callApi("GET /me");
-  t.mock.timers.tick(10_000);
+  giveUp();
   await probe;
   assert.equal(onlineManager.isOnline(), true);
 });

@@ -10,7 +10,15 @@ import { openDatabase } from "@/server/db/open";
 import { blankPostgres } from "./rig/databases";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { eventually, quiet, scratchFolder } from "./rig/scratch";
-import { Command, initializedPlace, locationOf, newPlace, serve, type Place } from "./rig/server-process";
+import {
+  Command,
+  initializedPlace,
+  locationOf,
+  newPlace,
+  serve,
+  serveInProcess,
+  type Place,
+} from "./rig/server-process";
 
 const onPostgres = async (): Promise<Place> => newPlace({ DATABASE_URL: await blankPostgres() });
 
@@ -43,8 +51,8 @@ it("moves a family from a running PostgreSQL to the embedded database and back",
   await restoreBackup(locationOf(second), await backUp(embedded), quiet);
 
   assert.deepEqual(contentsOf(await backUp(second)), contentsOf(original));
-  await assertFamilyIsWhole((await serve(t, second)).url);
-  await assertFamilyIsWhole((await serve(t, embedded)).url);
+  await assertFamilyIsWhole(await serveInProcess(t, second));
+  await assertFamilyIsWhole(await serveInProcess(t, embedded));
 });
 
 it("leaves out what is written while the backup runs", async (t) => {

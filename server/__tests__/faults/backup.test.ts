@@ -9,7 +9,7 @@ import { restoreBackup, writeBackup } from "@/server/db/backup";
 import { SetupError } from "@/server/lib/setup-error";
 import { assertFamilyIsWhole, contentsOf, settleFamily } from "./rig/family";
 import { quiet, scratchFolder } from "./rig/scratch";
-import { Command, locationOf, initializedPlace, newPlace, serve } from "./rig/server-process";
+import { Command, locationOf, initializedPlace, newPlace, serve, serveInProcess } from "./rig/server-process";
 
 const FIXTURES = fileURLToPath(new URL("fixtures", import.meta.url));
 const THIS_RELEASE = `${version}.backup`;
@@ -43,7 +43,7 @@ it("gift-list backup and restore move a family to another folder", async (t) => 
   await assert.rejects(restoreBackup(locationOf(to), file, quiet), problem(/not empty/));
   await writeBackup(locationOf(to), again, quiet);
   assert.deepEqual(contentsOf(again), contentsOf(file));
-  await assertFamilyIsWhole((await serve(t, to)).url);
+  await assertFamilyIsWhole(await serveInProcess(t, to));
 });
 
 for (const name of new Set([
@@ -53,7 +53,7 @@ for (const name of new Set([
   it(`restores ${name}`, async (t) => {
     const place = await initializedPlace();
     await restoreBackup(locationOf(place), join(FIXTURES, name), quiet);
-    await assertFamilyIsWhole((await serve(t, place)).url);
+    await assertFamilyIsWhole(await serveInProcess(t, place));
   });
 
 describe("a file that cannot be restored", () => {

@@ -11,7 +11,7 @@ import { copyBlankDatabase } from "../support/blank-folder";
 import { ok } from "../support/http";
 import { assertFamilyIsWhole, settleFamily } from "./rig/family";
 import { quiet, scratchFolder } from "./rig/scratch";
-import { Command, initializedPlace, locationOf, serve } from "./rig/server-process";
+import { Command, initializedPlace, locationOf, serve, serveInProcess } from "./rig/server-process";
 
 const raw = { width: 1000, height: 1000, channels: 3 } as const;
 const noise = (): Promise<Buffer> => sharp(randomBytes(3e6), { raw }).jpeg().toBuffer();
@@ -52,7 +52,7 @@ it("the embedded database is backed up while its server runs", async (t) => {
 
     const elsewhere = await initializedPlace();
     await restoreBackup(locationOf(elsewhere), file, quiet);
-    const { url } = await serve(t, elsewhere);
+    const url = await serveInProcess(t, elsewhere);
     await assertFamilyIsWhole(url);
     assert.ok(states.map(String).includes(String(await titles(url))));
     for (const { id } of (await eve.listOf(eve)).items) {

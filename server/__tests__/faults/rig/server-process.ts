@@ -6,6 +6,7 @@ import { fileURLToPath } from "node:url";
 import { TEST_NODE_FLAGS } from "@/scripts/lib/test-node";
 import { locateDatabase, type DatabaseLocation } from "@/server/db/open";
 import { readSettings } from "@/server/settings";
+import { startServer } from "@/server/start";
 import { copyBlankDatabase } from "../../support/blank-folder";
 import { scratchFolder } from "./scratch";
 
@@ -32,6 +33,15 @@ const SETTING = /^(HOST|DATA_DIR|DATABASE_URL|PUBLIC_URL|SMTP_URL|MAIL_FROM|TRUS
 const inherited = { ...process.env };
 for (const name of Object.keys(inherited)) if (SETTING.test(name)) delete inherited[name];
 
+const TEST_SETTINGS = {
+  PORT: "0",
+  LOG_LEVEL: "warn",
+  READ_LINKS: "loopback",
+  RATE_LIMIT_SCALE: "1000",
+  WRITE_PADDING_MS: "0",
+  DAILY_BACKUPS: "0",
+};
+
 export interface Outcome {
   exitCode: number | null;
   output: string;
@@ -44,16 +54,7 @@ export class Command {
   private readonly child: ChildProcess;
 
   constructor(t: TestContext, variables: Place, args: string[] = []) {
-    const env = {
-      ...inherited,
-      PORT: "0",
-      LOG_LEVEL: "warn",
-      READ_LINKS: "loopback",
-      RATE_LIMIT_SCALE: "1000",
-      WRITE_PADDING_MS: "0",
-      DAILY_BACKUPS: "0",
-      ...variables,
-    };
+    const env = { ...inherited, ...TEST_SETTINGS, ...variables };
     this.child = spawn(process.execPath, [...NODE_FLAGS, CLI, ...args], { env });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream?.setEncoding("utf8").on("data", (text: string) => (this.output += text));
@@ -81,6 +82,13 @@ export class Command {
 export async function serve(t: TestContext, variables: Place): Promise<Command & { url: string }> {
   const command = new Command(t, variables);
   return Object.assign(command, { url: await command.address() });
+}
+
+/** Far cheaper than `serve`, for a test that only reads what a place holds. Gives the server's address. */
+export async function serveInProcess(t: TestContext, place: Place): Promise<string> {
+  const { url, close } = await startServer(readSettings({ ...TEST_SETTINGS, ...place }));
+  t.after(close);
+  return url;
 }
 
 /** For a server that has to come back at the same address. */
