@@ -1,13 +1,15 @@
 // `npm test [-- --release]`: every check, side by side. A release adds those that need Debian or the registry.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism } from "node:os";
+import { availableParallelism, constants, setPriority } from "node:os";
 import pLimit from "p-limit";
 import { npmScript } from "./lib/run.mjs";
 
 interface Stage {
   name: string;
   command: string[];
+  needsWebApp?: boolean;
+  isPatient?: boolean;
 }
 
 const LINES_REPEATED = 120;
@@ -20,22 +22,29 @@ const npmRun = (...script: string[]): Stage => ({
 const forRelease = (stage: Stage): Stage[] => (process.argv.includes("--release") ? [stage] : []);
 
 const SERVER = npmRun("test:server");
-// Those that use one core come first, while the browser tests use the others.
-const BESIDE_THE_BROWSER = [
-  ...["format:check", "typecheck", "lint", "test:native"].map((name) => npmRun(name)),
-  ...forRelease(npmRun("test:bundles")),
+/** The server's come late, because they can spread over whatever cores are free by then. */
+const SUITES: Stage[] = [
+  { ...npmRun("test:e2e"), needsWebApp: true },
+  npmRun("test:native"),
   SERVER,
   ...forRelease({ name: "test:server on PostgreSQL", command: [".ci/with-postgres", ...SERVER.command] }),
+  ...forRelease({ ...npmRun("test:webkit"), needsWebApp: true }),
 ];
-const AFTER_THE_BUILD = ["test:package", "test:webkit"].flatMap((name) => forRelease(npmRun(name)));
+/** Nothing in these can time out, so they run in the time that the suites spend waiting. */
+const PATIENT_CHECKS: Stage[] = [
+  ...["typecheck", "lint", "format:check"].map((name) => npmRun(name)),
+  ...forRelease(npmRun("test:bundles")),
+  ...forRelease({ ...npmRun("test:package"), needsWebApp: true }),
+].map((stage) => ({ ...stage, isPatient: true }));
 
 const secondsSince = (start: number): string => `${Math.round((performance.now() - start) / 1000)} s`;
 
 /** Prints a stage's output in one piece when it ends. Gives the end of that output if it failed. */
-async function runStage({ name, command: [program = "", ...args] }: Stage): Promise<string[]> {
+async function runStage({ name, command: [program = "", ...args], isPatient }: Stage): Promise<string[]> {
   console.log(`== ${name} started`);
   const start = performance.now();
   const child = spawn(program, args, { stdio: ["ignore", "pipe", "pipe"] });
+  if (isPatient && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   let output = "";
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding("utf8").on("data", (text: string) => (output += text));
@@ -50,16 +59,16 @@ async function runEveryStage(): Promise<string[]> {
   const serverFailures = await runStage(npmRun("build", "server"));
   if (serverFailures.length > 0) return serverFailures;
 
-  // Suites have workers of their own. With more stages at once, the browser tests would time out.
-  const limit = pLimit(Math.max(2, Math.floor(availableParallelism() / 2)));
   const webBuild = runStage(npmRun("build", "web"));
-  const runOnceBuilt = async (stage: Stage): Promise<string[]> =>
-    (await webBuild).length > 0 ? [] : runStage(stage);
+  const runWhenReady = async (stage: Stage): Promise<string[]> =>
+    stage.needsWebApp && (await webBuild).length > 0 ? [] : runStage(stage);
+  // Suites have workers of their own. With more at once, their tests would time out.
+  const suiteLimit = pLimit(Math.max(2, availableParallelism() - 1));
+  const checkLimit = pLimit(2);
   const failures = await Promise.all([
     webBuild,
-    limit(runOnceBuilt, npmRun("test:e2e")),
-    ...BESIDE_THE_BROWSER.map((stage) => limit(runStage, stage)),
-    ...AFTER_THE_BUILD.map((stage) => limit(runOnceBuilt, stage)),
+    ...SUITES.map((stage) => suiteLimit(runWhenReady, stage)),
+    ...PATIENT_CHECKS.map((stage) => checkLimit(runWhenReady, stage)),
   ]);
   return failures.flat();
 }

@@ -1,5 +1,6 @@
 // `npm run test:server [-- part-of-a-path… --node-option=value…]`: every test that runs under node:test.
 import { mkdtempSync, rmSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { globSync } from "tinyglobby";
 import { runNode } from "./lib/run.mjs";
 import { TEST_NODE_FLAGS } from "./lib/test-node";
@@ -35,6 +36,8 @@ async function testServer(args: string[]): Promise<void> {
   runNode([
     ...TEST_NODE_FLAGS,
     ...["--enable-source-maps", "--test", "--test-reporter=spec"],
+    // Node would leave one core out.
+    `--test-concurrency=${availableParallelism()}`,
     ...options,
     ...(await bundleSuites(files, folder)),
   ]);

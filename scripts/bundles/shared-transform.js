@@ -7,9 +7,16 @@ const expoWorker = require(getDefaultConfig(process.cwd()).transformerPath);
 const NAMES_PLATFORM = /\bPlatform\b|EXPO_OS/;
 const compiled = new Map();
 
+/** It has no say in what the app imports, and the tests in e2e/native run what it makes for a phone. */
+const withoutReactCompiler = (options) => ({
+  ...options,
+  customTransformOptions: { ...options.customTransformOptions, reactCompiler: undefined },
+});
+
 exports.transform = (config, projectRoot, file, source, options) => {
   const isShared = options.type === "module" && !NAMES_PLATFORM.test(String(source));
   const key = `${isShared ? "both" : options.platform} ${file}`;
-  if (!compiled.has(key)) compiled.set(key, expoWorker.transform(config, projectRoot, file, source, options));
+  if (!compiled.has(key))
+    compiled.set(key, expoWorker.transform(config, projectRoot, file, source, withoutReactCompiler(options)));
   return compiled.get(key);
 };
