@@ -4,16 +4,16 @@ import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { showToast } from "../ui/toast";
 import { localFailure } from "./failure";
-import { probeServer } from "./transport";
+import { noteDisconnection, probeServer } from "./transport";
 
 const PROBE_EVERY_MS = 3000;
 
 /** Tells the query client when the app is in front, and when the server can be reached. */
 export function watchConnectivity(): () => void {
   // The system knows when there is no network. Whether a network leads to our server, only a request can tell.
-  onlineManager.setEventListener((setOnline) => {
+  onlineManager.setEventListener(() => {
     const network = addNetworkStateListener(({ isConnected }) =>
-      isConnected === false ? setOnline(false) : void probeServer(),
+      isConnected === false ? noteDisconnection() : void probeServer(),
     );
     return () => network.remove();
   });

@@ -26,8 +26,16 @@ function isFromOurServer({ status, data }: AxiosResponse<unknown>): boolean {
 }
 
 let repliesSoFar = 0;
+let disconnections = 0;
+
+/** For when the device says that it has lost its network. */
+export function noteDisconnection(): void {
+  disconnections += 1;
+  onlineManager.setOnline(false);
+}
 
 async function request(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  const disconnectionsBefore = disconnections;
   const response = await axios
     .request<unknown>({ ...config, baseURL: `${serverAddress()}/api` })
     .catch((error: unknown) => {
@@ -40,7 +48,8 @@ async function request(config: AxiosRequestConfig): Promise<AxiosResponse<unknow
     });
   if (!isFromOurServer(response)) throw localFailure("BAD_REPLY");
   repliesSoFar += 1;
-  onlineManager.setOnline(true);
+  // A reply that was already on its way does not show that the network is back.
+  if (disconnections === disconnectionsBefore) onlineManager.setOnline(true);
   return response;
 }
 

@@ -4,7 +4,7 @@ import { createServer } from "node:http";
 import { after, before, beforeEach, test } from "node:test";
 import { onlineManager } from "@tanstack/react-query";
 import { callApi } from "../client";
-import { probeServer } from "../transport";
+import { noteDisconnection, probeServer } from "../transport";
 
 type Answer = [status: number, body: unknown] | "hang";
 
@@ -49,6 +49,16 @@ test("the server's own error keeps its code and words, and shows that the server
   onlineManager.setOnline(false);
   answer = () => [503, { error: { code: "UNAVAILABLE", message: "The disk is full." } }];
   await assert.rejects(callApi("GET /me"), { code: "UNAVAILABLE", message: "The disk is full." });
+  assert.equal(onlineManager.isOnline(), true);
+});
+
+test("a reply that was on its way when the device lost its network leaves the app offline", async () => {
+  answer = () => (noteDisconnection(), [200, {}]);
+  await callApi("GET /me");
+  assert.equal(onlineManager.isOnline(), false);
+
+  answer = () => [200, {}];
+  await callApi("GET /me");
   assert.equal(onlineManager.isOnline(), true);
 });
 
