@@ -3,25 +3,15 @@ import { readFile, writeFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { build } from "esbuild";
-import { minify } from "oxc-minify";
 import { glob } from "tinyglobby";
 import { runExpo } from "../lib/expo";
+import { minifyScripts } from "./minify";
 import { completePage } from "./page";
 
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
-}
-
-/** Metro would minify module by module, which takes a third of the build and leaves 5% more to download. */
-async function minifyScript(file: string): Promise<void> {
-  const { code, errors } = await minify(file, await readFile(file, "utf8"), {
-    compress: { target: "es2020" },
-    codegen: { asciiOnly: true },
-  });
-  if (errors.length > 0) throw new Error(`Cannot minify ${file}: ${errors[0]?.message}`);
-  await writeFile(file, code);
 }
 
 /** Has Chromium compile the script on another thread while it arrives, and not function by function as it runs. */
@@ -58,7 +48,7 @@ export async function exportWebApp(folder: string): Promise<void> {
     EXPO_NO_DOTENV: "1",
     EXPO_PUBLIC_API_URL: "",
   });
-  await Promise.all((await glob(`${folder}/_expo/**/*.js`)).map(minifyScript));
+  await minifyScripts(folder);
   const atStart = await glob(`${folder}/_expo/**/{index,signedInScreens}-*.js`);
   await Promise.all(atStart.map(hintEagerCompile));
   await completePage(folder);
