@@ -9,10 +9,23 @@ const FAST_START_FLAGS = [
   // A streamed script is parsed again at every start, and optimizing costs more than it wins back.
   "--js-flags=--no-script-streaming --no-flush-bytecode --no-maglev --no-turbofan --single-threaded-gc",
   "--disable-gpu",
-  // Messages between processes cost more than those within one.
+];
+
+/**
+ * Fewer processes, and so fewer messages between them. A full browser is spared these, because they replace the
+ * lists of features by which Playwright keeps it from calling its maker.
+ */
+const HEADLESS_SHELL_FLAGS = [
   "--in-process-gpu",
   "--enable-features=NetworkServiceInProcess2",
   "--disable-features=RenderDocument,SpareRendererForSitePerProcess,PaintHolding,AvoidUnnecessaryBeforeUnloadCheckSync",
+];
+
+const executablePath = findBrowser();
+const args = [
+  ...QUIET_BROWSER_FLAGS,
+  ...FAST_START_FLAGS,
+  ...(executablePath?.includes("headless-shell") ? HEADLESS_SHELL_FLAGS : []),
 ];
 
 export default defineConfig({
@@ -29,10 +42,7 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     locale: "en-GB",
-    launchOptions: {
-      executablePath: findBrowser(),
-      args: [...QUIET_BROWSER_FLAGS, ...FAST_START_FLAGS],
-    },
+    launchOptions: { executablePath, args },
     // Requests that pass through one cannot be held or failed by a test.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

@@ -22,7 +22,7 @@ const npmRun = (...script: string[]): Stage => ({
 const forRelease = (stage: Stage): Stage[] => (process.argv.includes("--release") ? [stage] : []);
 
 const SERVER = npmRun("test:server");
-/** The server's come late, because they can spread over whatever cores are free by then. */
+/** The server's suites are last of the long ones, because they can spread over the cores that fall free. */
 const SUITES: Stage[] = [
   { ...npmRun("test:e2e"), needsWebApp: true },
   npmRun("test:native"),
@@ -30,7 +30,7 @@ const SUITES: Stage[] = [
   ...forRelease({ name: "test:server on PostgreSQL", command: [".ci/with-postgres", ...SERVER.command] }),
   ...forRelease({ ...npmRun("test:webkit"), needsWebApp: true }),
 ];
-/** Nothing in these can time out, so they run in the time that the suites spend waiting. */
+/** These set themselves no time limit, so they run in the time that the suites spend waiting. */
 const PATIENT_CHECKS: Stage[] = [
   ...["typecheck", "lint", "format:check"].map((name) => npmRun(name)),
   ...forRelease(npmRun("test:bundles")),

@@ -4,4 +4,6 @@ import { describe, jest } from "@jest/globals";
 // Loaded here, so that its hooks hold for every file.
 import "./support";
 
-describe.each(readdirSync(`${__dirname}/app`))("%s", (file) => void jest.requireActual(`./app/${file}`));
+const files = readdirSync(`${__dirname}/app`).filter((name) => /^\w.*\.tsx?$/.test(name));
+
+describe.each(files)("%s", (file) => void jest.requireActual(`./app/${file}`));

@@ -1,14 +1,24 @@
 import type { CDPSession, Page } from "@playwright/test";
 
-/** What tests have done to a device, other than to its storage, which `showAfresh` wipes. */
+/** What tests have done to a device, other than to cookies and stored data, which are left to `showAfresh`. */
 export interface Changes {
   areLasting(): boolean;
   undo(): Promise<void>;
 }
 
+/** Not `close` and `crash`, for which Playwright itself listens. */
 const EVENTS = [
-  ...["console", "dialog", "download", "filechooser", "framenavigated", "page", "pageerror", "popup"],
-  ...["request", "requestfailed", "requestfinished", "response", "weberror", "websocket"],
+  ...["console", "dialog", "domcontentloaded", "download", "filechooser", "framenavigated", "load", "page"],
+  ...[
+    "pageerror",
+    "popup",
+    "request",
+    "requestfailed",
+    "requestfinished",
+    "response",
+    "weberror",
+    "websocket",
+  ],
 ];
 
 const LASTING_ON_BOTH = [

@@ -26,7 +26,7 @@ export class DevicePool {
     private readonly serverUrl: string,
   ) {}
 
-  /** Gives a blank tab for `showAfresh`. A running app is never lent again: its history would reach the next test. */
+  /** Gives a blank tab for `showAfresh`. A running app is never lent again: its state would reach the next test. */
   async borrow(options: BrowserContextOptions): Promise<Page> {
     const kind = JSON.stringify(options);
     const device =

@@ -43,7 +43,7 @@ export function serverAt(address: ServerAddress): TestServer {
   };
 }
 
-/** Starts the real server, on a database in memory and a free port. `variables` are its settings. */
+/** Starts the real server, on a database in memory and a free port. `variables` are its settings. Needs a build. */
 export async function forkServer({
   movableClock = false,
   nodeFlags = TEST_NODE_FLAGS,

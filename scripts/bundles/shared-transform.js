@@ -7,7 +7,7 @@ const expoWorker = require(getDefaultConfig(process.cwd()).transformerPath);
 const NAMES_PLATFORM = /\bPlatform\b|EXPO_OS/;
 const compiled = new Map();
 
-/** It has no say in what the app imports, and the tests in e2e/native run what it makes for a phone. */
+/** The tests in e2e/native already run React Compiler over the phone's screens, and then run the result. */
 const withoutReactCompiler = (options) => ({
   ...options,
   customTransformOptions: { ...options.customTransformOptions, reactCompiler: undefined },

@@ -97,6 +97,7 @@ test("a screen that throws is reported, and Try again leads back", async () => {
   loggedErrors.mockClear();
 
   broken.mockRestore();
+  reportError.mockRestore();
   await press("Try again");
   expect(await screen.findByLabelText("Settings")).toBeOnTheScreen();
 });

@@ -69,6 +69,7 @@ afterEach(async () => {
   setConnected(true);
   requests.length = 0;
   const logged = loggedErrors.mock.calls.map(([message]) => String(message));
-  loggedErrors.mockClear();
+  // So that no test passes on a call that another made.
+  jest.clearAllMocks();
   expect(logged).toEqual([]);
 });

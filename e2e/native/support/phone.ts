@@ -21,12 +21,17 @@ jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
-// The router's testing library swaps in this mock, which lacks what the app's libraries use.
+// The router's testing library swaps in Reanimated's mock, which lacks what the app's libraries use.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("expo-haptics");
+// The real packages, with the functions that tests watch or answer for.
+jest.mock("expo-haptics", () => {
+  const real = jest.requireActual<typeof import("expo-haptics")>("expo-haptics");
+  return { ...real, notificationAsync: jest.fn(real.notificationAsync) };
+});
 jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual<object>("expo-image-picker"),
   getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
   launchImageLibraryAsync: jest.fn(),
 }));

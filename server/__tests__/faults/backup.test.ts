@@ -43,7 +43,7 @@ it("gift-list backup and restore move a family to another folder", async (t) => 
   await assert.rejects(restoreBackup(locationOf(to), file, quiet), problem(/not empty/));
   await writeBackup(locationOf(to), again, quiet);
   assert.deepEqual(contentsOf(again), contentsOf(file));
-  await assertFamilyIsWhole(await serveInProcess(t, to));
+  await assertFamilyIsWhole((await serve(t, to)).url);
 });
 
 for (const name of new Set([
