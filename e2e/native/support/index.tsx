@@ -5,7 +5,7 @@ import { getMockContext } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
 import { saveAccount } from "@/lib/session/tokenStore";
 import ExpoLinking from "@/node_modules/expo-linking/build/ExpoLinking";
-import type { Actor } from "@/scripts/lib/actor";
+import { SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
 import { SCREENS, type ScreenName } from "@/scripts/lib/screens";
 import { addPerson } from "../../support/people";
 import { sharedServer } from "../../support/shared-server";
@@ -16,7 +16,7 @@ import { resetCentre } from "./notifications";
 export { expect, screen };
 export { test } from "@jest/globals";
 export { waitFor, within } from "@testing-library/react-native";
-export { freshEmail, SAMPLE_PASSWORD, type Actor } from "@/scripts/lib/actor";
+export { freshEmail, type Actor } from "@/scripts/lib/actor";
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -30,6 +30,11 @@ export const heading = (name: string) => screen.findByRole("heading", { name });
 
 export async function typeInto(label: string | RegExp, text: string): Promise<void> {
   await user.paste(await screen.findByLabelText(label), text);
+}
+
+export async function typeCredentials(email: string): Promise<void> {
+  await typeInto("Email", email);
+  await typeInto("Password", SAMPLE_PASSWORD);
 }
 
 export const openTab = async (name: string): Promise<void> => user.press(await screen.findByLabelText(name));

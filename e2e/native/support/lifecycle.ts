@@ -1,7 +1,7 @@
-import { jest } from "@jest/globals";
+import { expect, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { cleanup } from "@testing-library/react-native";
+import { cleanup, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { followStoredAccount } from "@/lib/session/lifecycle";
 import { INITIAL_SESSION } from "@/lib/session/reducer";
@@ -33,6 +33,12 @@ export async function wipeApp(): Promise<void> {
 
 export const storedEntries = async () =>
   (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as [string, string][];
+
+export const expectStored = (...texts: string[]) =>
+  waitFor(async () => {
+    const stored = JSON.stringify(await storedEntries());
+    expect(texts.filter((text) => !stored.includes(text))).toEqual([]);
+  });
 
 /** Ends the app as the system does: what was in memory is gone, and what the phone keeps for it stays. */
 export async function quitApp(): Promise<void> {
